@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import type { CallTable } from './callSpec';
+import { languages } from './choices';
+import { userSchema } from './directory';
+import { email, line, name, newPassword, secret, timezone } from './fields';
+import { limits } from './limits';
+
+const signedInSchema = z.object({ token: z.string(), user: userSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const setupSchema = z.object({
+  code: secret,
+  chainName: name,
+  gymName: name,
+  timezone,
+  name,
+  email,
+  password: newPassword,
+  language: z.enum(languages),
+  concepts: z.array(line(1, limits.conceptName)).max(100).default([]),
+});
+
+export const authCalls = {
+  'GET /about': {
+    summary: 'What an app needs to know about this server before sign-in',
+    access: 'public',
+    answer: z.object({ product: z.literal('inhopp'), mail: z.boolean(), setUp: z.boolean() }),
+  },
+  'POST /setup': {
+    summary: 'Create a chain, its first gym and its first admin with a one-time code',
+    access: 'public',
+    body: setupSchema,
+    answer: signedInSchema,
+  },
+  'POST /auth/login': {
+    summary: 'Sign in',
+    access: 'public',
+    body: z.object({ email, password: secret }),
+    answer: z.union([
+      signedInSchema,
+      z.object({ codeRequired: z.literal(true), challenge: z.string() }),
+    ]),
+  },
+  'POST /auth/verify': {
+    summary: 'Finish a sign-in with an authenticator, mailed or recovery code',
+    access: 'public',
+    body: z.object({ challenge: secret, code: secret }),
+    answer: signedInSchema,
+  },
+  'POST /auth/logout': { summary: 'End this sign-in', access: 'member' },
+  'POST /auth/socket-ticket': {
+    summary: 'A single-use token for /ws?token=, valid for 30 seconds',
+    access: 'member',
+    answer: z.object({ token: z.string() }),
+  },
+} as const satisfies CallTable;

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import type { CallTable } from './callSpec';
+import { conceptColors, conceptIcons, languages, roles } from './choices';
+import { id, instant } from './fields';
+
+export const userSchema = z
+  .object({
+    id,
+    email: z.string(),
+    name: z.string(),
+    language: z.enum(languages),
+    chainId: id,
+    role: z.enum(roles),
+    gymIds: z.array(id),
+    conceptIds: z.array(id),
+    active: z.boolean(),
+    createdAt: instant,
+    twoStep: z.boolean(),
+    passwordIsTemporary: z.boolean(),
+    hasSignedIn: z.boolean(),
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof userSchema>;
+
+export const gymSchema = z
+  .object({ id, chainId: id, name: z.string(), timezone: z.string() })
+  .meta({ id: 'Gym' });
+export type Gym = z.infer<typeof gymSchema>;
+
+export const conceptSchema = z
+  .object({
+    id,
+    chainId: id,
+    name: z.string(),
+    chatChannelId: id,
+    color: z.enum(conceptColors),
+    icon: z.enum(conceptIcons),
+  })
+  .meta({ id: 'Concept' });
+export type Concept = z.infer<typeof conceptSchema>;
+
+const personSchema = z.object({ id, name: z.string() }).meta({ id: 'Person' });
+export type Person = z.infer<typeof personSchema>;
+
+const directorySchema = z.object({
+  chain: z.object({ id, name: z.string() }),
+  gyms: z.array(gymSchema),
+  concepts: z.array(conceptSchema),
+  people: z.array(personSchema).describe('An id that is not here belongs to a former coach'),
+});
+export type Directory = z.infer<typeof directorySchema>;
+
+export const directoryCalls = {
+  'GET /directory': {
+    summary: 'The names behind the ids in every other record of the chain',
+    access: 'member',
+    answer: directorySchema,
+  },
+} as const satisfies CallTable;
+
+export type DirectoryEvent =
+  | { type: 'me_changed'; user: User }
+  | { type: 'person_changed'; person: Person }
+  | { type: 'person_removed'; id: string }
+  | { type: 'gym_changed'; gym: Gym }
+  | { type: 'concept_changed'; concept: Concept };

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { limits } from './limits';
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const unstorable = /[\0\uD800-\uDFFF]/u;
+const storable = z
+  .string()
+  .refine((value) => !unstorable.test(value), 'Holds an invalid character');
+
+/** Text that may span several lines. */
+export const text = (min: number, max: number): z.ZodString => storable.trim().min(min).max(max);
+
+/** Text on one line: line breaks and runs of spaces become one space. */
+export const line = (min: number, max: number): z.ZodString =>
+  storable
+    .overwrite((value) => value.normalize().replace(/\s+/g, ' ').trim())
+    .min(min)
+    .max(max);
+
+export const id = z.guid().toLowerCase();
+
+export const ids = z
+  .array(id)
+  .max(limits.memberships)
+  .overwrite((list) => [...new Set(list)]);
+
+const inThisCentury = (iso: string): boolean => iso.startsWith('20');
+const outsideCentury = 'The year must be from 2000 to 2099';
+
+export const instant = z.iso.datetime({ offset: true }).refine(inThisCentury, outsideCentury);
+export const localDate = z.iso.date().refine(inThisCentury, outsideCentury);
+export const localTime = z.iso.time({ precision: -1 });
+
+export const name = line(1, limits.name);
+
+export const email = z.string().trim().toLowerCase().max(limits.email).check(z.email());
+
+export const newPassword = storable.min(limits.passwordMin).max(limits.passwordMax);
+
+/** A password or code that is compared and never stored. */
+export const secret = storable.min(1).max(1024);
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    // An offset such as +01:00 has no clock changes, and PostgreSQL reads its sign the other way.
+    return /^[a-z]/i.test(timeZone);
+  } catch {
+    return false;
+  }
+}
+
+export const timezone = z.string().max(64).refine(isTimeZone, 'Not an IANA time zone');

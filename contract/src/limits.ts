@@ -1,0 +1,37 @@
+/** Sizes that forms and the server both enforce. Free of zod, so any screen may import it. */
+export const limits = {
+  name: 80,
+  email: 254,
+  passwordMin: 8,
+  passwordMax: 128,
+  conceptName: 40,
+  memberships: 500,
+
+  room: 60,
+  swapNote: 500,
+  repeatDays: 366,
+  rangeDays: 400,
+  sessionsPerSave: 20_000,
+  upcomingDays: 14,
+  travelMinutes: 30,
+
+  planTitle: 80,
+  planFormat: 120,
+  blocks: 30,
+  blockTitle: 60,
+  blockMinutes: 120,
+  blockNotes: 5_000,
+
+  eventTitle: 100,
+  eventPlace: 120,
+  eventDescription: 2_000,
+
+  messageText: 4_000,
+  imageBytes: 10 * 1024 * 1024,
+  imagePixels: 50_000_000,
+
+  timetableBytes: 5 * 1024 * 1024,
+
+  bodyBytes: 1024 * 1024,
+  frameBytes: 64 * 1024,
+} as const;

@@ -1,0 +1,66 @@
+/** Every refusal: its status and English wording. `{name}` is filled from the refusal's details. */
+export const problems = {
+  invalid_input: [400, 'The input is not valid: {reason}'],
+  signed_out: [401, 'You are signed out'],
+  admin_only: [403, 'Only an admin can do this'],
+  not_found: [404, 'Not found'],
+  key_reused: [409, 'That Idempotency-Key was used for a different request'],
+  too_large: [413, 'That is larger than the limit of {megabytes} MB'],
+  too_many_requests: [429, 'Too many attempts. Try again in {seconds} seconds'],
+  server_error: [500, 'Something went wrong on the server'],
+  unavailable: [503, 'The server is not available right now. Try again shortly'],
+
+  // Sign-in and account
+  wrong_credentials: [401, 'Email or password is wrong'],
+  deactivated: [401, 'Your account has been deactivated'],
+  locked: [423, 'Too many failed sign-ins. Try again in {minutes} minutes'],
+
+  // Staff
+  last_admin: [409, 'Name another admin for {gym} first'],
+
+  // Schedule
+  end_before_start: [400, 'The end time must be after the start time'],
+  too_long: [400, 'A session can last at most 24 hours'],
+  time_does_not_exist: [400, '{time} does not exist on {date}, because the clocks change'],
+  range_reversed: [400, 'The last day must not be before the first'],
+  range_too_long: [400, 'The period can be at most {days} days'],
+  range_in_past: [400, 'That period has already ended'],
+  too_many_sessions: [400, 'At most {limit} sessions can be saved at once'],
+  not_your_session: [403, 'Only the coach of the session can do this'],
+  not_qualified: [403, 'You do not have the concept of this session'],
+  own_swap: [403, 'You cannot take your own swap. Withdraw it instead'],
+  already_taken: [409, 'Already taken by {name}'],
+  already_started: [409, 'The session has already started'],
+  session_cancelled: [409, 'The session is cancelled'],
+  swap_already_open: [409, 'A swap is already requested for this session'],
+  swap_ended: [409, 'That swap request is no longer open'],
+  overlap: [422, 'You already lead a session at that time'],
+  coach_unavailable: [422, 'That coach is not an active member of the gym'],
+
+  // Timetable import
+
+  // Plans
+  plan_deleted: [410, 'The plan has been deleted'],
+
+  // Chat
+} as const satisfies Record<string, readonly [status: number, wording: string]>;
+
+export type ProblemCode = keyof typeof problems;
+
+/** One thing wrong with one field of an `invalid_input` refusal. */
+export interface FieldIssue {
+  /** Dotted, such as `blocks.2.title`. */
+  path: string;
+  code: string;
+  message: string;
+  origin?: string;
+  minimum?: number;
+  maximum?: number;
+}
+
+export interface ProblemBody {
+  code: ProblemCode;
+  message: string;
+  issues?: FieldIssue[];
+  [detail: string]: unknown;
+}

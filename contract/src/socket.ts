@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import type { DirectoryEvent } from './directory';
+import type { NotificationEvent } from './notifications';
+import type { ProblemBody } from './problems';
+import type { SessionEvent } from './sessions';
+
+export const clientFrameSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('ping') }),
+]);
+export type ClientFrame = z.input<typeof clientFrameSchema>;
+export type ParsedFrame = z.output<typeof clientFrameSchema>;
+
+export type ServerEvent =
+  /** From here on no event is missed, so this is the moment to catch up. */
+  | { type: 'ready' }
+  | { type: 'pong' }
+  /** A refused frame, with that frame's `id` if it had one. */
+  | ({ type: 'error'; id?: string } & ProblemBody)
+  | DirectoryEvent
+  | NotificationEvent
+  | SessionEvent;
