@@ -1,0 +1,75 @@
+import { EventEmitter, once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface CaughtMail {
+  /** The envelope's recipients, in lower case. */
+  to: string[];
+  from: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface MailSink {
+  /** The value for SMTP_URL. */
+  url: string;
+  messages: CaughtMail[];
+  /** The oldest mail to this address that no earlier call has returned. */
+  waitFor(address: string): Promise<CaughtMail>;
+  onMail(listener: (mail: CaughtMail) => void): void;
+  stop(): Promise<void>;
+}
+
+const WAIT_MS = 30_000;
+
+/** A real SMTP server that keeps what it is sent and delivers nothing. */
+export async function startMailSink(port = 0): Promise<MailSink> {
+  const messages: CaughtMail[] = [];
+  const returned = new WeakSet<CaughtMail>();
+  const arrivals = new EventEmitter().setMaxListeners(0);
+
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onData(stream, { envelope }, done) {
+      const to = envelope.rcptTo.map(({ address }) => address.toLowerCase());
+      simpleParser(stream).then(({ from, subject = '', text = '', html }) => {
+        const mail = { to, from: from?.text ?? '', subject, text, html: html || '' };
+        messages.push(mail);
+        arrivals.emit('mail', mail);
+        done();
+      }, done);
+    },
+  });
+  // A sender that is stopped in mid-conversation is no fault of the sink's.
+  smtp.on('error', () => {});
+  const listener = smtp.listen(port, '127.0.0.1');
+  await once(listener, 'listening');
+
+  async function waitFor(address: string): Promise<CaughtMail> {
+    const signal = AbortSignal.timeout(WAIT_MS);
+    for (;;) {
+      const mail = messages.find(
+        (each) => each.to.includes(address.toLowerCase()) && !returned.has(each),
+      );
+      if (mail) {
+        returned.add(mail);
+        return mail;
+      }
+      await once(arrivals, 'mail', { signal }).catch(() => {
+        throw new Error(`No mail came for ${address}`);
+      });
+    }
+  }
+
+  return {
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    messages,
+    waitFor,
+    onMail: (onArrival) => void arrivals.on('mail', onArrival),
+    stop: () => new Promise((resolve) => smtp.close(resolve)),
+  };
+}

@@ -1,0 +1,60 @@
+import { resolve } from 'node:path';
+import type pg from 'pg';
+import { StartupError } from '../../startupError';
+import { admitGuests } from './guests';
+import { createSinglePool } from './singlePool';
+import { isListening, prepareSockets, type Sockets } from './sockets';
+import { superviseEngine } from './supervisor';
+import { scheduleUpkeep } from './upkeep';
+
+interface EmbeddedDatabase {
+  pool: pg.Pool;
+  /** Ends the pool too. */
+  stop(): Promise<void>;
+}
+
+function enterFolder(dataDir: string): Promise<Sockets> {
+  return prepareSockets(dataDir).catch((error: Error) => {
+    throw new StartupError(
+      `DATA_DIR must be a folder that Inhopp can write to (${error.message}).`,
+    );
+  });
+}
+
+/** Starts the database in a data folder, and refuses a folder that another process has open. */
+export async function startEmbeddedDatabase(dataDir: string): Promise<EmbeddedDatabase> {
+  const { addresses, release } = await enterFolder(dataDir);
+  const stopEngine = await superviseEngine({ dataDir: resolve(dataDir), addresses }).catch(
+    async (error: unknown) => {
+      await release();
+      throw error;
+    },
+  );
+  const pool = createSinglePool(addresses.engine);
+  const stopGuests = await admitGuests(pool, addresses);
+  const stopUpkeep = scheduleUpkeep(pool);
+
+  async function shutDown(): Promise<void> {
+    stopUpkeep();
+    await stopGuests();
+    await pool.end();
+    await stopEngine();
+    await release();
+  }
+  let stopped: Promise<void> | undefined;
+  return { pool, stop: () => (stopped ??= shutDown()) };
+}
+
+/**
+ * The database for a short command: borrowed from the server where one runs, and started otherwise.
+ * The server's requests wait from the command's first query until it stops.
+ */
+export async function visitEmbeddedDatabase(dataDir: string): Promise<EmbeddedDatabase> {
+  const { addresses, release } = await enterFolder(dataDir);
+  if (!(await isListening(addresses.guests))) {
+    await release();
+    return startEmbeddedDatabase(dataDir);
+  }
+  const pool = createSinglePool(addresses.guests);
+  return { pool, stop: () => pool.end().finally(release) };
+}

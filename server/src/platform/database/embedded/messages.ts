@@ -1,0 +1,11 @@
+import type { SocketAddresses } from './sockets';
+
+/** What the engine's process is started with. */
+export interface EngineOrder {
+  dataDir: string;
+  addresses: SocketAddresses;
+}
+
+/** The one message that it sends back. */
+export type EngineReport =
+  { state: 'ready' } | { state: 'in use' } | { state: 'failed'; reason: string };

@@ -1,0 +1,32 @@
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+const named = (suffix: string): string => `{server,contract,scripts}/**/*.${suffix}.ts`;
+
+export default defineConfig({
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+    teardownTimeout: 30_000,
+    expect: { poll: { timeout: 30_000 } },
+    projects: [
+      { extends: true, test: { name: 'unit', include: [named('unit.test')] } },
+      {
+        extends: true,
+        test: {
+          name: 'embedded',
+          include: [named('test')],
+          exclude: [...defaultExclude, named('{unit,postgres}.test')],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'postgres',
+          include: [named('test')],
+          exclude: [...defaultExclude, named('{unit,embedded}.test')],
+          globalSetup: 'dev/vitestPostgres.ts',
+        },
+      },
+    ],
+  },
+});
