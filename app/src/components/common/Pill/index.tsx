@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, hues, type Hue } from '@/theme';
+import { Icon, type GlyphName } from '../Icon';
+import { Text } from '../Text';
+import { styles } from './styles';
+
+export function pillPaint(hue: Hue, solid: boolean): { backgroundColor: string; ink: string } {
+  return solid
+    ? { backgroundColor: hues[hue].fill, ink: colors.inverse }
+    : { backgroundColor: hues[hue].tint, ink: hues[hue].edge };
+}
+
+interface Props {
+  label: string;
+  hue?: Hue;
+  solid?: boolean;
+  icon?: GlyphName;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Pill({ label, hue = 'grey', solid = false, icon, style }: Props): ReactElement {
+  const { backgroundColor, ink } = pillPaint(hue, solid);
+
+  // The outer view keeps the pill as wide as its text, in a column as in a row.
+  return (
+    <View style={[styles.holder, style]}>
+      <View style={[styles.pill, { backgroundColor }]}>
+        {icon && <Icon name={icon} size="xs" color={ink} />}
+        <Text variant="badge" color={ink}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}

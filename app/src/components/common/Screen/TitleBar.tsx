@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../IconButton';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { styles } from './styles';
+
+export interface TitleBarProps {
+  title?: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Stands to the right of the title. */
+  actions?: ReactNode;
+}
+
+export function TitleBar({ title, subtitle, onBack, actions }: TitleBarProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Row gap="xs" style={styles.titleBar}>
+      {onBack && (
+        <View style={styles.back}>
+          <IconButton plain icon="chevron-left" label={t('common.back')} onPress={onBack} />
+        </View>
+      )}
+      <Stack gap="none" grow>
+        <Text variant="title" heading={1} numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      {actions}
+    </Row>
+  );
+}
