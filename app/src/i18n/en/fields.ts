@@ -1,0 +1,12 @@
+export const fields = {
+  required: 'Fill this in',
+  choose: 'Choose one',
+  tooShort: 'Use at least {{limit}} characters',
+  tooLong: 'Use at most {{limit}} characters',
+  tooSmall: 'Must be at least {{limit}}',
+  tooBig: 'Must be at most {{limit}}',
+  tooFew: 'At least {{limit}} is needed',
+  tooMany: 'At most {{limit}} are allowed',
+  email: 'Enter an email address, like maja@example.com',
+  invalid: 'This is not valid',
+};

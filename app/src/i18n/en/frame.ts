@@ -1,0 +1,29 @@
+export const frame = {
+  needsConnection: 'Needs connection',
+  timedOut: 'The server took too long to answer. Try again',
+  formerCoach: 'Former coach',
+  unknownConcept: 'Session',
+  admin: 'Admin',
+  accountHint: 'Name, language, password',
+  mainMenu: 'Main menu',
+  tryAgain: 'Try again',
+  notStored: {
+    title: 'Not saved on this device',
+    text: 'It appears as soon as you are connected again.',
+  },
+  gone: {
+    title: 'This is no longer available',
+    text: 'It may have been removed, or belong to a gym that you are not part of.',
+  },
+  leave: {
+    title: 'Discard changes?',
+    text: 'What you have changed is not saved.',
+    discard: 'Discard',
+    stay: 'Keep editing',
+  },
+  crash: {
+    title: 'Something went wrong',
+    text: 'Nothing that you have saved is lost.',
+    restart: 'Start again',
+  },
+};

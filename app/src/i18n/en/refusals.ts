@@ -1,0 +1,48 @@
+import type { ProblemCode } from '@inhopp/contract/problems';
+
+/** One text for each of the server's codes. `{{name}}` is filled from the refusal's details. */
+export const refusals = {
+  invalid_input: 'Something you entered is not valid. Check it and try again',
+  signed_out: 'You have been signed out. Sign in again to continue',
+  admin_only: 'Only an admin can do this',
+  not_found: 'This is no longer available',
+  key_reused: 'That was already sent. Check the result before you try again',
+  too_large: 'That is larger than the limit of {{megabytes}} MB',
+  too_many_requests: 'Too many attempts. Try again in {{seconds}} s',
+  server_error: 'Something went wrong. Try again',
+  unavailable: 'The server is not available right now. Try again shortly',
+
+  // Sign-in and account
+  wrong_credentials: 'Email or password is wrong',
+  deactivated: 'Your account has been deactivated. Talk to your gym admin',
+  locked: 'Too many failed sign-ins. Try again in {{minutes}} min',
+
+  // Staff
+  last_admin: 'Name another admin for {{gym}} first',
+
+  // Schedule
+  end_before_start: 'The end time must be after the start time',
+  too_long: 'A session can last at most 24 hours',
+  time_does_not_exist: '{{time}} does not exist on {{date}}, because the clocks change',
+  range_reversed: 'The last day must not be before the first',
+  range_too_long: 'The period can be at most {{days}} days',
+  range_in_past: 'That period has already ended',
+  too_many_sessions: 'At most {{limit}} sessions can be saved at once',
+  not_your_session: 'Only the coach of the session can do this',
+  not_qualified: 'You do not have the concept of this session',
+  own_swap: 'You cannot take your own swap. Withdraw it instead',
+  already_taken: 'Already taken by {{name}}',
+  already_started: 'The session has already started',
+  session_cancelled: 'The session is cancelled',
+  swap_already_open: 'A swap is already requested for this session',
+  swap_ended: 'That swap request is no longer open',
+  overlap: 'You already lead a session at that time',
+  coach_unavailable: 'That coach is not an active member of the gym',
+
+  // Timetable import
+
+  // Plans
+  plan_deleted: 'The plan has been deleted',
+
+  // Chat
+} satisfies Record<ProblemCode, string>;

@@ -1,0 +1,16 @@
+import type { dates as english } from '../en/dates';
+
+export const dates: typeof english = {
+  today: 'Idag',
+  tomorrow: 'Imorgon',
+  yesterday: 'Igår',
+  week: 'Vecka {{number}}',
+  minutes: '{{minutes}} min',
+  hours: '{{hours}} tim',
+  hoursAndMinutes: '{{hours}} tim {{minutes}} min',
+  days_one: '{{count}} dag',
+  days_other: '{{count}} dagar',
+  now: 'Nu',
+  ahead: 'Om {{span}}',
+  ago: '{{span}} sedan',
+};

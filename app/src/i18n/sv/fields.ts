@@ -1,0 +1,14 @@
+import type { fields as english } from '../en/fields';
+
+export const fields: typeof english = {
+  required: 'Fyll i det här fältet',
+  choose: 'Välj ett alternativ',
+  tooShort: 'Använd minst {{limit}} tecken',
+  tooLong: 'Använd högst {{limit}} tecken',
+  tooSmall: 'Måste vara minst {{limit}}',
+  tooBig: 'Får vara högst {{limit}}',
+  tooFew: 'Minst {{limit}} behövs',
+  tooMany: 'Högst {{limit}} är tillåtna',
+  email: 'Ange en e-postadress, till exempel maja@example.com',
+  invalid: 'Det här är inte giltigt',
+};

@@ -1,0 +1,31 @@
+import type { frame as english } from '../en/frame';
+
+export const frame: typeof english = {
+  needsConnection: 'Kräver anslutning',
+  timedOut: 'Servern svarade inte i tid. Försök igen',
+  formerCoach: 'Tidigare instruktör',
+  unknownConcept: 'Pass',
+  admin: 'Admin',
+  accountHint: 'Namn, språk, lösenord',
+  mainMenu: 'Huvudmeny',
+  tryAgain: 'Försök igen',
+  notStored: {
+    title: 'Inte sparat på den här enheten',
+    text: 'Det visas så fort du är ansluten igen.',
+  },
+  gone: {
+    title: 'Det här finns inte längre',
+    text: 'Det kan ha tagits bort eller höra till ett gym som du inte tillhör.',
+  },
+  leave: {
+    title: 'Släng ändringarna?',
+    text: 'Det du har ändrat är inte sparat.',
+    discard: 'Släng',
+    stay: 'Fortsätt redigera',
+  },
+  crash: {
+    title: 'Något gick fel',
+    text: 'Inget som du har sparat har försvunnit.',
+    restart: 'Börja om',
+  },
+};

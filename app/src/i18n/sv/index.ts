@@ -1,0 +1,6 @@
+export { dates } from './dates';
+export { fields } from './fields';
+export { frame } from './frame';
+export { refusals } from './refusals';
+export { signIn } from './signIn';
+export { titles } from './titles';

@@ -1,0 +1,47 @@
+import type { refusals as english } from '../en/refusals';
+
+export const refusals: typeof english = {
+  invalid_input: 'Något du har fyllt i stämmer inte. Kontrollera och försök igen',
+  signed_out: 'Du har loggats ut. Logga in igen för att fortsätta',
+  admin_only: 'Bara en admin kan göra det här',
+  not_found: 'Det här finns inte längre',
+  key_reused: 'Det här har redan skickats. Kontrollera resultatet innan du försöker igen',
+  too_large: 'Det är större än gränsen på {{megabytes}} MB',
+  too_many_requests: 'För många försök. Försök igen om {{seconds}} s',
+  server_error: 'Något gick fel. Försök igen',
+  unavailable: 'Servern går inte att nå just nu. Försök igen om en stund',
+
+  // Sign-in and account
+  wrong_credentials: 'Fel e-post eller lösenord',
+  deactivated: 'Ditt konto har inaktiverats. Prata med gymmets admin',
+  locked: 'För många misslyckade inloggningar. Försök igen om {{minutes}} min',
+
+  // Staff
+  last_admin: 'Utse en annan admin för {{gym}} först',
+
+  // Schedule
+  end_before_start: 'Sluttiden måste vara efter starttiden',
+  too_long: 'Ett pass kan vara högst 24 timmar',
+  time_does_not_exist: '{{time}} finns inte {{date}}, eftersom klockan ställs om',
+  range_reversed: 'Sista dagen kan inte vara före den första',
+  range_too_long: 'Perioden kan vara högst {{days}} dagar',
+  range_in_past: 'Perioden har redan passerat',
+  too_many_sessions: 'Högst {{limit}} pass kan sparas åt gången',
+  not_your_session: 'Bara passets instruktör kan göra det här',
+  not_qualified: 'Du har inte passets koncept',
+  own_swap: 'Du kan inte ta ditt eget pass. Dra tillbaka förfrågan i stället',
+  already_taken: 'Redan taget av {{name}}',
+  already_started: 'Passet har redan börjat',
+  session_cancelled: 'Passet är inställt',
+  swap_already_open: 'Det finns redan en vikarieförfrågan för passet',
+  swap_ended: 'Vikarieförfrågan är inte längre öppen',
+  overlap: 'Du leder redan ett pass vid den tiden',
+  coach_unavailable: 'Instruktören är inte aktiv på gymmet',
+
+  // Timetable import
+
+  // Plans
+  plan_deleted: 'Passupplägget har tagits bort',
+
+  // Chat
+};
