@@ -1,0 +1,21 @@
+import { build } from 'esbuild';
+import manifest from '../../package.json';
+import { packageRoot } from '../../server/src/platform/paths';
+
+/** Bundles the server with the contract. Its libraries stay in node_modules. */
+export async function bundleServer(folder: string): Promise<void> {
+  await build({
+    absWorkingDir: packageRoot,
+    entryPoints: {
+      cli: 'server/src/cli.ts',
+      engine: 'server/src/platform/database/embedded/engine.ts',
+    },
+    outdir: folder,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: Object.keys(manifest.dependencies),
+    logLevel: 'silent',
+  });
+}

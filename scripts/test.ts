@@ -1,0 +1,34 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { findChromium } from '../dev/chromium';
+import { findPostgres } from '../dev/postgres';
+import { packageRoot } from '../server/src/platform/paths';
+import { CHECKS, REPORTS, SUITES, type Check, type Tally } from './checks/list';
+import { runSideBySide, runSuite } from './checks/runChecks';
+
+const quick = process.argv.includes('--quick');
+const isWanted = (check: Check): boolean => check.quick || !quick;
+
+// A missing tool is named now, and not after minutes of other checks.
+try {
+  findPostgres();
+  if (!quick) findChromium();
+} catch (error) {
+  console.error((error as Error).message);
+  process.exit(1);
+}
+
+await mkdir(join(packageRoot, REPORTS), { recursive: true });
+const checks = CHECKS.filter(isWanted);
+console.log(`── ${checks.map(({ name }) => name).join(', ')}`);
+const outcomes = await runSideBySide(checks);
+for (const suite of SUITES.filter(isWanted)) outcomes.push(await runSuite(suite));
+
+console.log('\n── Summary');
+for (const { name, passed, failed, seconds } of outcomes) {
+  const score = `${passed}/${passed + failed}`;
+  console.log(`${failed ? '✗' : '✓'} ${name.padEnd(36)}${score.padStart(10)}  ${seconds} s`);
+}
+const total = (key: keyof Tally): number => outcomes.reduce((sum, each) => sum + each[key], 0);
+console.log(`\n${total('passed')} passed, ${total('failed')} failed`);
+process.exitCode = total('failed') > 0 ? 1 : 0;
