@@ -35,6 +35,7 @@ export const textStyles = {
   title: { fontFamily: fonts.heading, fontSize: 22, lineHeight: 27 },
   heading: { fontFamily: fonts.heading, fontSize: 18, lineHeight: 22 },
   initials: { fontFamily: fonts.heading, fontSize: 14, lineHeight: 18 },
+  lead: { fontFamily: fonts.medium, fontSize: 17, lineHeight: 23 },
   input: { fontFamily: fonts.regular, fontSize: 16 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },
   medium: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 20 },

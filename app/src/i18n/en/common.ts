@@ -1,4 +1,6 @@
 export const common = {
+  /** Both languages use the 24-hour clock and start the week on Monday. */
+  locale: 'en-GB',
   appName: 'Inhopp',
   tagline: 'Every class has a coach.',
   save: 'Save',

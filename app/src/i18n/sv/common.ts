@@ -1,6 +1,7 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
+  locale: 'sv-SE',
   appName: 'Inhopp',
   tagline: 'Varje pass har en instruktör.',
   save: 'Spara',

@@ -1,0 +1,69 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useWideLayout } from '@/hooks/useWideLayout';
+import { gradients } from '@/theme';
+import { Card } from '../Card';
+import { KeyboardSafe } from '../KeyboardSafe';
+import { Mark } from '../Mark';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { styles } from './styles';
+
+interface Props {
+  /** The card's heading. */
+  title?: string;
+  /** Stands in the top corner, as the language switch does. */
+  corner?: ReactNode;
+  children: ReactNode;
+}
+
+/** The page of every screen before sign-in: a white card on the gradient. */
+export function BrandBackdrop({ title, corner, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const wide = useWideLayout();
+  const insets = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() };
+
+  return (
+    <LinearGradient {...gradients.brand} role="main" style={styles.page}>
+      <StatusBar style="light" />
+      <View style={[styles.bubble, styles.upper]} />
+      <View style={[styles.bubble, styles.lower]} />
+      <KeyboardSafe>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[insets, wide && styles.centred]}
+        >
+          <Stack gap="md" style={styles.column}>
+            <Row align="start" justify="between">
+              <View style={styles.tile}>
+                <Mark size="lg" />
+              </View>
+              {corner}
+            </Row>
+            <View style={styles.name}>
+              <Text variant="brand" tone="inverse" heading={1}>
+                {t('common.appName')}
+              </Text>
+              <Text variant="lead" tone="inverse">
+                {t('common.tagline')}
+              </Text>
+            </View>
+            <Card padding="lg" gap="md">
+              {!!title && (
+                <Text variant="title" heading={2}>
+                  {title}
+                </Text>
+              )}
+              {children}
+            </Card>
+          </Stack>
+        </ScrollView>
+      </KeyboardSafe>
+    </LinearGradient>
+  );
+}

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { colors, hues, radii, sizes, spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  target: {
+    minHeight: sizes.touch,
+    maxWidth: '100%',
+    flexShrink: 1,
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs + spacing.xxs,
+    minHeight: sizes.chip,
+    minWidth: sizes.touch,
+    paddingHorizontal: spacing.list + spacing.xxs,
+    borderRadius: radii.round,
+    backgroundColor: colors.well,
+  },
+  white: { backgroundColor: colors.surface },
+  selected: { backgroundColor: hues.blue.fill },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { styles } from './styles';
+
+export interface FieldProps {
+  label: string;
+  /** Leaves the label to screen readers. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string | null;
+  /** Shares a row's width with the fields beside it. */
+  grow?: boolean;
+}
+
+interface Props extends FieldProps {
+  counter?: string;
+  /** Lets the control point to its hint or error. */
+  noteId?: string;
+  children: ReactNode;
+}
+
+/** The outlined box of a field. */
+export function fieldBox(state: {
+  focused?: boolean;
+  invalid?: boolean;
+  disabled?: boolean;
+}): StyleProp<ViewStyle> {
+  return [
+    styles.box,
+    state.disabled && styles.disabled,
+    state.focused && styles.focused,
+    state.invalid && styles.invalid,
+  ];
+}
+
+/** Sets a label above a control, and its hint or error below. */
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  grow,
+  counter,
+  noteId,
+  children,
+}: Props): ReactElement {
+  const note = error || hint;
+
+  return (
+    <Stack gap="xs" grow={grow}>
+      {!hideLabel && (
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+      )}
+      {children}
+      {!!(note || counter) && (
+        <Row align="start">
+          <Text
+            key={error ? 'error' : 'hint'}
+            id={noteId}
+            role={error ? 'alert' : undefined}
+            aria-live={error ? 'assertive' : undefined}
+            variant="caption"
+            tone={error ? 'red' : 'muted'}
+            grow
+          >
+            {note}
+          </Text>
+          {!!counter && (
+            <Text variant="caption" tone="muted">
+              {counter}
+            </Text>
+          )}
+        </Row>
+      )}
+    </Stack>
+  );
+}

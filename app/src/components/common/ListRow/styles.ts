@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { radii, sizes, spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.list,
+    minHeight: sizes.field,
+    paddingVertical: spacing.xs + spacing.xxs,
+    borderRadius: radii.sm,
+  },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
+  texts: { flexGrow: 1, flexBasis: '45%' },
+});

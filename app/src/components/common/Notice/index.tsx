@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { hues } from '@/theme';
+import { Icon, type GlyphName } from '../Icon';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { TextLink } from '../TextLink';
+import { styles } from './styles';
+
+export const noticeKinds = {
+  info: { hue: 'blue', icon: 'info' },
+  success: { hue: 'green', icon: 'check-circle' },
+  warning: { hue: 'yellow', icon: 'warning' },
+  error: { hue: 'red', icon: 'error' },
+  swap: { hue: 'orange', icon: 'swap' },
+  neutral: { hue: 'grey', icon: 'info' },
+} as const;
+
+interface Props {
+  kind?: keyof typeof noticeKinds;
+  icon?: GlyphName;
+  title?: string;
+  text?: string;
+  action?: { label: string; onPress: () => void; disabled?: boolean };
+  children?: ReactNode;
+}
+
+export function Notice({
+  kind = 'info',
+  icon,
+  title,
+  text,
+  action,
+  children,
+}: Props): ReactElement {
+  const { tint, edge } = hues[noticeKinds[kind].hue];
+
+  return (
+    <Row
+      {...(kind === 'error' && { role: 'alert', 'aria-live': 'assertive' })}
+      gap="sm"
+      align="start"
+      style={[styles.notice, { backgroundColor: tint }]}
+    >
+      <Icon name={icon ?? noticeKinds[kind].icon} color={edge} />
+      <Stack gap="xxs" grow>
+        {!!title && (
+          <Text variant="strong" color={edge}>
+            {title}
+          </Text>
+        )}
+        {!!text && <Text color={edge}>{text}</Text>}
+        {children}
+        {action && <TextLink {...action} icon="arrow-right" color={edge} style={styles.action} />}
+      </Stack>
+    </Row>
+  );
+}

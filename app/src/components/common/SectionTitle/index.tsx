@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Row } from '../Stack';
+import { Text, type Tone } from '../Text';
+import { styles } from './styles';
+
+interface Props {
+  title: string;
+  tone?: Tone;
+  /** Muted text after the title, such as the date after "Today". */
+  detail?: string;
+  /** Follows the title, such as a pill. */
+  badge?: ReactNode;
+  /** Stands at the far end, such as a link. */
+  action?: ReactNode;
+}
+
+export function SectionTitle({ title, tone, detail, badge, action }: Props): ReactElement {
+  return (
+    <Row style={styles.section}>
+      <Row gap="none" align={badge ? 'center' : 'baseline'} wrap grow style={styles.texts}>
+        <Text variant="heading" tone={tone} heading={2}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        )}
+        {badge}
+      </Row>
+      {!!action && <Row style={styles.action}>{action}</Row>}
+    </Row>
+  );
+}

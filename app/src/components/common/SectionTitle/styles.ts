@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  section: { paddingTop: spacing.xs },
+  texts: { columnGap: spacing.sm },
+  // The link's touch target reaches into the gaps, so that it does not make the row taller.
+  action: { marginVertical: -spacing.list },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { colors, hues, radii, sizes, spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  // Segments that do not fit move to a second line, so no label is ever cut.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.well,
+  },
+  target: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: sizes.touch + spacing.xxs,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minWidth: sizes.touch + spacing.md,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+  },
+  selected: { backgroundColor: hues.blue.fill },
+});

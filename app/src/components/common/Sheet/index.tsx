@@ -1,0 +1,128 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Platform, Pressable, ScrollView, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useEntrance } from '@/hooks/useEntrance';
+import { useWideLayout } from '@/hooks/useWideLayout';
+import { spacing, type Hue } from '@/theme';
+import type { GlyphName } from '../Icon';
+import { IconButton } from '../IconButton';
+import { IconCircle } from '../IconCircle';
+import { KeyboardSafe } from '../KeyboardSafe';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { Layer } from './Layer';
+import { styles } from './styles';
+import { useSwipeDown } from './useSwipeDown';
+
+interface Props {
+  visible?: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  icon?: GlyphName;
+  hue?: Hue;
+  /** Buttons that stay in view under the content. */
+  footer?: ReactNode;
+  /** Turn off for content that scrolls by itself. */
+  scroll?: boolean;
+  /** Keeps its full height, so that it does not jump as a search narrows. */
+  tall?: boolean;
+  children?: ReactNode;
+}
+
+function Panel({
+  onClose,
+  title,
+  subtitle,
+  icon,
+  hue,
+  footer,
+  scroll = true,
+  tall,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const wide = useWideLayout();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  const { opacity, transform } = useEntrance(spacing.xxl);
+  const swipe = useSwipeDown(onClose);
+
+  // A field behind the sheet gives up the keyboard, while one inside may ask for it.
+  const [fieldBehind] = useState(
+    () => Platform.OS !== 'web' && TextInput.State.currentlyFocusedInput(),
+  );
+  useEffect(() => {
+    if (fieldBehind) fieldBehind.blur();
+  }, [fieldBehind]);
+
+  return (
+    <KeyboardSafe>
+      <Animated.View style={[styles.stage, wide && styles.centred, { marginTop: top, transform }]}>
+        <Animated.View
+          tabIndex={-1}
+          style={[
+            styles.panel,
+            wide ? styles.dialog : { paddingBottom: bottom },
+            tall && styles.tall,
+            swipe.style,
+          ]}
+        >
+          <View {...(!wide && swipe.handlers)} style={styles.header}>
+            {!wide && <View style={styles.grabber} />}
+            <Row>
+              {icon && <IconCircle icon={icon} hue={hue} />}
+              <Stack gap="none" grow>
+                <Text variant="title" heading={2}>
+                  {title}
+                </Text>
+                {!!subtitle && (
+                  <Text variant="caption" tone="muted">
+                    {subtitle}
+                  </Text>
+                )}
+              </Stack>
+              <IconButton
+                plain
+                hue="grey"
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </Row>
+          </View>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.fitted]}>{children}</View>
+          )}
+          {!!footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </Animated.View>
+      {/* Last in the tree, so that the focus starts in the panel. */}
+      <Animated.View aria-hidden style={[styles.scrim, { opacity }]}>
+        <Pressable tabIndex={-1} onPress={() => onClose()} style={styles.tall} />
+      </Animated.View>
+    </KeyboardSafe>
+  );
+}
+
+/** A bottom sheet, which becomes a centred dialog on a wide screen. */
+export function Sheet({ visible = true, ...panel }: Props): ReactElement | null {
+  if (!visible) return null;
+
+  return (
+    <Layer label={panel.title} onClose={() => panel.onClose()}>
+      <Panel {...panel} />
+    </Layer>
+  );
+}

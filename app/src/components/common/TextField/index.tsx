@@ -1,0 +1,89 @@
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { colors, type Hue } from '@/theme';
+import { Field, fieldBox, type FieldProps } from '../Field';
+import { Icon, type GlyphName } from '../Icon';
+import { IconButton } from '../IconButton';
+import { styles } from './styles';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
+  icon?: GlyphName;
+  /** The icon's colour. */
+  hue?: Hue;
+  /** Hides the text, and adds a button that shows it. */
+  password?: boolean;
+  /** Shows a counter as the text nears this length. Unlike `maxLength`, it cuts nothing off. */
+  limit?: number;
+  /** An icon button at the end of the box. */
+  trailing?: ReactNode;
+}
+
+const counterFrom = 0.75;
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  grow,
+  icon,
+  hue = 'grey',
+  password,
+  limit,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const noteId = useId();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const length = input.value?.length ?? 0;
+  const counter = limit && length >= limit * counterFrom ? `${length}/${limit}` : undefined;
+  const button = password ? (
+    <IconButton
+      plain
+      hue="grey"
+      icon={revealed ? 'eye-off' : 'eye'}
+      label={t(revealed ? 'common.conceal' : 'common.reveal')}
+      onPress={() => setRevealed(!revealed)}
+    />
+  ) : (
+    trailing
+  );
+
+  return (
+    <Field {...{ label, hideLabel, hint, error, grow, counter, noteId }}>
+      <View style={fieldBox({ focused, invalid: !!error, disabled: input.editable === false })}>
+        {icon && <Icon name={icon} tone={hue} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          aria-describedby={error || hint ? noteId : undefined}
+          accessibilityHint={error || hint}
+          placeholderTextColor={colors.muted}
+          {...(password && {
+            secureTextEntry: !revealed,
+            autoCapitalize: 'none',
+            autoCorrect: false,
+          })}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline, style]}
+        />
+        {!!button && <View style={styles.button}>{button}</View>}
+      </View>
+    </Field>
+  );
+}
