@@ -1,3 +1,4 @@
+export { common } from './common';
 export { dates } from './dates';
 export { fields } from './fields';
 export { frame } from './frame';
