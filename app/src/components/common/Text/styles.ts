@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, fonts } from '@/theme';
+import { colors, fonts, textStyles } from '@/theme';
 
 export const styles = StyleSheet.create({
   ...textStyles,
