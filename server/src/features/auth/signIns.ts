@@ -1,0 +1,27 @@
+import type { SignedIn } from '@inhopp/contract/auth';
+import type { User } from '@inhopp/contract/directory';
+import type { Transaction } from '../../platform/database/database';
+import { sql } from '../../platform/database/sql';
+import { digest, newToken } from '../../platform/secrets';
+import { userColumns } from '../directory/users';
+
+export async function startSignIn(tx: Transaction, userId: string): Promise<SignedIn> {
+  const token = newToken();
+  const user = await tx.one<User>(sql`
+    with sign_in as (insert into sign_ins (token_hash, user_id) values (${digest(token)}, ${userId}))
+    update users u set has_signed_in = true where u.id = ${userId} returning ${userColumns}`);
+  return { token, user };
+}
+
+/** Ends a user's sign-ins, all of them unless narrowed, and closes their sockets. */
+export async function endSignIns(
+  tx: Transaction,
+  userId: string,
+  { only, except }: { only?: string; except?: string } = {},
+): Promise<void> {
+  const signInIds = await tx.column<string>(sql`
+    delete from sign_ins
+    where user_id = ${userId} and id = coalesce(${only}, id) and id is distinct from ${except}
+    returning id`);
+  tx.signals.push({ kind: 'signedOut', userId, signInIds });
+}

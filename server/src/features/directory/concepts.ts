@@ -1,0 +1,39 @@
+import type { Concept } from '@inhopp/contract/directory';
+import type { Transaction } from '../../platform/database/database';
+import type { Queries } from '../../platform/database/queries';
+import { jsonb, sql } from '../../platform/database/sql';
+import { suggestLook } from './conceptLooks';
+
+/** A Concept, from `concepts`. */
+export const conceptColumns = sql`id, chain_id, name, color, icon, id as chat_channel_id`;
+
+type NewConcept = Pick<Concept, 'name'> & Partial<Pick<Concept, 'color' | 'icon'>>;
+
+export function conceptsOf(db: Queries, chainId: string): Promise<Concept[]> {
+  return db.all(sql`select ${conceptColumns} from concepts where chain_id = ${chainId}`);
+}
+
+/** Adds the concepts, each with its chat channel, and a look that suits its name if given none. */
+export async function addConcepts(
+  tx: Transaction,
+  chainId: string,
+  wanted: NewConcept[],
+): Promise<Concept[]> {
+  const { length: existing } = await conceptsOf(tx, chainId);
+  const rows = wanted.map(({ name, color, icon }, index) => {
+    const look = suggestLook(name, existing + index);
+    return { name, color: color ?? look.color, icon: icon ?? look.icon };
+  });
+  const concepts = await tx.all<Concept>(sql`
+    with concept as (
+      insert into concepts (chain_id, name, color, icon)
+      select ${chainId}, name, color, icon
+      from jsonb_to_recordset(${jsonb(rows)}) as wanted (name text, color text, icon text)
+      returning ${conceptColumns}
+    ), channel as (
+      insert into channels (id, chain_id, concept_id) select id, chain_id, id from concept
+    )
+    select * from concept`);
+  for (const concept of concepts) tx.publish({ chainId }, { type: 'concept_changed', concept });
+  return concepts;
+}

@@ -1,0 +1,25 @@
+import type { Gym } from '@inhopp/contract/directory';
+import type { Transaction } from '../../platform/database/database';
+import type { Queries } from '../../platform/database/queries';
+import { sql } from '../../platform/database/sql';
+
+export function gymsOf(db: Queries, chainId: string): Promise<Gym[]> {
+  return db.all(sql`select id, chain_id, name, timezone from gyms where chain_id = ${chainId}`);
+}
+
+/** Adds the gym with its chat channel. */
+export async function addGym(
+  tx: Transaction,
+  { chainId, name, timezone }: Omit<Gym, 'id'>,
+): Promise<Gym> {
+  const gym = await tx.one<Gym>(sql`
+    with gym as (
+      insert into gyms (chain_id, name, timezone) values (${chainId}, ${name}, ${timezone})
+      returning id, chain_id, name, timezone
+    ), channel as (
+      insert into channels (id, chain_id, gym_id) select id, chain_id, id from gym
+    )
+    select * from gym`);
+  tx.publish({ chainId }, { type: 'gym_changed', gym });
+  return gym;
+}

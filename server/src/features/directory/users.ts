@@ -1,0 +1,24 @@
+import type { User } from '@inhopp/contract/directory';
+import type { Transaction } from '../../platform/database/database';
+import type { Queries } from '../../platform/database/queries';
+import { sql } from '../../platform/database/sql';
+
+/** A User, from `users u`. */
+export const userColumns = sql`
+  u.id, u.email, u.name, u.language, u.chain_id, u.role, u.gym_ids, u.concept_ids, u.active,
+  u.created_at, u.has_signed_in, u.totp_secret is not null as two_step,
+  u.temporary_password_until is not null as password_is_temporary`;
+
+export function findUser(db: Queries, id: string): Promise<User | undefined> {
+  return db.optional(sql`select ${userColumns} from users u where u.id = ${id}`);
+}
+
+/** Call after any change to a user: it also rescopes their open sockets, or closes them. */
+export function publishUser(tx: Transaction, user: User): void {
+  tx.publish({ userIds: [user.id] }, { type: 'me_changed', user });
+}
+
+/** Tells the chain of a new or renamed colleague. */
+export function publishPerson(tx: Transaction, { id, name, chainId }: User): void {
+  tx.publish({ chainId }, { type: 'person_changed', person: { id, name } });
+}

@@ -1,0 +1,9 @@
+import type { Feature } from '../platform/feature';
+import { upkeep } from '../platform/upkeep';
+import { directory } from './directory/routes';
+
+export const features: Feature[] = [
+  // One a line, in alphabetical order.
+  directory,
+  upkeep,
+];

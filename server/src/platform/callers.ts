@@ -1,0 +1,46 @@
+import type { User } from '@inhopp/contract/directory';
+import type { Queries } from './database/queries';
+import { sql } from './database/sql';
+import { Problem } from './problem';
+import { digest } from './secrets';
+
+/** Who is acting, and all that they may reach. */
+export type Member = Pick<User, 'id' | 'chainId' | 'role' | 'gymIds' | 'conceptIds'>;
+
+export interface Caller extends Member {
+  signInId: string;
+  /** Changes with every write to the chain's schedule. */
+  scheduleVersion: string;
+}
+
+/** A sign-in ends after this long without use. */
+export const signInIdleLimit = sql`interval '90 days'`;
+
+const memberColumns = sql`u.id, u.chain_id, u.role, to_json(u.gym_ids) as gym_ids, to_json(u.concept_ids) as concept_ids`;
+
+export async function authenticate(db: Queries, authorization = ''): Promise<Caller> {
+  const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
+  if (!token) throw new Problem('signed_out');
+  const caller = await db.optional<Caller & { active: boolean; usedToday: boolean }>(sql`
+    select ${memberColumns}, u.active, s.id as sign_in_id, c.schedule_version,
+      s.used_at > now() - interval '1 day' as used_today
+    from sign_ins s join users u on u.id = s.user_id join chains c on c.id = u.chain_id
+    where s.token_hash = ${digest(token)} and s.used_at > now() - ${signInIdleLimit}`);
+  if (!caller) throw new Problem('signed_out');
+  if (!caller.active) throw new Problem('deactivated');
+  if (!caller.usedToday) {
+    await db.run(sql`update sign_ins set used_at = now() where id = ${caller.signInId}`);
+  }
+  return caller;
+}
+
+export function memberOfSignIn(db: Queries, signInId: string): Promise<Member | undefined> {
+  return db.optional(sql`
+    select ${memberColumns} from sign_ins s join users u on u.id = s.user_id
+    where s.id = ${signInId} and u.active`);
+}
+
+/** A gym outside the caller's own does not exist, as far as they can tell. */
+export function requireGym(caller: Member, gymId: string): void {
+  if (!caller.gymIds.includes(gymId)) throw new Problem('not_found');
+}

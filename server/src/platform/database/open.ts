@@ -1,0 +1,76 @@
+import { join } from 'node:path';
+import { runner } from 'node-pg-migrate';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Settings } from '../../settings';
+import { packageRoot } from '../paths';
+import { StartupError } from '../startupError';
+import { Bus } from './bus';
+import { Database } from './database';
+import { startEmbeddedDatabase } from './embedded';
+import { SharedBus } from './sharedBus';
+
+interface Connection {
+  pool: pg.Pool;
+  bus: Bus;
+  stop(): Promise<void>;
+}
+
+export interface OpenDatabase extends Omit<Connection, 'pool'> {
+  db: Database;
+}
+
+const oldestPostgres = 15;
+
+async function connectToPostgres(connectionString: string, log: Logger): Promise<Connection> {
+  const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const pool = new pg.Pool({ ...config, max: 10, idleTimeoutMillis: 300_000 });
+  // A lost connection fails the statement that meets it. Unheard, it would end the process.
+  pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
+  try {
+    const { rows } = await pool.query<{ fit: boolean }>(
+      `select current_setting('server_version_num')::int >= $1
+         and current_setting('server_encoding') = 'UTF8' as fit`,
+      [oldestPostgres * 10_000],
+    );
+    if (!rows[0]?.fit) throw new Error(`it must be PostgreSQL ${oldestPostgres} or later, in UTF8`);
+  } catch (error) {
+    await pool.end();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(`Cannot use the database in DATABASE_URL: ${message || code}`);
+  }
+  const bus = new SharedBus(config, log);
+  await bus.listen();
+  return { pool, bus, stop: () => bus.stop().then(() => pool.end()) };
+}
+
+async function migrate(pool: pg.Pool, log: Logger): Promise<void> {
+  const dbClient = await pool.connect();
+  try {
+    await runner({
+      dbClient,
+      dir: join(packageRoot, 'server', 'migrations'),
+      direction: 'up',
+      migrationsTable: 'migrations',
+      singleTransaction: true,
+      advisoryLockMode: 'wait',
+      log: (line) => log.trace(line),
+    });
+  } finally {
+    dbClient.release();
+  }
+}
+
+/** Connects to PostgreSQL, or starts the embedded database, and brings it up to date. */
+export async function openDatabase(settings: Settings, log: Logger): Promise<OpenDatabase> {
+  const { pool, bus, stop }: Connection = settings.DATABASE_URL
+    ? await connectToPostgres(settings.DATABASE_URL, log)
+    : { ...(await startEmbeddedDatabase(settings.DATA_DIR)), bus: new Bus() };
+  try {
+    await migrate(pool, log);
+  } catch (error) {
+    await stop();
+    throw new StartupError(`Cannot bring the database up to date: ${(error as Error).message}`);
+  }
+  return { db: new Database(pool, bus), bus, stop };
+}

@@ -1,0 +1,78 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Signal } from '../socket/signals';
+import { Bus } from './bus';
+
+// NOTIFY takes under 8,000 bytes.
+const pieces = /.{1,7900}/g;
+const retryMs = 500;
+const checkMs = 10_000;
+
+/**
+ * Carries signals between servers by LISTEN/NOTIFY. PostgreSQL delivers a transaction's
+ * notifications together and in order, so a long payload can travel in numbered pieces.
+ */
+export class SharedBus extends Bus {
+  override listening = false;
+  private listener?: pg.Client;
+  private timer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly connection: pg.ClientConfig,
+    private readonly log: Logger,
+  ) {
+    super();
+  }
+
+  override async commit(client: pg.PoolClient, signals: Signal[]): Promise<void> {
+    // Base64 needs no quoting, so the notifications and the commit share one round trip.
+    const payload =
+      signals.length > 0 ? Buffer.from(JSON.stringify(signals)).toString('base64') : '';
+    const notifications = (payload.match(pieces) ?? []).map(
+      (piece, index, all) => `notify inhopp, '${all.length - index - 1}:${piece}';`,
+    );
+    await client.query(`${notifications.join('')}commit`);
+  }
+
+  async listen(): Promise<void> {
+    const listener = new pg.Client({ ...this.connection, query_timeout: checkMs });
+    this.listener = listener;
+    let payload = '';
+    listener.on('notification', (notification) => {
+      const [piecesLeft, piece] = (notification.payload ?? '').split(':');
+      payload += piece;
+      if (piecesLeft !== '0') return;
+      const json = Buffer.from(payload, 'base64').toString();
+      payload = '';
+      this.emit('signals', JSON.parse(json) as Signal[]);
+    });
+    const lost = (error: unknown): void => this.replace(listener, error);
+    listener.on('error', lost);
+    try {
+      await listener.connect();
+      await listener.query('listen inhopp');
+    } catch (error) {
+      return lost(error);
+    }
+    if (this.listener !== listener) return;
+    this.listening = true;
+    // A connection that the network dropped in silence raises no error until it is used.
+    this.timer = setInterval(() => void listener.query('select').catch(lost), checkMs);
+  }
+
+  async stop(): Promise<void> {
+    const { listener } = this;
+    this.listener = undefined;
+    this.listening = false;
+    clearTimeout(this.timer);
+    await listener?.end();
+  }
+
+  private replace(listener: pg.Client, err: unknown): void {
+    if (this.listener !== listener) return;
+    if (this.listening) this.log.warn({ err }, 'Lost the database; reconnecting');
+    void this.stop();
+    this.emit('interrupted');
+    this.timer = setTimeout(() => void this.listen(), retryMs);
+  }
+}

@@ -1,0 +1,34 @@
+import type { CallSpec } from '@inhopp/contract/callSpec';
+import { limits } from '@inhopp/contract/limits';
+import express, { type Request, type Response } from 'express';
+import multer from 'multer';
+import { Problem } from '../problem';
+
+type BodyReader = (request: Request, response: Response) => Promise<void>;
+
+/** Reads a call's JSON or multipart body into `request.body` and `request.file`. */
+export function bodyReader({ uploadBytes }: CallSpec): BodyReader {
+  const bytes = uploadBytes ?? limits.bodyBytes;
+  const parser = uploadBytes
+    ? multer({
+        limits: { fileSize: bytes, files: 1, fields: 20, fieldSize: limits.bodyBytes },
+      }).single('file')
+    : // Whatever its content type: a body that was skipped would read as "use the defaults".
+      express.json({ limit: bytes, type: () => true });
+
+  function refusal(error: { code?: string; status?: number }): Problem {
+    if (error.status === 413 || error.code === 'LIMIT_FILE_SIZE') {
+      return new Problem('too_large', { megabytes: bytes / 1024 / 1024 });
+    }
+    const expected = uploadBytes ? 'multipart form data with one `file`' : 'a JSON object';
+    return new Problem('invalid_input', { reason: `the body must be ${expected}` });
+  }
+
+  return (request, response) =>
+    new Promise((resolve, reject) => {
+      parser(request, response, (error?: unknown) => {
+        if (error || (uploadBytes && !request.file)) reject(refusal(error ?? {}));
+        else resolve();
+      });
+    });
+}

@@ -1,0 +1,101 @@
+import {
+  calls,
+  type AnswerOf,
+  type CallKey,
+  type Calls,
+  type ParamsOf,
+  type ParsedBodyOf,
+  type ParsedQueryOf,
+} from '@inhopp/contract/calls';
+import type { CallSpec } from '@inhopp/contract/callSpec';
+import { id } from '@inhopp/contract/fields';
+import type { Request, Response } from 'express';
+import { authenticate, type Caller } from '../callers';
+import type { Transaction } from '../database/database';
+import { found, parseInput, Problem } from '../problem';
+import { digest } from '../secrets';
+import type { Services } from '../services';
+import { bodyReader } from './body';
+import { once } from './idempotency';
+import { toJsonText, type JsonText } from './jsonText';
+
+export interface CallContext<K extends CallKey> extends Services {
+  caller: Calls[K]['access'] extends 'public' ? undefined : Caller;
+  params: ParamsOf<K>;
+  query: ParsedQueryOf<K>;
+  body: ParsedBodyOf<K>;
+  file: Calls[K] extends { uploadBytes: number } ? Buffer : undefined;
+  request: Request;
+  response: Response;
+  /**
+   * The call's transaction. Where the call honours an Idempotency-Key, the result is stored and a
+   * repeat gets it back without running `work`, so the result must hold no secret.
+   */
+  transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+}
+
+type WriteContext<K extends CallKey> = Omit<CallContext<K>, 'db' | 'transact'> & {
+  tx: Transaction;
+};
+type Answer<K extends CallKey> = Calls[K] extends { download: string }
+  ? Buffer
+  : AnswerOf<K> | JsonText;
+
+export interface Route {
+  key: CallKey;
+  handle(services: Services, request: Request, response: Response): Promise<void>;
+}
+
+function respond(response: Response, spec: CallSpec, answer: unknown): void {
+  if (response.headersSent) return;
+  if (spec.download) response.type(spec.download).send(answer);
+  else if (!spec.answer) response.status(204).end();
+  else
+    response.setHeader('Content-Type', 'application/json; charset=utf-8').end(toJsonText(answer));
+}
+
+/** Serves one call of the contract: checks who is calling and what they sent, then answers. */
+export function route<K extends CallKey>(
+  key: K,
+  handler: (context: CallContext<K>) => Promise<Answer<K>>,
+): Route {
+  const spec: CallSpec = calls[key];
+  const readBody = bodyReader(spec);
+
+  async function handle(services: Services, request: Request, response: Response): Promise<void> {
+    const { db } = services;
+    const caller =
+      spec.access === 'public' ? undefined : await authenticate(db, request.headers.authorization);
+    if (spec.access === 'admin' && caller?.role !== 'admin') throw new Problem('admin_only');
+
+    const params: Record<string, string> = {};
+    for (const [name, value] of Object.entries(request.params)) {
+      params[name] = found(id.safeParse(value).data);
+    }
+    if (spec.body || spec.uploadBytes) await readBody(request, response);
+    const query = spec.query && parseInput(spec.query, request.query);
+    const body = spec.body && parseInput(spec.body, request.body ?? {});
+    const file = request.file?.buffer;
+
+    function transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+      const repeatKey = request.get('Idempotency-Key');
+      if (!spec.creates || !repeatKey || !caller) return db.transaction(work);
+      const requestHash = digest(JSON.stringify([params, body, file && digest(file)]));
+      const attempt = { userId: caller.id, call: key, key: repeatKey, requestHash };
+      return db.transaction((tx) => once(tx, attempt, work));
+    }
+
+    const context = { caller, params, query, body, file, request, response, transact, ...services };
+    respond(response, spec, await handler(context as CallContext<K>));
+  }
+
+  return { key, handle };
+}
+
+/** A route whose whole handler is one transaction. Slow work (hashing, mail) needs `route`. */
+export function writeRoute<K extends CallKey>(
+  key: K,
+  handler: (context: WriteContext<K>) => Promise<Answer<K>>,
+): Route {
+  return route(key, (context) => context.transact((tx) => handler({ tx, ...context })));
+}

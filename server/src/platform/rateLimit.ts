@@ -1,0 +1,32 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Database } from './database/database';
+import { rethrowOutage } from './database/queries';
+import { Problem } from './problem';
+import { digest } from './secrets';
+
+/** Counts one use by `who`, and refuses with 429 past the limit. Call it outside transactions. */
+export type RateLimit = (db: Database, who: string) => Promise<void>;
+
+/** A limit of so many uses in so many seconds, counted across all servers. */
+export function rateLimit(name: string, uses: number, seconds: number): RateLimit {
+  const limiters = new WeakMap<Database, RateLimiterPostgres>();
+  return async (db, who) => {
+    const limiter =
+      limiters.get(db) ??
+      new RateLimiterPostgres({
+        storeClient: db.pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+        keyPrefix: name,
+        points: uses,
+        duration: seconds,
+      });
+    limiters.set(db, limiter);
+    await limiter.consume(digest(who)).catch((refusal: unknown) => {
+      if (!(refusal instanceof RateLimiterRes)) rethrowOutage(refusal);
+      throw new Problem('too_many_requests', { seconds: Math.ceil(refusal.msBeforeNext / 1000) });
+    });
+  };
+}

@@ -1,0 +1,14 @@
+import type { Logger } from 'pino';
+import type { Settings } from '../settings';
+import type { Database } from './database/database';
+import type { Mailer } from './mail';
+
+export interface Services {
+  db: Database;
+  /** Null where the operator has set no SMTP_URL. */
+  mailer: Mailer | null;
+  log: Logger;
+  settings: Settings;
+  /** Where people reach this server, with no trailing slash. */
+  publicUrl: string;
+}

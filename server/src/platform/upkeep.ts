@@ -1,0 +1,27 @@
+import { signInIdleLimit } from './callers';
+import { sql } from './database/sql';
+import type { Feature } from './feature';
+import { route } from './http/route';
+import type { Services } from './services';
+import { issueTicket } from './socket/tickets';
+
+async function dropExpired({ db }: Services): Promise<void> {
+  await db.run(sql`delete from socket_tickets where expires_at < now()`);
+  await db.run(sql`delete from idempotency_keys where created_at < now() - interval '1 day'`);
+  await db.run(sql`delete from rate_limits where expire < ${Date.now()}`);
+  await db.run(sql`delete from sign_ins where used_at < now() - ${signInIdleLimit}`);
+}
+
+/** The platform's own calls, frames and chores. */
+export const upkeep: Feature = {
+  routes: [
+    route('GET /health', async ({ db }) => {
+      await db.run(sql`select 1`);
+    }),
+    route('POST /auth/socket-ticket', async ({ db, caller }) => ({
+      token: await issueTicket(db, caller.signInId),
+    })),
+  ],
+  frames: { ping: async ({ reply }) => reply({ type: 'pong' }) },
+  chores: [{ name: 'drop expired rows', everySeconds: 600, run: dropExpired }],
+};

@@ -1,0 +1,81 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import type { DestinationStream } from 'pino';
+import { features } from './features';
+import { startChores } from './platform/chores';
+import type { Database } from './platform/database/database';
+import { openDatabase } from './platform/database/open';
+import { createApp } from './platform/http/createApp';
+import { createLog } from './platform/log';
+import { createMailer } from './platform/mail';
+import type { Services } from './platform/services';
+import type { FrameHandlers } from './platform/socket/frames';
+import { serveSockets } from './platform/socket/serveSockets';
+import { StartupError } from './platform/startupError';
+import type { Settings } from './settings';
+
+export interface RunningServer {
+  url: string;
+  publicUrl: string;
+  database: Database;
+  /** Lets calls under way finish, then closes everything. */
+  stop(): Promise<void>;
+}
+
+const drainMs = 10_000;
+// Longer than a proxy keeps an idle connection, so that it never reuses one as we close it.
+const keepAliveTimeout = 125_000;
+
+async function listen(http: Server, { HOST, PORT }: Settings): Promise<string> {
+  await once(http.listen(PORT, HOST), 'listening').catch(({ code }: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      code === 'EADDRINUSE'
+        ? `Port ${PORT} is already in use. Stop the program that has it, or set PORT to another`
+        : `Cannot listen on HOST ${HOST} and PORT ${PORT} (${code})`,
+    );
+  });
+  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${(http.address() as AddressInfo).port}`;
+}
+
+async function drain(http: Server): Promise<void> {
+  const sweep = setInterval(() => http.closeIdleConnections(), 20);
+  const deadline = setTimeout(() => http.closeAllConnections(), drainMs);
+  http.prependListener('request', (_request, response) =>
+    response.setHeader('Connection', 'close'),
+  );
+  await once(http.close(), 'close');
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+export async function startServer(
+  settings: Settings,
+  logTo?: DestinationStream,
+): Promise<RunningServer> {
+  const log = createLog(settings.LOG_LEVEL, logTo);
+  const { db, bus, stop: closeDatabase } = await openDatabase(settings, log);
+  const http = createServer({ keepAliveTimeout });
+  const url = await listen(http, settings).catch(async (error: unknown) => {
+    await closeDatabase();
+    throw error;
+  });
+  const publicUrl = settings.PUBLIC_URL ?? url;
+  const services: Services = { db, log, settings, publicUrl, mailer: createMailer(settings) };
+
+  const routes = features.flatMap((feature) => feature.routes);
+  const frames: FrameHandlers = Object.assign({}, ...features.map((feature) => feature.frames));
+  const chores = features.flatMap((feature) => feature.chores ?? []);
+  http.on('request', createApp(routes, services));
+  const closeSockets = serveSockets(http, bus, frames, services);
+  const stopChores = startChores(chores, services);
+
+  async function stop(): Promise<void> {
+    closeSockets();
+    await Promise.all([drain(http), stopChores()]);
+    await closeDatabase();
+  }
+
+  return { url, publicUrl, database: db, stop };
+}

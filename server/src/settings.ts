@@ -1,0 +1,64 @@
+import { resolve } from 'node:path';
+import envPaths from 'env-paths';
+import express from 'express';
+import { z } from 'zod';
+import { StartupError } from './platform/startupError';
+
+const address = (protocol: RegExp, example: string): z.ZodString =>
+  z
+    .string()
+    .refine(
+      (value) => URL.canParse(value) && protocol.test(value),
+      `must be an address such as ${example}`,
+    );
+
+function expressTrusts(proxies: string | number): boolean {
+  try {
+    express().set('trust proxy', proxies);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const badPort = 'must be a number from 0 to 65535';
+
+const settingsSchema = z.object({
+  PORT: z.coerce.number(badPort).int(badPort).min(0, badPort).max(65_535, badPort).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: address(/^https?:\/\/[^/?#]+\/?$/, 'https://inhopp.example.com')
+    .transform((value) => new URL(value).origin)
+    .optional(),
+  DATA_DIR: z
+    .string()
+    .default(() => envPaths('inhopp', { suffix: '' }).data)
+    .transform((folder) => resolve(folder)),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:password@host/inhopp')
+    .optional(),
+  SMTP_URL: address(/^smtps?:\/\//, 'smtps://user:password@mail.example.com').optional(),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'must be an email address').optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((value) => (/^\d+$/.test(value) ? Number(value) : value))
+    .refine(expressTrusts, 'must be a number of proxies, or their addresses, such as loopback')
+    .optional(),
+  LOG_LEVEL: z
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    )
+    .default('info'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  const { data, error } = settingsSchema.safeParse(given);
+  if (data) return data;
+  throw new StartupError(
+    error.issues.map(({ path, message }) => `${path.join()} ${message}`).join('; '),
+  );
+}

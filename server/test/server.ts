@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { afterAll, beforeAll, expect, inject } from 'vitest';
+import { startServer, type RunningServer } from '../src/server';
+import { readSettings } from '../src/settings';
+import { Client, secretsSeen } from './client';
+
+type Env = Record<string, string>;
+
+/** Settings for an empty database of the kind that this test project runs on. */
+export async function freshDatabase(): Promise<Env> {
+  const DATA_DIR = await mkdtemp(join(tmpdir(), 'inhopp-test-'));
+  const postgresUrl = inject('postgresUrl');
+  if (!postgresUrl) return { DATA_DIR };
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const client = new pg.Client(postgresUrl);
+  await client.connect();
+  await client.query(`create database ${name}`);
+  await client.end();
+  return { DATA_DIR, DATABASE_URL: Object.assign(new URL(postgresUrl), { pathname: name }).href };
+}
+
+export class TestServer {
+  env: Env = {};
+  logs: string[] = [];
+  private running?: RunningServer;
+
+  get url() {
+    return this.running!.url;
+  }
+
+  get db() {
+    return this.running!.database;
+  }
+
+  /** Calls with that token, or with none. */
+  client(token?: string) {
+    return new Client(this, token);
+  }
+
+  async start(env = this.env) {
+    this.env = env;
+    const settings = readSettings({ PORT: '0', LOG_LEVEL: 'debug', ...env });
+    this.running = await startServer(settings, { write: (line) => this.logs.push(line) });
+    return this;
+  }
+
+  async stop() {
+    await this.running?.stop();
+    this.running = undefined;
+  }
+}
+
+/** A real server on a database of its own, for the tests of one file. */
+export function useServer(extraEnv: () => Env | Promise<Env> = () => ({})) {
+  const server = new TestServer();
+  beforeAll(async () => {
+    await server.start({ ...(await freshDatabase()), ...(await extraEnv()) });
+  });
+  afterAll(async () => {
+    await server.stop();
+    await rm(server.env.DATA_DIR, { recursive: true, force: true });
+    const logs = server.logs.join('');
+    expect(
+      [...secretsSeen].filter((secret) => logs.includes(secret)),
+      'secrets in the log',
+    ).toEqual([]);
+    expect(server.logs.filter((line) => line.includes('went wrong on the server'))).toEqual([]);
+  });
+  return server;
+}
