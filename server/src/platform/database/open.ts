@@ -62,10 +62,14 @@ async function migrate(pool: pg.Pool, log: Logger): Promise<void> {
 }
 
 /** Connects to PostgreSQL, or starts the embedded database, and brings it up to date. */
-export async function openDatabase(settings: Settings, log: Logger): Promise<OpenDatabase> {
+export async function openDatabase(
+  settings: Settings,
+  log: Logger,
+  openEmbedded: typeof startEmbeddedDatabase = startEmbeddedDatabase,
+): Promise<OpenDatabase> {
   const { pool, bus, stop }: Connection = settings.DATABASE_URL
     ? await connectToPostgres(settings.DATABASE_URL, log)
-    : { ...(await startEmbeddedDatabase(settings.DATA_DIR)), bus: new Bus() };
+    : { ...(await openEmbedded(settings.DATA_DIR)), bus: new Bus() };
   try {
     await migrate(pool, log);
   } catch (error) {
