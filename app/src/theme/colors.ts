@@ -33,7 +33,7 @@ export const colors = {
 export const gradients = {
   brand: {
     colors: ['#0A66C2', hues.blue.fill, '#1AAFD8', hues.green.bright],
-    locations: [0, 0.34, 0.64, 1],
+    locations: [0, 0.42, 0.68, 1],
     start: { x: 0.2, y: 0 },
     end: { x: 0.8, y: 1 },
   },

@@ -37,7 +37,13 @@ export const sizes = {
 
 export type Scale = keyof typeof sizes.icon;
 
-export const layout = { wideFrom: 1000, column: 720, dialog: 480, rail: 200 } as const;
+export const layout = {
+  narrowBelow: 360,
+  wideFrom: 1000,
+  column: 720,
+  dialog: 480,
+  rail: 200,
+} as const;
 
 export const shadows = {
   card: { boxShadow: '0 3px 12px rgba(137, 147, 164, 0.12)' },

@@ -13,13 +13,15 @@ export const italicFontFiles = {
   Nunito_800ExtraBold_Italic: require('../../assets/fonts/Nunito_800ExtraBold_Italic.ttf'),
 };
 
+type FontName = keyof typeof fontFiles | keyof typeof italicFontFiles;
+
 // A browser would otherwise draw letters that the fonts lack in a serif.
-function family(name: keyof typeof fontFiles | keyof typeof italicFontFiles): string {
-  return Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name;
+function family(name: FontName, ...fallbacks: FontName[]): string {
+  return Platform.OS === 'web' ? [name, ...fallbacks, 'system-ui', 'sans-serif'].join(', ') : name;
 }
 
 export const fonts = {
-  heading: family('Fredoka_600SemiBold'),
+  heading: family('Fredoka_600SemiBold', 'Nunito_800ExtraBold'),
   regular: family('Nunito_400Regular'),
   medium: family('Nunito_600SemiBold'),
   bold: family('Nunito_800ExtraBold'),

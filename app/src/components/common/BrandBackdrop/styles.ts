@@ -18,7 +18,7 @@ export const styles = StyleSheet.create({
     maxWidth: layout.dialog,
     alignSelf: 'center',
     paddingHorizontal: spacing.md + spacing.xs,
-    paddingVertical: spacing.xxl,
+    paddingVertical: spacing.xl,
   },
   tile: {
     padding: spacing.sm + spacing.xxs,

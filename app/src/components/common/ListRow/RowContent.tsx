@@ -33,7 +33,7 @@ export function RowContent({
     <>
       {icon ? <IconCircle icon={icon} hue={hue} /> : leading}
       <View style={styles.middle}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, !!detail && styles.wrapping]}>
           <Text variant={bold ? 'strong' : 'medium'} tone={tone}>
             {title}
           </Text>

@@ -18,5 +18,7 @@ export const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xxs,
   },
-  texts: { flexGrow: 1, flexBasis: '45%' },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  // A long detail wraps before it pushes what trails it onto a line of its own.
+  wrapping: { flexBasis: '55%' },
 });

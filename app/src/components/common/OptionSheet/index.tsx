@@ -45,6 +45,8 @@ export function OptionSheet<T extends string | number | null>({
   const matches = options.filter(({ label, detail = '' }) =>
     `${label} ${detail}`.toLowerCase().includes(sought),
   );
+  // In a long list, the present choice would otherwise be out of sight.
+  if (searchable) matches.sort((a, b) => Number(b.value === value) - Number(a.value === value));
 
   function close(): void {
     setQuery('');

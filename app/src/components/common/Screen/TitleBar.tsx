@@ -34,7 +34,11 @@ export function TitleBar({ title, subtitle, onBack, actions }: TitleBarProps): R
           </Text>
         )}
       </Stack>
-      {actions}
+      {!!actions && (
+        <Row gap="xs" style={styles.actions}>
+          {actions}
+        </Row>
+      )}
     </Row>
   );
 }

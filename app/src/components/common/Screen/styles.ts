@@ -12,6 +12,7 @@ export const styles = StyleSheet.create({
   },
   ownHeader: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   titleBar: { minHeight: sizes.header, paddingVertical: spacing.xs },
+  actions: { maxWidth: '60%' },
   back: { marginLeft: -spacing.list },
   belowHeader: { gap: spacing.sm, paddingBottom: spacing.list },
   body: { flex: 1 },

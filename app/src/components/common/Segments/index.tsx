@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Hue } from '@/theme';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { layout, type Hue } from '@/theme';
 import { CountBadge } from '../CountBadge';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -23,6 +23,9 @@ export function Segments<T extends string>({
   onChange,
   style,
 }: Props<T>): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = width / fontScale < layout.narrowBelow;
+
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map(({ count = 0, hue = 'blue', ...option }) => {
@@ -33,7 +36,7 @@ export function Segments<T extends string>({
             role="radio"
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, cramped && option.label.includes(' ') && styles.twoLines]}
           >
             <View style={[styles.segment, selected && styles.selected]}>
               <Text variant="control" tone={selected ? 'inverse' : 'default'} align="center">

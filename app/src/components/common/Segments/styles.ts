@@ -18,6 +18,7 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
   },
+  twoLines: { flexBasis: '40%' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -17,7 +17,7 @@ export function Stack({ gap = 'list', align, justify, grow, style, ...rest }: Pr
     <View
       {...rest}
       style={[
-        { gap: spacing[gap] },
+        gap !== 'none' && { gap: spacing[gap] },
         align && alignments[align],
         justify && justifications[justify],
         grow && styles.grow,
