@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { accountCalls } from './account';
 import { authCalls } from './auth';
 import type { CallTable } from './callSpec';
+import { chatCalls } from './chat';
 import { directoryCalls } from './directory';
 import { notificationCalls } from './notifications';
 import { planningCalls } from './planning';
@@ -12,6 +13,7 @@ export const calls = {
   'GET /health': { summary: 'Answers once the database does', access: 'public' },
   ...accountCalls,
   ...authCalls,
+  ...chatCalls,
   ...directoryCalls,
   ...notificationCalls,
   ...planningCalls,

@@ -27,6 +27,10 @@ export const limits = {
   eventDescription: 2_000,
 
   messageText: 4_000,
+  messagesPerMinute: 600,
+  messagePage: 100,
+  changePage: 500,
+  imagesPerMinute: 60,
   imageBytes: 10 * 1024 * 1024,
   imagePixels: 50_000_000,
 

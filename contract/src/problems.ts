@@ -43,6 +43,11 @@ export const problems = {
   plan_deleted: [410, 'The plan has been deleted'],
 
   // Chat
+  not_an_image: [400, 'The file is not a JPEG, PNG or WebP image'],
+  not_your_message: [403, 'You can only delete your own messages'],
+  card_still_open: [409, 'An open swap request cannot be deleted. Withdraw it instead'],
+  image_gone: [410, 'That image is no longer available. Upload it again'],
+  too_many_pixels: [413, 'The image is larger than the limit of {megapixels} megapixels'],
 } as const satisfies Record<string, readonly [status: number, wording: string]>;
 
 export type ProblemCode = keyof typeof problems;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { chatFrameSchemas, type ChatEvent } from './chat';
 import type { DirectoryEvent } from './directory';
 import type { NotificationEvent } from './notifications';
 import type { ProblemBody } from './problems';
@@ -6,6 +7,7 @@ import type { SessionEvent } from './sessions';
 
 export const clientFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ping') }),
+  ...chatFrameSchemas,
 ]);
 export type ClientFrame = z.input<typeof clientFrameSchema>;
 export type ParsedFrame = z.output<typeof clientFrameSchema>;
@@ -16,6 +18,7 @@ export type ServerEvent =
   | { type: 'pong' }
   /** A refused frame, with that frame's `id` if it had one. */
   | ({ type: 'error'; id?: string } & ProblemBody)
+  | ChatEvent
   | DirectoryEvent
   | NotificationEvent
   | SessionEvent;

@@ -1,0 +1,74 @@
+import type { Message } from '@inhopp/contract/chat';
+import type { Member } from '../../platform/callers';
+import type { Transaction } from '../../platform/database/database';
+import type { Queries } from '../../platform/database/queries';
+import { sql, type Sql } from '../../platform/database/sql';
+import { found, Problem } from '../../platform/problem';
+import { advanceCounters, lockChannels } from './channelLock';
+import { hasMember } from './membership';
+import { messageColumns, publishMessage } from './messageRecord';
+
+/** `with` queries that empty the messages that meet the condition, and leave them in `written`. */
+const erasing = (which: Sql): Sql => sql`
+  chosen as (
+    select m.id, m.image_id,
+      c.last_seq + row_number() over (partition by c.id order by m.position) as seq
+    from messages m join channels c on c.id = m.channel_id
+    where ${which} and not m.erased
+  ), written as (
+    update messages m
+    set erased = true, text = '', image_id = null, swap_id = null, swap = null, seq = chosen.seq
+    from chosen where m.id = chosen.id returning m.*
+  ), dropped as (
+    delete from images where id in (select image_id from chosen)
+  ), ${advanceCounters}`;
+
+export async function eraseMessage(tx: Transaction, caller: Member, id: string): Promise<Message> {
+  const [locked] = await lockChannels(
+    tx,
+    sql`c.id = (select channel_id from messages where id = ${id}) and ${hasMember(caller.id)}`,
+  );
+  const channel = found(locked);
+  const message = await tx.one<Message>(
+    sql`select ${messageColumns} from messages m where m.id = ${id}`,
+  );
+  if (message.senderId !== caller.id && caller.role !== 'admin') {
+    throw new Problem('not_your_message');
+  }
+  if (message.swap?.status === 'open') throw new Problem('card_still_open');
+  if (message.erased) return message;
+
+  const erased = await tx.one<Message>(
+    sql`with ${erasing(sql`m.id = ${id}`)} select ${messageColumns} from written m`,
+  );
+  publishMessage(tx, channel, 'message', erased);
+  return erased;
+}
+
+/**
+ * Erases what a user wrote and uploaded. Their swap cards stay, as part of the schedule's record.
+ * The caller holds the chain's lock.
+ */
+export async function eraseMessagesOf(
+  tx: Transaction,
+  chainId: string,
+  userId: string,
+): Promise<void> {
+  // Every channel, so that a message on its way is either erased here or refused afterwards.
+  const channels = await lockChannels(tx, sql`c.chain_id = ${chainId}`);
+  const changedIds = await tx.column<string>(sql`
+    with ${erasing(sql`m.sender_id = ${userId} and m.swap_id is null`)}
+    select distinct channel_id from written`);
+  await tx.run(sql`delete from images where owner_id = ${userId}`);
+  await tx.run(sql`delete from channel_reads where user_id = ${userId}`);
+  for (const { id, audience } of channels) {
+    if (changedIds.includes(id)) tx.publish(audience, { type: 'channel_stale', channelId: id });
+  }
+}
+
+/** What a user has written, oldest first. */
+export function exportMessages(db: Queries, userId: string): Promise<Message[]> {
+  return db.all(sql`
+    select ${messageColumns} from messages m
+    where m.sender_id = ${userId} and not m.erased and m.swap_id is null order by m.created_at`);
+}
