@@ -34,6 +34,9 @@ export const limits = {
   imageBytes: 10 * 1024 * 1024,
   imagePixels: 50_000_000,
 
+  inboxPage: 50,
+  inboxDays: 90,
+
   timetableBytes: 5 * 1024 * 1024,
 
   bodyBytes: 1024 * 1024,

@@ -1,11 +1,14 @@
 import type { ServerEvent } from '@inhopp/contract/socket';
 import type pg from 'pg';
+import type { Job, JobQueue } from '../jobs/queue';
 import type { Audience, Signal } from '../socket/signals';
 import type { Bus } from './bus';
 import { Queries, rethrowOutage } from './queries';
 
 export class Transaction extends Queries {
   readonly signals: Signal[] = [];
+  /** Work for later, which is queued as part of the transaction. */
+  readonly jobs: Job[] = [];
 
   /** Sends the event to those sockets, on every server, if and when the transaction commits. */
   publish(to: Audience, event: ServerEvent): void {
@@ -17,6 +20,7 @@ export class Database extends Queries {
   constructor(
     readonly pool: pg.Pool,
     private readonly bus: Bus,
+    readonly queue: JobQueue,
   ) {
     super(pool);
   }
@@ -29,7 +33,9 @@ export class Database extends Queries {
       await client.query('begin').catch(rethrowOutage);
       const tx = new Transaction(client);
       const result = await work(tx);
+      if (tx.jobs.length > 0) await this.queue.add(client, tx.jobs).catch(rethrowOutage);
       await this.bus.commit(client, tx.signals).catch(rethrowOutage);
+      if (tx.jobs.length > 0) this.queue.emit('added');
       return result;
     } catch (error) {
       await client.query('rollback').catch(() => (broken = true));

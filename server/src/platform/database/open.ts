@@ -3,6 +3,7 @@ import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../../settings';
+import { JobQueue } from '../jobs/queue';
 import { packageRoot } from '../paths';
 import { StartupError } from '../startupError';
 import { Bus } from './bus';
@@ -70,11 +71,13 @@ export async function openDatabase(
   const { pool, bus, stop }: Connection = settings.DATABASE_URL
     ? await connectToPostgres(settings.DATABASE_URL, log)
     : { ...(await openEmbedded(settings.DATA_DIR)), bus: new Bus() };
+  const queue = new JobQueue(pool, log);
   try {
     await migrate(pool, log);
+    await queue.open();
   } catch (error) {
     await stop();
     throw new StartupError(`Cannot bring the database up to date: ${(error as Error).message}`);
   }
-  return { db: new Database(pool, bus), bus, stop };
+  return { db: new Database(pool, bus, queue), bus, stop: () => queue.close().then(stop) };
 }

@@ -1,0 +1,51 @@
+import { limits } from '@inhopp/contract/limits';
+import type { InboxNotice } from '@inhopp/contract/notifications';
+import type { Transaction } from '../../platform/database/database';
+import type { Queries } from '../../platform/database/queries';
+import { sql, type Sql } from '../../platform/database/sql';
+import { found } from '../../platform/problem';
+import type { Services } from '../../platform/services';
+
+/** An InboxNotice, from `notifications n`. */
+export const noticeJson = sql`json_build_object(
+  'id', n.id, 'kind', n.kind, 'actorId', n.actor_id, 'session', n.session, 'count', n.count,
+  'read', n.read, 'createdAt', iso(n.created_at))`;
+
+const positionOf = (userId: string, id: string): Sql =>
+  sql`select position from notifications where id = ${id} and user_id = ${userId}`;
+
+export function readInbox(db: Queries, userId: string, before?: string): Promise<InboxNotice[]> {
+  return db.column(sql`
+    select ${noticeJson} from notifications n
+    where n.user_id = ${userId} ${before ? sql`and n.position < (${positionOf(userId, before)})` : sql``}
+    order by n.position desc limit ${limits.inboxPage}`);
+}
+
+export function countUnread(db: Queries, userId: string): Promise<{ unread: number }> {
+  return db.one(
+    sql`select count(*) as unread from notifications where user_id = ${userId} and not read`,
+  );
+}
+
+/** "Mark all" names the newest that the user saw, so one that arrives meanwhile stays unread. */
+export async function markRead(
+  tx: Transaction,
+  userId: string,
+  id: string,
+  andOlder: boolean,
+): Promise<{ unread: number }> {
+  const { position } = found(await tx.optional<{ position: number }>(positionOf(userId, id)));
+  const ids = await tx.column<string>(sql`
+    update notifications set read = true
+    where user_id = ${userId} and not read and position between ${andOlder ? 0 : position} and ${position}
+    returning id`);
+  const { unread } = await countUnread(tx, userId);
+  if (ids.length > 0)
+    tx.publish({ userIds: [userId] }, { type: 'notifications_read', ids, unread });
+  return { unread };
+}
+
+export async function dropOldNotices({ db }: Services): Promise<void> {
+  await db.run(sql`
+    delete from notifications where created_at < now() - make_interval(days => ${limits.inboxDays})`);
+}

@@ -1,0 +1,37 @@
+import type { Language } from '@inhopp/contract/choices';
+import { wordNotice, type NoticeNames } from '@inhopp/contract/noticeWording';
+import type { InboxNotice, Push, PushSwitches } from '@inhopp/contract/notifications';
+import { sql, type Sql } from '../../platform/database/sql';
+import { phoneSignIns } from './devices';
+import { noticeJson } from './inbox';
+import { switchOf } from './prefs';
+
+/** A notice with all that it takes to push it. */
+export interface AddressedNotice extends NoticeNames {
+  notice: InboxNotice;
+  userId: string;
+  language: Language;
+  switches: PushSwitches | null;
+  signInIds: string[];
+}
+
+/** Selects an AddressedNotice for each of those rows of `notifications`. */
+export const addressed = (notifications: Sql): Sql => sql`
+  select ${noticeJson} as notice, n.user_id, u.language, array(${phoneSignIns}) as sign_in_ids,
+    (select to_json(p) from notification_prefs p where p.user_id = u.id) as switches,
+    (select name from users where id = n.actor_id) as actor,
+    (select name from concepts where id = (n.session ->> 'conceptId')::uuid) as concept,
+    (select to_json(g) from gyms g where id = (n.session ->> 'gymId')::uuid) as gym
+  from ${notifications} n join users u on u.id = n.user_id and u.active`;
+
+/** Undefined where the recipient has switched that kind off. */
+export function pushOfNotice(row: AddressedNotice): Push | undefined {
+  const { notice, userId, language, switches } = row;
+  const governing = switchOf[notice.kind];
+  if (governing && switches?.[governing] === false) return undefined;
+  return {
+    id: notice.id,
+    ...wordNotice(notice, row, { id: userId, language }),
+    subject: { notice },
+  };
+}

@@ -1,0 +1,43 @@
+import type { InboxNotice, NotificationPrefs, PushSwitches } from '@inhopp/contract/notifications';
+import type { Transaction } from '../../platform/database/database';
+import type { Queries } from '../../platform/database/queries';
+import { sql } from '../../platform/database/sql';
+
+/** The switch that stops each kind's push. News of the account's safety has none. */
+export const switchOf: Record<InboxNotice['kind'], keyof PushSwitches | null> = {
+  assigned: 'assigned',
+  unassigned: 'assigned',
+  moved: 'assigned',
+  cancelled: 'assigned',
+  swap_taken: 'swaps',
+  tagged: 'swaps',
+  coach_needed: 'swaps',
+  swap_reminder: 'swaps',
+  uncovered: 'swaps',
+  swap_expired: 'swaps',
+  coach_left: 'swaps',
+  two_step_off: null,
+};
+
+export async function readPrefs(db: Queries, userId: string): Promise<NotificationPrefs> {
+  const stored = await db.optional<NotificationPrefs>(sql`
+    select user_id, chat, swaps, assigned from notification_prefs where user_id = ${userId}`);
+  return stored ?? { userId, chat: true, swaps: true, assigned: true };
+}
+
+export async function changePrefs(
+  tx: Transaction,
+  userId: string,
+  { chat, swaps, assigned }: Partial<PushSwitches>,
+): Promise<NotificationPrefs> {
+  const prefs = await tx.one<NotificationPrefs>(sql`
+    insert into notification_prefs as p (user_id, chat, swaps, assigned)
+    values (${userId}, ${chat ?? true}, ${swaps ?? true}, ${assigned ?? true})
+    on conflict (user_id) do update set
+      chat = coalesce(${chat}, p.chat),
+      swaps = coalesce(${swaps}, p.swaps),
+      assigned = coalesce(${assigned}, p.assigned)
+    returning user_id, chat, swaps, assigned`);
+  tx.publish({ userIds: [userId] }, { type: 'notification_prefs_changed', prefs });
+  return prefs;
+}
