@@ -6,6 +6,7 @@ import { chatCalls } from './chat';
 import { directoryCalls } from './directory';
 import { notificationCalls } from './notifications';
 import { planningCalls } from './planning';
+import { planCalls } from './plans';
 import { sessionCalls } from './sessions';
 import { swapCalls } from './swaps';
 
@@ -16,6 +17,7 @@ export const calls = {
   ...chatCalls,
   ...directoryCalls,
   ...notificationCalls,
+  ...planCalls,
   ...planningCalls,
   ...sessionCalls,
   ...swapCalls,

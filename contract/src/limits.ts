@@ -21,6 +21,7 @@ export const limits = {
   blockTitle: 60,
   blockMinutes: 120,
   blockNotes: 5_000,
+  bankPage: 30,
 
   eventTitle: 100,
   eventPlace: 120,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { chatFrameSchemas, type ChatEvent } from './chat';
 import type { DirectoryEvent } from './directory';
 import type { NotificationEvent } from './notifications';
+import type { PlanEvent } from './plans';
 import type { ProblemBody } from './problems';
 import type { SessionEvent } from './sessions';
 
@@ -21,4 +22,5 @@ export type ServerEvent =
   | ChatEvent
   | DirectoryEvent
   | NotificationEvent
+  | PlanEvent
   | SessionEvent;

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import type { CallTable } from './callSpec';
+import { id, instant, line } from './fields';
+import { limits } from './limits';
+import { blockSchema, planSummarySchema } from './planContent';
+
+const blocksSchema = z.preprocess(
+  // One too many is enough to refuse, so a huge list is not checked block by block.
+  (blocks: z.input<typeof blockSchema>[]) =>
+    Array.isArray(blocks) ? blocks.slice(0, limits.blocks + 1) : blocks,
+  z
+    .array(blockSchema)
+    .min(1, 'A plan needs at least 1 block')
+    .max(limits.blocks, `A plan can have at most ${limits.blocks} blocks`),
+);
+
+/** What a coach fills in. */
+export const planFieldsSchema = z.object({
+  title: line(1, limits.planTitle),
+  conceptId: id,
+  format: line(0, limits.planFormat).default(''),
+  shared: z.boolean().default(false),
+  blocks: blocksSchema,
+});
+export type PlanFields = z.infer<typeof planFieldsSchema>;
+
+const planEditSchema = planFieldsSchema.extend({
+  updatedAt: instant.describe('When the edit was made. A time in the future counts as now'),
+  baseUpdatedAt: instant
+    .nullish()
+    .describe('The updatedAt of the version that was edited, as stored or as it was sent'),
+});
+export type PlanEdit = z.infer<typeof planEditSchema>;
+
+export const planSchema = planFieldsSchema
+  .extend({
+    id,
+    ownerId: id,
+    totalMinutes: z.int(),
+    copiedFromId: id.nullable(),
+    fromConflict: z.boolean().describe('It holds the loser of two edits, and is not saved since'),
+    updatedAt: instant.describe('Rises with every change'),
+  })
+  .meta({ id: 'Plan' });
+export type Plan = z.infer<typeof planSchema>;
+
+const savedPlanSchema = planSchema.extend({
+  conflictCopyId: id.nullable().describe('Where two edits conflicted: the copy with the loser'),
+});
+export type SavedPlan = z.infer<typeof savedPlanSchema>;
+
+const bankEntrySchema = planSchema
+  .pick({ id: true, ownerId: true, conceptId: true, totalMinutes: true, updatedAt: true })
+  .extend({ ...planSummarySchema.shape, ownerName: z.string() })
+  .meta({ id: 'BankEntry' });
+export type BankEntry = z.infer<typeof bankEntrySchema>;
+
+const bankSearchSchema = z.object({
+  concept: id.or(z.literal('')).optional(),
+  q: line(0, limits.planTitle).optional().describe('Part of the title, in any case'),
+  before: instant.optional().describe("For the next page: the last entry's updatedAt"),
+  beforeId: id.optional().describe("For the next page: the last entry's id"),
+});
+export type BankSearch = z.infer<typeof bankSearchSchema>;
+
+export const planCalls = {
+  'GET /plans': {
+    summary: 'My plans, last changed first',
+    access: 'member',
+    answer: z.array(planSchema),
+  },
+  'GET /plans/:id': {
+    summary: 'One of my plans, or one that is shared in my chain',
+    access: 'member',
+    answer: planSchema,
+  },
+  'PUT /plans/:id': {
+    summary:
+      'Save a plan; a new id creates one. Of two conflicting edits the newest wins, and the ' +
+      'other is kept as a private copy. Safe to repeat',
+    access: 'member',
+    body: planEditSchema,
+    answer: savedPlanSchema,
+  },
+  'DELETE /plans/:id': {
+    summary: 'Delete my plan for good, and detach it from future sessions. Safe to repeat',
+    access: 'member',
+  },
+  'POST /plans/:id/copy': {
+    summary: 'Take a private copy of a shared plan',
+    access: 'member',
+    answer: planSchema,
+    creates: true,
+  },
+  'GET /bank': {
+    summary: `The plans shared in my chain, last changed first, ${limits.bankPage} at a time`,
+    access: 'member',
+    query: bankSearchSchema,
+    answer: z.array(bankEntrySchema),
+  },
+} as const satisfies CallTable;
+
+/** Sent to the plan's owner. */
+export type PlanEvent = { type: 'plan_changed'; plan: Plan } | { type: 'plan_deleted'; id: string };

@@ -1,0 +1,117 @@
+import type { Plan, PlanFields, SavedPlan } from '@inhopp/contract/plans';
+import type { Member } from '../../platform/callers';
+import type { Transaction } from '../../platform/database/database';
+import type { Queries } from '../../platform/database/queries';
+import { jsonb, sql } from '../../platform/database/sql';
+import { searchable } from './bankSql';
+
+export type Owner = Pick<Member, 'id' | 'chainId'>;
+
+/** A row of `plans`. */
+export interface PlanRow extends Plan {
+  contentId: string;
+  sentUpdatedAt: string;
+}
+
+const planColumns = sql`
+  p.id, p.owner_id, p.concept_id, c.title, c.format, c.blocks, c.total_minutes, p.shared,
+  p.copied_from_id, p.from_conflict, p.updated_at`;
+const withContent = sql`plans p join plan_contents c on c.id = p.content_id`;
+
+export function plansOf(db: Queries, ownerId: string): Promise<Plan[]> {
+  return db.all(sql`
+    select ${planColumns} from ${withContent}
+    where p.owner_id = ${ownerId} order by p.updated_at desc, p.id`);
+}
+
+export function findReadablePlan(
+  db: Queries,
+  reader: Owner,
+  id: string,
+): Promise<Plan | undefined> {
+  return db.optional(sql`
+    select ${planColumns} from ${withContent}
+    where p.id = ${id} and p.chain_id = ${reader.chainId} and (p.shared or p.owner_id = ${reader.id})`);
+}
+
+/** Whoever owns it. */
+export function findPlanRow(db: Queries, id: string): Promise<PlanRow | undefined> {
+  return db.optional(sql`
+    select ${planColumns}, p.content_id, p.sent_updated_at from ${withContent} where p.id = ${id}`);
+}
+
+export async function addContent(
+  tx: Transaction,
+  ownerId: string,
+  { title, format, blocks }: PlanFields,
+): Promise<string> {
+  const minutes = blocks.map((block) => block.minutes);
+  const total = minutes.reduce((sum, length) => sum + length, 0);
+  const { id } = await tx.one<{ id: string }>(sql`
+    insert into plan_contents (owner_id, title, format, blocks, block_minutes, total_minutes)
+    values (${ownerId}, ${title}, ${format}, ${jsonb(blocks)}, ${minutes}, ${total})
+    returning id`);
+  return id;
+}
+
+/** For content that its plan has left. A session that started with it goes on holding it. */
+export async function dropContentUnlessHeld(tx: Transaction, id: string): Promise<void> {
+  await tx.run(sql`
+    delete from plan_contents c
+    where id = ${id} and not exists (select from sessions where plan_content_id = c.id)`);
+}
+
+/** Adds or replaces the owner's row. Returns nothing where the id is someone else's. */
+export function putPlanRow(
+  tx: Transaction,
+  owner: Owner,
+  row: Omit<PlanRow, 'ownerId' | 'totalMinutes'>,
+): Promise<Plan | undefined> {
+  return tx.optional(sql`
+    with p as (
+      insert into plans (
+        id, chain_id, owner_id, concept_id, content_id, shared, copied_from_id, from_conflict,
+        search_title, updated_at, sent_updated_at
+      ) values (
+        ${row.id}, ${owner.chainId}, ${owner.id}, ${row.conceptId}, ${row.contentId}, ${row.shared},
+        ${row.copiedFromId}, ${row.fromConflict}, ${searchable(row.title)}, ${row.updatedAt},
+        ${row.sentUpdatedAt}
+      )
+      on conflict (id) do update set
+        concept_id = excluded.concept_id, content_id = excluded.content_id,
+        shared = excluded.shared, from_conflict = excluded.from_conflict,
+        search_title = excluded.search_title, updated_at = excluded.updated_at,
+        sent_updated_at = excluded.sent_updated_at
+      where plans.owner_id = excluded.owner_id
+      returning *
+    )
+    select ${planColumns} from p join plan_contents c on c.id = p.content_id`);
+}
+
+export async function buryPlan(tx: Transaction, id: string): Promise<void> {
+  await tx.run(sql`
+    with gone as (delete from plans where id = ${id} returning id, owner_id)
+    insert into deleted_plans (id, owner_id) select id, owner_id from gone`);
+}
+
+export function findDeletedPlan(
+  db: Queries,
+  id: string,
+): Promise<Pick<Plan, 'ownerId'> | undefined> {
+  return db.optional(sql`select owner_id from deleted_plans where id = ${id}`);
+}
+
+export function findEdit(
+  db: Queries,
+  planId: string,
+  hash: string,
+): Promise<Pick<SavedPlan, 'conflictCopyId'> | undefined> {
+  return db.optional(sql`
+    select conflict_copy_id from plan_edits where plan_id = ${planId} and edit_hash = ${hash}`);
+}
+
+export async function recordEdit(tx: Transaction, saved: SavedPlan, hash: string): Promise<void> {
+  await tx.run(sql`
+    insert into plan_edits (plan_id, edit_hash, conflict_copy_id)
+    values (${saved.id}, ${hash}, ${saved.conflictCopyId})`);
+}
