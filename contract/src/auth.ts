@@ -20,6 +20,19 @@ export const setupSchema = z.object({
   concepts: z.array(line(1, limits.conceptName)).max(100).default([]),
 });
 
+export const credentialsSchema = z.object({ email, password: secret });
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const resetRequestSchema = z.object({ email });
+
+export const passwordResetSchema = z.object({
+  email,
+  code: secret,
+  newPassword,
+  twoStepCode: secret.optional().describe('An authenticator or recovery code'),
+});
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
 export const authCalls = {
   'GET /about': {
     summary: 'What an app needs to know about this server before sign-in',
@@ -35,7 +48,7 @@ export const authCalls = {
   'POST /auth/login': {
     summary: 'Sign in',
     access: 'public',
-    body: z.object({ email, password: secret }),
+    body: credentialsSchema,
     answer: z.union([
       signedInSchema,
       z.object({ codeRequired: z.literal(true), challenge: z.string() }),
@@ -46,6 +59,25 @@ export const authCalls = {
     access: 'public',
     body: z.object({ challenge: secret, code: secret }),
     answer: signedInSchema,
+  },
+  'POST /auth/mail-code': {
+    summary: 'Mail a single-use code that finishes this sign-in',
+    access: 'public',
+    body: z.object({ challenge: secret }),
+  },
+  'POST /auth/forgot': {
+    summary: 'Mail a password reset code. Known and unknown emails get the same answer',
+    access: 'public',
+    body: resetRequestSchema,
+  },
+  'POST /auth/reset': {
+    summary: 'Set a new password with a mailed code, end every sign-in and start a new one',
+    access: 'public',
+    body: passwordResetSchema,
+    answer: z.union([
+      signedInSchema,
+      z.object({ codeRequired: z.literal(true) }).describe('Send it again with twoStepCode'),
+    ]),
   },
   'POST /auth/logout': { summary: 'End this sign-in', access: 'member' },
   'POST /auth/socket-ticket': {

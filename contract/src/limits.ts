@@ -4,6 +4,9 @@ export const limits = {
   email: 254,
   passwordMin: 8,
   passwordMax: 128,
+  temporaryPasswordDays: 14,
+  signInCodeDigits: 6,
+  codeMinutes: 10,
   conceptName: 40,
   memberships: 500,
 

@@ -14,6 +14,25 @@ export const problems = {
   wrong_credentials: [401, 'Email or password is wrong'],
   deactivated: [401, 'Your account has been deactivated'],
   locked: [423, 'Too many failed sign-ins. Try again in {minutes} minutes'],
+  temporary_password_expired: [
+    401,
+    'Your temporary password has expired. Ask your gym admin for a new one',
+  ],
+  wrong_code: [401, 'That code is wrong or has already been used'],
+  challenge_expired: [401, 'That took too long. Sign in again'],
+  wrong_reset_code: [401, 'That code is wrong or no longer valid. Check it, or ask for a new one'],
+  wrong_password: [403, 'The password is wrong'],
+  password_too_common: [400, 'That password is too easy to guess. Choose another'],
+  password_unchanged: [400, 'Choose a password other than your current one'],
+  wrong_confirming_code: [
+    403,
+    'That code is wrong. Enter the one that your authenticator app shows now',
+  ],
+  two_step_already_on: [409, 'Two-step verification is already on'],
+  two_step_not_on: [409, 'Two-step verification is not on'],
+  two_step_setup_expired: [409, 'The set-up has expired. Start it again'],
+  mail_not_set_up: [409, 'Your gym does not send email from Inhopp. Ask your gym admin for help'],
+  mail_failed: [424, 'The email could not be sent. Try again shortly'],
 
   // Staff
   last_admin: [409, 'Name another admin for {gym} first'],

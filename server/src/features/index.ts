@@ -1,10 +1,14 @@
 import type { Feature } from '../platform/feature';
 import { upkeep } from '../platform/upkeep';
+import { account } from './account/routes';
+import { auth } from './auth/routes';
 import { directory } from './directory/routes';
 import { notifications } from './notifications/routes';
 
 export const features: Feature[] = [
   // One a line, in alphabetical order.
+  account,
+  auth,
   directory,
   notifications,
   upkeep,

@@ -16,6 +16,20 @@ export const refusals = {
   wrong_credentials: 'Email or password is wrong',
   deactivated: 'Your account has been deactivated. Talk to your gym admin',
   locked: 'Too many failed sign-ins. Try again in {{minutes}} min',
+  temporary_password_expired:
+    'Your temporary password has expired. Ask your gym admin for a new one',
+  wrong_code: 'That code is wrong or has already been used',
+  challenge_expired: 'That took too long. Sign in again',
+  wrong_reset_code: 'That code is wrong or no longer valid. Check it, or ask for a new one',
+  wrong_password: 'The password is wrong',
+  password_too_common: 'That password is too easy to guess. Choose another',
+  password_unchanged: 'Choose a password other than your current one',
+  wrong_confirming_code: 'That code is wrong. Enter the one that your authenticator app shows now',
+  two_step_already_on: 'Two-step verification is already on',
+  two_step_not_on: 'Two-step verification is not on',
+  two_step_setup_expired: 'The set-up has expired. Start it again',
+  mail_not_set_up: 'Your gym does not send email from Inhopp. Ask your gym admin for help',
+  mail_failed: 'The email could not be sent. Try again shortly',
 
   // Staff
   last_admin: 'Name another admin for {{gym}} first',

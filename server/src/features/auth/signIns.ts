@@ -4,12 +4,14 @@ import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { digest, newToken } from '../../platform/secrets';
 import { userColumns } from '../directory/users';
+import { clearFailures } from './lock';
 
 export async function startSignIn(tx: Transaction, userId: string): Promise<SignedIn> {
   const token = newToken();
   const user = await tx.one<User>(sql`
     with sign_in as (insert into sign_ins (token_hash, user_id) values (${digest(token)}, ${userId}))
     update users u set has_signed_in = true where u.id = ${userId} returning ${userColumns}`);
+  await clearFailures(tx, user.email);
   return { token, user };
 }
 

@@ -1,0 +1,42 @@
+import type { User } from '@inhopp/contract/directory';
+import type { Caller } from '../../platform/callers';
+import type { Database, Transaction } from '../../platform/database/database';
+import type { Feature } from '../../platform/feature';
+import { route, writeRoute } from '../../platform/http/route';
+import { confirmPassword } from '../auth/passwords';
+import {
+  confirmTwoStep,
+  replaceRecoveryCodes,
+  startTwoStep,
+  turnOffTwoStep,
+} from '../auth/twoStep';
+import { changePassword, changeProfile, ownProfile } from './profile';
+
+async function withPassword<T>(
+  { db, caller, body }: { db: Database; caller: Caller; body: { password: string } },
+  work: (tx: Transaction, user: User) => Promise<T>,
+): Promise<T> {
+  const lockUser = await confirmPassword(db, caller, body.password);
+  return db.transaction(async (tx) => work(tx, await lockUser(tx)));
+}
+
+export const account: Feature = {
+  routes: [
+    route('GET /me', ({ db, caller }) => ownProfile(db, caller)),
+    writeRoute('PATCH /me', ({ tx, caller, body }) => changeProfile(tx, caller, body)),
+    route('POST /me/password', ({ db, caller, body }) => changePassword(db, caller, body)),
+
+    route('POST /me/2fa', (call) =>
+      withPassword(call, (tx, user) => startTwoStep(tx, user, call.caller.signInId)),
+    ),
+    writeRoute('POST /me/2fa/confirm', async ({ tx, caller, body }) => ({
+      recoveryCodes: await confirmTwoStep(tx, caller, body.code),
+    })),
+    route('POST /me/2fa/recovery-codes', async (call) => ({
+      recoveryCodes: await withPassword(call, replaceRecoveryCodes),
+    })),
+    route('DELETE /me/2fa', async (call) => {
+      await withPassword(call, (tx, user) => turnOffTwoStep(tx, user.id));
+    }),
+  ],
+};

@@ -1,0 +1,34 @@
+import type { Credentials } from '@inhopp/contract/auth';
+import type { AnswerOf } from '@inhopp/contract/calls';
+import type { User } from '@inhopp/contract/directory';
+import type { Database, Transaction } from '../../platform/database/database';
+import { sql } from '../../platform/database/sql';
+import { Problem } from '../../platform/problem';
+import { openChallenge } from './challenges';
+import { withTry } from './lock';
+import { isRightPassword, lockIfUnchanged, type StoredPassword } from './passwords';
+import { startSignIn } from './signIns';
+
+type Admission = AnswerOf<'POST /auth/login'>;
+
+async function admit(tx: Transaction, user: User, passwordExpired: boolean): Promise<Admission> {
+  if (!user.active) throw new Problem('deactivated');
+  if (passwordExpired) throw new Problem('temporary_password_expired');
+  if (user.twoStep) return { codeRequired: true, challenge: await openChallenge(tx, user.id) };
+  return startSignIn(tx, user.id);
+}
+
+/** Only someone who knows the password learns anything about the account. */
+export function logIn(db: Database, { email, password }: Credentials): Promise<Admission> {
+  return withTry(db, email, 'wrong_credentials', async () => {
+    const stored = await db.optional<StoredPassword & { expired: boolean }>(sql`
+      select id as user_id, password_hash, (temporary_password_until < now()) is true as expired
+      from users where email = ${email}`);
+    const isRight = await isRightPassword(password, stored);
+    if (!stored || !isRight) return null;
+    return db.transaction(async (tx) => {
+      const user = await lockIfUnchanged(tx, stored);
+      return user ? admit(tx, user, stored.expired) : null;
+    });
+  });
+}

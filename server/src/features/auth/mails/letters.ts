@@ -1,0 +1,37 @@
+import type { User } from '@inhopp/contract/directory';
+import type { Mail } from '../../../platform/mail';
+import { composeMail, type Recipient } from './layout';
+import { wording } from './wording';
+
+/** An invite, for someone who has never signed in. */
+export function temporaryPasswordMail(
+  user: User,
+  { chain, password, publicUrl }: { chain: string; password: string; publicUrl: string },
+): Mail {
+  const { invite, newPassword, details } = wording[user.language];
+  const { subject, intro } = user.hasSignedIn ? newPassword : invite;
+  return composeMail(user, {
+    subject: subject(chain),
+    intro: intro(chain),
+    facts: [
+      { label: details.email, value: user.email },
+      { label: details.password, value: password, large: true },
+    ],
+    button: { label: details.open, url: `${publicUrl}/app/` },
+    notes: [details.lasts, details.address(publicUrl)],
+  });
+}
+
+export function codeMail(to: Recipient, kind: 'signInCode' | 'resetCode', code: string): Mail {
+  const words = wording[to.language];
+  const { subject, intro, notYou } = words[kind];
+  return composeMail(to, {
+    subject,
+    intro,
+    facts: [{ label: words.code, value: code, large: true }],
+    notes: [words.codeLasts, notYou],
+  });
+}
+
+export const twoStepOffMail = (to: Recipient): Mail =>
+  composeMail(to, wording[to.language].twoStepOff);
