@@ -1,12 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import type { ComponentType, Context, PropsWithChildren, ReactElement } from 'react';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
-interface Props {
-  label: string;
-  onClose: () => void;
-  children: ReactNode;
-}
+type Props = PropsWithChildren<{ label: string; onClose: () => void }>;
+
+// Modal wraps its content in these two, so that a list inside it scrolls by itself even where the
+// Modal is rendered within another list. React Native's types leave them out.
+const OutsideLists = (Modal as unknown as { Context: ComponentType<PropsWithChildren> }).Context;
+const ScrollContext = (ScrollView as unknown as { Context: Context<null> }).Context;
 
 /**
  * Lifts a sheet above the app. iOS drops a Modal that is presented while another is open or
@@ -16,8 +17,15 @@ export function Layer({ label, onClose, children }: Props): ReactElement {
   if (Platform.OS === 'ios') {
     return (
       <FullWindowOverlay>
-        <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-          {children}
+        <View
+          aria-modal
+          aria-label={label}
+          onAccessibilityEscape={onClose}
+          style={StyleSheet.absoluteFill}
+        >
+          <OutsideLists>
+            <ScrollContext value={null}>{children}</ScrollContext>
+          </OutsideLists>
         </View>
       </FullWindowOverlay>
     );

@@ -1,0 +1,25 @@
+import { dayOf, openingDay, readDay, spellDay } from './days';
+
+test.each([
+  ['2027-01-12', '2027-01-12'],
+  [' 20270112 ', '2027-01-12'],
+  ['2028-02-29', '2028-02-29'],
+  ['2027-02-29', ''],
+  ['2027-13-01', ''],
+  ['12/01/2027', ''],
+  ['', ''],
+])('reads the typed day "%s" as "%s"', (text, day) => {
+  expect(readDay(text)).toBe(day);
+});
+
+test('spells a day in either language', () => {
+  expect(spellDay('2021-01-12', 'en-GB')).toBe('Tuesday 12 January 2021');
+  expect(spellDay('2021-01-12', 'sv-SE')).toBe('Tisdag 12 januari 2021');
+});
+
+test('a picker opens within its range', () => {
+  const range = { min: '2021-01-10', max: '2021-01-20' };
+  expect(dayOf(openingDay('2021-01-01', range))).toBe('2021-01-10');
+  expect(dayOf(openingDay('2021-01-12', range))).toBe('2021-01-12');
+  expect(dayOf(openingDay('', range))).toBe('2021-01-20');
+});
