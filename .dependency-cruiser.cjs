@@ -5,7 +5,7 @@ const SHIPPED = '^(contract/src/|server/src/|app/(src/|App\\.tsx|index\\.ts))';
 const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', '(api|services)'];
 
 /** What each feature may import, besides itself. */
-const BASICS = ['auth', 'notifications'];
+const BASICS = ['auth', 'notifications', 'directory'];
 const SCHEDULE = ['schedule', 'plans', 'chat', ...BASICS];
 const FEATURES = {
   account: ['staff', ...SCHEDULE],
@@ -16,7 +16,8 @@ const FEATURES = {
   chat: BASICS,
   events: BASICS,
   auth: BASICS,
-  notifications: [],
+  notifications: ['directory'],
+  directory: [],
 };
 
 /** A feature's layers are told by name: `routes.ts`, `swapRoutes.ts` or a file in `routes/`. */

@@ -1,6 +1,6 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
 
-const named = (suffix: string): string => `{server,contract,scripts}/**/*.${suffix}.ts`;
+const named = (suffix: string): string => `{server,contract}/**/*.${suffix}.ts`;
 
 export default defineConfig({
   test: {

@@ -1,0 +1,67 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { createGym, type Member, type TestGym } from './gym';
+import { collectErrors } from './pageChecks';
+import { startTestServer, type TestServer } from './server';
+
+export { expect };
+export { inDays, nextWeek } from './days';
+export { passwordIn, type Member, type TestGym } from './gym';
+export { expectAccessible, photograph } from './pageChecks';
+
+type Device = BrowserContextOptions & { width?: number; timezone?: string };
+
+interface Fixtures {
+  gym: TestGym;
+  /** Opens a path under /app/ in a browser of its own, signed in as the member. */
+  openAs(member: Member, path?: string, device?: Device): Promise<Page>;
+  /** Console errors and uncaught errors. Any left here at the end fail the test. */
+  pageErrors: string[];
+}
+
+export const test = base.extend<Fixtures, { server: TestServer }>({
+  server: [
+    async ({}, use) => {
+      const server = await startTestServer();
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  baseURL: ({ server }, use) => use(`${server.url}/app/`),
+
+  gym: async ({ server }, use) => use(await createGym(server)),
+
+  pageErrors: async ({ server }, use, testInfo) => {
+    const errors: string[] = [];
+    const alreadyPrinted = server.output().length;
+    await use(errors);
+    const body = server.output().slice(alreadyPrinted);
+    if (body) await testInfo.attach('server log', { body });
+    expect(errors, 'errors in the browser').toEqual([]);
+  },
+
+  context: async ({ context, pageErrors }, use) => {
+    collectErrors(context, pageErrors);
+    await use(context);
+  },
+
+  openAs: async ({ browser, server, pageErrors }, use) => {
+    const pages: Page[] = [];
+    await use(async (member, path = '', { width = 390, timezone, ...device } = {}) => {
+      const localStorage = [{ name: 'inhopp.token', value: member.token }];
+      const context = await browser.newContext({
+        viewport: { width, height: 844 },
+        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+        ...(timezone && { timezoneId: timezone }),
+        ...device,
+      });
+      collectErrors(context, pageErrors);
+      const page = await context.newPage();
+      pages.push(page);
+      await page.goto(`/app/${path.replace(/^\/(app\/)?/, '')}`);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.context().close()));
+  },
+});

@@ -1,0 +1,48 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type BrowserContext, type ConsoleMessage, type Page } from '@playwright/test';
+
+/** Chromium itself logs each refused or unanswered call, which tests cause on purpose. */
+function isNetworkNotice(message: ConsoleMessage) {
+  const refusal = /^Failed to load resource: .*status of (4\d\d|503)/.test(message.text());
+  const noConnection = /^(Failed to load resource: net::|WebSocket connection to )/;
+  return (
+    (refusal && !message.location().url.includes('/app/')) || noConnection.test(message.text())
+  );
+}
+
+export function collectErrors(context: BrowserContext, errors: string[]) {
+  context.on('weberror', (event) => errors.push(event.error().stack || String(event.error())));
+  context.on('console', (message) => {
+    if (message.type() !== 'error' || isNetworkNotice(message)) return;
+    errors.push(`${message.text()} (${message.location().url})`);
+  });
+}
+
+/** Checks what the page shows against WCAG 2.2 AA. */
+export async function expectAccessible(page: Page) {
+  const findViolations = async () => {
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+      .analyze();
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 300)}\n${failureSummary}`),
+    );
+  };
+  // Text that is still fading in has too little contrast.
+  await expect.poll(findViolations).toEqual([]);
+}
+
+/** Saves the page at a small phone's, a phone's and a desktop's width in .cache/screens/. */
+export async function photograph(page: Page, name: string, widths = [320, 390, 1440]) {
+  const viewport = page.viewportSize()!;
+  for (const width of widths) {
+    await page.setViewportSize({ ...viewport, width });
+    await page.evaluate(async () => {
+      await document.fonts.ready;
+      for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
+    });
+    await page.screenshot({ path: `.cache/screens/${name}-${width}.png` });
+  }
+  await page.setViewportSize(viewport);
+}

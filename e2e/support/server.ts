@@ -1,0 +1,47 @@
+import pg from 'pg';
+import { setupCodeIn } from '../../dev/caller';
+import { findFreePort } from '../../dev/freePort';
+import { startMailSink } from '../../dev/mailSink';
+import { startThrowawayPostgres } from '../../dev/postgres';
+import { startServerProcess } from '../../dev/serverProcess';
+import { createSetupLink } from '../../server/src/features/auth/setupCodes';
+import { Queries } from '../../server/src/platform/database/queries';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The built server, on a PostgreSQL and a mail server of its own. */
+export async function startTestServer() {
+  const [postgres, mail] = await Promise.all([startThrowawayPostgres(), startMailSink()]);
+  const settings = {
+    PORT: String(await findFreePort()),
+    DATABASE_URL: postgres.url,
+    SMTP_URL: mail.url,
+    MAIL_FROM: 'Inhopp <inhopp@example.com>',
+  };
+  let running = await startServerProcess(settings);
+  const pool = new pg.Pool({ connectionString: postgres.url });
+  const setupLink = () => createSetupLink(new Queries(pool), running.url);
+
+  return {
+    url: running.url,
+    mail,
+    setupLink,
+    setupCode: async () => setupCodeIn(await setupLink()),
+    output: () => running.output(),
+    /** For what no call can do, such as putting a row in the past. */
+    sql: async (text: string, values?: unknown[]) => (await pool.query(text, values)).rows,
+    /** Stops the server, runs `whileDown`, and starts it again at the same address. */
+    async restart(whileDown?: () => Promise<unknown>) {
+      await running.stop();
+      try {
+        await whileDown?.();
+      } finally {
+        running = await startServerProcess(settings);
+      }
+    },
+    async stop() {
+      await Promise.all([running.stop(), pool.end()]);
+      await Promise.all([postgres.stop(), mail.stop()]);
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './dev/chromium';
+import { REPORTS } from './scripts/checks/list';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  // Each worker has a browser, a server and a database.
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: [['list'], ['json', { outputFile: `${REPORTS}/browser.json` }]],
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Stockholm',
+    contextOptions: { reducedMotion: 'reduce' },
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,49 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { description, version } from '../../package.json';
+import { backUp, moveToPostgres, restore } from './commands/backup';
+import { serve } from './commands/serve';
+import { printSetupLink } from './commands/setupLink';
+import { StartupError } from './platform/startupError';
+import { readSettings, type Settings } from './settings';
+
+const settings = (): Settings => readSettings(process.env);
+
+const program = new Command('inhopp')
+  .description(description)
+  .version(version)
+  .showHelpAfterError('Run "inhopp --help" for the commands.')
+  .addHelpText('after', '\nSettings are environment variables, listed in docs/operations.md.');
+
+program
+  .command('serve', { isDefault: true })
+  .description('serve the API and the web app (the default)')
+  .action(() => serve(settings()));
+
+program
+  .command('setup-link')
+  .description('print a one-time link that sets up a chain')
+  .action(() => printSetupLink(settings()));
+
+program
+  .command('backup [file]')
+  .description('save everything in the database to a file')
+  .action((file?: string) => backUp(settings(), file));
+
+program
+  .command('restore <file>')
+  .description('load a backup into a database that has no gym yet')
+  .action((file: string) => restore(settings(), file));
+
+program
+  .command('move-to-postgres')
+  .description('copy the embedded database in DATA_DIR to the PostgreSQL in DATABASE_URL')
+  .action(() => moveToPostgres(settings()));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof StartupError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

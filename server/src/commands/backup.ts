@@ -1,0 +1,64 @@
+import { resolve } from 'node:path';
+import { hasChain } from '../features/auth/setupCodes';
+import type { Database } from '../platform/database/database';
+import { startEmbeddedDatabase } from '../platform/database/embedded';
+import { readBackup, writeBackup } from '../platform/database/transfer/backupFile';
+import { dumpDatabase } from '../platform/database/transfer/dump';
+import type { Entry } from '../platform/database/transfer/entries';
+import { loadDatabase } from '../platform/database/transfer/load';
+import { StartupError } from '../platform/startupError';
+import type { Settings } from '../settings';
+import { withDatabase } from './withDatabase';
+
+/** A nightly job with the wrong settings must fail, and not save an empty database for years. */
+async function contentOf(db: Database, settings: Settings): Promise<AsyncGenerator<Entry>> {
+  if (await hasChain(db)) return dumpDatabase(db.pool);
+  const place = settings.DATABASE_URL ? 'the database in DATABASE_URL' : settings.DATA_DIR;
+  throw new StartupError(`There is no gym in ${place}. Run this with the server's settings.`);
+}
+
+async function fillEmptyDatabase(
+  settings: Settings,
+  entries: AsyncGenerator<Entry, undefined>,
+): Promise<number> {
+  try {
+    const { value: start } = await entries.next();
+    if (start?.kind !== 'start') throw new StartupError('That is not a backup made by Inhopp.');
+    const load = async (db: Database): Promise<number> => {
+      if (!(await hasChain(db))) return loadDatabase(db.pool, start.migrations, entries);
+      const setting = settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
+      throw new StartupError(`The database already holds a gym. Set ${setting} to a new one.`);
+    };
+    return await withDatabase(settings, load, {
+      openEmbedded: startEmbeddedDatabase,
+    });
+  } finally {
+    await entries.return(undefined);
+  }
+}
+
+export async function backUp(settings: Settings, file?: string): Promise<void> {
+  const moment = new Date().toISOString().replace(/:|\.\d+/g, '');
+  const path = resolve(file ?? `inhopp-${moment}.backup`);
+  await withDatabase(settings, async (db) => writeBackup(path, await contentOf(db, settings)));
+  console.log(`Saved ${path}`);
+}
+
+export async function restore(settings: Settings, file: string): Promise<void> {
+  const rows = await fillEmptyDatabase(settings, readBackup(file));
+  console.log(`Restored ${rows} rows. Start Inhopp with the same settings.`);
+}
+
+export async function moveToPostgres(settings: Settings): Promise<void> {
+  if (!settings.DATABASE_URL) {
+    throw new StartupError('Set DATABASE_URL to the empty PostgreSQL database to move to.');
+  }
+  const source = { ...settings, DATABASE_URL: undefined };
+  // Not borrowed from a running server, whose later writes would be left behind.
+  const rows = await withDatabase(
+    source,
+    async (db) => fillEmptyDatabase(settings, await contentOf(db, source)),
+    { openEmbedded: startEmbeddedDatabase },
+  );
+  console.log(`Copied ${rows} rows from ${settings.DATA_DIR}. Start Inhopp with DATABASE_URL set.`);
+}

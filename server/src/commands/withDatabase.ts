@@ -1,0 +1,27 @@
+import type { Database } from '../platform/database/database';
+import { visitEmbeddedDatabase } from '../platform/database/embedded';
+import { openDatabase } from '../platform/database/open';
+import { createLog } from '../platform/log';
+import type { Settings } from '../settings';
+
+interface Options {
+  openEmbedded?: typeof visitEmbeddedDatabase;
+}
+
+/**
+ * Opens the database for a command, whether or not the server runs. A server on the embedded
+ * database waits meanwhile, so ask the operator nothing inside `work`.
+ */
+export async function withDatabase<T>(
+  settings: Settings,
+  work: (db: Database) => Promise<T>,
+  { openEmbedded = visitEmbeddedDatabase }: Options = {},
+): Promise<T> {
+  const log = createLog(settings.LOG_LEVEL, process.stderr);
+  const { db, stop } = await openDatabase(settings, log, openEmbedded);
+  try {
+    return await work(db);
+  } finally {
+    await stop();
+  }
+}
