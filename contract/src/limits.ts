@@ -37,6 +37,7 @@ export const limits = {
   imagesPerMinute: 60,
   imageBytes: 10 * 1024 * 1024,
   imagePixels: 50_000_000,
+  imageSide: 2048,
 
   inboxPage: 50,
   inboxDays: 90,

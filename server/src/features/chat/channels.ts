@@ -1,0 +1,72 @@
+import type { Channel, ChatEvent, Message, Reading } from '@inhopp/contract/chat';
+import type { Member } from '../../platform/callers';
+import type { Transaction } from '../../platform/database/database';
+import type { Queries } from '../../platform/database/queries';
+import { sql, type Sql } from '../../platform/database/sql';
+import { found } from '../../platform/problem';
+import { hasMember } from './membership';
+import { asSeenBy, messageColumns } from './messageRecord';
+
+/**
+ * The user's `channels c`, each with a Reading as `reading`. Positions have no gaps, so the unread
+ * count is a subtraction: only the user's own and the erased messages are counted one by one.
+ */
+const channelsWithReading = (userId: string): Sql => sql`
+  users u
+  join channels c on u.id = ${userId} and is_member(u, c)
+  left join channel_reads r on r.user_id = u.id and r.channel_id = c.id
+  cross join lateral (select coalesce(r.position, 0) as position) seen
+  cross join lateral (
+    select seen.position as read_position, c.last_position, c.last_seq as seq,
+      c.last_position - seen.position
+      - (select count(*) from messages
+         where channel_id = c.id and position > seen.position and erased)
+      - (select count(*) from messages
+         where channel_id = c.id and position > seen.position and not erased and sender_id = u.id)
+      as unread
+  ) reading`;
+
+export async function channelsOf(db: Queries, caller: Member): Promise<Channel[]> {
+  const rows = await db.all<Message & { channel: Omit<Channel, 'lastMessage'> }>(sql`
+    select ${messageColumns}, json_build_object(
+      'id', c.id, 'name', coalesce(gyms.name, concepts.name), 'gymId', c.gym_id,
+      'conceptId', c.concept_id, 'unread', reading.unread, 'seq', reading.seq,
+      'readPosition', reading.read_position, 'lastPosition', reading.last_position
+    ) as channel
+    from ${channelsWithReading(caller.id)}
+    left join gyms on gyms.id = c.gym_id
+    left join concepts on concepts.id = c.concept_id
+    left join messages m on m.channel_id = c.id and m.position = c.last_position
+    order by gyms.name, concepts.name`);
+  return rows.map(({ channel, ...last }) => ({
+    ...channel,
+    lastMessage: channel.lastPosition > 0 ? asSeenBy(caller, last) : null,
+  }));
+}
+
+export async function unreadEvent(
+  db: Queries,
+  userId: string,
+  channelId: string,
+): Promise<ChatEvent> {
+  const reading = await db.optional<Reading>(
+    sql`select reading.* from ${channelsWithReading(userId)} where c.id = ${channelId}`,
+  );
+  return { type: 'unread', channelId, ...found(reading) };
+}
+
+/** Marks a channel read up to the position, or to its end, and tells all the user's devices. */
+export async function markRead(
+  tx: Transaction,
+  userId: string,
+  channelId: string,
+  position?: number,
+): Promise<void> {
+  await tx.run(sql`
+    insert into channel_reads as r (user_id, channel_id, position)
+    select ${userId}, c.id, least(c.last_position, ${position})
+    from channels c where c.id = ${channelId} and ${hasMember(userId)}
+    on conflict (user_id, channel_id)
+    do update set position = greatest(r.position, excluded.position)`);
+  tx.publish({ userIds: [userId] }, await unreadEvent(tx, userId, channelId));
+}
