@@ -1,3 +1,4 @@
+import { isWebLink } from '@inhopp/contract/webLink';
 import sanitizeHtml from 'sanitize-html';
 
 const headings = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
@@ -6,14 +7,10 @@ const allowed: sanitizeHtml.IOptions = {
   allowedTags: ['p', 'br', 'strong', 'b', 'em', 'i', 'ul', 'ol', 'li', 'a'],
   allowedAttributes: { a: ['href'], ol: ['start'] },
   allowedSchemes: ['http', 'https'],
-  transformTags: {
-    ...Object.fromEntries(headings.map((tag) => [tag, 'p'])),
-    // Any other link keeps only its text, as `span` is not allowed.
-    a: (tagName, attribs) => ({
-      tagName: /^https?:\/\//i.test(attribs.href ?? '') ? tagName : 'span',
-      attribs,
-    }),
-  },
+  transformTags: Object.fromEntries(headings.map((tag) => [tag, 'p'])),
+  // Any other link keeps only its text.
+  exclusiveFilter: ({ tag, attribs }) =>
+    tag === 'a' && !isWebLink(attribs.href ?? '') && 'excludeTag',
 };
 
 /** Leaves paragraphs, bold, italic, lists and http(s) links. */
