@@ -4,10 +4,12 @@ import { authCalls } from './auth';
 import type { CallTable } from './callSpec';
 import { chatCalls } from './chat';
 import { directoryCalls } from './directory';
+import { eventCalls } from './events';
 import { notificationCalls } from './notifications';
 import { planningCalls } from './planning';
 import { planCalls } from './plans';
 import { sessionCalls } from './sessions';
+import { staffCalls } from './staff';
 import { swapCalls } from './swaps';
 
 export const calls = {
@@ -16,10 +18,12 @@ export const calls = {
   ...authCalls,
   ...chatCalls,
   ...directoryCalls,
+  ...eventCalls,
   ...notificationCalls,
   ...planCalls,
   ...planningCalls,
   ...sessionCalls,
+  ...staffCalls,
   ...swapCalls,
 } as const satisfies CallTable;
 

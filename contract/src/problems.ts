@@ -35,7 +35,12 @@ export const problems = {
   mail_failed: [424, 'The email could not be sent. Try again shortly'],
 
   // Staff
+  setup_code_invalid: [403, 'This set-up link has been used or has expired'],
+  other_gyms_too: [403, "Only an admin of all this person's gyms can do this"],
+  own_account: [403, 'Change your own password and two-step verification under Account'],
   last_admin: [409, 'Name another admin for {gym} first'],
+  email_taken: [409, 'That email already has an account with another chain'],
+  name_taken: [409, 'There is already one called {name}'],
 
   // Schedule
   end_before_start: [400, 'The end time must be after the start time'],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { chatFrameSchemas, type ChatEvent } from './chat';
 import type { DirectoryEvent } from './directory';
+import type { GymEventChange } from './events';
 import type { NotificationEvent } from './notifications';
 import type { PlanEvent } from './plans';
 import type { ProblemBody } from './problems';
@@ -21,6 +22,7 @@ export type ServerEvent =
   | ({ type: 'error'; id?: string } & ProblemBody)
   | ChatEvent
   | DirectoryEvent
+  | GymEventChange
   | NotificationEvent
   | PlanEvent
   | SessionEvent;

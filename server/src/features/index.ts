@@ -5,6 +5,7 @@ import { auth } from './auth/routes';
 import { chat } from './chat/routes';
 import { directory } from './directory/routes';
 import { notifications } from './notifications/routes';
+import { staff } from './staff/routes';
 
 export const features: Feature[] = [
   // One a line, in alphabetical order.
@@ -13,5 +14,6 @@ export const features: Feature[] = [
   chat,
   directory,
   notifications,
+  staff,
   upkeep,
 ];

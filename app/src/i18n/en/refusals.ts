@@ -32,6 +32,11 @@ export const refusals = {
   mail_failed: 'The email could not be sent. Try again shortly',
 
   // Staff
+  setup_code_invalid: 'This set-up link has been used or has expired',
+  other_gyms_too: 'Only an admin of all this person’s gyms can do this',
+  own_account: 'Change your own password and two-step verification under Account',
+  email_taken: 'That email already has an account with another chain',
+  name_taken: 'There is already one called {{name}}',
   last_admin: 'Name another admin for {{gym}} first',
 
   // Schedule

@@ -30,6 +30,11 @@ export const refusals: typeof english = {
   mail_failed: 'Mejlet gick inte att skicka. Försök igen om en stund',
 
   // Staff
+  setup_code_invalid: 'Startlänken är redan använd eller har gått ut',
+  other_gyms_too: 'Bara den som är admin på alla personens gym kan göra det här',
+  own_account: 'Ditt eget lösenord och din tvåstegsverifiering ändrar du under Konto',
+  email_taken: 'Den e-postadressen har redan ett konto hos en annan kedja',
+  name_taken: 'Det finns redan ett som heter {{name}}',
   last_admin: 'Utse en annan admin för {{gym}} först',
 
   // Schedule

@@ -1,5 +1,7 @@
+import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { sql, type Sql } from '../../platform/database/sql';
+import { Problem } from '../../platform/problem';
 import { digest, newToken } from '../../platform/secrets';
 
 export async function hasChain(db: Queries): Promise<boolean> {
@@ -15,10 +17,18 @@ export async function createSetupLink(db: Queries, publicUrl: string): Promise<s
   return `${publicUrl}/app/setup#code=${code}`;
 }
 
-export async function redeemSetupCode(db: Queries, code: string): Promise<boolean> {
-  const redeemed = await db.run(sql`
-    delete from setup_codes
-    where code_hash = ${digest(code)} and expires_at > now()
-      and not (first_chain_only and exists (select from chains))`);
-  return redeemed > 0;
+const stillWorks = (code: string): Sql => sql`
+  code_hash = ${digest(code)} and expires_at > now()
+  and not (first_chain_only and exists (select from chains))`;
+
+export async function checkSetupCode(db: Queries, code: string): Promise<void> {
+  const works = await db.run(sql`select from setup_codes where ${stillWorks(code)}`);
+  if (!works) throw new Problem('setup_code_invalid');
+}
+
+export async function redeemSetupCode(tx: Transaction, code: string): Promise<void> {
+  // One set-up at a time, so that two links for the first chain cannot make one each.
+  await tx.run(sql`lock table setup_codes in exclusive mode`);
+  const redeemed = await tx.run(sql`delete from setup_codes where ${stillWorks(code)}`);
+  if (!redeemed) throw new Problem('setup_code_invalid');
 }

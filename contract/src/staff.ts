@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import type { CallTable } from './callSpec';
+import { conceptColors, conceptIcons, languages, roles } from './choices';
+import { conceptSchema, gymSchema, userSchema } from './directory';
+import { email, ids, line, name, secret, timezone } from './fields';
+import { limits } from './limits';
+
+export const inviteSchema = z.object({
+  name,
+  email,
+  gymIds: ids.min(1),
+  conceptIds: ids.default([]),
+  role: z.enum(roles).default('coach'),
+  language: z.enum(languages).optional().describe("Without it, the caller's own"),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+const coachEditSchema = z
+  .object({
+    active: z.boolean(),
+    role: z.enum(roles),
+    conceptIds: ids,
+    gymIds: ids.describe("Only the caller's own gyms are added or removed"),
+  })
+  .partial();
+export type CoachEdit = z.infer<typeof coachEditSchema>;
+
+const handoverSchema = z.object({
+  user: userSchema,
+  delivery: z
+    .enum(['mailed', 'no_mail', 'mail_failed', 'unchanged'])
+    .describe('`unchanged`: the account was there already, and keeps its password'),
+  temporaryPassword: z.string().optional().describe('Only if it was not mailed, and only once'),
+});
+export type Handover = z.infer<typeof handoverSchema>;
+
+export const gymInputSchema = z.object({ name, timezone });
+export type GymInput = z.infer<typeof gymInputSchema>;
+
+export const conceptInputSchema = z.object({
+  name: line(1, limits.conceptName),
+  color: z.enum(conceptColors).optional(),
+  icon: z.enum(conceptIcons).optional(),
+});
+export type ConceptInput = z.infer<typeof conceptInputSchema>;
+
+export const staffCalls = {
+  'POST /setup/check': {
+    summary: 'Whether a set-up code still works. Does not use it up',
+    access: 'public',
+    body: z.object({ code: secret }),
+  },
+  'GET /admin/coaches': {
+    summary: "The members of the caller's gyms, and those of the chain who have no gym",
+    access: 'admin',
+    answer: z.array(userSchema),
+  },
+  'POST /admin/coaches': {
+    summary: 'Invite a coach. A colleague from the same chain only gains the gyms and concepts',
+    access: 'admin',
+    body: inviteSchema,
+    answer: handoverSchema,
+    creates: true,
+  },
+  'PATCH /admin/coaches/:id': {
+    summary: "Change a coach. `role` and `active` need an admin of all that person's gyms",
+    access: 'admin',
+    body: coachEditSchema,
+    answer: userSchema,
+  },
+  'POST /admin/coaches/:id/workload': {
+    summary: 'How many sessions would lose this coach if they left these gyms. Writes nothing',
+    access: 'admin',
+    body: z.object({ gymIds: ids }),
+    answer: z.object({ futureSessions: z.int() }),
+  },
+  'POST /admin/coaches/:id/temporary-password': {
+    summary: 'Resend an invite, or replace a forgotten password. Signs the coach out',
+    access: 'admin',
+    answer: handoverSchema,
+  },
+  'DELETE /admin/coaches/:id/2fa': {
+    summary: 'Turn off two-step verification for a coach, and tell them',
+    access: 'admin',
+    answer: userSchema,
+  },
+  'POST /admin/gyms': {
+    summary: 'Add a gym to the chain, and join it',
+    access: 'admin',
+    body: gymInputSchema,
+    answer: gymSchema,
+    creates: true,
+  },
+  'PATCH /admin/gyms/:id': {
+    summary: 'Change a gym. In a new time zone, future sessions and events keep their local times',
+    access: 'admin',
+    body: gymInputSchema.partial(),
+    answer: gymSchema,
+  },
+  'POST /admin/concepts': {
+    summary: 'Add a concept to the chain, with its chat channel',
+    access: 'admin',
+    body: conceptInputSchema,
+    answer: conceptSchema,
+    creates: true,
+  },
+  'PATCH /admin/concepts/:id': {
+    summary: 'Change the name, colour or icon of a concept',
+    access: 'admin',
+    body: conceptInputSchema.partial(),
+    answer: conceptSchema,
+  },
+} as const satisfies CallTable;

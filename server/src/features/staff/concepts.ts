@@ -1,0 +1,45 @@
+import type { Concept } from '@inhopp/contract/directory';
+import type { ConceptInput } from '@inhopp/contract/staff';
+import type { Member } from '../../platform/callers';
+import type { Transaction } from '../../platform/database/database';
+import type { Queries } from '../../platform/database/queries';
+import { sql } from '../../platform/database/sql';
+import { found, Problem } from '../../platform/problem';
+import { addConcepts, conceptColumns, conceptsOf } from '../directory/concepts';
+import { lockAsAdmin } from './authority';
+import { requireFreeName } from './names';
+
+export async function requireConcepts(db: Queries, chainId: string, ids: string[]): Promise<void> {
+  const known = await db.run(
+    sql`select from concepts where chain_id = ${chainId} and id = any(${ids})`,
+  );
+  if (known < ids.length) throw new Problem('not_found');
+}
+
+export async function createConcept(
+  tx: Transaction,
+  caller: Member,
+  input: ConceptInput,
+): Promise<Concept> {
+  const { chainId } = await lockAsAdmin(tx, caller);
+  requireFreeName(await conceptsOf(tx, chainId), input.name);
+  const [concept] = await addConcepts(tx, chainId, [input]);
+  return found(concept);
+}
+
+export async function editConcept(
+  tx: Transaction,
+  caller: Member,
+  conceptId: string,
+  edit: Partial<ConceptInput>,
+): Promise<Concept> {
+  const { chainId } = await lockAsAdmin(tx, caller);
+  const concepts = await conceptsOf(tx, chainId);
+  const { name, color, icon } = { ...found(concepts.find(({ id }) => id === conceptId)), ...edit };
+  requireFreeName(concepts, name, conceptId);
+  const concept = await tx.one<Concept>(sql`
+    update concepts set name = ${name}, color = ${color}, icon = ${icon}
+    where id = ${conceptId} returning ${conceptColumns}`);
+  tx.publish({ chainId }, { type: 'concept_changed', concept });
+  return concept;
+}

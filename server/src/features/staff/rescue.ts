@@ -1,0 +1,54 @@
+import type { User } from '@inhopp/contract/directory';
+import type { Handover } from '@inhopp/contract/staff';
+import type { Member } from '../../platform/callers';
+import type { Transaction } from '../../platform/database/database';
+import { Problem } from '../../platform/problem';
+import type { Services } from '../../platform/services';
+import { twoStepOffMail } from '../auth/mails/letters';
+import { trySending } from '../auth/mails/send';
+import { makeTemporaryPassword, setTemporaryPassword } from '../auth/temporaryPassword';
+import { turnOffTwoStep } from '../auth/twoStep';
+import { notify } from '../notifications/notify';
+import { findCoach, lockAsAdmin, requireAllGyms } from './authority';
+import { handOver } from './invites';
+
+/** Not the caller: on their own account, these would be a way round the password check. */
+async function findLockedOutCoach(tx: Transaction, caller: Member, id: string): Promise<User> {
+  if (id === caller.id) throw new Problem('own_account');
+  const admin = await lockAsAdmin(tx, caller);
+  const coach = await findCoach(tx, admin, id);
+  requireAllGyms(admin, coach);
+  return coach;
+}
+
+export async function renewPassword(
+  services: Services,
+  caller: Member,
+  coachId: string,
+): Promise<Handover> {
+  const { password, hash } = await makeTemporaryPassword();
+  const coach = await services.db.transaction(async (tx) => {
+    await findLockedOutCoach(tx, caller, coachId);
+    return setTemporaryPassword(tx, coachId, hash);
+  });
+  return handOver(services, coach, password);
+}
+
+export async function removeTwoStep(
+  services: Services,
+  caller: Member,
+  coachId: string,
+): Promise<User> {
+  const before = await services.db.transaction(async (tx) => {
+    const coach = await findLockedOutCoach(tx, caller, coachId);
+    if (coach.twoStep) {
+      await turnOffTwoStep(tx, coachId);
+      await notify(tx, [
+        { userId: coachId, kind: 'two_step_off', actorId: caller.id, session: null, count: 1 },
+      ]);
+    }
+    return coach;
+  });
+  if (before.twoStep) await trySending(services, twoStepOffMail(before));
+  return { ...before, twoStep: false };
+}

@@ -1,0 +1,54 @@
+import type { Feature } from '../../platform/feature';
+import { route, writeRoute } from '../../platform/http/route';
+import { limitAddress } from '../auth/addressLimit';
+import { checkSetupCode } from '../auth/setupCodes';
+import { makeTemporaryPassword } from '../auth/temporaryPassword';
+import { findCoach, listStaff } from './authority';
+import { createConcept, editConcept } from './concepts';
+import { createGym } from './gyms';
+import { handOver, inviteCoach } from './invites';
+import { removeTwoStep, renewPassword } from './rescue';
+import { setUpChain } from './setup';
+
+export const staff: Feature = {
+  routes: [
+    route('POST /setup/check', ({ db, body }) => checkSetupCode(db, body.code)),
+
+    route('POST /setup', async (context) => {
+      await limitAddress(context);
+      return setUpChain(context.db, context.body);
+    }),
+
+    route('GET /admin/coaches', ({ db, caller }) => listStaff(db, caller)),
+
+    route('POST /admin/coaches', async (context) => {
+      const { db, caller, body } = context;
+      const { password, hash } = await makeTemporaryPassword();
+      // A repeat of the call skips the work, and so must not hand over a password that was never set.
+      let isNew = false;
+      const id = await context.transact(async (tx) => {
+        const invited = await inviteCoach(tx, caller, body, hash);
+        isNew = invited.isNew;
+        return invited.id;
+      });
+      const user = await findCoach(db, caller, id);
+      return isNew ? handOver(context, user, password) : { user, delivery: 'unchanged' as const };
+    }),
+
+    route('POST /admin/coaches/:id/temporary-password', (context) =>
+      renewPassword(context, context.caller, context.params.id),
+    ),
+
+    route('DELETE /admin/coaches/:id/2fa', (context) =>
+      removeTwoStep(context, context.caller, context.params.id),
+    ),
+
+    writeRoute('POST /admin/gyms', ({ tx, caller, body }) => createGym(tx, caller, body)),
+
+    writeRoute('POST /admin/concepts', ({ tx, caller, body }) => createConcept(tx, caller, body)),
+
+    writeRoute('PATCH /admin/concepts/:id', ({ tx, caller, params, body }) =>
+      editConcept(tx, caller, params.id, body),
+    ),
+  ],
+};

@@ -1,0 +1,45 @@
+import type { SignedIn } from '@inhopp/contract/auth';
+import type { ParsedBodyOf } from '@inhopp/contract/calls';
+import type { Database } from '../../platform/database/database';
+import { sql } from '../../platform/database/sql';
+import { hashNewPassword } from '../auth/passwords';
+import { checkSetupCode, redeemSetupCode } from '../auth/setupCodes';
+import { startSignIn } from '../auth/signIns';
+import { addConcepts } from '../directory/concepts';
+import { addGym } from '../directory/gyms';
+import { addMember } from './members';
+import { distinctNames } from './names';
+
+/** Creates a chain with its first gym, concepts and admin. A refusal leaves the code unused. */
+export async function setUpChain(
+  db: Database,
+  setup: ParsedBodyOf<'POST /setup'>,
+): Promise<SignedIn> {
+  // Before hashing, so that a stranger without a code cannot keep the server busy.
+  await checkSetupCode(db, setup.code);
+  const passwordHash = await hashNewPassword(setup.password);
+
+  return db.transaction(async (tx) => {
+    await redeemSetupCode(tx, setup.code);
+    const { id: chainId } = await tx.one<{ id: string }>(
+      sql`insert into chains (name) values (${setup.chainName}) returning id`,
+    );
+    const gym = await addGym(tx, { chainId, name: setup.gymName, timezone: setup.timezone });
+    await addConcepts(
+      tx,
+      chainId,
+      distinctNames(setup.concepts).map((name) => ({ name })),
+    );
+    const admin = await addMember(tx, {
+      chainId,
+      email: setup.email,
+      name: setup.name,
+      language: setup.language,
+      role: 'admin',
+      gymIds: [gym.id],
+      conceptIds: [],
+      passwordHash,
+    });
+    return startSignIn(tx, admin.id);
+  });
+}
