@@ -3,6 +3,7 @@ export { Blank } from './Blank';
 export { BlockBar } from './BlockBar';
 export { BrandBackdrop } from './BrandBackdrop';
 export { Button } from './Button';
+export { Caption } from './Caption';
 export { Card } from './Card';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { Caption } from '../Caption';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { styles } from './styles';
@@ -69,11 +70,7 @@ export function Field({
           >
             {note}
           </Text>
-          {!!counter && (
-            <Text variant="caption" tone="muted">
-              {counter}
-            </Text>
-          )}
+          <Caption>{counter}</Caption>
         </Row>
       )}
     </Stack>

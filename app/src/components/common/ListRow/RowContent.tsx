@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Hue } from '@/theme';
+import { Caption } from '../Caption';
 import type { GlyphName } from '../Icon';
 import { IconCircle } from '../IconCircle';
 import { Text, type Tone } from '../Text';
@@ -37,11 +38,7 @@ export function RowContent({
           <Text variant={bold ? 'strong' : 'medium'} tone={tone}>
             {title}
           </Text>
-          {!!detail && (
-            <Text variant="caption" tone="muted">
-              {detail}
-            </Text>
-          )}
+          <Caption>{detail}</Caption>
         </View>
         {trailing}
       </View>

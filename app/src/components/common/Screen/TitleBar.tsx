@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Caption } from '../Caption';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
@@ -28,11 +29,7 @@ export function TitleBar({ title, subtitle, onBack, actions }: TitleBarProps): R
         <Text variant="title" heading={1} numberOfLines={2}>
           {title}
         </Text>
-        {!!subtitle && (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
+        <Caption numberOfLines={1}>{subtitle}</Caption>
       </Stack>
       {!!actions && (
         <Row gap="xs" style={styles.actions}>

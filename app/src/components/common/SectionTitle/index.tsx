@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Caption } from '../Caption';
 import { Row } from '../Stack';
 import { Text, type Tone } from '../Text';
 import { styles } from './styles';
@@ -21,11 +22,7 @@ export function SectionTitle({ title, tone, detail, badge, action }: Props): Rea
         <Text variant="heading" tone={tone} heading={2}>
           {title}
         </Text>
-        {!!detail && (
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
-        )}
+        <Caption>{detail}</Caption>
         {badge}
       </Row>
       {!!action && <Row style={styles.action}>{action}</Row>}

@@ -6,6 +6,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { spacing, type Hue } from '@/theme';
+import { Caption } from '../Caption';
 import type { GlyphName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { IconCircle } from '../IconCircle';
@@ -78,11 +79,7 @@ function Panel({
                 <Text variant="title" heading={2}>
                   {title}
                 </Text>
-                {!!subtitle && (
-                  <Text variant="caption" tone="muted">
-                    {subtitle}
-                  </Text>
-                )}
+                <Caption>{subtitle}</Caption>
               </Stack>
               <IconButton
                 plain
