@@ -36,7 +36,6 @@ const children = [
       env: {
         DATA_DIR: envPaths('inhopp', { suffix: 'dev' }).data,
         SMTP_URL: mail.url,
-        MAIL_FROM: 'Inhopp <inhopp@example.com>',
         // Printed and mailed links open the app that reloads.
         PUBLIC_URL: `http://${host}:${EXPO_PORT}`,
         ...process.env,

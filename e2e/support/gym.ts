@@ -59,10 +59,9 @@ export async function createGym(server: TestServer) {
     }: CoachDetails = {}): Promise<Member> {
       const email = `coach-${randomUUID().slice(0, 8)}@example.com`;
       const conceptIds = qualified.map((concept) => concepts[concept]!.id);
-      await admin.api('POST /admin/coaches', { name, email, conceptIds, gymIds });
+      await admin.api('POST /admin/coaches', { name, email, conceptIds, gymIds, language });
       const password = passwordIn(await server.mail.waitFor(email));
-      const coach = await enter('POST /auth/login', { email, password });
-      return { ...coach, ...(await coach.api('PATCH /me', { language })) };
+      return enter('POST /auth/login', { email, password });
     },
 
     /** A coach who has also chosen a password of their own. */

@@ -16,7 +16,6 @@ export async function startTestServer() {
     PORT: String(await findFreePort()),
     DATABASE_URL: postgres.url,
     SMTP_URL: mail.url,
-    MAIL_FROM: 'Inhopp <inhopp@example.com>',
   };
   let running = await startServerProcess(settings);
   const pool = new pg.Pool({ connectionString: postgres.url });

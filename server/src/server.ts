@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
+import type { AddressInfo } from 'node:net';
 import type { DestinationStream } from 'pino';
 import { features } from './features';
 import { startChores } from './platform/chores';
@@ -13,7 +13,7 @@ import type { Services } from './platform/services';
 import type { FrameHandlers } from './platform/socket/frames';
 import { serveSockets } from './platform/socket/serveSockets';
 import { StartupError } from './platform/startupError';
-import type { Settings } from './settings';
+import { localUrl, type Settings } from './settings';
 
 export interface RunningServer {
   url: string;
@@ -35,8 +35,7 @@ async function listen(http: Server, { HOST, PORT }: Settings): Promise<string> {
         : `Cannot listen on HOST ${HOST} and PORT ${PORT} (${code})`,
     );
   });
-  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${(http.address() as AddressInfo).port}`;
+  return localUrl({ HOST, PORT: (http.address() as AddressInfo).port });
 }
 
 async function drain(http: Server): Promise<void> {

@@ -29,8 +29,11 @@ async function fillEmptyDatabase(
       const setting = settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
       throw new StartupError(`The database already holds a gym. Set ${setting} to a new one.`);
     };
+    // Older data is loaded into the tables of its day, and the next start migrates it.
+    const upToMigration = Number.parseInt(start.migrations.at(-1) ?? '');
     return await withDatabase(settings, load, {
       openEmbedded: startEmbeddedDatabase,
+      upToMigration,
     });
   } finally {
     await entries.return(undefined);
@@ -40,7 +43,10 @@ async function fillEmptyDatabase(
 export async function backUp(settings: Settings, file?: string): Promise<void> {
   const moment = new Date().toISOString().replace(/:|\.\d+/g, '');
   const path = resolve(file ?? `inhopp-${moment}.backup`);
-  await withDatabase(settings, async (db) => writeBackup(path, await contentOf(db, settings)));
+  const save = async (db: Database): Promise<void> =>
+    writeBackup(path, await contentOf(db, settings));
+  // A backup taken just before an upgrade must not itself upgrade the database.
+  await withDatabase(settings, save, { upToMigration: 1 });
   console.log(`Saved ${path}`);
 }
 

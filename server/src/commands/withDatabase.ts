@@ -6,6 +6,7 @@ import type { Settings } from '../settings';
 
 interface Options {
   openEmbedded?: typeof visitEmbeddedDatabase;
+  upToMigration?: number;
 }
 
 /**
@@ -15,10 +16,10 @@ interface Options {
 export async function withDatabase<T>(
   settings: Settings,
   work: (db: Database) => Promise<T>,
-  { openEmbedded = visitEmbeddedDatabase }: Options = {},
+  { openEmbedded = visitEmbeddedDatabase, upToMigration }: Options = {},
 ): Promise<T> {
   const log = createLog(settings.LOG_LEVEL, process.stderr);
-  const { db, stop } = await openDatabase(settings, log, openEmbedded);
+  const { db, stop } = await openDatabase(settings, log, openEmbedded, upToMigration);
   try {
     return await work(db);
   } finally {

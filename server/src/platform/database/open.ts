@@ -45,13 +45,16 @@ async function connectToPostgres(connectionString: string, log: Logger): Promise
   return { pool, bus, stop: () => bus.stop().then(() => pool.end()) };
 }
 
-async function migrate(pool: pg.Pool, log: Logger): Promise<void> {
+async function migrate(pool: pg.Pool, log: Logger, upTo: number): Promise<void> {
   const dbClient = await pool.connect();
   try {
     await runner({
       dbClient,
       dir: join(packageRoot, 'server', 'migrations'),
       direction: 'up',
+      // With `timestamp`, the count is the number in a file's name.
+      timestamp: true,
+      count: upTo,
       migrationsTable: 'migrations',
       singleTransaction: true,
       advisoryLockMode: 'wait',
@@ -67,13 +70,14 @@ export async function openDatabase(
   settings: Settings,
   log: Logger,
   openEmbedded: typeof startEmbeddedDatabase = startEmbeddedDatabase,
+  upToMigration = Infinity,
 ): Promise<OpenDatabase> {
   const { pool, bus, stop }: Connection = settings.DATABASE_URL
     ? await connectToPostgres(settings.DATABASE_URL, log)
     : { ...(await openEmbedded(settings.DATA_DIR)), bus: new Bus() };
   const queue = new JobQueue(pool, log);
   try {
-    await migrate(pool, log);
+    await migrate(pool, log, upToMigration);
     await queue.open();
   } catch (error) {
     await stop();
