@@ -1,16 +1,12 @@
 export const frame = {
-  needsConnection: 'Needs connection',
   timedOut: 'The server took too long to answer. Try again',
   formerCoach: 'Former coach',
   unknownConcept: 'Session',
   admin: 'Admin',
   accountHint: 'Name, language, password',
-  mainMenu: 'Main menu',
-  tryAgain: 'Try again',
-  notStored: {
-    title: 'Not saved on this device',
-    text: 'It appears as soon as you are connected again.',
-  },
+  tabWithUnread_one: '{{title}}, {{count}} unread',
+  tabWithUnread_other: '{{title}}, {{count}} unread',
+  notStored: 'This is not saved on this device. It appears as soon as you are connected.',
   gone: {
     title: 'This is no longer available',
     text: 'It may have been removed, or belong to a gym that you are not part of.',

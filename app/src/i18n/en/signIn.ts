@@ -1,5 +1,4 @@
 export const signIn = {
-  tagline: 'Every class has a coach.',
   otherLanguage: 'Svenska',
   title: 'Sign in',
   email: 'Email',

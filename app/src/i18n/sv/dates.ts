@@ -1,11 +1,7 @@
 import type { dates as english } from '../en/dates';
 
 export const dates: typeof english = {
-  today: 'Idag',
-  tomorrow: 'Imorgon',
-  yesterday: 'Igår',
   week: 'Vecka {{number}}',
-  minutes: '{{minutes}} min',
   hours: '{{hours}} tim',
   hoursAndMinutes: '{{hours}} tim {{minutes}} min',
   days_one: '{{count}} dag',

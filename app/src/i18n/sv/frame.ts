@@ -1,18 +1,14 @@
 import type { frame as english } from '../en/frame';
 
 export const frame: typeof english = {
-  needsConnection: 'Kräver anslutning',
   timedOut: 'Servern svarade inte i tid. Försök igen',
   formerCoach: 'Tidigare instruktör',
   unknownConcept: 'Pass',
   admin: 'Admin',
   accountHint: 'Namn, språk, lösenord',
-  mainMenu: 'Huvudmeny',
-  tryAgain: 'Försök igen',
-  notStored: {
-    title: 'Inte sparat på den här enheten',
-    text: 'Det visas så fort du är ansluten igen.',
-  },
+  tabWithUnread_one: '{{title}}, {{count}} oläst',
+  tabWithUnread_other: '{{title}}, {{count}} olästa',
+  notStored: 'Det här är inte sparat på enheten. Det visas så fort du är ansluten.',
   gone: {
     title: 'Det här finns inte längre',
     text: 'Det kan ha tagits bort eller höra till ett gym som du inte tillhör.',

@@ -1,7 +1,6 @@
 import type { signIn as english } from '../en/signIn';
 
 export const signIn: typeof english = {
-  tagline: 'Varje pass har en instruktör.',
   otherLanguage: 'English',
   title: 'Logga in',
   email: 'E-post',

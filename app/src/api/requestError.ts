@@ -1,0 +1,37 @@
+import type { FieldIssue, ProblemBody, ProblemCode } from '@inhopp/contract/problems';
+
+export type FailureCode = ProblemCode | 'offline' | 'timed_out';
+
+export class RequestError extends Error {
+  readonly issues: FieldIssue[];
+
+  constructor(
+    readonly code: FailureCode,
+    /** 0 when there was no answer. */
+    readonly status = 0,
+    readonly details: Partial<ProblemBody> = {},
+  ) {
+    super(details.message ?? code);
+    this.issues = details.issues ?? [];
+  }
+
+  /** The server did not decide, so the same request may succeed later or may have already. */
+  get undecided(): boolean {
+    return this.status === 0 || this.status >= 500;
+  }
+
+  /** What was asked for does not exist, or is no longer ours to see. */
+  get gone(): boolean {
+    return [403, 404, 410].includes(this.status);
+  }
+}
+
+export const isRefusal = (error: unknown, code: FailureCode): error is RequestError =>
+  error instanceof RequestError && error.code === code;
+
+/** A fault of the app's own is logged, and shown as "something went wrong". */
+export function asRequestError(error: unknown): RequestError {
+  if (error instanceof RequestError) return error;
+  console.error(error);
+  return new RequestError('server_error', 500);
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+import { createPortal } from 'react-dom';
+
+export const AboveSheets = ({ children }: { children: ReactNode }): ReactNode =>
+  createPortal(children, document.body);

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toast } from '@/components/common';
+import { dismissToast, useFeedback } from '@/store/feedback';
+import { AboveSheets } from './AboveSheets';
+import { styles } from './styles';
+
+/** Toasts stand at the top, clear of the keyboard, sheets and the main action. */
+export function ToastHost(): ReactElement | null {
+  const shown = useFeedback((state) => state.toast);
+  const { top } = useSafeAreaInsets();
+  if (!shown) return null;
+  const { id, action, ...toast } = shown;
+
+  function act(): void {
+    dismissToast();
+    action?.onPress();
+  }
+
+  return (
+    <AboveSheets key={id}>
+      <View style={[styles.place, { top }]}>
+        <Toast {...toast} action={action && { ...action, onPress: act }} />
+      </View>
+    </AboveSheets>
+  );
+}

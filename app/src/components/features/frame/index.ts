@@ -1,0 +1,5 @@
+export { deferred } from './deferred';
+export { LanguageSwitch } from './LanguageSwitch';
+export { Loaded } from './Loaded';
+export { OnlineButton } from './OnlineButton';
+export { Page } from './Page';

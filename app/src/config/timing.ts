@@ -1,0 +1,19 @@
+/** Milliseconds. */
+export const timing = {
+  request: 15_000,
+  upload: 120_000,
+  /** A call this slow makes us check that the server is there at all. */
+  suspicion: 1_500,
+  probe: 4_000,
+  betweenProbes: 2_000,
+  loadRetries: [1_000, 3_000],
+  heartbeat: 10_000,
+  socketAnswer: 5_000,
+  firstReconnect: 500,
+  slowestReconnect: 20_000,
+  toast: 4_000,
+  longToast: 7_000,
+  /** Lets the first screen draw and fetch before more code is loaded. */
+  beforePreload: 400,
+  clockTick: 5_000,
+} as const;

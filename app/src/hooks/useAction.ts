@@ -1,0 +1,71 @@
+import isEqual from 'fast-deep-equal';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { explain } from '@/store/failures';
+import { asRequestError, RequestError } from '@/api/requestError';
+import { isOnline } from '@/services/connectivity';
+import { newId } from '@/services/ids';
+import { toast } from '@/store/feedback';
+
+interface ActionOptions {
+  /** The caller shows `error` itself. Otherwise a failure is shown as a toast. */
+  inline?: boolean;
+  /** Run it offline too, in place of failing with "Needs connection". */
+  worksOffline?: boolean;
+}
+
+export interface Action<Input> {
+  /** Resolves with whether it succeeded, and never rejects. It does nothing while busy. */
+  run: (input: Input) => Promise<boolean>;
+  busy: boolean;
+  /** The last failure in the user's language. */
+  error: string | undefined;
+  failure: RequestError | undefined;
+  clear: () => void;
+}
+
+/** Something the user asks for. Put what follows a success, such as a toast, inside `perform`. */
+export function useAction<Input = void>(
+  perform: (input: Input, idempotencyKey: string) => Promise<unknown>,
+  { inline, worksOffline }: ActionOptions = {},
+): Action<Input> {
+  useTranslation();
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<RequestError>();
+  const running = useRef(false);
+  // An attempt that may have reached the server is retried under its own key.
+  const undecided = useRef<{ input: Input; key: string }>(undefined);
+
+  async function run(input: Input): Promise<boolean> {
+    if (running.current) return false;
+    const last = undecided.current;
+    const key = last && isEqual(last.input, input) ? last.key : newId();
+    undecided.current = undefined;
+    running.current = true;
+    setBusy(true);
+    setFailure(undefined);
+    try {
+      if (!worksOffline && !isOnline()) throw new RequestError('offline');
+      await perform(input, key);
+      return true;
+    } catch (thrown) {
+      const error = asRequestError(thrown);
+      if (error.undecided) undecided.current = { input, key };
+      setFailure(error);
+      // The sign-in screen says why a sign-in ended.
+      if (!inline && error.status !== 401) toast.error(explain(error));
+      return false;
+    } finally {
+      running.current = false;
+      setBusy(false);
+    }
+  }
+
+  return {
+    run,
+    busy,
+    failure,
+    error: failure && explain(failure),
+    clear: () => setFailure(undefined),
+  };
+}

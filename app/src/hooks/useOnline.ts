@@ -1,0 +1,4 @@
+import { useSyncExternalStore } from 'react';
+import { isOnline, onConnectivityChange } from '@/services/connectivity';
+
+export const useOnline = (): boolean => useSyncExternalStore(onConnectivityChange, isOnline);

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CountBadge, Icon, Mark, Row, Stack, Tappable, Text } from '@/components/common';
+import { openScreen } from '../ref';
+import { shownTabs, type TabItemProps, useTab } from '../useTab';
+import { styles } from './styles';
+
+function RailItem(props: TabItemProps): ReactElement {
+  const { title, spoken, badge, icon, ink, ground } = useTab(props);
+
+  return (
+    <Tappable
+      role="tab"
+      aria-label={spoken}
+      aria-selected={props.active}
+      onPress={props.onPress}
+      style={[styles.item, { backgroundColor: ground }]}
+    >
+      <Icon name={icon} size="lg" color={ink} />
+      <Text variant="medium" color={ink} grow>
+        {title}
+      </Text>
+      <CountBadge count={badge} />
+    </Tappable>
+  );
+}
+
+export function SideRail({ activeTab = shownTabs[0]?.name }: { activeTab?: string }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Stack
+      role="navigation"
+      gap="none"
+      style={[styles.rail, { paddingTop: useSafeAreaInsets().top }]}
+    >
+      <Row gap="sm" style={styles.brand}>
+        <Mark />
+        <Text variant="display">{t('common.appName')}</Text>
+      </Row>
+      <Stack role="tablist" gap="none">
+        {shownTabs.map((tab) => (
+          <RailItem
+            key={tab.name}
+            tab={tab}
+            active={tab.name === activeTab}
+            onPress={() => openScreen(tab.name)}
+          />
+        ))}
+      </Stack>
+    </Stack>
+  );
+}

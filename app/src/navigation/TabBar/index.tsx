@@ -1,0 +1,68 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CountBadge, Icon, Tappable, Text } from '@/components/common';
+import { shownTabs, type TabItemProps, useTab } from '../useTab';
+import { styles } from './styles';
+
+function BarItem(props: TabItemProps): ReactElement {
+  const { title, spoken, badge, icon, iconColor, ground } = useTab(props);
+
+  return (
+    <Tappable
+      role="tab"
+      aria-label={spoken}
+      aria-selected={props.active}
+      onPress={props.onPress}
+      style={styles.item}
+    >
+      {/* Android squares the corners of a flattened view that later gets a background. */}
+      <View collapsable={false} style={[styles.pill, { backgroundColor: ground }]}>
+        <Icon name={icon} size="lg" color={iconColor} />
+        <CountBadge count={badge} style={styles.badge} />
+      </View>
+      <Text
+        variant="small"
+        color={iconColor}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.15}
+      >
+        {title}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  function press(index: number, name: string): void {
+    // Lists listen for this, to scroll to the top when their own tab is pressed.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes[index]?.key,
+      canPreventDefault: true,
+    });
+    if (index !== state.index) navigation.navigate(name, state.routes[index]?.params);
+  }
+
+  return (
+    <View
+      role="navigation"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View role="tablist" style={styles.items}>
+        {shownTabs.map((tab, index) => (
+          <BarItem
+            key={tab.name}
+            tab={tab}
+            active={index === state.index}
+            onPress={() => press(index, tab.name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { colors, layout, radii, shadows, sizes, spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  bar: {
+    backgroundColor: colors.surface,
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.border,
+    ...shadows.card,
+  },
+  items: { flexDirection: 'row', width: '100%', maxWidth: layout.column, alignSelf: 'center' },
+  // Each is as wide as its label needs, so that none is cut short on a narrow phone.
+  item: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+  },
+  pill: {
+    width: sizes.button,
+    height: sizes.circle.sm,
+    borderRadius: radii.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xxs },
+});

@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { CrashGuard } from '@/components/features/frame/CrashGuard';
+import { useWideLayout } from '@/hooks/useWideLayout';
+import { screenComponents } from './screenComponents';
+import { styles } from './styles';
+import { TabBar } from './TabBar';
+import type { TabParams } from './types';
+import { shownTabs } from './useTab';
+
+const { Navigator, Screen } = createBottomTabNavigator<TabParams>();
+
+/** In a browser the other tabs lie behind the open one, where the keyboard would still reach them. */
+function ShownWhenFocused({ children }: { children: ReactNode }): ReactElement {
+  const behind = !useIsFocused() && Platform.OS === 'web';
+  return <View style={[styles.fill, behind && styles.behind]}>{children}</View>;
+}
+
+export function Tabs(): ReactElement {
+  const wide = useWideLayout();
+
+  return (
+    <Navigator
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => (
+        <ShownWhenFocused>
+          <CrashGuard>{children}</CrashGuard>
+        </ShownWhenFocused>
+      )}
+      tabBar={(props) => !wide && <TabBar {...props} />}
+    >
+      {shownTabs.map(({ name }) => (
+        <Screen key={name} name={name} component={screenComponents[name]} />
+      ))}
+    </Navigator>
+  );
+}

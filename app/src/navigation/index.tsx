@@ -1,0 +1,139 @@
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Loaded } from '@/components/features/frame';
+import { ConfirmHost } from '@/components/features/frame/ConfirmHost';
+import { CrashGuard } from '@/components/features/frame/CrashGuard';
+import { preloadDeferred } from '@/components/features/frame/deferred';
+import { ToastHost } from '@/components/features/frame/ToastHost';
+import { timing } from '@/config/timing';
+import { useWideLayout } from '@/hooks/useWideLayout';
+import { useResource } from '@/store/loader';
+import { serverAddress } from '@/store/server';
+import { currentUser, identification, useSignIn } from '@/store/signIn';
+import { colors, hues } from '@/theme';
+import { linkingFor, takeWaitingLink } from './linking';
+import { navigationRef } from './ref';
+import { type Audience, stackScreensOf } from './routes';
+import { AppWideParts, screenComponents } from './screenComponents';
+import { SideRail } from './SideRail';
+import { styles } from './styles';
+import { Tabs } from './Tabs';
+import type { RootParams, ScreenName } from './types';
+
+const { Navigator, Screen } = createNativeStackNavigator<RootParams>();
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: hues.blue.fill,
+    background: colors.page,
+    text: colors.text,
+  },
+};
+
+function viewer(): Audience {
+  const me = currentUser();
+  if (!me) return 'signedOut';
+  return me.role === 'admin' ? 'admin' : 'member';
+}
+
+const routeNamesOf = (audience: Audience): (keyof RootParams)[] =>
+  audience === 'signedOut' ? stackScreensOf(audience) : ['Tabs', ...stackScreensOf(audience)];
+
+const linking = linkingFor(() => routeNamesOf(viewer()));
+
+function AfterFirstScreen(): ReactElement | false {
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      setDue(true);
+      void preloadDeferred();
+    }, timing.beforePreload);
+    return () => clearTimeout(timer);
+  }, []);
+  return due && <AppWideParts />;
+}
+
+function Screens(): ReactElement {
+  const { t } = useTranslation();
+  const audience = useSignIn(viewer);
+  const signedIn = audience !== 'signedOut';
+  const wide = useWideLayout();
+
+  useEffect(() => {
+    const link = navigationRef.isReady() && takeWaitingLink(routeNamesOf(audience));
+    if (link) navigationRef.resetRoot(link);
+  }, [audience]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: (_, route) =>
+          [route && t(`titles.${route.name as ScreenName}`), t('common.appName')]
+            .filter(Boolean)
+            .join(' · '),
+      }}
+    >
+      <Navigator
+        initialRouteName={serverAddress() ? undefined : 'ServerAddress'}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, navigation }) => (
+          <CrashGuard onRestart={() => navigation.canGoBack() && navigation.goBack()}>
+            {children}
+          </CrashGuard>
+        )}
+        layout={({
+          children,
+          state: {
+            routes: [first],
+          },
+        }) => (
+          <View style={styles.besideRail}>
+            {wide && first?.name === 'Tabs' && (
+              <SideRail activeTab={getFocusedRouteNameFromRoute(first)} />
+            )}
+            <View style={styles.fill}>{children}</View>
+          </View>
+        )}
+      >
+        {routeNamesOf(audience).map((name) => (
+          <Screen
+            key={name}
+            name={name}
+            component={name === 'Tabs' ? Tabs : screenComponents[name]}
+            // Another record opens as another screen, and inherits nothing typed into this one.
+            getId={({ params }) => (params && 'id' in params ? params.id : undefined)}
+          />
+        ))}
+      </Navigator>
+      {signedIn && <AfterFirstScreen />}
+      <ConfirmHost />
+      <ToastHost />
+    </NavigationContainer>
+  );
+}
+
+function Identifying(): ReactElement {
+  return (
+    <View role="main" style={styles.centred}>
+      <Loaded reading={useResource(identification)} spinner>
+        {() => null}
+      </Loaded>
+    </View>
+  );
+}
+
+export function Navigation(): ReactElement {
+  return useSignIn((state) => state.identifying) ? <Identifying /> : <Screens />;
+}

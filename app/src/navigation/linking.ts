@@ -1,0 +1,63 @@
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { isDay } from '@/utils/days';
+import { stackRoutes, tabPaths } from './routes';
+import type { RootParams } from './types';
+
+type LinkedState = NonNullable<ReturnType<typeof getStateFromPath>>;
+
+// A mistyped date in an address is left out, so no screen has to check it.
+const parse = { date: (text: string) => (isDay(text) ? text : undefined) };
+
+const config = {
+  path: 'app',
+  screens: {
+    Tabs: {
+      screens: Object.fromEntries(
+        Object.entries(tabPaths).map(([name, path]) => [name, { path, parse }]),
+      ),
+    },
+    ...Object.fromEntries(
+      Object.entries(stackRoutes).map(([name, [path]]) => [name, { path, parse }]),
+    ),
+  },
+};
+
+/** The last link that could not be opened, such as one to a session before sign-in. */
+let waiting: LinkedState | undefined;
+
+/** The linked screen on top of the first one, so that there is somewhere to go back to. */
+function openable(state: LinkedState, [first, ...others]: string[]): LinkedState | undefined {
+  const target = state.routes[0]?.name ?? '';
+  if (target === first) return state;
+  return first && others.includes(target)
+    ? { index: 1, routes: [{ name: first }, ...state.routes] }
+    : undefined;
+}
+
+export function takeWaitingLink(routeNames: string[]): LinkedState | undefined {
+  const state = waiting && openable(waiting, routeNames);
+  if (state) waiting = undefined;
+  return state;
+}
+
+export const linkingFor = (routeNames: () => string[]): LinkingOptions<RootParams> => ({
+  prefixes: ['inhopp://'],
+  config,
+
+  // The set-up code stays behind the #, which a browser sends to no server or log.
+  getPathFromState: (state, options) =>
+    getPathFromState(state, options)
+      .replace('/setup?code=', '/setup#code=')
+      .replace(/^\/app(?!\/)/, '/app/'),
+
+  getStateFromPath(path, options) {
+    const fragment = path.endsWith('/setup') ? (globalThis.location?.hash ?? '') : '';
+    const address = path + fragment;
+    const state = getStateFromPath(address.replace('/setup#code=', '/setup?code='), options);
+    if (!state) return undefined;
+    const linked = { routes: state.routes.map((route) => ({ ...route, path: undefined })) };
+    const opened = openable(linked, routeNames());
+    waiting = opened ? undefined : linked;
+    return opened;
+  },
+});

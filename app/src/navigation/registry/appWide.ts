@@ -1,0 +1,2 @@
+// Components that are mounted above every screen while someone is signed in.
+export {};

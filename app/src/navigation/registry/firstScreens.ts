@@ -1,0 +1,2 @@
+// The first web bundle: only sign-in and My sessions, which must not import zod.
+export { SignInScreen as SignIn } from '@/screens/SignIn/SignInScreen';

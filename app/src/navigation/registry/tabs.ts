@@ -1,0 +1,16 @@
+import type { GlyphName } from '@/components/common';
+import type { Hue } from '@/theme';
+import type { TabName } from '../types';
+
+type WithFilled<Name> = Name extends `${infer Line}-fill` ? Line : never;
+
+export interface Tab {
+  icon: WithFilled<GlyphName>;
+  hue: Hue;
+  /** How many unread things lie behind the tab. Its imports join the first web bundle. */
+  useBadge?: () => number;
+}
+
+export const tabs: Partial<Record<TabName, Tab>> = {
+  More: { icon: 'more', hue: 'purple' },
+};

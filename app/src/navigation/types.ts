@@ -1,0 +1,60 @@
+import type { Scope } from '@inhopp/contract/sessions';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  MySessions: { date?: string } | undefined;
+  Planning: { gymId?: string; date?: string } | undefined;
+  Bank: { view?: 'shared' | 'mine' } | undefined;
+  Chat: undefined;
+  More: undefined;
+};
+
+export type StackParams = {
+  Session: { id: string };
+  SessionForm: { id?: string; gymId?: string; date?: string } | undefined;
+  Openings: undefined;
+  TimeAway: undefined;
+  Attention: undefined;
+  CloseDays: { gymId?: string } | undefined;
+  ImportTimetable: { gymId?: string } | undefined;
+  MyPlans: undefined;
+  PlanEditor: { id?: string; conceptId?: string; sessionId?: string; scope?: Scope } | undefined;
+  BankPlan: { id: string };
+  Channel: { id: string };
+  Inbox: undefined;
+  NotificationSettings: undefined;
+  Events: undefined;
+  EventForm: { id?: string } | undefined;
+  Account: undefined;
+  ChangePassword: undefined;
+  TwoStep: undefined;
+  DeleteAccount: undefined;
+  Coaches: undefined;
+  Coach: { id?: string } | undefined;
+  Gyms: undefined;
+
+  SignIn: undefined;
+  SignInCode: undefined;
+  ForgotPassword: undefined;
+  Setup: { code?: string } | undefined;
+  ServerAddress: undefined;
+};
+
+export type RootParams = StackParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
+export type ScreenParams = TabParams & StackParams;
+export type ScreenName = keyof ScreenParams;
+export type TabName = keyof TabParams;
+
+/** The `route` and `navigation` that a screen is given. */
+export type RouteProps<Name extends ScreenName> = Name extends TabName
+  ? CompositeScreenProps<BottomTabScreenProps<TabParams, Name>, NativeStackScreenProps<RootParams>>
+  : NativeStackScreenProps<RootParams, Name & keyof RootParams>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends RootParams {}
+  }
+}

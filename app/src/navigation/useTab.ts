@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import type { GlyphName } from '@/components/common';
+import { colors, hues } from '@/theme';
+import { type Tab, tabs } from './registry/tabs';
+import { tabPaths } from './routes';
+import type { TabName } from './types';
+
+export const shownTabs = (Object.keys(tabPaths) as TabName[]).flatMap((name) => {
+  const tab = tabs[name];
+  return tab ? [{ ...tab, name }] : [];
+});
+
+export interface TabItemProps {
+  tab: Tab & { name: TabName };
+  active: boolean;
+  onPress: () => void;
+}
+
+interface TabLook {
+  title: string;
+  spoken: string;
+  badge: number;
+  icon: GlyphName;
+  iconColor: string;
+  ink: string;
+  ground: string | undefined;
+}
+
+const noBadge = (): number => 0;
+
+export function useTab({ tab, active }: TabItemProps): TabLook {
+  const { t } = useTranslation();
+  const { name, icon, hue, useBadge = noBadge } = tab;
+  const badge = useBadge();
+  const title = t(`titles.${name}`);
+
+  return {
+    title,
+    badge,
+    spoken: badge ? t('frame.tabWithUnread', { title, count: badge }) : title,
+    icon: active ? `${icon}-fill` : icon,
+    iconColor: active ? hues[hue].fill : colors.muted,
+    ink: active ? hues[hue].edge : colors.muted,
+    ground: active ? hues[hue].tint : undefined,
+  };
+}

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Card,
+  Icon,
+  ListCard,
+  ListRow,
+  Pill,
+  Row,
+  SectionTitle,
+  Stack,
+  Text,
+} from '@/components/common';
+import { Page } from '@/components/features/frame';
+import type { RouteProps } from '@/navigation/types';
+import { useMe } from '@/store/signIn';
+import { adminRows, memberRows, type MoreRow } from './rows';
+
+export function MoreScreen({ navigation }: RouteProps<'More'>): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const isAdmin = me.role === 'admin';
+
+  const listOf = (rows: MoreRow[]): ReactNode =>
+    rows.length > 0 && (
+      <ListCard>
+        {rows.map(({ screen, Badge, ...look }) => (
+          <ListRow
+            key={screen}
+            {...look}
+            title={t(`titles.${screen}`)}
+            trailing={Badge && <Badge />}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
+      </ListCard>
+    );
+
+  return (
+    <Page>
+      <Card
+        aria-label={`${t('titles.Account')}: ${me.name}`}
+        onPress={() => navigation.navigate('Account')}
+      >
+        <Row>
+          <Avatar id={me.id} name={me.name} size="lg" />
+          <Stack gap="none" grow>
+            <Row gap="sm" wrap>
+              <Text variant="title">{me.name}</Text>
+              {isAdmin && <Pill hue="purple" label={t('frame.admin')} />}
+            </Row>
+            <Text variant="caption" tone="muted">
+              {t('frame.accountHint')}
+            </Text>
+          </Stack>
+          <Icon name="chevron-right" tone="muted" />
+        </Row>
+      </Card>
+      {listOf(memberRows)}
+      {isAdmin && <SectionTitle title={t('frame.admin')} />}
+      {isAdmin && listOf(adminRows)}
+    </Page>
+  );
+}

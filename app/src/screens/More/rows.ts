@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+import type { GlyphName } from '@/components/common';
+import type { StackParams } from '@/navigation/types';
+import type { Hue } from '@/theme';
+
+type PlainScreen = {
+  [Name in keyof StackParams]: undefined extends StackParams[Name] ? Name : never;
+}[keyof StackParams];
+
+export interface MoreRow {
+  screen: PlainScreen;
+  icon: GlyphName;
+  hue: Hue;
+  /** Stands after the title, such as a count. */
+  Badge?: ComponentType;
+}
+
+export const memberRows: MoreRow[] = [
+  // Every coach sees these.
+];
+
+export const adminRows: MoreRow[] = [
+  // Only admins see these.
+];

@@ -1,0 +1,95 @@
+import type { ClientFrame, ServerEvent } from '@inhopp/contract/socket';
+import { timing } from '@/config/timing';
+import { createSignal } from '@/utils/signal';
+import { onBackOnline, probeServer } from './connectivity';
+import { onForeground } from './foreground';
+import { serverAddress } from './serverAddress';
+
+const signInEndedCode = 4401;
+const events = createSignal<ServerEvent>();
+/** Set from the server's `ready` until the connection is lost. */
+let live: WebSocket | undefined;
+
+/** Listens across reconnects and sign-ins. Returns a function that stops listening. */
+export function onServerEvent<Type extends ServerEvent['type']>(
+  type: Type,
+  handler: (event: Extract<ServerEvent, { type: Type }>) => void,
+): () => void {
+  return events.listen((event) => {
+    if (event.type === type) handler(event as Extract<ServerEvent, { type: Type }>);
+  });
+}
+
+/** False if there is no connection. Nothing is queued: send it again at the next `ready`. */
+export function sendFrame(frame: ClientFrame): boolean {
+  live?.send(JSON.stringify(frame));
+  return live !== undefined;
+}
+
+/** Connects, and reconnects until the returned function is called. */
+export function keepSocketOpen(fetchTicket: () => Promise<{ token: string }>): () => void {
+  let socket: WebSocket | undefined;
+  let attempt = 0;
+  let failures = 0;
+  // One thing is awaited at a time: the next attempt, the next heartbeat or an answer.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function after(delay: number, step: () => void): void {
+    clearTimeout(timer);
+    timer = setTimeout(step, delay);
+  }
+
+  function hangUp(): void {
+    attempt += 1;
+    clearTimeout(timer);
+    if (socket) {
+      socket.onmessage = socket.onclose = null;
+      socket.close();
+    }
+    socket = live = undefined;
+  }
+
+  function retry(): void {
+    if (live) probeServer();
+    hangUp();
+    const longest = Math.min(timing.firstReconnect * 2 ** failures, timing.slowestReconnect);
+    failures += 1;
+    // Jitter keeps a whole chain's phones from returning at once after a restart.
+    after((longest * (1 + Math.random())) / 2, connect);
+  }
+
+  function ping(): void {
+    if (sendFrame({ type: 'ping' })) after(timing.socketAnswer, retry);
+  }
+
+  function open(ticket: string): void {
+    socket = new WebSocket(
+      `${serverAddress()?.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(ticket)}`,
+    );
+    after(timing.request, retry);
+    socket.onmessage = ({ data }) => {
+      const event = JSON.parse(data) as ServerEvent;
+      if (event.type === 'ready') {
+        live = socket;
+        failures = 0;
+      }
+      if (live) after(timing.heartbeat, ping);
+      events.emit(event);
+    };
+    // When the sign-in has ended, the refusal of a new ticket says why and signs the user out.
+    socket.onclose = ({ code }) => (live && code === signInEndedCode ? connect() : retry());
+  }
+
+  function connect(): void {
+    hangUp();
+    const mine = attempt;
+    fetchTicket()
+      .then(({ token }) => mine === attempt && open(token))
+      .catch(() => mine === attempt && retry());
+  }
+
+  const wake = (): void => (live ? ping() : connect());
+  const stops = [onForeground(wake), onBackOnline(wake), hangUp];
+  connect();
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,121 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { capacity } from '@/config/capacity';
+
+// The signed-in user's values are mirrored in memory as JSON, so that every read is synchronous.
+type Part = 'cache' | 'kept';
+
+let owner: string | undefined;
+/** The cache is in order of use, oldest first. */
+const mirror: Record<Part, Map<string, string>> = { cache: new Map(), kept: new Map() };
+let cacheSize = 0;
+const sparingRules: ((key: string) => boolean)[] = [];
+
+const prefixOf = (part: Part, userId: string): string => `inhopp.${part}.${userId}.`;
+
+const keysUnder = async (prefix: string): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+async function eraseUnder(prefix: string): Promise<void> {
+  const keys = await keysUnder(prefix);
+  if (keys.length) await AsyncStorage.multiRemove(keys);
+}
+
+async function readPart(part: Part, userId: string): Promise<Map<string, string>> {
+  const prefix = prefixOf(part, userId);
+  const keys = await keysUnder(prefix);
+  const pairs = keys.length ? await AsyncStorage.multiGet(keys) : [];
+  return new Map(pairs.flatMap(([key, json]) => (json ? [[key.slice(prefix.length), json]] : [])));
+}
+
+function read<Value>(part: Part, key: string): Value | undefined {
+  const json = mirror[part].get(key);
+  try {
+    return json === undefined ? undefined : (JSON.parse(json) as Value);
+  } catch {
+    return undefined;
+  }
+}
+
+const keysOf = (part: Part, prefix: string): string[] =>
+  [...mirror[part].keys()].filter((key) => key.startsWith(prefix));
+
+function evict(): void {
+  if (cacheSize <= capacity.cacheCharacters) return;
+  const oldestFirst = [...mirror.cache.keys()];
+  const unspared = oldestFirst.filter((key) => !sparingRules.some((spares) => spares(key)));
+  for (const key of [...unspared, ...oldestFirst]) {
+    if (cacheSize <= capacity.cacheCharacters) return;
+    cache.remove(key);
+  }
+}
+
+/** Copies of what the server holds. The least recently written go when room runs out. */
+export const cache = {
+  read: <Value>(key: string): Value | undefined => read('cache', key),
+  keys: (prefix: string): string[] => keysOf('cache', prefix),
+
+  write(key: string, value: unknown): void {
+    if (!owner) return;
+    const json = JSON.stringify(value);
+    if (json.length > capacity.valueCharacters) return cache.remove(key);
+    const before = mirror.cache.get(key);
+    mirror.cache.delete(key);
+    mirror.cache.set(key, json);
+    if (json === before) return;
+    cacheSize += json.length - (before?.length ?? 0);
+    evict();
+    if (mirror.cache.has(key))
+      AsyncStorage.setItem(prefixOf('cache', owner) + key, json).catch(console.warn);
+  },
+
+  remove(key: string): void {
+    const json = mirror.cache.get(key);
+    if (!owner || json === undefined) return;
+    mirror.cache.delete(key);
+    cacheSize -= json.length;
+    AsyncStorage.removeItem(prefixOf('cache', owner) + key).catch(console.warn);
+  },
+
+  /** Keys that pass the rule are evicted last. */
+  spare(rule: (key: string) => boolean): void {
+    sparingRules.push(rule);
+  },
+};
+
+/** What exists only on this device. It outlives an expired sign-in, and goes at sign-out. */
+export const kept = {
+  read: <Value>(key: string): Value | undefined => read('kept', key),
+  keys: (prefix: string): string[] => keysOf('kept', prefix),
+
+  /** Readable at once. Rejects if the device could not store it. */
+  async write(key: string, value: unknown): Promise<void> {
+    if (!owner) return;
+    const json = JSON.stringify(value);
+    mirror.kept.set(key, json);
+    await AsyncStorage.setItem(prefixOf('kept', owner) + key, json);
+  },
+
+  async remove(key: string): Promise<void> {
+    if (owner && mirror.kept.delete(key))
+      await AsyncStorage.removeItem(prefixOf('kept', owner) + key);
+  },
+};
+
+export async function openUserStorage(userId: string): Promise<void> {
+  [mirror.cache, mirror.kept] = await Promise.all([
+    readPart('cache', userId),
+    readPart('kept', userId),
+  ]);
+  cacheSize = [...mirror.cache.values()].reduce((sum, json) => sum + json.length, 0);
+  owner = userId;
+}
+
+/** Erases the cache, and leaves the kept part on the device for its owner's next sign-in. */
+export async function closeUserStorage(): Promise<void> {
+  owner = undefined;
+  mirror.cache.clear();
+  mirror.kept.clear();
+  await eraseUnder('inhopp.cache.');
+}
+
+export const eraseKeptOf = (userId: string): Promise<void> => eraseUnder(prefixOf('kept', userId));

@@ -1,0 +1,42 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useSyncExternalStore } from 'react';
+import type { Entry, Reading } from './entry';
+import type { Resource } from './resource';
+
+/** A null key means "not yet": nothing is read or fetched. */
+type KeyArgument<Key> = [Key] extends [void] ? [key?: null] : [key: NoInfer<Key> | null];
+
+const waiting: Reading<never> = {
+  data: undefined,
+  error: undefined,
+  refresh: async () => undefined,
+};
+const neverChanges = (): (() => void) => () => undefined;
+
+const entryOf = <Data, Key>(
+  resource: Resource<Data, Key>,
+  key: unknown,
+): Entry<Data> | undefined => (key === null ? undefined : resource.entry(key as Key));
+
+const useReading = <Data>(entry: Entry<Data> | undefined): Reading<Data> =>
+  useSyncExternalStore(entry?.subscribe ?? neverChanges, () => entry?.reading ?? waiting);
+
+/** Gives what is cached at once, and keeps it fresh for as long as the component is mounted. */
+export function useResource<Data, Key>(
+  resource: Resource<Data, Key>,
+  ...[key]: KeyArgument<Key>
+): Reading<Data> {
+  const entry = entryOf(resource, key);
+  const screen = useContext(NavigationContext);
+  useEffect(() => entry?.watch(), [entry]);
+  useEffect(() => screen?.addListener('focus', () => entry?.revisit()), [screen, entry]);
+  return useReading(entry);
+}
+
+/** Follows what is held without fetching it, for rows that read what something else keeps fresh. */
+export function useHeld<Data, Key>(
+  resource: Resource<Data, Key>,
+  ...[key]: KeyArgument<Key>
+): Data | undefined {
+  return useReading(entryOf(resource, key)).data;
+}

@@ -1,0 +1,144 @@
+import { limits } from '@inhopp/contract/limits';
+import type { AttachedPlan } from '@inhopp/contract/planContent';
+import type { DateRange, Session, SessionDetail } from '@inhopp/contract/sessions';
+import { isRefusal } from '@/api/requestError';
+import { sessionsApi } from '@/api/services/sessions';
+import { onServerEvent } from '@/services/socket';
+import { cache } from '@/services/userStorage';
+import { shiftDay } from '@/utils/days';
+import { createSignal } from '@/utils/signal';
+import { onAccessChange, whileSignedIn } from '../lifecycle';
+import { cacheKeyOf, defineResource } from '../loader/resource';
+import { currentUser } from '../signIn';
+import {
+  dayPrefix,
+  heldSessions,
+  keepOnlyGyms,
+  mergeAnswer,
+  mergeSessions,
+  removeSessions,
+  type Selection,
+} from './table';
+
+const scheduleChanged = createSignal();
+
+/** Runs when an event or an action changes any session: the moment to invalidate derived lists. */
+export const onScheduleChange = scheduleChanged.listen;
+
+const hasPlan = (session: Session): session is SessionDetail => 'plan' in session;
+
+function withoutPlan(session: Session): Session {
+  if (!hasPlan(session)) return session;
+  const { plan, ...rest } = session;
+  return rest;
+}
+
+/** The sessions go to the table, so the loader holds only how each request went. */
+export const selections = defineResource({
+  name: 'sessions',
+  stored: false,
+  async load(selection: Selection): Promise<void> {
+    const asked = heldSessions();
+    mergeAnswer(await sessionsApi.list(selection), asked, selection);
+  },
+});
+
+const planName = 'sessionPlan';
+
+export const sessionPlans = defineResource({
+  name: planName,
+  async load(id: string): Promise<AttachedPlan | null> {
+    const asked = heldSessions();
+    try {
+      const detail = await sessionsApi.detail(id);
+      mergeAnswer([withoutPlan(detail)], asked);
+      return detail.plan;
+    } catch (error) {
+      if (isRefusal(error, 'not_found')) removeSessions([id]);
+      throw error;
+    }
+  },
+});
+
+function keepPlans(details: SessionDetail[]): void {
+  for (const { id, revision, plan } of details) {
+    if (heldSessions().get(id)?.revision === revision) sessionPlans.set(plan, id);
+  }
+}
+
+/** The ids of my next sessions. Fetching them stores each with its plan, for reading offline. */
+const upcoming = defineResource({
+  name: 'upcoming',
+  async load(): Promise<string[]> {
+    const asked = heldSessions();
+    const details = await sessionsApi.upcoming();
+    mergeAnswer(details.map(withoutPlan), asked);
+    keepPlans(details);
+    return details.map(({ id }) => id);
+  },
+});
+
+/** A day wider at each end, so that it holds in every time zone. */
+function upcomingDays(): DateRange {
+  const today = new Date().toISOString().slice(0, 10);
+  return { from: shiftDay(today, -1), to: shiftDay(today, limits.upcomingDays + 1) };
+}
+
+function isUpcoming(day: string): boolean {
+  const { from, to } = upcomingDays();
+  return day >= from && day <= to;
+}
+
+/** Shows sessions from an action's answer everywhere. Of two copies, the higher revision wins. */
+export function putSessions(sessions: Session[]): void {
+  const before = heldSessions();
+  holdSessions(sessions);
+  if (heldSessions() !== before) scheduleChanged.emit();
+}
+
+/** As `putSessions`, for sessions that came with a read: `onScheduleChange` is not run. */
+export function holdSessions(sessions: Session[]): void {
+  const before = heldSessions();
+  mergeSessions(sessions.map(withoutPlan));
+  keepPlans(sessions.filter(hasPlan));
+
+  const planMayDiffer = sessions.filter(
+    (session) =>
+      session.planSummary &&
+      !hasPlan(session) &&
+      heldSessions().get(session.id) !== before.get(session.id),
+  );
+  const ids = new Set(planMayDiffer.map(({ id }) => id));
+  sessionPlans.invalidate((id) => ids.has(id));
+  if (planMayDiffer.some(({ coachId, date }) => coachId === currentUser()?.id && isUpcoming(date)))
+    upcoming.invalidate();
+}
+
+onServerEvent('sessions_changed', ({ sessions }) => {
+  holdSessions(sessions);
+  scheduleChanged.emit();
+});
+
+onServerEvent('sessions_left', ({ ids }) => {
+  removeSessions(ids);
+  sessionPlans.invalidate((id) => ids.includes(id));
+  selections.invalidate();
+  scheduleChanged.emit();
+});
+
+onServerEvent('schedule_stale', ({ gymId }) => {
+  selections.invalidate((selection) => (selection.gymId ?? gymId) === gymId);
+  sessionPlans.invalidate();
+  upcoming.invalidate();
+  scheduleChanged.emit();
+});
+
+onAccessChange(() => keepOnlyGyms(currentUser()?.gymIds ?? []));
+whileSignedIn(() => upcoming.watch());
+
+cache.spare((key) => key.startsWith(dayPrefix) && isUpcoming(key.slice(dayPrefix.length)));
+cache.spare(
+  (key) =>
+    key.startsWith(planName) &&
+    (upcoming.peek() ?? []).some((id) => key === cacheKeyOf(planName, id)),
+);

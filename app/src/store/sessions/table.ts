@@ -1,0 +1,128 @@
+import type { DateRange, Session } from '@inhopp/contract/sessions';
+import isEqual from 'fast-deep-equal';
+import { cache } from '@/services/userStorage';
+import { daysOf } from '@/utils/days';
+import { createUserStore } from '../lifecycle';
+import { currentUser } from '../signIn';
+
+/** A gym's sessions on some days or, without a gym, my own. */
+export type Selection = DateRange & { gymId?: string };
+
+type SessionsById = ReadonlyMap<string, Session>;
+
+interface Table {
+  byId: SessionsById;
+  /** By day, whose sessions have been fetched. It tells an empty day from an unknown one. */
+  fetched: Readonly<Record<string, string[]>>;
+}
+
+/** A day is stored, and evicted, as a whole. */
+interface StoredDay {
+  sessions: Session[];
+  fetched: string[];
+}
+
+export const dayPrefix = 'sessionsOn:';
+const whose = ({ gymId }: Selection): string => gymId ?? 'mine';
+
+export const useSessionTable = createUserStore((): Table => {
+  const byId = new Map<string, Session>();
+  const fetched: Record<string, string[]> = {};
+  for (const key of cache.keys(dayPrefix)) {
+    const day = cache.read<StoredDay>(key);
+    day?.sessions.forEach((session) => byId.set(session.id, session));
+    fetched[key.slice(dayPrefix.length)] = day?.fetched ?? [];
+  }
+  return { byId, fetched };
+});
+
+export const heldSessions = (): SessionsById => useSessionTable.getState().byId;
+
+export const isFetched = ({ fetched }: Table, selection: Selection): boolean =>
+  daysOf(selection).every((day) => fetched[day]?.includes(whose(selection)));
+
+export function sessionsIn(byId: SessionsById, { from, to, gymId }: Selection): Session[] {
+  const myId = currentUser()?.id;
+  return [...byId.values()]
+    .filter(
+      (session) =>
+        session.date >= from &&
+        session.date <= to &&
+        (gymId ? session.gymId === gymId : session.coachId === myId),
+    )
+    .sort((a, b) => Date.parse(a.start) - Date.parse(b.start) || (a.id < b.id ? -1 : 1));
+}
+
+function commit(put: Session[], removedIds: string[], fetchedNow: Table['fetched'] = {}): void {
+  const before = useSessionTable.getState();
+  const changed = put.filter((session) => !isEqual(session, before.byId.get(session.id)));
+  const replaced = [...changed.map(({ id }) => id), ...removedIds].flatMap(
+    (id) => before.byId.get(id) ?? [],
+  );
+  const days = new Set(
+    [...changed, ...replaced].map(({ date }) => date).concat(Object.keys(fetchedNow)),
+  );
+  if (!days.size) return;
+
+  const byId = new Map(before.byId);
+  removedIds.forEach((id) => byId.delete(id));
+  changed.forEach((session) => byId.set(session.id, session));
+  const fetched = { ...before.fetched, ...fetchedNow };
+  useSessionTable.setState({ byId, fetched });
+
+  const toStore = new Map<string, StoredDay>(
+    [...days].map((day) => [day, { sessions: [], fetched: fetched[day] ?? [] }]),
+  );
+  byId.forEach((session) => toStore.get(session.date)?.sessions.push(session));
+  toStore.forEach((stored, day) => cache.write(dayPrefix + day, stored));
+}
+
+export function mergeSessions(sessions: Session[]): void {
+  const held = heldSessions();
+  commit(
+    sessions.filter(({ id, revision }) => revision >= (held.get(id)?.revision ?? revision)),
+    [],
+  );
+}
+
+export const removeSessions = (ids: string[]): void => commit([], ids);
+
+/**
+ * Takes in a read's answer, given what was held when it was asked for. The answer is the truth
+ * about every session that has not changed here since, even at a lower revision, as after a
+ * restored backup. With a selection, the sessions that the answer lacks are removed.
+ */
+export function mergeAnswer(answer: Session[], asked: SessionsById, selection?: Selection): void {
+  const { byId, fetched } = useSessionTable.getState();
+  const untouched = (id: string): boolean => byId.get(id) === asked.get(id);
+  const current = answer.filter(
+    ({ id, revision }) => untouched(id) || revision > (byId.get(id)?.revision ?? revision),
+  );
+  if (!selection) return commit(current, []);
+
+  const answered = new Set(answer.map(({ id }) => id));
+  const missing = sessionsIn(byId, selection)
+    .map(({ id }) => id)
+    .filter((id) => !answered.has(id) && untouched(id));
+  const newDays = daysOf(selection).filter((day) => !fetched[day]?.includes(whose(selection)));
+  commit(
+    current,
+    missing,
+    Object.fromEntries(newDays.map((day) => [day, [...(fetched[day] ?? []), whose(selection)]])),
+  );
+}
+
+export function keepOnlyGyms(gymIds: string[]): void {
+  const { byId, fetched } = useSessionTable.getState();
+  const allowed = new Set([...gymIds, 'mine']);
+  commit(
+    [],
+    [...byId.values()].filter(({ gymId }) => !allowed.has(gymId)).map(({ id }) => id),
+    Object.fromEntries(
+      Object.entries(fetched).map(([day, owners]) => [
+        day,
+        owners.filter((owner) => allowed.has(owner)),
+      ]),
+    ),
+  );
+}

@@ -1,0 +1,135 @@
+import type { SignedIn } from '@inhopp/contract/auth';
+import type { BodyOf } from '@inhopp/contract/calls';
+import type { User } from '@inhopp/contract/directory';
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import { create } from 'zustand';
+import { onSignInRefused } from '@/api/client';
+import { signInApi } from '@/api/services/signIn';
+import { showLanguage } from '@/i18n';
+import { recallUser, rememberUser } from '@/services/rememberedUser';
+import { restoreServerAddress, serverAddress } from '@/services/serverAddress';
+import { keepSocketOpen, onServerEvent } from '@/services/socket';
+import { currentToken, replaceToken, restoreToken } from '@/services/token';
+import { closeUserStorage, eraseKeptOf, openUserStorage } from '@/services/userStorage';
+import { announceAccessChange, startUserWork, stopUserWork, whileSignedIn } from './lifecycle';
+import { defineResource } from './loader';
+
+interface SignInState {
+  me?: User;
+  /** There is a token, and the server has yet to say whose. */
+  identifying?: boolean;
+  /** The password was right and a two-step code is next. It is a secret, so no URL holds it. */
+  challenge?: string;
+  /** Why the server ended the last sign-in. */
+  endedBecause?: 'deactivated' | 'signed_out';
+}
+
+export const useSignIn = create<SignInState>(() => ({}));
+export const currentUser = (): User | undefined => useSignIn.getState().me;
+
+/** Outlives the sign-in, which the server may end just before the user's own sign-out does. */
+let lastUserId: string | undefined;
+
+/** For signed-in screens. One that is on its way out after a sign-out keeps its user. */
+export function useMe(): User {
+  const me = useSignIn((state) => state.me);
+  const [atMount] = useState(me);
+  const user = me ?? atMount;
+  if (!user) throw new Error('useMe needs a signed-in user');
+  return user;
+}
+
+export const useIsAdmin = (): boolean => useSignIn(({ me }) => me?.role === 'admin');
+
+const accessOf = ({ role, gymIds, conceptIds }: User): string =>
+  [role, ...gymIds, ...conceptIds].sort().join();
+
+function showUser(user: User): void {
+  rememberUser(user);
+  showLanguage(user.language);
+  useSignIn.setState({ me: user }, true);
+}
+
+function updateUser(user: User): void {
+  const before = currentUser();
+  if (before?.id !== user.id || isEqual(before, user)) return;
+  showUser(user);
+  if (accessOf(before) !== accessOf(user)) announceAccessChange();
+}
+
+async function enter(user: User): Promise<void> {
+  const token = currentToken();
+  await openUserStorage(user.id);
+  if (!token || token !== currentToken()) return;
+  lastUserId = user.id;
+  showUser(user);
+  startUserWork();
+}
+
+async function leave(endedBecause?: SignInState['endedBecause']): Promise<void> {
+  const erased = [replaceToken(null), closeUserStorage()];
+  useSignIn.setState({ endedBecause }, true);
+  stopUserWork();
+  await Promise.all(erased);
+}
+
+const profile = defineResource({ name: 'me', load: signInApi.me, stored: false });
+
+/** Watched while `identifying`: it lets the user in once the server answers. */
+export const identification = defineResource({
+  name: 'identification',
+  load: async () => enter(await signInApi.me()),
+  stored: false,
+});
+
+/** Shows my record as an action's answer gave it. */
+export function putMe(user: User): void {
+  if (user.id === currentUser()?.id) profile.set(user);
+}
+
+/** Reads the device only, so the app starts as fast with no server as with one. */
+export async function restoreSignIn(): Promise<void> {
+  await Promise.all([restoreServerAddress(), restoreToken()]);
+  if (!currentToken()) return;
+  // The iOS keychain outlives an uninstall, and its token must not go to another server.
+  if (!serverAddress()) return replaceToken(null);
+  const user = await recallUser();
+  if (user) await enter(user);
+  else useSignIn.setState({ identifying: true });
+}
+
+export async function completeSignIn({ token, user }: SignedIn): Promise<void> {
+  if (currentUser()) await leave();
+  await replaceToken(token);
+  await enter(user);
+}
+
+export async function signIn(
+  credentials: BodyOf<'POST /auth/login'>,
+): Promise<'signedIn' | 'codeRequired'> {
+  useSignIn.setState({ endedBecause: undefined });
+  const answer = await signInApi.login(credentials);
+  if ('challenge' in answer) {
+    useSignIn.setState({ challenge: answer.challenge });
+    return 'codeRequired';
+  }
+  await completeSignIn(answer);
+  return 'signedIn';
+}
+
+/** Wipes all that the device holds of this user, unsynced work included. */
+export async function signOut(): Promise<void> {
+  // The device is wiped whether or not the server hears of it.
+  if (currentToken()) signInApi.logout().catch(() => undefined);
+  await Promise.all([leave(), lastUserId && eraseKeptOf(lastUserId)]);
+}
+
+onSignInRefused(({ code }) => void leave(code === 'deactivated' ? code : 'signed_out'));
+onServerEvent('me_changed', ({ user }) => putMe(user));
+profile.entry().subscribe(() => {
+  const user = profile.peek();
+  if (user) updateUser(user);
+});
+whileSignedIn(() => keepSocketOpen(signInApi.socketTicket));
+whileSignedIn(() => profile.watch());

@@ -1,0 +1,57 @@
+import type { DateRange } from '@inhopp/contract/sessions';
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
+import { getISOWeek } from 'date-fns/getISOWeek';
+import { parseISO } from 'date-fns/parseISO';
+
+// A day is a `yyyy-MM-dd` string. It has no time zone, and days compare as text.
+
+/** An ISO string, or milliseconds since 1970. */
+export type Instant = string | number;
+
+const dayMs = 86_400_000;
+const mostClocks = 5_000;
+const clocks = new Map<string, string>();
+
+function wallClock(instant: Instant, zone: string): string {
+  const key = `${zone} ${instant}`;
+  let clock = clocks.get(key);
+  if (!clock) {
+    // Formatting the time itself is an hour off when the device's own zone skips that hour.
+    const offset = getTimezoneOffset(formatInTimeZone(instant, zone, 'xxx'));
+    clock = new Date(new Date(instant).getTime() + offset).toISOString();
+    if (clocks.size >= mostClocks) clocks.clear();
+    clocks.set(key, clock);
+  }
+  return clock;
+}
+
+export const dayIn = (instant: Instant, zone: string): string =>
+  wallClock(instant, zone).slice(0, 10);
+
+/** `18:00` */
+export const timeIn = (instant: Instant, zone: string): string =>
+  wallClock(instant, zone).slice(11, 16);
+
+export const shiftDay = (day: string, days: number): string =>
+  new Date(Date.parse(day) + days * dayMs).toISOString().slice(0, 10);
+
+export const daysBetween = (from: string, to: string): number =>
+  (Date.parse(to) - Date.parse(from)) / dayMs;
+
+export const minutesBetween = (start: Instant, end: Instant): number =>
+  Math.round((new Date(end).getTime() - new Date(start).getTime()) / 60_000);
+
+export const daysOf = ({ from, to }: DateRange): string[] =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => shiftDay(from, index));
+
+/** Monday to Sunday. */
+export function weekOf(day: string): DateRange {
+  const from = shiftDay(day, -((new Date(day).getUTCDay() + 6) % 7));
+  return { from, to: shiftDay(from, 6) };
+}
+
+export const weekNumber = (day: string): number => getISOWeek(parseISO(day));
+
+export const isDay = (text: string): boolean =>
+  /^20\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(parseISO(text).getTime());

@@ -1,0 +1,16 @@
+interface Signal<Value> {
+  /** Returns a function that stops listening. */
+  listen: (listener: (value: Value) => void) => () => void;
+  emit: (value: Value) => void;
+}
+
+export function createSignal<Value = void>(): Signal<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    listen(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (value) => [...listeners].forEach((listener) => listener(value)),
+  };
+}
