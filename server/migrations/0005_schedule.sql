@@ -29,7 +29,7 @@ create table sessions (
     deferrable -- checked after the statement, so that a series can move onto its own old times
 );
 create index on sessions (gym_id, local_date);
-create index on sessions (coach_id, local_date) where coach_id is not null;
+create index on sessions (coach_id, starts_at) where coach_id is not null;
 create index on sessions (gym_id, starts_at) where status in ('unstaffed', 'swap_requested');
 create index on sessions (series_id) where series_id is not null;
 create index on sessions (plan_id) where plan_id is not null;
@@ -45,6 +45,7 @@ create table swaps (
   taken_by uuid check ((taken_by is not null) = (status = 'taken')),
   message_id uuid not null,
   note text not null,
+  include_plan boolean not null,
   -- When coaches were last told of it. A reminder that fell due before then is not sent.
   told_at timestamptz not null default now(),
   created_at timestamptz not null default clock_timestamp()

@@ -5,6 +5,9 @@ import { auth } from './auth/routes';
 import { chat } from './chat/routes';
 import { directory } from './directory/routes';
 import { notifications } from './notifications/routes';
+import { plans } from './plans/routes';
+import { schedule } from './schedule/routes';
+import { followPlanChange } from './schedule/sessionPlans';
 import { staff } from './staff/routes';
 
 export const features: Feature[] = [
@@ -14,6 +17,8 @@ export const features: Feature[] = [
   chat,
   directory,
   notifications,
+  plans(followPlanChange),
+  schedule,
   staff,
   upkeep,
 ];

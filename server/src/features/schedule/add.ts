@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { limits } from '@inhopp/contract/limits';
+import type { NewSession } from '@inhopp/contract/planning';
+import type { Session } from '@inhopp/contract/sessions';
+import type { Member } from '../../platform/callers';
+import type { Queries } from '../../platform/database/queries';
+import { Problem } from '../../platform/problem';
+import { conceptsOf } from '../directory/concepts';
+import type { ScheduleChange } from './change';
+import { requireActiveCoaches, resolveClashes } from './clashes';
+import { toPeriod, weeklyDates } from './localTime';
+import { timezoneOf } from './members';
+import { insertSessions, type SessionDraft } from './storedSessions';
+
+export async function requireConcept(
+  db: Queries,
+  { chainId }: Member,
+  conceptId: string,
+): Promise<void> {
+  const concepts = await conceptsOf(db, chainId);
+  if (!concepts.some(({ id }) => id === conceptId)) throw new Problem('not_found');
+}
+
+/** The session, or the weekly series, that an admin's form describes. */
+export async function draftSessions(
+  db: Queries,
+  caller: Member,
+  input: NewSession,
+): Promise<SessionDraft[]> {
+  const { gymId, conceptId, room = '', coachId = null, repeatUntil } = input;
+  const timezone = await timezoneOf(db, caller, gymId);
+  await requireConcept(db, caller, conceptId);
+  const dates = weeklyDates(input.date, repeatUntil ?? input.date);
+  const seriesId = dates.length > 1 ? randomUUID() : null;
+  return dates.map((date) => ({
+    id: randomUUID(),
+    gymId,
+    conceptId,
+    room,
+    coachId,
+    seriesId,
+    ...toPeriod({ ...input, date }, timezone),
+  }));
+}
+
+/** Adds all the drafts or none. Their gyms and concepts must be checked already. */
+export async function addSessions(
+  change: ScheduleChange,
+  drafts: SessionDraft[],
+  leaveClashesUnstaffed?: boolean,
+): Promise<Session[]> {
+  if (drafts.length === 0) return [];
+  if (drafts.length > limits.sessionsPerSave) {
+    throw new Problem('too_many_sessions', { limit: limits.sessionsPerSave });
+  }
+  await requireActiveCoaches(change.tx, drafts);
+  await resolveClashes(change.tx, drafts, leaveClashesUnstaffed);
+  for (const draft of drafts.filter(({ coachId }) => coachId)) {
+    change.record(draft, 'assigned', { coachId: draft.coachId });
+    if (draft.end > change.now) change.outbox.tell([draft.coachId], 'assigned', draft);
+  }
+  return change.announce(await insertSessions(change.tx, drafts, change.actor.id));
+}

@@ -1,0 +1,56 @@
+import type { Queries } from '../../platform/database/queries';
+import { sql } from '../../platform/database/sql';
+import { Problem } from '../../platform/problem';
+import { isNear } from './eligibility';
+import { activeAmong } from './members';
+import { draftRows, idsOf, type SessionDraft } from './storedSessions';
+
+/**
+ * The ids of those sessions, as they are about to be saved, whose coach would lead two at once.
+ * Of two that clash with each other, the earlier stands.
+ */
+export async function findClashes(db: Queries, sessions: SessionDraft[]): Promise<Set<string>> {
+  const staffed = sessions.filter(({ coachId }) => coachId);
+  if (staffed.length === 0) return new Set();
+  const clashes = new Set(
+    await db.column<string>(sql`
+      select s.id from ${draftRows(staffed)} s where exists (
+        select from sessions o
+        where o.coach_id = s.coach_id and ${isNear(0)}
+          and o.id not in (select unnest(${idsOf(sessions)}::uuid[]))
+        offset 0)`),
+  );
+  const busyUntil = new Map<string | null, string>();
+  for (const { id, coachId, start, end } of staffed.sort(
+    (a, b) => Date.parse(a.start) - Date.parse(b.start),
+  )) {
+    if (start < (busyUntil.get(coachId) ?? '')) clashes.add(id);
+    if (!clashes.has(id)) busyUntil.set(coachId, end);
+  }
+  return clashes;
+}
+
+/** Refuses the save and names the dates, or takes the coach off the sessions that clash. */
+export async function resolveClashes(
+  db: Queries,
+  sessions: SessionDraft[],
+  leaveUnstaffed = false,
+): Promise<void> {
+  const ids = await findClashes(db, sessions);
+  const clashing = sessions.filter(({ id }) => ids.has(id));
+  if (clashing.length > 0 && !leaveUnstaffed) {
+    throw new Problem('overlap', { dates: [...new Set(clashing.map(({ date }) => date))].sort() });
+  }
+  for (const session of clashing) session.coachId = null;
+}
+
+/** An admin may assign any active member of the gym, and nobody else. */
+export async function requireActiveCoaches(db: Queries, sessions: SessionDraft[]): Promise<void> {
+  const coachIds = [...new Set(sessions.flatMap(({ coachId }) => coachId ?? []))];
+  if (coachIds.length === 0) return;
+  const gymsOf = new Map((await activeAmong(db, coachIds)).map(({ id, gymIds }) => [id, gymIds]));
+  const refused = sessions.find(
+    ({ coachId, gymId }) => coachId && !gymsOf.get(coachId)?.includes(gymId),
+  );
+  if (refused) throw new Problem('coach_unavailable', { coachId: refused.coachId });
+}

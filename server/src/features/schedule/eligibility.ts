@@ -1,0 +1,90 @@
+import type { Opening } from '@inhopp/contract/swaps';
+import type { Member } from '../../platform/callers';
+import type { Queries } from '../../platform/database/queries';
+import { sql, type Sql } from '../../platform/database/sql';
+import { idsOf, notStarted, uncovered } from './storedSessions';
+
+// These conditions speak of a user `u`, a session `s` and another session `o`.
+
+/** `o` comes within so many minutes of `s`. No session outlasts a day, which bounds the search. */
+export const isNear = (minutes: number): Sql => sql`
+  not o.cancelled and o.id <> s.id
+  and o.starts_at > s.starts_at - make_interval(hours => 24, mins => ${minutes})
+  and o.starts_at < s.ends_at + make_interval(mins => ${minutes})
+  and o.ends_at > s.starts_at - make_interval(mins => ${minutes})`;
+
+export const leadsNear = (minutes: number): Sql => sql`o.coach_id = u.id and ${isNear(minutes)}`;
+
+export const isQualified = sql`
+  u.active and s.gym_id = any(u.gym_ids) and s.concept_id = any(u.concept_ids)
+  and u.id is distinct from s.coach_id`;
+
+// `offset 0` keeps this a lookup for each pair, where the planner might join whole tables.
+const isFree = sql`not exists (select from sessions o where ${leadsNear(0)} offset 0)`;
+
+/** The one rule for tagging, previews, lists and Take. */
+const isEligible = sql`${isQualified} and ${isFree}`;
+
+export const isAway = sql`exists (
+  select from time_away a
+  where a.user_id = u.id and s.local_date between a.first_day and a.last_day)`;
+
+const nextDoorMinutes = 45;
+const nextDoor = sql`sessions o where ${leadsNear(nextDoorMinutes)} and o.gym_id = s.gym_id`;
+
+const circumstances = sql`
+  ${isAway} as away,
+  (select iso(o.ends_at) from ${nextDoor} and o.starts_at < s.starts_at
+    order by o.starts_at desc limit 1) as "atGymUntil",
+  (select iso(o.starts_at) from ${nextDoor} and o.starts_at > s.starts_at
+    order by o.starts_at limit 1) as "atGymFrom"`;
+
+/** The Candidates for `s`, as JSON: those at the gym anyway first, those who are away last. */
+export const candidateList = (chainId: string): Sql => sql`(
+  select coalesce(json_agg(c order by away, coalesce("atGymUntil", "atGymFrom"), "userId"), '[]')
+  from (
+    select u.id as "userId", ${circumstances}
+    from users u where u.chain_id = ${chainId} and ${isEligible} offset 0
+  ) c)`;
+
+export interface Eligible {
+  all: string[];
+  /** Those who are not away, and so may be told. */
+  present: string[];
+}
+
+/** Looks up who is eligible for each of the sessions, in one statement. */
+export async function eligibleFor(
+  db: Queries,
+  chainId: string,
+  sessions: { id: string }[],
+): Promise<(session: { id: string }) => Eligible> {
+  const rows =
+    sessions.length === 0
+      ? []
+      : await db.all<Eligible & { id: string }>(sql`
+          select s.id, json_agg(u.id order by u.id) as all,
+            coalesce(json_agg(u.id) filter (where not ${isAway}), '[]') as present
+          from sessions s join users u on u.chain_id = ${chainId} and ${isEligible}
+          where s.id = any(${idsOf(sessions)}) group by s.id`);
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return ({ id }) => byId.get(id) ?? { all: [], present: [] };
+}
+
+export function fitOf(
+  db: Queries,
+  userId: string,
+  sessionId: string,
+): Promise<{ qualified: boolean; free: boolean } | undefined> {
+  return db.optional(sql`
+    select ${isQualified} as qualified, ${isFree} as free
+    from sessions s, users u where s.id = ${sessionId} and u.id = ${userId}`);
+}
+
+export function openingsFor(db: Queries, caller: Member): Promise<Opening[]> {
+  return db.all(sql`
+    select s.record as session, ${circumstances}
+    from sessions s join users u on u.id = ${caller.id} and ${isEligible}
+    where s.gym_id = any(${caller.gymIds}) and ${uncovered} and ${notStarted}
+    order by s.starts_at, s.id`);
+}

@@ -1,0 +1,85 @@
+import type { Chore } from '../../platform/chores';
+import type { Database } from '../../platform/database/database';
+import { sql, type Sql } from '../../platform/database/sql';
+import { changeSchedule, type ScheduleChange } from './change';
+import { eligibleFor } from './eligibility';
+import { alertHours, edited, saveEdits } from './save';
+import { notStarted, sessionsWhere, uncovered, type StoredSession } from './storedSessions';
+
+const hasOpenSwap = (condition: Sql): Sql => sql`
+  s.status = 'swap_requested' and exists (select from swaps w where w.id = s.swap_id and ${condition})`;
+
+const startsWithin = (hours: number): Sql =>
+  sql`${notStarted} and s.starts_at <= now() + make_interval(hours => ${hours})`;
+
+const untoldSince = (hours: number): Sql =>
+  sql`(${startsWithin(hours)} and w.told_at < s.starts_at - make_interval(hours => ${hours}))`;
+
+const [firstReminderHours, lastReminderHours] = [48, 12];
+
+const expiryDue = sql`s.status = 'swap_requested' and s.starts_at <= now()`;
+const alertDue = sql`${uncovered} and not s.admins_alerted and ${startsWithin(alertHours)}`;
+const reminderDue = sql`${startsWithin(firstReminderHours)} and ${hasOpenSwap(
+  sql`(${untoldSince(firstReminderHours)} or ${untoldSince(lastReminderHours)})`,
+)}`;
+const followUpDue = sql`${uncovered} and ${startsWithin(firstReminderHours)} and (${alertDue} or ${reminderDue})`;
+
+function dueIn({ tx, actor }: ScheduleChange, due: Sql): Promise<StoredSession[]> {
+  return sessionsWhere(
+    tx,
+    sql`s.gym_id = any(array(select id from gyms where chain_id = ${actor.chainId})) and ${due}`,
+  );
+}
+
+async function expireSwaps(change: ScheduleChange): Promise<void> {
+  const sessions = await dueIn(change, expiryDue);
+  for (const session of sessions) {
+    change.record(session, 'expired', { coachId: session.coachId });
+    change.outbox.tell(
+      [session.coachId, ...(await change.adminsOf(session.gymId))],
+      'swap_expired',
+      session,
+    );
+  }
+  await saveEdits(
+    change,
+    sessions.map((session) => edited(session, { coachId: null })),
+    'expired',
+  );
+}
+
+async function remindAndAlert(change: ScheduleChange): Promise<void> {
+  const { tx, actor, outbox } = change;
+  const sessions = await dueIn(change, reminderDue);
+  const eligible = await eligibleFor(tx, actor.chainId, sessions);
+  for (const session of sessions) outbox.tell(eligible(session).present, 'swap_reminder', session);
+  await tx.run(
+    sql`update swaps set told_at = now() where id = any(${sessions.map(({ swapId }) => swapId)})`,
+  );
+  // Saving an uncovered session that is this close is what alerts its admins.
+  await saveEdits(
+    change,
+    (await dueIn(change, alertDue)).map((session) => edited(session)),
+  );
+}
+
+/** What is due is read again under the lock, so of several servers only one acts on it. */
+async function inChainsWith(
+  db: Database,
+  due: Sql,
+  work: (change: ScheduleChange) => Promise<void>,
+): Promise<void> {
+  const chainIds = await db.column<string>(sql`
+    select distinct g.chain_id from gyms g
+    where exists (select from sessions s where s.gym_id = g.id and ${due} offset 0)`);
+  for (const chainId of chainIds) {
+    await db.transaction((tx) => changeSchedule(tx, { id: null, chainId }, work));
+  }
+}
+
+export async function followUp({ db }: { db: Database }): Promise<void> {
+  await inChainsWith(db, expiryDue, expireSwaps);
+  await inChainsWith(db, followUpDue, remindAndAlert);
+}
+
+export const followUpChore: Chore = { name: 'follow up swaps', everySeconds: 5, run: followUp };

@@ -1,0 +1,10 @@
+import type { Feature } from '../../../platform/feature';
+import { followUpChore } from '../followUp';
+import { planningRoutes } from './planningRoutes';
+import { sessionRoutes } from './sessionRoutes';
+import { swapRoutes } from './swapRoutes';
+
+export const schedule: Feature = {
+  routes: [...sessionRoutes, ...swapRoutes, ...planningRoutes],
+  chores: [followUpChore],
+};

@@ -1,0 +1,47 @@
+import { sql } from '../../../platform/database/sql';
+import { route, writeRoute, type Route } from '../../../platform/http/route';
+import { changeSchedule } from '../change';
+import { candidatesFor, coverWhere, needingAttention } from '../cover';
+import { openingsFor } from '../eligibility';
+import { ledBy, sessionList } from '../records';
+import { notStarted, requireSession } from '../storedSessions';
+import { findSwap } from '../storedSwaps';
+import { requestSwap, withdrawSwap } from '../swaps';
+import { takeSession } from '../take';
+import { comeBack, comingTimeAway, goAway, missedBy } from '../timeAway';
+import { onSession } from './onSession';
+
+export const swapRoutes: Route[] = [
+  writeRoute('POST /sessions/:id/take', (call) =>
+    onSession(call, (change, session) =>
+      takeSession(change, call.caller, session, call.body.swapId),
+    ),
+  ),
+  writeRoute('POST /sessions/:id/swap', (call) =>
+    onSession(call, (change, session) => requestSwap(change, session, call.body)),
+  ),
+  writeRoute('DELETE /sessions/:id/swap', (call) => onSession(call, withdrawSwap)),
+  route('GET /sessions/:id/swap', async ({ db, caller, params }) =>
+    findSwap(db, (await requireSession(db, caller, params.id)).swapId),
+  ),
+  route('GET /sessions/:id/candidates', ({ db, caller, params }) =>
+    candidatesFor(db, caller, params.id),
+  ),
+
+  route('GET /me/openings', ({ db, caller }) => openingsFor(db, caller)),
+  route('GET /me/swaps', ({ db, caller }) =>
+    sessionList(db, sql`${ledBy(caller)} and ${notStarted} and s.swap_id is not null`),
+  ),
+  route('GET /admin/attention', ({ db, caller }) => needingAttention(db, caller)),
+
+  route('GET /me/time-away', ({ db, caller }) => comingTimeAway(db, caller)),
+  route('GET /me/time-away/preview', ({ db, caller, query }) =>
+    coverWhere(db, caller, missedBy(caller, query)),
+  ),
+  writeRoute('POST /me/time-away', ({ tx, caller, body }) =>
+    changeSchedule(tx, caller, (change) => goAway(change, caller, body)),
+  ),
+  writeRoute('DELETE /me/time-away/:id', ({ tx, caller, params, body }) =>
+    changeSchedule(tx, caller, (change) => comeBack(change, caller, params.id, body.withdrawSwaps)),
+  ),
+];

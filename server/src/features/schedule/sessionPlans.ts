@@ -1,0 +1,67 @@
+import type { ParsedBodyOf } from '@inhopp/contract/calls';
+import type { Transaction } from '../../platform/database/database';
+import { sql, type Sql } from '../../platform/database/sql';
+import { found } from '../../platform/problem';
+import { changeSchedule, type Actor, type ScheduleChange } from './change';
+import { edited, saveEdits } from './save';
+import { notStarted, sessionsInScope, sessionsWhere, type StoredSession } from './storedSessions';
+import { requireOwnUpcoming } from './swaps';
+
+type Attachment = Pick<StoredSession, 'planId' | 'planContentId'>;
+
+const noPlan: Attachment = { planId: null, planContentId: null };
+
+export async function attachPlan(
+  change: ScheduleChange,
+  session: StoredSession,
+  { planId, scope }: ParsedBodyOf<'PUT /sessions/:id/plan'>,
+): Promise<void> {
+  const { tx, actor } = change;
+  requireOwnUpcoming(change, session);
+  const ownPlan = sql`
+    select id as plan_id, content_id as plan_content_id
+    from plans where id = ${planId} and owner_id = ${actor.id}`;
+  const attachment = planId ? found(await tx.optional<Attachment>(ownPlan)) : noPlan;
+  const inScope = await sessionsInScope(tx, session, scope);
+  const own = inScope.filter(({ coachId, cancelled }) => coachId === actor.id && !cancelled);
+  await saveEdits(
+    change,
+    own.map((each) => edited(each, attachment)),
+  );
+}
+
+async function reattach(
+  change: ScheduleChange,
+  condition: Sql,
+  attachment: Partial<Attachment>,
+): Promise<void> {
+  const sessions = await sessionsWhere(change.tx, condition);
+  await saveEdits(
+    change,
+    sessions.map((session) => edited(session, attachment)),
+  );
+}
+
+/** Coming sessions follow a plan's edit or deletion. Those that have started keep their content. */
+export function followPlanChange(
+  tx: Transaction,
+  actor: Actor,
+  planId: string,
+  planContentId: string | null,
+): Promise<void> {
+  return changeSchedule(tx, actor, async (change) => {
+    const withPlan = sql`s.plan_id = ${planId}`;
+    await reattach(
+      change,
+      sql`${withPlan} and ${notStarted}`,
+      planContentId ? { planContentId } : noPlan,
+    );
+    if (!planContentId) await reattach(change, withPlan, { planId: null });
+  });
+}
+
+/** A deleted account's plans go from past sessions too. */
+export function detachPlansOf(change: ScheduleChange, ownerId: string): Promise<void> {
+  const contents = sql`array(select id from plan_contents where owner_id = ${ownerId})`;
+  return reattach(change, sql`s.plan_content_id = any(${contents})`, noPlan);
+}

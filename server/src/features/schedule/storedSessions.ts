@@ -1,0 +1,106 @@
+import type { Scope, Session } from '@inhopp/contract/sessions';
+import type { Member } from '../../platform/callers';
+import type { Queries } from '../../platform/database/queries';
+import { jsonb, sql, type Sql } from '../../platform/database/sql';
+import { found } from '../../platform/problem';
+
+/** A session that is about to be added. */
+export interface SessionDraft extends Pick<
+  Session,
+  'id' | 'gymId' | 'conceptId' | 'room' | 'date' | 'start' | 'end' | 'coachId' | 'seriesId'
+> {
+  importKey?: string;
+}
+
+/** The columns that the rules read and write. The rest of a Session follows from them. */
+export interface StoredSession extends Omit<SessionDraft, 'importKey'> {
+  cancelled: boolean;
+  swapId: string | null;
+  planId: string | null;
+  planContentId: string | null;
+  adminsAlerted: boolean;
+}
+
+/** Conditions on `sessions s`. */
+export const notStarted = sql`s.starts_at > statement_timestamp()`;
+export const uncovered = sql`s.status in ('unstaffed', 'swap_requested')`;
+
+export function sessionsWhere(db: Queries, condition: Sql): Promise<StoredSession[]> {
+  return db.all(sql`
+    select s.id, s.gym_id, s.concept_id, s.room, s.local_date as date, s.starts_at as start,
+      s.ends_at as end, s.coach_id, s.series_id, s.cancelled, s.swap_id, s.plan_id,
+      s.plan_content_id, s.admins_alerted
+    from sessions s where ${condition} order by s.starts_at, s.id`);
+}
+
+export const visibleSession = (caller: Member, id: string): Sql =>
+  sql`s.id = ${id} and s.gym_id = any(${caller.gymIds})`;
+
+export async function requireSession(
+  db: Queries,
+  caller: Member,
+  id: string,
+): Promise<StoredSession> {
+  const [session] = await sessionsWhere(db, visibleSession(caller, id));
+  return found(session);
+}
+
+/** The session alone, or those of its series from it on that have not started. */
+export async function sessionsInScope(
+  db: Queries,
+  session: StoredSession,
+  scope: Scope,
+): Promise<StoredSession[]> {
+  if (scope === 'one' || !session.seriesId) return [session];
+  return sessionsWhere(
+    db,
+    sql`s.series_id = ${session.seriesId} and s.starts_at >= ${session.start} and ${notStarted}`,
+  );
+}
+
+export async function lastDateOfSeries(db: Queries, session: StoredSession): Promise<string> {
+  const [last] = await db.column<string | null>(sql`
+    select max(local_date) from sessions where series_id = ${session.seriesId}`);
+  return last ?? session.date;
+}
+
+/** Drafts as a table with the columns of `sessions`. */
+export const draftRows = (drafts: SessionDraft[]): Sql => sql`(
+  select id, "gymId" as gym_id, "conceptId" as concept_id, room, date as local_date,
+    start as starts_at, "end" as ends_at, "coachId" as coach_id, "seriesId" as series_id,
+    "importKey" as import_key
+  from jsonb_to_recordset(${jsonb(drafts)}) as draft (
+    id uuid, "gymId" uuid, "conceptId" uuid, room text, date date, start timestamptz,
+    "end" timestamptz, "coachId" uuid, "seriesId" uuid, "importKey" text))`;
+
+export function insertSessions(
+  db: Queries,
+  drafts: SessionDraft[],
+  createdBy: string | null,
+): Promise<Session[]> {
+  return db.column(sql`
+    insert into sessions (id, gym_id, concept_id, room, local_date, starts_at, ends_at, coach_id,
+      series_id, import_key, created_by)
+    select draft.*, ${createdBy} from ${draftRows(drafts)} draft
+    returning record`);
+}
+
+export function updateSessions(db: Queries, sessions: StoredSession[]): Promise<Session[]> {
+  return db.column(sql`
+    with saved as (
+      update sessions s set gym_id = n."gymId", concept_id = n."conceptId", room = n.room,
+        local_date = n.date, starts_at = n.start, ends_at = n.end, coach_id = n."coachId",
+        series_id = n."seriesId", cancelled = n.cancelled, swap_id = n."swapId",
+        plan_id = n."planId", plan_content_id = n."planContentId",
+        admins_alerted = n."adminsAlerted"
+      from jsonb_to_recordset(${jsonb(sessions)}) as n (
+        id uuid, "gymId" uuid, "conceptId" uuid, room text, date date, start timestamptz,
+        "end" timestamptz, "coachId" uuid, "seriesId" uuid, cancelled boolean, "swapId" uuid,
+        "planId" uuid, "planContentId" uuid, "adminsAlerted" boolean)
+      where s.id = n.id and s.id = any(${idsOf(sessions)})
+      returning s.record, s.starts_at, s.id
+    )
+    select record from saved order by starts_at, id`);
+}
+
+export const idsOf = (records: { id: string }[]): string[] => records.map(({ id }) => id);

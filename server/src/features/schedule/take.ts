@@ -1,0 +1,58 @@
+import type { Session } from '@inhopp/contract/sessions';
+import type { Member } from '../../platform/callers';
+import type { Queries } from '../../platform/database/queries';
+import { Problem } from '../../platform/problem';
+import { findUser } from '../directory/users';
+import type { ScheduleChange } from './change';
+import { fitOf } from './eligibility';
+import { sessionRecord } from './records';
+import { edited, requireUpcoming, saveEdit } from './save';
+import type { StoredSession } from './storedSessions';
+import { findSwap } from './storedSwaps';
+
+/** Who has already won what the caller is reaching for, if anyone has. */
+async function earlierWinner(
+  db: Queries,
+  session: StoredSession,
+  swapId?: string | null,
+): Promise<string | null> {
+  if (!swapId || swapId === session.swapId) return session.swapId ? null : session.coachId;
+  // The card of an ended swap must never take a later one.
+  const swap = await findSwap(db, swapId);
+  if (swap?.sessionId !== session.id || !swap.takenBy) throw new Problem('swap_ended');
+  return swap.takenBy;
+}
+
+export async function takeSession(
+  change: ScheduleChange,
+  caller: Member,
+  session: StoredSession,
+  swapId?: string | null,
+): Promise<Session> {
+  const { tx, outbox } = change;
+  if (session.cancelled) throw new Problem('session_cancelled');
+  const winnerId = await earlierWinner(tx, session, swapId);
+  if (winnerId === caller.id) {
+    // A second tap or a retry succeeds, unless the session has passed on since.
+    if (session.coachId !== caller.id) throw new Problem('swap_ended');
+    return sessionRecord(tx, session.id);
+  }
+  if (winnerId) {
+    const winner = await findUser(tx, winnerId);
+    throw new Problem('already_taken', {
+      name: winner?.name ?? 'a former coach',
+      takenBy: winnerId,
+    });
+  }
+
+  requireUpcoming(change, session);
+  if (session.coachId === caller.id) throw new Problem('own_swap');
+  const fit = await fitOf(tx, caller.id, session.id);
+  if (!fit?.qualified) throw new Problem('not_qualified');
+  if (!fit.free) throw new Problem('overlap', { dates: [session.date] });
+
+  change.record(session, 'took', { coachId: session.coachId });
+  outbox.tell([caller.id], 'assigned', session);
+  outbox.tell([session.coachId], 'swap_taken', session);
+  return saveEdit(change, edited(session, { coachId: caller.id }), 'taken');
+}

@@ -1,0 +1,82 @@
+import type { ParsedBodyOf } from '@inhopp/contract/calls';
+import type { DateRange } from '@inhopp/contract/sessions';
+import type { TimeAway } from '@inhopp/contract/swaps';
+import type { Member } from '../../platform/callers';
+import type { Queries } from '../../platform/database/queries';
+import { sql, type Sql } from '../../platform/database/sql';
+import { toWallClock } from '../../platform/localTime';
+import { found, Problem } from '../../platform/problem';
+import { gymsOf } from '../directory/gyms';
+import type { ScheduleChange } from './change';
+import { isAway } from './eligibility';
+import { checkRange } from './localTime';
+import { ledByOn } from './records';
+import { notStarted, sessionsWhere } from './storedSessions';
+import { openSwaps, withdrawSwaps } from './swaps';
+
+export function timeAwayWhere(db: Queries, condition: Sql): Promise<TimeAway[]> {
+  return db.all(sql`
+    select a.id, a.first_day as from, a.last_day as to, (
+      select count(*) from sessions s
+      where s.coach_id = a.user_id and ${notStarted} and s.swap_id is not null
+        and s.local_date between a.first_day and a.last_day
+    ) as open_swaps
+    from time_away a where ${condition} order by a.first_day, a.id`);
+}
+
+/** The date at whichever of the caller's gyms is furthest behind. */
+async function todayFor(db: Queries, caller: Member): Promise<string> {
+  const now = new Date().toISOString();
+  const gyms = (await gymsOf(db, caller.chainId)).filter(({ id }) => caller.gymIds.includes(id));
+  const [earliest] = gyms.map(({ timezone }) => toWallClock(now, timezone).date).sort();
+  return earliest ?? toWallClock(now, 'UTC').date;
+}
+
+export async function comingTimeAway(db: Queries, caller: Member): Promise<TimeAway[]> {
+  return timeAwayWhere(
+    db,
+    sql`a.user_id = ${caller.id} and a.last_day >= ${await todayFor(db, caller)}`,
+  );
+}
+
+/** The coach's sessions that being away on those days affects. */
+export function missedBy(coach: Member, range: DateRange): Sql {
+  checkRange(range);
+  return sql`${ledByOn(coach, range)} and not s.cancelled and ${notStarted}`;
+}
+
+export async function goAway(
+  change: ScheduleChange,
+  caller: Member,
+  input: ParsedBodyOf<'POST /me/time-away'>,
+): Promise<TimeAway> {
+  const { tx } = change;
+  const missed = await sessionsWhere(tx, missedBy(caller, input));
+  if (input.to < (await todayFor(tx, caller))) throw new Problem('range_in_past');
+  const kept = new Set(input.keepSessionIds);
+  const toSwap = missed.filter(({ id, swapId }) => !swapId && !kept.has(id));
+  await openSwaps(change, toSwap, { note: '', includePlan: input.includePlan });
+
+  const { id } = await tx.one<{ id: string }>(sql`
+    insert into time_away (user_id, first_day, last_day)
+    values (${caller.id}, ${input.from}, ${input.to}) returning id`);
+  const [timeAway] = await timeAwayWhere(tx, sql`a.id = ${id}`);
+  return found(timeAway);
+}
+
+export async function comeBack(
+  change: ScheduleChange,
+  caller: Member,
+  id: string,
+  withdraw: boolean,
+): Promise<void> {
+  const range = found(
+    await change.tx.optional<DateRange>(sql`
+      delete from time_away where id = ${id} and user_id = ${caller.id}
+      returning first_day as from, last_day as to`),
+  );
+  if (!withdraw) return;
+  const stillAway = sql`(select ${isAway} from users u where u.id = s.coach_id)`;
+  const open = sql`${missedBy(caller, range)} and s.swap_id is not null and not ${stillAway}`;
+  await withdrawSwaps(change, await sessionsWhere(change.tx, open));
+}

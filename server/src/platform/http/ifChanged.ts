@@ -1,0 +1,16 @@
+import type { Request, Response } from 'express';
+import { JsonText } from './jsonText';
+
+/** Answers 304, without reading, to a client that already has this version. */
+export async function ifChanged(
+  { request, response }: { request: Request; response: Response },
+  version: string,
+  read: () => Promise<JsonText>,
+): Promise<JsonText> {
+  const tag = `W/"${version}"`;
+  const unchanged = request.headers['if-none-match'] === tag;
+  const answer = unchanged ? new JsonText('') : await read();
+  response.status(unchanged ? 304 : 200);
+  response.setHeader('ETag', tag).setHeader('Cache-Control', 'private, no-cache');
+  return answer;
+}
