@@ -1,0 +1,141 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { inDays, makeChain } from '../../../../test/chain';
+import { ask, gymSessions, makeTeam, refusedTake, reread } from '../../../../test/schedule';
+import { useServer } from '../../../../test/server';
+import { sql } from '../../../platform/database/sql';
+
+const server = useServer();
+
+test('of 50 simultaneous takers one wins, and the rest are told who', async () => {
+  const { addSession, addMember, anna } = await makeTeam(server);
+  const takers = await Promise.all(
+    Array.from({ length: 50 }, (_, index) => addMember(`Coach ${index}`)),
+  );
+  const session = await addSession({ coachId: anna.id });
+  const swap = await ask(anna, session);
+
+  const replies = await Promise.all(takers.map((taker) => refusedTake(taker, session, swap.id)));
+
+  const winner = takers[replies.findIndex(({ status }) => status === 200)];
+  expect(
+    replies.filter(({ message }) => message === `Already taken by ${winner.name}`),
+  ).toHaveLength(49);
+  expect(await reread(anna, session)).toMatchObject({ coachId: winner.id });
+});
+
+test('a coach who takes two overlapping sessions at once gets one', async () => {
+  const { addSession, anna } = await makeTeam(server);
+  for (let day = 2; day < 22; day++) {
+    const pair = [
+      await addSession({ date: inDays(day) }),
+      await addSession({ date: inDays(day), startTime: '18:30' }),
+    ];
+    const replies = await Promise.all(pair.map((session) => refusedTake(anna, session)));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 422]);
+  }
+});
+
+const step = fc.record({
+  action: fc.constantFrom(
+    'assign',
+    'assign',
+    'unassign',
+    'take',
+    'take',
+    'ask',
+    'ask',
+    'ask',
+    'withdraw',
+    'move',
+    'cancel',
+    'restore',
+    'deactivate',
+  ),
+  session: fc.nat(5),
+  coach: fc.nat(4),
+  hour: fc.integer({ min: 16, max: 19 }),
+  scope: fc.constantFrom('one', 'following'),
+});
+
+const brokenRules = sql`
+  select 'overlap' from sessions a join sessions b on a.coach_id = b.coach_id and a.id < b.id
+    where not a.cancelled and not b.cancelled and a.starts_at < b.ends_at and b.starts_at < a.ends_at
+  union select 'status at odds with swaps' from sessions s
+    where (select count(*) from swaps w where w.session_id = s.id and w.status = 'open') <> (s.status = 'swap_requested')::int
+  union select 'swap of another coach' from sessions s join swaps w on w.id = s.swap_id
+    where w.requester_id <> s.coach_id or w.status <> 'open'
+  union select 'status at odds with coach' from sessions
+    where status <> 'cancelled' and (status = 'unstaffed') <> (coach_id is null)
+  union select 'inactive coach' from sessions s join users u on u.id = s.coach_id
+    where not u.active and s.starts_at > now()
+  union select 'stale card' from messages m join swaps w on w.message_id = m.id where m.swap ->> 'status' <> w.status`;
+
+test('no mix of simultaneous actions breaks a rule, and events keep a client exact', async () => {
+  const succeeded = new Set<string>();
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.array(step, { minLength: 6, maxLength: 10 }), { minLength: 4, maxLength: 6 }),
+      async (rounds) => {
+        const chain = await makeChain(server);
+        const { admin } = chain;
+        const coaches = await Promise.all(
+          ['A', 'B', 'C', 'D', 'E'].map((name) => chain.addMember(name)),
+        );
+        for (const [index, startTime] of ['17:00', '17:30', '18:00'].entries()) {
+          await chain.addSessions({
+            startTime,
+            coachId: coaches[index].id,
+            repeatUntil: inDays(14),
+          });
+        }
+        const socket = await admin.socket();
+        const initial = await gymSessions(chain);
+
+        for (const round of rounds) {
+          const current = await gymSessions(chain);
+          await Promise.all(
+            round.map(async ({ action, session, coach, hour, scope }) => {
+              const { id } = initial[session];
+              const path = `/sessions/${id}`;
+              const who = coaches[coach];
+              const leader =
+                coaches.find((each) => each.id === current.find((s) => s.id === id).coachId) ?? who;
+              const { status } = await {
+                assign: () => admin.send('PATCH', path, { coachId: who.id, scope }),
+                unassign: () => admin.send('PATCH', path, { coachId: null }),
+                take: () => who.send('POST', `${path}/take`),
+                ask: () => leader.send('POST', `${path}/swap`),
+                withdraw: () => leader.send('DELETE', `${path}/swap`),
+                move: () =>
+                  admin.send('PATCH', path, {
+                    startTime: `${hour}:00`,
+                    endTime: `${hour + 1}:30`,
+                    scope,
+                  }),
+                cancel: () => admin.send('POST', `${path}/cancel`),
+                restore: () => admin.send('POST', `${path}/restore`),
+                deactivate: () =>
+                  admin.send('PATCH', `/admin/coaches/${who.id}`, { active: false }),
+              }[action]();
+              expect(status).toBeLessThan(500);
+              if (status === 200) succeeded.add(action);
+            }),
+          );
+          expect(await server.db.column(brokenRules)).toEqual([]);
+        }
+
+        const byId = (sessions: any[]) => new Map(sessions.map((session) => [session.id, session]));
+        const replayed = () =>
+          byId([
+            ...initial,
+            ...socket.received('sessions_changed').flatMap(({ sessions }) => sessions),
+          ]);
+        await expect.poll(replayed, { timeout: 20_000 }).toEqual(byId(await gymSessions(chain)));
+        await socket.close();
+      },
+    ),
+    { seed: 2027, numRuns: 20 },
+  );
+  expect(succeeded.size).toBe(9);
+});

@@ -1,0 +1,65 @@
+import { followUp } from '../src/features/schedule/followUp';
+import { sql } from '../src/platform/database/sql';
+import { inDays, makeChain, type TestChain, type TestMember } from './chain';
+import type { TestServer } from './server';
+
+/** A chain with three spinning coaches, and Dina, who only has yoga. */
+export async function makeTeam(server: TestServer) {
+  const chain = await makeChain(server);
+  return {
+    ...chain,
+    anna: await chain.addMember('Anna Alm'),
+    bo: await chain.addMember('Bo Berg'),
+    cia: await chain.addMember('Cia Cederberg'),
+    dina: await chain.addMember('Dina Dahl', { conceptIds: [chain.yoga.id] }),
+  };
+}
+
+type Known = { id: string };
+
+export const take = (member: TestMember, { id }: Known, swapId?: string) =>
+  member.post(`/sessions/${id}/take`, { swapId });
+export const refusedTake = (member: TestMember, { id }: Known, swapId?: string) =>
+  member.refusal('POST', `/sessions/${id}/take`, { swapId });
+export const ask = (member: TestMember, { id }: Known, body?: object) =>
+  member.post(`/sessions/${id}/swap`, body);
+export const reread = (member: TestMember, { id }: Known) => member.get(`/sessions/${id}`);
+
+export const gymSessions = ({ admin, gym }: TestChain, gymId = gym.id): Promise<any[]> =>
+  admin.get(`/sessions?gymId=${gymId}&from=${inDays(-30)}&to=${inDays(365)}`);
+
+/** A member's notifications, oldest first, as `kind` or `kind ×count`. */
+export async function inbox(member: TestMember) {
+  const notices: any[] = await member.get('/notifications');
+  return notices.map(({ kind, count }) => (count > 1 ? `${kind} ×${count}` : kind)).reverse();
+}
+
+export async function cardsIn(member: TestMember, concept: { chatChannelId: string }) {
+  const messages: any[] = await member.get(`/channels/${concept.chatChannelId}/messages`);
+  return messages.flatMap(({ swap }) => swap ?? []);
+}
+
+/** Shifts sessions and their swaps back in time, until the first starts in so many hours. */
+export async function placeInTime(
+  server: Pick<TestServer, 'db'>,
+  sessions: Known[],
+  hours: number,
+) {
+  const ids = sessions.map(({ id }) => id);
+  await server.db.run(sql`
+    with shift as (
+      select make_interval(secs => extract(epoch from min(starts_at) - now()) - ${hours * 3600}) as by
+      from sessions where id = any(${ids})
+    ), asked as (
+      update swaps set told_at = told_at - shift.by from shift where session_id = any(${ids})
+    )
+    update sessions set starts_at = starts_at - shift.by, ends_at = ends_at - shift.by,
+      local_date = (starts_at - shift.by) at time zone 'Europe/Stockholm'
+    from shift where id = any(${ids})`);
+}
+
+/** As if time had passed and the server's timer had then fired, here on two servers at once. */
+export async function passTimeUntil(server: TestServer, sessions: Known[], hoursBefore: number) {
+  await placeInTime(server, sessions, hoursBefore);
+  await Promise.all([followUp(server), followUp(server)]);
+}
