@@ -7,8 +7,10 @@ import { startChores } from './platform/chores';
 import type { Database } from './platform/database/database';
 import { openDatabase } from './platform/database/open';
 import { createApp } from './platform/http/createApp';
+import { startWorker } from './platform/jobs/worker';
 import { createLog } from './platform/log';
 import { createMailer } from './platform/mail';
+import { createPushSenders } from './platform/push/senders';
 import type { Services } from './platform/services';
 import type { FrameHandlers } from './platform/socket/frames';
 import { serveSockets } from './platform/socket/serveSockets';
@@ -54,6 +56,7 @@ export async function startServer(
   logTo?: DestinationStream,
 ): Promise<RunningServer> {
   const log = createLog(settings.LOG_LEVEL, logTo);
+  const pushSenders = createPushSenders(settings);
   const { db, bus, stop: closeDatabase } = await openDatabase(settings, log);
   const http = createServer({ keepAliveTimeout });
   const url = await listen(http, settings).catch(async (error: unknown) => {
@@ -61,18 +64,28 @@ export async function startServer(
     throw error;
   });
   const publicUrl = settings.PUBLIC_URL ?? url;
-  const services: Services = { db, log, settings, publicUrl, mailer: createMailer(settings) };
+  const services: Services = {
+    db,
+    log,
+    settings,
+    publicUrl,
+    pushSenders,
+    mailer: createMailer(settings),
+  };
 
   const routes = features.flatMap((feature) => feature.routes);
   const frames: FrameHandlers = Object.assign({}, ...features.map((feature) => feature.frames));
   const chores = features.flatMap((feature) => feature.chores ?? []);
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
   http.on('request', createApp(routes, services));
   const closeSockets = serveSockets(http, bus, frames, services);
   const stopChores = startChores(chores, services);
+  const stopWorker = startWorker(jobs, services);
 
   async function stop(): Promise<void> {
     closeSockets();
-    await Promise.all([drain(http), stopChores()]);
+    await Promise.all([drain(http), stopChores(), stopWorker()]);
+    for (const sender of Object.values(pushSenders)) sender?.close?.();
     await closeDatabase();
   }
 

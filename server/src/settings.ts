@@ -23,6 +23,7 @@ function expressTrusts(proxies: string | number): boolean {
 }
 
 const badPort = 'must be a number from 0 to 65535';
+const appleId = z.string().regex(/^[A-Z\d]{10}$/, 'must be 10 capital letters and digits');
 
 const settingsSchema = z.object({
   PORT: z.coerce.number(badPort).int(badPort).min(0, badPort).max(65_535, badPort).default(3000),
@@ -40,6 +41,16 @@ const settingsSchema = z.object({
     .optional(),
   SMTP_URL: address(/^smtps?:\/\//, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must be an email address').optional(),
+  APNS_URL: address(/^https?:\/\//, 'https://api.push.apple.com').optional(),
+  APNS_KEY_FILE: z.string().optional(),
+  APNS_KEY_ID: appleId.optional(),
+  APNS_TEAM_ID: appleId.optional(),
+  APNS_TOPIC: z
+    .string()
+    .regex(/^[\w.-]+$/, "must be the app's bundle identifier")
+    .optional(),
+  FCM_URL: address(/^https?:\/\//, 'https://fcm.googleapis.com').optional(),
+  FCM_KEY_FILE: z.string().optional(),
   TRUST_PROXY: z
     .string()
     .transform((value) => (/^\d+$/.test(value) ? Number(value) : value))

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
 import { notify, type NewNotice } from '../src/features/notifications/notify';
-import type { TestChain } from './chain';
+import { sql } from '../src/platform/database/sql';
+import type { TestChain, TestMember } from './chain';
 import type { TestServer } from './server';
 
 /** Unless told otherwise, the admin assigned them spinning on Tuesday 12 January 2027 at 18:00. */
@@ -24,3 +26,30 @@ export const noticeFor = (
 
 export const tell = (server: TestServer, ...notices: NewNotice[]) =>
   server.db.transaction((tx) => notify(tx, notices));
+
+/** Posts in a channel, and returns the message's id once it is stored. */
+export async function say(sender: TestMember, channel: { id: string }, text: string) {
+  const id = randomUUID();
+  const socket = await sender.socket();
+  socket.send({ type: 'message', channelId: channel.id, id, text });
+  socket.send({ type: 'ping' });
+  await socket.waitFor('pong');
+  expect(socket.received('error')).toEqual([]);
+  await socket.close();
+  return id;
+}
+
+export const waitingJobs = (server: TestServer) =>
+  server.db.column<any>(sql`select data from pgboss.job`);
+
+/** Waits until no push is still to come, bringing retries forward to save time. */
+export const jobsDone = (server: TestServer) =>
+  expect
+    .poll(async () => {
+      const due = await server.db.run(
+        sql`update pgboss.job set start_after = now() where state = 'retry'`,
+      );
+      if (due > 0) server.db.queue.emit('added');
+      return waitingJobs(server);
+    })
+    .toEqual([]);

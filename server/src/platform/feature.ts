@@ -1,5 +1,6 @@
 import type { Chore } from './chores';
 import type { Route } from './http/route';
+import type { JobKind } from './jobs/worker';
 import type { FrameHandlers } from './socket/frames';
 
 /** What one area of the product adds to the server. */
@@ -7,4 +8,5 @@ export interface Feature {
   routes: Route[];
   frames?: FrameHandlers;
   chores?: Chore[];
+  jobs?: JobKind[];
 }

@@ -1,10 +1,11 @@
 import type { Language } from '@inhopp/contract/choices';
 import { wordNotice, type NoticeNames } from '@inhopp/contract/noticeWording';
 import type { InboxNotice, Push, PushSwitches } from '@inhopp/contract/notifications';
+import { switchOf } from '@inhopp/contract/pushSwitches';
+import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { phoneSignIns } from './devices';
 import { noticeJson } from './inbox';
-import { switchOf } from './prefs';
 
 /** A notice with all that it takes to push it. */
 export interface AddressedNotice extends NoticeNames {
@@ -34,4 +35,11 @@ export function pushOfNotice(row: AddressedNotice): Push | undefined {
     ...wordNotice(notice, row, { id: userId, language }),
     subject: { notice },
   };
+}
+
+export async function unreadNoticePush(db: Queries, noticeId: string): Promise<Push | undefined> {
+  const row = await db.optional<AddressedNotice>(
+    sql`${addressed(sql`notifications`)} where n.id = ${noticeId} and not n.read`,
+  );
+  return row && pushOfNotice(row);
 }

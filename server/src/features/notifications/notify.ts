@@ -1,7 +1,9 @@
 import type { InboxNotice } from '@inhopp/contract/notifications';
 import type { Transaction } from '../../platform/database/database';
 import { jsonb, sql } from '../../platform/database/sql';
+import { job } from '../../platform/jobs/worker';
 import { addressed, pushOfNotice, type AddressedNotice } from './noticePush';
+import { pushToPhone } from './phoneJobs';
 
 export type NewNotice = { userId: string } & Pick<
   InboxNotice,
@@ -33,5 +35,8 @@ export async function notify(tx: Transaction, notices: NewNotice[]): Promise<voi
     const push = pushOfNotice(row);
     if (!push) continue;
     tx.publish(to, { type: 'push', push });
+    for (const signInId of row.signInIds) {
+      tx.jobs.push(job(pushToPhone, { signInId, noticeId: push.id }));
+    }
   }
 }

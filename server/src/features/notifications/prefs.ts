@@ -1,23 +1,7 @@
-import type { InboxNotice, NotificationPrefs, PushSwitches } from '@inhopp/contract/notifications';
+import type { NotificationPrefs, PushSwitches } from '@inhopp/contract/notifications';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
-
-/** The switch that stops each kind's push. News of the account's safety has none. */
-export const switchOf: Record<InboxNotice['kind'], keyof PushSwitches | null> = {
-  assigned: 'assigned',
-  unassigned: 'assigned',
-  moved: 'assigned',
-  cancelled: 'assigned',
-  swap_taken: 'swaps',
-  tagged: 'swaps',
-  coach_needed: 'swaps',
-  swap_reminder: 'swaps',
-  uncovered: 'swaps',
-  swap_expired: 'swaps',
-  coach_left: 'swaps',
-  two_step_off: null,
-};
 
 export async function readPrefs(db: Queries, userId: string): Promise<NotificationPrefs> {
   const stored = await db.optional<NotificationPrefs>(sql`

@@ -1,0 +1,86 @@
+import { createPrivateKey } from 'node:crypto';
+import { androidChannelOf } from '@inhopp/contract/pushSwitches';
+import type { Push } from '@inhopp/contract/notifications';
+import { SignJWT } from 'jose';
+import { z } from 'zod';
+import { Bearer } from './bearer';
+import { keepSeconds, readKeyFile, refuseOrRetry, type Outcome, type PushSender } from './sender';
+
+export const fcmSettings = ['FCM_URL', 'FCM_KEY_FILE'] as const;
+
+const scope = 'https://www.googleapis.com/auth/firebase.messaging';
+
+const accountSchema = z.object({
+  project_id: z.string(),
+  client_email: z.string(),
+  token_uri: z.url(),
+  private_key: z
+    .string()
+    .transform((pem) => createPrivateKey(pem))
+    .refine((key) => key.asymmetricKeyType === 'rsa'),
+});
+type Account = z.infer<typeof accountSchema>;
+
+async function fetchAccessToken(account: Account, signal: AbortSignal): Promise<string> {
+  const assertion = await new SignJWT({ scope })
+    .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
+    .setIssuer(account.client_email)
+    .setAudience(account.token_uri)
+    .setIssuedAt()
+    .setExpirationTime('30m')
+    .sign(account.private_key);
+  const body = new URLSearchParams({
+    grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
+    assertion,
+  });
+  const response = await fetch(account.token_uri, { method: 'POST', body, signal });
+  if (!response.ok)
+    throw new Error(`FCM's sign-in answered ${response.status} ${await response.text()}`);
+  return ((await response.json()) as { access_token: string }).access_token;
+}
+
+// A data message in the fields that expo-notifications draws, also when the app is closed.
+const payload = (token: string, { id, title, body, subject }: Push): object => ({
+  message: {
+    token,
+    android: { priority: 'high', ttl: `${keepSeconds}s` },
+    data: {
+      title,
+      message: body,
+      body: JSON.stringify(subject),
+      channelId: androidChannelOf(subject),
+      // A retry after a lost answer replaces the first copy.
+      tag: id,
+    },
+  },
+});
+
+export function createFcmSender(
+  settings: Record<(typeof fcmSettings)[number], string>,
+): PushSender {
+  const account = readKeyFile(
+    'FCM_KEY_FILE',
+    settings.FCM_KEY_FILE,
+    (json) => accountSchema.parse(JSON.parse(json)),
+    "a Firebase service account's JSON key",
+  );
+  const bearer = new Bearer((signal) => fetchAccessToken(account, signal));
+  const url = new URL(`/v1/projects/${account.project_id}/messages:send`, settings.FCM_URL);
+
+  async function send(token: string, push: Push, signal: AbortSignal): Promise<Outcome> {
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: { authorization: await bearer.header(signal), 'content-type': 'application/json' },
+      body: JSON.stringify(payload(token, push)),
+      signal,
+    });
+    const answer = await response.text();
+    if (response.ok) return 'sent';
+    if (answer.includes('"UNREGISTERED"')) return 'dead token';
+    if (response.status !== 401) return refuseOrRetry('FCM', response.status, answer);
+    bearer.forget();
+    throw new Error('FCM wants a new access token');
+  }
+
+  return { send };
+}
