@@ -6,6 +6,7 @@ const untranspiled = [
   '@react-navigation',
   'standard-navigation',
   '@10play',
+  'htmlparser2|dom(elementtype|handler|utils|-serializer)|entities',
 ];
 
 const project = (platform) => ({

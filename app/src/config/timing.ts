@@ -11,6 +11,10 @@ export const timing = {
   socketAnswer: 5_000,
   firstReconnect: 500,
   slowestReconnect: 20_000,
+  planSyncRetry: 30_000,
+  draftWrite: 400,
+  /** The pause in typing after which a search is sent. */
+  searchPause: 200,
   toast: 4_000,
   longToast: 7_000,
   /** Lets the first screen draw and fetch before more code is loaded. */

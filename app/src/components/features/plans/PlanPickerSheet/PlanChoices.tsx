@@ -1,0 +1,61 @@
+import type { Session } from '@inhopp/contract/sessions';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Caption, SearchField, Text } from '@/components/common';
+import type { OwnPlan } from '@/store/plans';
+import { passesFilter } from '@/store/plans/filter';
+import { minutesBetween } from '@/utils/days';
+import { PlanChoice } from './PlanChoice';
+import { styles } from './styles';
+
+interface Props {
+  session: Session;
+  plans: OwnPlan[];
+  value: string | null;
+  onChange: (planId: string) => void;
+}
+
+const searchFrom = 8;
+
+export const needsSearch = (plans: OwnPlan[] = []): boolean => plans.length >= searchFrom;
+
+/** My plans, with those of the session's concept first. */
+export function PlanChoices({ session, plans, value, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const found = plans.filter((plan) => passesFilter(plan, { conceptId: null, text }));
+  const fitting = found.filter(({ conceptId }) => conceptId === session.conceptId);
+  const others = found.filter(({ conceptId }) => conceptId !== session.conceptId);
+
+  return (
+    <>
+      {needsSearch(plans) && (
+        <SearchField label={t('plans.search')} value={text} onChangeText={setText} />
+      )}
+      <FlatList
+        role="radiogroup"
+        aria-label={t('titles.MyPlans')}
+        data={[...fitting, ...others]}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.choices}
+        ListEmptyComponent={<Caption>{t('common.noMatches')}</Caption>}
+        renderItem={({ item }) => (
+          <>
+            {item === others[0] && (
+              <Text variant="label" tone="muted" style={styles.others}>
+                {t('plans.picker.otherConcepts')}
+              </Text>
+            )}
+            <PlanChoice
+              plan={item}
+              sessionMinutes={minutesBetween(session.start, session.end)}
+              checked={item.id === value}
+              onPress={() => onChange(item.id)}
+            />
+          </>
+        )}
+      />
+    </>
+  );
+}

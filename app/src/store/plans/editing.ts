@@ -1,0 +1,153 @@
+import { limits } from '@inhopp/contract/limits';
+import { createStore, type StoreApi } from 'zustand';
+import { timing } from '@/config/timing';
+import { onLeavingForeground } from '@/services/foreground';
+import { newId } from '@/services/ids';
+import { withoutId } from '@/utils/lists';
+import { currentUser } from '../signIn';
+import { blankBlock, type Draft, type DraftBlock, type DraftDetails, sameDraft } from './draft';
+import { dropDraft, findDraft, keepDraft } from './keptDrafts';
+
+export interface EditingState {
+  draft: Draft;
+  /** What the draft is compared with, to tell whether anything is unsaved. */
+  saved: Draft;
+  /** Names the version that the draft grew from, which may be older than `saved`. */
+  baseUpdatedAt?: string;
+  /** The draft was left from an earlier visit. */
+  restored: boolean;
+  saveTried: boolean;
+  /** Only one block shows its notes editor, since on a phone each is a web view. */
+  openId?: string;
+  /** The block whose title takes the focus as it appears. */
+  addedId?: string;
+}
+
+export const hasUnsaved = ({ draft, saved }: EditingState): boolean => !sameDraft(draft, saved);
+
+/** One visit to the plan editor. Each field follows its own part, so typing redraws only that. */
+export class Editing {
+  readonly store: StoreApi<EditingState>;
+  private readonly ownerId = currentUser()?.id;
+  private pendingWrite: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly draftId: string,
+    saved: Draft,
+    updatedAt?: string,
+  ) {
+    const left = findDraft(draftId);
+    const restored = left !== undefined && !sameDraft(left.draft, saved);
+    const { draft, baseUpdatedAt } = restored ? left : { draft: saved, baseUpdatedAt: updatedAt };
+    this.store = createStore<EditingState>(() => ({
+      draft,
+      saved,
+      baseUpdatedAt,
+      restored,
+      saveTried: false,
+    }));
+  }
+
+  get state(): EditingState {
+    return this.store.getState();
+  }
+
+  setDetails(details: Partial<DraftDetails>): void {
+    this.store.setState({ draft: { ...this.state.draft, ...details } });
+  }
+
+  setBlock(id: string, fields: Partial<DraftBlock>): void {
+    this.setBlocks(this.blocks.map((block) => (block.id === id ? { ...block, ...fields } : block)));
+  }
+
+  toggleBlock(id: string): void {
+    this.store.setState({ openId: this.state.openId === id ? undefined : id });
+  }
+
+  /** These three say whether the plan had room for one more block. */
+  addBlock(): boolean {
+    const block = blankBlock();
+    return this.insertBlock(this.blocks.length, block, { openId: block.id, addedId: block.id });
+  }
+
+  duplicateBlock(index: number, block: DraftBlock): boolean {
+    const id = newId();
+    return this.insertBlock(index + 1, { ...block, id }, { openId: id });
+  }
+
+  insertBlock(index: number, block: DraftBlock, also?: Partial<EditingState>): boolean {
+    if (this.blocks.length >= limits.blocks) return false;
+    this.setBlocks([...this.blocks.slice(0, index), block, ...this.blocks.slice(index)], also);
+    return true;
+  }
+
+  removeBlock(id: string): void {
+    this.setBlocks(withoutId(this.blocks, id));
+  }
+
+  moveBlock(from: number, to: number): void {
+    const blocks = [...this.blocks];
+    if (!blocks[from] || !blocks[to]) return;
+    blocks.splice(to, 0, ...blocks.splice(from, 1));
+    this.setBlocks(blocks);
+  }
+
+  /** Takes in a newer version of the plan. Unsaved work stays, and keeps its older base. */
+  follow(saved: Draft, updatedAt: string): void {
+    if (sameDraft(saved, this.state.draft))
+      this.store.setState({ saved, baseUpdatedAt: updatedAt });
+    else if (hasUnsaved(this.state)) this.store.setState({ saved });
+    else this.store.setState({ saved, draft: saved, baseUpdatedAt: updatedAt });
+  }
+
+  markSaveTried(): void {
+    this.store.setState({ saveTried: true });
+  }
+
+  markSaved(saved: Draft, updatedAt: string): void {
+    this.store.setState({ saved, baseUpdatedAt: updatedAt, restored: false });
+    this.writeDraft();
+  }
+
+  /** Goes back to the saved version, which has this time. */
+  discard(updatedAt?: string): void {
+    this.store.setState({
+      draft: this.state.saved,
+      baseUpdatedAt: updatedAt,
+      restored: false,
+      saveTried: false,
+      openId: undefined,
+    });
+    this.writeDraft();
+  }
+
+  /** Keeps unsaved work on the device, until the returned function is called. */
+  keepOnDevice(): () => void {
+    const flush = (): void => this.writeDraft();
+    const stops = [
+      this.store.subscribe(({ draft }, before) => {
+        if (draft !== before.draft) this.pendingWrite ??= setTimeout(flush, timing.draftWrite);
+      }),
+      onLeavingForeground(flush),
+      flush,
+    ];
+    return () => stops.forEach((stop) => stop());
+  }
+
+  private get blocks(): DraftBlock[] {
+    return this.state.draft.blocks;
+  }
+
+  private setBlocks(blocks: DraftBlock[], also?: Partial<EditingState>): void {
+    this.store.setState({ draft: { ...this.state.draft, blocks }, ...also });
+  }
+
+  private writeDraft(): void {
+    clearTimeout(this.pendingWrite);
+    this.pendingWrite = undefined;
+    if (currentUser()?.id !== this.ownerId) return;
+    const { draft, baseUpdatedAt } = this.state;
+    if (hasUnsaved(this.state)) keepDraft({ id: this.draftId, draft, baseUpdatedAt });
+    else dropDraft(this.draftId);
+  }
+}

@@ -1,0 +1,18 @@
+export interface PlanFilter {
+  conceptId: string | null;
+  text: string;
+}
+
+export const noFilter: PlanFilter = { conceptId: null, text: '' };
+
+export const isFiltering = ({ conceptId, text }: PlanFilter): boolean =>
+  conceptId !== null || text.trim() !== '';
+
+/** The bank's search, for plans that are on the device. */
+export function passesFilter(
+  plan: { title: string; conceptId: string | null },
+  { conceptId, text }: PlanFilter,
+): boolean {
+  const part = text.normalize().trim().toLowerCase();
+  return (!conceptId || plan.conceptId === conceptId) && plan.title.toLowerCase().includes(part);
+}

@@ -1,0 +1,56 @@
+import type { Plan } from '@inhopp/contract/plans';
+import { plansApi } from '@/api/services/plans';
+import { onServerEvent } from '@/services/socket';
+import { cache } from '@/services/userStorage';
+import { withItem, withoutId } from '@/utils/lists';
+import { whileSignedIn } from '../lifecycle';
+import { defineResource } from '../loader';
+
+// Stored one plan a key, as a few long plans together are more than Android can read back.
+const planPrefix = 'plan:';
+const fetchedKey = 'plansFetched';
+
+/** My plans as the server last told of them. */
+export const savedPlans = defineResource({ name: 'plans', load: plansApi.mine, stored: false });
+
+/** An answer that was on its way must not bring one of these back. */
+const deletedIds = new Set<string>();
+
+export function putPlan(plan: Plan): void {
+  savedPlans.patch((plans) => {
+    const outdated = plans.some(
+      ({ id, updatedAt }) => id === plan.id && updatedAt > plan.updatedAt,
+    );
+    return outdated || deletedIds.has(plan.id) ? plans : withItem(plans, plan);
+  });
+}
+
+export function dropPlan(id: string): void {
+  deletedIds.add(id);
+  savedPlans.patch((plans) => withoutId(plans, id));
+}
+
+function storeOnDevice(plans: Plan[], before: Plan[] = []): void {
+  const keys = new Set(plans.map(({ id }) => planPrefix + id));
+  const unchanged = new Set(before);
+  for (const key of cache.keys(planPrefix)) if (!keys.has(key)) cache.remove(key);
+  for (const plan of plans) if (!unchanged.has(plan)) cache.write(planPrefix + plan.id, plan);
+  cache.write(fetchedKey, true);
+}
+
+function mirrorOnDevice(): () => void {
+  if (cache.read(fetchedKey))
+    savedPlans.set(cache.keys(planPrefix).flatMap((key) => cache.read<Plan>(key) ?? []));
+  let before = savedPlans.peek();
+  return savedPlans.entry().subscribe(() => {
+    const plans = savedPlans.peek();
+    if (plans) storeOnDevice(plans, before);
+    before = plans;
+  });
+}
+
+onServerEvent('plan_changed', ({ plan }) => putPlan(plan));
+onServerEvent('plan_deleted', ({ id }) => dropPlan(id));
+cache.spare((key) => key.startsWith(planPrefix) || key === fetchedKey);
+whileSignedIn(mirrorOnDevice);
+whileSignedIn(() => savedPlans.watch());

@@ -1,0 +1,145 @@
+import type { PlanEdit } from '@inhopp/contract/plans';
+import { asRequestError, RequestError } from '@/api/requestError';
+import { plansApi } from '@/api/services/plans';
+import { timing } from '@/config/timing';
+import { t } from '@/i18n';
+import { isOnline, onBackOnline, onConnectivityChange } from '@/services/connectivity';
+import { onForeground } from '@/services/foreground';
+import { createSignal } from '@/utils/signal';
+import { explain } from '../failures';
+import { toast } from '../feedback';
+import { whileSignedIn } from '../lifecycle';
+import { type Attachment, attachPlan } from './attach';
+import { changesTo, dropChange, putChange, type QueuedChange, queuedChanges } from './queue';
+import { dropPlan, putPlan, savedPlans } from './saved';
+
+/** After `remarked` (saved, with a catch) and `refused`, the user has been told already. */
+export type SyncOutcome = 'synced' | 'remarked' | 'refused' | 'waiting';
+
+const settled = createSignal<{ change: QueuedChange; outcome: SyncOutcome }>();
+/** The plans that have a request in flight. Each plan has its own turn, so none blocks another. */
+let syncing = new Set<string>();
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+const isQueued = ({ id, planId }: QueuedChange): boolean =>
+  changesTo(planId).some((change) => change.id === id);
+
+/** Only our server's verdict on the change itself is final: not a proxy's, nor an ended sign-in. */
+const isFinal = ({ undecided, status, code }: RequestError): boolean =>
+  !undecided && status !== 401 && status !== 429 && code !== 'server_error';
+
+async function attachSaved(planId: string, attachment: Attachment): Promise<SyncOutcome> {
+  try {
+    await attachPlan(planId, attachment);
+    return 'synced';
+  } catch (error) {
+    if (!isFinal(asRequestError(error))) throw error;
+    toast.error(explain(error), { title: t('plans.sync.notAttached') });
+    return 'remarked';
+  }
+}
+
+async function sendEdit({ planId, attachTo }: QueuedChange, edit: PlanEdit): Promise<SyncOutcome> {
+  const { conflictCopyId, ...plan } = await plansApi.save(planId, edit);
+  // A Wi-Fi sign-in page answers 200 to anything.
+  if (plan.id !== planId) throw new RequestError('offline');
+  putPlan(plan);
+  const outcome = attachTo ? await attachSaved(planId, attachTo) : 'synced';
+  if (!conflictCopyId) return outcome;
+  savedPlans.invalidate();
+  toast.info(t('plans.sync.conflict'), { title: edit.title });
+  return 'remarked';
+}
+
+async function sendDeletion(planId: string): Promise<SyncOutcome> {
+  await plansApi.remove(planId).catch((error: unknown) => {
+    // The plan never reached the server.
+    if (asRequestError(error).code !== 'not_found') throw error;
+  });
+  dropPlan(planId);
+  return 'synced';
+}
+
+function setAside(change: QueuedChange, error: RequestError): void {
+  const { planId, edit } = change;
+  if (error.code === 'plan_deleted') dropPlan(planId);
+  // A deletion holds no text, and a later change to this very version holds all of it.
+  const superseded = changesTo(planId).some(
+    (other) =>
+      other.id !== change.id && (!other.edit || other.edit.baseUpdatedAt === edit?.updatedAt),
+  );
+  if (!edit || superseded) dropChange(change);
+  else putChange({ ...change, refusal: error.code }).catch(console.warn);
+  if (!superseded) toast.error(explain(error), { title: edit?.title });
+}
+
+async function send(change: QueuedChange): Promise<SyncOutcome> {
+  if (!change.sent) await putChange({ ...change, sent: true }).catch(console.warn);
+  // Meanwhile the plan may have been deleted, or its owner signed out.
+  if (!isQueued(change)) return 'refused';
+  try {
+    const outcome = await (change.edit
+      ? sendEdit(change, change.edit)
+      : sendDeletion(change.planId));
+    dropChange(change);
+    return outcome;
+  } catch (thrown) {
+    const error = asRequestError(thrown);
+    if (!isFinal(error)) return 'waiting';
+    if (isQueued(change)) setAside(change, error);
+    return 'refused';
+  }
+}
+
+async function syncPlan(planId: string, turns: Set<string>): Promise<void> {
+  const next = (): QueuedChange | undefined =>
+    turns === syncing ? changesTo(planId).find(({ refusal }) => !refusal) : undefined;
+  turns.add(planId);
+  for (let change = next(); change; change = next()) {
+    const outcome = await send(change);
+    settled.emit({ change, outcome });
+    if (outcome === 'waiting') {
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(syncPlans, timing.planSyncRetry);
+      break;
+    }
+  }
+  turns.delete(planId);
+}
+
+function syncPlans(): void {
+  if (!isOnline()) return;
+  for (const { planId } of queuedChanges())
+    if (!syncing.has(planId)) void syncPlan(planId, syncing);
+}
+
+/** Sends the queue now. Resolves as soon as this change is settled, or known to have to wait. */
+export function syncChange({ id, planId }: QueuedChange): Promise<SyncOutcome> {
+  if (!isOnline()) return Promise.resolve('waiting');
+  return new Promise((resolve) => {
+    const stops = [
+      onConnectivityChange(() => finish('waiting')),
+      settled.listen(({ change, outcome }) => {
+        if (change.id === id || (change.planId === planId && outcome === 'waiting'))
+          finish(outcome);
+      }),
+    ];
+    function finish(outcome: SyncOutcome): void {
+      stops.forEach((stop) => stop());
+      resolve(outcome);
+    }
+    syncPlans();
+    // A turn that was already running may have settled it while it was being stored.
+    if (!syncing.has(planId)) finish(changesTo(planId).length ? 'refused' : 'synced');
+  });
+}
+
+whileSignedIn(() => {
+  const stops = [onBackOnline(syncPlans), onForeground(syncPlans)];
+  syncPlans();
+  return () => {
+    stops.forEach((stop) => stop());
+    clearTimeout(retryTimer);
+    syncing = new Set();
+  };
+});
