@@ -5,4 +5,5 @@ export const capacity = {
   valueCharacters: 900_000,
   /** Of one resource, in memory, beyond those on screen. */
   idleKeys: 100,
+  gymsStoredUnasked: 3,
 } as const;

@@ -3,9 +3,10 @@ import type { AttachedPlan } from '@inhopp/contract/planContent';
 import type { DateRange, Session, SessionDetail } from '@inhopp/contract/sessions';
 import { isRefusal } from '@/api/requestError';
 import { sessionsApi } from '@/api/services/sessions';
+import { capacity } from '@/config/capacity';
 import { onServerEvent } from '@/services/socket';
 import { cache } from '@/services/userStorage';
-import { shiftDay } from '@/utils/days';
+import { shiftDay, weekOf } from '@/utils/days';
 import { createSignal } from '@/utils/signal';
 import { onAccessChange, whileSignedIn } from '../lifecycle';
 import { cacheKeyOf, defineResource } from '../loader/resource';
@@ -113,6 +114,14 @@ export function holdSessions(sessions: Session[]): void {
   if (planMayDiffer.some(({ coachId, date }) => coachId === currentUser()?.id && isUpcoming(date)))
     upcoming.invalidate();
 }
+
+// My calendar and this week's planning can then be read offline without having been opened.
+onServerEvent('ready', () => {
+  const days = upcomingDays();
+  const week = { from: weekOf(days.from).from, to: weekOf(shiftDay(days.from, 2)).to };
+  const gymIds = currentUser()?.gymIds.slice(0, capacity.gymsStoredUnasked) ?? [];
+  [days, ...gymIds.map((gymId) => ({ ...week, gymId }))].forEach(selections.refresh);
+});
 
 onServerEvent('sessions_changed', ({ sessions }) => {
   holdSessions(sessions);

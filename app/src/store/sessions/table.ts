@@ -96,7 +96,8 @@ export function mergeAnswer(answer: Session[], asked: SessionsById, selection?: 
   const { byId, fetched } = useSessionTable.getState();
   const untouched = (id: string): boolean => byId.get(id) === asked.get(id);
   const current = answer.filter(
-    ({ id, revision }) => untouched(id) || revision > (byId.get(id)?.revision ?? revision),
+    ({ id, revision }) =>
+      untouched(id) || revision > ((byId.get(id) ?? asked.get(id))?.revision ?? 0),
   );
   if (!selection) return commit(current, []);
 
@@ -104,12 +105,8 @@ export function mergeAnswer(answer: Session[], asked: SessionsById, selection?: 
   const missing = sessionsIn(byId, selection)
     .map(({ id }) => id)
     .filter((id) => !answered.has(id) && untouched(id));
-  const newDays = daysOf(selection).filter((day) => !fetched[day]?.includes(whose(selection)));
-  commit(
-    current,
-    missing,
-    Object.fromEntries(newDays.map((day) => [day, [...(fetched[day] ?? []), whose(selection)]])),
-  );
+  const owners = (day: string): string[] => [...new Set(fetched[day]).add(whose(selection))];
+  commit(current, missing, Object.fromEntries(daysOf(selection).map((day) => [day, owners(day)])));
 }
 
 export function keepOnlyGyms(gymIds: string[]): void {
