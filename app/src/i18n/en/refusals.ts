@@ -64,4 +64,9 @@ export const refusals = {
   plan_deleted: 'The plan has been deleted',
 
   // Chat
+  not_an_image: 'The file is not a JPEG, PNG or WebP image',
+  not_your_message: 'You can only delete your own messages',
+  card_still_open: 'An open swap request cannot be deleted. Withdraw it instead',
+  image_gone: 'The image has to be uploaded again',
+  too_many_pixels: 'The image is larger than the limit of {{megapixels}} megapixels',
 } satisfies Record<ProblemCode, string>;

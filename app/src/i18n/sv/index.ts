@@ -1,3 +1,4 @@
+export { chat } from './chat';
 export { common } from './common';
 export { dates } from './dates';
 export { fields } from './fields';

@@ -62,4 +62,9 @@ export const refusals: typeof english = {
   plan_deleted: 'Passupplägget har tagits bort',
 
   // Chat
+  not_an_image: 'Filen är inte en bild i formatet JPEG, PNG eller WebP',
+  not_your_message: 'Du kan bara radera dina egna meddelanden',
+  card_still_open: 'En öppen vikarieförfrågan går inte att radera. Dra tillbaka den i stället',
+  image_gone: 'Bilden behöver laddas upp igen',
+  too_many_pixels: 'Bilden är större än gränsen på {{megapixels}} megapixlar',
 };
