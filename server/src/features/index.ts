@@ -4,6 +4,7 @@ import { account } from './account/routes';
 import { auth } from './auth/routes';
 import { chat } from './chat/routes';
 import { directory } from './directory/routes';
+import { events } from './events/routes';
 import { notifications } from './notifications/routes';
 import { plans } from './plans/routes';
 import { schedule } from './schedule/routes';
@@ -16,6 +17,7 @@ export const features: Feature[] = [
   auth,
   chat,
   directory,
+  events,
   notifications,
   plans(followPlanChange),
   schedule,

@@ -1,8 +1,12 @@
 import type { Gym } from '@inhopp/contract/directory';
 import type { GymInput } from '@inhopp/contract/staff';
-import type { Member } from '../../platform/callers';
+import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
+import { sql } from '../../platform/database/sql';
+import { found } from '../../platform/problem';
 import { addGym, gymsOf } from '../directory/gyms';
+import { keepEventTimes } from '../events/events';
+import { keepLocalTimes } from '../schedule/timezone';
 import { lockAsAdmin } from './authority';
 import { extendMembership } from './members';
 import { requireFreeName } from './names';
@@ -12,5 +16,29 @@ export async function createGym(tx: Transaction, caller: Member, input: GymInput
   requireFreeName(await gymsOf(tx, admin.chainId), input.name);
   const gym = await addGym(tx, { chainId: admin.chainId, ...input });
   await extendMembership(tx, admin, { gymIds: [gym.id], conceptIds: [] });
+  return gym;
+}
+
+export async function editGym(
+  tx: Transaction,
+  caller: Member,
+  gymId: string,
+  edit: Partial<GymInput>,
+): Promise<Gym> {
+  const admin = await lockAsAdmin(tx, caller);
+  requireGym(admin, gymId);
+  const gyms = await gymsOf(tx, admin.chainId);
+  const before = found(gyms.find(({ id }) => id === gymId));
+  const gym = { ...before, ...edit };
+  requireFreeName(gyms, gym.name, gymId);
+
+  await tx.run(
+    sql`update gyms set name = ${gym.name}, timezone = ${gym.timezone} where id = ${gymId}`,
+  );
+  tx.publish({ chainId: gym.chainId }, { type: 'gym_changed', gym });
+  if (gym.timezone !== before.timezone) {
+    await keepLocalTimes(tx, admin, before, gym.timezone);
+    await keepEventTimes(tx, before, gym.timezone);
+  }
   return gym;
 }

@@ -1,5 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
-import { startMailSink, type CaughtMail } from '../../../../dev/mailSink';
+import { passwordIn } from '../../../../dev/mailedPassword';
+import { startMailSink } from '../../../../dev/mailSink';
 import { makeChain } from '../../../test/chain';
 import { useServer } from '../../../test/server';
 
@@ -7,9 +8,7 @@ const sink = await startMailSink();
 const server = useServer(() => ({ SMTP_URL: sink.url }));
 afterAll(() => sink.stop());
 
-const passwordIn = (mail: CaughtMail) => /\w{4}-\w{4}-\w{4}/.exec(mail.text)?.[0];
-
-const signIn = async (email: string, password?: string) =>
+const signIn = async (email: string, password: string) =>
   (await server.client().send('POST', '/auth/login', { email, password })).status;
 
 async function invite(email: string, fields: object = {}) {

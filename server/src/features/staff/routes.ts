@@ -3,9 +3,11 @@ import { route, writeRoute } from '../../platform/http/route';
 import { limitAddress } from '../auth/addressLimit';
 import { checkSetupCode } from '../auth/setupCodes';
 import { makeTemporaryPassword } from '../auth/temporaryPassword';
+import { countFutureSessions } from '../schedule/people';
 import { findCoach, listStaff } from './authority';
 import { createConcept, editConcept } from './concepts';
-import { createGym } from './gyms';
+import { editCoach } from './editCoach';
+import { createGym, editGym } from './gyms';
 import { handOver, inviteCoach } from './invites';
 import { removeTwoStep, renewPassword } from './rescue';
 import { setUpChain } from './setup';
@@ -35,6 +37,16 @@ export const staff: Feature = {
       return isNew ? handOver(context, user, password) : { user, delivery: 'unchanged' as const };
     }),
 
+    writeRoute('PATCH /admin/coaches/:id', ({ tx, caller, params, body }) =>
+      editCoach(tx, caller, params.id, body),
+    ),
+
+    route('POST /admin/coaches/:id/workload', async ({ db, caller, params, body }) => {
+      const coach = await findCoach(db, caller, params.id);
+      const ownGyms = body.gymIds.filter((gymId) => caller.gymIds.includes(gymId));
+      return { futureSessions: await countFutureSessions(db, coach.id, ownGyms) };
+    }),
+
     route('POST /admin/coaches/:id/temporary-password', (context) =>
       renewPassword(context, context.caller, context.params.id),
     ),
@@ -44,6 +56,10 @@ export const staff: Feature = {
     ),
 
     writeRoute('POST /admin/gyms', ({ tx, caller, body }) => createGym(tx, caller, body)),
+
+    writeRoute('PATCH /admin/gyms/:id', ({ tx, caller, params, body }) =>
+      editGym(tx, caller, params.id, body),
+    ),
 
     writeRoute('POST /admin/concepts', ({ tx, caller, body }) => createConcept(tx, caller, body)),
 
