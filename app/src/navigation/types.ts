@@ -26,7 +26,7 @@ export type StackParams = {
   Inbox: undefined;
   NotificationSettings: undefined;
   Events: undefined;
-  EventForm: { id?: string } | undefined;
+  EventForm: { id?: string; gymId?: string } | undefined;
   Account: undefined;
   ChangePassword: undefined;
   TwoStep: undefined;

@@ -1,8 +1,10 @@
 export { chat } from './chat';
 export { common } from './common';
 export { dates } from './dates';
+export { events } from './events';
 export { fields } from './fields';
 export { frame } from './frame';
+export { gyms } from './gyms';
 export { plans } from './plans';
 export { refusals } from './refusals';
 export { signIn } from './signIn';

@@ -1,3 +1,5 @@
 // Every other screen, exported under the name of its route.
+export { EventFormScreen as EventForm } from '@/screens/Events/EventFormScreen';
+export { EventsScreen as Events } from '@/screens/Events/EventsScreen';
 export { MoreScreen as More } from '@/screens/More/MoreScreen';
 export { ServerAddressScreen as ServerAddress } from '@/screens/SignIn/ServerAddressScreen';

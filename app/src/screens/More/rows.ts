@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { GlyphName } from '@/components/common';
+import { UpcomingEventsPill } from '@/components/features/events/UpcomingEventsPill';
 import type { StackParams } from '@/navigation/types';
 import type { Hue } from '@/theme';
 
@@ -17,6 +18,7 @@ export interface MoreRow {
 
 export const memberRows: MoreRow[] = [
   // Every coach sees these.
+  { screen: 'Events', icon: 'event', hue: 'pink', Badge: UpcomingEventsPill },
 ];
 
 export const adminRows: MoreRow[] = [

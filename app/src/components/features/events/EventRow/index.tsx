@@ -1,0 +1,72 @@
+import type { GymEvent } from '@inhopp/contract/events';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Icon, IconCircle, Row, Sheet, Stack, Text } from '@/components/common';
+import { useIsAdmin } from '@/store/signIn';
+import { hues } from '@/theme';
+import { EventFacts } from '../EventFacts';
+import { useEventWords } from '../useEventWords';
+
+interface Props {
+  event: GymEvent;
+  /** For a column of the week board. */
+  compact?: boolean;
+}
+
+/** An event among a day's sessions. It opens its details in a sheet. */
+export function EventRow({ event, compact }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
+  const [open, setOpen] = useState(false);
+  const summary = [useEventWords(event).briefly, event.place].filter(Boolean).join(' · ');
+
+  function edit(): void {
+    setOpen(false);
+    navigation.navigate('EventForm', { id: event.id });
+  }
+
+  return (
+    <>
+      <Card
+        tint="pink"
+        compact={!compact}
+        padding={compact ? 'sm' : 'md'}
+        aria-label={`${t('events.event')}: ${event.title}, ${summary}`}
+        onPress={() => setOpen(true)}
+      >
+        <Row>
+          {!compact && <IconCircle icon="event" hue="pink" ground="white" />}
+          <Stack gap="none" grow>
+            <Text variant="strong" numberOfLines={2}>
+              {compact && (
+                <>
+                  <Icon name="event" size="xs" tone="pink" />{' '}
+                </>
+              )}
+              {event.title}
+            </Text>
+            <Text variant="caption" color={hues.pink.edge}>
+              {summary}
+            </Text>
+          </Stack>
+        </Row>
+      </Card>
+      <Sheet
+        visible={open}
+        title={event.title}
+        icon="event"
+        hue="pink"
+        onClose={() => setOpen(false)}
+        footer={
+          isAdmin && (
+            <Button variant="secondary" icon="edit" label={t('events.edit')} onPress={edit} />
+          )
+        }
+      >
+        <EventFacts event={event} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { events as english } from '../en/events';
+
+export const events: typeof english = {
+  event: 'Evenemang',
+  upcoming: '{{number}} kommande',
+  underWay: 'Pågår nu',
+  inDays: 'Om {{days}} dagar',
+  none: 'Inga kommande evenemang',
+  noneForCoach: 'När gymmet lägger upp en utbildning, ett möte eller en fest hittar du det här.',
+  noneForAdmin:
+    'Lägg upp en utbildning, ett möte eller en fest med plusknappen. Instruktörerna ser det här och i Planering.',
+  add: 'Nytt evenemang',
+  edit: 'Ändra evenemang',
+  editNamed: 'Ändra {{title}}',
+  title: 'Rubrik',
+  place: 'Plats',
+  date: 'Datum',
+  start: 'Start',
+  end: 'Slut',
+  severalDays: 'Slutar en senare dag',
+  lastDay: 'Sista dag',
+  description: 'Beskrivning',
+  post: 'Lägg upp',
+  posted: 'Evenemanget är upplagt',
+  saved: 'Evenemanget är sparat',
+  delete: 'Radera evenemang',
+  deleteTitle: 'Radera evenemanget?',
+  deleteText: '”{{title}}” försvinner för alla på gymmet.',
+  deleted: 'Evenemanget är raderat',
+};

@@ -1,0 +1,166 @@
+import { eventInputSchema, type EventInput } from '@inhopp/contract/events';
+import { limits } from '@inhopp/contract/limits';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  DateField,
+  IconButton,
+  Notice,
+  Row,
+  TextField,
+  TimeField,
+  ToggleRow,
+} from '@/components/common';
+import { GymPicker } from '@/components/features/directory/GymPicker';
+import { OnlineButton, Page } from '@/components/features/frame';
+import { Editing } from '@/components/features/frame/Editing';
+import { useAction } from '@/hooks/useAction';
+import { useDirectory } from '@/hooks/useDirectory';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useToday } from '@/hooks/useNow';
+import type { RouteProps } from '@/navigation/types';
+import { deleteEvent, events, saveEvent } from '@/store/events';
+import { confirm, toast } from '@/store/feedback';
+import { useResource } from '@/store/loader';
+import { useMe } from '@/store/signIn';
+import { blankDraft, draftOf, lasting, startingOn } from './eventDraft';
+
+function EventForm({ id, initial }: { id?: string; initial: EventInput }): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    schema: eventInputSchema,
+    initial,
+    fieldOf: { end_before_start: 'endTime', range_in_past: 'date', time_does_not_exist: 'date' },
+    async onSubmit(input, idempotencyKey): Promise<void> {
+      await saveEvent(id, input, idempotencyKey);
+      toast.success(t(id ? 'events.saved' : 'events.posted'));
+      leave();
+    },
+  });
+  const { values, set, errors } = form;
+  const leave = useLeaveGuard(form.dirty);
+  const removal = useAction(async (eventId: string) => {
+    await deleteEvent(eventId);
+    toast.success(t('events.deleted'));
+    leave();
+  });
+
+  async function askToDelete(eventId: string): Promise<void> {
+    const confirmed = await confirm({
+      title: t('events.deleteTitle'),
+      text: t('events.deleteText', { title: initial.title }),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (confirmed) await removal.run(eventId);
+  }
+
+  return (
+    <Page
+      title={t(id ? 'events.edit' : 'events.add')}
+      actions={
+        !!id && (
+          <IconButton
+            icon="delete"
+            hue="red"
+            label={t('events.delete')}
+            busy={removal.busy}
+            onPress={() => askToDelete(id)}
+          />
+        )
+      }
+      footer={
+        <>
+          {!!form.error && <Notice kind="error" text={form.error} />}
+          <OnlineButton
+            label={t(id ? 'common.save' : 'events.post')}
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Card>
+        <TextField {...form.field('title')} label={t('events.title')} limit={limits.eventTitle} />
+        <GymPicker
+          asField
+          value={values.gymId}
+          error={errors.gymId}
+          onChange={(gymId) => set({ gymId })}
+        />
+        <TextField
+          {...form.field('place')}
+          label={t('common.optional', { label: t('events.place') })}
+          icon="pin"
+          hue="purple"
+          limit={limits.eventPlace}
+        />
+      </Card>
+      <Card>
+        <DateField
+          label={t('events.date')}
+          value={values.date}
+          error={errors.date}
+          onChange={(date) => set(startingOn(date, values))}
+        />
+        <Row align="start">
+          <TimeField
+            grow
+            label={t('events.start')}
+            value={values.startTime}
+            error={errors.startTime}
+            onChange={(startTime) => set({ startTime })}
+          />
+          <TimeField
+            grow
+            hue="orange"
+            label={t('events.end')}
+            value={values.endTime}
+            error={errors.endTime}
+            onChange={(endTime) => set({ endTime })}
+          />
+        </Row>
+        <ToggleRow
+          title={t('events.severalDays')}
+          value={values.endDate !== undefined}
+          onChange={(on) => set(lasting(on, values))}
+        />
+        {values.endDate !== undefined && (
+          <DateField
+            label={t('events.lastDay')}
+            value={values.endDate}
+            min={values.date || undefined}
+            error={errors.endDate}
+            onChange={(endDate) => set({ endDate })}
+          />
+        )}
+      </Card>
+      <Card>
+        <TextField
+          {...form.field('description')}
+          multiline
+          label={t('common.optional', { label: t('events.description') })}
+          limit={limits.eventDescription}
+        />
+      </Card>
+    </Page>
+  );
+}
+
+export function EventFormScreen({ route: { params } }: RouteProps<'EventForm'>): ReactElement {
+  const { gymIds } = useMe();
+  const { gym, ready } = useDirectory();
+  const reading = useResource(events);
+  const gymId = gymIds.find((id) => id === params?.gymId) ?? gymIds[0] ?? '';
+  const today = useToday(gymId);
+
+  if (!params?.id) return <EventForm initial={blankDraft(gymId, today)} />;
+  return (
+    // The times cannot be shown before the gym's time zone is known.
+    <Editing id={params.id} from={ready ? reading : { ...reading, data: undefined }}>
+      {(event) => <EventForm id={event.id} initial={draftOf(event, gym(event.gymId).timezone)} />}
+    </Editing>
+  );
+}

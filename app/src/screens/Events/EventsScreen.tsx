@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipRow, Fab } from '@/components/common';
+import { EventCard } from '@/components/features/events/EventCard';
+import { Loaded, Page } from '@/components/features/frame';
+import { useDirectory } from '@/hooks/useDirectory';
+import { useUpcomingEvents } from '@/hooks/useEvents';
+import type { RouteProps } from '@/navigation/types';
+import { useIsAdmin } from '@/store/signIn';
+
+export function EventsScreen({ navigation }: RouteProps<'Events'>): ReactElement {
+  const { t } = useTranslation();
+  const isAdmin = useIsAdmin();
+  const { myGyms } = useDirectory();
+  const reading = useUpcomingEvents();
+  const [chosenGymId, chooseGym] = useState<string | null>(null);
+  const gymId = myGyms.find(({ id }) => id === chosenGymId)?.id;
+  const data = reading.data?.filter((event) => !gymId || event.gymId === gymId);
+
+  return (
+    <Page
+      onRefresh={reading.refresh}
+      fab={
+        isAdmin && (
+          <Fab
+            label={t('events.add')}
+            onPress={() => navigation.navigate('EventForm', { gymId })}
+          />
+        )
+      }
+      belowHeader={
+        myGyms.length > 1 && (
+          <ChipRow
+            label={t('gyms.gym')}
+            value={gymId ?? null}
+            onChange={chooseGym}
+            options={[
+              { value: null, label: t('common.all') },
+              ...myGyms.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+          />
+        )
+      }
+    >
+      <Loaded
+        reading={{ ...reading, data }}
+        empty={{
+          icon: 'event',
+          hue: 'pink',
+          title: t('events.none'),
+          text: t(isAdmin ? 'events.noneForAdmin' : 'events.noneForCoach'),
+        }}
+      >
+        {(events) =>
+          events.map((event) => (
+            <EventCard
+              key={event.id}
+              event={event}
+              onEdit={
+                isAdmin ? () => navigation.navigate('EventForm', { id: event.id }) : undefined
+              }
+            />
+          ))
+        }
+      </Loaded>
+    </Page>
+  );
+}
