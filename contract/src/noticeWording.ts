@@ -28,7 +28,11 @@ const en: Phrases = {
   session: '{concept} on {day} at {time}, {gym}',
   andMore: '{session}, and {more} more',
   kinds: {
-    took: { one: 'You are the coach', body: 'You took {what}.' },
+    took: {
+      one: 'You are the coach',
+      many: 'You are the coach of {count} sessions',
+      body: 'You took {what}.',
+    },
     assigned: {
       one: 'You are the coach',
       many: 'You are the coach of {count} sessions',
@@ -98,7 +102,7 @@ const sv: Phrases = {
   session: '{concept} {day} kl. {time}, {gym}',
   andMore: '{session}, och {more} till',
   kinds: {
-    took: { one: 'Passet är ditt', body: 'Du tog {what}.' },
+    took: { one: 'Passet är ditt', many: '{count} pass är dina', body: 'Du tog {what}.' },
     assigned: {
       one: 'Du har fått ett pass',
       many: 'Du har fått {count} pass',
@@ -192,14 +196,12 @@ function describeSessions(
   const first = fill(phrases.session, {
     concept,
     gym: gym.name,
-    day: clock.day.format(start),
+    // As the schedule writes it: Tue 12 Jan.
+    day: clock.day.format(start).replace(/[.,]/g, ''),
     time: clock.time.format(start),
   });
   return count > 1 ? fill(phrases.andMore, { session: first, more: count - 1 }) : first;
 }
-
-export const isOwnTake = ({ kind, actorId, count }: InboxNotice, readerId: string): boolean =>
-  kind === 'assigned' && actorId === readerId && count === 1;
 
 export function wordNotice(
   notice: InboxNotice,
@@ -207,11 +209,8 @@ export function wordNotice(
   reader: { id: string; language: Language },
 ): Wording {
   const phrases = phrasesIn[reader.language];
-  const {
-    one,
-    many = one,
-    body,
-  } = phrases.kinds[isOwnTake(notice, reader.id) ? 'took' : notice.kind];
+  const isOwn = notice.kind === 'assigned' && notice.actorId === reader.id;
+  const { one, many = one, body } = phrases.kinds[isOwn ? 'took' : notice.kind];
   const values = {
     count: notice.count,
     actor: names.actor ?? phrases.formerCoach,

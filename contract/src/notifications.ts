@@ -37,8 +37,6 @@ const noticeSchema = z
   .meta({ id: 'Notification' });
 export type InboxNotice = z.infer<typeof noticeSchema>;
 
-const unreadSchema = z.object({ unread: z.int() });
-
 const switchesSchema = z.object({ chat: z.boolean(), swaps: z.boolean(), assigned: z.boolean() });
 export type PushSwitches = z.infer<typeof switchesSchema>;
 
@@ -62,13 +60,12 @@ export const notificationCalls = {
   'GET /notifications/unread': {
     summary: 'How many notifications are unread',
     access: 'member',
-    answer: unreadSchema,
+    answer: z.object({ unread: z.int() }),
   },
   'POST /notifications/:id/read': {
     summary: 'Mark a notification as read, or it and all older ones',
     access: 'member',
     body: z.object({ andOlder: z.boolean().default(false) }),
-    answer: unreadSchema,
   },
   'GET /me/notification-prefs': {
     summary: 'What is pushed to me',
@@ -102,7 +99,7 @@ export interface Push {
 
 export type NotificationEvent =
   | { type: 'notification'; notification: InboxNotice }
-  | { type: 'notifications_read'; ids: string[]; unread: number }
+  | { type: 'notifications_read'; ids: string[] }
   | { type: 'notification_prefs_changed'; prefs: NotificationPrefs }
   /** Sent only where the preference is on. */
   | { type: 'push'; push: Push };

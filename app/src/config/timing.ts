@@ -17,6 +17,7 @@ export const timing = {
   searchPause: 200,
   toast: 4_000,
   longToast: 7_000,
+  pushBanner: 5_000,
   /** Lets the first screen draw and fetch before more code is loaded. */
   beforePreload: 400,
   clockTick: 5_000,

@@ -5,6 +5,7 @@ export { events } from './events';
 export { fields } from './fields';
 export { frame } from './frame';
 export { gyms } from './gyms';
+export { inbox } from './inbox';
 export { plans } from './plans';
 export { refusals } from './refusals';
 export { signIn } from './signIn';

@@ -1,2 +1,2 @@
 // Components that are mounted above every screen while someone is signed in.
-export {};
+export { PushHost } from '@/components/features/inbox/PushHost';

@@ -13,6 +13,7 @@ import {
   Text,
 } from '@/components/common';
 import { Page } from '@/components/features/frame';
+import { Bell } from '@/components/features/inbox/Bell';
 import type { RouteProps } from '@/navigation/types';
 import { useMe } from '@/store/signIn';
 import { adminRows, memberRows, type MoreRow } from './rows';
@@ -38,7 +39,7 @@ export function MoreScreen({ navigation }: RouteProps<'More'>): ReactElement {
     );
 
   return (
-    <Page>
+    <Page actions={<Bell />}>
       <Card
         aria-label={`${t('titles.Account')}: ${me.name}`}
         onPress={() => navigation.navigate('Account')}

@@ -33,16 +33,13 @@ export async function markRead(
   userId: string,
   id: string,
   andOlder: boolean,
-): Promise<{ unread: number }> {
+): Promise<void> {
   const { position } = found(await tx.optional<{ position: number }>(positionOf(userId, id)));
   const ids = await tx.column<string>(sql`
     update notifications set read = true
     where user_id = ${userId} and not read and position between ${andOlder ? 0 : position} and ${position}
     returning id`);
-  const { unread } = await countUnread(tx, userId);
-  if (ids.length > 0)
-    tx.publish({ userIds: [userId] }, { type: 'notifications_read', ids, unread });
-  return { unread };
+  if (ids.length > 0) tx.publish({ userIds: [userId] }, { type: 'notifications_read', ids });
 }
 
 export async function dropOldNotices({ db }: Services): Promise<void> {

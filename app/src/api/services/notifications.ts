@@ -1,0 +1,22 @@
+import type { AnswerOf } from '@inhopp/contract/calls';
+import type {
+  Device,
+  InboxNotice,
+  NotificationPrefs,
+  PushSwitches,
+} from '@inhopp/contract/notifications';
+import { request } from '../client';
+
+export const notificationsApi = {
+  page: (before?: string): Promise<InboxNotice[]> =>
+    request('GET /notifications', { query: { before } }),
+  unread: (): Promise<AnswerOf<'GET /notifications/unread'>> =>
+    request('GET /notifications/unread'),
+  markRead: (id: string, andOlder: boolean): Promise<void> =>
+    request('POST /notifications/:id/read', { params: { id }, body: { andOlder } }),
+  prefs: (): Promise<NotificationPrefs> => request('GET /me/notification-prefs'),
+  changePrefs: (body: Partial<PushSwitches>): Promise<NotificationPrefs> =>
+    request('PATCH /me/notification-prefs', { body }),
+  addDevice: (body: Device): Promise<void> => request('POST /devices', { body }),
+  removeDevice: (): Promise<void> => request('DELETE /devices'),
+};

@@ -1,0 +1,66 @@
+import type { InboxNotice } from '@inhopp/contract/notifications';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { Blank, Button, listContent, SectionTitle, Stack } from '@/components/common';
+import { useAction } from '@/hooks/useAction';
+import { useDateWords } from '@/hooks/useDateWords';
+import { useDirectory } from '@/hooks/useDirectory';
+import { useToday } from '@/hooks/useNow';
+import { useOnline } from '@/hooks/useOnline';
+import { type HeldInbox, loadOlderNotices } from '@/store/inbox';
+import { dayIn } from '@/utils/days';
+import { NoticeCard } from '../NoticeCard';
+
+interface Props extends HeldInbox {
+  onRefresh: () => Promise<void>;
+}
+
+export function NoticeList({ notices, hasOlder, onRefresh }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { homeZone } = useDirectory();
+  const words = useDateWords();
+  const today = useToday();
+  const online = useOnline();
+  const pull = useAction(onRefresh, { worksOffline: true });
+  const older = useAction(loadOlderNotices);
+
+  function renderItem({ item, index }: ListRenderItemInfo<InboxNotice>): ReactElement {
+    const day = dayIn(item.createdAt, homeZone);
+    const above = notices[index - 1];
+    const startsDay = !above || dayIn(above.createdAt, homeZone) !== day;
+    return (
+      <Stack>
+        {startsDay && (
+          <SectionTitle title={words.day(day, today)} tone={day === today ? 'blue' : undefined} />
+        )}
+        <NoticeCard notice={item} />
+      </Stack>
+    );
+  }
+
+  return (
+    <FlatList
+      data={notices}
+      renderItem={renderItem}
+      contentContainerStyle={listContent}
+      refreshing={pull.busy}
+      onRefresh={pull.run}
+      // After a failure only the button tries again, so that scrolling cannot loop.
+      onEndReached={() => hasOlder && online && !older.failure && older.run()}
+      ListEmptyComponent={
+        <Blank icon="bell" title={t('inbox.empty.title')} text={t('inbox.empty.text')} />
+      }
+      ListFooterComponent={
+        hasOlder ? (
+          <Button
+            variant="secondary"
+            label={t('inbox.showOlder')}
+            busy={older.busy}
+            onPress={older.run}
+          />
+        ) : null
+      }
+    />
+  );
+}

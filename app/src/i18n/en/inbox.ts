@@ -1,0 +1,41 @@
+export const inbox = {
+  unread_one: '{{count}} unread',
+  unread_other: '{{count}} unread',
+  new: 'New',
+  markAllRead: 'Mark all as read',
+  showOlder: 'Show older',
+  dismiss: 'Dismiss',
+  empty: {
+    title: 'No notifications yet',
+    text: 'This is where you hear when you are made coach of a session, or a colleague needs cover.',
+  },
+  settings: {
+    heading: 'Notify me about',
+    footnote:
+      'Your choices apply on all your devices. What you switch off is still there to read, behind the bell and in the chat.',
+  },
+  topics: {
+    chat: 'Chat messages',
+    swaps: 'Help and swap requests',
+    assigned: 'Assigned as coach',
+    account: 'Your account',
+  },
+  details: {
+    chat: 'New messages in your channels',
+    swaps: 'A session needs cover, or someone takes yours',
+    assigned: 'You get a session, or one of yours is changed or cancelled',
+  },
+  ask: {
+    title: 'Know when you are needed',
+    text: 'Get a notification when a colleague needs cover, your session changes or someone writes in the chat. You choose which.',
+    allow: 'Turn on notifications',
+    later: 'Not now',
+  },
+  denied: {
+    title: 'Notifications are blocked',
+    phone: 'You hear nothing while Inhopp is closed. Allow notifications in your phone’s settings.',
+    browser:
+      'You only see them while Inhopp is in view. To allow them, open the site settings beside your browser’s address bar.',
+    openSettings: 'Open settings',
+  },
+};

@@ -1,0 +1,43 @@
+import type { inbox as english } from '../en/inbox';
+
+export const inbox: typeof english = {
+  unread_one: '{{count}} oläst',
+  unread_other: '{{count}} olästa',
+  new: 'Ny',
+  markAllRead: 'Markera alla som lästa',
+  showOlder: 'Visa äldre',
+  dismiss: 'Dölj',
+  empty: {
+    title: 'Inga notiser än',
+    text: 'Här får du veta när du har fått ett pass eller när en kollega söker vikarie.',
+  },
+  settings: {
+    heading: 'Skicka notiser om',
+    footnote:
+      'Valen gäller på alla dina enheter. Det du stänger av kan du fortfarande läsa under Notiser och i chatten.',
+  },
+  topics: {
+    chat: 'Chattmeddelanden',
+    swaps: 'Vikarieförfrågningar',
+    assigned: 'Tilldelade pass',
+    account: 'Ditt konto',
+  },
+  details: {
+    chat: 'Nya meddelanden i dina kanaler',
+    swaps: 'Ett pass behöver vikarie, eller någon tar ditt',
+    assigned: 'Du får ett pass, eller ett av dina ändras eller ställs in',
+  },
+  ask: {
+    title: 'Få veta när du behövs',
+    text: 'Få en notis när en kollega söker vikarie, ditt pass ändras eller någon skriver i chatten. Du väljer själv vilka.',
+    allow: 'Slå på notiser',
+    later: 'Inte nu',
+  },
+  denied: {
+    title: 'Notiser är blockerade',
+    phone: 'Du får inga notiser när Inhopp är stängd. Tillåt dem i telefonens inställningar.',
+    browser:
+      'Du ser dem bara när du har Inhopp framme. Tillåt dem i webbplatsens inställningar, bredvid adressfältet.',
+    openSettings: 'Öppna inställningar',
+  },
+};

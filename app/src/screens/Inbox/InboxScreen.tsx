@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/common';
+import { Loaded, OnlineButton, Page } from '@/components/features/frame';
+import { NoticeList } from '@/components/features/inbox/NoticeList';
+import { useAction } from '@/hooks/useAction';
+import type { RouteProps } from '@/navigation/types';
+import { inbox, markInboxRead, unreadNotices } from '@/store/inbox';
+import { useResource } from '@/store/loader';
+
+export function InboxScreen({ navigation }: RouteProps<'Inbox'>): ReactElement {
+  const { t } = useTranslation();
+  const reading = useResource(inbox);
+  const count = useResource(unreadNotices).data?.unread ?? 0;
+  const markAll = useAction(markInboxRead);
+
+  return (
+    <Page
+      scroll={false}
+      subtitle={count ? t('inbox.unread', { count }) : undefined}
+      actions={
+        <IconButton
+          icon="settings"
+          label={t('titles.NotificationSettings')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      }
+      footer={
+        count > 0 &&
+        !!reading.data && (
+          <OnlineButton
+            variant="secondary"
+            label={t('inbox.markAllRead')}
+            busy={markAll.busy}
+            onPress={markAll.run}
+          />
+        )
+      }
+    >
+      <Loaded reading={reading}>
+        {(held) => <NoticeList {...held} onRefresh={reading.refresh} />}
+      </Loaded>
+    </Page>
+  );
+}

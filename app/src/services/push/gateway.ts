@@ -1,0 +1,29 @@
+import type { Push } from '@inhopp/contract/notifications';
+import { Platform } from 'react-native';
+import { notificationsApi } from '@/api/services/notifications';
+import { onServerEvent } from '../socket';
+import { tray } from './tray';
+import type { PushGateway } from './types';
+
+/** Our own server's delivery: over the socket, and through APNs or FCM. */
+export const serverPush: PushGateway = {
+  register: (token) =>
+    notificationsApi.addDevice({ token, platform: Platform.OS === 'ios' ? 'ios' : 'android' }),
+
+  unregister: notificationsApi.removeDevice,
+
+  onReceive(handler) {
+    // An open app gets each push both ways, unless its socket happens to be down.
+    const seen = new Set<string>();
+    function receive(push: Push): void {
+      if (seen.has(push.id)) return;
+      seen.add(push.id);
+      handler(push);
+    }
+    const stops = [
+      onServerEvent('push', ({ push }) => receive(push)),
+      tray.phone?.onArrival(receive),
+    ];
+    return () => stops.forEach((stop) => stop?.());
+  },
+};

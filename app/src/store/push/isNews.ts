@@ -1,0 +1,15 @@
+import type { PushSubject } from '@inhopp/contract/notifications';
+import { currentUser } from '../signIn';
+
+/** False for what the user did themselves, or can see on the screen that is open. */
+export function isNews(
+  subject: PushSubject,
+  screen?: { name: string; params?: { id?: string } },
+): boolean {
+  const openChannel = screen?.name === 'Channel' && screen.params?.id;
+  if ('channelId' in subject) return subject.channelId !== openChannel;
+  const { kind, actorId, session } = subject.notice;
+  // A swap's card stands in its concept's channel, which has the concept's id.
+  if (kind === 'tagged' && session?.conceptId === openChannel) return false;
+  return actorId !== currentUser()?.id && screen?.name !== 'Inbox';
+}

@@ -1,0 +1,36 @@
+import { tray } from '@/services/push/tray';
+import type { PushPermission } from '@/services/push/types';
+import { kept } from '@/services/userStorage';
+import { createUserStore } from '../lifecycle';
+
+/** What the user said to our own question, which comes before the system's. */
+type Reply = 'yes' | 'later';
+
+const replyKey = 'pushReply';
+
+export const usePushPermission = createUserStore<{ permission?: PushPermission; reply?: Reply }>(
+  () => ({
+    reply: kept.read<Reply>(replyKey),
+  }),
+);
+
+export async function readPushPermission(): Promise<void> {
+  const permission = await tray.permission();
+  // Android would ask a second time, but one refusal is a refusal.
+  const refused =
+    tray.phone && permission === 'unasked' && usePushPermission.getState().reply === 'yes';
+  usePushPermission.setState({ permission: refused ? 'denied' : permission });
+}
+
+function remember(reply: Reply): void {
+  usePushPermission.setState({ reply });
+  kept.write(replyKey, reply).catch(console.warn);
+}
+
+export async function allowPush(): Promise<void> {
+  await tray.askPermission();
+  remember('yes');
+  await readPushPermission();
+}
+
+export const postponePush = (): void => remember('later');
