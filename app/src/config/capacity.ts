@@ -5,5 +5,7 @@ export const capacity = {
   valueCharacters: 900_000,
   /** Of one resource, in memory, beyond those on screen. */
   idleKeys: 100,
+  /** Of the sessions that I can take, how many are stored on the device. */
+  storedOpenings: 200,
   gymsStoredUnasked: 3,
 } as const;

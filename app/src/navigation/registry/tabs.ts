@@ -12,5 +12,6 @@ export interface Tab {
 }
 
 export const tabs: Partial<Record<TabName, Tab>> = {
+  MySessions: { icon: 'sessions', hue: 'blue' },
   More: { icon: 'more', hue: 'purple' },
 };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
-import { layout, type Hue } from '@/theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useCramped } from '@/hooks/useWideLayout';
+import type { Hue } from '@/theme';
 import { CountBadge } from '../CountBadge';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -23,8 +24,7 @@ export function Segments<T extends string>({
   onChange,
   style,
 }: Props<T>): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const cramped = width / fontScale < layout.narrowBelow;
+  const cramped = useCramped();
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { colors, hues, radii, sizes, spacing } from '@/theme';
+
+export const monthTheme = { calendarBackground: colors.surface, weekVerticalMargin: spacing.none };
+
+export const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.list, paddingVertical: spacing.sm },
+  column: { flex: 1 },
+  month: { paddingLeft: spacing.none, paddingRight: spacing.none },
+  target: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.field,
+    paddingHorizontal: sizes.hairline,
+    borderRadius: radii.sm,
+    userSelect: 'none',
+  },
+  circle: {
+    width: '100%',
+    maxWidth: sizes.touch,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    borderWidth: sizes.outline,
+    borderColor: 'transparent',
+    paddingBottom: spacing.xs,
+  },
+  busy: { backgroundColor: colors.well },
+  today: { backgroundColor: colors.surface, borderColor: hues.blue.fill },
+  selected: { backgroundColor: hues.blue.fill },
+  dots: { position: 'absolute', bottom: spacing.xs },
+  dot: { width: sizes.dot, height: sizes.dot, borderRadius: radii.round },
+});

@@ -1,0 +1,90 @@
+import type { Session } from '@inhopp/contract/sessions';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
+import { useDirectory } from '@/hooks/useDirectory';
+import { useNow } from '@/hooks/useNow';
+import { useOpenSession } from '@/hooks/useOpenSession';
+import { useSessionWords } from '@/hooks/useSessionWords';
+import { useCramped } from '@/hooks/useWideLayout';
+import { useMe } from '@/store/signIn';
+import { timeIn } from '@/utils/days';
+import { dotted } from '@/utils/dotted';
+import { canTake, isCancelled } from '@/utils/sessionRules';
+import { StatusPill } from '../StatusPill';
+import { TakeButton } from '../TakeButton';
+import { styles } from './styles';
+
+interface Props {
+  session: Session;
+  /** For a list that spans gyms. */
+  showGym?: boolean;
+  /** A control in place of Take. */
+  action?: ReactNode;
+  /** More pills, after the status. */
+  marks?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A session in a list. It opens the session, and has Take for whoever may take it. */
+export const SessionRow = memo(function SessionRow({
+  session,
+  showGym,
+  action,
+  marks,
+  footer,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const now = useNow();
+  const open = useOpenSession();
+  const cramped = useCramped();
+  const { personName } = useDirectory();
+  const { concept, place, zone, when } = useSessionWords()(session);
+  const { coachId, status } = session;
+  const mine = coachId === me.id;
+  const staffed = status === 'staffed';
+  const cancelled = isCancelled(session);
+  const coach = mine ? !staffed && t('common.you') : coachId && personName(coachId);
+
+  const control =
+    action ??
+    (canTake(session, me, now) && (
+      <TakeButton
+        compact
+        sessionId={session.id}
+        swapId={session.swap?.id}
+        aria-label={t('take.named', { concept: concept.name, when })}
+      />
+    ));
+
+  return (
+    <Card compact onPress={() => open(session)} action={control} footer={footer}>
+      <Row>
+        <Stack gap="none" style={styles.times}>
+          <Text variant="strong" tone={cancelled ? 'muted' : 'default'}>
+            {timeIn(session.start, zone)}
+          </Text>
+          <Caption>{timeIn(session.end, zone)}</Caption>
+        </Stack>
+        {!cramped && <IconCircle icon={concept.icon} hue={cancelled ? 'grey' : concept.color} />}
+        <Row gap="xs" wrap grow>
+          <Stack gap="none" style={control ? styles.textsAbove : styles.textsBeside}>
+            <Text
+              variant="strong"
+              tone={cancelled ? 'muted' : 'default'}
+              style={cancelled && styles.struck}
+            >
+              {concept.name}
+            </Text>
+            <Caption>{dotted(coach, showGym ? place : session.room)}</Caption>
+          </Stack>
+          <StatusPill status={status} />
+          {staffed && mine && <Pill solid hue="blue" label={t('common.you')} />}
+          {marks}
+        </Row>
+        {staffed && !mine && coachId && <Avatar id={coachId} name={personName(coachId)} />}
+      </Row>
+    </Card>
+  );
+});

@@ -1,0 +1,37 @@
+import type { Concept } from '@inhopp/contract/directory';
+import type { Session } from '@inhopp/contract/sessions';
+import { dotted } from '@/utils/dotted';
+import { useDateWords } from './useDateWords';
+import { useDirectory } from './useDirectory';
+import { useNow } from './useNow';
+
+interface SessionWords {
+  concept: Concept;
+  gymName: string;
+  zone: string;
+  /** Södermalm · Studio 1 */
+  place: string;
+  /** 18:00–18:45 */
+  hours: string;
+  /** Within a sentence: "tomorrow 06:30" */
+  when: string;
+}
+
+/** How a session is spoken of, in the user's language and its gym's time zone. */
+export function useSessionWords(): (session: Session) => SessionWords {
+  const words = useDateWords();
+  const directory = useDirectory();
+  const now = useNow();
+
+  return (session) => {
+    const { name, timezone } = directory.gym(session.gymId);
+    return {
+      concept: directory.concept(session.conceptId),
+      gymName: name,
+      zone: timezone,
+      place: dotted(name, session.room),
+      hours: words.timeSpan(session, timezone),
+      when: words.momentInText(session.start, timezone, now),
+    };
+  };
+}

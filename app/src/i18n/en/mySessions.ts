@@ -1,0 +1,18 @@
+export const mySessions = {
+  hi: 'Hi',
+  thisWeek_zero: 'No sessions this week',
+  thisWeek_one: '{{count}} session this week · {{duration}}',
+  thisWeek_other: '{{count}} sessions this week · {{duration}}',
+  view: 'Calendar view',
+  week: { name: 'Week', previous: 'Previous week', next: 'Next week' },
+  month: { name: 'Month', previous: 'Previous month', next: 'Next month' },
+  backToToday: 'Back to today',
+  dayName_zero: '{{day}}',
+  dayName_one: '{{day}}, {{count}} session',
+  dayName_other: '{{day}}, {{count}} sessions',
+  freeDay: 'You have no sessions on this day.',
+  next: 'Next session',
+  showDay: 'Show day',
+  none: 'No upcoming sessions',
+  noneHint: 'Sessions that you take, or that your gym gives you, appear here.',
+};

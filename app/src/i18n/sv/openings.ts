@@ -1,0 +1,20 @@
+import type { openings as english } from '../en/openings';
+
+export const openings: typeof english = {
+  count_one: '{{shown}} pass du kan ta',
+  count_other: '{{shown}} pass du kan ta',
+  requestCount_one: '{{count}} öppen vikarieförfrågan',
+  requestCount_other: '{{count}} öppna vikarieförfrågningar',
+  next: 'Närmast: {{concept}}, {{when}}',
+  show: 'Visa',
+  toTake: 'Att ta',
+  myRequests: 'Mina förfrågningar',
+  nextToMine: 'Intill ditt pass',
+  youAreAway: 'Du är frånvarande',
+  none: 'Inga pass att ta just nu',
+  noneHint: 'Här visas pass i dina koncept när de behöver en instruktör och du är ledig.',
+  noRequests: 'Inga öppna förfrågningar',
+  noRequestsHint:
+    'Kan du inte leda ett pass? Öppna det och sök vikarie, eller sök för flera dagar på en gång.',
+  planTimeAway: 'Planera frånvaro',
+};

@@ -1,0 +1,43 @@
+import { limits } from '@inhopp/contract/limits';
+import type { Session } from '@inhopp/contract/sessions';
+import { sessionsApi } from '@/api/services/sessions';
+import { onServerEvent } from '@/services/socket';
+import { cache } from '@/services/userStorage';
+import type { CalendarView } from '@/utils/calendarPages';
+import { shiftDay } from '@/utils/days';
+import { isCancelled } from '@/utils/sessionRules';
+import { createUserStore } from './lifecycle';
+import { defineResource } from './loader';
+import { currentUser } from './signIn';
+
+const viewKey = 'calendarView';
+
+export const useCalendarView = createUserStore(() => ({
+  view: cache.read<CalendarView>(viewKey) ?? 'week',
+}));
+
+export function chooseCalendarView(view: CalendarView): void {
+  useCalendarView.setState({ view });
+  cache.write(viewKey, view);
+}
+
+/** For so many days ahead, My sessions fetches all that I lead. */
+export const comingDays = 35;
+
+/** My first session beyond those days. It is asked for only when they hold none. */
+export const distantSession = defineResource({
+  name: 'distantSession',
+  async load(): Promise<Session | null> {
+    const from = shiftDay(new Date().toISOString().slice(0, 10), comingDays);
+    const sessions = await sessionsApi.list({ from, to: shiftDay(from, limits.rangeDays - 1) });
+    return sessions.find((session) => !isCancelled(session)) ?? null;
+  },
+});
+
+onServerEvent('sessions_changed', ({ sessions }) => {
+  const concernsMe = ({ id, coachId }: Session): boolean =>
+    coachId === currentUser()?.id || id === distantSession.peek()?.id;
+  if (sessions.some(concernsMe)) distantSession.invalidate();
+});
+onServerEvent('sessions_left', () => distantSession.invalidate());
+onServerEvent('schedule_stale', () => distantSession.invalidate());

@@ -1,0 +1,66 @@
+import type { Session } from '@inhopp/contract/sessions';
+import type { SwapAsk, SwapRequest } from '@inhopp/contract/swaps';
+import { asRequestError } from '@/api/requestError';
+import { swapsApi } from '@/api/services/swaps';
+import { onServerEvent } from '@/services/socket';
+import { defineResource } from './loader';
+import { followSessions, invalidateOpenings } from './openings';
+import { onScheduleChange, putSessions, refreshSession } from './sessions';
+import { heldSessions } from './sessions/table';
+
+// Each of these is keyed by a session's id.
+export const openSwap = defineResource({ name: 'openSwap', load: swapsApi.open });
+export const sessionHistory = defineResource({ name: 'history', load: swapsApi.history });
+export const candidates = defineResource({
+  name: 'candidates',
+  stored: false,
+  load: swapsApi.candidates,
+});
+
+/** A refusal means that what was shown is out of date, so it is fetched again. */
+async function catchingUpIfRefused<Answer>(id: string, call: Promise<Answer>): Promise<Answer> {
+  try {
+    return await call;
+  } catch (error) {
+    if (!asRequestError(error).undecided) {
+      void refreshSession(id);
+      invalidateOpenings();
+    }
+    throw error;
+  }
+}
+
+/** With a swap's id, only that request can be taken, and never a later one. */
+export async function takeSession(id: string, swapId?: string): Promise<Session> {
+  const session = await catchingUpIfRefused(id, swapsApi.take(id, swapId));
+  putSessions([session]);
+  followSessions([session]);
+  return session;
+}
+
+/** The answer does not carry the session, and the socket that would may be down. */
+async function showSwap(swap: SwapRequest): Promise<void> {
+  openSwap.set(swap.status === 'open' ? swap : null, swap.sessionId);
+  await refreshSession(swap.sessionId);
+  const session = heldSessions().get(swap.sessionId);
+  if (session) followSessions([session]);
+}
+
+export async function requestSwap(id: string, ask: SwapAsk, key: string): Promise<void> {
+  await showSwap(await catchingUpIfRefused(id, swapsApi.ask(id, ask, key)));
+}
+
+export async function withdrawSwap(id: string, key: string): Promise<void> {
+  await showSwap(await catchingUpIfRefused(id, swapsApi.withdraw(id, key)));
+}
+
+onServerEvent('sessions_changed', ({ sessions }) => {
+  const changed = (id: string): boolean => sessions.some((session) => session.id === id);
+  openSwap.invalidate(changed);
+  sessionHistory.invalidate(changed);
+});
+onServerEvent('schedule_stale', () => {
+  openSwap.invalidate();
+  sessionHistory.invalidate();
+});
+onScheduleChange(() => candidates.invalidate());

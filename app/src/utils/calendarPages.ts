@@ -1,0 +1,28 @@
+import type { DateRange } from '@inhopp/contract/sessions';
+import { shiftDay, weekOf } from './days';
+
+export type CalendarView = 'week' | 'month';
+
+export function firstOfMonth(day: string, monthsAhead = 0): string {
+  const first = new Date(`${day.slice(0, 7)}-01`);
+  first.setUTCMonth(first.getUTCMonth() + monthsAhead);
+  return first.toISOString().slice(0, 10);
+}
+
+/** The whole weeks that cover the day's month. */
+export const monthPageOf = (day: string): DateRange => ({
+  from: weekOf(firstOfMonth(day)).from,
+  to: weekOf(shiftDay(firstOfMonth(day, 1), -1)).to,
+});
+
+export const isWithin = (day: string, { from, to }: DateRange): boolean => day >= from && day <= to;
+
+/** The day to select after turning the calendar: today if it is on the new page. */
+export function turnPage(day: string, view: CalendarView, step: 1 | -1, today: string): string {
+  if (view === 'month') {
+    const first = firstOfMonth(day, step);
+    return first === firstOfMonth(today) ? today : first;
+  }
+  const sameWeekday = shiftDay(day, 7 * step);
+  return isWithin(today, weekOf(sameWeekday)) ? today : sameWeekday;
+}
