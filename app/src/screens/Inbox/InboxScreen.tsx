@@ -16,7 +16,7 @@ export function InboxScreen({ navigation }: RouteProps<'Inbox'>): ReactElement {
 
   return (
     <Page
-      scroll={false}
+      scroll={!reading.data}
       subtitle={count ? t('inbox.unread', { count }) : undefined}
       actions={
         <IconButton

@@ -1,0 +1,64 @@
+import { fakeServer, settle } from '../../test/fakeServer';
+import { aNotice } from '../../test/push';
+import { inbox, loadOlderNotices, markInboxRead } from './inbox';
+
+const server = fakeServer();
+
+async function openInboxOf(length: number) {
+  const all = Array.from({ length }, () => aNotice());
+  server.on('GET /notifications', ({ query }) => {
+    const start = all.findIndex(({ id }) => id === query.before) + 1;
+    return all.slice(start, start + 50);
+  });
+  await server.signIn();
+  await inbox.refresh();
+  return all;
+}
+
+test('a refresh keeps the older pages, with what was read elsewhere meanwhile', async () => {
+  const all = await openInboxOf(120);
+  await loadOlderNotices();
+
+  all[70].read = true;
+  await inbox.refresh();
+  expect(inbox.peek()).toEqual({ notices: all.slice(0, 100), hasOlder: true });
+
+  await loadOlderNotices();
+  expect(inbox.peek()).toEqual({ notices: all, hasOlder: false });
+});
+
+test('only the first page is stored on the device', async () => {
+  const all = await openInboxOf(70);
+  await loadOlderNotices();
+
+  await server.restartApp();
+
+  expect(inbox.peek()).toEqual({ notices: all.slice(0, 50), hasOlder: true });
+});
+
+test.each([true, false])(
+  'one that arrives during a fetch is listed once (in the answer: %s)',
+  async (included) => {
+    const all = await openInboxOf(2);
+    const answer = server.hold('GET /notifications');
+    const notification = aNotice();
+
+    void inbox.refresh();
+    await server.emit({ type: 'notification', notification });
+    await answer(included ? [notification, ...all] : all);
+
+    expect(inbox.peek()?.notices).toEqual([notification, ...all]);
+  },
+);
+
+test('marking all as read spares one that arrives meanwhile', async () => {
+  await openInboxOf(2);
+  const answer = server.hold('POST /notifications/:id/read');
+
+  void markInboxRead();
+  await settle();
+  await server.emit({ type: 'notification', notification: aNotice() });
+  await answer();
+
+  expect(inbox.peek()?.notices.map(({ read }) => read)).toEqual([false, true, true]);
+});

@@ -1,0 +1,138 @@
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, inDays, nextWeek, test } from './support';
+
+const bell = (page: Page, unread = 0) =>
+  page.getByRole('button', {
+    name: unread ? `Notifications, ${unread} unread` : 'Notifications',
+    exact: true,
+  });
+const entry = (page: Page, name: string) => page.getByRole('main').getByRole('button', { name });
+const banner = (page: Page) => page.getByTestId('push-banner');
+
+/** Banners start a moment after the first screen, so this repeats their cause until one shows. */
+async function causeBanner(page: Page, cause: (date: string) => Promise<unknown>) {
+  let days = 30;
+  await expect(async () => {
+    await cause(inDays(days++));
+    await expect(banner(page)).toBeVisible({ timeout: 2_000 });
+  }).toPass();
+}
+
+test('the bell counts what is new on every device, and an entry opens its session', async ({
+  gym,
+  openAs,
+}) => {
+  const [anna, erik] = [await gym.addCoach(), await gym.addCoach({ name: 'Erik Sund' })];
+  const [phone, laptop] = [await openAs(anna, 'more'), await openAs(anna, 'more')];
+  await expect(bell(phone)).toBeVisible();
+
+  const own = await gym.addSession({ coach: anna });
+  const eriks = await gym.addSession({ coach: erik, date: nextWeek(3) });
+  await erik.api(`POST /sessions/${eriks.id}/swap`, {});
+  await bell(phone, 2).click();
+  await expect(entry(phone, 'Can you step in?')).toContainText(
+    /Erik Sund needs cover for Spinning on Wed .* at 18:00/,
+  );
+  await expectAccessible(phone);
+
+  await entry(phone, 'You are the coach').click();
+  await expect(phone).toHaveURL(new RegExp(`/sessions/${own.id}$`));
+  await expect(bell(laptop, 1)).toBeVisible();
+
+  await phone.goBack();
+  await phone.getByRole('button', { name: 'Mark all as read' }).click();
+  await expect(bell(laptop)).toBeVisible();
+  await expect(phone.getByText('New', { exact: true })).toHaveCount(0);
+});
+
+test('a weekly series is one entry, which opens My sessions on its first day', async ({
+  gym,
+  openAs,
+}) => {
+  const anna = await gym.addCoach();
+  const page = await openAs(anna, 'inbox');
+  await expect(page.getByText('No notifications yet')).toBeVisible();
+
+  await gym.addSession({ coach: anna, date: inDays(40), repeatUntil: inDays(54) });
+  await entry(page, 'You are the coach of 3 sessions').click();
+
+  await expect(page).toHaveTitle(/^My sessions/);
+  await expect(page.getByText('18:00–19:00').first()).toBeVisible();
+});
+
+test('older entries come as the reader scrolls', async ({ gym, openAs, server }) => {
+  const anna = await gym.addCoach();
+  await gym.addSession({ coach: anna });
+  await server.sql(
+    `insert into notifications (user_id, kind, actor_id, session, count)
+     select user_id, 'moved', actor_id, session, 1 from notifications, generate_series(1, 60) where user_id = $1`,
+    [anna.id],
+  );
+  const page = await openAs(anna, 'inbox');
+  await entry(page, 'Your session has changed').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3_000);
+    await expect(entry(page, 'You are the coach')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [100] });
+  await expect(page.getByRole('button', { name: 'Show older' })).toBeHidden();
+});
+
+test('a switch is kept on the server, and stops only its own banners', async ({ gym, openAs }) => {
+  const [anna, erik] = [await gym.addCoach(), await gym.addCoach({ name: 'Erik Sund' })];
+  const [page, laptop] = [await openAs(anna, 'more'), await openAs(anna, 'notification-settings')];
+  await causeBanner(page, (date) => gym.addSession({ coach: anna, date }));
+
+  await page.getByRole('button', { name: 'Notification settings' }).click();
+  await page.getByRole('switch', { name: 'Assigned as coach' }).click();
+  await expect(laptop.getByRole('switch', { name: 'Assigned as coach' })).not.toBeChecked();
+  await expectAccessible(page);
+  await page.goBack();
+
+  const { unread } = await anna.api('GET /notifications/unread');
+  await gym.addSession({ coach: anna });
+  await expect(bell(page, unread + 1)).toBeVisible();
+  expect(await banner(page).count()).toBe(0);
+
+  const eriks = await gym.addSession({ coach: erik, date: nextWeek(3) });
+  await erik.api(`POST /sessions/${eriks.id}/swap`, {});
+  await banner(page).getByRole('button', { name: 'Can you step in?' }).click();
+  await expect(page).toHaveURL(new RegExp(`/sessions/${eriks.id}$`));
+});
+
+test('the switches need a connection', async ({ gym, openAs }) => {
+  const page = await openAs(gym.admin, 'notification-settings');
+  const chat = page.getByRole('switch', { name: 'Chat messages' });
+  await expect(chat).toBeChecked();
+
+  await page.context().setOffline(true);
+
+  await expect(chat).toBeDisabled();
+  await expect(page.getByText('Needs connection')).toBeVisible();
+});
+
+test("a tab out of view shows the browser's own notification, once allowed", async ({
+  gym,
+  openAs,
+}) => {
+  const anna = await gym.addCoach();
+  const page = await openAs(anna, 'notification-settings');
+  // A headless browser has no notifications and no hidden tabs.
+  await page.addInitScript(`
+    Object.defineProperty(document, 'hidden', { value: true });
+    window.Notification = class {
+      static permission = 'default';
+      static async requestPermission() { this.permission = 'granted'; }
+      constructor(title) { window.lastShown = Object.assign(this, { title }); }
+      close() {}
+    };`);
+  await page.reload();
+
+  await page.getByRole('button', { name: 'Turn on notifications' }).click();
+  await expect(page.getByText('Know when you are needed')).toBeHidden();
+  await causeBanner(page, (date) => gym.addSession({ coach: anna, date }));
+
+  expect(await page.evaluate('lastShown.title')).toBe('You are the coach');
+  await page.evaluate('lastShown.onclick()');
+  await expect(page).toHaveURL(/\/sessions\//);
+});
