@@ -1,0 +1,95 @@
+import { fileURLToPath } from 'node:url';
+import type { Session } from '@inhopp/contract/sessions';
+import { sql } from '../../server/src/platform/database/sql';
+import type { DemoChain, DemoServer } from './chain';
+import { post, uploadImage } from './chat';
+import type { ConceptName, FirstName, GymName } from './content/people';
+import type { FindSession } from './timetable';
+
+const drawing = fileURLToPath(new URL('content/alpineStage.png', import.meta.url));
+
+/** Plays the last two days at the chain: talk, gaps in the timetable, swaps and time away. */
+export async function playLastDays(
+  { url, db }: DemoServer,
+  { admin, coach, idOf, day }: DemoChain,
+  session: FindSession,
+): Promise<void> {
+  const say = (
+    name: FirstName,
+    channel: GymName | ConceptName,
+    text: string,
+    imageId?: string,
+  ): Promise<void> => post(url, coach(name), { channelId: idOf(channel), text, imageId });
+  const askForSwap = ({ id, coachId }: Session, note: string): Promise<void> =>
+    coach(coachId).api(`POST /sessions/${id}/swap`, { note });
+  const unstaff = ({ id }: Session): Promise<void> =>
+    admin.api(`PATCH /sessions/${id}`, { coachId: null });
+
+  // No call can write in the past, so time passes by moving all that has happened backwards.
+  const minutesPass = (minutes: number): Promise<number> => {
+    const span = sql`make_interval(mins => ${minutes})`;
+    return db.run(sql`
+      with messages as (update messages set created_at = created_at - ${span}),
+        notifications as (update notifications set created_at = created_at - ${span})
+      update session_history set at = at - ${span}`);
+  };
+
+  // The timetable was laid weeks ago, and everyone has long since seen their part of it.
+  await db.run(sql`delete from notifications`);
+  await minutesPass(21 * 24 * 60);
+
+  await say(
+    'Maja',
+    'Södermalm',
+    'The timetable for the next eight weeks is up. Have a look at yours!',
+  );
+  await say('Gustav', 'Vasastan', 'The new kettlebells are here. They live under the stairs.');
+  await minutesPass(24);
+  await say('Freja', 'Södermalm', 'Looks good, thank you 🙌');
+  await say('Tove', 'Core', 'I shared Strong back in the bank. It works well for beginners.');
+  await minutesPass(190);
+  const covered = session('Södermalm', 'Spinning', 6);
+  await askForSwap(covered, 'My sister is moving house and I promised to carry boxes.');
+  await minutesPass(12);
+  await admin.api(`POST /sessions/${covered.id}/take`, {});
+
+  await minutesPass(20 * 60);
+  await say(
+    'Klara',
+    'Östermalm',
+    'The lift is being serviced this week, so allow a few extra minutes.',
+  );
+  await say('Amina', 'Dance', 'Does anyone have a good cool-down song? I have worn mine out.');
+  const picture = await uploadImage(url, coach('Hugo'), drawing);
+  await say('Hugo', 'Spinning', 'The poster for Alpine stage. The plan is in the bank!', picture);
+  await minutesPass(35);
+  await say('Sara', 'Spinning', 'Så snygg! Jag lånar upplägget till nästa vecka.');
+  await coach('Elsa').api('POST /me/time-away', { from: day(8), to: day(10) });
+  await admin.api('POST /me/time-away', { from: day(24), to: day(24) });
+
+  await minutesPass(21 * 60);
+  await unstaff(session('Vasastan', 'Core', 2));
+  await unstaff(session('Östermalm', 'Dance', 4));
+  await unstaff(session('Södermalm', 'HIIT', 1));
+  await unstaff(session('Södermalm', 'Strength', 9));
+  await admin.api(`POST /sessions/${session('Södermalm', 'Dance', 5).id}/cancel`, {});
+  await askForSwap(session('Södermalm', 'Yoga', 2), 'I have a dentist appointment.');
+  await minutesPass(70);
+  await say(
+    'Noah',
+    'Södermalm',
+    'The headset in the Big hall needs new batteries. Spares are at reception.',
+  );
+  await say('Hugo', 'Spinning', 'Bike 14 has a loose pedal. I left a note on it.');
+  await minutesPass(6);
+  await say('Maja', 'Spinning', 'Thanks, I’ll tell reception!');
+  await askForSwap(session('Södermalm', 'Strength', 4), 'I am on a course that day. Thank you!');
+  await minutesPass(95);
+  await unstaff(session('Södermalm', 'Spinning', 1));
+  await minutesPass(40);
+  await askForSwap(
+    session('Södermalm', 'Spinning', 3),
+    'I have lost my voice. Can anyone step in?',
+  );
+  await minutesPass(8);
+}
