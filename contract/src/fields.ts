@@ -27,7 +27,10 @@ export const ids = z
 const inThisCentury = (iso: string): boolean => iso.startsWith('20');
 const outsideCentury = 'The year must be from 2000 to 2099';
 
-export const instant = z.iso.datetime({ offset: true }).refine(inThisCentury, outsideCentury);
+export const instant = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((value) => new Date(value).toISOString())
+  .refine(inThisCentury, outsideCentury);
 export const localDate = z.iso.date().refine(inThisCentury, outsideCentury);
 export const localTime = z.iso.time({ precision: -1 });
 

@@ -87,7 +87,7 @@ export const planningCalls = {
   'POST /sessions/:id/availability': {
     summary: "How each of the gym's coaches fits a session after an edit. Writes nothing",
     access: 'admin',
-    body: sessionEditSchema,
+    body: sessionEditSchema.omit({ coachId: true }),
     answer: availabilitySchema,
   },
   'GET /admin/gyms/:id/rooms': {
