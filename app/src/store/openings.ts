@@ -3,7 +3,7 @@ import type { Opening } from '@inhopp/contract/swaps';
 import { swapsApi } from '@/api/services/swaps';
 import { capacity } from '@/config/capacity';
 import { onServerEvent } from '@/services/socket';
-import { byStart, canTake, type Viewer } from '@/utils/sessionRules';
+import { byStart, canTake, newerOf, type Viewer } from '@/utils/sessionRules';
 import { defineResource } from './loader';
 import { heldSessions } from './sessions/table';
 import { currentUser } from './signIn';
@@ -19,9 +19,6 @@ export const openings = defineResource({
 export const myRequests = defineResource({ name: 'myRequests', load: swapsApi.mine });
 
 type SessionsById = ReadonlyMap<string, Session>;
-
-const newerOf = (session: Session, other: Session | undefined): Session =>
-  other && other.revision > session.revision ? other : session;
 
 const isSameSlot = (a: Session, b: Session | undefined): boolean =>
   a.start === b?.start && a.end === b.end && a.gymId === b.gymId;

@@ -1,5 +1,6 @@
 import type { User } from '@inhopp/contract/directory';
 import type { Session } from '@inhopp/contract/sessions';
+import type { Candidate } from '@inhopp/contract/swaps';
 import { minutesBetween } from './days';
 
 export type Viewer = Pick<User, 'id' | 'gymIds' | 'conceptIds'>;
@@ -11,9 +12,12 @@ export const hasEnded = ({ end }: Session, now: number): boolean => Date.parse(e
 
 export const isCancelled = ({ status }: Session): boolean => status === 'cancelled';
 
+export const seeksCoach = ({ status }: Session): boolean =>
+  status === 'unstaffed' || status === 'swap_requested';
+
 /** Whether to offer Take. Only the server knows all my sessions, so it decides about overlap. */
 export const canTake = (session: Session, me: Viewer, now: number): boolean =>
-  (session.status === 'unstaffed' || session.status === 'swap_requested') &&
+  seeksCoach(session) &&
   session.coachId !== me.id &&
   me.gymIds.includes(session.gymId) &&
   me.conceptIds.includes(session.conceptId) &&
@@ -39,3 +43,10 @@ export function nextToLead(sessions: Session[], day: string, now: number): Sessi
 
 export const byStart = (a: Session, b: Session): number =>
   Date.parse(a.start) - Date.parse(b.start) || (a.id < b.id ? -1 : 1);
+
+/** How many would be notified of a swap: those who are away are not. */
+export const countPresent = (candidates: Candidate[]): number =>
+  candidates.filter(({ away }) => !away).length;
+
+export const newerOf = (session: Session, other: Session | undefined): Session =>
+  other && other.revision > session.revision ? other : session;

@@ -8,7 +8,7 @@ export const openings = {
   toTake: 'To take',
   myRequests: 'My requests',
   nextToMine: 'Next to your session',
-  youAreAway: 'You are away',
+  closed: 'No longer open to you',
   none: 'Nothing to take right now',
   noneHint: 'Sessions in your concepts appear here when they need a coach and you are free.',
   noRequests: 'No open requests',

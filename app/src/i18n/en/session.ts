@@ -18,7 +18,6 @@ export const session = {
   planBy: 'By {{name}}',
   history: {
     title: 'History',
-    empty: 'Nothing has happened yet',
     added: '{{actor}} added the session',
     assigned: '{{actor}} made {{coach}} the coach',
     unassigned: '{{actor}} took {{coach}} off the session',
@@ -29,7 +28,7 @@ export const session = {
     tookOver: '{{actor}} took over from {{coach}}',
     expired: 'The swap request expired with no taker',
     moved: '{{actor}} moved the session',
-    movedFrom: '{{actor}} moved the session from {{before}}',
+    before: 'Before: {{moment}}',
     changed: '{{actor}} changed the session',
     cancelled: '{{actor}} cancelled the session',
     restored: '{{actor}} restored the session',

@@ -14,4 +14,5 @@ export { session } from './session';
 export { signIn } from './signIn';
 export { swap } from './swap';
 export { take } from './take';
+export { timeAway } from './timeAway';
 export { titles } from './titles';

@@ -10,7 +10,7 @@ export const openings: typeof english = {
   toTake: 'Att ta',
   myRequests: 'Mina förfrågningar',
   nextToMine: 'Intill ditt pass',
-  youAreAway: 'Du är frånvarande',
+  closed: 'Går inte längre att ta',
   none: 'Inga pass att ta just nu',
   noneHint: 'Här visas pass i dina koncept när de behöver en instruktör och du är ledig.',
   noRequests: 'Inga öppna förfrågningar',

@@ -19,7 +19,6 @@ export const session: typeof english = {
   planBy: 'Av {{name}}',
   history: {
     title: 'Historik',
-    empty: 'Inget har hänt än',
     added: '{{actor}} lade till passet',
     assigned: '{{actor}} satte {{coach}} som instruktör',
     unassigned: '{{actor}} tog bort {{coach}} från passet',
@@ -30,7 +29,7 @@ export const session: typeof english = {
     tookOver: '{{actor}} hoppade in för {{coach}}',
     expired: 'Vikarieförfrågan gick ut utan att någon tog passet',
     moved: '{{actor}} flyttade passet',
-    movedFrom: '{{actor}} flyttade passet från {{before}}',
+    before: 'Tidigare: {{moment}}',
     changed: '{{actor}} ändrade passet',
     cancelled: '{{actor}} ställde in passet',
     restored: '{{actor}} återställde passet',

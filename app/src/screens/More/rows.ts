@@ -19,6 +19,7 @@ export interface MoreRow {
 export const memberRows: MoreRow[] = [
   // Every coach sees these.
   { screen: 'Events', icon: 'event', hue: 'pink', Badge: UpcomingEventsPill },
+  { screen: 'TimeAway', icon: 'sun', hue: 'yellow' },
   { screen: 'NotificationSettings', icon: 'bell', hue: 'blue' },
 ];
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { Row } from '@/components/common';
 import { Loaded, Page } from '@/components/features/frame';
+import { Bell } from '@/components/features/inbox/Bell';
 import { Agenda } from '@/components/features/schedule/Agenda';
+import { AwayPill } from '@/components/features/schedule/AwayPill';
 import { DayTitle } from '@/components/features/schedule/DayTitle';
 import { Greeting } from '@/components/features/schedule/Greeting';
 import { MyCalendar } from '@/components/features/schedule/MyCalendar';
@@ -9,7 +11,10 @@ import { OpeningsCard } from '@/components/features/schedule/OpeningsCard';
 import { useMyCalendar } from '@/hooks/useMyCalendar';
 import { useToday } from '@/hooks/useNow';
 import type { RouteProps } from '@/navigation/types';
+import { useResource } from '@/store/loader';
 import { invalidateOpenings } from '@/store/openings';
+import { timeAway } from '@/store/timeAway';
+import { isWithin } from '@/utils/calendarPages';
 import { isDay } from '@/utils/days';
 
 export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>): ReactElement {
@@ -17,6 +22,7 @@ export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>
   const picked = route.params?.date;
   const day = picked && isDay(picked) ? picked : today;
   const { onPage, thisWeek, agenda } = useMyCalendar(day, today);
+  const away = useResource(timeAway).data?.some((period) => isWithin(day, period));
 
   // Today is no fixed date, so that the calendar moves on at midnight.
   const pick = (date: string): void =>
@@ -33,12 +39,13 @@ export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>
       header={
         <Row>
           <Greeting thisWeek={thisWeek} />
+          <Bell />
         </Row>
       }
     >
       <OpeningsCard />
       <MyCalendar day={day} today={today} sessions={onPage} onPick={pick} />
-      <DayTitle day={day} today={today} />
+      <DayTitle day={day} today={today} badge={away && <AwayPill />} />
       <Loaded reading={agenda}>
         {(shown) => <Agenda {...shown} today={today} onPickDay={pick} />}
       </Loaded>

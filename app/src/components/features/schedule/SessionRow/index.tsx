@@ -19,6 +19,7 @@ interface Props {
   session: Session;
   /** For a list that spans gyms. */
   showGym?: boolean;
+  withoutTake?: boolean;
   /** A control in place of Take. */
   action?: ReactNode;
   /** More pills, after the status. */
@@ -30,6 +31,7 @@ interface Props {
 export const SessionRow = memo(function SessionRow({
   session,
   showGym,
+  withoutTake,
   action,
   marks,
   footer,
@@ -49,7 +51,7 @@ export const SessionRow = memo(function SessionRow({
 
   const control =
     action ??
-    (canTake(session, me, now) && (
+    (!withoutTake && canTake(session, me, now) && (
       <TakeButton
         compact
         sessionId={session.id}

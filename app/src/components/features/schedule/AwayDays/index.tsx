@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Caption, Card, DateField, IconCircle, Row, Stack, Text } from '@/components/common';
+import type { AwayForm } from '@/hooks/useAwayForm';
+import { useToday } from '@/hooks/useNow';
+
+export function AwayDays({ form }: { form: AwayForm }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { from, to } = form.values;
+
+  return (
+    <Card>
+      <Row>
+        <IconCircle icon="sun" hue="yellow" />
+        <Stack gap="none" grow>
+          <Text variant="heading" heading={2}>
+            {t('timeAway.when')}
+          </Text>
+          <Caption>{t('timeAway.whenHint')}</Caption>
+        </Stack>
+      </Row>
+      <DateField
+        label={t('timeAway.from')}
+        value={from}
+        min={today}
+        error={form.errors.from}
+        onChange={form.setFrom}
+      />
+      <DateField
+        label={t('timeAway.to')}
+        hue="orange"
+        value={to}
+        min={from || today}
+        error={form.errors.to}
+        onChange={(day) => form.set({ to: day })}
+      />
+      <Caption>{t('timeAway.effect')}</Caption>
+    </Card>
+  );
+}

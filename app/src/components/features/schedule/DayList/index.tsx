@@ -1,0 +1,53 @@
+import type { Session } from '@inhopp/contract/sessions';
+import type { ComponentProps, ReactElement } from 'react';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { type Blank, listContent, Stack } from '@/components/common';
+import { Loaded } from '@/components/features/frame';
+import { useAction } from '@/hooks/useAction';
+import { useToday } from '@/hooks/useNow';
+import type { Reading } from '@/store/loader';
+import { DayTitle } from '../DayTitle';
+
+interface Props<Item> {
+  /** In order of start. */
+  reading: Reading<Item[]>;
+  sessionOf: (item: Item) => Session;
+  empty: ComponentProps<typeof Blank>;
+  children: (item: Item) => ReactElement;
+}
+
+const screensDrawn = 7;
+
+/** A list of any length, with a title over each day. */
+export function DayList<Item>({ reading, sessionOf, empty, children }: Props<Item>): ReactElement {
+  const today = useToday();
+  const pull = useAction(reading.refresh, { worksOffline: true });
+
+  function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    const { date } = sessionOf(item);
+    const above = reading.data?.[index - 1];
+    return (
+      <Stack>
+        {(!above || sessionOf(above).date !== date) && <DayTitle day={date} today={today} />}
+        {children(item)}
+      </Stack>
+    );
+  }
+
+  return (
+    <FlatList
+      data={reading.data}
+      keyExtractor={(item) => sessionOf(item).id}
+      renderItem={renderItem}
+      windowSize={screensDrawn}
+      contentContainerStyle={listContent}
+      refreshing={pull.busy}
+      onRefresh={pull.run}
+      ListEmptyComponent={
+        <Loaded reading={reading} empty={empty}>
+          {() => null}
+        </Loaded>
+      }
+    />
+  );
+}

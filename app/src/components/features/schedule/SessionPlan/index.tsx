@@ -1,0 +1,111 @@
+import type { AttachedPlan } from '@inhopp/contract/planContent';
+import type { Session } from '@inhopp/contract/sessions';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Caption,
+  Card,
+  IconCircle,
+  Pill,
+  Row,
+  SectionTitle,
+  Stack,
+  Text,
+  TextLink,
+} from '@/components/common';
+import { Loaded, OnlineButton } from '@/components/features/frame';
+import { PlanBlocks } from '@/components/features/plans/PlanBlocks';
+import { PlanPickerSheet } from '@/components/features/plans/PlanPickerSheet';
+import { useDirectory } from '@/hooks/useDirectory';
+import { useNow } from '@/hooks/useNow';
+import type { Reading } from '@/store/loader';
+import { useMe } from '@/store/signIn';
+import { totalOf } from '@/utils/blocks';
+import { dotted } from '@/utils/dotted';
+import { isMineToChange } from '@/utils/sessionRules';
+
+interface Props {
+  session: Session;
+  plan: Reading<AttachedPlan | null>;
+}
+
+function NoPlan({ onAttach }: { onAttach?: () => void }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Card animated>
+      <Row>
+        <IconCircle icon="plan" hue={onAttach ? 'orange' : 'grey'} />
+        <Stack gap="none" grow>
+          <Text variant="strong">{t('session.noPlan')}</Text>
+          <Caption>{onAttach && t('session.noPlanHint')}</Caption>
+        </Stack>
+      </Row>
+      {onAttach && (
+        <OnlineButton
+          compact
+          variant="blue"
+          icon="attach"
+          label={t('session.attachPlan')}
+          onPress={onAttach}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The plan with each block's clock time. The session's coach can attach or replace it. */
+export function SessionPlan({ session, plan }: Props): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { gym, personName } = useDirectory();
+  const [picking, setPicking] = useState(false);
+  const pick = isMineToChange(session, me, useNow()) ? () => setPicking(true) : undefined;
+  const summary = session.planSummary;
+  const ownerId = plan.data?.ownerId ?? me.id;
+  const author = ownerId !== me.id && t('session.planBy', { name: personName(ownerId) });
+
+  return (
+    <>
+      {summary ? (
+        <>
+          <Stack gap="xxs">
+            <SectionTitle
+              title={summary.title}
+              badge={
+                <Pill
+                  hue="blue"
+                  label={t('common.minutes', { count: totalOf(summary.blockMinutes) })}
+                />
+              }
+              action={
+                pick && (
+                  <TextLink
+                    label={t('session.replace')}
+                    aria-label={t('session.replacePlan')}
+                    onPress={pick}
+                  />
+                )
+              }
+            />
+            <Caption>{dotted(summary.format, author)}</Caption>
+          </Stack>
+          <Loaded reading={plan} cards={1}>
+            {(attached) =>
+              attached && (
+                <PlanBlocks
+                  blocks={attached.blocks}
+                  start={session.start}
+                  timezone={gym(session.gymId).timezone}
+                />
+              )
+            }
+          </Loaded>
+        </>
+      ) : (
+        <NoPlan onAttach={pick} />
+      )}
+      {picking && <PlanPickerSheet session={session} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { limits } from '@inhopp/contract/limits';
+import type { Session } from '@inhopp/contract/sessions';
+import { swapCalls } from '@inhopp/contract/swaps';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Caption, Notice, Sheet, TextField, ToggleRow } from '@/components/common';
+import { Loaded, OnlineButton } from '@/components/features/frame';
+import { useForm } from '@/hooks/useForm';
+import { confirmDiscard } from '@/hooks/useLeaveGuard';
+import { useSessionWords } from '@/hooks/useSessionWords';
+import { toast } from '@/store/feedback';
+import { useResource } from '@/store/loader';
+import { candidates, requestSwap } from '@/store/swaps';
+import { totalOf } from '@/utils/blocks';
+import { dotted } from '@/utils/dotted';
+import { countPresent } from '@/utils/sessionRules';
+import { WhoCanTake } from './WhoCanTake';
+
+interface Props {
+  session: Session;
+  onClose: () => void;
+}
+
+export function SwapSheet({ session, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { concept, when, gymName, zone } = useSessionWords()(session);
+  const who = useResource(candidates, session.id);
+  const plan = session.planSummary;
+  const count = who.data && (countPresent(who.data) > 0 ? who.data.length : 0);
+
+  const form = useForm({
+    schema: swapCalls['POST /sessions/:id/swap'].body,
+    initial: { note: '', includePlan: true },
+    async onSubmit(ask, idempotencyKey) {
+      await requestSwap(session.id, ask, idempotencyKey);
+      toast.success(t('swap.sent'));
+      onClose();
+    },
+  });
+
+  async function close(): Promise<void> {
+    if (!form.values.note.trim() || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      icon="swap"
+      hue="orange"
+      title={t('swap.title')}
+      subtitle={dotted(concept.name, when, gymName)}
+      onClose={close}
+      footer={
+        <>
+          {!!form.error && <Notice kind="error" text={form.error} />}
+          <OnlineButton
+            label={count === undefined ? t('swap.send') : t('swap.ask', { count })}
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Loaded reading={who} cards={1}>
+        {(list) => <WhoCanTake candidates={list} zone={zone} />}
+      </Loaded>
+      {plan && (
+        <ToggleRow
+          title={t('swap.includePlan')}
+          detail={
+            form.values.includePlan
+              ? dotted(plan.title, t('common.minutes', { count: totalOf(plan.blockMinutes) }))
+              : t('swap.planLeftOut')
+          }
+          value={form.values.includePlan}
+          onChange={(includePlan) => form.set({ includePlan })}
+        />
+      )}
+      <TextField
+        {...form.field('note')}
+        label={t('common.optional', { label: t('swap.message') })}
+        placeholder={t('swap.messageHint', { concept: concept.name })}
+        limit={limits.swapNote}
+        returnKeyType="done"
+      />
+      <Caption>{t('swap.promise')}</Caption>
+    </Sheet>
+  );
+}

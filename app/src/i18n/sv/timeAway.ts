@@ -1,0 +1,41 @@
+import type { timeAway as english } from '../en/timeAway';
+
+export const timeAway: typeof english = {
+  youAreAway: 'Du är borta',
+  when: 'När är du borta?',
+  whenHint: 'Sök vikarie till alla dina pass på en gång.',
+  from: 'Första dagen',
+  to: 'Sista dagen',
+  effect:
+    'Du får inga notiser om vikariepass de här dagarna. Kollegorna ser att du är borta, men aldrig varför.',
+  sessions: 'Pass att söka vikarie till',
+  sessionsHint: 'Bocka ur dem du leder själv',
+  noSessions: 'Du har inga pass de här dagarna.',
+  canTake: '{{count}} kan ta det',
+  whyNobody: {
+    nobody_qualified: 'Ingen behörig',
+    all_busy: 'Alla upptagna',
+    all_away: 'Ingen på plats',
+  },
+  uncovered: 'Just nu kan ingen ta {{count}} av passen. Admin får veta det direkt.',
+  includePlans: 'Skicka med mina passupplägg',
+  promise: 'Varje kollega får en enda notis. Du står kvar på varje pass tills någon tar det.',
+  save_zero: 'Spara frånvaro',
+  save_one: 'Sök vikarie till {{count}} pass',
+  save_other: 'Sök vikarie till {{count}} pass',
+  saved_zero: 'Frånvaron är sparad',
+  saved_one: 'Frånvaron är sparad och vikarie söks till {{count}} pass',
+  saved_other: 'Frånvaron är sparad och vikarie söks till {{count}} pass',
+  stillOpen_zero: 'Inga öppna förfrågningar',
+  stillOpen_one: '{{count}} pass väntar på vikarie',
+  stillOpen_other: '{{count}} pass väntar på vikarie',
+  end: 'Avsluta',
+  endNamed: 'Avsluta frånvaro, {{days}}',
+  endQuestion: 'Avsluta frånvaron?',
+  endEffect:
+    'Du står inte längre som borta {{days}}. Pass som kollegor redan har tagit förblir deras.',
+  withdrawOpen_one: 'Dra tillbaka {{count}} öppen förfrågan',
+  withdrawOpen_other: 'Dra tillbaka {{count}} öppna förfrågningar',
+  endConfirm: 'Avsluta frånvaro',
+  ended: 'Frånvaron är avslutad',
+};

@@ -1,0 +1,69 @@
+import type { Session } from '@inhopp/contract/sessions';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/common';
+import { Loaded, Page } from '@/components/features/frame';
+import { HistorySheet } from '@/components/features/schedule/HistorySheet';
+import { OpenRequest } from '@/components/features/schedule/OpenRequest';
+import { RequestSwapButton } from '@/components/features/schedule/RequestSwapButton';
+import { SessionFacts } from '@/components/features/schedule/SessionFacts';
+import { SessionNotice } from '@/components/features/schedule/SessionNotice';
+import { SessionPlan } from '@/components/features/schedule/SessionPlan';
+import { TakeButton } from '@/components/features/schedule/TakeButton';
+import { WithdrawButton } from '@/components/features/schedule/WithdrawButton';
+import { useNow } from '@/hooks/useNow';
+import type { RouteProps } from '@/navigation/types';
+import { useSession } from '@/store/sessions';
+import { useMe } from '@/store/signIn';
+import { canTake, hasStarted, isMineToChange, type Viewer } from '@/utils/sessionRules';
+
+function mainActionOf(session: Session, me: Viewer, now: number): ReactElement | undefined {
+  if (canTake(session, me, now))
+    return <TakeButton sessionId={session.id} swapId={session.swap?.id} />;
+  if (!isMineToChange(session, me, now)) return undefined;
+  return session.swap ? (
+    <WithdrawButton session={session} />
+  ) : (
+    <RequestSwapButton session={session} />
+  );
+}
+
+export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const now = useNow();
+  const reading = useSession(route.params.id);
+  const [showsHistory, setShowsHistory] = useState(false);
+
+  return (
+    <Page
+      onRefresh={reading.refresh}
+      actions={
+        reading.data && (
+          <IconButton
+            icon="history"
+            label={t('session.history.title')}
+            onPress={() => setShowsHistory(true)}
+          />
+        )
+      }
+      footer={reading.data && mainActionOf(reading.data, me, now)}
+    >
+      <Loaded reading={reading} cards={2}>
+        {(session) => (
+          <>
+            <SessionFacts session={session} />
+            <SessionNotice session={session} />
+            {session.swap && !hasStarted(session, now) && (
+              <OpenRequest session={session} swap={session.swap} />
+            )}
+            <SessionPlan session={session} plan={reading.plan} />
+            {showsHistory && (
+              <HistorySheet session={session} onClose={() => setShowsHistory(false)} />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { ListCard, listContent, Notice, SectionTitle, Stack, ToggleRow } from '@/components/common';
+import { Loaded, OnlineButton, Page } from '@/components/features/frame';
+import { AwayDays } from '@/components/features/schedule/AwayDays';
+import { AwayPeriod } from '@/components/features/schedule/AwayPeriod';
+import { AwaySession } from '@/components/features/schedule/AwaySession';
+import { useAwayForm } from '@/hooks/useAwayForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useResource } from '@/store/loader';
+import { timeAway } from '@/store/timeAway';
+
+export function TimeAwayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const periods = useResource(timeAway);
+  const form = useAwayForm();
+  const { preview, toSwap, values } = form;
+  const uncovered = toSwap.filter(({ whyNobody }) => whyNobody).length;
+  useLeaveGuard(form.dirty);
+
+  const above = (
+    <Stack>
+      <Loaded reading={periods} cards={1}>
+        {(list) => list.map((period) => <AwayPeriod key={period.id} period={period} />)}
+      </Loaded>
+      <AwayDays form={form} />
+      {!!preview?.data?.length && (
+        <SectionTitle title={t('timeAway.sessions')} detail={t('timeAway.sessionsHint')} />
+      )}
+      {preview && (
+        <Loaded reading={preview} cards={2}>
+          {(list) => list.length === 0 && <Notice kind="success" text={t('timeAway.noSessions')} />}
+        </Loaded>
+      )}
+    </Stack>
+  );
+
+  const below = (
+    <Stack>
+      {uncovered > 0 && (
+        <Notice kind="warning" text={t('timeAway.uncovered', { count: uncovered })} />
+      )}
+      {toSwap.some(({ session }) => session.planSummary) && (
+        <ListCard>
+          <ToggleRow
+            title={t('timeAway.includePlans')}
+            value={values.includePlan}
+            onChange={(includePlan) => form.set({ includePlan })}
+          />
+        </ListCard>
+      )}
+      {toSwap.length > 0 && <Notice kind="neutral" text={t('timeAway.promise')} />}
+    </Stack>
+  );
+
+  return (
+    <Page
+      scroll={false}
+      footer={
+        <>
+          {!!form.error && <Notice kind="error" text={form.error} />}
+          <OnlineButton
+            label={t('timeAway.save', { count: toSwap.length })}
+            // Nobody is asked about sessions that have not been shown.
+            disabled={preview && !preview.data}
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <FlatList
+        data={preview?.data}
+        keyExtractor={({ session }) => session.id}
+        renderItem={({ item }) => (
+          <AwaySession
+            cover={item}
+            kept={values.keepSessionIds.includes(item.session.id)}
+            onToggle={() => form.toggleKept(item.session.id)}
+          />
+        )}
+        contentContainerStyle={listContent}
+        ListHeaderComponent={above}
+        ListFooterComponent={below}
+      />
+    </Page>
+  );
+}

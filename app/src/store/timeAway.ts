@@ -1,0 +1,30 @@
+import type { BodyOf } from '@inhopp/contract/calls';
+import { timeAwayApi } from '@/api/services/timeAway';
+import { withItem, withoutId } from '@/utils/lists';
+import { defineResource } from './loader';
+import { invalidateOpenings } from './openings';
+import { onScheduleChange } from './sessions';
+
+/** My current and coming time away, soonest first. */
+export const timeAway = defineResource({ name: 'timeAway', load: timeAwayApi.list });
+
+/** My sessions on some days, each with who could take it. */
+export const awayPreview = defineResource({
+  name: 'awayPreview',
+  stored: false,
+  load: timeAwayApi.preview,
+});
+
+export async function goAway(input: BodyOf<'POST /me/time-away'>, key: string): Promise<void> {
+  const period = await timeAwayApi.add(input, key);
+  timeAway.patch((held) => withItem(held, period).sort((a, b) => a.from.localeCompare(b.from)));
+  invalidateOpenings();
+}
+
+export async function endTimeAway(id: string, withdrawSwaps: boolean, key: string): Promise<void> {
+  await timeAwayApi.end(id, withdrawSwaps, key);
+  timeAway.patch((held) => withoutId(held, id));
+  invalidateOpenings();
+}
+
+onScheduleChange(() => awayPreview.invalidate());
