@@ -1,8 +1,13 @@
 import { z } from 'zod';
 import type { CallTable } from './callSpec';
+import { messageSchema } from './chat';
 import { languages } from './choices';
-import { userSchema } from './directory';
-import { name, newPassword, secret } from './fields';
+import { conceptSchema, gymSchema, userSchema } from './directory';
+import { instant, name, newPassword, secret } from './fields';
+import { notificationCalls } from './notifications';
+import { planSchema } from './plans';
+import { sessionsSchema } from './sessions';
+import { swapSchema, timeAwaySchema } from './swaps';
 
 export const profileSchema = z.object({ name, language: z.enum(languages) }).partial();
 export type Profile = z.infer<typeof profileSchema>;
@@ -16,6 +21,31 @@ const twoStepSetupSchema = z.object({ secret: z.string(), uri: z.string() });
 export type TwoStepSetup = z.infer<typeof twoStepSetupSchema>;
 
 const recoveryCodesSchema = z.object({ recoveryCodes: z.array(z.string()) });
+
+const ownDataSchema = z.object({
+  exportedAt: instant,
+  profile: userSchema,
+  plans: z.array(planSchema),
+  sessions: sessionsSchema.describe('Those that I have led or will lead'),
+  swapRequests: z.array(swapSchema),
+  timeAway: z.array(timeAwaySchema),
+  messages: z.array(messageSchema),
+  notificationPrefs: notificationCalls['GET /me/notification-prefs'].answer,
+  devices: z.array(z.object({ platform: z.string(), updatedAt: instant })),
+  gyms: z.array(gymSchema).describe('The names behind the ids above'),
+  concepts: z.array(conceptSchema),
+});
+export type OwnData = z.infer<typeof ownDataSchema>;
+
+export const deletionWord = 'DELETE';
+export const deletionSchema = passwordProofSchema.extend({ confirmation: z.literal(deletionWord) });
+export type Deletion = z.infer<typeof deletionSchema>;
+
+const deletionPreviewSchema = z.object({
+  futureSessions: z.int().describe('How many would lose their coach'),
+  lastAdminOf: z.string().nullable().describe('A gym that needs another admin first'),
+});
+export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;
 
 export const accountCalls = {
   'GET /me': { summary: 'The signed-in user', access: 'member', answer: userSchema },
@@ -52,5 +82,20 @@ export const accountCalls = {
     summary: 'Turn two-step verification off',
     access: 'member',
     body: passwordProofSchema,
+  },
+  'GET /me/export': {
+    summary: 'My data, with no secret in it',
+    access: 'member',
+    answer: ownDataSchema,
+  },
+  'GET /me/deletion': {
+    summary: 'What deleting my account would mean',
+    access: 'member',
+    answer: deletionPreviewSchema,
+  },
+  'DELETE /me': {
+    summary: 'Delete my account, plans and messages, and leave my future sessions unstaffed',
+    access: 'member',
+    body: deletionSchema,
   },
 } as const satisfies CallTable;

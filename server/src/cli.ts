@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { description, version } from '../../package.json';
 import { backUp, moveToPostgres, restore } from './commands/backup';
+import { printTemporaryPassword } from './commands/resetPassword';
 import { serve } from './commands/serve';
 import { printSetupLink } from './commands/setupLink';
 import { StartupError } from './platform/startupError';
@@ -24,6 +25,14 @@ program
   .command('setup-link')
   .description('print a one-time link that sets up a chain')
   .action(() => printSetupLink(settings()));
+
+program
+  .command('reset-password <email>')
+  .description('print a temporary password for someone whom no admin can help')
+  .option('--two-step-off', 'also turn off two-step verification', false)
+  .action((email: string, options: { twoStepOff: boolean }) =>
+    printTemporaryPassword(settings(), email, options),
+  );
 
 program
   .command('backup [file]')

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings';
 
@@ -14,7 +15,12 @@ export interface Mailer {
 }
 
 // Under the app's 15 seconds, so that an admin hears of a failure instead of a time-out.
-const patienceMs = 6_000;
+const patienceMs = 10_000;
+
+async function giveUpInTime(): Promise<never> {
+  await sleep(patienceMs, undefined, { ref: false });
+  throw new Error('The mail server did not answer in time');
+}
 
 export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer | null {
   if (!SMTP_URL) return null;
@@ -28,7 +34,10 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mai
   });
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from });
+      // The header keeps out-of-office replies away.
+      const headers = { 'Auto-Submitted': 'auto-generated' };
+      // The transport's own time-outs are for one step each, and a slow server can use them all.
+      await Promise.race([transport.sendMail({ ...mail, from, headers }), giveUpInTime()]);
     },
   };
 }

@@ -10,6 +10,8 @@ import {
   startTwoStep,
   turnOffTwoStep,
 } from '../auth/twoStep';
+import { deleteAccount, previewDeletion } from './deletion';
+import { exportOwnData } from './export';
 import { changePassword, changeProfile, ownProfile } from './profile';
 
 async function withPassword<T>(
@@ -38,5 +40,9 @@ export const account: Feature = {
     route('DELETE /me/2fa', async (call) => {
       await withPassword(call, (tx, user) => turnOffTwoStep(tx, user.id));
     }),
+
+    route('GET /me/export', ({ db, caller }) => exportOwnData(db, caller)),
+    route('GET /me/deletion', ({ db, caller }) => previewDeletion(db, caller)),
+    route('DELETE /me', ({ db, caller, body }) => deleteAccount(db, caller, body.password)),
   ],
 };
