@@ -25,6 +25,12 @@ export const fonts = {
   regular: family('Nunito_400Regular'),
   medium: family('Nunito_600SemiBold'),
   bold: family('Nunito_800ExtraBold'),
+  /** For keys and codes, which are read one character at a time. */
+  fixedWidth: Platform.select({
+    ios: 'Menlo',
+    android: 'monospace',
+    default: 'ui-monospace, Menlo, Consolas, monospace',
+  }),
   italic: family('Nunito_400Regular_Italic'),
   boldItalic: family('Nunito_800ExtraBold_Italic'),
 };
@@ -39,6 +45,8 @@ export const textStyles = {
   initials: { fontFamily: fonts.heading, fontSize: 14, lineHeight: 18 },
   lead: { fontFamily: fonts.medium, fontSize: 17, lineHeight: 23 },
   input: { fontFamily: fonts.regular, fontSize: 16 },
+  code: { fontFamily: fonts.fixedWidth, fontWeight: '700', fontSize: 15, lineHeight: 22 },
+  codeInput: { fontFamily: fonts.fixedWidth, fontWeight: '700', fontSize: 22, letterSpacing: 2 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },
   medium: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 20 },
   strong: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 20 },

@@ -1,3 +1,4 @@
+export { account } from './account';
 export { chat } from './chat';
 export { common } from './common';
 export { dates } from './dates';
@@ -16,3 +17,4 @@ export { swap } from './swap';
 export { take } from './take';
 export { timeAway } from './timeAway';
 export { titles } from './titles';
+export { twoStep } from './twoStep';

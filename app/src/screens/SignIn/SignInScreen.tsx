@@ -10,20 +10,22 @@ import {
   Row,
   Stack,
   Text,
-  TextField,
   TextLink,
 } from '@/components/common';
+import { CurrentPasswordField } from '@/components/features/account/CurrentPasswordField';
+import { EmailField } from '@/components/features/account/EmailField';
 import { LanguageSwitch } from '@/components/features/frame';
 import { useAction } from '@/hooks/useAction';
 import type { RouteProps } from '@/navigation/types';
 import { explainIssues } from '@/store/failures';
 import { asksForServer } from '@/store/server';
 import { signIn, useSignIn } from '@/store/signIn';
+import { setTypedEmail, useTypedEmail } from '@/store/signInCodes';
 
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const endedBecause = useSignIn((state) => state.endedBecause);
-  const [email, setEmail] = useState('');
+  const { email } = useTypedEmail();
   const [password, setPassword] = useState('');
   const passwordField = useRef<TextInput>(null);
 
@@ -39,28 +41,19 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
   return (
     <BrandBackdrop title={t('signIn.title')} corner={<LanguageSwitch />}>
       {endedBecause && <Notice kind="info" text={t(`refusals.${endedBecause}`)} />}
-      <TextField
-        label={t('signIn.email')}
+      <EmailField
         value={email}
-        onChangeText={setEmail}
+        onChangeText={setTypedEmail}
         error={errors.email}
-        inputMode="email"
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordField.current?.focus()}
       />
-      <TextField
+      <CurrentPasswordField
         ref={passwordField}
-        password
-        label={t('signIn.password')}
         value={password}
         onChangeText={setPassword}
         error={errors.password}
-        autoComplete="current-password"
-        returnKeyType="go"
         onSubmitEditing={() => submit.run()}
       />
       {submit.failure?.issues.length === 0 && <Notice kind="error" text={submit.error} />}

@@ -14,6 +14,7 @@ interface Props<T> {
   options: readonly { value: T; label: string; count?: number; hue?: Hue }[];
   value: T;
   onChange: (value: T) => void;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +23,7 @@ export function Segments<T extends string>({
   options,
   value,
   onChange,
+  disabled,
   style,
 }: Props<T>): ReactElement {
   const cramped = useCramped();
@@ -35,6 +37,7 @@ export function Segments<T extends string>({
             key={option.value}
             role="radio"
             aria-checked={selected}
+            disabled={disabled}
             onPress={() => onChange(option.value)}
             style={[styles.target, cramped && option.label.includes(' ') && styles.twoLines]}
           >

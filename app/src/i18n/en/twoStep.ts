@@ -1,0 +1,45 @@
+export const twoStep = {
+  off: {
+    title: 'Protect your account',
+    text: 'Sign in with your password and a code from an authenticator app, so that nobody gets in with the password alone.',
+    why: 'So that we know it is you',
+  },
+  setup: {
+    add: 'Add Inhopp to your authenticator',
+    addHow: 'Open it on this device, scan the QR code with another, or enter the key yourself.',
+    open: 'Open in authenticator',
+    noApp: 'No authenticator app was found. Install one, or use the key',
+    qrCode: 'QR code for your authenticator app',
+    key: 'Key',
+    link: 'Set-up link',
+    confirm: 'Enter the code that it shows',
+    turnOn: 'Turn on',
+    restart: 'Start again',
+  },
+  codes: {
+    title: 'Save your recovery codes',
+    text: 'If you lose your phone, each code lets you sign in once.',
+    shownOnce: 'They are not shown again.',
+    saved: 'I have saved them',
+    leaveQuestion: 'Have you saved your codes?',
+    notYet: 'Not yet',
+    fileName: 'inhopp-recovery-codes.txt',
+    fileHeading: 'Recovery codes for Inhopp. Each works once.',
+  },
+  on: {
+    title: 'Two-step verification is on',
+    text: 'You sign in with your password and a code from your authenticator app.',
+  },
+  newCodes: {
+    action: 'New recovery codes',
+    when: 'If yours are lost or running out',
+    text: 'The ones that you have now stop working.',
+    confirm: 'Make new codes',
+  },
+  turnOff: {
+    action: 'Turn off',
+    question: 'Turn off two-step verification?',
+    text: 'Your password alone will then be enough to sign in.',
+    done: 'Two-step verification is off',
+  },
+};

@@ -1,0 +1,58 @@
+import type { account as english } from '../en/account';
+
+export const account: typeof english = {
+  name: 'Namn',
+  saveName: 'Spara namn',
+  nameSaved: 'Ditt namn är sparat',
+  language: 'Språk',
+  security: 'Inloggning och säkerhet',
+  temporary: 'Tillfälligt',
+  on: 'På',
+  off: 'Av',
+  yourData: 'Dina uppgifter',
+  download: 'Ladda ner mina uppgifter',
+  downloadHolds: 'Profil, passupplägg, pass och meddelanden',
+  notCopied: 'Det gick inte att kopiera. Markera texten och kopiera den själv',
+  password: {
+    chooseOwn: 'Välj ett eget lösenord',
+    chooseNew: 'Välj ett nytt lösenord',
+    isTemporary: 'Det du fick av gymmet är tillfälligt',
+    signsOutOthers: 'Du förblir inloggad här och loggas ut på dina andra enheter.',
+    current: 'Nuvarande lösenord',
+    fromGym: 'Det tillfälliga som du fick av gymmet',
+    new: 'Nytt lösenord',
+    advice: 'Minst {{limit}} tecken. Några ord i rad fungerar bra',
+    save: 'Spara lösenord',
+    changed: 'Ditt lösenord är ändrat',
+  },
+  signOut: {
+    action: 'Logga ut',
+    question: 'Logga ut?',
+    text: 'Dina pass och passupplägg tas bort från den här enheten tills du loggar in igen.',
+    unsynced_one:
+      'Dina ändringar i {{count}} passupplägg har inte synkats. De försvinner om du loggar ut nu.',
+    unsynced_other:
+      'Dina ändringar i {{count}} passupplägg har inte synkats. De försvinner om du loggar ut nu.',
+    anyway: 'Logga ut ändå',
+  },
+  deletion: {
+    final: 'Det här går inte att ångra',
+    downloadFirst: 'Ladda ner dina uppgifter först om du vill ha en kopia.',
+    sessions_one: '{{count}} kommande pass blir utan instruktör',
+    sessions_other: '{{count}} kommande pass blir utan instruktör',
+    adminsTold: 'Gymmets admin får veta det',
+    noSessions: 'Du har inga kommande pass',
+    profile: 'Din profil raderas',
+    profileDetail: 'På gamla pass står det ”Tidigare instruktör”',
+    plans: 'Dina passupplägg raderas',
+    plansDetail: 'Även ur passbanken. Kollegor behåller sina egna kopior',
+    messages: 'Dina meddelanden och bilder raderas',
+    typeWord: 'Skriv {{word}} för att bekräfta',
+    wrongWord: 'Skriv ordet {{word}} med stora bokstäver',
+    submit: 'Radera mitt konto',
+    failed: 'Kontot gick inte att radera',
+    done: 'Ditt konto har raderats',
+    lastAdmin:
+      'Du är gymmets enda admin. Gör en av instruktörerna till admin, så kan du radera ditt konto sedan.',
+  },
+};

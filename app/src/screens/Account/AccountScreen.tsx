@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Caption,
+  Card,
+  Divider,
+  ListCard,
+  Pill,
+  Row,
+  SectionTitle,
+  Stack,
+  Text,
+} from '@/components/common';
+import { LanguageChoice } from '@/components/features/account/LanguageChoice';
+import { NameForm } from '@/components/features/account/NameForm';
+import { OnlineRow } from '@/components/features/account/OnlineRow';
+import { SignOutRow } from '@/components/features/account/SignOutRow';
+import { Page } from '@/components/features/frame';
+import { useAction } from '@/hooks/useAction';
+import { useDirectory } from '@/hooks/useDirectory';
+import type { RouteProps } from '@/navigation/types';
+import { shareOwnData } from '@/store/account';
+import { useMe } from '@/store/signIn';
+
+export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { myGyms } = useDirectory();
+  const download = useAction(shareOwnData);
+
+  return (
+    <Page>
+      <Card gap="md" animated>
+        <Row>
+          <Avatar id={me.id} name={me.name} size="lg" />
+          <Stack gap="none" grow>
+            <Text variant="title" heading={2}>
+              {me.name}
+            </Text>
+            <Caption>{me.email}</Caption>
+            <Caption>{myGyms.map((gym) => gym.name).join(' · ')}</Caption>
+          </Stack>
+        </Row>
+        <Divider />
+        {/* The key lets a name saved on another device replace this one. */}
+        <NameForm key={me.name} name={me.name} />
+        <LanguageChoice />
+      </Card>
+
+      <SectionTitle title={t('account.security')} />
+      <ListCard animated>
+        <OnlineRow
+          icon="key"
+          hue="yellow"
+          title={t('titles.ChangePassword')}
+          trailing={me.passwordIsTemporary && <Pill hue="yellow" label={t('account.temporary')} />}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <OnlineRow
+          icon="shield"
+          hue="green"
+          title={t('titles.TwoStep')}
+          trailing={
+            me.twoStep ? (
+              <Pill hue="green" label={t('account.on')} />
+            ) : (
+              <Pill label={t('account.off')} />
+            )
+          }
+          onPress={() => navigation.navigate('TwoStep')}
+        />
+        <SignOutRow />
+      </ListCard>
+
+      <SectionTitle title={t('account.yourData')} />
+      <ListCard animated>
+        <OnlineRow
+          icon="download"
+          hue="blue"
+          title={t('account.download')}
+          detail={t('account.downloadHolds')}
+          chevron={false}
+          busy={download.busy}
+          onPress={download.run}
+        />
+        <OnlineRow
+          icon="delete"
+          hue="red"
+          tone="red"
+          title={t('titles.DeleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListCard>
+    </Page>
+  );
+}

@@ -1,0 +1,70 @@
+import { passwordChangeSchema } from '@inhopp/contract/account';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { Card, Notice } from '@/components/common';
+import { CurrentPasswordField } from '@/components/features/account/CurrentPasswordField';
+import { Explainer } from '@/components/features/account/Explainer';
+import { NewPasswordField } from '@/components/features/account/NewPasswordField';
+import { OnlineButton, Page } from '@/components/features/frame';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { changePassword } from '@/store/account';
+import { toast } from '@/store/feedback';
+import { useMe } from '@/store/signIn';
+
+export function ChangePasswordScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { passwordIsTemporary } = useMe();
+  const newPasswordField = useRef<TextInput>(null);
+  const form = useForm({
+    schema: passwordChangeSchema,
+    initial: { currentPassword: '', newPassword: '' },
+    fieldOf: {
+      wrong_password: 'currentPassword',
+      password_too_common: 'newPassword',
+      password_unchanged: 'newPassword',
+    },
+    async onSubmit(change): Promise<void> {
+      await changePassword(change);
+      toast.success(t('account.password.changed'));
+      leave();
+    },
+  });
+  const leave = useLeaveGuard(form.dirty);
+
+  return (
+    <Page
+      footer={
+        <>
+          {!!form.error && <Notice kind="error" text={form.error} />}
+          <OnlineButton label={t('account.password.save')} busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <Card gap="md" animated>
+        <Explainer
+          icon="key"
+          hue="yellow"
+          title={t(
+            passwordIsTemporary ? 'account.password.chooseOwn' : 'account.password.chooseNew',
+          )}
+          text={t('account.password.signsOutOthers')}
+        />
+        <CurrentPasswordField
+          {...form.field('currentPassword')}
+          label={t('account.password.current')}
+          hint={passwordIsTemporary ? t('account.password.fromGym') : undefined}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => newPasswordField.current?.focus()}
+        />
+        <NewPasswordField
+          {...form.field('newPassword')}
+          ref={newPasswordField}
+          onSubmitEditing={form.submit}
+        />
+      </Card>
+    </Page>
+  );
+}

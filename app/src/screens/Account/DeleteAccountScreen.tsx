@@ -1,0 +1,92 @@
+import { deletionSchema, deletionWord } from '@inhopp/contract/account';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView, TextInput } from 'react-native';
+import { Blank, Card, Notice, TextField } from '@/components/common';
+import { CurrentPasswordField } from '@/components/features/account/CurrentPasswordField';
+import { DeletionSummary } from '@/components/features/account/DeletionSummary';
+import { Loaded, OnlineButton, Page } from '@/components/features/frame';
+import { useForm } from '@/hooks/useForm';
+import type { RouteProps } from '@/navigation/types';
+import { deleteAccount, deletionPreview } from '@/store/account';
+import { toast } from '@/store/feedback';
+import { useResource } from '@/store/loader';
+
+export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>): ReactElement {
+  const { t } = useTranslation();
+  const preview = useResource(deletionPreview);
+  const scroller = useRef<ScrollView>(null);
+  const passwordField = useRef<TextInput>(null);
+  const form = useForm({
+    schema: deletionSchema,
+    initial: { confirmation: '', password: '' },
+    fieldOf: { wrong_password: 'password' },
+    async onSubmit(deletion) {
+      await deleteAccount(deletion);
+      toast.success(t('account.deletion.done'));
+    },
+  });
+
+  async function submit(): Promise<void> {
+    // On a small phone, the fields and their errors lie below the summary.
+    if (!(await form.submit())) scroller.current?.scrollToEnd();
+  }
+
+  const footer = preview.data?.lastAdminOf === null && (
+    <>
+      {!!form.error && (
+        <Notice kind="error" title={t('account.deletion.failed')} text={form.error} />
+      )}
+      <OnlineButton
+        variant="danger"
+        label={t('account.deletion.submit')}
+        busy={form.busy}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <Page footer={footer} scrollRef={scroller}>
+      <Loaded reading={preview}>
+        {({ futureSessions, lastAdminOf: gym }) =>
+          gym ? (
+            <Blank
+              icon="admin"
+              hue="purple"
+              title={t('refusals.last_admin', { gym })}
+              text={t('account.deletion.lastAdmin')}
+              action={{ label: t('titles.Coaches'), onPress: () => navigation.navigate('Coaches') }}
+            />
+          ) : (
+            <>
+              <DeletionSummary futureSessions={futureSessions} />
+              <Card gap="md" animated>
+                <TextField
+                  label={t('account.deletion.typeWord', { word: deletionWord })}
+                  value={form.values.confirmation}
+                  onChangeText={(typed) => form.set({ confirmation: typed.trim() })}
+                  error={
+                    form.errors.confirmation &&
+                    t('account.deletion.wrongWord', { word: deletionWord })
+                  }
+                  autoCapitalize="characters"
+                  autoComplete="off"
+                  autoCorrect={false}
+                  returnKeyType="next"
+                  submitBehavior="submit"
+                  onSubmitEditing={() => passwordField.current?.focus()}
+                />
+                <CurrentPasswordField
+                  {...form.field('password')}
+                  ref={passwordField}
+                  returnKeyType="done"
+                />
+              </Card>
+            </>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,85 @@
+import type { TwoStepSetup } from '@inhopp/contract/account';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, type TextInput } from 'react-native';
+import { Button, Card, IconCircle, Row, Text } from '@/components/common';
+import { CodeField } from '@/components/features/account/CodeField';
+import { CopyRow } from '@/components/features/account/CopyRow';
+import { QrCode } from '@/components/features/account/QrCode';
+import { OnlineButton, Page } from '@/components/features/frame';
+import { useCodeEntry } from '@/hooks/useCodeEntry';
+import { confirmTwoStep } from '@/store/account';
+import { toast } from '@/store/feedback';
+
+interface Props {
+  setup: TwoStepSetup;
+  onConfirmed: (recoveryCodes: string[]) => void;
+  onRestart: () => void;
+}
+
+function StepTitle({ step, title }: { step: number; title: string }): ReactElement {
+  return (
+    <Row>
+      <IconCircle text={step} size="sm" />
+      <Text variant="heading" heading={2} grow>
+        {title}
+      </Text>
+    </Row>
+  );
+}
+
+export function AuthenticatorStep({
+  setup: { secret, uri },
+  onConfirmed,
+  onRestart,
+}: Props): ReactElement {
+  const { t } = useTranslation(undefined, { keyPrefix: 'twoStep.setup' });
+  const codeField = useRef<TextInput>(null);
+  const code = useCodeEntry(async (typed) => onConfirmed(await confirmTwoStep(typed)));
+  const openAuthenticator = (): Promise<void> =>
+    Linking.openURL(uri).catch(() => toast.error(t('noApp')));
+
+  // The field may be out of view, under the QR code.
+  function turnOn(): void {
+    codeField.current?.focus();
+    code.submit();
+  }
+
+  const footer =
+    code.failure?.code === 'two_step_setup_expired' ? (
+      <Button label={t('restart')} onPress={onRestart} />
+    ) : (
+      <OnlineButton label={t('turnOn')} busy={code.busy} onPress={turnOn} />
+    );
+
+  return (
+    <Page footer={footer}>
+      <Card animated>
+        <StepTitle step={1} title={t('add')} />
+        <Text tone="muted">{t('addHow')}</Text>
+        <Button
+          compact
+          variant="blue"
+          icon="external"
+          label={t('open')}
+          onPress={openAuthenticator}
+        />
+        <QrCode text={uri} label={t('qrCode')} />
+        <CopyRow label={t('key')} value={secret}>
+          <Text variant="code" selectable grow>
+            {secret.replace(/.{4}(?!$)/g, '$& ')}
+          </Text>
+        </CopyRow>
+        <CopyRow label={t('link')} value={uri}>
+          <Text variant="caption" selectable grow>
+            {uri}
+          </Text>
+        </CopyRow>
+      </Card>
+      <Card animated>
+        <StepTitle step={2} title={t('confirm')} />
+        <CodeField ref={codeField} {...code.field} />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, Notice, Row, Text } from '@/components/common';
+import { Explainer } from '@/components/features/account/Explainer';
+import { Page } from '@/components/features/frame';
+import { useAction } from '@/hooks/useAction';
+import { useCopy } from '@/hooks/useCopy';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { shareTextFile } from '@/services/shareFile';
+import { styles } from './styles';
+
+interface Props {
+  codes: string[];
+  onDone: () => void;
+}
+
+export function RecoveryCodesStep({ codes, onDone }: Props): ReactElement {
+  const { t } = useTranslation();
+  const copy = useCopy();
+  const asText = [t('twoStep.codes.fileHeading'), '', ...codes, ''].join('\n');
+  const save = useAction(() => shareTextFile(t('twoStep.codes.fileName'), 'text/plain', asText), {
+    worksOffline: true,
+  });
+
+  useLeaveGuard(true);
+
+  return (
+    <Page footer={<Button label={t('twoStep.codes.saved')} onPress={onDone} />}>
+      <Notice kind="success" text={t('twoStep.on.title')} />
+      <Card gap="md" animated>
+        <Explainer
+          icon="key"
+          hue="yellow"
+          title={t('twoStep.codes.title')}
+          text={`${t('twoStep.codes.text')} ${t('twoStep.codes.shownOnce')}`}
+        />
+        <View role="list" style={styles.codes}>
+          {codes.map((code) => (
+            <View key={code} role="listitem" style={styles.code}>
+              <Text variant="code" align="center" selectable>
+                {code}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <Row gap="sm" wrap>
+          <Button
+            compact
+            variant="secondary"
+            icon="copy"
+            label={t('common.copy')}
+            onPress={() => copy(asText)}
+            style={styles.half}
+          />
+          <Button
+            compact
+            variant="secondary"
+            icon="download"
+            label={t('common.save')}
+            busy={save.busy}
+            onPress={save.run}
+            style={styles.half}
+          />
+        </Row>
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,71 @@
+import { limits } from '@inhopp/contract/limits';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BrandBackdrop, Button, Notice, Text } from '@/components/common';
+import { BackToSignIn } from '@/components/features/account/BackToSignIn';
+import { TwoStepCodeField } from '@/components/features/account/CodeField';
+import { LanguageSwitch } from '@/components/features/frame';
+import { useAction } from '@/hooks/useAction';
+import { useCodeEntry } from '@/hooks/useCodeEntry';
+import { toast } from '@/store/feedback';
+import { useResource } from '@/store/loader';
+import { useSignIn } from '@/store/signIn';
+import { aboutServer, mailSignInCode, signInWithCode, useTypedEmail } from '@/store/signInCodes';
+
+function Expired(): ReactElement {
+  const { t } = useTranslation();
+  return <Notice kind="error" text={t('refusals.challenge_expired')} />;
+}
+
+function CodeForm({ challenge }: { challenge: string }): ReactElement {
+  const { t } = useTranslation();
+  const email = useTypedEmail((typed) => typed.email.trim());
+  const sendsMail = useResource(aboutServer).data?.mail;
+  const [mailed, setMailed] = useState(false);
+  const code = useCodeEntry((typed) => signInWithCode(challenge, typed));
+  const mail = useAction(
+    async () => {
+      await mailSignInCode(challenge);
+      if (mailed) toast.success(t('signIn.code.newOneSent'));
+      setMailed(true);
+    },
+    { inline: true, worksOffline: true },
+  );
+
+  if ([code, mail].some(({ failure }) => failure?.code === 'challenge_expired')) return <Expired />;
+
+  return (
+    <>
+      <Text tone="muted" aria-live="polite">
+        {mailed
+          ? t('signIn.code.mailed', { email, minutes: limits.codeMinutes })
+          : t('signIn.code.text')}
+      </Text>
+      <TwoStepCodeField {...code.field} />
+      <Button label={t('signIn.code.submit')} busy={code.busy} onPress={code.submit} />
+      {sendsMail && (
+        <Button
+          variant="secondary"
+          icon="mail"
+          label={t(mailed ? 'signIn.code.sendNew' : 'signIn.code.mailMe')}
+          busy={mail.busy}
+          onPress={mail.run}
+        />
+      )}
+      {!!mail.error && <Notice kind="error" text={mail.error} />}
+    </>
+  );
+}
+
+export function SignInCodeScreen(): ReactElement {
+  const { t } = useTranslation();
+  // Kept, so that the screen does not call it expired on its way out after signing in.
+  const [challenge] = useState(useSignIn((state) => state.challenge));
+
+  return (
+    <BrandBackdrop title={t('titles.SignInCode')} corner={<LanguageSwitch />}>
+      {challenge ? <CodeForm challenge={challenge} /> : <Expired />}
+      <BackToSignIn />
+    </BrandBackdrop>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Deletion, PasswordChange, Profile } from '@inhopp/contract/account';
+import type { Language } from '@inhopp/contract/choices';
+import type { User } from '@inhopp/contract/directory';
+import { accountApi } from '@/api/services/account';
+import { showLanguage } from '@/i18n';
+import { shareTextFile } from '@/services/shareFile';
+import { defineResource } from './loader';
+import { currentUser, putMe, signOut } from './signIn';
+
+/** For what the server has just confirmed, without waiting for the socket to say it too. */
+function amendMe(changes: Partial<User>): void {
+  const me = currentUser();
+  if (me) putMe({ ...me, ...changes });
+}
+
+export async function changeProfile(profile: Profile): Promise<void> {
+  putMe(await accountApi.changeProfile(profile));
+}
+
+/** Switches at once, and back again if it cannot be saved. */
+export async function changeLanguage(language: Language): Promise<void> {
+  showLanguage(language);
+  try {
+    await changeProfile({ language });
+  } finally {
+    showLanguage(currentUser()?.language ?? language);
+  }
+}
+
+export async function changePassword(change: PasswordChange): Promise<void> {
+  await accountApi.changePassword(change);
+  amendMe({ passwordIsTemporary: false });
+}
+
+export const { startTwoStep } = accountApi;
+
+/** Resolves with the recovery codes. */
+export async function confirmTwoStep(code: string): Promise<string[]> {
+  const { recoveryCodes } = await accountApi.confirmTwoStep(code);
+  amendMe({ twoStep: true });
+  return recoveryCodes;
+}
+
+export async function replaceRecoveryCodes(password: string): Promise<string[]> {
+  return (await accountApi.replaceRecoveryCodes(password)).recoveryCodes;
+}
+
+export async function turnOffTwoStep(password: string): Promise<void> {
+  await accountApi.turnOffTwoStep(password);
+  amendMe({ twoStep: false });
+}
+
+export async function shareOwnData(): Promise<void> {
+  const data = await accountApi.ownData();
+  const name = `inhopp-${data.exportedAt.slice(0, 10)}.json`;
+  await shareTextFile(name, 'application/json', JSON.stringify(data, null, 2));
+}
+
+export const deletionPreview = defineResource({
+  name: 'deletion',
+  load: accountApi.previewDeletion,
+  stored: false,
+});
+
+export async function deleteAccount(deletion: Deletion): Promise<void> {
+  await accountApi.delete(deletion);
+  await signOut();
+}
