@@ -11,7 +11,8 @@ const times = <T>(length: number, make: (index: number) => T) =>
 async function readUnsteadily(member: TestMember, channelId: string, isWriting: () => boolean) {
   const held = new Map<string, any>();
   let cursor = 0;
-  function keep({ type: _type, ...message }) {
+  function keep(change) {
+    const message = { ...change, type: undefined };
     if (message.seq > (held.get(message.id)?.seq ?? 0)) held.set(message.id, message);
     cursor = Math.max(cursor, message.seq);
   }
