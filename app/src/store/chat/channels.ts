@@ -1,0 +1,73 @@
+import type { Channel, Message } from '@inhopp/contract/chat';
+import { chatApi } from '@/api/services/chat';
+import { onServerEvent, sendFrame } from '@/services/socket';
+import { whileSignedIn } from '../lifecycle';
+import { defineResource, useHeld } from '../loader';
+import { currentUser } from '../signIn';
+
+export const channelList = defineResource({ name: 'channels', load: chatApi.channels });
+export const channelMembers = defineResource({ name: 'channelMembers', load: chatApi.members });
+
+export const useUnreadTotal = (): number =>
+  useHeld(channelList)?.reduce((sum, { unread }) => sum + unread, 0) ?? 0;
+
+export const useChannel = (id: string): Channel | undefined =>
+  useHeld(channelList)?.find((channel) => channel.id === id);
+
+/** Hears every message that is posted, changed or erased. */
+export function onMessageChange(listener: (message: Message) => void): void {
+  for (const type of ['message', 'swap_card_updated'] as const) {
+    onServerEvent(type, ({ type: _type, ...message }) => listener(message));
+  }
+}
+
+const seqOf = (id: string): number =>
+  channelList.peek()?.find((channel) => channel.id === id)?.seq ?? 0;
+
+function changeChannel(id: string, change: (channel: Channel) => Channel): void {
+  channelList.patch((list) =>
+    list.map((channel) => (channel.id === id ? change(channel) : channel)),
+  );
+}
+
+// The server sends everyone the same frame, so each device keeps its own count from the changes.
+function withChange(channel: Channel, message: Message): Channel {
+  if (message.seq !== channel.seq + 1) return channel;
+  const isNew = message.position > channel.lastPosition;
+  const counts = message.position > channel.readPosition && message.senderId !== currentUser()?.id;
+  return {
+    ...channel,
+    seq: message.seq,
+    unread: channel.unread + (counts ? Number(isNew) - Number(message.erased) : 0),
+    ...(message.position >= channel.lastPosition && {
+      lastPosition: message.position,
+      lastMessage: message,
+    }),
+  };
+}
+
+export function markRead(channelId: string, position: number): void {
+  if (!sendFrame({ type: 'read', channelId, position })) return;
+  changeChannel(channelId, (channel) =>
+    position === channel.lastPosition ? { ...channel, unread: 0, readPosition: position } : channel,
+  );
+}
+
+onMessageChange((message) => {
+  changeChannel(message.channelId, (channel) => withChange(channel, message));
+  if (seqOf(message.channelId) < message.seq) channelList.invalidate();
+});
+onServerEvent('unread', ({ channelId, seq, unread, readPosition }) => {
+  changeChannel(channelId, (channel) => {
+    const isCurrent = seq === channel.seq && readPosition >= channel.readPosition;
+    return isCurrent ? { ...channel, unread, readPosition } : channel;
+  });
+  if (seqOf(channelId) !== seq) channelList.invalidate();
+});
+for (const type of ['channel_stale', 'gym_changed', 'concept_changed'] as const) {
+  onServerEvent(type, () => channelList.invalidate());
+}
+for (const type of ['person_changed', 'person_removed'] as const) {
+  onServerEvent(type, () => channelMembers.invalidate());
+}
+whileSignedIn(() => channelList.watch());

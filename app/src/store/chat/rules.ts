@@ -1,0 +1,45 @@
+import type { Message, Reading } from '@inhopp/contract/chat';
+import type { User } from '@inhopp/contract/directory';
+import type { SwapCard } from '@inhopp/contract/swaps';
+import { minutesBetween } from '@/utils/days';
+import type { Outgoing } from './outbox';
+
+/** What a row of the conversation shows. */
+export type ChatLine = Message | Outgoing;
+
+const runMinutes = 5;
+
+export const isPosted = (line: ChatLine): line is Message => 'position' in line;
+
+/** One person's messages in quick succession stand together, under one name and time. */
+export function continuesRun(line: ChatLine, previous: ChatLine | undefined): boolean {
+  if (previous?.senderId !== line.senderId || (isPosted(previous) && previous.swap)) return false;
+  return minutesBetween(previous.createdAt, line.createdAt) < runMinutes;
+}
+
+export function mayDelete(me: User, { senderId, erased, swap }: Message): boolean {
+  return !erased && swap?.status !== 'open' && (senderId === me.id || me.role === 'admin');
+}
+
+/** Why an open card has no Take button for me. The server checks for a clash when I tap. */
+export function whyNotMine(
+  me: User,
+  { requesterId, session }: SwapCard,
+): 'ownRequest' | 'otherGym' | 'otherConcept' | undefined {
+  if (requesterId === me.id) return 'ownRequest';
+  if (!me.gymIds.includes(session.gymId)) return 'otherGym';
+  return me.conceptIds.includes(session.conceptId) ? undefined : 'otherConcept';
+}
+
+/** Undefined too while that message may lie further back than those held. */
+export function firstUnread(
+  messages: Message[],
+  { readPosition, lastPosition }: Reading,
+  myId: string,
+): Message | undefined {
+  const from = readPosition + 1 - (messages[0]?.position ?? 1);
+  if (from < 0) return undefined;
+  return messages
+    .slice(from, from + lastPosition - readPosition)
+    .find(({ senderId, erased }) => senderId !== myId && !erased);
+}

@@ -1,0 +1,46 @@
+import type { Message } from '@inhopp/contract/chat';
+
+/** The latest part of a channel's conversation. */
+export interface Transcript {
+  /** By position, with none missing. */
+  messages: Message[];
+  /** They show every change up to this number, so catching up starts here. */
+  seq: number;
+}
+
+export const highestSeq = (messages: Message[], floor = 0): number =>
+  messages.reduce((highest, { seq }) => Math.max(highest, seq), floor);
+
+/** Takes in the changes that are newer than what is held, and that leave no hole. */
+function merged(held: Message[], changes: Message[]): Message[] {
+  const messages = [...held];
+  const firstPosition = held[0]?.position ?? 1;
+  for (const change of [...changes].sort((a, b) => a.position - b.position)) {
+    const index = change.position - firstPosition;
+    const fits = index >= 0 && index <= messages.length;
+    if (fits && change.seq > (messages[index]?.seq ?? 0)) messages[index] = change;
+  }
+  return messages;
+}
+
+/** `changes` are all that there have been since the transcript's change number. */
+export const caughtUp = (held: Transcript, changes: Message[]): Transcript => ({
+  messages: merged(held.messages, changes),
+  seq: highestSeq(changes, held.seq),
+});
+
+/** One change, which moves the change number on only if none was missed before it. */
+export const withChange = (held: Transcript, change: Message): Transcript => ({
+  messages: merged(held.messages, [change]),
+  seq: change.seq === held.seq + 1 ? change.seq : held.seq,
+});
+
+/**
+ * Puts a page of earlier messages first. It was asked for at `askedAtSeq`, and may lack the changes
+ * that have passed since, so the change number goes back to there.
+ */
+export function withEarlier(held: Transcript, page: Message[], askedAtSeq: number): Transcript {
+  const adjoins = page.at(-1)?.position === (held.messages[0]?.position ?? 0) - 1;
+  if (!adjoins) return held;
+  return { messages: [...page, ...held.messages], seq: Math.min(held.seq, askedAtSeq) };
+}
