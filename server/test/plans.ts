@@ -11,7 +11,7 @@ export const block = (title: string, minutes = 10, notesHtml = '') => ({
 });
 
 /** Unless told otherwise, a private plan of 45 minutes in the coach's first concept. */
-export const planInput = (coach: TestMember, fields: object = {}) => ({
+export const planInput = (coach: { conceptIds: string[] }, fields: object = {}) => ({
   conceptId: coach.conceptIds[0],
   title: 'Hill intervals',
   format: '4 × 4 min',

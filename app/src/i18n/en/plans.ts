@@ -2,7 +2,6 @@ export const plans = {
   newPlan: 'New plan',
   untitled: 'Untitled plan',
   search: 'Search by title',
-  concept: 'Concept',
   updated: 'Updated {{day}}',
   shared: 'Shared',
   private: 'Only you',

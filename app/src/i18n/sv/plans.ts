@@ -4,7 +4,6 @@ export const plans: typeof english = {
   newPlan: 'Nytt passupplägg',
   untitled: 'Namnlöst passupplägg',
   search: 'Sök på titel',
-  concept: 'Koncept',
   updated: 'Uppdaterat {{day}}',
   shared: 'Delat',
   private: 'Bara du',

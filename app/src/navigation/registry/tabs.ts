@@ -13,5 +13,6 @@ export interface Tab {
 
 export const tabs: Partial<Record<TabName, Tab>> = {
   MySessions: { icon: 'sessions', hue: 'blue' },
+  Bank: { icon: 'bank', hue: 'orange' },
   More: { icon: 'more', hue: 'purple' },
 };

@@ -18,6 +18,7 @@ export interface MoreRow {
 
 export const memberRows: MoreRow[] = [
   // Every coach sees these.
+  { screen: 'MyPlans', icon: 'plan', hue: 'orange' },
   { screen: 'Events', icon: 'event', hue: 'pink', Badge: UpcomingEventsPill },
   { screen: 'TimeAway', icon: 'sun', hue: 'yellow' },
   { screen: 'NotificationSettings', icon: 'bell', hue: 'blue' },

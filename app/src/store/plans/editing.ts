@@ -64,25 +64,24 @@ export class Editing {
     this.store.setState({ openId: this.state.openId === id ? undefined : id });
   }
 
-  /** These three say whether the plan had room for one more block. */
-  addBlock(): boolean {
+  addBlock(): void {
     const block = blankBlock();
-    return this.insertBlock(this.blocks.length, block, { openId: block.id, addedId: block.id });
+    this.insertBlock(this.blocks.length, block, { openId: block.id, addedId: block.id });
   }
 
-  duplicateBlock(index: number, block: DraftBlock): boolean {
+  /** False if the plan has no room for one more. */
+  duplicateBlock(index: number): boolean {
+    const block = this.blocks[index];
     const id = newId();
-    return this.insertBlock(index + 1, { ...block, id }, { openId: id });
+    return !!block && this.insertBlock(index + 1, { ...block, id }, { openId: id });
   }
 
-  insertBlock(index: number, block: DraftBlock, also?: Partial<EditingState>): boolean {
-    if (this.blocks.length >= limits.blocks) return false;
-    this.setBlocks([...this.blocks.slice(0, index), block, ...this.blocks.slice(index)], also);
-    return true;
-  }
-
-  removeBlock(id: string): void {
-    this.setBlocks(withoutId(this.blocks, id));
+  /** Returns a function that puts it back if there is room. The last block is not removed. */
+  removeBlock(index: number): (() => boolean) | undefined {
+    const block = this.blocks[index];
+    if (!block || this.blocks.length === 1) return undefined;
+    this.setBlocks(withoutId(this.blocks, block.id));
+    return () => this.insertBlock(index, block);
   }
 
   moveBlock(from: number, to: number): void {
@@ -140,6 +139,12 @@ export class Editing {
 
   private setBlocks(blocks: DraftBlock[], also?: Partial<EditingState>): void {
     this.store.setState({ draft: { ...this.state.draft, blocks }, ...also });
+  }
+
+  private insertBlock(index: number, block: DraftBlock, also?: Partial<EditingState>): boolean {
+    if (this.blocks.length >= limits.blocks) return false;
+    this.setBlocks([...this.blocks.slice(0, index), block, ...this.blocks.slice(index)], also);
+    return true;
   }
 
   private writeDraft(): void {

@@ -22,6 +22,12 @@ interface Props extends FieldProps {
   children: ReactNode;
 }
 
+const counterFrom = 0.75;
+
+/** Nothing until the text nears its limit. */
+export const counterOf = (text = '', limit = Infinity): string | undefined =>
+  text.length >= limit * counterFrom ? `${text.length}/${limit}` : undefined;
+
 /** The outlined box of a field. */
 export function fieldBox(state: {
   focused?: boolean;

@@ -2,7 +2,7 @@ import { useId, useState, type ReactElement, type ReactNode, type Ref } from 're
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { colors, type Hue } from '@/theme';
-import { Field, fieldBox, type FieldProps } from '../Field';
+import { counterOf, Field, fieldBox, type FieldProps } from '../Field';
 import { Icon, type GlyphName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { styles } from './styles';
@@ -19,8 +19,6 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   /** An icon button at the end of the box. */
   trailing?: ReactNode;
 }
-
-const counterFrom = 0.75;
 
 export function TextField({
   label,
@@ -42,8 +40,7 @@ export function TextField({
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  const length = input.value?.length ?? 0;
-  const counter = limit && length >= limit * counterFrom ? `${length}/${limit}` : undefined;
+  const counter = counterOf(input.value, limit);
   const button = password ? (
     <IconButton
       plain

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { Icon, IconCircle, Row } from '@/components/common';
+import type { DraftBlock } from '@/store/plans/draft';
+import type { Editing } from '@/store/plans/editing';
+import { blockHue } from '@/theme';
+import { InlineField } from './InlineField';
+import { styles } from './styles';
+
+interface Props {
+  editing: Editing;
+  block: DraftBlock;
+  index: number;
+  errors: Partial<Record<string, string>>;
+  startDrag: () => void;
+}
+
+// react-native-web otherwise waits before it reports a press, and misses a quick drag.
+const atOnce = { delayPressIn: 0 };
+
+/** A block's handle, title and minutes, all usable without opening it. */
+export function BlockHeading({ editing, block, index, errors, startDrag }: Props): ReactElement {
+  const { t } = useTranslation();
+  const number = index + 1;
+
+  return (
+    <Row gap="xs" style={styles.heading}>
+      {/* Keyboards and screen readers have Move up and Move down. */}
+      <Pressable
+        {...atOnce}
+        aria-hidden
+        tabIndex={-1}
+        testID="block-handle"
+        onPressIn={startDrag}
+        style={styles.handle}
+      >
+        <Icon name="drag" tone="muted" />
+        <IconCircle text={number} hue={blockHue(index)} size="sm" />
+      </Pressable>
+      <InlineField
+        aria-label={t('plans.block.title', { number })}
+        placeholder={t('plans.block.titlePlaceholder')}
+        autoFocus={editing.state.addedId === block.id}
+        invalid={!!errors.title}
+        value={block.title}
+        onChangeText={(title) => editing.setBlock(block.id, { title })}
+      />
+      <InlineField
+        aria-label={t('plans.block.minutes', { number })}
+        unit={t('plans.block.unit')}
+        inputMode="numeric"
+        selectTextOnFocus
+        invalid={!!errors.minutes}
+        value={block.minutes}
+        onChangeText={(minutes) =>
+          /^\d{0,3}$/.test(minutes) && editing.setBlock(block.id, { minutes })
+        }
+      />
+    </Row>
+  );
+}

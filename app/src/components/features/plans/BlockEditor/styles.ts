@@ -1,0 +1,62 @@
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { colors, fonts, hues, radii, shadows, sizes, spacing, textStyles } from '@/theme';
+
+// A browser would otherwise take a finger on the handle for the start of a scroll.
+const webHandle = Platform.select<object>({ web: { touchAction: 'none', cursor: 'grab' } });
+
+export const styles = StyleSheet.create({
+  lifted: shadows.raised,
+  heading: { paddingTop: spacing.sm, paddingRight: spacing.list },
+  handle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    minHeight: sizes.touch,
+    paddingLeft: spacing.sm,
+    ...webHandle,
+  },
+  body: { paddingHorizontal: spacing.list },
+  fold: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touch,
+    paddingHorizontal: spacing.xxs,
+  },
+  actions: { paddingVertical: spacing.sm },
+
+  textHolder: { flex: 1 },
+  numberHolder: { justifyContent: 'center' },
+  input: {
+    ...textStyles.input,
+    fontFamily: fonts.bold,
+    minHeight: sizes.touch,
+    paddingVertical: 0,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+    borderWidth: sizes.hairline,
+    borderColor: colors.surface,
+    color: colors.text,
+  },
+  empty: { fontFamily: fonts.regular, borderColor: colors.borderStrong },
+  number: {
+    textAlign: 'right',
+    paddingLeft: 0,
+    borderRadius: radii.round,
+    backgroundColor: colors.well,
+  },
+  unit: { position: 'absolute', right: spacing.list, pointerEvents: 'none' },
+  focused: {
+    borderColor: hues.blue.fill,
+    outlineColor: hues.blue.fill,
+    outlineStyle: 'solid',
+    outlineWidth: sizes.hairline,
+  },
+  invalid: { borderColor: hues.red.fill, outlineColor: hues.red.fill },
+});
+
+/** Three digits, then the unit, at the user's text size. */
+export const roomForUnit = (fontScale: number): TextStyle => ({
+  width: (sizes.touch + spacing.xl) * fontScale,
+  paddingRight: spacing.list + spacing.lg * fontScale,
+});

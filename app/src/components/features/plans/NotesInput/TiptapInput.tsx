@@ -1,0 +1,83 @@
+import { Placeholder } from '@tiptap/extensions';
+import { type ChainedCommands, EditorContent, useEditor, useEditorState } from '@tiptap/react';
+import { StarterKit } from '@tiptap/starter-kit';
+import { type ReactNode, useState } from 'react';
+import { fonts } from '@/theme';
+import { linkOptions, notesCss, notesHeight } from './setup';
+import type { NotesInputProps } from './types';
+
+const allowedFormats = StarterKit.configure({
+  link: linkOptions,
+  blockquote: false,
+  code: false,
+  codeBlock: false,
+  heading: false,
+  horizontalRule: false,
+  strike: false,
+  trailingNode: false,
+  underline: false,
+});
+
+// The list round the editor turns selection off, and Safari then allows no typing.
+const css = `${notesCss}
+  .ProseMirror {
+    min-height: ${notesHeight.least}px;
+    max-height: ${notesHeight.most}px;
+    overflow-y: auto;
+    -webkit-user-select: text;
+    user-select: text;
+  }
+  .ProseMirror strong { font-family: ${fonts.bold}; font-weight: normal; }`;
+
+/** The browser's editor. */
+export function TiptapInput({
+  initialHtml,
+  label,
+  placeholder,
+  onChange,
+  children,
+}: NotesInputProps): ReactNode {
+  const [setup] = useState(() => ({
+    content: initialHtml,
+    extensions: [allowedFormats, Placeholder.configure({ placeholder })],
+    editorProps: { attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': label } },
+  }));
+  const editor = useEditor({ ...setup, onUpdate: (update) => onChange(update.editor.getHTML()) });
+  const state = useEditorState({
+    editor,
+    selector: ({ editor: now }) => ({
+      focused: now.isFocused,
+      active: {
+        bold: now.isActive('bold'),
+        italic: now.isActive('italic'),
+        bulletList: now.isActive('bulletList'),
+        orderedList: now.isActive('orderedList'),
+      },
+      hasSelection: !now.state.selection.empty,
+      link: now.getAttributes('link').href as string | undefined,
+    }),
+  });
+  const command = (): ChainedCommands => editor.chain().focus();
+
+  return children(
+    <>
+      <style href="notes" precedence="default">
+        {css}
+      </style>
+      <EditorContent editor={editor} />
+    </>,
+    {
+      ...state,
+      toggle: {
+        bold: () => command().toggleBold().run(),
+        italic: () => command().toggleItalic().run(),
+        bulletList: () => command().toggleBulletList().run(),
+        orderedList: () => command().toggleOrderedList().run(),
+      },
+      setLink(href) {
+        const wholeLink = command().extendMarkRange('link');
+        (href ? wholeLink.setLink({ href }) : wholeLink.unsetLink()).run();
+      },
+    },
+  );
+}

@@ -1,0 +1,3 @@
+import { deferred } from '@/components/features/frame';
+
+export const NotesInput = deferred(async () => (await import('./TiptapInput')).TiptapInput);

@@ -1,0 +1,77 @@
+import { type ReactElement, type Ref, useCallback, useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import { type FlatList, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { styles } from './styles';
+import { useRemeasure } from './useRemeasure';
+
+export interface SortableRow {
+  id: string;
+  /** Call as the row's handle is touched. */
+  startDrag: () => void;
+  dragged: boolean;
+}
+
+export interface SortableHandle {
+  /** Scrolls a row to the top. Position -1 is the header. */
+  reveal: (position: number) => void;
+}
+
+interface Props {
+  ref: Ref<SortableHandle>;
+  ids: string[];
+  drawRow: (row: SortableRow) => ReactElement;
+  onMove: (from: number, to: number) => void;
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+/** Under this, a touch belongs to the row's own controls. */
+const dragFrom = 10;
+
+/** A short list whose rows can be dragged. All of it stays mounted, so no field loses its focus. */
+export function DragList({ ref, ids, drawRow, onMove, header, footer }: Props): ReactElement {
+  const list = useRef<FlatList<string>>(null);
+  const [remeasuring, onPartLayout] = useRemeasure();
+
+  useImperativeHandle(ref, () => ({
+    reveal: (index) =>
+      index < 0
+        ? list.current?.scrollToOffset({ offset: 0 })
+        : list.current?.scrollToIndex({ index }),
+  }));
+
+  const renderItem = useCallback(
+    ({ item, drag, isActive }: RenderItemParams<string>) => (
+      <View style={styles.row} onLayout={(event) => onPartLayout(item, event)}>
+        {drawRow({ id: item, startDrag: drag, dragged: isActive })}
+      </View>
+    ),
+    [drawRow, onPartLayout],
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <DraggableFlatList
+        ref={list}
+        data={ids}
+        keyExtractor={String}
+        renderItem={renderItem}
+        activationDistance={dragFrom}
+        onDragEnd={({ from, to }) => onMove(from, to)}
+        initialNumToRender={ids.length}
+        keyboardShouldPersistTaps="handled"
+        onScrollToIndexFailed={() => list.current?.scrollToEnd()}
+        ListHeaderComponent={
+          <View style={styles.row} onLayout={(event) => onPartLayout('header', event)}>
+            {header}
+          </View>
+        }
+        ListFooterComponent={footer}
+        containerStyle={styles.fill}
+        style={styles.scroller}
+        contentContainerStyle={[styles.content, remeasuring]}
+      />
+    </GestureHandlerRootView>
+  );
+}

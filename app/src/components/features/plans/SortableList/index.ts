@@ -1,0 +1,1 @@
+export { DragList as SortableList } from './DragList';

@@ -1,0 +1,14 @@
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Rows are measured from their offset parent. Were that the scroller, scrolling would shift them.
+  scroller: Platform.select<ViewStyle>({
+    web: { position: 'static', transform: 'none' },
+    default: {},
+  }),
+  content: { padding: spacing.md },
+  // Padding and not a gap, so that a dragged row moves its neighbours by its whole height.
+  row: { paddingBottom: spacing.list },
+});

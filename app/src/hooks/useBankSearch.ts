@@ -1,0 +1,29 @@
+import { useEffect, useState } from 'react';
+import { timing } from '@/config/timing';
+import { type Reading, useResource } from '@/store/loader';
+import { bank, type BankPages, loadMoreOfBank } from '@/store/plans/bank';
+import type { PlanFilter } from '@/store/plans/filter';
+import { type Action, useAction } from './useAction';
+import { useOnline } from './useOnline';
+
+/** Searches when typing pauses, and shows the last result until the next has come. */
+export function useBankSearch({ conceptId, text: typed }: PlanFilter): {
+  reading: Reading<BankPages>;
+  loadMore: Action<void>;
+} {
+  const [text, setText] = useState(typed.trim());
+  useEffect(() => {
+    const pause = setTimeout(() => setText(typed.trim()), timing.searchPause);
+    return () => clearTimeout(pause);
+  }, [typed]);
+
+  const reading = useResource(bank, { conceptId, text });
+  const [last, setLast] = useState(reading.data);
+  if (reading.data && reading.data !== last) setLast(reading.data);
+  const onItsWay = useOnline() && !reading.error && !!last?.entries.length;
+
+  return {
+    reading: { ...reading, data: reading.data ?? (onItsWay ? last : undefined) },
+    loadMore: useAction(() => loadMoreOfBank({ conceptId, text }), { inline: true }),
+  };
+}

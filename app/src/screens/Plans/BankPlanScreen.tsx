@@ -1,0 +1,85 @@
+import type { Plan } from '@inhopp/contract/plans';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Button, Card, ListRow, Pill, SectionTitle, Text } from '@/components/common';
+import { Loaded, OnlineButton, Page } from '@/components/features/frame';
+import { PlanBlocks } from '@/components/features/plans/PlanBlocks';
+import { useAction } from '@/hooks/useAction';
+import { useDirectory } from '@/hooks/useDirectory';
+import { useUpdatedText } from '@/hooks/useUpdatedText';
+import type { RouteProps } from '@/navigation/types';
+import { toast } from '@/store/feedback';
+import { useResource } from '@/store/loader';
+import { bankPlans, copyFromBank } from '@/store/plans/bank';
+import { useMe } from '@/store/signIn';
+
+function SharedPlan({ plan }: { plan: Plan }): ReactElement {
+  const { t } = useTranslation();
+  const names = useDirectory();
+  const updatedText = useUpdatedText();
+  const concept = names.concept(plan.conceptId);
+  const creator = names.personName(plan.ownerId);
+
+  return (
+    <>
+      <Card gap="xxs" animated>
+        <Text variant="display" heading={2}>
+          {plan.title}
+        </Text>
+        <ListRow
+          icon={concept.icon}
+          hue={concept.color}
+          title={concept.name}
+          detail={plan.format}
+        />
+        <ListRow
+          leading={<Avatar id={plan.ownerId} name={creator} size="md" />}
+          title={creator}
+          detail={updatedText(plan.updatedAt)}
+        />
+      </Card>
+      <SectionTitle
+        title={t('plans.bank.blocks')}
+        badge={<Pill hue="blue" label={t('common.minutes', { count: plan.totalMinutes })} />}
+      />
+      <PlanBlocks blocks={plan.blocks} />
+    </>
+  );
+}
+
+export function BankPlanScreen({ route, navigation }: RouteProps<'BankPlan'>): ReactElement {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const reading = useResource(bankPlans, id);
+  const isMine = useMe().id === reading.data?.ownerId;
+
+  const copy = useAction(async (_: void, idempotencyKey) => {
+    const { id: copyId } = await copyFromBank(id, idempotencyKey);
+    toast.success(t('plans.bank.copied'));
+    if (navigation.isFocused()) navigation.replace('PlanEditor', { id: copyId });
+  });
+
+  return (
+    <Page
+      onRefresh={reading.refresh}
+      footer={
+        reading.data && (
+          <>
+            {reading.data.shared && (
+              <OnlineButton label={t('plans.bank.copy')} busy={copy.busy} onPress={copy.run} />
+            )}
+            {isMine && (
+              <Button
+                variant="secondary"
+                label={t('plans.bank.edit')}
+                onPress={() => navigation.replace('PlanEditor', { id })}
+              />
+            )}
+          </>
+        )
+      }
+    >
+      <Loaded reading={reading}>{(plan) => <SharedPlan plan={plan} />}</Loaded>
+    </Page>
+  );
+}

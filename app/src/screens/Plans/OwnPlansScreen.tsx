@@ -1,0 +1,22 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/features/frame';
+import { NewPlanButton, OwnPlanList } from '@/components/features/plans/OwnPlanList';
+import { PlanFilters } from '@/components/features/plans/PlanFilters';
+import { noFilter } from '@/store/plans/filter';
+
+export function OwnPlansScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState(noFilter);
+
+  return (
+    <Page
+      scroll={false}
+      offlineDetail={t('plans.sync.later')}
+      fab={<NewPlanButton conceptId={filter.conceptId} />}
+      belowHeader={<PlanFilters filter={filter} onFilter={setFilter} />}
+    >
+      <OwnPlanList filter={filter} onFilter={setFilter} />
+    </Page>
+  );
+}

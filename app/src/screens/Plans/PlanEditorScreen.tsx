@@ -1,0 +1,100 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Blank, Button, IconButton, Stack } from '@/components/common';
+import { Loaded, Page } from '@/components/features/frame';
+import { BlockList } from '@/components/features/plans/BlockList';
+import { PlanDetails } from '@/components/features/plans/PlanDetails';
+import { PlanNotice } from '@/components/features/plans/PlanNotice';
+import { PlanTotal } from '@/components/features/plans/PlanTotal';
+import type { SortableHandle } from '@/components/features/plans/SortableList/DragList';
+import { usePlanEditor } from '@/hooks/usePlanEditor';
+import type { RouteProps, StackParams } from '@/navigation/types';
+import { type OwnPlan, useOwnPlans } from '@/store/plans';
+import { findDraft } from '@/store/plans/keptDrafts';
+import { useMe } from '@/store/signIn';
+
+type FormProps = NonNullable<StackParams['PlanEditor']> & { plans: OwnPlan[] | undefined };
+
+function PlanForm({ id, conceptId, sessionId, scope, plans }: FormProps): ReactElement {
+  const { t } = useTranslation();
+  const [myConcept = null, ...myOthers] = useMe().conceptIds;
+  const list = useRef<SortableHandle>(null);
+  const editor = usePlanEditor({
+    id,
+    plans,
+    conceptId: conceptId ?? (myOthers.length ? null : myConcept),
+    attachTo: sessionId ? { sessionId, scope } : undefined,
+    onInvalid: (position) => list.current?.reveal(position),
+  });
+  const { editing, plan, savesAsNew, save, remove } = editor;
+  const saveLabel = sessionId ? 'saveAndAttach' : 'save';
+
+  return (
+    <Page
+      scroll={false}
+      title={t(id ? 'titles.PlanEditor' : 'plans.newPlan')}
+      offlineDetail={t('plans.sync.later')}
+      actions={
+        !!id &&
+        plan &&
+        !savesAsNew && (
+          <IconButton
+            hue="red"
+            icon="delete"
+            label={t('plans.editor.delete')}
+            onPress={remove.run}
+          />
+        )
+      }
+      footer={
+        <>
+          <PlanTotal editing={editing} />
+          <Button
+            label={t(`plans.editor.${savesAsNew ? 'saveAsNew' : saveLabel}`)}
+            busy={save.busy}
+            onPress={save.run}
+          />
+        </>
+      }
+    >
+      <BlockList
+        editing={editing}
+        listRef={list}
+        header={
+          <Stack>
+            <PlanNotice editor={editor} />
+            <PlanDetails editing={editing} />
+          </Stack>
+        }
+      />
+    </Page>
+  );
+}
+
+export function PlanEditorScreen({
+  route: { params = {} },
+}: RouteProps<'PlanEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { id } = params;
+  const plans = useOwnPlans();
+  // Once open, the form stays, also if its plan is deleted on another device.
+  const [opened, setOpened] = useState(false);
+  if (!opened && (!id || findDraft(id) || plans.data?.some((plan) => plan.id === id)))
+    setOpened(true);
+  if (opened) return <PlanForm key={id} {...params} plans={plans.data} />;
+
+  return (
+    <Page>
+      <Loaded reading={plans}>
+        {() => (
+          <Blank
+            icon="plan"
+            hue="grey"
+            title={t('frame.gone.title')}
+            text={t('refusals.plan_deleted')}
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
+}
