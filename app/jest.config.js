@@ -1,3 +1,6 @@
+// Far from the gyms, so that any use of the device's own zone shows.
+process.env.TZ = 'America/New_York';
+
 const untranspiled = [
   'react-native',
   '@react-native',

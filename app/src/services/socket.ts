@@ -59,7 +59,12 @@ export function keepSocketOpen(fetchTicket: () => Promise<{ token: string }>): (
   }
 
   function ping(): void {
-    if (sendFrame({ type: 'ping' })) after(timing.socketAnswer, retry);
+    if (sendFrame({ type: 'ping' })) after(timing.suspicion, doubt);
+  }
+
+  function doubt(): void {
+    probeServer();
+    after(timing.probe, retry);
   }
 
   function open(ticket: string): void {

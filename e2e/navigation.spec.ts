@@ -1,0 +1,87 @@
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, type Member, test } from './support';
+
+async function signIn(page: Page, { email, password }: Member) {
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true, level: 1 });
+const offlineBar = (page: Page) => page.getByRole('status').filter({ hasText: 'Offline' });
+
+test('a link survives sign-in and reload, and has a way back', async ({ gym, page }) => {
+  await page.goto('account/password');
+  await expect(page).toHaveTitle('Sign in · Inhopp');
+  await expectAccessible(page);
+  await signIn(page, gym.admin);
+  await expect(heading(page, 'Change password')).toBeVisible();
+
+  await page.reload();
+  await expect(page).toHaveTitle('Change password · Inhopp');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+});
+
+test("the browser's back and forward follow the screens, beside the rail", async ({
+  gym,
+  openAs,
+}) => {
+  const page = await openAs(gym.admin, 'more', { width: 1440 });
+  await page.getByRole('button', { name: /^Account/ }).click();
+  await expect(page).toHaveURL(/\/app\/account$/);
+  await expect(page.getByRole('tab', { name: 'More', selected: true })).toBeVisible();
+
+  await page.goBack();
+  await expect(heading(page, 'More')).toBeVisible();
+  await page.goForward();
+  await expect(heading(page, 'Account')).toBeVisible();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await expect(page).toHaveURL(/\/app\/more$/);
+  await expectAccessible(page);
+});
+
+test("an unknown address, or an admin's, gives a coach the first screen", async ({
+  gym,
+  openAs,
+}) => {
+  const page = await openAs(await gym.addCoach(), 'coaches');
+  await expect(page.getByRole('tab').first()).toHaveAttribute('aria-selected', 'true');
+  await page.goto('/app/no/such/screen');
+  await expect(page.getByRole('tab').first()).toHaveAttribute('aria-selected', 'true');
+  await expectAccessible(page);
+});
+
+test('the set-up code stays behind the #', async ({ server, page }) => {
+  const link = await server.setupLink();
+  await page.goto(link);
+  await expect(page).toHaveTitle('Set up your gym · Inhopp');
+  await expect(page).toHaveURL(link);
+});
+
+test('a language chosen on another device applies here at once', async ({ gym, openAs }) => {
+  const page = await openAs(gym.admin, 'more');
+  await expect(heading(page, 'More')).toBeVisible();
+  await gym.admin.api('PATCH /me', { language: 'sv' });
+  await expect(page).toHaveTitle('Mer · Inhopp');
+  await expect(page.locator('html')).toHaveAttribute('lang', 'sv');
+});
+
+test('the Offline bar comes and goes with the network', async ({ gym, openAs }) => {
+  const page = await openAs(gym.admin, 'more');
+  await expect(page.getByText(gym.admin.name)).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(offlineBar(page)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(offlineBar(page)).toBeHidden();
+});
+
+test('a sign-in that the server ends returns to Sign in and says so', async ({ gym, openAs }) => {
+  const page = await openAs(gym.admin, 'more');
+  await expect(page.getByText(gym.admin.name)).toBeVisible();
+  await gym.admin.api('POST /auth/logout');
+  await expect(page.getByText('You have been signed out')).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/sign-in$/);
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
