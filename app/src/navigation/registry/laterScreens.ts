@@ -16,7 +16,5 @@ export { OpeningsScreen as Openings } from '@/screens/Openings/OpeningsScreen';
 export { SessionScreen as Session } from '@/screens/Session/SessionScreen';
 export { TimeAwayScreen as TimeAway } from '@/screens/TimeAway/TimeAwayScreen';
 export { ForgotPasswordScreen as ForgotPassword } from '@/screens/SignIn/ForgotPassword';
-export { MoreScreen as More } from '@/screens/More/MoreScreen';
-export { ServerAddressScreen as ServerAddress } from '@/screens/SignIn/ServerAddressScreen';
 export { SignInCodeScreen as SignInCode } from '@/screens/SignIn/SignInCodeScreen';
 export { TwoStepScreen as TwoStep } from '@/screens/Account/TwoStep';
