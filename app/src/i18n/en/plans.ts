@@ -1,5 +1,6 @@
 export const plans = {
   newPlan: 'New plan',
+  edit: 'Edit plan',
   untitled: 'Untitled plan',
   search: 'Search by title',
   updated: 'Updated {{day}}',
@@ -35,7 +36,6 @@ export const plans = {
     },
     copy: 'Copy to my plans',
     copied: 'Copied to My plans',
-    edit: 'Edit plan',
     blocks: 'Blocks',
   },
   editor: {

@@ -2,6 +2,7 @@ import type { plans as english } from '../en/plans';
 
 export const plans: typeof english = {
   newPlan: 'Nytt passupplägg',
+  edit: 'Redigera upplägg',
   untitled: 'Namnlöst passupplägg',
   search: 'Sök på titel',
   updated: 'Uppdaterat {{day}}',
@@ -37,7 +38,6 @@ export const plans: typeof english = {
     },
     copy: 'Kopiera till mina upplägg',
     copied: 'Kopierat till Mina passupplägg',
-    edit: 'Redigera passupplägg',
     blocks: 'Delar',
   },
   editor: {

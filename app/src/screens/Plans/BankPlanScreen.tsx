@@ -71,7 +71,7 @@ export function BankPlanScreen({ route, navigation }: RouteProps<'BankPlan'>): R
             {isMine && (
               <Button
                 variant="secondary"
-                label={t('plans.bank.edit')}
+                label={t('plans.edit')}
                 onPress={() => navigation.replace('PlanEditor', { id })}
               />
             )}

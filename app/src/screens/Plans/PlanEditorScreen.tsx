@@ -32,7 +32,7 @@ function PlanForm({ id, conceptId, sessionId, scope, plans }: FormProps): ReactE
   return (
     <Page
       scroll={false}
-      title={t(id ? 'titles.PlanEditor' : 'plans.newPlan')}
+      title={t(id ? 'plans.edit' : 'plans.newPlan')}
       offlineDetail={t('plans.sync.later')}
       actions={
         !!id &&

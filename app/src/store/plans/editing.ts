@@ -8,7 +8,7 @@ import { currentUser } from '../signIn';
 import { blankBlock, type Draft, type DraftBlock, type DraftDetails, sameDraft } from './draft';
 import { dropDraft, findDraft, keepDraft } from './keptDrafts';
 
-export interface EditingState {
+interface EditingState {
   draft: Draft;
   /** What the draft is compared with, to tell whether anything is unsaved. */
   saved: Draft;

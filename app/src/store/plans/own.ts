@@ -1,10 +1,11 @@
 import type { Plan, PlanFields } from '@inhopp/contract/plans';
 import { useMemo } from 'react';
 import { type Reading, useResource } from '../loader';
+import { useKeptDrafts } from './keptDrafts';
 import { type QueuedChange, useQueue } from './queue';
 import { savedPlans } from './saved';
 
-export type SyncState = 'synced' | 'waiting' | 'deleting' | 'deletedElsewhere' | 'refused';
+type SyncState = 'synced' | 'waiting' | 'deleting' | 'deletedElsewhere' | 'refused';
 
 /** One of my plans as I last saved it, whether or not the server has heard. */
 export interface OwnPlan extends PlanFields, Pick<Plan, 'id' | 'updatedAt' | 'fromConflict'> {
@@ -42,4 +43,11 @@ export function useOwnPlans(): Reading<OwnPlan[]> {
     [saved, changes],
   );
   return { ...reading, data };
+}
+
+/** How many plans have a change or a draft that a sign-out would lose. */
+export function useUnsyncedPlanCount(): number {
+  const { changes } = useQueue();
+  const { drafts } = useKeptDrafts();
+  return new Set([...changes.map(({ planId }) => planId), ...drafts.map(({ id }) => id)]).size;
 }

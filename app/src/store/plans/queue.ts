@@ -102,7 +102,3 @@ export function discardRefusedChanges(planId: string): void {
     .filter(({ refusal }) => refusal)
     .forEach(dropChange);
 }
-
-/** How many plans have a change that a sign-out would lose. */
-export const useUnsyncedPlanCount = (): number =>
-  useQueue(({ changes }) => new Set(changes.map(({ planId }) => planId)).size);

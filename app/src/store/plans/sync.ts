@@ -14,7 +14,7 @@ import { changesTo, dropChange, putChange, type QueuedChange, queuedChanges } fr
 import { dropPlan, putPlan, savedPlans } from './saved';
 
 /** After `remarked` (saved, with a catch) and `refused`, the user has been told already. */
-export type SyncOutcome = 'synced' | 'remarked' | 'refused' | 'waiting';
+type SyncOutcome = 'synced' | 'remarked' | 'refused' | 'waiting';
 
 const settled = createSignal<{ change: QueuedChange; outcome: SyncOutcome }>();
 /** The plans that have a request in flight. Each plan has its own turn, so none blocks another. */

@@ -5,7 +5,7 @@ import { Icon, IconCircle, Row } from '@/components/common';
 import type { DraftBlock } from '@/store/plans/draft';
 import type { Editing } from '@/store/plans/editing';
 import { blockHue } from '@/theme';
-import { InlineField } from './InlineField';
+import { InlineNumber, InlineTitle } from './InlineFields';
 import { styles } from './styles';
 
 interface Props {
@@ -38,7 +38,7 @@ export function BlockHeading({ editing, block, index, errors, startDrag }: Props
         <Icon name="drag" tone="muted" />
         <IconCircle text={number} hue={blockHue(index)} size="sm" />
       </Pressable>
-      <InlineField
+      <InlineTitle
         aria-label={t('plans.block.title', { number })}
         placeholder={t('plans.block.titlePlaceholder')}
         autoFocus={editing.state.addedId === block.id}
@@ -46,11 +46,9 @@ export function BlockHeading({ editing, block, index, errors, startDrag }: Props
         value={block.title}
         onChangeText={(title) => editing.setBlock(block.id, { title })}
       />
-      <InlineField
+      <InlineNumber
         aria-label={t('plans.block.minutes', { number })}
         unit={t('plans.block.unit')}
-        inputMode="numeric"
-        selectTextOnFocus
         invalid={!!errors.minutes}
         value={block.minutes}
         onChangeText={(minutes) =>

@@ -25,7 +25,7 @@ export const styles = StyleSheet.create({
   },
   actions: { paddingVertical: spacing.sm },
 
-  textHolder: { flex: 1 },
+  titleHolder: { flex: 1 },
   numberHolder: { justifyContent: 'center' },
   input: {
     ...textStyles.input,
@@ -38,6 +38,12 @@ export const styles = StyleSheet.create({
     borderColor: colors.surface,
     color: colors.text,
   },
+  title: {
+    lineHeight: textStyles.strong.lineHeight,
+    paddingVertical: spacing.list - sizes.hairline,
+  },
+  unseen: { opacity: 0 },
+  overlaid: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' },
   empty: { fontFamily: fonts.regular, borderColor: colors.borderStrong },
   number: {
     textAlign: 'right',
