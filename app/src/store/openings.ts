@@ -72,4 +72,6 @@ onServerEvent('sessions_changed', ({ sessions }) => followSessions(sessions));
 onServerEvent('sessions_left', invalidateOpenings);
 onServerEvent('schedule_stale', invalidateOpenings);
 // A session that passes from me to another frees its time, which only the notification tells.
-onServerEvent('notification', () => openings.invalidate());
+onServerEvent('notification', ({ notification: { kind } }) => {
+  if (kind === 'swap_taken' || kind === 'unassigned') openings.invalidate();
+});

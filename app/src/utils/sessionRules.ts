@@ -12,6 +12,9 @@ export const hasEnded = ({ end }: Session, now: number): boolean => Date.parse(e
 
 export const isCancelled = ({ status }: Session): boolean => status === 'cancelled';
 
+export const isStillToLead = (session: Session, now: number): boolean =>
+  !isCancelled(session) && !hasEnded(session, now);
+
 export const seeksCoach = ({ status }: Session): boolean =>
   status === 'unstaffed' || status === 'swap_requested';
 
@@ -37,7 +40,7 @@ export function workloadOf(sessions: Session[]): { count: number; minutes: numbe
 
 /** Of sessions in order of start: the first still to lead after the day, or else the first at all. */
 export function nextToLead(sessions: Session[], day: string, now: number): Session | undefined {
-  const ahead = sessions.filter((session) => !isCancelled(session) && !hasEnded(session, now));
+  const ahead = sessions.filter((session) => isStillToLead(session, now));
   return ahead.find(({ date }) => date > day) ?? ahead[0];
 }
 

@@ -15,6 +15,8 @@ export const session = {
   attachPlan: 'Attach plan',
   replace: 'Replace',
   replacePlan: 'Replace plan',
+  editPlan: 'Edit the plan',
+  openInBank: 'Open in the session bank',
   planBy: 'By {{name}}',
   history: {
     title: 'History',

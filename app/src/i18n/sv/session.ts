@@ -16,6 +16,8 @@ export const session: typeof english = {
   attachPlan: 'Välj passupplägg',
   replace: 'Byt',
   replacePlan: 'Byt passupplägg',
+  editPlan: 'Redigera passupplägget',
+  openInBank: 'Öppna i passbanken',
   planBy: 'Av {{name}}',
   history: {
     title: 'Historik',

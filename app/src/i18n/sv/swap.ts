@@ -26,7 +26,7 @@ export const swap: typeof english = {
   requested_one: 'Vikarie söks · {{count}} tillfrågad',
   requested_other: 'Vikarie söks · {{count}} tillfrågade',
   quoted: '”{{note}}”',
-  waiting: 'Väntar på att någon hoppar in',
+  waiting: 'Väntar på vikarie',
   wanted: '{{name}} söker vikarie',
   asked_zero: 'Ingen var ledig att fråga, så admin har fått veta det.',
   asked_one: '{{count}} instruktör är tillfrågad',

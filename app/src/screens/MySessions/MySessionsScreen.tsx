@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Row } from '@/components/common';
+import { OwnPasswordCard } from '@/components/features/account/OwnPasswordCard';
 import { Loaded, Page } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
 import { Agenda } from '@/components/features/schedule/Agenda';
@@ -43,11 +44,12 @@ export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>
         </Row>
       }
     >
+      <OwnPasswordCard />
       <OpeningsCard />
       <MyCalendar day={day} today={today} sessions={onPage} onPick={pick} />
       <DayTitle day={day} today={today} badge={away && <AwayPill />} />
       <Loaded reading={agenda}>
-        {(shown) => <Agenda {...shown} today={today} onPickDay={pick} />}
+        {(shown) => <Agenda {...shown} day={day} today={today} onPickDay={pick} />}
       </Loaded>
     </Page>
   );

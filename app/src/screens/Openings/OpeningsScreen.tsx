@@ -4,8 +4,7 @@ import { Segments } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { DayList } from '@/components/features/schedule/DayList';
 import { OpeningRow } from '@/components/features/schedule/OpeningRow';
-import { SessionRow } from '@/components/features/schedule/SessionRow';
-import { WithdrawButton } from '@/components/features/schedule/WithdrawButton';
+import { RequestRow } from '@/components/features/schedule/RequestRow';
 import { useOpenings } from '@/hooks/useOpenings';
 import { useSteadyOpenings } from '@/hooks/useSteadyOpenings';
 import type { RouteProps } from '@/navigation/types';
@@ -75,13 +74,7 @@ export function OpeningsScreen({ navigation }: RouteProps<'Openings'>): ReactEle
             },
           }}
         >
-          {(session) => (
-            <SessionRow
-              showGym
-              session={session}
-              footer={<WithdrawButton compact session={session} />}
-            />
-          )}
+          {(session) => <RequestRow session={session} />}
         </DayList>
       )}
     </Page>

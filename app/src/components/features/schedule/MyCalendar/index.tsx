@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Caption, Card, IconButton, Row, Segments, Text, TextLink } from '@/components/common';
 import { deferred } from '@/components/features/frame';
 import { useDateWords } from '@/hooks/useDateWords';
+import { useCramped } from '@/hooks/useWideLayout';
 import { chooseCalendarView, useCalendarView } from '@/store/myCalendar';
 import { firstOfMonth, turnPage } from '@/utils/calendarPages';
 import { daysOf, weekOf } from '@/utils/days';
@@ -29,6 +30,7 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
   const { t } = useTranslation();
   const words = useDateWords();
   const { view } = useCalendarView();
+  const cramped = useCramped();
   const week = weekOf(day);
   const turn = (step: 1 | -1): void => onPick(turnPage(day, view, step, today));
   const swipe = useSideSwipe(turn);
@@ -44,7 +46,7 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
   );
 
   return (
-    <Card padding="xs" gap="none">
+    <Card padding={cramped ? 'xs' : 'sm'} gap="none">
       <Row gap="sm" style={styles.header}>
         <Text variant="heading" heading={2} aria-live="polite" grow>
           {view === 'week'
@@ -56,6 +58,27 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
           options={views.map((value) => ({ value, label: t(`mySessions.${value}.name`) }))}
           value={view}
           onChange={chooseCalendarView}
+        />
+      </Row>
+      <Row gap="none" justify="between">
+        <IconButton
+          plain
+          hue="grey"
+          icon="chevron-left"
+          label={t(`mySessions.${view}.previous`)}
+          onPress={() => turn(-1)}
+        />
+        {day === today ? (
+          <Caption>{view === 'week' ? words.daySpan(week) : words.week(day)}</Caption>
+        ) : (
+          <TextLink label={t('mySessions.backToToday')} onPress={() => onPick(today)} />
+        )}
+        <IconButton
+          plain
+          hue="grey"
+          icon="chevron-right"
+          label={t(`mySessions.${view}.next`)}
+          onPress={() => turn(1)}
         />
       </Row>
       <Row aria-hidden gap="none">
@@ -78,27 +101,6 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
           <MonthDays month={firstOfMonth(day)} drawDay={drawDay} />
         )}
       </View>
-      <Row gap="none" justify="between">
-        <IconButton
-          plain
-          hue="grey"
-          icon="chevron-left"
-          label={t(`mySessions.${view}.previous`)}
-          onPress={() => turn(-1)}
-        />
-        {day === today ? (
-          <Caption>{view === 'week' ? words.daySpan(week) : words.week(day)}</Caption>
-        ) : (
-          <TextLink label={t('mySessions.backToToday')} onPress={() => onPick(today)} />
-        )}
-        <IconButton
-          plain
-          hue="grey"
-          icon="chevron-right"
-          label={t(`mySessions.${view}.next`)}
-          onPress={() => turn(1)}
-        />
-      </Row>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { colors, hues, radii, sizes, spacing } from '@/theme';
 export const monthTheme = { calendarBackground: colors.surface, weekVerticalMargin: spacing.none };
 
 export const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.list, paddingVertical: spacing.sm },
+  header: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
   column: { flex: 1 },
   month: { paddingLeft: spacing.none, paddingRight: spacing.none },
   target: {

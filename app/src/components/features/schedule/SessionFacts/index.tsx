@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, type GlyphName, IconCircle, Pill, Row, Text } from '@/components/common';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useDirectory } from '@/hooks/useDirectory';
+import { useToday } from '@/hooks/useNow';
 import { useSessionWords } from '@/hooks/useSessionWords';
 import { useMe } from '@/store/signIn';
 import type { Hue } from '@/theme';
@@ -12,13 +13,22 @@ import { dayIn } from '@/utils/days';
 import { dotted } from '@/utils/dotted';
 import { StatusPill } from '../StatusPill';
 
-function Fact({ icon, hue, text }: { icon: GlyphName; hue: Hue; text: string }): ReactElement {
+interface FactProps {
+  icon: GlyphName;
+  hue: Hue;
+  text: string;
+  /** Follows the text, or moves under it in one piece. */
+  more?: string;
+}
+
+function Fact({ icon, hue, text, more }: FactProps): ReactElement {
   return (
     <Row>
       <IconCircle icon={icon} hue={hue} />
-      <Text variant="medium" grow>
-        {text}
-      </Text>
+      <Row gap="none" wrap grow>
+        <Text variant="medium">{more ? `${text} · ` : text}</Text>
+        {!!more && <Text variant="medium">{more}</Text>}
+      </Row>
     </Row>
   );
 }
@@ -29,8 +39,10 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
   const me = useMe();
   const words = useDateWords();
   const { personName } = useDirectory();
-  const { concept, hours, place, zone } = useSessionWords()(session);
+  const { concept, hours, gymName, zone } = useSessionWords()(session);
   const { coachId, date, status } = session;
+  const today = useToday(session.gymId);
+  const year = date.slice(0, 4);
   const overnight = dayIn(session.end, zone) !== date && t('session.endsNextDay');
 
   return (
@@ -48,9 +60,10 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
       <Fact
         icon="calendar"
         hue="blue"
-        text={dotted(capitalised(words.longDay(date)), hours, overnight)}
+        text={capitalised(words.longDay(date)) + (today.startsWith(year) ? '' : ` ${year}`)}
+        more={dotted(hours, overnight)}
       />
-      <Fact icon="pin" hue="orange" text={place} />
+      <Fact icon="pin" hue="orange" text={gymName} more={session.room} />
       <Fact
         icon="more-fill"
         hue={coachId ? 'purple' : 'grey'}

@@ -23,6 +23,7 @@ import { useMe } from '@/store/signIn';
 import { totalOf } from '@/utils/blocks';
 import { dotted } from '@/utils/dotted';
 import { isMineToChange } from '@/utils/sessionRules';
+import { PlanLink } from './PlanLink';
 
 interface Props {
   session: Session;
@@ -101,6 +102,7 @@ export function SessionPlan({ session, plan }: Props): ReactElement {
               )
             }
           </Loaded>
+          {plan.data && <PlanLink plan={plan.data} editable={!!pick} />}
         </>
       ) : (
         <NoPlan onAttach={pick} />

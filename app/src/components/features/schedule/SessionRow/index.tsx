@@ -79,7 +79,9 @@ export const SessionRow = memo(function SessionRow({
             >
               {concept.name}
             </Text>
-            <Caption>{dotted(coach, showGym ? place : session.room)}</Caption>
+            <Caption>
+              {dotted(coach, showGym && me.gymIds.length > 1 ? place : session.room)}
+            </Caption>
           </Stack>
           <StatusPill status={status} />
           {staffed && mine && <Pill solid hue="blue" label={t('common.you')} />}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OnlineButton } from '@/components/features/frame';
 import { useAction } from '@/hooks/useAction';
 import { useSessionWords } from '@/hooks/useSessionWords';
+import { useCramped } from '@/hooks/useWideLayout';
 import { confirm, toast } from '@/store/feedback';
 import { withdrawSwap } from '@/store/swaps';
 
@@ -16,6 +17,7 @@ export function WithdrawButton({
 }): ReactElement {
   const { t } = useTranslation();
   const { concept, when } = useSessionWords()(session);
+  const cramped = useCramped();
   const named = { concept: concept.name, when };
   const withdraw = useAction(async (id: string, idempotencyKey) => {
     await withdrawSwap(id, idempotencyKey);
@@ -35,7 +37,7 @@ export function WithdrawButton({
   return (
     <OnlineButton
       variant="secondary"
-      icon="undo"
+      icon={compact || !cramped ? 'undo' : undefined}
       compact={compact}
       label={t(compact ? 'swap.withdraw' : 'swap.withdrawRequest')}
       aria-label={compact ? t('swap.withdrawNamed', named) : undefined}
