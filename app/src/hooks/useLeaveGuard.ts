@@ -19,20 +19,20 @@ export const confirmDiscard = (): Promise<boolean> =>
  * Asks before the screen is left, or the page reloaded, with unsaved changes. Returns a function
  * for after a save: it goes back, or does what it is given, without asking.
  */
-export function useLeaveGuard(unsaved: boolean): (go?: () => void) => void {
+export function useLeaveGuard(unsaved: boolean, ask = confirmDiscard): (go?: () => void) => void {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const allowed = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (await (allowed.current || confirmDiscard())) navigation.dispatch(data.action);
+    if (await (allowed.current || ask())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {
     if (!unsaved || Platform.OS !== 'web') return;
-    const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
+    const hold = (event: BeforeUnloadEvent): void => event.preventDefault();
+    window.addEventListener('beforeunload', hold);
+    return () => window.removeEventListener('beforeunload', hold);
   }, [unsaved]);
 
   return (go = goBack) => {

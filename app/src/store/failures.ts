@@ -4,13 +4,22 @@ import { asRequestError } from '@/api/requestError';
 
 export { isRefusal } from '@/api/requestError';
 
+const waitOf = (seconds: number): string =>
+  seconds > 90
+    ? t('common.minutes', { count: Math.ceil(seconds / 60) })
+    : t('dates.seconds', { seconds });
+
 /** Any failure as a sentence in the user's language. */
 export function explain(error: unknown): string {
   const { code, details } = asRequestError(error);
   if (code === 'offline') return t('common.needsConnection');
   if (code === 'timed_out') return t('frame.timedOut');
   return t(`refusals.${code}`, {
-    replace: { ...details, name: details.name ?? t('frame.formerCoach') },
+    replace: {
+      ...details,
+      name: details.name ?? t('frame.formerCoach'),
+      wait: waitOf(Number(details.seconds)),
+    },
     // A newer server may know refusals that this app does not.
     defaultValue: t('refusals.server_error'),
   });

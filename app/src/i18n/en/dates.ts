@@ -1,5 +1,6 @@
 export const dates = {
   week: 'Week {{number}}',
+  seconds: '{{seconds}} s',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   days_one: '{{count}} day',

@@ -8,7 +8,7 @@ export const refusals = {
   not_found: 'This is no longer available',
   key_reused: 'That was already sent. Check the result before you try again',
   too_large: 'That is larger than the limit of {{megabytes}} MB',
-  too_many_requests: 'Too many attempts. Try again in {{seconds}} s',
+  too_many_requests: 'Too many attempts. Try again in {{wait}}',
   server_error: 'Something went wrong. Try again',
   unavailable: 'The server is not available right now. Try again shortly',
 

@@ -2,6 +2,7 @@ import type { dates as english } from '../en/dates';
 
 export const dates: typeof english = {
   week: 'Vecka {{number}}',
+  seconds: '{{seconds}} s',
   hours: '{{hours}} tim',
   hoursAndMinutes: '{{hours}} tim {{minutes}} min',
   days_one: '{{count}} dag',

@@ -7,7 +7,7 @@ export const refusals: typeof english = {
   not_found: 'Det här finns inte längre',
   key_reused: 'Det här har redan skickats. Kontrollera resultatet innan du försöker igen',
   too_large: 'Det är större än gränsen på {{megabytes}} MB',
-  too_many_requests: 'För många försök. Försök igen om {{seconds}} s',
+  too_many_requests: 'För många försök. Försök igen om {{wait}}',
   server_error: 'Något gick fel. Försök igen',
   unavailable: 'Servern går inte att nå just nu. Försök igen om en stund',
 
