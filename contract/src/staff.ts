@@ -50,6 +50,16 @@ export const staffCalls = {
     access: 'public',
     body: z.object({ code: secret }),
   },
+  'GET /timezones': {
+    summary: 'The time zones to choose from, which a phone cannot list by itself',
+    access: 'public',
+    answer: z.array(z.string()),
+  },
+  'GET /admin/first-steps': {
+    summary: "Whether the caller's gyms have any other member, and any session, yet",
+    access: 'admin',
+    answer: z.object({ hasCoaches: z.boolean(), hasSessions: z.boolean() }),
+  },
   'GET /admin/coaches': {
     summary: "The members of the caller's gyms, and those of the chain who have no gym",
     access: 'admin',

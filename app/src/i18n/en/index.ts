@@ -1,5 +1,6 @@
 export { account } from './account';
 export { chat } from './chat';
+export { coaches } from './coaches';
 export { common } from './common';
 export { dates } from './dates';
 export { events } from './events';
@@ -12,6 +13,7 @@ export { openings } from './openings';
 export { plans } from './plans';
 export { refusals } from './refusals';
 export { session } from './session';
+export { setup } from './setup';
 export { signIn } from './signIn';
 export { swap } from './swap';
 export { take } from './take';

@@ -9,6 +9,7 @@ export const gyms: typeof english = {
   timezone: 'Tidszon',
   timezoneChange:
     'Kommande pass och evenemang behåller sina klockslag: 18:00 är fortfarande 18:00.',
+  timezoneOverlap: 'I den tidszonen skulle en instruktör ha pass på två gym samtidigt',
   otherAdmins: 'Sköts av andra admins',
   addGym: 'Lägg till gym',
   editGym: 'Ändra gym',

@@ -2,8 +2,11 @@
 export { AccountScreen as Account } from '@/screens/Account/AccountScreen';
 export { ChangePasswordScreen as ChangePassword } from '@/screens/Account/ChangePasswordScreen';
 export { DeleteAccountScreen as DeleteAccount } from '@/screens/Account/DeleteAccountScreen';
+export { CoachesScreen as Coaches } from '@/screens/Staff/CoachesScreen';
+export { CoachScreen as Coach } from '@/screens/Staff/CoachScreen';
 export { EventFormScreen as EventForm } from '@/screens/Events/EventFormScreen';
 export { EventsScreen as Events } from '@/screens/Events/EventsScreen';
+export { GymsScreen as Gyms } from '@/screens/Staff/GymsScreen';
 export { InboxScreen as Inbox } from '@/screens/Inbox/InboxScreen';
 export { NotificationSettingsScreen as NotificationSettings } from '@/screens/Inbox/NotificationSettingsScreen';
 export { MoreScreen as More } from '@/screens/More/MoreScreen';
@@ -18,3 +21,4 @@ export { TimeAwayScreen as TimeAway } from '@/screens/TimeAway/TimeAwayScreen';
 export { ForgotPasswordScreen as ForgotPassword } from '@/screens/SignIn/ForgotPassword';
 export { SignInCodeScreen as SignInCode } from '@/screens/SignIn/SignInCodeScreen';
 export { TwoStepScreen as TwoStep } from '@/screens/Account/TwoStep';
+export { SetupScreen as Setup } from '@/screens/Setup/SetupScreen';

@@ -6,20 +6,21 @@ import {
   Card,
   DateField,
   IconButton,
-  Notice,
   Row,
   TextField,
   TimeField,
   ToggleRow,
 } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
-import { OnlineButton, Page } from '@/components/features/frame';
+import { Page } from '@/components/features/frame';
 import { Editing } from '@/components/features/frame/Editing';
+import { Submit } from '@/components/features/frame/Submit';
 import { useAction } from '@/hooks/useAction';
 import { useDirectory } from '@/hooks/useDirectory';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToday } from '@/hooks/useNow';
+import { useStartingValues } from '@/hooks/useStartingValues';
 import type { RouteProps } from '@/navigation/types';
 import { deleteEvent, events, saveEvent } from '@/store/events';
 import { confirm, toast } from '@/store/feedback';
@@ -40,6 +41,7 @@ function EventForm({ id, initial }: { id?: string; initial: EventInput }): React
     },
   });
   const { values, set, errors } = form;
+  useStartingValues(form, initial);
   const leave = useLeaveGuard(form.dirty);
   const removal = useAction(async (eventId: string) => {
     await deleteEvent(eventId);
@@ -71,16 +73,7 @@ function EventForm({ id, initial }: { id?: string; initial: EventInput }): React
           />
         )
       }
-      footer={
-        <>
-          {!!form.error && <Notice kind="error" text={form.error} />}
-          <OnlineButton
-            label={t(id ? 'common.save' : 'events.post')}
-            busy={form.busy}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<Submit form={form} label={t(id ? 'common.save' : 'events.post')} />}
     >
       <Card>
         <TextField {...form.field('title')} label={t('events.title')} limit={limits.eventTitle} />

@@ -26,4 +26,6 @@ export const memberRows: MoreRow[] = [
 
 export const adminRows: MoreRow[] = [
   // Only admins see these.
+  { screen: 'Coaches', icon: 'team', hue: 'green' },
+  { screen: 'Gyms', icon: 'gym', hue: 'teal' },
 ];

@@ -1,8 +1,8 @@
+import { suggestLook } from '@inhopp/contract/conceptLooks';
 import type { Concept } from '@inhopp/contract/directory';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { jsonb, sql } from '../../platform/database/sql';
-import { suggestLook } from './conceptLooks';
 
 /** A Concept, from `concepts`. */
 export const conceptColumns = sql`id, chain_id, name, color, icon, id as chat_channel_id`;

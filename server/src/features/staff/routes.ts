@@ -10,7 +10,7 @@ import { editCoach } from './editCoach';
 import { createGym, editGym } from './gyms';
 import { handOver, inviteCoach } from './invites';
 import { removeTwoStep, renewPassword } from './rescue';
-import { setUpChain } from './setup';
+import { firstSteps, setUpChain } from './setup';
 
 export const staff: Feature = {
   routes: [
@@ -20,6 +20,10 @@ export const staff: Feature = {
       await limitAddress(context);
       return setUpChain(context.db, context.body);
     }),
+
+    route('GET /timezones', async () => Intl.supportedValuesOf('timeZone')),
+
+    route('GET /admin/first-steps', ({ db, caller }) => firstSteps(db, caller)),
 
     route('GET /admin/coaches', ({ db, caller }) => listStaff(db, caller)),
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { password, timezone } from '../../../test/chain';
+import { makeChain, password, timezone } from '../../../test/chain';
 import { useServer } from '../../../test/server';
 import { sql } from '../../platform/database/sql';
 import { createSetupLink } from '../auth/setupCodes';
@@ -75,4 +75,15 @@ test('a used, expired or unknown code is refused', async () => {
     expect(await server.client().refusal('POST', '/setup/check', { code })).toMatchObject(refusal);
     expect((await setUp(code)).body.code).toBe(refusal.code);
   }
+});
+
+test("the first steps count only the caller's own gyms", async () => {
+  const { admin, otherGym, addMember, addSession } = await makeChain(server);
+  expect(await admin.get('/admin/first-steps')).toEqual({ hasCoaches: false, hasSessions: false });
+
+  const neighbour = await addMember('Omar Haddad', { role: 'admin', gymIds: [otherGym.id] });
+  await addSession();
+
+  expect(await admin.get('/admin/first-steps')).toEqual({ hasCoaches: true, hasSessions: true });
+  expect((await neighbour.get('/admin/first-steps')).hasSessions).toBe(false);
 });

@@ -1,5 +1,6 @@
 import type { SignedIn } from '@inhopp/contract/auth';
-import type { ParsedBodyOf } from '@inhopp/contract/calls';
+import type { AnswerOf, ParsedBodyOf } from '@inhopp/contract/calls';
+import type { Member } from '../../platform/callers';
 import type { Database } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { hashNewPassword } from '../auth/passwords';
@@ -42,4 +43,16 @@ export async function setUpChain(
     });
     return startSignIn(tx, admin.id);
   });
+}
+
+export function firstSteps(
+  db: Database,
+  { id, chainId, gymIds }: Member,
+): Promise<AnswerOf<'GET /admin/first-steps'>> {
+  return db.one(sql`
+    select
+      exists (
+        select from users where chain_id = ${chainId} and gym_ids && ${gymIds} and id <> ${id}
+      ) as has_coaches,
+      exists (select from sessions where gym_id = any(${gymIds})) as has_sessions`);
 }

@@ -1,5 +1,5 @@
-import { conceptColors } from '@inhopp/contract/choices';
-import type { Concept } from '@inhopp/contract/directory';
+import { conceptColors } from './choices';
+import type { Concept } from './directory';
 
 type Look = Pick<Concept, 'color' | 'icon'>;
 

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Field, IconCircle, Row, Tappable, type GlyphName } from '@/components/common';
+import { hues, type Hue } from '@/theme';
+import { styles } from './styles';
+
+interface Props<T> {
+  label: string;
+  options: readonly { value: T; label: string; hue: Hue; icon?: GlyphName }[];
+  value: T | undefined;
+  onChange: (value: T) => void;
+}
+
+/** A choice among round icons or, for options without an icon, plain colours. */
+export function SwatchPicker<T extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<T>): ReactElement {
+  return (
+    <Field label={label}>
+      <Row role="radiogroup" aria-label={label} gap="none" wrap>
+        {options.map(({ hue, icon, ...option }) => {
+          const chosen = option.value === value;
+          return (
+            <Tappable
+              key={option.value}
+              role="radio"
+              aria-checked={chosen}
+              aria-label={option.label}
+              onPress={() => onChange(option.value)}
+              style={[styles.ring, chosen && { borderColor: hues[hue].fill }]}
+            >
+              <IconCircle
+                hue={hue}
+                icon={icon ?? (chosen ? 'check' : undefined)}
+                ground={chosen || !icon ? 'solid' : 'tint'}
+              />
+            </Tappable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BrandBackdrop, Button, Card, Text } from '@/components/common';
+import { LanguageSwitch, Loaded } from '@/components/features/frame';
+import type { RouteProps } from '@/navigation/types';
+import { isRefusal } from '@/store/failures';
+import { useResource } from '@/store/loader';
+import { setupCode } from '@/store/setup';
+import { SetupSteps } from './SetupSteps';
+
+export function SetupScreen({ route, navigation }: RouteProps<'Setup'>): ReactElement {
+  const { t } = useTranslation();
+  const code = route.params?.code || null;
+  const reading = useResource(setupCode, code);
+
+  if (code && !isRefusal(reading.error, 'setup_code_invalid')) {
+    return (
+      <BrandBackdrop corner={<LanguageSwitch />}>
+        <Loaded reading={reading} spinner>
+          {() => <SetupSteps code={code} />}
+        </Loaded>
+      </BrandBackdrop>
+    );
+  }
+  return (
+    <BrandBackdrop
+      title={t(code ? 'setup.linkSpent' : 'setup.linkMissing')}
+      corner={<LanguageSwitch />}
+    >
+      <Text>{t('setup.alreadySetUp')}</Text>
+      <Button label={t('signIn.submit')} onPress={() => navigation.popTo('SignIn')} />
+      <Text>{t('setup.newLink')}</Text>
+      <Card tint="grey" compact>
+        <Text variant="strong" selectable>
+          npm run inhopp setup-link
+        </Text>
+      </Card>
+      <Text variant="caption" tone="muted">
+        {t('setup.installedCommand', { command: 'inhopp setup-link' })}
+      </Text>
+    </BrandBackdrop>
+  );
+}

@@ -1,0 +1,85 @@
+import { setupSchema } from '@inhopp/contract/auth';
+import { line } from '@inhopp/contract/fields';
+import { limits } from '@inhopp/contract/limits';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, Stack, Text, TextLink } from '@/components/common';
+import {
+  ConceptStarter,
+  namesOf,
+  type FirstConcepts,
+} from '@/components/features/staff/ConceptStarter';
+import { useLanguage } from '@/hooks/useDateWords';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { setUpChain } from '@/store/setup';
+import { deviceTimeZone } from '@/utils/timeZones';
+import { AdminFields, GymFields } from './SetupFields';
+
+const steps = ['gym', 'concepts', 'admin'] as const;
+
+// A gym on its own gives its name to the chain.
+const gymStepSchema = setupSchema
+  .pick({ gymName: true, timezone: true })
+  .extend({ chainName: line(0, limits.name) });
+const adminStepSchema = setupSchema.pick({ name: true, email: true, password: true });
+
+export function SetupSteps({ code }: { code: string }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [position, setPosition] = useState(0);
+  const step = steps[position] ?? 'gym';
+  const goOn = async (): Promise<void> => setPosition(position + 1);
+
+  const gym = useForm({
+    schema: gymStepSchema,
+    initial: { gymName: '', chainName: '', timezone: deviceTimeZone() },
+    onSubmit: goOn,
+    worksOffline: true,
+  });
+  const [concepts, setConcepts] = useState<FirstConcepts>({ chosen: [], typed: '' });
+  const admin = useForm({
+    schema: adminStepSchema,
+    initial: { name: '', email: '', password: '' },
+    fieldOf: { email_taken: 'email', password_too_common: 'password' },
+    onSubmit: (account) =>
+      setUpChain({
+        ...gym.values,
+        ...account,
+        chainName: gym.values.chainName.trim() || gym.values.gymName,
+        concepts: namesOf(concepts),
+        language,
+        code,
+      }),
+    worksOffline: true,
+  });
+  useLeaveGuard(!!gym.values.gymName && !admin.busy);
+
+  return (
+    <>
+      <Stack gap="xxs" aria-live="polite">
+        <Text variant="label" tone="blue">
+          {t('setup.step', { number: position + 1, total: steps.length })}
+        </Text>
+        <Text variant="title" heading={2}>
+          {t(`setup.${step}.title`)}
+        </Text>
+        <Text tone="muted">{t(`setup.${step}.text`)}</Text>
+      </Stack>
+      {step === 'gym' && <GymFields form={gym} />}
+      {step === 'concepts' && <ConceptStarter value={concepts} onChange={setConcepts} />}
+      {step === 'admin' && <AdminFields form={admin} />}
+      {!!admin.error && <Notice kind="error" text={admin.error} />}
+      <Button
+        label={t(step === 'admin' ? 'setup.finish' : 'common.continue')}
+        busy={admin.busy}
+        onPress={{ gym: gym.submit, concepts: goOn, admin: admin.submit }[step]}
+      />
+      {position > 0 && (
+        <Stack align="center">
+          <TextLink label={t('common.back')} onPress={() => setPosition(position - 1)} />
+        </Stack>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import type { User } from '@inhopp/contract/directory';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Blank, listContent, SearchField, SectionTitle } from '@/components/common';
+import { Loaded, OnlineButton, Page } from '@/components/features/frame';
+import { CoachCard } from '@/components/features/staff/CoachCard';
+import { useNewPassword } from '@/components/features/staff/useNewPassword';
+import { useAction } from '@/hooks/useAction';
+import { useDirectory, type Names } from '@/hooks/useDirectory';
+import type { RouteProps } from '@/navigation/types';
+import { coaches, coachStatuses, statusOf } from '@/store/coaches';
+import { useResource } from '@/store/loader';
+import { sortedByName } from '@/utils/lists';
+
+interface Heading {
+  id: ReturnType<typeof statusOf>;
+  count: number;
+}
+
+function isFound(coach: User, query: string, names: Names): boolean {
+  const memberships = [...coach.gymIds.map(names.gym), ...coach.conceptIds.map(names.concept)];
+  const text = [coach.name, coach.email, ...memberships.map(({ name }) => name)]
+    .join(' ')
+    .toLowerCase();
+  return query
+    .toLowerCase()
+    .split(' ')
+    .every((word) => text.includes(word));
+}
+
+const underHeadings = (found: User[]): (Heading | User)[] =>
+  coachStatuses.flatMap((status) => {
+    const group = sortedByName(found.filter((coach) => statusOf(coach) === status));
+    return group.length > 0 ? [{ id: status, count: group.length }, ...group] : [];
+  });
+
+export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactElement {
+  const { t } = useTranslation();
+  const names = useDirectory();
+  const reading = useResource(coaches);
+  const pull = useAction(reading.refresh, { worksOffline: true });
+  const newPassword = useNewPassword();
+  const [query, setQuery] = useState('');
+
+  return (
+    <Page
+      scroll={false}
+      belowHeader={
+        <SearchField label={t('coaches.search')} value={query} onChangeText={setQuery} />
+      }
+      footer={
+        <OnlineButton
+          icon="user-add"
+          label={t('coaches.invite')}
+          onPress={() => navigation.navigate('Coach')}
+        />
+      }
+    >
+      <Loaded reading={reading}>
+        {(all) => (
+          <FlatList
+            data={underHeadings(all.filter((coach) => isFound(coach, query, names)))}
+            contentContainerStyle={listContent}
+            keyboardShouldPersistTaps="handled"
+            refreshing={pull.busy}
+            onRefresh={pull.run}
+            ListEmptyComponent={
+              <Blank
+                icon="search"
+                hue="grey"
+                title={t('common.noMatches')}
+                text={t('common.noMatchesHint')}
+              />
+            }
+            renderItem={({ item }) =>
+              'count' in item ? (
+                <SectionTitle title={t(`coaches.groups.${item.id}`)} detail={String(item.count)} />
+              ) : (
+                <CoachCard
+                  coach={item}
+                  onPress={() => navigation.navigate('Coach', { id: item.id })}
+                  onResend={() => newPassword.ask(item)}
+                />
+              )
+            }
+          />
+        )}
+      </Loaded>
+      {newPassword.sheet}
+    </Page>
+  );
+}

@@ -1,0 +1,85 @@
+import type { User } from '@inhopp/contract/directory';
+import { inviteSchema } from '@inhopp/contract/staff';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/features/frame';
+import { Submit } from '@/components/features/frame/Submit';
+import { AccessFields, type Access } from '@/components/features/staff/AccessFields';
+import { AccountActions } from '@/components/features/staff/AccountActions';
+import { CoachProfile } from '@/components/features/staff/CoachProfile';
+import { useAction } from '@/hooks/useAction';
+import { useDirectory } from '@/hooks/useDirectory';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useStartingValues } from '@/hooks/useStartingValues';
+import { countFutureSessions, editCoach } from '@/store/coaches';
+import { confirm, toast } from '@/store/feedback';
+import { useMe } from '@/store/signIn';
+import { changedFields } from '@/utils/changedFields';
+
+const accessSchema = inviteSchema.pick({ gymIds: true, conceptIds: true, role: true });
+
+export function EditCoach({ coach }: { coach: User }): ReactElement {
+  const { t } = useTranslation();
+  const { gym } = useDirectory();
+  const { id, name, gymIds, conceptIds, role } = coach;
+  const isMe = useMe().id === id;
+  const stored: Access = { gymIds, conceptIds, role };
+  const form = useForm({
+    schema: accessSchema,
+    initial: stored,
+    async onSubmit(access): Promise<void> {
+      await editCoach(id, changedFields(before, access));
+      toast.success(t('common.saved'));
+      leave();
+    },
+  });
+  const before = useStartingValues(form, stored);
+  const leave = useLeaveGuard(form.dirty);
+
+  async function confirmGymsLeft(): Promise<boolean> {
+    const kept = form.values.gymIds;
+    const left = gymIds.filter((gymId) => !kept.includes(gymId));
+    // With no gym kept, the form refuses by itself.
+    if (left.length === 0 || kept.length === 0) return true;
+    return confirm({
+      title: t('coaches.leaveGyms', {
+        name,
+        gyms: left.map((gymId) => gym(gymId).name).join(', '),
+      }),
+      text: t('coaches.sessionsFreed', { count: await countFutureSessions(id, left) }),
+      confirmLabel: t('common.remove'),
+      danger: true,
+    });
+  }
+
+  async function confirmSteppingDown(): Promise<boolean> {
+    if (!isMe || form.values.role === 'admin') return true;
+    return confirm({
+      title: t('coaches.stepDown.title'),
+      text: t('coaches.stepDown.text'),
+      confirmLabel: t('coaches.stepDown.confirm'),
+      danger: true,
+    });
+  }
+
+  const save = useAction(async () => {
+    if ((await confirmGymsLeft()) && (await confirmSteppingDown())) await form.submit();
+  });
+
+  return (
+    <Page
+      footer={
+        <Submit
+          form={{ error: form.error, busy: save.busy, submit: save.run }}
+          label={t('common.save')}
+          disabled={!form.dirty}
+        />
+      }
+    >
+      <CoachProfile coach={coach} />
+      <AccessFields form={form} />
+      {!isMe && <AccountActions coach={coach} />}
+    </Page>
+  );
+}

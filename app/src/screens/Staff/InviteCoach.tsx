@@ -1,0 +1,92 @@
+import { languages } from '@inhopp/contract/choices';
+import { limits } from '@inhopp/contract/limits';
+import { inviteSchema, type Handover, type Invite } from '@inhopp/contract/staff';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView, TextInput } from 'react-native';
+import { Card, ChipRow, TextField } from '@/components/common';
+import { Page } from '@/components/features/frame';
+import { Submit } from '@/components/features/frame/Submit';
+import { AccessFields } from '@/components/features/staff/AccessFields';
+import { HandoverSheet } from '@/components/features/staff/HandoverSheet';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { inviteCoach } from '@/store/coaches';
+import { useMe } from '@/store/signIn';
+
+export function InviteCoach(): ReactElement {
+  const { t } = useTranslation();
+  const { gymIds, language } = useMe();
+  const page = useRef<ScrollView>(null);
+  const emailField = useRef<TextInput>(null);
+  const [handover, setHandover] = useState<Handover>();
+  const initial: Invite = {
+    name: '',
+    email: '',
+    language,
+    role: 'coach',
+    gymIds: gymIds.length === 1 ? gymIds : [],
+    conceptIds: [],
+  };
+  const form = useForm({
+    schema: inviteSchema,
+    initial,
+    fieldOf: { email_taken: 'email' },
+    onSubmit: async (invite, key) => setHandover(await inviteCoach(invite, key)),
+  });
+  const leave = useLeaveGuard(form.dirty);
+
+  function submit(): Promise<boolean> {
+    // The fields that can be refused are at the top.
+    page.current?.scrollTo({ y: 0 });
+    return form.submit();
+  }
+
+  function inviteAnother(): void {
+    form.reset({ ...initial, gymIds: form.values.gymIds, language: form.values.language });
+    setHandover(undefined);
+  }
+
+  return (
+    <Page
+      scrollRef={page}
+      title={t('coaches.invite')}
+      footer={<Submit form={{ ...form, submit }} label={t('coaches.sendInvite')} />}
+    >
+      <Card>
+        <TextField
+          {...form.field('name')}
+          label={t('gyms.name')}
+          limit={limits.name}
+          autoCapitalize="words"
+          autoComplete="off"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => emailField.current?.focus()}
+        />
+        <TextField
+          {...form.field('email')}
+          ref={emailField}
+          label={t('signIn.email')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        <ChipRow
+          showLabel
+          wrap
+          label={t('coaches.language')}
+          options={languages.map((value) => ({ value, label: t(`coaches.languages.${value}`) }))}
+          value={form.values.language}
+          onChange={(chosen) => form.set({ language: chosen })}
+        />
+      </Card>
+      <AccessFields form={form} />
+      {handover && (
+        <HandoverSheet handover={handover} onClose={leave} onInviteAnother={inviteAnother} />
+      )}
+    </Page>
+  );
+}

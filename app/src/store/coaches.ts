@@ -1,0 +1,49 @@
+import type { User } from '@inhopp/contract/directory';
+import type { CoachEdit, Handover, Invite } from '@inhopp/contract/staff';
+import { coachesApi } from '@/api/services/coaches';
+import { onServerEvent } from '@/services/socket';
+import { withItem, withoutId } from '@/utils/lists';
+import { putPerson } from './directory';
+import { defineResource } from './loader';
+import { putMe } from './signIn';
+
+export const coaches = defineResource({ name: 'coaches', load: coachesApi.list });
+
+export const coachStatuses = ['invited', 'active', 'deactivated'] as const;
+
+export function statusOf({ active, hasSignedIn }: User): (typeof coachStatuses)[number] {
+  if (!active) return 'deactivated';
+  return hasSignedIn ? 'active' : 'invited';
+}
+
+function putCoach(coach: User): void {
+  coaches.patch((held) => withItem(held, coach));
+  putPerson(coach);
+  putMe(coach);
+}
+
+function noted(handover: Handover): Handover {
+  putCoach(handover.user);
+  return handover;
+}
+
+export const inviteCoach = (invite: Invite, idempotencyKey: string): Promise<Handover> =>
+  coachesApi.invite(invite, idempotencyKey).then(noted);
+
+export const renewPassword = (id: string): Promise<Handover> =>
+  coachesApi.renewPassword(id).then(noted);
+
+export const removeTwoStep = (id: string): Promise<void> =>
+  coachesApi.removeTwoStep(id).then(putCoach);
+
+export async function editCoach(id: string, edit: CoachEdit): Promise<void> {
+  putCoach(await coachesApi.edit(id, edit));
+  // Someone who has left all my gyms is no longer mine to list.
+  if (edit.gymIds) coaches.invalidate();
+}
+
+export const countFutureSessions = async (id: string, gymIds: string[]): Promise<number> =>
+  (await coachesApi.workload(id, gymIds)).futureSessions;
+
+onServerEvent('person_changed', () => coaches.invalidate());
+onServerEvent('person_removed', ({ id }) => coaches.patch((held) => withoutId(held, id)));
