@@ -9,6 +9,7 @@ import { DayTitle } from '@/components/features/schedule/DayTitle';
 import { Greeting } from '@/components/features/schedule/Greeting';
 import { MyCalendar } from '@/components/features/schedule/MyCalendar';
 import { OpeningsCard } from '@/components/features/schedule/OpeningsCard';
+import { GettingStartedCard } from '@/components/features/staff/GettingStartedCard';
 import { useMyCalendar } from '@/hooks/useMyCalendar';
 import { useToday } from '@/hooks/useNow';
 import type { RouteProps } from '@/navigation/types';
@@ -45,6 +46,7 @@ export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>
       }
     >
       <OwnPasswordCard />
+      <GettingStartedCard />
       <OpeningsCard />
       <MyCalendar day={day} today={today} sessions={onPage} onPick={pick} />
       <DayTitle day={day} today={today} badge={away && <AwayPill />} />
