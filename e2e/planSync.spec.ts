@@ -1,0 +1,96 @@
+import { hoursFromNow } from '../server/test/plans';
+import { expect, type Member, test } from './support';
+import { inAirplaneMode, installed } from './support/offline';
+import {
+  addPlan,
+  button,
+  deletePlan,
+  field,
+  planCard,
+  plansOf,
+  renamePlan,
+  savePlan,
+} from './support/plans';
+
+const titlesOf = async (coach: Member) => (await plansOf(coach)).map(({ title }) => title).sort();
+
+test('plans are created, edited and deleted offline, and sync after a restart', async ({
+  gym,
+  openAs,
+}) => {
+  const coach = await gym.addCoach();
+  for (const title of ['Old ride', 'Worn out']) await addPlan(coach, { title });
+  const page = await openAs(coach, 'plans', installed);
+  await expect(planCard(page, 'Old ride')).toBeVisible();
+
+  await inAirplaneMode(page, async () => {
+    await button(page, 'New plan').click();
+    await field(page, 'Title').fill('Basement ride');
+    await field(page, 'Title of block 1').fill('Warm-up');
+    await savePlan(page);
+    await renamePlan(page, 'Old ride', 'New ride');
+    await deletePlan(page, 'Worn out');
+
+    await page.reload();
+    await expect(planCard(page, 'Basement ride')).toContainText('Waiting to sync');
+    await expect(planCard(page, 'New ride')).toContainText('Waiting to sync');
+    await expect(page.getByText('Deleted · waiting to sync')).toBeVisible();
+    expect(await titlesOf(coach)).toEqual(['Old ride', 'Worn out']);
+  });
+
+  await expect(page.getByText('waiting to sync')).toHaveCount(0);
+  expect(await titlesOf(coach)).toEqual(['Basement ride', 'New ride']);
+});
+
+for (const [clock, hours, loser] of [
+  ['ahead', 24, 'On the tablet'],
+  ['behind', -24, 'On the phone'],
+] as const) {
+  test(`two devices lose no text when the offline one's clock is a day ${clock}`, async ({
+    gym,
+    openAs,
+  }) => {
+    const coach = await gym.addCoach();
+    const { title } = await addPlan(coach);
+    const [phone, tablet] = [await openAs(coach, 'plans', installed), await openAs(coach, 'plans')];
+    await expect(planCard(phone, title)).toBeVisible();
+    await phone.clock.setSystemTime(hoursFromNow(hours));
+
+    await inAirplaneMode(phone, async () => {
+      await renamePlan(phone, title, 'On the phone');
+      await renamePlan(tablet, title, 'On the tablet');
+    });
+
+    for (const device of [phone, tablet]) {
+      await expect(planCard(device, loser)).toContainText('Other version');
+      await expect(planCard(device, 'On the')).toHaveCount(2);
+    }
+    expect(await titlesOf(coach)).toEqual(['On the phone', 'On the tablet']);
+  });
+}
+
+test('an edit of a plan deleted elsewhere blocks no other, and can be saved as new', async ({
+  gym,
+  openAs,
+}) => {
+  const coach = await gym.addCoach();
+  const doomed = await addPlan(coach, { title: 'Doomed' });
+  await addPlan(coach, { title: 'Other' });
+  const page = await openAs(coach, 'plans', installed);
+  await expect(planCard(page, 'Doomed')).toBeVisible();
+
+  await inAirplaneMode(page, async () => {
+    await renamePlan(page, 'Doomed', 'Worth keeping');
+    await renamePlan(page, 'Other', 'Behind it');
+    await coach.api(`DELETE /plans/${doomed.id}`);
+  });
+
+  await expect(planCard(page, 'Worth keeping')).toContainText('Deleted on another device');
+  await expect.poll(() => titlesOf(coach)).toEqual(['Behind it']);
+  await page.reload();
+  await planCard(page, 'Worth keeping').click();
+  await savePlan(page, 'Save as new plan');
+
+  await expect(planCard(page, 'Worth keeping')).not.toContainText('Deleted');
+  await expect.poll(() => titlesOf(coach)).toEqual(['Behind it', 'Worth keeping']);
+});
