@@ -46,6 +46,8 @@ export const iconList = {
   eye: 'eye-line',
   'eye-off': 'eye-off-line',
   menu: 'more-2-fill',
+  'zoom-in': 'zoom-in-line',
+  'zoom-out': 'zoom-out-line',
   drag: 'draggable',
   radio: 'checkbox-blank-circle-line',
   checkbox: 'checkbox-blank-line',

@@ -9,6 +9,8 @@ export { EventsScreen as Events } from '@/screens/Events/EventsScreen';
 export { GymsScreen as Gyms } from '@/screens/Staff/GymsScreen';
 export { InboxScreen as Inbox } from '@/screens/Inbox/InboxScreen';
 export { NotificationSettingsScreen as NotificationSettings } from '@/screens/Inbox/NotificationSettingsScreen';
+export { ChannelScreen as Channel } from '@/screens/Chat/ChannelScreen';
+export { ChatScreen as Chat } from '@/screens/Chat/ChatScreen';
 export { MoreScreen as More } from '@/screens/More/MoreScreen';
 export { BankPlanScreen as BankPlan } from '@/screens/Plans/BankPlanScreen';
 export { BankScreen as Bank } from '@/screens/Plans/BankScreen';

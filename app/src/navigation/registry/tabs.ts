@@ -1,4 +1,5 @@
 import type { GlyphName } from '@/components/common';
+import { useUnreadTotal } from '@/store/chat/channels';
 import type { Hue } from '@/theme';
 import type { TabName } from '../types';
 
@@ -14,5 +15,6 @@ export interface Tab {
 export const tabs: Partial<Record<TabName, Tab>> = {
   MySessions: { icon: 'sessions', hue: 'blue' },
   Bank: { icon: 'bank', hue: 'orange' },
+  Chat: { icon: 'chat', hue: 'green', useBadge: useUnreadTotal },
   More: { icon: 'more', hue: 'purple' },
 };

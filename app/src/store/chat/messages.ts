@@ -28,7 +28,8 @@ export const transcripts = defineResource<Transcript, string>({
   storedPart: ({ messages, seq }) => ({ messages: messages.slice(-limits.messagePage), seq }),
 });
 
-const catchUp = (channelId: string): void => transcripts.invalidate((id) => id === channelId);
+export const catchUp = (channelId: string): void =>
+  transcripts.invalidate((id) => id === channelId);
 
 function catchUpIfBehind(channelId: string, seq: number): void {
   const held = transcripts.peek(channelId);

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, shadows, spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  toEnd: {
+    position: 'absolute',
+    bottom: spacing.list,
+    alignSelf: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+    ...shadows.raised,
+  },
+});

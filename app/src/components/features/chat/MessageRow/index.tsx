@@ -1,0 +1,88 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Caption, Row, Text } from '@/components/common';
+import { useDateWords } from '@/hooks/useDateWords';
+import { useDirectory } from '@/hooks/useDirectory';
+import { useToday } from '@/hooks/useNow';
+import { continuesRun, isPosted, type ChatLine } from '@/store/chat/rules';
+import { capitalised } from '@/utils/dateWords';
+import { dayIn } from '@/utils/days';
+import { Bubble } from '../Bubble';
+import { OutgoingBubble } from '../Bubble/OutgoingBubble';
+import { SwapMessage } from '../SwapMessage';
+import { styles } from './styles';
+
+export interface Opened {
+  id: string;
+  view: 'image' | 'options';
+}
+
+interface Props {
+  line: ChatLine;
+  previous: ChatLine | undefined;
+  isFirstUnread: boolean;
+  onOpen: (opened: Opened) => void;
+}
+
+function DayHeading({ day }: { day: string }): ReactElement {
+  const words = useDateWords();
+  const today = useToday();
+  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  const date = isThisYear ? capitalised(words.longDay(day)) : words.fullDate(day);
+
+  return (
+    <Caption heading={2} align="center" style={styles.apart}>
+      {words.nearDay(day, today) ?? date}
+    </Caption>
+  );
+}
+
+function UnreadLine(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Row gap="sm" style={styles.apart}>
+      <View style={styles.rule} />
+      <Text variant="badge" tone="blue" heading={2}>
+        {t('chat.newMessages')}
+      </Text>
+      <View style={styles.rule} />
+    </Row>
+  );
+}
+
+export const MessageRow = memo(function MessageRow({
+  line,
+  previous,
+  isFirstUnread,
+  onOpen,
+}: Props): ReactElement {
+  const { homeZone } = useDirectory();
+  const day = dayIn(line.createdAt, homeZone);
+  const startsDay = !previous || dayIn(previous.createdAt, homeZone) !== day;
+  const isCard = isPosted(line) && !!line.swap;
+  const startsRun = startsDay || isFirstUnread || isCard || !continuesRun(line, previous);
+  const onOptions = (): void => onOpen({ id: line.id, view: 'options' });
+
+  function content(): ReactElement {
+    if (!isPosted(line)) return <OutgoingBubble message={line} />;
+    if (line.swap) return <SwapMessage message={line} swap={line.swap} onOptions={onOptions} />;
+    return (
+      <Bubble
+        message={line}
+        startsRun={startsRun}
+        onOptions={onOptions}
+        onOpenImage={() => onOpen({ id: line.id, view: 'image' })}
+      />
+    );
+  }
+
+  return (
+    <View>
+      {startsDay && <DayHeading day={day} />}
+      {isFirstUnread && <UnreadLine />}
+      <View style={startsRun ? styles.apart : styles.close}>{content()}</View>
+    </View>
+  );
+});

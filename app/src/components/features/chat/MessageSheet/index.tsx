@@ -1,0 +1,73 @@
+import type { Message } from '@inhopp/contract/chat';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet, ListRow, Sheet, Stack } from '@/components/common';
+import { useAction } from '@/hooks/useAction';
+import { useCopy } from '@/hooks/useCopy';
+import { useDateWords } from '@/hooks/useDateWords';
+import { useDirectory } from '@/hooks/useDirectory';
+import { useNow } from '@/hooks/useNow';
+import { useOnline } from '@/hooks/useOnline';
+import { deleteMessage } from '@/store/chat/messages';
+import { mayDelete } from '@/store/chat/rules';
+import { useMe } from '@/store/signIn';
+
+interface Props {
+  message: Message;
+  onClose: () => void;
+}
+
+export function MessageSheet({ message, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const online = useOnline();
+  const { personName, homeZone } = useDirectory();
+  const sentAt = useDateWords().moment(message.createdAt, homeZone, useNow());
+  const [confirming, setConfirming] = useState(false);
+
+  const copy = useCopy();
+  const erase = useAction(() => deleteMessage(message.id).then(onClose), { inline: true });
+
+  function copyAndClose(): void {
+    copy(message.text);
+    onClose();
+  }
+
+  if (confirming) {
+    return (
+      <ConfirmSheet
+        danger
+        icon="delete"
+        title={t('chat.delete.title')}
+        text={t('chat.delete.text')}
+        confirmLabel={t('common.delete')}
+        busy={erase.busy}
+        error={erase.error}
+        onConfirm={erase.run}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <Sheet title={personName(message.senderId)} subtitle={sentAt} onClose={onClose}>
+      <Stack gap="none">
+        {!!message.text && (
+          <ListRow icon="copy" title={t('chat.copy')} chevron={false} onPress={copyAndClose} />
+        )}
+        {mayDelete(me, message) && (
+          <ListRow
+            icon="delete"
+            hue="red"
+            tone="red"
+            title={t('chat.delete.action')}
+            detail={online ? undefined : t('common.needsConnection')}
+            chevron={false}
+            disabled={!online}
+            onPress={() => setConfirming(true)}
+          />
+        )}
+      </Stack>
+    </Sheet>
+  );
+}

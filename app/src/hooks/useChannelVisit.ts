@@ -1,0 +1,48 @@
+import type { Reading } from '@inhopp/contract/chat';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { isInBackground, onForeground, onLeavingForeground } from '@/services/foreground';
+import { onServerEvent, sendFrame } from '@/services/socket';
+import { markRead } from '@/store/chat/channels';
+
+function onAppStateChange(listener: () => void): () => void {
+  const stops = [onForeground(listener), onLeavingForeground(listener)];
+  return () => stops.forEach((stop) => stop());
+}
+
+function nowAndOnReconnect(send: () => void): () => void {
+  send();
+  return onServerEvent('ready', send);
+}
+
+/**
+ * While the channel is in front of the user, marks it read up to `seenPosition`. Returns what was
+ * unread when they came to it, or last came back.
+ */
+export function useChannelVisit(channelId: string, seenPosition?: number): Reading | undefined {
+  const hidden = useSyncExternalStore(onAppStateChange, isInBackground);
+  const looking = useIsFocused() && !hidden;
+  const [missed, setMissed] = useState<Reading>();
+
+  // Frames are answered in order, so this answer tells how things stood before the read below.
+  useEffect(() => {
+    if (!looking) return undefined;
+    const stops = [
+      nowAndOnReconnect(() => sendFrame({ type: 'join', channelId })),
+      onServerEvent('unread', (reading) => {
+        if (reading.channelId !== channelId) return;
+        if (reading.unread > 0) setMissed(reading);
+        stop();
+      }),
+    ];
+    const stop = (): void => stops.forEach((each) => each());
+    return stop;
+  }, [channelId, looking]);
+
+  useEffect(() => {
+    if (!looking || !seenPosition) return undefined;
+    return nowAndOnReconnect(() => markRead(channelId, seenPosition));
+  }, [channelId, looking, seenPosition]);
+
+  return missed;
+}

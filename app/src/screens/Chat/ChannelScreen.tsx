@@ -1,0 +1,35 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Composer } from '@/components/features/chat/Composer';
+import { Conversation } from '@/components/features/chat/Conversation';
+import { Members } from '@/components/features/chat/Members';
+import type { ScrollerHandle } from '@/components/features/chat/Scroller/types';
+import { Loaded, Page } from '@/components/features/frame';
+import type { RouteProps } from '@/navigation/types';
+import { useChannel } from '@/store/chat/channels';
+import { transcripts } from '@/store/chat/messages';
+import { useResource } from '@/store/loader';
+
+export function ChannelScreen({ route }: RouteProps<'Channel'>): ReactElement {
+  const { id } = route.params;
+  const { t } = useTranslation();
+  const channel = useChannel(id);
+  const reading = useResource(transcripts, id);
+  const scroller = useRef<ScrollerHandle>(null);
+
+  return (
+    <Page
+      key={id}
+      scroll={false}
+      title={channel?.name ?? t('titles.Channel')}
+      actions={<Members channelId={id} />}
+      footer={
+        !reading.error?.gone && <Composer channelId={id} onSent={() => scroller.current?.toEnd()} />
+      }
+    >
+      <Loaded spinner reading={reading}>
+        {({ messages }) => <Conversation channelId={id} messages={messages} scroller={scroller} />}
+      </Loaded>
+    </Page>
+  );
+}
