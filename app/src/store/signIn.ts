@@ -79,7 +79,9 @@ const profile = defineResource({ name: 'me', load: signInApi.me, stored: false }
 /** Watched while `identifying`: it lets the user in once the server answers. */
 export const identification = defineResource({
   name: 'identification',
-  load: async () => enter(await signInApi.me()),
+  async load(): Promise<void> {
+    if (useSignIn.getState().identifying) await enter(await signInApi.me());
+  },
   stored: false,
 });
 

@@ -7,6 +7,6 @@ export const fields = {
   tooBig: 'Must be at most {{limit}}',
   tooFew: 'At least {{limit}} is needed',
   tooMany: 'At most {{limit}} are allowed',
-  email: 'Enter a valid email address',
+  email: 'Enter an email address, like name@gym.se',
   invalid: 'This is not valid',
 };

@@ -9,6 +9,6 @@ export const fields: typeof english = {
   tooBig: 'Får vara högst {{limit}}',
   tooFew: 'Minst {{limit}} behövs',
   tooMany: 'Högst {{limit}} är tillåtna',
-  email: 'Ange en giltig e-postadress',
+  email: 'Ange en e-postadress, som namn@gym.se',
   invalid: 'Det här är inte giltigt',
 };
