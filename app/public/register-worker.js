@@ -1,22 +1,23 @@
 // The app opens from the worker's cache while a new release is fetched behind it. That release
 // takes over at once if the user has not touched the page, and otherwise at the next opening,
 // so a reload never costs anyone what they were typing.
-async function keepUpToDate(workers) {
-  let untouched = true;
-  for (const type of ['pointerdown', 'keydown', 'input']) {
-    window.addEventListener(type, () => (untouched = false), { capture: true, once: true });
-  }
-  if (workers.controller) {
-    workers.addEventListener('controllerchange', () => untouched && window.location.reload());
-  }
+let untouched = true;
+for (const type of ['pointerdown', 'keydown', 'input']) {
+  window.addEventListener(type, () => (untouched = false), { capture: true, once: true });
+}
 
-  await workers.register('/app/service-worker.js');
-  const registration = await workers.ready;
-  const takeOver = () => untouched && registration.waiting?.postMessage({ type: 'SKIP_WAITING' });
-  const watchDownload = () => registration.installing?.addEventListener('statechange', takeOver);
+async function keepUpToDate(workers) {
+  const registration = await workers.register('/app/service-worker.js');
+  // Where workers are blocked, this never resolves.
+  await workers.ready;
+
+  function showNewRelease({ target: worker }) {
+    if (worker.state === 'installed' && untouched) window.location.reload();
+  }
+  const watchDownload = () =>
+    registration.installing?.addEventListener('statechange', showNewRelease);
   registration.addEventListener('updatefound', watchDownload);
   watchDownload();
-  takeOver();
 
   // On a home screen the app may stay open for weeks.
   document.addEventListener('visibilitychange', () => {

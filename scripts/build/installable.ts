@@ -1,6 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { generateSW } from 'workbox-build';
+import { injectManifest } from 'workbox-build';
+import { packageRoot } from '../../server/src/platform/paths';
 
 // Added here and not in the page's template, since Expo's development server has no worker.
 const HEAD_TAGS = `
@@ -10,25 +11,17 @@ const HEAD_TAGS = `
   </head>`;
 
 /** Lets the exported web app be put on a home screen, and open without a connection. */
-export async function makeInstallable(folder: string, quick: boolean): Promise<void> {
+export async function makeInstallable(folder: string): Promise<void> {
   const page = join(folder, 'index.html');
   await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', HEAD_TAGS));
 
-  const { warnings } = await generateSW({
+  const { warnings } = await injectManifest({
+    swSrc: join(packageRoot, 'app/public/service-worker.js'),
     swDest: join(folder, 'service-worker.js'),
     globDirectory: folder,
     globPatterns: ['**/*'],
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 20_000_000,
-    // Files named by their content come from the browser's cache, and so are fetched once.
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}/,
-    navigateFallback: 'index.html',
-    navigateFallbackDenylist: [/^[^?]*\.\w+$/],
-    clientsClaim: true,
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-    mode: quick ? 'development' : 'production',
-    disableDevLogs: true,
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }

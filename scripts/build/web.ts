@@ -20,6 +20,6 @@ export async function exportWebApp(folder: string, quick: boolean): Promise<void
   });
   if (!ok) throw new Error(output);
   await rm(join(folder, 'metadata.json'), { force: true });
-  await makeInstallable(folder, quick);
+  await makeInstallable(folder);
   await precompress(folder, quick);
 }

@@ -1,7 +1,10 @@
-import { resolve } from 'node:path';
+import { rm } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import lockfile from 'proper-lockfile';
 import { hasChain } from '../features/auth/setupCodes';
 import type { Database } from '../platform/database/database';
 import { startEmbeddedDatabase } from '../platform/database/embedded';
+import { copyDataFolder } from '../platform/database/embedded/snapshot';
 import { readBackup, writeBackup } from '../platform/database/transfer/backupFile';
 import { dumpDatabase } from '../platform/database/transfer/dump';
 import type { Entry } from '../platform/database/transfer/entries';
@@ -11,8 +14,8 @@ import type { Settings } from '../settings';
 import { withDatabase } from './withDatabase';
 
 /** A nightly job with the wrong settings must fail, and not save an empty database for years. */
-async function contentOf(db: Database, settings: Settings): Promise<AsyncGenerator<Entry>> {
-  if (await hasChain(db)) return dumpDatabase(db.pool);
+async function requireGym(db: Database, settings: Settings): Promise<void> {
+  if (await hasChain(db)) return;
   const place = settings.DATABASE_URL ? 'the database in DATABASE_URL' : settings.DATA_DIR;
   throw new StartupError(`There is no gym in ${place}. Run this with the server's settings.`);
 }
@@ -40,13 +43,41 @@ async function fillEmptyDatabase(
   }
 }
 
+/** A backup taken just before an upgrade must not itself upgrade the database. */
+const AS_IT_IS = { upToMigration: 1 };
+
+/** Reads from a copy, so that a running server waits only while the files are copied. */
+async function backUpEmbedded(settings: Settings, path: string): Promise<void> {
+  const copy = join(settings.DATA_DIR, 'backup-in-progress');
+  let unlock: (() => Promise<void>) | undefined;
+  async function makeCopy(db: Database): Promise<void> {
+    await requireGym(db, settings);
+    unlock = await lockfile.lock(copy, { realpath: false }).catch(() => {
+      throw new StartupError('Another backup is under way.');
+    });
+    await copyDataFolder(db.pool, settings.DATA_DIR, copy);
+  }
+  try {
+    await withDatabase(settings, makeCopy, AS_IT_IS);
+    await backUpInPlace({ ...settings, DATA_DIR: copy }, path);
+  } finally {
+    if (unlock) await rm(copy, { recursive: true, force: true });
+    await unlock?.();
+  }
+}
+
+async function backUpInPlace(settings: Settings, path: string): Promise<void> {
+  async function save(db: Database): Promise<void> {
+    await requireGym(db, settings);
+    await writeBackup(path, dumpDatabase(db.pool));
+  }
+  await withDatabase(settings, save, AS_IT_IS);
+}
+
 export async function backUp(settings: Settings, file?: string): Promise<void> {
   const moment = new Date().toISOString().replace(/:|\.\d+/g, '');
   const path = resolve(file ?? `inhopp-${moment}.backup`);
-  const save = async (db: Database): Promise<void> =>
-    writeBackup(path, await contentOf(db, settings));
-  // A backup taken just before an upgrade must not itself upgrade the database.
-  await withDatabase(settings, save, { upToMigration: 1 });
+  await (settings.DATABASE_URL ? backUpInPlace : backUpEmbedded)(settings, path);
   console.log(`Saved ${path}`);
 }
 
@@ -60,11 +91,11 @@ export async function moveToPostgres(settings: Settings): Promise<void> {
     throw new StartupError('Set DATABASE_URL to the empty PostgreSQL database to move to.');
   }
   const source = { ...settings, DATABASE_URL: undefined };
+  async function move(db: Database): Promise<number> {
+    await requireGym(db, source);
+    return fillEmptyDatabase(settings, dumpDatabase(db.pool));
+  }
   // Not borrowed from a running server, whose later writes would be left behind.
-  const rows = await withDatabase(
-    source,
-    async (db) => fillEmptyDatabase(settings, await contentOf(db, source)),
-    { openEmbedded: startEmbeddedDatabase },
-  );
+  const rows = await withDatabase(source, move, { openEmbedded: startEmbeddedDatabase });
   console.log(`Copied ${rows} rows from ${settings.DATA_DIR}. Start Inhopp with DATABASE_URL set.`);
 }

@@ -60,6 +60,7 @@ export async function loadDatabase(
     await runAll([
       'begin',
       PORTABLE_TEXT,
+      'set constraints all immediate',
       `truncate ${tables.map(({ name }) => name).join()}`,
       ...foreignKeys.map(({ drop }) => drop),
       ...triggers('disable'),
