@@ -90,7 +90,7 @@ describe('registration', () => {
 
     await reconnect();
     await reconnect();
-    system.newToken.emit('renewed');
+    system.newToken.emit({ data: 'renewed' });
     await settle();
 
     expect(registered()).toEqual(['device-token', 'device-token', 'renewed']);
