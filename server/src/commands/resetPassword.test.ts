@@ -14,12 +14,14 @@ async function resetPassword(...args: string[]) {
 
 test('lets a locked-out admin back in while the server runs, and ends their sign-ins', async () => {
   const { admin } = await makeChain(server);
+  const socket = await admin.socket();
   await inTurn(5, () => logIn(admin.email, 'not-the-password'));
 
   const { password } = await resetPassword(admin.email.toUpperCase());
 
   expect(await logIn(admin.email, password)).toMatchObject({ user: { passwordIsTemporary: true } });
   expect(await admin.refusal('GET', '/me')).toMatchObject({ status: 401 });
+  expect(await socket.closed).toBeOneOf([4401, 1012]);
 });
 
 test('turns two-step verification off only when asked to', async () => {

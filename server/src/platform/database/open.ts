@@ -45,6 +45,14 @@ async function connectToPostgres(connectionString: string, log: Logger): Promise
   return { pool, bus, stop: () => bus.stop().then(() => pool.end()) };
 }
 
+function withLocalBus(embedded: Omit<Connection, 'bus'>): Connection {
+  const bus = new Bus();
+  // The connection is replaced after a command has borrowed it, and what the command did went
+  // unheard here. It may have ended sign-ins, so every socket must prove itself again.
+  embedded.pool.on('remove', () => bus.emit('interrupted'));
+  return { ...embedded, bus };
+}
+
 async function migrate(pool: pg.Pool, log: Logger, upTo: number): Promise<void> {
   const dbClient = await pool.connect();
   try {
@@ -74,7 +82,7 @@ export async function openDatabase(
 ): Promise<OpenDatabase> {
   const { pool, bus, stop }: Connection = settings.DATABASE_URL
     ? await connectToPostgres(settings.DATABASE_URL, log)
-    : { ...(await openEmbedded(settings.DATA_DIR)), bus: new Bus() };
+    : withLocalBus(await openEmbedded(settings.DATA_DIR));
   const queue = new JobQueue(pool, log);
   try {
     await migrate(pool, log, upToMigration);
