@@ -151,3 +151,9 @@ test('wrong two-step codes use up the five tries', async () => {
 
   expect(await redeem({ twoStepCode: recoveryCodes[0] })).toMatchObject(refused);
 });
+
+test('an email gets thirty reset calls an hour', async () => {
+  const body = { email: `${randomUUID()}@example.com`, code: 'WRONGWRONG', newPassword };
+
+  expect(statuses(await inTurn(31, () => reset(body))).slice(-2)).toEqual([401, 429]);
+});

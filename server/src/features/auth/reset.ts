@@ -19,6 +19,8 @@ type ResetAnswer = AnswerOf<'POST /auth/reset'>;
 
 const triesPerCode = 5;
 const limitResetCodes = rateLimit('reset-code', 3, 60 * 60);
+// More than the codes allow, but too few to tell from timing whether an email has an account.
+const limitResets = rateLimit('reset', 30, 60 * 60);
 
 export async function mailResetCode(services: Services, email: string): Promise<void> {
   requireMail(services);
@@ -67,6 +69,7 @@ async function redeem(
 }
 
 export async function resetPassword(db: Database, reset: PasswordReset): Promise<ResetAnswer> {
+  await limitResets(db, reset.email);
   const passwordHash = await hashNewPassword(reset.newPassword);
   const outcome = await db.transaction((tx) => redeem(tx, reset, passwordHash));
   if (outcome instanceof Problem) throw outcome;
