@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { gradients } from '@/theme';
 import { Card } from '../Card';
@@ -26,6 +27,8 @@ interface Props {
 export function BrandBackdrop({ title, corner, children }: Props): ReactElement {
   const { t } = useTranslation();
   const wide = useWideLayout();
+  // The brand gives way to the keyboard, which would otherwise cover the card's button.
+  const typing = useKeyboardOpen();
   const insets = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() };
 
   return (
@@ -39,13 +42,13 @@ export function BrandBackdrop({ title, corner, children }: Props): ReactElement 
           contentContainerStyle={[insets, wide && styles.centred]}
         >
           <Stack gap="md" style={styles.column}>
-            <Row align="start" justify="between">
+            <Row align="start" justify="between" style={typing && styles.away}>
               <View style={styles.tile}>
                 <Mark size="lg" />
               </View>
               {corner}
             </Row>
-            <View style={styles.name}>
+            <View style={[styles.name, typing && styles.away]}>
               <Text variant="brand" tone="inverse" heading={1}>
                 {t('common.appName')}
               </Text>

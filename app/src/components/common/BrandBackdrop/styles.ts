@@ -25,5 +25,6 @@ export const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
+  away: { display: 'none' },
   name: { paddingBottom: spacing.md },
 });

@@ -7,5 +7,6 @@ export const styles = StyleSheet.create({
   bold: { fontFamily: fonts.bold },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
-  grow: { flex: 1 },
+  // Without the minimum width, a browser lets a long word push its row off the screen.
+  grow: { flex: 1, minWidth: 0 },
 });

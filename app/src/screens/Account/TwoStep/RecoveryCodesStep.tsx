@@ -8,6 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { shareTextFile } from '@/services/shareFile';
+import { confirm } from '@/store/feedback';
 import { styles } from './styles';
 
 interface Props {
@@ -23,7 +24,14 @@ export function RecoveryCodesStep({ codes, onDone }: Props): ReactElement {
     worksOffline: true,
   });
 
-  useLeaveGuard(true);
+  useLeaveGuard(true, () =>
+    confirm({
+      title: t('twoStep.codes.leaveQuestion'),
+      text: t('twoStep.codes.shownOnce'),
+      confirmLabel: t('twoStep.codes.saved'),
+      cancelLabel: t('twoStep.codes.notYet'),
+    }),
+  );
 
   return (
     <Page footer={<Button label={t('twoStep.codes.saved')} onPress={onDone} />}>
