@@ -1,8 +1,10 @@
-import { TOTP } from 'otpauth';
 import { afterAll } from 'vitest';
-import { startMailSink, type CaughtMail } from '../../dev/mailSink';
+import { startMailSink } from '../../dev/mailSink';
+import { authenticatorCode, codeIn } from '../../dev/signInCodes';
 import { password as usualPassword, type TestMember } from './chain';
 import { useServer, type TestServer } from './server';
+
+export { authenticatorCode, codeIn };
 
 /** A server whose mail goes to a real SMTP server. */
 export async function useServerWithMail() {
@@ -10,12 +12,6 @@ export async function useServerWithMail() {
   afterAll(() => inbox.stop());
   return { inbox, server: useServer(() => ({ SMTP_URL: inbox.url })) };
 }
-
-export const codeIn = (mail: CaughtMail) => /^(?:Code|Kod): (\S+)$/m.exec(mail.text)![1];
-
-/** By default the next step's code, which is valid already and which set-up has not used. */
-export const authenticatorCode = (secret: string, stepsAhead = 1) =>
-  new TOTP({ secret }).generate({ timestamp: Date.now() + stepsAhead * 30_000 });
 
 export async function turnOnTwoStep(member: TestMember) {
   const { secret } = await member.post('/me/2fa', { password: usualPassword });
