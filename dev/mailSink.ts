@@ -24,7 +24,7 @@ export interface MailSink {
 
 const WAIT_MS = 30_000;
 
-/** A real SMTP server that keeps what it is sent and delivers nothing. */
+/** A real SMTP server that keeps what it is sent and delivers nothing. It refuses `.invalid`. */
 export async function startMailSink(port = 0): Promise<MailSink> {
   const messages: CaughtMail[] = [];
   const returned = new WeakSet<CaughtMail>();
@@ -34,6 +34,8 @@ export async function startMailSink(port = 0): Promise<MailSink> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.endsWith('.invalid') ? new Error('No such mailbox') : undefined),
     onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address.toLowerCase());
       simpleParser(stream).then(({ from, subject = '', text = '', html }) => {

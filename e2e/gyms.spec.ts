@@ -1,0 +1,50 @@
+import { expect, expectAccessible, test } from './support';
+
+test('an admin adds a gym and moves it to another time zone', async ({ gym, openAs }) => {
+  const page = await openAs(gym.admin, 'gyms');
+  const name = page.getByRole('textbox', { name: 'Name' });
+
+  await page.getByRole('button', { name: 'Add gym' }).click();
+  await name.fill(gym.name.toUpperCase());
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await expect(name).toHaveAccessibleDescription(`There is already one called ${gym.name}`);
+  await name.fill('Kamppi');
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Kamppi Stockholm' }).click();
+  await page.getByRole('button', { name: 'Time zone' }).click();
+  await page.getByLabel('Search').fill('helsinki');
+  await page.getByRole('radio', { name: 'Helsinki' }).click();
+  await expect(page.getByText('18:00 stays 18:00')).toBeVisible();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: 'Kamppi Helsinki' })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a concept gets a look that suits its name, and can be given another', async ({
+  gym,
+  openAs,
+}) => {
+  const page = await openAs(gym.admin, 'gyms');
+  const name = page.getByRole('textbox', { name: 'Name' });
+
+  await page.getByRole('button', { name: 'Add concept' }).click();
+  await name.fill('Zumba');
+  await expect(page.getByRole('radio', { name: 'Music' })).toBeChecked();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Zumba', exact: true }).click();
+  await name.fill('Salsa');
+  await page.getByRole('radio', { name: 'Orange' }).click();
+  await page.getByRole('radio', { name: 'Fire' }).click();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: 'Salsa' })).toBeVisible();
+  expect((await gym.admin.api('GET /directory')).concepts).toContainEqual(
+    expect.objectContaining({ name: 'Salsa', color: 'orange', icon: 'fire' }),
+  );
+});
