@@ -52,7 +52,7 @@ test('when the mail fails, the admin is told, and can copy the password', async 
   await press(page, 'Send invite');
   await expect(page.getByRole('dialog', { name: 'The email was not sent' })).toBeVisible();
   await expectAccessible(page);
-  await press(page, 'Copy password');
+  await press(page, 'Copy: Password');
   await expect(page.getByText('Copied')).toBeVisible();
 
   const password = await page.evaluate(() => navigator.clipboard.readText());
@@ -143,4 +143,40 @@ test('an admin of one gym removes a shared coach from it, but cannot touch their
 
   await expect(page.getByRole('button', { name: '@example.com' })).toHaveCount(2);
   expect((await hugo.api('GET /me')).gymIds).toEqual([solna.id]);
+});
+
+test('an admin lets a coach who lost their phone and password back in', async ({
+  gym,
+  openAs,
+  server,
+}) => {
+  const hugo = await gym.addCoach({ name: 'Hugo Ek' });
+  await server.sql(`update users set totp_secret = 'GEZDGNBV' where id = $1`, [hugo.id]);
+  const page = await openAs(gym.admin, `coach/${hugo.id}`);
+
+  await press(page, 'New temporary password');
+  await confirm(page, 'Replace password');
+  await confirm(page, 'Done');
+  await press(page, 'Turn off two-step verification');
+  await confirm(page, 'Turn off');
+
+  await expect(page.getByText('Two-step verification is off for Hugo Ek')).toBeVisible();
+  expect(await gym.admin.api('GET /admin/coaches')).toContainEqual(
+    expect.objectContaining({ id: hugo.id, twoStep: false, passwordIsTemporary: true }),
+  );
+});
+
+test('a form opened from an old cache shows what a colleague has changed since', async ({
+  gym,
+  openAs,
+}) => {
+  const hugo = await gym.addCoach({ name: 'Hugo Ek' });
+  const page = await openAs(gym.admin, `coach/${hugo.id}`);
+  await expect(page.getByRole('checkbox', { name: 'Spinning' })).toBeChecked();
+
+  await gym.admin.api(`PATCH /admin/coaches/${hugo.id}`, { conceptIds: [gym.concepts.Yoga.id] });
+  await page.reload();
+
+  await expect(page.getByRole('checkbox', { name: 'Yoga' })).toBeChecked();
+  await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
 });

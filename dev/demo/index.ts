@@ -21,7 +21,9 @@ function welcome(url: string): string {
   ].join('\n');
 }
 
-const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+const stopped = new Promise((resolve) => {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+});
 const DATA_DIR = await mkdtemp(join(tmpdir(), 'inhopp-demo-'));
 const mail = await startMailSink();
 let server: RunningServer | undefined;

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Plan } from '@inhopp/contract/plans';
 import type { Session } from '@inhopp/contract/sessions';
-import type { DemoChain } from './chain';
+import { sql } from '../../server/src/platform/database/sql';
+import type { DemoChain, DemoServer } from './chain';
 import { plans, type DemoPlan } from './content/plans';
 
 const minuteMs = 60_000;
@@ -34,9 +35,14 @@ async function attach(chain: DemoChain, plan: Plan): Promise<void> {
   }
 }
 
-export async function seedPlans(chain: DemoChain): Promise<void> {
+export async function seedPlans({ db }: DemoServer, chain: DemoChain): Promise<void> {
   for (const wanted of plans) {
     const plan = await save(chain, wanted);
     if (plan.shared) await attach(chain, plan);
   }
+  // No call attaches a plan in the past, so those sessions get the plan of their series.
+  await db.run(sql`
+    update sessions s set plan_id = series.plan_id, plan_content_id = series.plan_content_id
+    from (select distinct series_id, plan_id, plan_content_id from sessions) series
+    where s.series_id = series.series_id and s.plan_id is null and series.plan_id is not null`);
 }

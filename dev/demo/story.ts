@@ -30,6 +30,7 @@ export async function playLastDays(
     const span = sql`make_interval(mins => ${minutes})`;
     return db.run(sql`
       with messages as (update messages set created_at = created_at - ${span}),
+        swaps as (update swaps set created_at = created_at - ${span}),
         notifications as (update notifications set created_at = created_at - ${span})
       update session_history set at = at - ${span}`);
   };
@@ -92,4 +93,7 @@ export async function playLastDays(
     'I have lost my voice. Can anyone step in?',
   );
   await minutesPass(8);
+
+  // A session's history starts from when it was added, so that moves back too.
+  await db.run(sql`update sessions set created_at = (select min(at) from session_history)`);
 }

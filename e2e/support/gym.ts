@@ -4,6 +4,7 @@ import type { Directory, User } from '@inhopp/contract/directory';
 import type { NewSession } from '@inhopp/contract/planning';
 import type { Session } from '@inhopp/contract/sessions';
 import { callerFor } from '../../dev/caller';
+import { passwordIn } from '../../dev/mailedPassword';
 import { setupForm } from '../../server/test/setupForm';
 import { nextWeek } from './days';
 import type { TestServer } from './server';
@@ -26,11 +27,6 @@ interface CoachDetails {
 type SessionDetails = Partial<NewSession> & { concept?: string; coach?: Member };
 
 export type TestGym = Awaited<ReturnType<typeof createGym>>;
-
-/** The temporary password in an invitation. */
-export function passwordIn(mail: { text: string }) {
-  return /(?:password|lösenord): *(\S+)/i.exec(mail.text)![1];
-}
 
 /** A chain of its own with one gym, three concepts and an admin, made through the public calls. */
 export async function createGym(server: TestServer) {

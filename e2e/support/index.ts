@@ -4,8 +4,9 @@ import { collectErrors } from './pageChecks';
 import { startTestServer, type TestServer } from './server';
 
 export { expect };
+export { passwordIn } from '../../dev/mailedPassword';
 export { inDays, nextWeek } from './days';
-export { passwordIn, type Member, type TestGym } from './gym';
+export type { Member, TestGym } from './gym';
 export { expectAccessible, photograph } from './pageChecks';
 
 type Device = BrowserContextOptions & { width?: number; timezone?: string };

@@ -7,12 +7,14 @@ import {
 } from '../../dev/demo/content/people';
 import { seedDemo } from '../../dev/demo/seed';
 import { startMailSink } from '../../dev/mailSink';
-import { inDays } from './chain';
 import { useServer } from './server';
 
 const mail = await startMailSink();
 const server = useServer(() => ({ SMTP_URL: mail.url }));
-beforeAll(() => seedDemo({ url: server.url, db: server.db, mail }));
+let demo: Awaited<ReturnType<typeof seedDemo>>;
+beforeAll(async () => {
+  demo = await seedDemo({ url: server.url, db: server.db, mail });
+});
 afterAll(() => mail.stop());
 
 async function signIn(name: FirstName) {
@@ -41,7 +43,7 @@ test('every gym has a full week with a gap, and the first has sessions in every 
   const { gymIds } = await maja.get('/me');
 
   const weeks = await Promise.all(
-    gymIds.map((id) => maja.get(`/sessions?gymId=${id}&from=${inDays(0)}&to=${inDays(6)}`)),
+    gymIds.map((id) => maja.get(`/sessions?gymId=${id}&from=${demo.day(0)}&to=${demo.day(6)}`)),
   );
 
   expect(await maja.get('/admin/coaches')).toHaveLength(25);

@@ -13,6 +13,7 @@ export { CountBadge } from './CountBadge';
 export { DateField } from './DateField';
 export { Divider } from './Divider';
 export { Fab } from './Fab';
+export { Fact } from './Fact';
 export { Failure } from './Failure';
 export { Field } from './Field';
 export { FieldButton } from './FieldButton';

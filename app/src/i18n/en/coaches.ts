@@ -32,9 +32,7 @@ export const coaches = {
     },
   },
   shownOnce: 'It is shown only now, and works for {{days}} days.',
-  copyPassword: 'Copy password',
   copyMessage: 'Copy a message to send',
-  copyFailed: 'Could not copy. Select the password and copy it yourself',
   signInMessage:
     'Sign in to Inhopp at {{address}}\nEmail: {{email}}\nTemporary password: {{password}}',
   resend: {

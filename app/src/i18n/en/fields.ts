@@ -8,5 +8,6 @@ export const fields = {
   tooFew: 'At least {{limit}} is needed',
   tooMany: 'At most {{limit}} are allowed',
   email: 'Enter an email address, like name@gym.se',
+  checkMarked: 'Check the marked fields',
   invalid: 'This is not valid',
 };

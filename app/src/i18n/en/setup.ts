@@ -13,7 +13,6 @@ export const setup = {
   usualConcepts: 'Spinning, Yoga, Strength, HIIT, Dance, Core, Boxing, Circuit, Running',
   ownConcept: 'Add your own',
   yourName: 'Your name',
-  passwordHint: 'At least {{length}} characters',
   finish: 'Create gym',
   linkSpent: 'This link has been used or has expired',
   linkMissing: 'Set-up needs its own link',

@@ -34,9 +34,7 @@ export const coaches: typeof english = {
     },
   },
   shownOnce: 'Det visas bara nu och gäller i {{days}} dagar.',
-  copyPassword: 'Kopiera lösenordet',
   copyMessage: 'Kopiera ett färdigt meddelande',
-  copyFailed: 'Det gick inte att kopiera. Markera lösenordet och kopiera det själv',
   signInMessage:
     'Logga in i Inhopp på {{address}}\nE-post: {{email}}\nTillfälligt lösenord: {{password}}',
   resend: {

@@ -10,5 +10,6 @@ export const fields: typeof english = {
   tooFew: 'Minst {{limit}} behövs',
   tooMany: 'Högst {{limit}} är tillåtna',
   email: 'Ange en e-postadress, som namn@gym.se',
+  checkMarked: 'Kontrollera de markerade fälten',
   invalid: 'Det här är inte giltigt',
 };

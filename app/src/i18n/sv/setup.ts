@@ -15,7 +15,6 @@ export const setup: typeof english = {
   usualConcepts: 'Spinning, Yoga, Styrka, HIIT, Dans, Core, Box, Cirkelträning, Löpning',
   ownConcept: 'Lägg till ett eget',
   yourName: 'Ditt namn',
-  passwordHint: 'Minst {{length}} tecken',
   finish: 'Skapa gymmet',
   linkSpent: 'Länken är redan använd eller har gått ut',
   linkMissing: 'Du behöver en startlänk',

@@ -1,8 +1,9 @@
-import { limits } from '@inhopp/contract/limits';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { TextField } from '@/components/common';
+import { EmailField } from '@/components/features/account/EmailField';
+import { NewPasswordField } from '@/components/features/account/NewPasswordField';
 import { TimeZoneField } from '@/components/features/staff/TimeZoneField';
 import type { Form } from '@/hooks/useForm';
 
@@ -58,26 +59,17 @@ export function AdminFields({ form }: Props<'name' | 'email' | 'password'>): Rea
         submitBehavior="submit"
         onSubmitEditing={() => emailField.current?.focus()}
       />
-      <TextField
+      <EmailField
         {...form.field('email')}
         ref={emailField}
-        label={t('signIn.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordField.current?.focus()}
       />
-      <TextField
+      <NewPasswordField
         {...form.field('password')}
         ref={passwordField}
-        password
         label={t('signIn.password')}
-        hint={t('setup.passwordHint', { length: limits.passwordMin })}
-        autoComplete="new-password"
-        returnKeyType="go"
         onSubmitEditing={form.submit}
       />
     </>

@@ -71,7 +71,7 @@ export function EditCoach({ coach }: { coach: User }): ReactElement {
     <Page
       footer={
         <Submit
-          form={{ error: form.error, busy: save.busy, submit: save.run }}
+          form={{ ...form, busy: save.busy, submit: save.run }}
           label={t('common.save')}
           disabled={!form.dirty}
         />

@@ -3,8 +3,9 @@ import { limits } from '@inhopp/contract/limits';
 import { inviteSchema, type Handover, type Invite } from '@inhopp/contract/staff';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView, TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { Card, ChipRow, TextField } from '@/components/common';
+import { EmailField } from '@/components/features/account/EmailField';
 import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
 import { AccessFields } from '@/components/features/staff/AccessFields';
@@ -17,7 +18,6 @@ import { useMe } from '@/store/signIn';
 export function InviteCoach(): ReactElement {
   const { t } = useTranslation();
   const { gymIds, language } = useMe();
-  const page = useRef<ScrollView>(null);
   const emailField = useRef<TextInput>(null);
   const [handover, setHandover] = useState<Handover>();
   const initial: Invite = {
@@ -36,12 +36,6 @@ export function InviteCoach(): ReactElement {
   });
   const leave = useLeaveGuard(form.dirty);
 
-  function submit(): Promise<boolean> {
-    // The fields that can be refused are at the top.
-    page.current?.scrollTo({ y: 0 });
-    return form.submit();
-  }
-
   function inviteAnother(): void {
     form.reset({ ...initial, gymIds: form.values.gymIds, language: form.values.language });
     setHandover(undefined);
@@ -49,9 +43,8 @@ export function InviteCoach(): ReactElement {
 
   return (
     <Page
-      scrollRef={page}
       title={t('coaches.invite')}
-      footer={<Submit form={{ ...form, submit }} label={t('coaches.sendInvite')} />}
+      footer={<Submit form={form} label={t('coaches.sendInvite')} />}
     >
       <Card>
         <TextField
@@ -64,14 +57,10 @@ export function InviteCoach(): ReactElement {
           submitBehavior="submit"
           onSubmitEditing={() => emailField.current?.focus()}
         />
-        <TextField
+        <EmailField
           {...form.field('email')}
           ref={emailField}
-          label={t('signIn.email')}
-          inputMode="email"
-          autoCapitalize="none"
           autoComplete="off"
-          autoCorrect={false}
           returnKeyType="done"
         />
         <ChipRow

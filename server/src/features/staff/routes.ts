@@ -1,3 +1,4 @@
+import { requireGym } from '../../platform/callers';
 import type { Feature } from '../../platform/feature';
 import { route, writeRoute } from '../../platform/http/route';
 import { limitAddress } from '../auth/addressLimit';
@@ -47,8 +48,8 @@ export const staff: Feature = {
 
     route('POST /admin/coaches/:id/workload', async ({ db, caller, params, body }) => {
       const coach = await findCoach(db, caller, params.id);
-      const ownGyms = body.gymIds.filter((gymId) => caller.gymIds.includes(gymId));
-      return { futureSessions: await countFutureSessions(db, coach.id, ownGyms) };
+      for (const gymId of body.gymIds) requireGym(caller, gymId);
+      return { futureSessions: await countFutureSessions(db, coach.id, body.gymIds) };
     }),
 
     route('POST /admin/coaches/:id/temporary-password', (context) =>

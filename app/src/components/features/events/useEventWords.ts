@@ -9,29 +9,25 @@ import { daysOfEvent } from '@/utils/eventDays';
 interface EventWords {
   /** Under a heading that gives the day: "18:00–20:00", or "16–17 January". */
   briefly: string;
+  /** The day, or for several days, both ends with their times. */
   when: string;
-  where: string;
+  hours?: string;
 }
 
 export function useEventWords(event: GymEvent): EventWords {
   const words = useDateWords();
-  const { name, timezone } = useDirectory().gym(event.gymId);
+  const { timezone } = useDirectory().gym(event.gymId);
   const thisYear = useToday(event.gymId).slice(0, 4);
   const days = daysOfEvent(event, timezone);
-  const where = [name, event.place].filter(Boolean).join(' · ');
   const dated = (day: string, write: (day: string) => string): string =>
     day.startsWith(thisYear) ? write(day) : words.fullDate(day);
 
   if (days.from === days.to) {
-    const times = words.timeSpan(event, timezone);
-    return {
-      briefly: times,
-      when: `${capitalised(dated(days.from, words.longDay))} · ${times}`,
-      where,
-    };
+    const hours = words.timeSpan(event, timezone);
+    return { briefly: hours, when: capitalised(dated(days.from, words.longDay)), hours };
   }
   const moments = [event.start, event.end].map(
     (at) => `${dated(dayIn(at, timezone), words.shortDay)} ${words.time(at, timezone)}`,
   );
-  return { briefly: words.daySpan(days), when: capitalised(moments.join(' – ')), where };
+  return { briefly: words.daySpan(days), when: capitalised(moments.join(' – ')) };
 }

@@ -1,26 +1,18 @@
 import type { GymEvent } from '@inhopp/contract/events';
 import type { ReactElement } from 'react';
-import { IconCircle, Row, Stack, Text } from '@/components/common';
+import { Fact, Stack, Text } from '@/components/common';
+import { useDirectory } from '@/hooks/useDirectory';
 import { useEventWords } from '../useEventWords';
 
 /** When, where and what: all of an event but its title. */
 export function EventFacts({ event }: { event: GymEvent }): ReactElement {
-  const { when, where } = useEventWords(event);
+  const { when, hours } = useEventWords(event);
+  const gym = useDirectory().gym(event.gymId);
 
   return (
     <Stack gap="sm">
-      <Row>
-        <IconCircle icon="calendar" hue="pink" size="sm" />
-        <Text variant="medium" grow>
-          {when}
-        </Text>
-      </Row>
-      <Row>
-        <IconCircle icon="pin" hue="orange" size="sm" />
-        <Text variant="medium" grow>
-          {where}
-        </Text>
-      </Row>
+      <Fact icon="calendar" hue="pink" size="sm" text={when} more={hours} />
+      <Fact icon="pin" hue="orange" size="sm" text={gym.name} more={event.place} />
       {!!event.description && (
         <Text tone="muted" selectable>
           {event.description}

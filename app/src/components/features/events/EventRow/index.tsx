@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Icon, IconCircle, Row, Sheet, Stack, Text } from '@/components/common';
 import { useIsAdmin } from '@/store/signIn';
 import { hues } from '@/theme';
+import { dotted } from '@/utils/dotted';
 import { EventFacts } from '../EventFacts';
 import { useEventWords } from '../useEventWords';
 
@@ -20,7 +21,7 @@ export function EventRow({ event, compact }: Props): ReactElement {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const [open, setOpen] = useState(false);
-  const summary = [useEventWords(event).briefly, event.place].filter(Boolean).join(' · ');
+  const summary = dotted(useEventWords(event).briefly, event.place);
 
   function edit(): void {
     setOpen(false);

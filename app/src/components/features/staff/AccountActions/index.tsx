@@ -15,7 +15,11 @@ export function AccountActions({ coach }: { coach: User }): ReactElement {
   const { id, name, active } = coach;
   const online = useOnline();
   const disabled = useOtherGyms(coach.gymIds).length > 0 || !online;
-  const row = { disabled, chevron: false };
+  const row = {
+    disabled,
+    chevron: false,
+    detail: online ? undefined : t('common.needsConnection'),
+  };
   const newPassword = useNewPassword();
 
   const twoStepOff = useAction(async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Caption, Card, Icon, Pill, Row, Stack, Text, TextLink } from '@/components/common';
 import { useDirectory } from '@/hooks/useDirectory';
 import { useOnline } from '@/hooks/useOnline';
+import { useCramped } from '@/hooks/useWideLayout';
 import { statusOf } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
 
@@ -16,6 +17,7 @@ interface Props {
 export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const cramped = useCramped();
   const isMe = useMe().id === coach.id;
   const concepts = useDirectory().concepts.filter(({ id }) => coach.conceptIds.includes(id));
   const resend = statusOf(coach) === 'invited' && (
@@ -28,7 +30,7 @@ export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
   );
 
   return (
-    <Card compact onPress={onPress} action={resend}>
+    <Card compact onPress={onPress} action={!cramped && resend} footer={cramped && resend}>
       <Row>
         <Avatar id={coach.id} name={coach.name} size="md" />
         <Stack gap="xxs" grow>
@@ -46,7 +48,7 @@ export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
             </Row>
           )}
         </Stack>
-        {!resend && <Icon name="chevron-right" tone="muted" />}
+        {(!resend || cramped) && <Icon name="chevron-right" tone="muted" />}
       </Row>
     </Card>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Field, IconCircle, Row, Tappable, type GlyphName } from '@/components/common';
+import { View } from 'react-native';
+import { Field, Icon, IconCircle, Row, Tappable, type GlyphName } from '@/components/common';
 import { hues, type Hue } from '@/theme';
 import { styles } from './styles';
 
@@ -31,11 +32,13 @@ export function SwatchPicker<T extends string>({
               onPress={() => onChange(option.value)}
               style={[styles.ring, chosen && { borderColor: hues[hue].fill }]}
             >
-              <IconCircle
-                hue={hue}
-                icon={icon ?? (chosen ? 'check' : undefined)}
-                ground={chosen || !icon ? 'solid' : 'tint'}
-              />
+              {icon ? (
+                <IconCircle hue={hue} icon={icon} ground={chosen ? 'solid' : 'tint'} />
+              ) : (
+                <View style={[styles.dot, { backgroundColor: hues[hue].bright }]}>
+                  {chosen && <Icon name="check" />}
+                </View>
+              )}
             </Tappable>
           );
         })}
