@@ -2,11 +2,12 @@ import { passwordChangeSchema } from '@inhopp/contract/account';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { Card, Notice } from '@/components/common';
+import { Card } from '@/components/common';
 import { CurrentPasswordField } from '@/components/features/account/CurrentPasswordField';
 import { Explainer } from '@/components/features/account/Explainer';
 import { NewPasswordField } from '@/components/features/account/NewPasswordField';
-import { OnlineButton, Page } from '@/components/features/frame';
+import { Page } from '@/components/features/frame';
+import { Submit } from '@/components/features/frame/Submit';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { changePassword } from '@/store/account';
@@ -34,14 +35,7 @@ export function ChangePasswordScreen(): ReactElement {
   const leave = useLeaveGuard(form.dirty);
 
   return (
-    <Page
-      footer={
-        <>
-          {!!form.error && <Notice kind="error" text={form.error} />}
-          <OnlineButton label={t('account.password.save')} busy={form.busy} onPress={form.submit} />
-        </>
-      }
-    >
+    <Page footer={<Submit form={form} label={t('account.password.save')} />}>
       <Card gap="md" animated>
         <Explainer
           icon="key"

@@ -1,10 +1,11 @@
 import type { TwoStepSetup } from '@inhopp/contract/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Notice } from '@/components/common';
+import { Card } from '@/components/common';
 import { CurrentPasswordField } from '@/components/features/account/CurrentPasswordField';
 import { Explainer } from '@/components/features/account/Explainer';
-import { OnlineButton, Page } from '@/components/features/frame';
+import { Page } from '@/components/features/frame';
+import { Submit } from '@/components/features/frame/Submit';
 import { usePasswordProof } from '@/hooks/usePasswordProof';
 import { startTwoStep } from '@/store/account';
 
@@ -17,14 +18,7 @@ export function WhileOff({
   const form = usePasswordProof(async (password) => onStarted(await startTwoStep(password)));
 
   return (
-    <Page
-      footer={
-        <>
-          {!!form.error && <Notice kind="error" text={form.error} />}
-          <OnlineButton label={t('common.continue')} busy={form.busy} onPress={form.submit} />
-        </>
-      }
-    >
+    <Page footer={<Submit form={form} label={t('common.continue')} />}>
       <Card gap="md" animated>
         <Explainer
           icon="shield"
