@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ListCard, listContent, Notice, SectionTitle, Stack, ToggleRow } from '@/components/common';
-import { Loaded, OnlineButton, Page } from '@/components/features/frame';
+import { Loaded, Page } from '@/components/features/frame';
+import { Submit } from '@/components/features/frame/Submit';
 import { AwayDays } from '@/components/features/schedule/AwayDays';
 import { AwayPeriod } from '@/components/features/schedule/AwayPeriod';
 import { AwaySession } from '@/components/features/schedule/AwaySession';
@@ -58,16 +59,12 @@ export function TimeAwayScreen(): ReactElement {
     <Page
       scroll={false}
       footer={
-        <>
-          {!!form.error && <Notice kind="error" text={form.error} />}
-          <OnlineButton
-            label={t('timeAway.save', { count: toSwap.length })}
-            // Nobody is asked about sessions that have not been shown.
-            disabled={preview && !preview.data}
-            busy={form.busy}
-            onPress={form.submit}
-          />
-        </>
+        <Submit
+          form={form}
+          label={t('timeAway.save', { count: toSwap.length })}
+          // Nobody is asked about sessions that have not been shown.
+          disabled={preview && !preview.data}
+        />
       }
     >
       <FlatList

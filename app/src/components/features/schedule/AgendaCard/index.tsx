@@ -22,7 +22,7 @@ export function AgendaCard({ session }: { session: Session }): ReactElement {
       <Row>
         <IconCircle icon={concept.icon} hue={cancelled ? 'grey' : concept.color} />
         <Stack gap="none" grow>
-          <Row gap="sm" justify="between">
+          <Row gap="xs" justify="between" wrap>
             <Text variant="heading" tone={cancelled ? 'muted' : 'default'}>
               {concept.name}
             </Text>

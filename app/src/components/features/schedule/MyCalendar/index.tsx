@@ -9,7 +9,6 @@ import { useCramped } from '@/hooks/useWideLayout';
 import { chooseCalendarView, useCalendarView } from '@/store/myCalendar';
 import { firstOfMonth, turnPage } from '@/utils/calendarPages';
 import { daysOf, weekOf } from '@/utils/days';
-import { dotted } from '@/utils/dotted';
 import { RoundDay } from './RoundDay';
 import { styles } from './styles';
 import { useSideSwipe } from './useSideSwipe';
@@ -17,6 +16,7 @@ import { useSideSwipe } from './useSideSwipe';
 const MonthDays = deferred(async () => (await import('./MonthDays')).MonthDays);
 
 const views = ['week', 'month'] as const;
+const noBreakSpace = '\u00A0';
 
 interface Props {
   day: string;
@@ -32,6 +32,7 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
   const { view } = useCalendarView();
   const cramped = useCramped();
   const week = weekOf(day);
+  const weekName = words.week(day).toLowerCase().replace(' ', noBreakSpace);
   const turn = (step: 1 | -1): void => onPick(turnPage(day, view, step, today));
   const swipe = useSideSwipe(turn);
 
@@ -50,7 +51,7 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
       <Row gap="sm" style={styles.header}>
         <Text variant="heading" heading={2} aria-live="polite" grow>
           {view === 'week'
-            ? dotted(words.month(day), words.week(day).toLowerCase())
+            ? [words.month(day), weekName].join(cramped ? '\n' : ' · ')
             : `${words.month(day)} ${day.slice(0, 4)}`}
         </Text>
         <Segments

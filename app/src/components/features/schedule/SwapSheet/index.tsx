@@ -3,8 +3,9 @@ import type { Session } from '@inhopp/contract/sessions';
 import { swapCalls } from '@inhopp/contract/swaps';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Notice, Sheet, TextField, ToggleRow } from '@/components/common';
-import { Loaded, OnlineButton } from '@/components/features/frame';
+import { Caption, Sheet, TextField, ToggleRow } from '@/components/common';
+import { Loaded } from '@/components/features/frame';
+import { Submit } from '@/components/features/frame/Submit';
 import { useForm } from '@/hooks/useForm';
 import { confirmDiscard } from '@/hooks/useLeaveGuard';
 import { useSessionWords } from '@/hooks/useSessionWords';
@@ -50,14 +51,10 @@ export function SwapSheet({ session, onClose }: Props): ReactElement {
       subtitle={dotted(concept.name, when, gymName)}
       onClose={close}
       footer={
-        <>
-          {!!form.error && <Notice kind="error" text={form.error} />}
-          <OnlineButton
-            label={count === undefined ? t('swap.send') : t('swap.ask', { count })}
-            busy={form.busy}
-            onPress={form.submit}
-          />
-        </>
+        <Submit
+          form={form}
+          label={count === undefined ? t('swap.send') : t('swap.ask', { count })}
+        />
       }
     >
       <Loaded reading={who} cards={1}>

@@ -29,13 +29,15 @@ export function TakeButton({
   const { t } = useTranslation();
   const wordsOf = useSessionWords();
   // A time-out counts as offline for a moment, which must not stop its own retry.
-  const { run, busy } = useAction(take, { inline: true, worksOffline: true });
+  const { run, busy } = useAction(take, { worksOffline: true });
 
   async function take(): Promise<void> {
     try {
       const { concept, when } = wordsOf(await takeSession(sessionId, swapId));
       toast.success(t('take.yours', { concept: concept.name, when }), { title: t('take.thanks') });
     } catch (error) {
+      // The sign-in screen says why a sign-in ended.
+      if (isRefusal(error, 'signed_out') || isRefusal(error, 'deactivated')) return;
       const retry = { label: t('common.retry'), onPress: () => void run() };
       toast.error(explain(error), { action: isRefusal(error, 'timed_out') ? retry : undefined });
     }
