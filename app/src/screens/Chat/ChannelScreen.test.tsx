@@ -148,7 +148,7 @@ test('a card takes its own swap, and then names who took it', async () => {
     return aSession({ id: params.id });
   });
   await openChannel();
-  expect(screen.getByText('Today, 18:00–18:45')).toBeVisible();
+  expect(screen.getByLabelText('Swap request')).toHaveTextContent(/Today, 18:00–18:45/);
 
   await press(/^Take/);
 

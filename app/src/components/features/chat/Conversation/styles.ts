@@ -5,7 +5,7 @@ export const styles = StyleSheet.create({
   toEnd: {
     position: 'absolute',
     bottom: spacing.list,
-    alignSelf: 'center',
+    right: spacing.md,
     borderRadius: radii.round,
     backgroundColor: colors.surface,
     ...shadows.raised,

@@ -49,7 +49,8 @@ export function SwapMessage({ message, swap, onOptions }: Props): ReactElement {
   const today = useToday(session.gymId);
   const { name: gym, timezone } = names.gym(session.gymId);
   const concept = names.concept(session.conceptId).name;
-  const when = `${words.day(dayIn(session.start, timezone), today)}, ${words.timeSpan(session, timezone)}`;
+  const day = words.day(dayIn(session.start, timezone), today);
+  const hours = words.timeSpan(session, timezone);
   const obstacle = whyNotMine(me, swap);
   const deletable = mayDelete(me, message);
   const openSession = (): void => navigation.navigate('Session', { id: sessionId });
@@ -74,9 +75,10 @@ export function SwapMessage({ message, swap, onOptions }: Props): ReactElement {
           <IconCircle icon="swap" hue="orange" />
           <Stack gap="none" grow>
             <Row gap="sm" align="start">
-              <Text variant="heading" grow>
-                {when}
-              </Text>
+              <Row wrap grow gap="none">
+                <Text variant="heading">{`${day}, `}</Text>
+                <Text variant="heading">{hours}</Text>
+              </Row>
               {status === 'open' && <Pill hue="orange" label={t('chat.swap.open')} />}
             </Row>
             <Caption>{dotted(concept, gym, session.room)}</Caption>
@@ -100,7 +102,7 @@ export function SwapMessage({ message, swap, onOptions }: Props): ReactElement {
             plain
             hue="grey"
             icon="menu"
-            label={t('chat.options', { name: names.personName(swap.requesterId), time: when })}
+            label={t('chat.options', { name: names.personName(swap.requesterId), time: hours })}
             onPress={onOptions}
           />
         </View>
