@@ -30,12 +30,10 @@ test('the bell counts what is new on every device, and an entry opens its sessio
   const eriks = await gym.addSession({ coach: erik, date: nextWeek(3) });
   await erik.api(`POST /sessions/${eriks.id}/swap`, {});
   await bell(phone, 2).click();
-  await expect(entry(phone, 'Can you step in?')).toContainText(
-    /Erik Sund needs cover for Spinning on Wed .* at 18:00/,
-  );
+  await expect(entry(phone, 'Erik Sund needs cover')).toContainText(/Spinning · Wed .* 18:00/);
   await expectAccessible(phone);
 
-  await entry(phone, 'You are the coach').click();
+  await entry(phone, 'assigned you a session').click();
   await expect(phone).toHaveURL(new RegExp(`/sessions/${own.id}$`));
   await expect(bell(laptop, 1)).toBeVisible();
 
@@ -54,7 +52,7 @@ test('a weekly series is one entry, which opens My sessions on its first day', a
   await expect(page.getByText('No notifications yet')).toBeVisible();
 
   await gym.addSession({ coach: anna, date: inDays(40), repeatUntil: inDays(54) });
-  await entry(page, 'You are the coach of 3 sessions').click();
+  await entry(page, 'assigned you 3 sessions').click();
 
   await expect(page).toHaveTitle(/^My sessions/);
   await expect(page.getByText('18:00–19:00').first()).toBeVisible();
@@ -69,11 +67,11 @@ test('older entries come as the reader scrolls', async ({ gym, openAs, server })
     [anna.id],
   );
   const page = await openAs(anna, 'inbox');
-  await entry(page, 'Your session has changed').first().hover();
+  await entry(page, 'changed your session').first().hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 3_000);
-    await expect(entry(page, 'You are the coach')).toBeInViewport({ timeout: 300 });
+    await expect(entry(page, 'assigned you a session')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [100] });
   await expect(page.getByRole('button', { name: 'Show older' })).toBeHidden();
 });
@@ -96,7 +94,7 @@ test('a switch is kept on the server, and stops only its own banners', async ({ 
 
   const eriks = await gym.addSession({ coach: erik, date: nextWeek(3) });
   await erik.api(`POST /sessions/${eriks.id}/swap`, {});
-  await banner(page).getByRole('button', { name: 'Can you step in?' }).click();
+  await banner(page).getByRole('button', { name: 'needs cover' }).click();
   await expect(page).toHaveURL(new RegExp(`/sessions/${eriks.id}$`));
 });
 
@@ -132,7 +130,7 @@ test("a tab out of view shows the browser's own notification, once allowed", asy
   await expect(page.getByText('Know when you are needed')).toBeHidden();
   await causeBanner(page, (date) => gym.addSession({ coach: anna, date }));
 
-  expect(await page.evaluate('lastShown.title')).toBe('You are the coach');
+  expect(await page.evaluate('lastShown.title')).toContain('assigned you a session');
   await page.evaluate('lastShown.onclick()');
   await expect(page).toHaveURL(/\/sessions\//);
 });

@@ -15,83 +15,37 @@ interface Phrases {
   locale: string;
   formerCoach: string;
   photo: string;
-  session: string;
-  andMore: string;
+  firstSession: string;
+  twoStepOff: Wording;
   /** `took` is an `assigned` by oneself. */
-  kinds: Record<InboxNotice['kind'] | 'took', { one: string; many?: string; body: string }>;
+  titles: Record<
+    Exclude<InboxNotice['kind'], 'two_step_off'> | 'took',
+    [one: string, many: string]
+  >;
 }
 
 const en: Phrases = {
   locale: 'en-GB',
   formerCoach: 'Former coach',
   photo: 'Photo',
-  session: '{concept} on {day} at {time}, {gym}',
-  andMore: '{session}, and {more} more',
-  kinds: {
-    took: {
-      one: 'You are the coach',
-      many: 'You are the coach of {count} sessions',
-      body: 'You took {what}.',
-    },
-    assigned: {
-      one: 'You are the coach',
-      many: 'You are the coach of {count} sessions',
-      body: '{actor} assigned you {what}.',
-    },
-    unassigned: {
-      one: 'You are off a session',
-      many: 'You are off {count} sessions',
-      body: '{actor} took you off {what}.',
-    },
-    moved: {
-      one: 'Your session has changed',
-      many: '{count} of your sessions have changed',
-      body: '{actor} made a change. You now lead {what}.',
-    },
-    cancelled: {
-      one: 'Your session is cancelled',
-      many: '{count} of your sessions are cancelled',
-      body: '{actor} cancelled {what}.',
-    },
-    swap_taken: {
-      one: 'Your swap was taken',
-      many: '{count} of your swaps were taken',
-      body: '{actor} takes {what}.',
-    },
-    tagged: {
-      one: 'Can you step in?',
-      many: 'Can you step in? {count} sessions',
-      body: '{actor} needs cover for {what}.',
-    },
-    coach_needed: {
-      one: 'A session needs a coach',
-      many: '{count} sessions need a coach',
-      body: 'You can take {what}.',
-    },
-    swap_reminder: {
-      one: 'A swap is still open',
-      many: '{count} swaps are still open',
-      body: 'Nobody has taken {what}.',
-    },
-    uncovered: {
-      one: 'A session needs attention',
-      many: '{count} sessions need attention',
-      body: 'Nobody covers {what}.',
-    },
-    swap_expired: {
-      one: 'Nobody took the swap',
-      many: '{count} swaps were not taken',
-      body: 'There is no coach for {what}.',
-    },
-    coach_left: {
-      one: 'A session lost its coach',
-      many: '{count} sessions lost their coach',
-      body: '{actor} no longer leads {what}.',
-    },
-    two_step_off: {
-      one: 'Two-step verification is off',
-      body: 'An admin turned it off for you. You can turn it on again under Account.',
-    },
+  firstSession: 'First: {session}',
+  twoStepOff: {
+    title: 'Two-step verification is off',
+    body: 'An admin turned it off for you. You can turn it on again under Account.',
+  },
+  titles: {
+    took: ['You are the coach', 'You are the coach of {count} sessions'],
+    assigned: ['{actor} assigned you a session', '{actor} assigned you {count} sessions'],
+    unassigned: ['{actor} took you off a session', '{actor} took you off {count} sessions'],
+    moved: ['{actor} changed your session', '{actor} changed {count} of your sessions'],
+    cancelled: ['Your session is cancelled', '{count} of your sessions are cancelled'],
+    swap_taken: ['{actor} steps in for you', '{actor} steps in for {count} of your sessions'],
+    tagged: ['{actor} needs cover', '{actor} needs cover for {count} sessions'],
+    coach_needed: ['A session needs a coach', '{count} sessions need a coach'],
+    swap_reminder: ['A swap is still open', '{count} swaps are still open'],
+    uncovered: ['A session is not covered', '{count} sessions are not covered'],
+    swap_expired: ['Nobody took the swap', '{count} swaps were not taken'],
+    coach_left: ['{actor} leaves a session unstaffed', '{actor} leaves {count} sessions unstaffed'],
   },
 };
 
@@ -99,69 +53,24 @@ const sv: Phrases = {
   locale: 'sv-SE',
   formerCoach: 'Tidigare instruktör',
   photo: 'Bild',
-  session: '{concept} {day} kl. {time}, {gym}',
-  andMore: '{session}, och {more} till',
-  kinds: {
-    took: { one: 'Passet är ditt', many: '{count} pass är dina', body: 'Du tog {what}.' },
-    assigned: {
-      one: 'Du har fått ett pass',
-      many: 'Du har fått {count} pass',
-      body: '{actor} satte dig på {what}.',
-    },
-    unassigned: {
-      one: 'Du är borttagen från ett pass',
-      many: 'Du är borttagen från {count} pass',
-      body: '{actor} tog bort dig från {what}.',
-    },
-    moved: {
-      one: 'Ditt pass har ändrats',
-      many: '{count} av dina pass har ändrats',
-      body: '{actor} har gjort en ändring. Du leder nu {what}.',
-    },
-    cancelled: {
-      one: 'Ditt pass är inställt',
-      many: '{count} av dina pass är inställda',
-      body: '{actor} ställde in {what}.',
-    },
-    swap_taken: {
-      one: 'Du har fått vikarie',
-      many: 'Du har fått vikarie till {count} pass',
-      body: '{actor} tar {what}.',
-    },
-    tagged: {
-      one: 'Kan du hoppa in?',
-      many: 'Kan du hoppa in? {count} pass',
-      body: '{actor} söker vikarie till {what}.',
-    },
-    coach_needed: {
-      one: 'Ett pass saknar instruktör',
-      many: '{count} pass saknar instruktör',
-      body: 'Du kan ta {what}.',
-    },
-    swap_reminder: {
-      one: 'Vikarie söks fortfarande',
-      many: 'Vikarie söks fortfarande till {count} pass',
-      body: 'Ingen har tagit {what}.',
-    },
-    uncovered: {
-      one: 'Ett pass behöver åtgärdas',
-      many: '{count} pass behöver åtgärdas',
-      body: 'Ingen täcker {what}.',
-    },
-    swap_expired: {
-      one: 'Ingen vikarie tog passet',
-      many: '{count} pass blev utan vikarie',
-      body: 'Instruktör saknas till {what}.',
-    },
-    coach_left: {
-      one: 'Ett pass blev utan instruktör',
-      many: '{count} pass blev utan instruktör',
-      body: '{actor} leder inte längre {what}.',
-    },
-    two_step_off: {
-      one: 'Tvåstegsverifieringen är avstängd',
-      body: 'En administratör stängde av den åt dig. Du kan slå på den igen under Konto.',
-    },
+  firstSession: 'Först: {session}',
+  twoStepOff: {
+    title: 'Tvåstegsverifieringen är avstängd',
+    body: 'En administratör stängde av den åt dig. Du kan slå på den igen under Konto.',
+  },
+  titles: {
+    took: ['Passet är ditt', '{count} pass är dina'],
+    assigned: ['{actor} gav dig ett pass', '{actor} gav dig {count} pass'],
+    unassigned: ['{actor} tog bort dig från ett pass', '{actor} tog bort dig från {count} pass'],
+    moved: ['{actor} ändrade ditt pass', '{actor} ändrade {count} av dina pass'],
+    cancelled: ['Ditt pass är inställt', '{count} av dina pass är inställda'],
+    swap_taken: ['{actor} hoppar in för dig', '{actor} hoppar in på {count} av dina pass'],
+    tagged: ['{actor} söker vikarie', '{actor} söker vikarie till {count} pass'],
+    coach_needed: ['Ett pass saknar instruktör', '{count} pass saknar instruktör'],
+    swap_reminder: ['Vikarie söks fortfarande', '{count} pass saknar ännu vikarie'],
+    uncovered: ['Ett pass behöver bemannas', '{count} pass behöver bemannas'],
+    swap_expired: ['Ingen vikarie tog passet', '{count} pass blev utan vikarie'],
+    coach_left: ['{actor} lämnar ett pass obemannat', '{actor} lämnar {count} pass obemannade'],
   },
 };
 
@@ -185,38 +94,30 @@ const clockFor = (locale: string, timeZone: string): Clock =>
     time: new Intl.DateTimeFormat(locale, { timeZone, hour: '2-digit', minute: '2-digit' }),
   });
 
-function describeSessions(
-  { session, count }: InboxNotice,
-  { concept, gym }: NoticeNames,
-  phrases: Phrases,
-): string {
-  if (!session || !concept || !gym) return '…';
-  const start = new Date(session.start);
-  const clock = clockFor(phrases.locale, gym.timezone);
-  const first = fill(phrases.session, {
-    concept,
-    gym: gym.name,
-    // As the schedule writes it: Tue 12 Jan.
-    day: clock.day.format(start).replace(/[.,]/g, ''),
-    time: clock.time.format(start),
-  });
-  return count > 1 ? fill(phrases.andMore, { session: first, more: count - 1 }) : first;
+/** Spinning · Tue 12 Jan 18:00 · Södermalm */
+function describeSession(start: Date, { concept, gym }: NoticeNames, locale: string): string {
+  if (!gym?.name) return '';
+  const { day, time } = clockFor(locale, gym.timezone);
+  const when = `${day.format(start).replace(/[.,]/g, '')} ${time.format(start)}`;
+  return [concept, when, gym.name].join(' · ');
 }
 
 export function wordNotice(
-  notice: InboxNotice,
+  { kind, actorId, session, count }: InboxNotice,
   names: NoticeNames,
   reader: { id: string; language: Language },
 ): Wording {
   const phrases = phrasesIn[reader.language];
-  const isOwn = notice.kind === 'assigned' && notice.actorId === reader.id;
-  const { one, many = one, body } = phrases.kinds[isOwn ? 'took' : notice.kind];
+  if (kind === 'two_step_off') return phrases.twoStepOff;
+  const [one, many] = phrases.titles[kind === 'assigned' && actorId === reader.id ? 'took' : kind];
   const values = {
-    count: notice.count,
+    count,
     actor: names.actor ?? phrases.formerCoach,
-    what: describeSessions(notice, names, phrases),
+    session: session ? describeSession(new Date(session.start), names, phrases.locale) : '',
   };
-  return { title: fill(notice.count > 1 ? many : one, values), body: fill(body, values) };
+  return count > 1
+    ? { title: fill(many, values), body: fill(phrases.firstSession, values) }
+    : { title: fill(one, values), body: values.session };
 }
 
 /** A message with no text is a photo. */

@@ -17,8 +17,9 @@ export const inbox: typeof english = {
       'Valen gäller på alla dina enheter. Det du stänger av kan du fortfarande läsa under Notiser och i chatten.',
   },
   topics: {
-    chat: 'Chattmeddelanden',
-    swaps: 'Vikarieförfrågningar',
+    // Soft hyphens, since these are wider than their row on a small phone.
+    chat: 'Chatt\u00admeddelanden',
+    swaps: 'Vikarie\u00adförfrågningar',
     assigned: 'Tilldelade pass',
     account: 'Ditt konto',
   },

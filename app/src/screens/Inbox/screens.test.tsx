@@ -17,13 +17,13 @@ test('the bell opens an inbox that follows the language and forgets who has left
   fireEvent.press(screen.getByRole('button', { name: 'Notifications, 1 unread' }));
   await settle();
   expect(
-    screen.getByText('Hugo Ek needs cover for Spinning on Tue 12 Jan at 18:00, Södermalm.'),
+    screen.getByRole('button', { name: /Hugo Ek needs cover.*Spinning · Tue 12 Jan 18:00/ }),
   ).toBeTruthy();
 
   await server.emit({ type: 'person_removed', id: hugo.id });
   await act(async () => showLanguage('sv'));
   expect(
-    screen.getByText(/^Tidigare instruktör söker vikarie till Spinning tis 12 jan/),
+    screen.getByRole('button', { name: /Tidigare instruktör söker vikarie.*tis 12 jan/ }),
   ).toBeTruthy();
 });
 

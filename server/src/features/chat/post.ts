@@ -40,6 +40,6 @@ export async function postMessage(
   }
   if (imageId) await placeImage(tx, senderId, imageId, channelId);
   publishMessage(tx, channel, 'message', message);
-  await pushChatMessage(tx, { chainId, channelId, messageId: id, senderId });
+  await pushChatMessage(tx, id);
   return { message, isRepeat: false };
 }

@@ -6,15 +6,10 @@ import { phoneSignIns } from './devices';
 import { listeners, messageFacts, pushOfMessage, type MessageFacts } from './messagePush';
 import { pushToListeners } from './phoneJobs';
 
-type PostedMessage = Record<'chainId' | 'channelId' | 'messageId' | 'senderId', string>;
-
 type LanguageGroup = MessageFacts & { language: Language; userIds: string[]; anyPhone: boolean };
 
 /** Pushes a message that the transaction has posted to those in its channel who want it. */
-export async function pushChatMessage(
-  tx: Transaction,
-  { messageId }: PostedMessage,
-): Promise<void> {
+export async function pushChatMessage(tx: Transaction, messageId: string): Promise<void> {
   const groups = await tx.all<LanguageGroup>(sql`
     with listener as (select u.id, u.language ${listeners(messageId)})
     select *, exists (select from listener u where exists (${phoneSignIns})) as any_phone

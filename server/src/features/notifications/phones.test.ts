@@ -85,7 +85,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
     const [notice] = await maja.get('/notifications');
     expect(phone.shown).toMatchObject([
-      { id: notice.id, title: 'You are the coach', data: { notice } },
+      { id: notice.id, title: 'Astrid Admin assigned you a session', data: { notice } },
     ]);
   });
 

@@ -131,14 +131,14 @@ test("a banner is in its reader's language and the gym's time", async () => {
 
   expect(await english()).toMatchObject([
     {
-      title: 'Can you step in?',
-      body: 'Astrid Admin needs cover for Spinning on Tue 12 Jan at 18:00, Södermalm.',
+      title: 'Astrid Admin needs cover',
+      body: 'Spinning · Tue 12 Jan 18:00 · Södermalm',
     },
   ]);
   expect(await swedish()).toMatchObject([
     {
-      title: 'Kan du hoppa in?',
-      body: 'Astrid Admin söker vikarie till Spinning tis 12 jan kl. 18:00, Södermalm.',
+      title: 'Astrid Admin söker vikarie',
+      body: 'Spinning · tis 12 jan 18:00 · Södermalm',
     },
   ]);
 });

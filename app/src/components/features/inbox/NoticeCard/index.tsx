@@ -29,15 +29,13 @@ export const NoticeCard = memo(function NoticeCard({
 
   return (
     <Card compact onPress={() => open({ notice })}>
-      <Row align="start">
-        <IconCircle {...noticeLooks[kind]} ground={read ? 'tint' : 'solid'} />
+      <Row>
+        <IconCircle {...noticeLooks[kind]} />
         <Stack gap="xxs" grow>
-          <Text variant="strong">{title}</Text>
-          <Text variant="caption" tone={read ? 'muted' : undefined}>
-            {body}
-          </Text>
+          <Text variant={read ? 'medium' : 'strong'}>{title}</Text>
+          <Caption>{body}</Caption>
         </Stack>
-        <Stack gap="xs" align="end">
+        <Stack gap="xxs" align="end">
           <Caption>{words.time(createdAt, homeZone)}</Caption>
           {!read && <Pill solid hue="blue" label={t('inbox.new')} />}
         </Stack>
