@@ -85,3 +85,19 @@ test('a sign-in that the server ends returns to Sign in and says so', async ({ g
   await expect(page).toHaveURL(/\/app\/sign-in$/);
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
+
+test("the browser's back asks before unsaved changes are lost", async ({ gym, openAs }) => {
+  const page = await openAs(gym.admin, 'more');
+  await page.getByRole('button', { name: /^Account/ }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Maja Berg');
+
+  await page.evaluate(() => history.back());
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page).toHaveURL(/\/app\/account$/);
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Maja Berg');
+
+  await page.evaluate(() => history.back());
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(heading(page, 'More')).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/more$/);
+});

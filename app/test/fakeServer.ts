@@ -6,6 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup } from '@testing-library/react-native';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { randomUUID } from 'node:crypto';
+import { timing } from '@/config/timing';
 import { showLanguage } from '@/i18n';
 import { reportServer } from '@/services/connectivity';
 import { saveServerAddress } from '@/services/serverAddress';
@@ -159,7 +160,7 @@ export function fakeServer() {
   afterEach(async () => {
     cleanup();
     await signOut();
-    await settle();
+    await settle(timing.request);
     jest.clearAllTimers();
   });
 

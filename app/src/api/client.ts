@@ -2,7 +2,7 @@ import type { AnswerOf, BodyOf, CallKey, Calls, ParamsOf, QueryOf } from '@inhop
 import type { ProblemBody } from '@inhopp/contract/problems';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { timing } from '@/config/timing';
-import { probeServer, reportServer } from '@/services/connectivity';
+import { doubtServer, reportServer } from '@/services/connectivity';
 import { type LocalFile, multipartOf } from '@/services/localFile';
 import { serverAddress } from '@/services/serverAddress';
 import { currentToken } from '@/services/token';
@@ -51,7 +51,7 @@ export const onSignInRefused = signInRefused.listen;
 const isGatewayFailure = (status: number): boolean => status >= 502 && status <= 504;
 
 async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse> {
-  const suspicion = setTimeout(probeServer, timing.suspicion);
+  const suspicion = setTimeout(doubtServer, timing.suspicion);
   try {
     const response = await axios.request({
       ...config,

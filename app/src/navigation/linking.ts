@@ -1,4 +1,9 @@
-import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { isDay } from '@/utils/days';
 import { stackRoutes, tabPaths } from './routes';
 import type { RootParams } from './types';
@@ -44,7 +49,8 @@ export const linkingFor = (routeNames: () => string[]): LinkingOptions<RootParam
   prefixes: ['inhopp://'],
   config,
 
-  // The set-up code stays behind the #, which a browser sends to no server or log.
+  // The set-up code stays behind the #, which a browser sends to no server or log. The first
+  // screen keeps its last slash, without which it lies outside the service worker's scope.
   getPathFromState: (state, options) =>
     getPathFromState(state, options)
       .replace('/setup?code=', '/setup#code=')
@@ -53,9 +59,10 @@ export const linkingFor = (routeNames: () => string[]): LinkingOptions<RootParam
   getStateFromPath(path, options) {
     const fragment = path.endsWith('/setup') ? (globalThis.location?.hash ?? '') : '';
     const address = path + fragment;
-    const state = getStateFromPath(address.replace('/setup#code=', '/setup?code='), options);
-    if (!state) return undefined;
-    const linked = { routes: state.routes.map((route) => ({ ...route, path: undefined })) };
+    const linked = getStateFromPath(address.replace('/setup#code=', '/setup?code='), options);
+    if (!linked) return undefined;
+    // The path as parsed would otherwise be shown in place of what getPathFromState gives.
+    Object.assign(findFocusedRoute(linked) ?? {}, { path: undefined });
     const opened = openable(linked, routeNames());
     waiting = opened ? undefined : linked;
     return opened;

@@ -1,7 +1,7 @@
 import type { ClientFrame, ServerEvent } from '@inhopp/contract/socket';
 import { timing } from '@/config/timing';
 import { createSignal } from '@/utils/signal';
-import { onBackOnline, probeServer } from './connectivity';
+import { onBackOnline, doubtServer } from './connectivity';
 import { onForeground } from './foreground';
 import { serverAddress } from './serverAddress';
 
@@ -50,7 +50,7 @@ export function keepSocketOpen(fetchTicket: () => Promise<{ token: string }>): (
   }
 
   function retry(): void {
-    if (live) probeServer();
+    if (live) doubtServer();
     hangUp();
     const longest = Math.min(timing.firstReconnect * 2 ** failures, timing.slowestReconnect);
     failures += 1;
@@ -63,7 +63,7 @@ export function keepSocketOpen(fetchTicket: () => Promise<{ token: string }>): (
   }
 
   function doubt(): void {
-    probeServer();
+    doubtServer();
     after(timing.probe, retry);
   }
 
