@@ -31,6 +31,8 @@ export const coaches = {
       text: '{{name}} now belongs to the gyms that you chose, and keeps the same password and role.',
     },
   },
+  notSignedIn:
+    '{{name}} has not signed in yet. If they have no password, use Resend under Coaches.',
   shownOnce: 'It is shown only now, and works for {{days}} days.',
   copyMessage: 'Copy a message to send',
   signInMessage:

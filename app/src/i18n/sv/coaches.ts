@@ -33,6 +33,8 @@ export const coaches: typeof english = {
       text: '{{name}} hör nu till de gym du valde och behåller sitt lösenord och sin roll.',
     },
   },
+  notSignedIn:
+    '{{name}} har inte loggat in än. Saknas lösenordet väljer du Skicka igen under Instruktörer.',
   shownOnce: 'Det visas bara nu och gäller i {{days}} dagar.',
   copyMessage: 'Kopiera ett färdigt meddelande',
   signInMessage:

@@ -31,7 +31,7 @@ export const staff: Feature = {
     route('POST /admin/coaches', async (context) => {
       const { db, caller, body } = context;
       const { password, hash } = await makeTemporaryPassword();
-      // A repeat of the call skips the work, and so must not hand over a password that was never set.
+      // A repeat of the call skips the work, so it must not hand over this unused password.
       let isNew = false;
       const id = await context.transact(async (tx) => {
         const invited = await inviteCoach(tx, caller, body, hash);

@@ -2,6 +2,7 @@ import type { Handover } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Sheet, Text } from '@/components/common';
+import { statusOf } from '@/store/coaches';
 import { ShownPassword } from './ShownPassword';
 
 interface Props {
@@ -44,6 +45,9 @@ export function HandoverSheet({ handover, onClose, onInviteAnother }: Props): Re
     >
       <Text>{t(`coaches.handover.${delivery}.text`, { name })}</Text>
       {!!temporaryPassword && <ShownPassword coach={user} password={temporaryPassword} />}
+      {delivery === 'unchanged' && statusOf(user) === 'invited' && (
+        <Notice text={t('coaches.notSignedIn', { name })} />
+      )}
       {!user.active && <Notice kind="warning" text={t('coaches.deactivatedNote', { name })} />}
     </Sheet>
   );
