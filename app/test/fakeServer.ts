@@ -3,7 +3,7 @@ import { type ProblemCode, problems } from '@inhopp/contract/problems';
 import type { ServerEvent } from '@inhopp/contract/socket';
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanupAsync } from '@testing-library/react-native';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { timing } from '@/config/timing';
@@ -125,7 +125,7 @@ const server = {
 
   /** Closes the app and opens it again: only what is stored on the device is left. */
   async restartApp() {
-    cleanup();
+    await cleanupAsync();
     const token = currentToken();
     const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     await signOut();
@@ -158,7 +158,7 @@ export function fakeServer() {
   });
 
   afterEach(async () => {
-    cleanup();
+    await cleanupAsync();
     await signOut();
     await settle(timing.request);
     jest.clearAllTimers();
