@@ -50,7 +50,7 @@ export const staffCalls = {
     access: 'public',
     body: z.object({ code: secret }),
   },
-  'GET /timezones': {
+  'GET /setup/timezones': {
     summary: 'The time zones to choose from, which a phone cannot list by itself',
     access: 'public',
     answer: z.array(z.string()),

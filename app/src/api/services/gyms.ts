@@ -3,7 +3,7 @@ import type { ConceptInput, GymInput } from '@inhopp/contract/staff';
 import { request } from '../client';
 
 export const gymsApi = {
-  timeZones: (): Promise<string[]> => request('GET /timezones'),
+  timeZones: (): Promise<string[]> => request('GET /setup/timezones'),
   add: (body: GymInput, idempotencyKey: string): Promise<Gym> =>
     request('POST /admin/gyms', { body, idempotencyKey }),
   edit: (id: string, body: Partial<GymInput>): Promise<Gym> =>

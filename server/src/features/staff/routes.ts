@@ -22,7 +22,7 @@ export const staff: Feature = {
       return setUpChain(context.db, context.body);
     }),
 
-    route('GET /timezones', async () => Intl.supportedValuesOf('timeZone')),
+    route('GET /setup/timezones', async () => Intl.supportedValuesOf('timeZone')),
 
     route('GET /admin/first-steps', ({ db, caller }) => firstSteps(db, caller)),
 
