@@ -1,10 +1,18 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+// The receiving app may read a file after the share sheet has closed, so it cannot go at once.
+const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 
 /** Hands a text file to the system's share sheet. The web downloads it. */
 export async function shareTextFile(name: string, mimeType: string, text: string): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(sharedFolder(), name);
+  file.create({ overwrite: true, intermediates: true });
   await file.write(text);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+export async function eraseSharedFiles(): Promise<void> {
+  const folder = sharedFolder();
+  if (folder.exists) folder.delete();
 }

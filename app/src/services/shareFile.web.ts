@@ -7,3 +7,6 @@ export async function shareTextFile(name: string, mimeType: string, text: string
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), timeToStartDownload);
 }
+
+/** A download is the user's own file, and the app keeps no copy. */
+export const eraseSharedFiles = async (): Promise<void> => undefined;

@@ -1,13 +1,13 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { reportServer } from '@/services/connectivity';
 import { useFeedback } from '@/store/feedback';
-import { currentUser, signIn } from '@/store/signIn';
+import { currentUser, signIn, signOut } from '@/store/signIn';
 import { fakeServer, refuse, settle } from '../../../test/fakeServer';
 import { openKeyboard, renderOnPhone } from '../../../test/phone';
 import { maja } from '../../../test/records';
@@ -44,7 +44,7 @@ async function type(label, text) {
   await settle();
 }
 
-test('my data goes to the share sheet as a JSON file', async () => {
+test('my data goes to the share sheet as a JSON file, which sign-out erases', async () => {
   const data = { exportedAt: '2027-01-12T09:00:00.000Z', profile: maja };
   server.on('GET /me/export', () => data);
   await server.signIn();
@@ -56,6 +56,8 @@ test('my data goes to the share sheet as a JSON file', async () => {
   expect(uri).toMatch(/inhopp-2027-01-12\.json$/);
   expect(options).toMatchObject({ mimeType: 'application/json' });
   expect(JSON.parse(await new File(uri).text())).toEqual(data);
+  await act(signOut);
+  expect(new File(uri).exists).toBe(false);
 });
 
 test('the language switches at once, and back if it cannot be saved', async () => {
