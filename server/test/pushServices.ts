@@ -104,7 +104,7 @@ class PushServices {
 
   private async serve(
     server: Server,
-    handle: (request: Request, body: string) => Promise<Answer | void>,
+    handle: (request: Request, body: string) => Promise<Answer | undefined>,
   ) {
     this.servers.push(server);
     server.on('connection', (socket) => this.sockets.push(socket));
@@ -172,7 +172,7 @@ class PushServices {
     payload: object,
     shown: any,
     answers: Record<Mishap, Answer>,
-  ): Promise<Answer | void> {
+  ): Promise<Answer | undefined> {
     const phone = this.phones.get(token)!;
     phone.tries += 1;
     const behaviour = await phone.upcoming.shift();

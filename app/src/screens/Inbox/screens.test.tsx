@@ -16,15 +16,15 @@ test('the bell opens an inbox that follows the language and forgets who has left
 
   fireEvent.press(screen.getByRole('button', { name: 'Notifications, 1 unread' }));
   await settle();
-  expect(
-    screen.getByRole('button', { name: /Hugo Ek needs cover.*Spinning · Tue 12 Jan 18:00/ }),
-  ).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Hugo Ek needs cover' })).toHaveTextContent(
+    /Spinning · Tue 12 Jan 18:00/,
+  );
 
   await server.emit({ type: 'person_removed', id: hugo.id });
   await act(async () => showLanguage('sv'));
   expect(
-    screen.getByRole('button', { name: /Tidigare instruktör söker vikarie.*tis 12 jan/ }),
-  ).toBeTruthy();
+    screen.getByRole('button', { name: 'Tidigare instruktör söker vikarie' }),
+  ).toHaveTextContent(/tis 12 jan/);
 });
 
 test('a switch flips at once, and back with a word if it is not saved', async () => {

@@ -6,7 +6,7 @@ import type { ClaimedJob, Job } from './queue';
 export interface JobKind<Data extends object = object> {
   name: string;
   /** The jobs that it returns are queued in the same transaction as this one is removed. */
-  run(data: Data, services: Services, deadline: AbortSignal): Promise<Job[] | void>;
+  run(data: Data, services: Services, deadline: AbortSignal): Promise<Job[] | undefined>;
 }
 
 export const job = <Data extends object>({ name }: JobKind<Data>, data: Data): Job => ({
