@@ -45,6 +45,9 @@ export const layout = {
   column: 720,
   dialog: 480,
   rail: 200,
+  /** Below this, the week board has narrow columns and a header of two rows. */
+  roomyFrom: 1360,
+  weekName: 148,
 } as const;
 
 export const shadows = {

@@ -1,5 +1,6 @@
 export { account } from './account';
 export { chat } from './chat';
+export { coachFit } from './coachFit';
 export { coaches } from './coaches';
 export { common } from './common';
 export { dates } from './dates';
@@ -10,9 +11,11 @@ export { gyms } from './gyms';
 export { inbox } from './inbox';
 export { mySessions } from './mySessions';
 export { openings } from './openings';
+export { planning } from './planning';
 export { plans } from './plans';
 export { refusals } from './refusals';
 export { session } from './session';
+export { sessionForm } from './sessionForm';
 export { setup } from './setup';
 export { signIn } from './signIn';
 export { swap } from './swap';

@@ -14,6 +14,7 @@ export interface Tab {
 
 export const tabs: Partial<Record<TabName, Tab>> = {
   MySessions: { icon: 'sessions', hue: 'blue' },
+  Planning: { icon: 'planning', hue: 'teal' },
   Bank: { icon: 'bank', hue: 'orange' },
   Chat: { icon: 'chat', hue: 'green', useBadge: useUnreadTotal },
   More: { icon: 'more', hue: 'purple' },

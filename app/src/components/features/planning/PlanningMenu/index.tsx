@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, ListRow, Sheet, Stack } from '@/components/common';
+
+const tools = [
+  { screen: 'Attention', icon: 'alarm', hue: 'red' },
+  { screen: 'ImportTimetable', icon: 'spreadsheet', hue: 'green' },
+  { screen: 'CloseDays', icon: 'calendar-close', hue: 'orange' },
+] as const;
+
+/** The admin's ways to work on many sessions at once. */
+export function PlanningMenu({ gymId }: { gymId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [open, setOpen] = useState(false);
+
+  function go(screen: (typeof tools)[number]['screen']): void {
+    setOpen(false);
+    if (screen === 'Attention') navigation.navigate(screen);
+    else navigation.navigate(screen, { gymId });
+  }
+
+  return (
+    <>
+      <IconButton icon="menu" label={t('planning.tools.title')} onPress={() => setOpen(true)} />
+      <Sheet visible={open} title={t('planning.tools.title')} onClose={() => setOpen(false)}>
+        <Stack gap="xs">
+          {tools.map(({ screen, ...look }) => (
+            <ListRow
+              {...look}
+              key={screen}
+              title={t(`titles.${screen}`)}
+              detail={t(`planning.tools.${screen}`)}
+              onPress={() => go(screen)}
+            />
+          ))}
+        </Stack>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Icon, Row, Stack, Tappable, Text } from '@/components/common';
+import { EventRow } from '@/components/features/events/EventRow';
+import { useDateWords } from '@/hooks/useDateWords';
+import { capitalised } from '@/utils/dateWords';
+import { isSession, type PlannedDay } from '@/utils/planningWeek';
+import { useRoomyBoard } from '../useRoomyBoard';
+import { BoardCard } from './BoardCard';
+import { styles } from './styles';
+
+interface Props {
+  days: PlannedDay[];
+  today: string;
+  /** Given for an admin. */
+  onAdd?: (day: string) => void;
+}
+
+/** The week on a wide screen: a column a day. */
+export function WeekBoard({ days, today, onAdd }: Props): ReactElement {
+  const { t } = useTranslation();
+  const words = useDateWords();
+  const roomy = useRoomyBoard();
+  const gap = roomy ? 'sm' : 'xs';
+
+  return (
+    <ScrollView stickyHeaderIndices={[0]} contentContainerStyle={styles.board}>
+      <View aria-hidden>
+        <Row gap={gap} style={styles.dayNames}>
+          {days.map(({ day }) => (
+            <Text
+              key={day}
+              variant="heading"
+              tone={day === today ? 'blue' : 'default'}
+              style={[styles.column, styles.dayName]}
+            >
+              {capitalised(words.weekday(day))} {Number(day.slice(8))}
+            </Text>
+          ))}
+        </Row>
+      </View>
+      <Row gap={gap} align="start">
+        {days.map(({ day, entries }) => (
+          <Stack
+            key={day}
+            role="group"
+            aria-label={words.longDay(day)}
+            gap={gap}
+            style={styles.column}
+          >
+            {entries.map((entry) =>
+              isSession(entry) ? (
+                <BoardCard key={entry.id} session={entry} roomy={roomy} />
+              ) : (
+                <EventRow key={entry.id} event={entry} compact />
+              ),
+            )}
+            {onAdd && (
+              <Tappable
+                aria-label={t('planning.addOn', { day: words.longDay(day) })}
+                onPress={() => onAdd(day)}
+                style={styles.add}
+              >
+                <Icon name="add" tone="muted" />
+              </Tappable>
+            )}
+          </Stack>
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,65 @@
+import { limits } from '@inhopp/contract/limits';
+import type { Session } from '@inhopp/contract/sessions';
+import { useTranslation } from 'react-i18next';
+import { useDateWords } from '@/hooks/useDateWords';
+import { useDirectory } from '@/hooks/useDirectory';
+import { type CoachFit, type Objection, verdictOn } from '@/utils/coachFit';
+
+/** What a coach is being chosen for. */
+export type Subject = Pick<Session, 'gymId' | 'conceptId'>;
+
+interface FitWords {
+  /** "Tue 12 Jan", or "12 Jan, 19 Jan, 26 Jan" */
+  dates: (days: string[]) => string;
+  /** For a pill, where `count` sessions are being staffed: "Free all 20", "Leads Dance 17:30" */
+  briefly: (fit: CoachFit, count: number) => string;
+  /** "Hugo Ek is away on Tue 12 Jan." */
+  sentence: (fit: CoachFit, objection: Objection) => string;
+}
+
+const mostDatesNamed = 10;
+
+export function useFitWords({ gymId, conceptId }: Subject): FitWords {
+  const { t } = useTranslation();
+  const words = useDateWords();
+  const { concept, gym, personName } = useDirectory();
+
+  function dates(days: string[]): string {
+    const spell = days.length === 1 ? words.shortDay : words.dayAndMonth;
+    const named = days.slice(0, mostDatesNamed).map(spell).join(', ');
+    const more = days.length - mostDatesNamed;
+    return more > 0 ? t('coachFit.andMore', { named, more }) : named;
+  }
+
+  function facts(fit: CoachFit, objection: Objection): { days: string[]; what: string } {
+    if (objection === 'away') return { days: fit.awayDates, what: '' };
+    if (objection === 'tight')
+      return { days: fit.tightDates, what: words.duration(limits.travelMinutes) };
+    if (objection === 'unqualified') return { days: [], what: concept(conceptId).name };
+    const led = fit.clashes.map(({ start, conceptId: other }) => {
+      const time = words.time(start, gym(gymId).timezone);
+      return other ? `${concept(other).name} ${time}` : t('coachFit.elsewhere', { time });
+    });
+    return {
+      days: fit.clashes.map(({ date }) => date),
+      what: (new Set(led).size === 1 && led[0]) || t('coachFit.otherSessions'),
+    };
+  }
+
+  return {
+    dates,
+    briefly(fit, count) {
+      const verdict = verdictOn(fit);
+      if (verdict === 'free') return t('coachFit.free', { count });
+      const { days, what } = facts(fit, verdict);
+      return verdict !== 'unqualified' && days.length < count
+        ? t(`coachFit.onSome.${verdict}`, { number: days.length })
+        : t(`coachFit.onAll.${verdict}`, { what });
+    },
+    sentence(fit, objection) {
+      const { days, what } = facts(fit, objection);
+      const name = personName(fit.userId);
+      return t(`coachFit.sentence.${objection}`, { name, what, dates: dates(days) });
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { Availability } from '@inhopp/contract/planning';
+import { useState } from 'react';
+import { type Reading, useResource } from '@/store/loader';
+import { availability, type Proposal } from '@/store/planning';
+import type { CoachFit } from '@/utils/coachFit';
+import { useOnline } from './useOnline';
+import { useSettled } from './useSettled';
+
+export interface AvailabilityReading extends Reading<Availability> {
+  /** As `data`, unless that is left over from an earlier proposal and no new answer is coming. */
+  current: Availability | undefined;
+  fitOf: (coachId: string | null) => CoachFit | undefined;
+}
+
+/**
+ * Asks when typing pauses, and keeps the last answer so that the list of coaches stays in place.
+ * Null stands for a form that is not yet filled in.
+ */
+export function useAvailability(proposal: Proposal | null): AvailabilityReading {
+  const asked = useSettled(proposal);
+  const reading = useResource(availability, asked);
+  const onItsWay = useOnline() && asked !== null && !reading.error;
+  const [last, setLast] = useState(reading.data);
+  if (reading.data && reading.data !== last) setLast(reading.data);
+  const current = reading.data ?? (onItsWay ? last : undefined);
+
+  return {
+    ...reading,
+    data: reading.data ?? last,
+    current,
+    fitOf: (coachId) => current?.coaches.find(({ userId }) => userId === coachId),
+  };
+}

@@ -1,0 +1,33 @@
+import type { Session } from '@inhopp/contract/sessions';
+import { useMemo } from 'react';
+import type { Reading } from '@/store/loader';
+import { useGymSessions } from '@/store/sessions';
+import { shiftDay, weekOf } from '@/utils/days';
+import { type PlannedDay, plannedDays, type WeekFilter } from '@/utils/planningWeek';
+import { useEventsByDay } from './useEvents';
+
+interface PlanningWeek {
+  /** Whatever the filter. */
+  sessions: Session[];
+  /** All seven, or none when nothing passes the filter. */
+  days: Reading<PlannedDay[]>;
+}
+
+/** A gym's week around a day. */
+export function usePlanningWeek(gymId: string, day: string, filter: WeekFilter): PlanningWeek {
+  const week = useMemo(() => weekOf(day), [day]);
+  const reading = useGymSessions(gymId, week);
+  const events = useEventsByDay(gymId, week);
+  const sessions = reading.data;
+
+  // The neighbours are fetched once this week shows, so that changing week waits for nothing.
+  useGymSessions(sessions && gymId, weekOf(shiftDay(day, 7)));
+  useGymSessions(sessions && gymId, weekOf(shiftDay(day, -7)));
+
+  const data = useMemo(() => {
+    const days = sessions && plannedDays(week, sessions, events, filter);
+    return days?.every(({ entries }) => entries.length === 0) ? [] : days;
+  }, [week, sessions, events, filter]);
+
+  return { sessions: sessions ?? [], days: { ...reading, data } };
+}

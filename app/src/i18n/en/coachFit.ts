@@ -1,0 +1,26 @@
+export const coachFit = {
+  search: 'Search by name',
+  showMore: 'Show more coaches',
+  nobodyElse: 'The gym has no other coach yet. Invite one under More, Coaches.',
+  free_one: 'Free',
+  free_other: 'Free all {{count}}',
+  onAll: {
+    busy: 'Leads {{what}}',
+    unqualified: 'Lacks {{what}}',
+    away: 'Away',
+    tight: 'Tight between gyms',
+  },
+  onSome: { busy: 'Busy on {{number}}', away: 'Away on {{number}}', tight: 'Tight on {{number}}' },
+  sentence: {
+    busy: '{{name}} leads {{what}} on {{dates}}.',
+    unqualified: '{{name}} does not have the concept {{what}}.',
+    away: '{{name}} is away on {{dates}}.',
+    tight: '{{name}} has under {{what}} between two gyms on {{dates}}.',
+  },
+  elsewhere: '{{time}} at another gym',
+  otherSessions: 'other sessions',
+  andMore: '{{named}} and {{more}} more',
+  clashOn: 'The coach has another session on {{dates}}.',
+  leaveUnstaffed_one: 'Save with that date unstaffed',
+  leaveUnstaffed_other: 'Save with those dates unstaffed',
+};

@@ -1,0 +1,30 @@
+import type { planning as english } from '../en/planning';
+
+export const planning: typeof english = {
+  add: 'Nytt pass',
+  addOn: 'Lägg till {{day}}',
+  import: 'Import',
+  backToToday: 'Tillbaka till idag',
+  show: 'Visa',
+  swaps: 'Vikarie',
+  swap: 'Vikarie söks',
+  earlierDays: 'Tidigare i veckan',
+  freeDay: 'Inga pass',
+  none: {
+    all: 'Inget planerat den här veckan',
+    unstaffed: 'Alla veckans pass har en instruktör',
+    swap_requested: 'Ingen söker vikarie den här veckan',
+  },
+  showAll: 'Visa hela veckan',
+  emptyForAdmin:
+    'Lägg till ett pass och upprepa det varje vecka, eller importera hela terminen från ett kalkylark.',
+  emptyForCoach: 'Passen syns här så fort en admin lägger in dem.',
+  noGym: 'Du tillhör inget gym',
+  noGymHint: 'Be en admin att lägga till dig.',
+  tools: {
+    title: 'Planeringsverktyg',
+    Attention: 'Kommande pass utan instruktör, och vem som är ledig',
+    ImportTimetable: 'En hel termin från ett kalkylark',
+    CloseDays: 'Ställ in alla pass över en helg eller ett lov',
+  },
+};

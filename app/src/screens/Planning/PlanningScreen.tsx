@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Blank } from '@/components/common';
+import { Page } from '@/components/features/frame';
+import { usePlanningGym } from '@/hooks/usePlanningGym';
+import type { RouteProps } from '@/navigation/types';
+import { rememberHabit } from '@/store/planning';
+import { GymWeek } from './GymWeek';
+
+export function PlanningScreen({ route, navigation }: RouteProps<'Planning'>): ReactElement {
+  const { t } = useTranslation();
+  const gymId = usePlanningGym(route.params?.gymId);
+
+  function chooseGym(id: string): void {
+    rememberHabit({ gymId: id });
+    navigation.setParams({ gymId: id });
+  }
+
+  if (!gymId) {
+    return (
+      <Page>
+        <Blank icon="gym" hue="teal" title={t('planning.noGym')} text={t('planning.noGymHint')} />
+      </Page>
+    );
+  }
+  return (
+    <GymWeek
+      gymId={gymId}
+      date={route.params?.date}
+      onGymChange={chooseGym}
+      onDateChange={(date) => navigation.setParams({ date })}
+    />
+  );
+}

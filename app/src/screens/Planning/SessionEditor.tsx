@@ -1,0 +1,72 @@
+import type { Session } from '@inhopp/contract/sessions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Field, Notice } from '@/components/common';
+import { Page } from '@/components/features/frame';
+import { Submit } from '@/components/features/frame/Submit';
+import { CoachNotice } from '@/components/features/planning/CoachNotice';
+import { CoachPicker } from '@/components/features/planning/CoachPicker';
+import { RepeatFields } from '@/components/features/planning/RepeatFields';
+import { ScopeChoice } from '@/components/features/planning/ScopeChoice';
+import { SlotFields } from '@/components/features/planning/SlotFields';
+import { useSessionForm } from '@/hooks/useSessionForm';
+import { isRefusal } from '@/store/failures';
+import { type SessionDraft, weeklyCount } from '@/utils/sessionDraft';
+
+interface Props {
+  initial: SessionDraft;
+  /** The one that is edited. */
+  session?: Session;
+}
+
+export function SessionEditor({ initial, session }: Props): ReactElement {
+  const { t } = useTranslation();
+  const form = useSessionForm(initial, session?.id);
+  const { values, changes, scope, availability, saveAroundClashes } = form;
+  // Unless a coach is chosen, each of the following sessions keeps its own.
+  const hasOneCoach = scope === 'one' || 'coachId' in changes;
+
+  const footer = (
+    <>
+      <CoachNotice
+        subject={values}
+        fit={hasOneCoach ? availability.fitOf(values.coachId) : undefined}
+        failure={form.failure}
+        onLeaveUnstaffed={() => saveAroundClashes.run(values)}
+      />
+      <Submit
+        form={{
+          ...form,
+          busy: form.busy || saveAroundClashes.busy,
+          error: isRefusal(form.failure, 'overlap') ? undefined : form.error,
+        }}
+        disabled={!!session && !form.dirty}
+        label={
+          session
+            ? t('sessionForm.save', { count: availability.current?.count ?? 1 })
+            : t('sessionForm.add', { count: weeklyCount(values) })
+        }
+      />
+    </>
+  );
+
+  return (
+    <Page title={t(session ? 'sessionForm.edit' : 'planning.add')} footer={footer}>
+      {session && <ScopeChoice session={session} value={scope} onChange={form.setScope} />}
+      {scope === 'following' && <Notice icon="repeat" text={t('sessionForm.followingHint')} />}
+      <SlotFields form={form} />
+      <RepeatFields form={form} extending={!!session?.seriesId} />
+      <Card>
+        <Field label={t('common.optional', { label: t('sessionForm.coach') })}>
+          <CoachPicker
+            optional
+            subject={values}
+            availability={availability}
+            value={values.coachId}
+            onChange={(coachId) => form.set({ coachId })}
+          />
+        </Field>
+      </Card>
+    </Page>
+  );
+}

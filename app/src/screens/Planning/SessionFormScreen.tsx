@@ -1,0 +1,36 @@
+import { type ReactElement, useState } from 'react';
+import { Loaded, Page } from '@/components/features/frame';
+import { useDirectory } from '@/hooks/useDirectory';
+import { usePlanningGym } from '@/hooks/usePlanningGym';
+import type { RouteProps } from '@/navigation/types';
+import { directory } from '@/store/directory';
+import { useResource } from '@/store/loader';
+import { useSession } from '@/store/sessions';
+import { draftOfSession, firstOpenDay, newDraft } from '@/utils/sessionDraft';
+import { SessionEditor } from './SessionEditor';
+
+export function SessionFormScreen({ route: { params } }: RouteProps<'SessionForm'>): ReactElement {
+  const names = useResource(directory);
+  const { concepts, gym, ready } = useDirectory();
+  const gymId = usePlanningGym(params?.gymId) ?? '';
+  const edited = useSession(params?.id);
+  const [openedAt] = useState(Date.now);
+  const session = edited.data;
+
+  // No time can be shown before the gym's time zone is known.
+  if (!ready || (params?.id && !session)) {
+    return (
+      <Page>
+        <Loaded<unknown> reading={ready ? edited : names}>{() => null}</Loaded>
+      </Page>
+    );
+  }
+  const initial = session
+    ? draftOfSession(session, gym(session.gymId).timezone)
+    : newDraft({
+        gymId,
+        conceptId: concepts[0]?.id ?? '',
+        date: params?.date ?? firstOpenDay(openedAt, gym(gymId).timezone),
+      });
+  return <SessionEditor key={session?.id} session={session} initial={initial} />;
+}

@@ -1,0 +1,72 @@
+import type { Closure, NewSession, SessionEdit } from '@inhopp/contract/planning';
+import type { Scope, Session } from '@inhopp/contract/sessions';
+import { planningApi } from '@/api/services/planning';
+import { cache } from '@/services/userStorage';
+import { createUserStore } from './lifecycle';
+import { defineResource } from './loader';
+import { followSessions } from './openings';
+import { onScheduleChange, putSessions } from './sessions';
+
+export type { Proposal } from '@/api/services/planning';
+
+interface Habits {
+  /** The gym that was last chosen. */
+  gymId?: string;
+  /** Where the last series ended. The next one most likely belongs to the same term. */
+  termEnd?: string;
+}
+
+const habitsKey = 'planningHabits';
+
+export const usePlanningHabits = createUserStore(() => cache.read<Habits>(habitsKey) ?? {});
+
+export function rememberHabit(habit: Habits): void {
+  usePlanningHabits.setState(habit);
+  cache.write(habitsKey, usePlanningHabits.getState());
+}
+
+export const availability = defineResource({
+  name: 'availability',
+  stored: false,
+  load: planningApi.availability,
+});
+
+/** By gym, most used first. */
+export const rooms = defineResource({ name: 'rooms', load: planningApi.rooms });
+
+export const closurePreview = defineResource({
+  name: 'closurePreview',
+  stored: false,
+  load: planningApi.previewClosure,
+});
+
+function show(sessions: Session[]): Session[] {
+  putSessions(sessions);
+  followSessions(sessions);
+  return sessions;
+}
+
+export async function addSessions(input: NewSession, key: string): Promise<Session[]> {
+  const added = show(await planningApi.add(input, key));
+  if (input.repeatUntil) rememberHabit({ termEnd: input.repeatUntil });
+  return added;
+}
+
+export const editSessions = (id: string, edit: SessionEdit, key: string): Promise<Session[]> =>
+  planningApi.edit(id, edit, key).then(show);
+
+export const cancelSessions = (id: string, scope: Scope, key: string): Promise<Session[]> =>
+  planningApi.cancel(id, scope, key).then(show);
+
+export const closeDays = (closure: Closure, key: string): Promise<Session[]> =>
+  planningApi.close(closure, key).then(show);
+
+export async function restoreSession(id: string): Promise<void> {
+  show([await planningApi.restore(id)]);
+}
+
+cache.spare((key) => key === habitsKey);
+onScheduleChange(() => {
+  availability.invalidate();
+  closurePreview.invalidate();
+});

@@ -1,0 +1,49 @@
+import type { GymEvent } from '@inhopp/contract/events';
+import type { DateRange, Session } from '@inhopp/contract/sessions';
+import { daysOf } from './days';
+import { isCancelled } from './sessionRules';
+
+export type WeekFilter = 'all' | 'unstaffed' | 'swap_requested';
+
+export type DayEntry = Session | GymEvent;
+
+export interface PlannedDay {
+  day: string;
+  /** In order of start. */
+  entries: DayEntry[];
+}
+
+export const isSession = (entry: DayEntry): entry is Session => 'status' in entry;
+
+const matching = (sessions: Session[], filter: WeekFilter): Session[] =>
+  sessions.filter(({ status }) => filter === 'all' || status === filter);
+
+/** Cancelled sessions are shown, but not counted. */
+export const countMatching = (sessions: Session[], filter: WeekFilter): number =>
+  matching(sessions, filter).filter((session) => !isCancelled(session)).length;
+
+export function plannedDays(
+  range: DateRange,
+  sessions: Session[],
+  eventsByDay: Partial<Record<string, GymEvent[]>>,
+  filter: WeekFilter,
+): PlannedDay[] {
+  const shown = matching(sessions, filter);
+  return daysOf(range).map((day) => {
+    const events = (filter === 'all' && eventsByDay[day]) || [];
+    const entries = [...events, ...shown.filter(({ date }) => date === day)];
+    return { day, entries: entries.sort((a, b) => Date.parse(a.start) - Date.parse(b.start)) };
+  });
+}
+
+/** With so few rows above it, a day is in view anyway. */
+const fewRows = 2;
+
+/** Whether a list must fold the days before one, to open at it. */
+export function foldsBefore(days: PlannedDay[], opening: string): boolean {
+  const earlier = days.flatMap(({ day, entries }) => (day < opening ? entries : []));
+  return (
+    earlier.length > fewRows &&
+    days.some(({ day, entries }) => day >= opening && entries.length > 0)
+  );
+}
