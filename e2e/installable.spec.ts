@@ -3,11 +3,11 @@ import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Page } from '@playwright/test';
 import express from 'express';
 import { webApp } from '../server/src/platform/http/webApp';
 import { packageRoot } from '../server/src/platform/paths';
 import { expect, test as base } from './support';
+import { installed, waitForInstall } from './support/offline';
 
 interface Releases {
   url: string;
@@ -41,12 +41,7 @@ const test = base.extend<{ releases: Releases }>({
   },
 });
 
-test.use({ serviceWorkers: 'allow' });
-
-const untilStored = (page: Page) =>
-  expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
+test.use(installed);
 
 test('the web app has a manifest for the home screen, and opens without its server', async ({
   page,
@@ -58,7 +53,7 @@ test('the web app has a manifest for the home screen, and opens without its serv
   expect(errors).toEqual([]);
   expect(JSON.parse(data!)).toMatchObject({ name: 'Inhopp', display: 'standalone' });
 
-  await untilStored(page);
+  await waitForInstall(page);
   await devtools.send('Network.clearBrowserCache');
   await server.restart(async () => {
     await page.goto('/app/planning');
@@ -71,7 +66,7 @@ test('a new release takes over by itself, but never under someone who is typing'
   releases,
 }) => {
   await page.goto(releases.url);
-  await untilStored(page);
+  await waitForInstall(page);
 
   await releases.publish('second');
   await page.reload();

@@ -94,3 +94,22 @@ test('an edit of a plan deleted elsewhere blocks no other, and can be saved as n
   await expect(planCard(page, 'Worth keeping')).not.toContainText('Deleted');
   await expect.poll(() => titlesOf(coach)).toEqual(['Behind it', 'Worth keeping']);
 });
+
+test('an edit made offline shows on my coming session at once', async ({ gym, openAs }) => {
+  const coach = await gym.addCoach();
+  const [session, plan] = [await gym.addSession({ coach }), await addPlan(coach)];
+  await coach.api(`PUT /sessions/${session.id}/plan`, { planId: plan.id });
+  const page = await openAs(coach, `sessions/${session.id}`, installed);
+  await expect(page.getByRole('heading', { name: 'Warm-up' })).toBeVisible();
+  await page.goto(`plan/${plan.id}`);
+  await field(page, 'Title of block 1').fill('Last-minute idea');
+
+  await inAirplaneMode(page, async () => {
+    await savePlan(page);
+    await page.goto(`sessions/${session.id}`);
+    await expect(page.getByRole('main')).toContainText(/Waiting to sync.*Last-minute idea/);
+  });
+
+  await expect(page.getByText('Waiting to sync')).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Last-minute idea' })).toBeVisible();
+});

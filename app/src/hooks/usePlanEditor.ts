@@ -33,6 +33,8 @@ export interface PlanEditor {
   plan: OwnPlan | undefined;
   /** The plan was deleted on another device, so saving makes a new one. */
   savesAsNew: boolean;
+  /** The draft was left from an earlier visit. */
+  restored: boolean;
   save: Action<void>;
   remove: Action<void>;
   /** Gives up the draft, and any change that the server refused. */
@@ -116,6 +118,7 @@ export function usePlanEditor({ id, plans, conceptId, attachTo, onInvalid }: Opt
     editing,
     plan,
     savesAsNew: gone,
+    restored: useStore(editing.store, ({ restored }) => restored),
     save: useAction(savePlan, { worksOffline: true }),
     remove: useAction(removePlan, { worksOffline: true }),
     async discard() {

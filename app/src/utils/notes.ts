@@ -16,6 +16,7 @@ export interface Paragraph {
   depth: number;
   /** The bullet or number of the list item that it begins. */
   marker?: string;
+  afterBlankLine: boolean;
   runs: Run[];
 }
 
@@ -33,12 +34,15 @@ export function readNotes(html: string): Paragraph[] {
   const marks: Marks[] = [];
   const lists: { next?: number }[] = [];
   let marker: string | undefined;
+  let afterBlankLine = false;
   let current: Paragraph | undefined;
 
   function write(text: string): void {
     if (!current && !text.trim()) return;
-    if (!current) paragraphs.push((current = { depth: lists.length, marker, runs: [] }));
+    if (!current)
+      paragraphs.push((current = { depth: lists.length, marker, afterBlankLine, runs: [] }));
     marker = undefined;
+    afterBlankLine = false;
     current.runs.push({ ...marks.at(-1), text });
   }
 
@@ -55,6 +59,7 @@ export function readNotes(html: string): Paragraph[] {
     ontext: write,
     onclosetag(tag) {
       marks.pop();
+      if (tag === 'p' && !current) afterBlankLine = paragraphs.length > 0;
       if (blockTags.has(tag)) current = undefined;
       if (tag === 'ul' || tag === 'ol') lists.pop();
     },

@@ -1,10 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, Button, IconButton, Stack } from '@/components/common';
+import { Blank, Button, IconButton } from '@/components/common';
 import { Loaded, Page } from '@/components/features/frame';
 import { BlockList } from '@/components/features/plans/BlockList';
-import { PlanDetails } from '@/components/features/plans/PlanDetails';
-import { PlanNotice } from '@/components/features/plans/PlanNotice';
+import { OpenEditor } from '@/components/features/plans/PlanNotice';
 import { PlanTotal } from '@/components/features/plans/PlanTotal';
 import type { SortableHandle } from '@/components/features/plans/SortableList/DragList';
 import { usePlanEditor } from '@/hooks/usePlanEditor';
@@ -57,16 +56,9 @@ function PlanForm({ id, conceptId, sessionId, scope, plans }: FormProps): ReactE
         </>
       }
     >
-      <BlockList
-        editing={editing}
-        listRef={list}
-        header={
-          <Stack>
-            <PlanNotice editor={editor} />
-            <PlanDetails editing={editing} />
-          </Stack>
-        }
-      />
+      <OpenEditor value={editor}>
+        <BlockList editing={editing} listRef={list} />
+      </OpenEditor>
     </Page>
   );
 }

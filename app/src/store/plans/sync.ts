@@ -21,6 +21,7 @@ const settled = createSignal<{ change: QueuedChange; outcome: SyncOutcome }>();
 let syncing = new Set<string>();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
+/** Asked after each wait, during which the plan may be deleted or its owner signed out. */
 const isQueued = ({ id, planId }: QueuedChange): boolean =>
   changesTo(planId).some((change) => change.id === id);
 
@@ -39,10 +40,12 @@ async function attachSaved(planId: string, attachment: Attachment): Promise<Sync
   }
 }
 
-async function sendEdit({ planId, attachTo }: QueuedChange, edit: PlanEdit): Promise<SyncOutcome> {
+async function sendEdit(change: QueuedChange, edit: PlanEdit): Promise<SyncOutcome> {
+  const { planId, attachTo } = change;
   const { conflictCopyId, ...plan } = await plansApi.save(planId, edit);
   // A Wi-Fi sign-in page answers 200 to anything.
   if (plan.id !== planId) throw new RequestError('offline');
+  if (!isQueued(change)) return 'synced';
   putPlan(plan);
   const outcome = attachTo ? await attachSaved(planId, attachTo) : 'synced';
   if (!conflictCopyId) return outcome;
@@ -75,7 +78,6 @@ function setAside(change: QueuedChange, error: RequestError): void {
 
 async function send(change: QueuedChange): Promise<SyncOutcome> {
   if (!change.sent) await putChange({ ...change, sent: true }).catch(console.warn);
-  // Meanwhile the plan may have been deleted, or its owner signed out.
   if (!isQueued(change)) return 'refused';
   try {
     const outcome = await (change.edit

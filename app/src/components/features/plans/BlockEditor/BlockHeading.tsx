@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Icon, IconCircle, Row } from '@/components/common';
@@ -8,11 +8,11 @@ import { blockHue } from '@/theme';
 import { InlineNumber, InlineTitle } from './InlineFields';
 import { styles } from './styles';
 
-interface Props {
+interface Props extends Omit<DraftBlock, 'notesHtml'> {
   editing: Editing;
-  block: DraftBlock;
   index: number;
-  errors: Partial<Record<string, string>>;
+  badTitle: boolean;
+  badMinutes: boolean;
   startDrag: () => void;
 }
 
@@ -20,7 +20,14 @@ interface Props {
 const atOnce = { delayPressIn: 0 };
 
 /** A block's handle, title and minutes, all usable without opening it. */
-export function BlockHeading({ editing, block, index, errors, startDrag }: Props): ReactElement {
+export const BlockHeading = memo(function BlockHeading({
+  editing,
+  index,
+  badTitle,
+  badMinutes,
+  startDrag,
+  ...block
+}: Props): ReactElement {
   const { t } = useTranslation();
   const number = index + 1;
 
@@ -42,14 +49,14 @@ export function BlockHeading({ editing, block, index, errors, startDrag }: Props
         aria-label={t('plans.block.title', { number })}
         placeholder={t('plans.block.titlePlaceholder')}
         autoFocus={editing.state.addedId === block.id}
-        invalid={!!errors.title}
+        invalid={badTitle}
         value={block.title}
         onChangeText={(title) => editing.setBlock(block.id, { title })}
       />
       <InlineNumber
         aria-label={t('plans.block.minutes', { number })}
         unit={t('plans.block.unit')}
-        invalid={!!errors.minutes}
+        invalid={badMinutes}
         value={block.minutes}
         onChangeText={(minutes) =>
           /^\d{0,3}$/.test(minutes) && editing.setBlock(block.id, { minutes })
@@ -57,4 +64,4 @@ export function BlockHeading({ editing, block, index, errors, startDrag }: Props
       />
     </Row>
   );
-}
+});

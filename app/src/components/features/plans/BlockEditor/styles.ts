@@ -16,6 +16,7 @@ export const styles = StyleSheet.create({
     ...webHandle,
   },
   body: { paddingHorizontal: spacing.list },
+  fault: { paddingTop: spacing.xs, paddingHorizontal: spacing.xxs },
   fold: {
     flexDirection: 'row',
     alignItems: 'center',

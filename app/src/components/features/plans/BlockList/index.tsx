@@ -1,22 +1,23 @@
 import { limits } from '@inhopp/contract/limits';
-import { type ReactElement, type RefObject, useCallback } from 'react';
+import { memo, type ReactElement, type RefObject, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Button, Caption, Stack } from '@/components/common';
 import type { Editing } from '@/store/plans/editing';
 import { BlockEditor } from '../BlockEditor';
+import { PlanDetails } from '../PlanDetails';
+import { PlanNotice } from '../PlanNotice';
 import { SortableList } from '../SortableList';
 import type { SortableHandle, SortableRow } from '../SortableList/DragList';
 
 interface Props {
   editing: Editing;
   listRef: RefObject<SortableHandle | null>;
-  /** Scrolls with the blocks. */
-  header: ReactElement;
 }
 
-export function BlockList({ editing, listRef, header }: Props): ReactElement {
+/** The editor's scrolling body: the plan's details, then its blocks. */
+export const BlockList = memo(function BlockList({ editing, listRef }: Props): ReactElement {
   const { t } = useTranslation();
   const ids = useStore(
     editing.store,
@@ -36,7 +37,12 @@ export function BlockList({ editing, listRef, header }: Props): ReactElement {
       ids={ids}
       drawRow={drawRow}
       onMove={(from, to) => editing.moveBlock(from, to)}
-      header={header}
+      header={
+        <Stack>
+          <PlanNotice />
+          <PlanDetails editing={editing} />
+        </Stack>
+      }
       footer={
         <Stack gap="xs">
           <Button
@@ -53,4 +59,4 @@ export function BlockList({ editing, listRef, header }: Props): ReactElement {
       }
     />
   );
-}
+});

@@ -37,8 +37,13 @@ export const Notes = memo(function Notes({ html }: { html: string }): ReactEleme
   // A phone keeps the font that text was first drawn in.
   return (
     <Stack key={String(italicsLoaded)} gap="xxs">
-      {paragraphs.map(({ depth, marker, runs }, index) => (
-        <Row key={index} gap="none" align="start" style={indentedBy(depth)}>
+      {paragraphs.map(({ depth, marker, afterBlankLine, runs }, index) => (
+        <Row
+          key={index}
+          gap="none"
+          align="start"
+          style={[indentedBy(depth), afterBlankLine && styles.apart]}
+        >
           {depth > 0 && (
             <Text tone="muted" style={styles.marker}>
               {marker}

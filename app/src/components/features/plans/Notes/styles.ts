@@ -5,6 +5,7 @@ export const styles = StyleSheet.create({
   italic: { fontFamily: fonts.italic },
   boldItalic: { fontFamily: fonts.boldItalic },
   link: { color: hues.blue.fill, textDecorationLine: 'underline' },
+  apart: { marginTop: spacing.sm },
   marker: { minWidth: spacing.md, paddingRight: spacing.xs },
 });
 

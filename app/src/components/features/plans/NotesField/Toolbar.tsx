@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type GlyphName, Icon, Tappable } from '@/components/common';
@@ -14,7 +14,7 @@ const formats: [NotesFormat, GlyphName][] = [
   ['orderedList', 'list-numbers'],
 ];
 
-export function Toolbar({
+export const Toolbar = memo(function Toolbar({
   active,
   toggle,
   hasSelection,
@@ -50,4 +50,4 @@ export function Toolbar({
       {linking && <LinkSheet link={link} onChoose={setLink} onClose={() => setLinking(false)} />}
     </View>
   );
-}
+});

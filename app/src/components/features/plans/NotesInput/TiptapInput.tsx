@@ -1,10 +1,16 @@
 import { Placeholder } from '@tiptap/extensions';
-import { type ChainedCommands, EditorContent, useEditor, useEditorState } from '@tiptap/react';
+import {
+  type ChainedCommands,
+  type Editor,
+  EditorContent,
+  useEditor,
+  useEditorState,
+} from '@tiptap/react';
 import { StarterKit } from '@tiptap/starter-kit';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { fonts } from '@/theme';
 import { linkOptions, notesCss, notesHeight } from './setup';
-import type { NotesInputProps } from './types';
+import type { NotesControls, NotesInputProps } from './types';
 
 const allowedFormats = StarterKit.configure({
   link: linkOptions,
@@ -28,6 +34,22 @@ const css = `${notesCss}
     user-select: text;
   }
   .ProseMirror strong { font-family: ${fonts.bold}; font-weight: normal; }`;
+
+function commandsOf(editor: Editor): Pick<NotesControls, 'toggle' | 'setLink'> {
+  const command = (): ChainedCommands => editor.chain().focus();
+  return {
+    toggle: {
+      bold: () => command().toggleBold().run(),
+      italic: () => command().toggleItalic().run(),
+      bulletList: () => command().toggleBulletList().run(),
+      orderedList: () => command().toggleOrderedList().run(),
+    },
+    setLink(href) {
+      const wholeLink = command().extendMarkRange('link');
+      (href ? wholeLink.setLink({ href }) : wholeLink.unsetLink()).run();
+    },
+  };
+}
 
 /** The browser's editor. */
 export function TiptapInput({
@@ -57,7 +79,7 @@ export function TiptapInput({
       link: now.getAttributes('link').href as string | undefined,
     }),
   });
-  const command = (): ChainedCommands => editor.chain().focus();
+  const commands = useMemo(() => commandsOf(editor), [editor]);
 
   return children(
     <>
@@ -66,18 +88,6 @@ export function TiptapInput({
       </style>
       <EditorContent editor={editor} />
     </>,
-    {
-      ...state,
-      toggle: {
-        bold: () => command().toggleBold().run(),
-        italic: () => command().toggleItalic().run(),
-        bulletList: () => command().toggleBulletList().run(),
-        orderedList: () => command().toggleOrderedList().run(),
-      },
-      setLink(href) {
-        const wholeLink = command().extendMarkRange('link');
-        (href ? wholeLink.setLink({ href }) : wholeLink.unsetLink()).run();
-      },
-    },
+    { ...state, ...commands },
   );
 }

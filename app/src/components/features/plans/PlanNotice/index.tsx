@@ -1,6 +1,5 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Notice } from '@/components/common';
 import type { PlanEditor } from '@/hooks/usePlanEditor';
 
@@ -11,10 +10,10 @@ const kinds = {
   conflict: 'warning',
 } as const;
 
-function mostPressing(
-  { plan, savesAsNew }: PlanEditor,
-  restored: boolean,
-): keyof typeof kinds | undefined {
+/** Reaches the notice inside the list of blocks without drawing that list again. */
+export const OpenEditor = createContext<PlanEditor | undefined>(undefined);
+
+function mostPressing({ plan, savesAsNew, restored }: PlanEditor): keyof typeof kinds | undefined {
   if (savesAsNew) return 'deletedElsewhere';
   if (plan?.sync === 'refused') return 'refused';
   if (restored) return 'draft';
@@ -22,12 +21,10 @@ function mostPressing(
 }
 
 /** Says why the editor holds something other than a plan as it is saved. */
-export function PlanNotice({ editor }: { editor: PlanEditor }): ReactElement | null {
+export function PlanNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const state = mostPressing(
-    editor,
-    useStore(editor.editing.store, ({ restored }) => restored),
-  );
+  const editor = use(OpenEditor);
+  const state = editor && mostPressing(editor);
   if (!state) return null;
 
   return (

@@ -4,6 +4,7 @@ import { BlockBar, ChoiceRow, Pill, Stack } from '@/components/common';
 import { useDirectory } from '@/hooks/useDirectory';
 import type { OwnPlan } from '@/store/plans';
 import { minutesOf, totalOf } from '@/utils/blocks';
+import { dotted } from '@/utils/dotted';
 
 interface Props {
   plan: OwnPlan;
@@ -30,15 +31,14 @@ export function PlanChoice({ plan, sessionMinutes, ...choice }: Props): ReactEle
         icon={concept.icon}
         hue={concept.color}
         title={plan.title}
-        detail={`${concept.name} · ${t('common.minutes', { count: total })}`}
+        detail={dotted(
+          concept.name,
+          t('common.minutes', { count: total }),
+          plan.fromConflict && t('plans.state.conflict'),
+          plan.sync !== 'synced' && t(`plans.state.${plan.sync}`),
+        )}
         disabled={plan.sync !== 'synced'}
-        trailing={
-          <>
-            {plan.sync !== 'synced' && <Pill label={t(`plans.state.${plan.sync}`)} />}
-            {plan.fromConflict && <Pill label={t('plans.state.conflict')} />}
-            {count > 0 && <Pill hue="yellow" label={difference} />}
-          </>
-        }
+        trailing={count > 0 && <Pill hue="yellow" label={difference} />}
       />
       <BlockBar minutes={minutes} />
     </Stack>

@@ -1,9 +1,8 @@
 import { type ReactElement, type Ref, useCallback, useImperativeHandle, useRef } from 'react';
-import { View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { type FlatList, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ListPart, Remeasured } from './Remeasured';
 import { styles } from './styles';
-import { useRemeasure } from './useRemeasure';
 
 export interface SortableRow {
   id: string;
@@ -32,7 +31,6 @@ const dragFrom = 10;
 /** A short list whose rows can be dragged. All of it stays mounted, so no field loses its focus. */
 export function DragList({ ref, ids, drawRow, onMove, header, footer }: Props): ReactElement {
   const list = useRef<FlatList<string>>(null);
-  const [remeasuring, onPartLayout] = useRemeasure();
 
   useImperativeHandle(ref, () => ({
     reveal: (index) =>
@@ -43,35 +41,31 @@ export function DragList({ ref, ids, drawRow, onMove, header, footer }: Props): 
 
   const renderItem = useCallback(
     ({ item, drag, isActive }: RenderItemParams<string>) => (
-      <View style={styles.row} onLayout={(event) => onPartLayout(item, event)}>
-        {drawRow({ id: item, startDrag: drag, dragged: isActive })}
-      </View>
+      <ListPart>{drawRow({ id: item, startDrag: drag, dragged: isActive })}</ListPart>
     ),
-    [drawRow, onPartLayout],
+    [drawRow],
   );
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <DraggableFlatList
-        ref={list}
-        data={ids}
-        keyExtractor={String}
-        renderItem={renderItem}
-        activationDistance={dragFrom}
-        onDragEnd={({ from, to }) => onMove(from, to)}
-        initialNumToRender={ids.length}
-        keyboardShouldPersistTaps="handled"
-        onScrollToIndexFailed={() => list.current?.scrollToEnd()}
-        ListHeaderComponent={
-          <View style={styles.row} onLayout={(event) => onPartLayout('header', event)}>
-            {header}
-          </View>
-        }
-        ListFooterComponent={footer}
-        containerStyle={styles.fill}
-        style={styles.scroller}
-        contentContainerStyle={[styles.content, remeasuring]}
-      />
+      <Remeasured>
+        <DraggableFlatList
+          ref={list}
+          data={ids}
+          keyExtractor={String}
+          renderItem={renderItem}
+          activationDistance={dragFrom}
+          onDragEnd={({ from, to }) => onMove(from, to)}
+          initialNumToRender={ids.length}
+          keyboardShouldPersistTaps="handled"
+          onScrollToIndexFailed={() => list.current?.scrollToEnd()}
+          ListHeaderComponent={<ListPart>{header}</ListPart>}
+          ListFooterComponent={footer}
+          containerStyle={styles.fill}
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        />
+      </Remeasured>
     </GestureHandlerRootView>
   );
 }

@@ -1,6 +1,8 @@
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { spacing } from '@/theme';
 
+const sliver = 0.05;
+
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
   // Rows are measured from their offset parent. Were that the scroller, scrolling would shift them.
@@ -10,5 +12,6 @@ export const styles = StyleSheet.create({
   }),
   content: { padding: spacing.md },
   // Padding and not a gap, so that a dragged row moves its neighbours by its whole height.
-  row: { paddingBottom: spacing.list },
+  part: { paddingBottom: spacing.list },
+  narrowed: { paddingRight: sliver },
 });

@@ -19,8 +19,9 @@ import { PlanPickerSheet } from '@/components/features/plans/PlanPickerSheet';
 import { useDirectory } from '@/hooks/useDirectory';
 import { useNow } from '@/hooks/useNow';
 import type { Reading } from '@/store/loader';
+import { useWaitingEdit } from '@/store/plans';
 import { useMe } from '@/store/signIn';
-import { totalOf } from '@/utils/blocks';
+import { minutesOf, totalOf } from '@/utils/blocks';
 import { dotted } from '@/utils/dotted';
 import { isMineToChange } from '@/utils/sessionRules';
 import { PlanLink } from './PlanLink';
@@ -62,7 +63,8 @@ export function SessionPlan({ session, plan }: Props): ReactElement {
   const { gym, personName } = useDirectory();
   const [picking, setPicking] = useState(false);
   const pick = isMineToChange(session, me, useNow()) ? () => setPicking(true) : undefined;
-  const summary = session.planSummary;
+  const edit = useWaitingEdit(pick ? session.planId : null);
+  const summary = edit ? { ...edit, blockMinutes: minutesOf(edit.blocks) } : session.planSummary;
   const ownerId = plan.data?.ownerId ?? me.id;
   const author = ownerId !== me.id && t('session.planBy', { name: personName(ownerId) });
 
@@ -89,9 +91,9 @@ export function SessionPlan({ session, plan }: Props): ReactElement {
                 )
               }
             />
-            <Caption>{dotted(summary.format, author)}</Caption>
+            <Caption>{dotted(summary.format, author, !!edit && t('plans.state.waiting'))}</Caption>
           </Stack>
-          <Loaded reading={plan} cards={1}>
+          <Loaded reading={{ ...plan, data: edit ?? plan.data }} cards={1}>
             {(attached) =>
               attached && (
                 <PlanBlocks

@@ -1,0 +1,203 @@
+import 'react-native-gesture-handler/jestSetup';
+import type { Plan } from '@inhopp/contract/plans';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { fireEvent, screen } from '@testing-library/react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { ConfirmHost } from '@/components/features/frame/ConfirmHost';
+import { timing } from '@/config/timing';
+import { kept } from '@/services/userStorage';
+import { fakeServer, settle } from '../../../test/fakeServer';
+import { renderOnPhone } from '../../../test/phone';
+import { aPlan, servePlans } from '../../../test/plans';
+import { OwnPlansScreen } from './OwnPlansScreen';
+import { PlanEditorScreen } from './PlanEditorScreen';
+
+const mockToPage = jest.fn();
+
+// The entry that Metro takes for a phone. In the package's CommonJS build, Babel finds no worklets.
+jest.mock('react-native-draggable-flatlist', () =>
+  jest.requireActual('react-native-draggable-flatlist/src'),
+);
+
+// tentap's own bridge runs. The test plays the page in its web view.
+jest.mock('react-native-webview', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  return {
+    WebView({ ref, ...props }: any) {
+      useImperativeHandle(
+        ref,
+        () => ({
+          postMessage: (json: string) => mockToPage(JSON.parse(json).payload),
+          injectJavaScript() {},
+        }),
+        [],
+      );
+      return createElement('WebView', props);
+    },
+  };
+});
+
+const { Navigator, Screen } = createNativeStackNavigator();
+const server = fakeServer();
+let plan: Plan;
+
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+const type = (label: string, text: string) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+const sent = () => server.calls('PUT /plans/:id');
+
+async function fromPage(type: string, payload?: object) {
+  fireEvent(screen.getByLabelText('Notes'), 'message', {
+    nativeEvent: { data: JSON.stringify({ type, payload }) },
+  });
+  await settle();
+}
+
+async function writeNotes(content: string) {
+  await fromPage('content-update');
+  const [{ payload }] = mockToPage.mock.calls.findLast(([{ type }]) => type === 'get-html');
+  await fromPage('send-html-back', { ...payload, content });
+}
+
+async function openEditor(card: string | RegExp = /Hill intervals/) {
+  await renderOnPhone(
+    <NavigationContainer>
+      <Navigator screenOptions={{ headerShown: false }}>
+        <Screen name="MyPlans" component={OwnPlansScreen} />
+        <Screen name="PlanEditor" component={PlanEditorScreen} />
+      </Navigator>
+      <ConfirmHost />
+    </NavigationContainer>,
+  );
+  await press(card);
+}
+
+const editElsewhere = () =>
+  server.emit({
+    type: 'plan_changed',
+    plan: { ...plan, title: 'From the tablet', updatedAt: '2027-01-11T08:00:00.000Z' },
+  });
+
+beforeEach(async () => {
+  plan = aPlan();
+  servePlans(server, plan);
+  await server.signIn();
+});
+
+test('notes are written in one web view at a time, which knows only the allowed formats', async () => {
+  await openEditor();
+  await press('Notes and options for block 1');
+  const setup = screen.getByLabelText('Notes').props.injectedJavaScriptBeforeContentLoaded;
+  expect(setup).toContain('<p>Easy spin</p>');
+  expect(setup).not.toMatch(/image|heading|underline/);
+  await writeNotes('<p></p>');
+
+  await press('Notes and options for block 2');
+  await press('Bold', 'checkbox');
+  expect(mockToPage).toHaveBeenCalledWith({ type: 'toggle-bold' });
+  await fromPage('stateUpdate', { isBoldActive: true, canSetLink: true });
+  expect(screen.getByRole('checkbox', { name: 'Bold' })).toBeChecked();
+  await press('Link');
+  type('Web address', 'example.com');
+  await press('Save link');
+  expect(mockToPage).toHaveBeenCalledWith({ type: 'set-link', payload: 'https://example.com' });
+  await writeNotes('<p><strong>Stand</strong></p>');
+  await press('Save plan');
+
+  expect(sent()[0].body.blocks).toMatchObject([
+    { notesHtml: '' },
+    { notesHtml: '<p><strong>Stand</strong></p>' },
+  ]);
+});
+
+test('a drag reorders the blocks, and the total follows the minutes', async () => {
+  await openEditor();
+  fireEvent(screen.UNSAFE_getByType(DraggableFlatList), 'dragEnd', { from: 0, to: 1 });
+  type('Minutes of block 1', '20');
+  type('Minutes of block 1', '20,');
+  expect(screen.getByLabelText('Total: 30 min')).toBeTruthy();
+  await press('Save plan');
+
+  expect(sent()[0].body.blocks).toMatchObject([
+    { title: 'Climbs', minutes: 20 },
+    { title: 'Warm-up' },
+  ]);
+});
+
+test('a plan that is changed back, saved or closed, queues nothing', async () => {
+  await openEditor();
+  type('Title', 'Other');
+  await settle(timing.draftWrite);
+  type('Title', plan.title);
+  await press('Save plan');
+  await press(/Hill intervals/);
+  await press('Back');
+
+  expect([sent(), kept.keys('')]).toEqual([[], []]);
+});
+
+test("a new plan's draft is on the device while typing, and is gone once saved", async () => {
+  await openEditor('New plan');
+  type('Title', 'Half a thought');
+  await settle(timing.draftWrite);
+  expect(kept.keys('')).toHaveLength(1);
+
+  await server.restartApp();
+  await openEditor(/Unsaved draft/);
+  type('Title of block 1', 'Warm-up');
+  await press('Save plan');
+
+  expect(sent()).toMatchObject([{ body: { title: 'Half a thought' } }]);
+  expect(kept.keys('')).toEqual([]);
+});
+
+test("an untouched editor takes in another device's edit, and builds on it", async () => {
+  await openEditor();
+  await editElsewhere();
+  type('Format', 'Seated');
+  await press('Save plan');
+
+  expect(sent()[0].body).toMatchObject({
+    title: 'From the tablet',
+    baseUpdatedAt: '2027-01-11T08:00:00.000Z',
+  });
+});
+
+test('typed text stays, and keeps its base, so that the server sees the conflict', async () => {
+  await openEditor();
+  type('Format', 'Seated');
+  await editElsewhere();
+  await press('Save plan');
+
+  expect(sent()[0].body).toMatchObject({
+    title: plan.title,
+    format: 'Seated',
+    baseUpdatedAt: plan.updatedAt,
+  });
+});
+
+test('a plan that is deleted elsewhere while open is saved as a new one', async () => {
+  await openEditor();
+  await server.emit({ type: 'plan_deleted', id: plan.id });
+  await press('Save as new plan');
+
+  expect(sent()[0].params.id).not.toBe(plan.id);
+  expect(sent()[0].body).not.toHaveProperty('baseUpdatedAt');
+});
+
+test('deleting asks first, and takes the draft along', async () => {
+  await openEditor();
+  type('Title', 'Never mind');
+  await press('Delete plan');
+  await press('Cancel');
+  expect(server.calls('DELETE /plans/:id')).toEqual([]);
+
+  await press('Delete plan');
+  await press('Delete');
+
+  expect(screen.getByText('No plans yet')).toBeTruthy();
+});
