@@ -9,6 +9,7 @@ import { expect, nextWeek, test } from './support';
 import { swapCard } from './support/chat';
 import { collectErrors } from './support/pageChecks';
 import { cardAt, mainOf, openTab, press } from './support/schedule';
+import { submitSignIn } from './support/signIn';
 
 interface Account {
   email: string;
@@ -51,11 +52,9 @@ async function addSession(url: string) {
   await api('POST /sessions', { gymId: gyms[0].id, conceptId: concepts[0].id, ...slot });
 }
 
-async function signIn(page: Page, url: string, { email, password }: Account) {
+async function signIn(page: Page, url: string, account: Account) {
   await page.goto(url);
-  await type(page, 'Email', email);
-  await type(page, 'Password', password);
-  await press(page, 'Sign in');
+  await submitSignIn(page, account);
   return page;
 }
 

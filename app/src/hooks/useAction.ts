@@ -29,14 +29,14 @@ export function useAction<Input = void>(
   perform: (input: Input, idempotencyKey: string) => Promise<unknown>,
   { inline, worksOffline }: ActionOptions = {},
 ): Action<Input> {
-  useTranslation();
+  const { t } = useTranslation();
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<RequestError>();
   const running = useRef(false);
   // An attempt that may have reached the server is retried under its own key.
   const undecided = useRef<{ input: Input; key: string }>(undefined);
 
-  async function run(input: Input): Promise<boolean> {
+  async function attempt(input: Input, evenOffline = worksOffline): Promise<boolean> {
     if (running.current) return false;
     const last = undecided.current;
     const key = last && isEqual(last.input, input) ? last.key : newId();
@@ -45,15 +45,18 @@ export function useAction<Input = void>(
     setBusy(true);
     setFailure(undefined);
     try {
-      if (!worksOffline && !isOnline()) throw new RequestError('offline');
+      if (!evenOffline && !isOnline()) throw new RequestError('offline');
       await perform(input, key);
       return true;
     } catch (thrown) {
       const error = asRequestError(thrown);
       if (error.undecided) undecided.current = { input, key };
       setFailure(error);
+      // A time-out counts as offline for a moment, which must not stop its own retry.
+      const retry = { label: t('common.retry'), onPress: () => void attempt(input, true) };
       // The sign-in screen says why a sign-in ended.
-      if (!inline && error.status !== 401) toast.error(explain(error));
+      if (!inline && error.status !== 401)
+        toast.error(explain(error), { action: error.code === 'timed_out' ? retry : undefined });
       return false;
     } finally {
       running.current = false;
@@ -62,7 +65,7 @@ export function useAction<Input = void>(
   }
 
   return {
-    run,
+    run: (input) => attempt(input),
     busy,
     failure,
     error: failure && explain(failure),

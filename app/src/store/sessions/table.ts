@@ -2,6 +2,7 @@ import type { DateRange, Session } from '@inhopp/contract/sessions';
 import isEqual from 'fast-deep-equal';
 import { cache } from '@/services/userStorage';
 import { daysOf } from '@/utils/days';
+import { byStart } from '@/utils/sessionRules';
 import { createUserStore } from '../lifecycle';
 import { currentUser } from '../signIn';
 
@@ -50,7 +51,7 @@ export function sessionsIn(byId: SessionsById, { from, to, gymId }: Selection): 
         session.date <= to &&
         (gymId ? session.gymId === gymId : session.coachId === myId),
     )
-    .sort((a, b) => Date.parse(a.start) - Date.parse(b.start) || (a.id < b.id ? -1 : 1));
+    .sort(byStart);
 }
 
 function commit(put: Session[], removedIds: string[], fetchedNow: Table['fetched'] = {}): void {

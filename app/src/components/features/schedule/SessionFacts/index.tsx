@@ -1,37 +1,16 @@
 import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, type GlyphName, IconCircle, Pill, Row, Text } from '@/components/common';
+import { Card, Fact, Pill, Row, Text } from '@/components/common';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useDirectory } from '@/hooks/useDirectory';
 import { useToday } from '@/hooks/useNow';
 import { useSessionWords } from '@/hooks/useSessionWords';
 import { useMe } from '@/store/signIn';
-import type { Hue } from '@/theme';
 import { capitalised } from '@/utils/dateWords';
 import { dayIn } from '@/utils/days';
 import { dotted } from '@/utils/dotted';
 import { StatusPill } from '../StatusPill';
-
-interface FactProps {
-  icon: GlyphName;
-  hue: Hue;
-  text: string;
-  /** Follows the text, or moves under it in one piece. */
-  more?: string;
-}
-
-function Fact({ icon, hue, text, more }: FactProps): ReactElement {
-  return (
-    <Row>
-      <IconCircle icon={icon} hue={hue} />
-      <Row gap="none" wrap grow>
-        <Text variant="medium">{more ? `${text} · ` : text}</Text>
-        {!!more && <Text variant="medium">{more}</Text>}
-      </Row>
-    </Row>
-  );
-}
 
 /** What, when, where and who. */
 export function SessionFacts({ session }: { session: Session }): ReactElement {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { OnlineButton } from '@/components/features/frame';
 import { useAction } from '@/hooks/useAction';
 import { useSessionWords } from '@/hooks/useSessionWords';
-import { explain, isRefusal } from '@/store/failures';
 import { toast } from '@/store/feedback';
 import { takeSession } from '@/store/swaps';
 import { styles } from './styles';
@@ -28,21 +27,12 @@ export function TakeButton({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const wordsOf = useSessionWords();
-  // A time-out counts as offline for a moment, which must not stop its own retry.
-  const { run, busy } = useAction(take, { worksOffline: true });
-
-  async function take(): Promise<void> {
-    try {
-      const { concept, when } = wordsOf(await takeSession(sessionId, swapId));
-      toast.success(t('take.yours', { concept: concept.name, when }), { title: t('take.thanks') });
-    } catch (error) {
-      // The sign-in screen says why a sign-in ended.
-      if (isRefusal(error, 'signed_out') || isRefusal(error, 'deactivated')) return;
-      const retry = { label: t('common.retry'), onPress: () => void run() };
-      toast.error(explain(error), { action: isRefusal(error, 'timed_out') ? retry : undefined });
-    }
-    onSettled?.();
-  }
+  const { run, busy } = useAction(async () => {
+    const { concept, when } = wordsOf(
+      await takeSession(sessionId, swapId).finally(() => void onSettled?.()),
+    );
+    toast.success(t('take.yours', { concept: concept.name, when }), { title: t('take.thanks') });
+  });
 
   return (
     <OnlineButton
