@@ -1,5 +1,7 @@
 export { account } from './account';
+export { attention } from './attention';
 export { chat } from './chat';
+export { closeDays } from './closeDays';
 export { coachFit } from './coachFit';
 export { coaches } from './coaches';
 export { common } from './common';
@@ -9,6 +11,7 @@ export { fields } from './fields';
 export { frame } from './frame';
 export { gyms } from './gyms';
 export { inbox } from './inbox';
+export { manage } from './manage';
 export { mySessions } from './mySessions';
 export { openings } from './openings';
 export { planning } from './planning';

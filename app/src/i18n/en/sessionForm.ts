@@ -14,7 +14,12 @@ export const sessionForm = {
   extendHint: 'Adds weeks after its last session',
   lastDay: 'Last day',
   coach: 'Coach',
-  scope: { label: 'Applies to', one: 'This session', following: 'This and following' },
+  scope: {
+    label: 'Applies to',
+    one: 'This session',
+    following: 'This and following',
+    coming: 'The coming ones',
+  },
   followingHint: 'Only what you change here is changed in the following sessions.',
   add_one: 'Add session',
   add_other: 'Add {{count}} sessions',

@@ -16,7 +16,12 @@ export const sessionForm: typeof english = {
   extendHint: 'Lägger till veckor efter sista passet',
   lastDay: 'Sista dag',
   coach: 'Instruktör',
-  scope: { label: 'Gäller', one: 'Detta pass', following: 'Detta och följande' },
+  scope: {
+    label: 'Gäller',
+    one: 'Detta pass',
+    following: 'Detta och följande',
+    coming: 'Kommande pass',
+  },
   followingHint: 'Bara det du ändrar här ändras i de följande passen.',
   add_one: 'Lägg till pass',
   add_other: 'Lägg till {{count}} pass',

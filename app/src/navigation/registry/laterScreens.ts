@@ -24,5 +24,7 @@ export { ForgotPasswordScreen as ForgotPassword } from '@/screens/SignIn/ForgotP
 export { SignInCodeScreen as SignInCode } from '@/screens/SignIn/SignInCodeScreen';
 export { TwoStepScreen as TwoStep } from '@/screens/Account/TwoStep';
 export { SetupScreen as Setup } from '@/screens/Setup/SetupScreen';
+export { AttentionScreen as Attention } from '@/screens/Planning/AttentionScreen';
+export { CloseDaysScreen as CloseDays } from '@/screens/Planning/CloseDaysScreen';
 export { PlanningScreen as Planning } from '@/screens/Planning/PlanningScreen';
 export { SessionFormScreen as SessionForm } from '@/screens/Planning/SessionFormScreen';

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { GlyphName } from '@/components/common';
 import { UpcomingEventsPill } from '@/components/features/events/UpcomingEventsPill';
+import { AttentionBadge } from '@/components/features/planning/AttentionBadge';
 import type { StackParams } from '@/navigation/types';
 import type { Hue } from '@/theme';
 
@@ -26,6 +27,7 @@ export const memberRows: MoreRow[] = [
 
 export const adminRows: MoreRow[] = [
   // Only admins see these.
+  { screen: 'Attention', icon: 'alarm', hue: 'red', Badge: AttentionBadge },
   { screen: 'Coaches', icon: 'team', hue: 'green' },
   { screen: 'Gyms', icon: 'gym', hue: 'teal' },
 ];

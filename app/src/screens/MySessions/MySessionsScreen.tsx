@@ -3,6 +3,7 @@ import { Row } from '@/components/common';
 import { OwnPasswordCard } from '@/components/features/account/OwnPasswordCard';
 import { Loaded, Page } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
+import { AttentionCard } from '@/components/features/planning/AttentionCard';
 import { Agenda } from '@/components/features/schedule/Agenda';
 import { AwayPill } from '@/components/features/schedule/AwayPill';
 import { DayTitle } from '@/components/features/schedule/DayTitle';
@@ -47,6 +48,7 @@ export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>
     >
       <OwnPasswordCard />
       <GettingStartedCard />
+      <AttentionCard />
       <OpeningsCard />
       <MyCalendar day={day} today={today} sessions={onPage} onPick={pick} />
       <DayTitle day={day} today={today} badge={away && <AwayPill />} />

@@ -1,0 +1,75 @@
+import type { Session } from '@inhopp/contract/sessions';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Caption,
+  Card,
+  ListCard,
+  ListRow,
+  Pill,
+  Row,
+  SectionTitle,
+  TextLink,
+} from '@/components/common';
+import { useDateWords } from '@/hooks/useDateWords';
+import { useDirectory } from '@/hooks/useDirectory';
+import { useMe } from '@/store/signIn';
+import { personHue } from '@/theme';
+import { capitalised } from '@/utils/dateWords';
+import { dotted } from '@/utils/dotted';
+import { sortedByName } from '@/utils/lists';
+
+const daysAtFirst = 7;
+
+/** Who is told when these sessions are cancelled, and what goes on each day. */
+export function ClosurePreview({ sessions }: { sessions: Session[] }): ReactElement {
+  const { t } = useTranslation();
+  const words = useDateWords();
+  const me = useMe();
+  const { concept, gym, personName } = useDirectory();
+  const [unfolded, setUnfolded] = useState(false);
+
+  const days = [...new Set(sessions.map(({ date }) => date))];
+  const shownDays = unfolded ? days : days.slice(0, daysAtFirst);
+  const coachIds = sessions.flatMap(({ coachId }) => (coachId && coachId !== me.id ? coachId : []));
+  const told = sortedByName([...new Set(coachIds)].map((id) => ({ id, name: personName(id) })));
+  // A time stays on the same line as its concept.
+  const briefly = ({ start, gymId, conceptId }: Session): string =>
+    `${words.time(start, gym(gymId).timezone)}\u00a0${concept(conceptId).name}`;
+
+  return (
+    <>
+      <SectionTitle title={t('closeDays.goes', { count: sessions.length })} />
+      <ListCard>
+        {shownDays.map((day) => (
+          <ListRow
+            bold
+            key={day}
+            title={capitalised(words.longDay(day))}
+            detail={dotted(...sessions.filter(({ date }) => date === day).map(briefly))}
+          />
+        ))}
+        {shownDays.length < days.length && (
+          <TextLink
+            icon="chevron-down"
+            label={t('closeDays.showAll', { days: days.length })}
+            onPress={() => setUnfolded(true)}
+          />
+        )}
+      </ListCard>
+      {told.length > 0 && (
+        <>
+          <SectionTitle title={t('closeDays.told', { count: told.length })} />
+          <Card>
+            <Row gap="xs" wrap>
+              {told.map(({ id, name }) => (
+                <Pill key={id} hue={personHue(id)} label={name} />
+              ))}
+            </Row>
+            <Caption>{t('closeDays.toldHint')}</Caption>
+          </Card>
+        </>
+      )}
+    </>
+  );
+}

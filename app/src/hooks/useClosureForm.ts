@@ -1,0 +1,64 @@
+import { type Closure, planningCalls } from '@inhopp/contract/planning';
+import type { Session } from '@inhopp/contract/sessions';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { explain } from '@/store/failures';
+import { confirm, toast } from '@/store/feedback';
+import { type Reading, useResource } from '@/store/loader';
+import { closeDays, closurePreview } from '@/store/planning';
+import { useAction } from './useAction';
+import { useDateWords } from './useDateWords';
+import { useDirectory } from './useDirectory';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useOpenPlanning } from './useOpenPlanning';
+
+interface ClosureForm {
+  closure: Closure;
+  set: (changes: Partial<Closure>) => void;
+  /** Undefined until the days make a period. */
+  preview: Reading<Session[]> | undefined;
+  periodError: string | undefined;
+  busy: boolean;
+  /** Asks, and then cancels what the preview shows. */
+  submit: () => Promise<void>;
+}
+
+export function useClosureForm(gymId: string): ClosureForm {
+  const { t } = useTranslation();
+  const words = useDateWords();
+  const { gym } = useDirectory();
+  const openPlanning = useOpenPlanning();
+  const [closure, setClosure] = useState<Closure>({ gymId, from: '', to: '' });
+  const { data: filledIn = null } = planningCalls['POST /admin/closures'].body.safeParse(closure);
+  const preview = useResource(closurePreview, filledIn);
+  const periodError = preview.error?.status === 400 ? explain(preview.error) : undefined;
+  const count = preview.data?.length ?? 0;
+  const leave = useLeaveGuard(count > 0);
+
+  const { run, busy } = useAction(async (input: Closure, key) => {
+    const cancelled = await closeDays(input, key);
+    toast.success(t('manage.cancelled', { count: cancelled.length }));
+    leave(() => openPlanning({ gymId: input.gymId, date: input.from }));
+  });
+
+  return {
+    closure,
+    set: (changes) => setClosure((held) => ({ ...held, ...changes })),
+    preview: filledIn && !periodError ? preview : undefined,
+    periodError,
+    busy,
+    async submit() {
+      const confirmed = await confirm({
+        title: t('closeDays.question', {
+          gym: gym(closure.gymId).name,
+          days: words.daySpan(closure),
+        }),
+        text: t('manage.restorable'),
+        confirmLabel: t('manage.cancelCounted', { count }),
+        cancelLabel: t('closeDays.stayOpen'),
+        danger: true,
+      });
+      if (confirmed) await run(closure);
+    },
+  };
+}

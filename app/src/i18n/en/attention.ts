@@ -1,0 +1,16 @@
+export const attention = {
+  period: 'The next {{days}} days',
+  count_one: '{{count}} session needs attention',
+  count_other: '{{count}} sessions need attention',
+  free_zero: 'Nobody is free',
+  free_one: '{{count}} coach is free',
+  free_other: '{{count}} coaches are free',
+  atGym: '{{name}} · at the gym',
+  why: {
+    nobody_qualified: 'No other coach at the gym has {{concept}}.',
+    all_busy: 'Everyone who has {{concept}} leads another session then.',
+    all_away: 'Everyone who could lead {{concept}} then is away.',
+  },
+  none: 'Every class has a coach',
+  noneHint: 'Nothing in the next {{days}} days is unstaffed or waits for a swap.',
+};

@@ -1,0 +1,18 @@
+export const closeDays = {
+  when: 'When is the gym closed?',
+  whenHint: 'You see what goes, and who is told, before anything is cancelled.',
+  from: 'First day',
+  to: 'Last day',
+  goes_one: '{{count}} session will be cancelled',
+  goes_other: '{{count}} sessions will be cancelled',
+  showAll: 'Show all {{days}} days',
+  told_one: '{{count}} coach will be told',
+  told_other: '{{count}} coaches will be told',
+  toldHint: 'Each gets one notification. Open swap requests are withdrawn.',
+  none: 'Nothing to cancel',
+  noneHint: 'These days have no coming sessions.',
+  closeOne: 'Close this day',
+  closeSeveral: 'Close these days',
+  question: 'Close {{gym}} {{days}}?',
+  stayOpen: 'Stay open',
+};

@@ -1,0 +1,46 @@
+export const manage = {
+  assignCoach: 'Assign coach',
+  changeCoach: 'Change coach',
+  chooseCoach: 'Choose a coach',
+  assign: 'Assign {{name}}',
+  assigned_zero: '{{name}} got no more sessions',
+  assigned_one: '{{name}} now leads the session',
+  assigned_other: '{{name}} now leads {{count}} more sessions',
+  told: '{{name}} is told.',
+  bothTold: '{{name}} and {{other}} are told.',
+  swapEnds: 'The swap request is withdrawn.',
+
+  takeOff: 'Take coach off',
+  takeOffQuestion: 'Can’t {{name}} make it?',
+  takeOffNamed: 'Take {{name}} off',
+  takeOffEffect: {
+    one: 'The session stays on, marked “Needs coach”.',
+    following:
+      'This session and all that follow are marked “Needs coach”, whoever leads them now. Coaches who can take them are asked.',
+  },
+  asked_one: '{{count}} coach is asked to step in',
+  asked_other: '{{count}} coaches are asked to step in',
+  nobodyHint: 'You can still assign anyone at the gym, or cancel the session.',
+  takenOff_one: 'The session now needs a coach',
+  takenOff_other: '{{count}} sessions now need a coach',
+
+  cancel: 'Cancel session',
+  cancelQuestion: 'Cancel the session?',
+  cancelEffect: {
+    one: 'It stays in the schedule, marked as cancelled.',
+    following:
+      'The rest of the series is cancelled. Each coach is told once, and open swap requests are withdrawn.',
+  },
+  cancelCounted_one: 'Cancel {{count}} session',
+  cancelCounted_other: 'Cancel {{count}} sessions',
+  cancelSeveral: 'Cancel the sessions',
+  keep: 'Go back',
+  cancelled_zero: 'There was nothing to cancel',
+  cancelled_one: 'Session cancelled',
+  cancelled_other: '{{count}} sessions cancelled',
+
+  restorable:
+    'A cancelled session can be restored until it starts, but comes back without its coach.',
+  restore: 'Restore session',
+  restored: 'The session is back, and needs a coach',
+};

@@ -1,0 +1,49 @@
+import { limits } from '@inhopp/contract/limits';
+import type { Session } from '@inhopp/contract/sessions';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/features/frame';
+import { AssignSheet } from '@/components/features/planning/AssignSheet';
+import { CoverRow } from '@/components/features/planning/CoverRow';
+import { DayList } from '@/components/features/schedule/DayList';
+import { useAttention } from '@/hooks/useAttention';
+import { useHeldSession } from '@/store/sessions';
+import { newerOf } from '@/utils/sessionRules';
+
+export function AttentionScreen(): ReactElement {
+  const { t } = useTranslation();
+  const reading = useAttention();
+  // The sheet outlives its row, and shows it if a coach takes the session meanwhile.
+  const [assigning, setAssigning] = useState<{ session: Session; suggestedId?: string }>();
+  const latest = useHeldSession(assigning?.session.id);
+  const days = limits.upcomingDays;
+
+  return (
+    <Page scroll={false} subtitle={t('attention.period', { days })}>
+      <DayList
+        reading={reading}
+        sessionOf={({ session }) => session}
+        empty={{
+          icon: 'check-circle',
+          hue: 'green',
+          title: t('attention.none'),
+          text: t('attention.noneHint', { days }),
+        }}
+      >
+        {(cover) => (
+          <CoverRow
+            cover={cover}
+            onAssign={(suggestedId) => setAssigning({ session: cover.session, suggestedId })}
+          />
+        )}
+      </DayList>
+      {assigning && (
+        <AssignSheet
+          session={newerOf(assigning.session, latest)}
+          suggestedId={assigning.suggestedId}
+          onClose={() => setAssigning(undefined)}
+        />
+      )}
+    </Page>
+  );
+}

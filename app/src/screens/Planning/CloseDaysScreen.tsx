@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, DateField, ListRow } from '@/components/common';
+import { GymPicker } from '@/components/features/directory/GymPicker';
+import { Loaded, OnlineButton, Page } from '@/components/features/frame';
+import { ClosurePreview } from '@/components/features/planning/ClosurePreview';
+import { useClosureForm } from '@/hooks/useClosureForm';
+import { useToday } from '@/hooks/useNow';
+import { usePlanningGym } from '@/hooks/usePlanningGym';
+import type { RouteProps } from '@/navigation/types';
+
+export function CloseDaysScreen({ route }: RouteProps<'CloseDays'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useClosureForm(usePlanningGym(route.params?.gymId) ?? '');
+  const { closure, set, preview } = form;
+  const { gymId, from, to } = closure;
+  const today = useToday(gymId);
+
+  return (
+    <Page
+      footer={
+        <OnlineButton
+          variant="danger"
+          label={t(from && from === to ? 'closeDays.closeOne' : 'closeDays.closeSeveral')}
+          disabled={!preview?.data?.length}
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Card>
+        <ListRow
+          bold
+          icon="calendar-close"
+          hue="orange"
+          title={t('closeDays.when')}
+          detail={t('closeDays.whenHint')}
+        />
+        <GymPicker asField value={gymId} onChange={(id) => set({ gymId: id })} />
+        <DateField
+          label={t('closeDays.from')}
+          value={from}
+          min={today}
+          onChange={(day) => set({ from: day, to: to < day ? day : to })}
+        />
+        <DateField
+          label={t('closeDays.to')}
+          hue="orange"
+          value={to}
+          min={from || today}
+          error={form.periodError}
+          onChange={(day) => set({ to: day })}
+        />
+      </Card>
+      {preview && (
+        <Loaded
+          reading={preview}
+          cards={2}
+          empty={{ icon: 'calendar', title: t('closeDays.none'), text: t('closeDays.noneHint') }}
+        >
+          {(sessions) => <ClosurePreview sessions={sessions} />}
+        </Loaded>
+      )}
+    </Page>
+  );
+}
