@@ -11,6 +11,7 @@ import { planCalls } from './plans';
 import { sessionCalls } from './sessions';
 import { staffCalls } from './staff';
 import { swapCalls } from './swaps';
+import { timetableCalls } from './timetable';
 
 export const calls = {
   'GET /health': { summary: 'Answers once the database does', access: 'public' },
@@ -25,6 +26,7 @@ export const calls = {
   ...sessionCalls,
   ...staffCalls,
   ...swapCalls,
+  ...timetableCalls,
 } as const satisfies CallTable;
 
 export type Calls = typeof calls;

@@ -43,6 +43,11 @@ export const limits = {
   inboxDays: 90,
 
   timetableBytes: 5 * 1024 * 1024,
+  timetableUnpackedBytes: 30 * 1024 * 1024,
+  timetableSheets: 60,
+  timetableColumns: 60,
+  timetableNewConcepts: 100,
+  timetablesPerMinute: 300,
 
   bodyBytes: 1024 * 1024,
   frameBytes: 64 * 1024,

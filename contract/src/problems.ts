@@ -62,6 +62,29 @@ export const problems = {
   coach_unavailable: [422, 'That coach is not an active member of the gym'],
 
   // Timetable import
+  unreadable_file: [400, 'The file could not be read. Save it as CSV or xlsx, without a password'],
+  no_timetable: [
+    400,
+    'No sessions were found. Use a CSV or xlsx file with a day, a time and a concept on each row',
+  ],
+  timetable_is_grid: [
+    400,
+    'The file has a column for each weekday. Give each session a row of its own, as in the sample file',
+  ],
+  stray_quote: [400, 'A quotation mark on line {line} is out of place or never closed'],
+  term_needed: [400, 'The file has weekdays, so it needs the first and last day of the term'],
+  rows_have_problems: [
+    400,
+    'Line {line} has a problem. Correct the file, or leave out the rows with problems',
+  ],
+  too_many_concepts: [
+    400,
+    'At most {limit} concepts can be created at once. Check which column holds the concept',
+  ],
+  workbook_too_large: [
+    413,
+    'The workbook holds too much to read. Copy the timetable to a file of its own',
+  ],
 
   // Plans
   plan_deleted: [410, 'The plan has been deleted'],

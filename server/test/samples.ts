@@ -15,7 +15,7 @@ const picture = await sharp({ create: { width: 8, height: 8, channels: 3, backgr
   .toBuffer();
 const timetable = `Date,Start,End,Concept\n${inDays(9)},07:00,08:00,Spinning\n`;
 
-function formOf(file: Buffer | string, fields: object = {}) {
+export function formOf(file: Buffer | string, fields: object = {}) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) {
     form.set(name, typeof value === 'string' ? value : JSON.stringify(value));

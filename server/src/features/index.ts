@@ -10,6 +10,7 @@ import { plans } from './plans/routes';
 import { schedule } from './schedule/routes';
 import { followPlanChange } from './schedule/sessionPlans';
 import { staff } from './staff/routes';
+import { timetable } from './timetable/routes';
 
 export const features: Feature[] = [
   // One a line, in alphabetical order.
@@ -22,5 +23,6 @@ export const features: Feature[] = [
   plans(followPlanChange),
   schedule,
   staff,
+  timetable,
   upkeep,
 ];

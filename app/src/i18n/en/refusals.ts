@@ -59,6 +59,19 @@ export const refusals = {
   coach_unavailable: 'That coach is not an active member of the gym',
 
   // Timetable import
+  unreadable_file: 'The file could not be read. Save it as CSV or xlsx, without a password',
+  no_timetable:
+    'No sessions were found. Use a CSV or xlsx file with a day, a time and a concept on each row',
+  timetable_is_grid:
+    'The file has a column for each weekday. Give each session a row of its own, as in the sample file',
+  stray_quote: 'A quotation mark on line {{line}} is out of place or never closed',
+  term_needed: 'The file has weekdays, so it needs the first and last day of the term',
+  rows_have_problems:
+    'Line {{line}} has a problem. Correct the file, or leave out the rows with problems',
+  too_many_concepts:
+    'At most {{limit}} concepts can be created at once. Check which column holds the concept',
+  workbook_too_large:
+    'The workbook holds too much to read. Copy the timetable to a file of its own',
 
   // Plans
   plan_deleted: 'The plan has been deleted',

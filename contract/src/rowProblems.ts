@@ -1,0 +1,26 @@
+import { limits } from './limits';
+
+/** What can be wrong with a timetable's row. `{{value}}` is what the file says. Free of zod. */
+export const rowProblems = {
+  missing_day: 'There is no date or weekday',
+  unreadable_day: '“{{value}}” is not a date or weekday. Write it as 2027-01-12 or Monday',
+  ambiguous_date: '“{{value}}” can be more than one date. Say whether day or month comes first',
+  wrong_weekday: 'The weekday does not match the date {{value}}',
+  unreadable_week: '“{{value}}” is not the number of one week',
+  several_days: 'It ends on another day, “{{value}}”. Give each session a row of its own',
+  missing_start: 'There is no start time',
+  missing_end: 'There is no end time or duration',
+  unreadable_time: '“{{value}}” is not a time. Write it as 18:30',
+  ambiguous_time: '“{{value}}” can be night or afternoon. Write it as 03:00 or 15:00',
+  unreadable_duration: '“{{value}}” is not a duration. Write it as 45 min',
+  wrong_duration: 'The duration “{{value}}” does not match the start and end',
+  end_before_start: 'The end time must be after the start time',
+  time_does_not_exist: 'That time does not work on {{value}}, because the clocks change',
+  missing_concept: 'There is no concept',
+  long_concept: `The name of the concept is longer than ${limits.conceptName} characters`,
+  long_room: `The name of the room is longer than ${limits.room} characters`,
+  extra_cells: 'There are more cells than headings. Put quotes around text that has a separator',
+  unknown_gym: '“{{value}}” is not one of your gyms',
+  duplicate: 'It repeats line {{value}}',
+};
+export type RowProblemCode = keyof typeof rowProblems;

@@ -1,0 +1,152 @@
+import { z } from 'zod';
+import type { CallTable } from './callSpec';
+import { languages } from './choices';
+import { id, localDate, localTime } from './fields';
+import { limits } from './limits';
+import { rowProblems, type RowProblemCode } from './rowProblems';
+import { dateRangeSchema } from './sessions';
+
+export const columnRoles = [
+  'date',
+  'weekday',
+  'start',
+  'end',
+  'duration',
+  'concept',
+  'room',
+  'coach',
+  'gym',
+  'week',
+  'endDate',
+] as const;
+export type ColumnRole = (typeof columnRoles)[number];
+
+export const dateOrders = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+export type DateOrder = (typeof dateOrders)[number];
+
+const position = z.int().min(0);
+const role = z.enum(columnRoles).nullable().describe('Null for a column that is not used');
+
+const nameChoiceSchema = z.object({
+  kind: z.enum(['gym', 'concept', 'coach']),
+  name: z.string().describe('As the file has it'),
+  gymId: id.nullable().describe('A coach is picked for each gym'),
+  id: id.nullable().describe("Null creates the concept, or leaves the coach's sessions unstaffed"),
+});
+export type NameChoice = z.infer<typeof nameChoiceSchema>;
+
+const choicesSchema = z
+  .object({
+    sheets: z.array(position).describe('By default, every sheet that holds a timetable'),
+    columns: z.array(z.object({ sheet: position, index: position, role })),
+    dateOrder: z.enum(dateOrders),
+    term: dateRangeSchema.describe('The days over which rows with only a weekday repeat'),
+    names: z.array(nameChoiceSchema),
+    skipProblems: z.boolean(),
+    leaveClashesUnstaffed: z.boolean(),
+  })
+  .partial();
+export type ImportChoices = z.infer<typeof choicesSchema>;
+
+function fromJson(field: unknown): unknown {
+  try {
+    return typeof field === 'string' ? JSON.parse(field) : field;
+  } catch {
+    return field;
+  }
+}
+
+const importSchema = z.object({
+  gymId: id.describe('The gym of rows that name none'),
+  choices: z.preprocess(fromJson, choicesSchema).optional().describe('As JSON'),
+});
+
+const place = { sheet: position, line: z.int() };
+
+const rowSchema = z.object({
+  ...place,
+  date: localDate.nullable(),
+  weekday: z.int().nullable().describe('Monday is 1. A line with several gives a row for each'),
+  startTime: localTime.nullable(),
+  endTime: localTime.nullable(),
+  concept: z.string(),
+  room: z.string(),
+  coach: z.string(),
+  gym: z.string(),
+  problems: z.array(
+    z.object({
+      code: z.enum(Object.keys(rowProblems) as RowProblemCode[]),
+      value: z.string(),
+      message: z.string(),
+    }),
+  ),
+  gymId: id.nullable(),
+  conceptId: id.nullable(),
+  coachId: id.nullable(),
+  sessions: z.int().describe('How many sessions the row adds'),
+  existing: z.int().describe('How many of its sessions the schedule already has'),
+  clashes: z.array(localDate).describe('The days on which the coach leads another session'),
+});
+export type TimetableRow = z.infer<typeof rowSchema>;
+
+const sheetSchema = z.object({
+  name: z.string(),
+  chosen: z.boolean(),
+  columns: z.array(
+    z.object({ index: position, header: z.string(), examples: z.array(z.string()), role }),
+  ),
+});
+export type TimetableSheet = z.infer<typeof sheetSchema>;
+
+const totalsSchema = z.object({
+  sessions: z.int(),
+  existing: z.int(),
+  unstaffed: z.int().describe('With those that clash'),
+  clashes: z.int(),
+  past: z.int(),
+  newConcepts: z.array(z.string()),
+  span: dateRangeSchema.extend({ gymId: id }).nullable().describe('With the gym of the first'),
+});
+export type ImportTotals = z.infer<typeof totalsSchema>;
+
+const previewSchema = z.object({
+  rows: z.array(rowSchema),
+  sheets: z.array(sheetSchema),
+  notes: z
+    .array(z.object({ ...place, text: z.string() }))
+    .describe('Lines that are not sessions, such as a title or a footer'),
+  dateQuestion: z
+    .object({
+      example: z.string(),
+      readings: z.array(z.object({ order: z.enum(dateOrders), date: localDate })),
+    })
+    .nullable(),
+  needsTerm: z.boolean(),
+  unmatched: z.array(nameChoiceSchema.extend({ rows: z.int() })),
+  totals: totalsSchema,
+});
+export type TimetablePreview = z.infer<typeof previewSchema>;
+
+export const timetableCalls = {
+  'GET /admin/timetable/sample': {
+    summary: 'A timetable to fill in',
+    access: 'admin',
+    query: z.object({ language: z.enum(languages).default('en') }),
+    download: 'text/csv',
+  },
+  'POST /admin/timetable/preview': {
+    summary: 'A CSV or xlsx file as read, and what importing it would add. Writes nothing',
+    access: 'admin',
+    uploadBytes: limits.timetableBytes,
+    body: importSchema,
+    answer: previewSchema,
+  },
+  'POST /admin/timetable': {
+    summary: 'Add all the sessions of a file that the schedule lacks, or none',
+    access: 'admin',
+    uploadBytes: limits.timetableBytes,
+    body: importSchema,
+    answer: totalsSchema,
+    creates: true,
+  },
+} as const satisfies CallTable;

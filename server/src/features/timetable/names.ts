@@ -1,0 +1,107 @@
+import type { Concept, Gym } from '@inhopp/contract/directory';
+import { limits } from '@inhopp/contract/limits';
+import type { NameChoice, TimetablePreview } from '@inhopp/contract/timetable';
+import type { Member } from '../../platform/callers';
+import type { Queries } from '../../platform/database/queries';
+import { Problem } from '../../platform/problem';
+import { conceptsOf } from '../directory/concepts';
+import { gymsOf } from '../directory/gyms';
+import { groupBy } from './groupBy';
+import { inTurns } from './inTurns';
+import { fold } from './reading/cells';
+import type { KnownNames } from './reading/columns';
+import { rowProblem, type ReadRow } from './reading/rows';
+import { activeCoaches, type Coach } from './timetableSql';
+
+/** What the names in a file can stand for. */
+export interface Register {
+  chainGyms: Gym[];
+  myGyms: Gym[];
+  concepts: Concept[];
+  coaches: Coach[];
+}
+
+interface Named {
+  id: string;
+  name: string;
+}
+
+type Question = Omit<NameChoice, 'id'>;
+type Unmatched = TimetablePreview['unmatched'];
+
+export async function registerOf(db: Queries, caller: Member): Promise<Register> {
+  const chainGyms = await gymsOf(db, caller.chainId);
+  return {
+    chainGyms,
+    myGyms: chainGyms.filter(({ id }) => caller.gymIds.includes(id)),
+    concepts: await conceptsOf(db, caller.chainId),
+    coaches: await activeCoaches(db, caller),
+  };
+}
+
+export function knownNames({ chainGyms, concepts, coaches }: Register): KnownNames {
+  const folded = (list: Named[]): Set<string> => new Set(list.map(({ name }) => fold(name)));
+  return { gym: folded(chainGyms), concept: folded(concepts), coach: folded(coaches) };
+}
+
+function finderOf<Item extends Named>(items: Item[]): (name: string) => Item[] {
+  const byName = groupBy(items, ({ name }) => fold(name));
+  return (name) => {
+    const alike = byName.get(fold(name)) ?? [];
+    const exact = alike.filter((item) => item.name.toLowerCase() === name.toLowerCase());
+    return exact.length > 0 ? exact : alike;
+  };
+}
+
+const onlyId = ([match, another]: Named[]): string | undefined => (another ? undefined : match?.id);
+const keyOf = ({ kind, name, gymId }: Question): string => `${kind} ${gymId} ${fold(name)}`;
+const givenNameFirst = (name: string): string => name.split(/, ?/).reverse().join(' ');
+
+/** Fills in each row's gym, concept and coach, and returns the names that the admin decides on. */
+export async function matchNames(
+  rows: ReadRow[],
+  { myGyms, concepts, coaches }: Register,
+  defaultGymId: string,
+  choices: NameChoice[] = [],
+): Promise<Unmatched> {
+  const chosen = new Map(choices.map((choice) => [keyOf(choice), choice.id]));
+  const unmatched = new Map<string, Unmatched[number]>();
+  const gymsNamed = finderOf(myGyms);
+  const conceptsNamed = finderOf(concepts);
+  const coachesNamed = finderOf(coaches);
+  const byEmail = groupBy(coaches, ({ email }) => email);
+
+  function ask(question: Question, allowed: Named[]): string | null {
+    const key = keyOf(question);
+    const entry = unmatched.get(key) ?? { ...question, id: chosen.get(key) ?? null, rows: 0 };
+    if (entry.id && !allowed.some(({ id }) => id === entry.id)) {
+      throw new Problem(question.kind === 'coach' ? 'coach_unavailable' : 'not_found');
+    }
+    entry.rows++;
+    unmatched.set(key, entry);
+    return entry.id;
+  }
+
+  function coachOf({ coach: name, email }: ReadRow, gymId: string): string | null {
+    const atGym = (list: Coach[] = []): Coach[] =>
+      list.filter(({ gymIds }) => gymIds.includes(gymId));
+    const candidates = byEmail.get(email) ?? coachesNamed(givenNameFirst(name));
+    return onlyId(atGym(candidates)) ?? ask({ kind: 'coach', name, gymId }, atGym(coaches));
+  }
+
+  await inTurns(rows, (row) => {
+    const { gym, concept, coach, problems } = row;
+    row.gymId = gym ? (onlyId(gymsNamed(gym)) ?? null) : defaultGymId;
+    row.conceptId = onlyId(conceptsNamed(concept)) ?? null;
+    if (problems.length > 0) return;
+
+    row.gymId ??= ask({ kind: 'gym', name: gym, gymId: null }, myGyms);
+    if (!row.gymId) return void problems.push(rowProblem('unknown_gym', gym));
+    row.conceptId ??= ask({ kind: 'concept', name: concept, gymId: null }, concepts);
+    if (!row.conceptId && concept.length > limits.conceptName) {
+      problems.push(rowProblem('long_concept'));
+    }
+    if (coach) row.coachId = coachOf(row, row.gymId);
+  });
+  return [...unmatched.values()];
+}

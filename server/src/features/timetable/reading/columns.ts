@@ -1,0 +1,150 @@
+import type { ColumnRole, NameChoice, TimetableSheet } from '@inhopp/contract/timetable';
+import { distinctValues, fold, type Line } from './cells';
+import {
+  isBlankHeading,
+  isHeading,
+  isOfNoUse,
+  isPartOfCoach,
+  likelyHeadings,
+  sureHeadings,
+} from './headers';
+import { hasTime, isMoment, readDay, readMoment } from './moments';
+import { readDuration, readTimes } from './times';
+
+/** The chain's own names, folded. */
+export type KnownNames = Record<NameChoice['kind'], Set<string>>;
+
+export interface Table {
+  header?: Line;
+  columns: TimetableSheet['columns'];
+}
+
+interface Column {
+  index: number;
+  header: string;
+  values: string[];
+  role: ColumnRole | null;
+}
+
+type Test = (column: Column) => boolean;
+
+const linesSampled = 60;
+const examplesShown = 3;
+const longestUsualMinutes = 180;
+
+export const isHeaderLine = ({ cells }: Line): boolean =>
+  !cells.some(hasTime) && cells.filter(isHeading).length >= 2;
+
+/** The line with most usual headings, or else a full line of words just above the first session. */
+function findHeader(lines: Line[]): Line | undefined {
+  const headings = ({ cells }: Line): number => cells.filter(isHeading).length;
+  const [named] = lines.filter(isHeaderLine).sort((a, b) => headings(b) - headings(a));
+  if (named) return named;
+  const wide = lines.filter(({ cells }) => distinctValues(cells).length > 2);
+  const first = wide.findIndex(({ cells }) => cells.some(hasTime));
+  const above = wide[first - 1];
+  if (!above || above.cells.some(isMoment)) return undefined;
+  return above.cells.length === wide[first]?.cells.length ? above : undefined;
+}
+
+/** A wall chart, with the weekdays side by side. */
+export const isGrid = (lines: Line[]): boolean =>
+  lines.slice(0, linesSampled).some(({ cells }) => {
+    const weekdays = cells.flatMap((cell) => readDay(cell)?.weekdays[0] ?? []);
+    return new Set(weekdays).size >= 3 && !cells.some(hasTime);
+  });
+
+const mostly =
+  (test: (value: string) => unknown): Test =>
+  ({ values }) =>
+    values.filter(test).length > values.length / 2;
+
+const holdsDates = mostly((value) => readDay(value)?.date);
+const holdsWeekdays = mostly((value) => readDay(value)?.weekdays.length);
+const holdsTimes = mostly(hasTime);
+const holdsWords = mostly((value) => /\p{L}{2}/u.test(value) && !isMoment(value));
+const holdsRooms = mostly((value) => /(sal(en)?|studio|room|hall(en)?|rum(met)?)\b/i.test(value));
+const holdsFullNames = mostly((value) => /^\p{Lu}\S+( \p{L}\S+){1,2}$/u.test(value));
+const holdsRoundNumbers = mostly((value) => /^\d{1,2}[05]$/.test(value));
+const holdsDurations = mostly(
+  (value) => /\D/.test(value) && (readDuration(value) ?? Infinity) <= longestUsualMinutes,
+);
+
+function assignRoles(columns: Column[], known: KnownNames): void {
+  const withRole = (role: ColumnRole): Column | undefined =>
+    columns.find((column) => column.role === role);
+  const free = (): Column[] => columns.filter(({ role, header }) => !role && !isOfNoUse(header));
+  function give(role: ColumnRole, test: Test): void {
+    const column = withRole(role) ? undefined : free().find(test);
+    if (column) column.role = role;
+  }
+  const holdsKnown =
+    (kind: keyof KnownNames): Test =>
+    ({ values }) =>
+      values.filter((value) => known[kind].has(fold(value))).length > values.length / 4;
+
+  for (const [role, fits] of sureHeadings) {
+    // "From" and "To" can head dates as well as times.
+    const datesRole = { start: 'date', end: 'endDate' } as const;
+    if (role === 'start' || role === 'end') {
+      give(datesRole[role], (column) => fits(column.header) && holdsDates(column));
+    }
+    give(role, ({ header }) => fits(header));
+  }
+  for (const column of free().filter(({ header }) => isPartOfCoach(header))) column.role = 'coach';
+
+  const hasNamedTimes = withRole('start') ?? withRole('end');
+  give('date', holdsDates);
+  give('weekday', holdsWeekdays);
+  give('duration', holdsDurations);
+  give('start', holdsTimes);
+  give('end', holdsTimes);
+  if (!hasNamedTimes) putInOrder(withRole('start'), withRole('end'));
+
+  for (const kind of ['gym', 'concept', 'coach'] as const) give(kind, holdsKnown(kind));
+  for (const [role, fits] of likelyHeadings) give(role, ({ header }) => fits(header));
+  give(
+    'coach',
+    mostly((value) => value.includes('@')),
+  );
+  give('room', holdsRooms);
+  give('concept', holdsWords);
+  give('coach', (column) => isBlankHeading(column.header) && holdsFullNames(column));
+  if (!withRole('end')) {
+    give('duration', (column) => isBlankHeading(column.header) && holdsRoundNumbers(column));
+  }
+}
+
+/** Of two columns of times without headings, the earlier times are the starts. */
+function putInOrder(start?: Column, end?: Column): void {
+  if (!start || !end) return;
+  const minutes = (cell = ''): number => readTimes(readMoment(cell).time)?.start.minutes ?? NaN;
+  const reversed = start.values.filter((cell, row) => minutes(cell) > minutes(end.values[row]));
+  if (reversed.length > start.values.length / 2 && reversed.length > 1) {
+    [start.role, end.role] = ['end', 'start'];
+  }
+}
+
+/** Finds the header, and what each column holds: by its heading, or else by its content. */
+export function findTable(lines: Line[], known: KnownNames): Table {
+  const header = findHeader(lines.slice(0, linesSampled));
+  const body = lines.filter(
+    ({ line, cells }) => line > (header?.line ?? 0) && cells.filter(Boolean).length > 1,
+  );
+  const width = body.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
+  const columns = Array.from({ length: width }, (_, index): Column => {
+    const heading = header?.cells[index] ?? '';
+    const values = body
+      .map(({ cells }) => cells[index] ?? '')
+      .filter((value) => value && value !== heading);
+    return { index, header: heading, values: values.slice(0, linesSampled), role: null };
+  }).filter((column) => column.header || column.values.length > 0);
+  assignRoles(columns, known);
+  return {
+    header,
+    columns: columns.map(({ values, ...column }) => ({
+      ...column,
+      examples: distinctValues(values).slice(0, examplesShown),
+    })),
+  };
+}

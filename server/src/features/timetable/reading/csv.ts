@@ -1,0 +1,42 @@
+import { limits } from '@inhopp/contract/limits';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { Problem } from '../../../platform/problem';
+import { mostLines, tidy, tooManySessions, type Line, type Sheet } from './cells';
+import { isHeading } from './headers';
+import { isMoment } from './moments';
+
+const separators = [';', '\t', ',', '|'];
+const sampleLength = 20_000;
+// A spreadsheet has no more rows than this, empty ones included.
+const lastLine = 2 ** 20;
+
+/** The one that yields most headings, days and times. Counting cells is misled by a title. */
+function separatorOf(text: string): string | undefined {
+  const scores = separators.map(
+    (delimiter) =>
+      Papa.parse<string[]>(text.slice(0, sampleLength), { delimiter })
+        .data.flatMap((cells) => (cells.length > 1 ? cells.map(tidy) : []))
+        .filter((cell) => isHeading(cell) || isMoment(cell)).length,
+  );
+  return separators[scores.indexOf(Math.max(...scores))];
+}
+
+export function readCsv(file: Buffer): Sheet {
+  const text = iconv.decode(file, chardet.detect(file) ?? 'utf8').replace(/\r+\n|\r/g, '\n');
+  const lines: Line[] = [];
+  let line = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: separatorOf(text),
+    newline: '\n',
+    step({ data, errors }) {
+      line++;
+      if (errors.length > 0) throw new Problem('stray_quote', { line });
+      const cells = data.slice(0, limits.timetableColumns).map(tidy);
+      if (cells.some(Boolean)) lines.push({ line, cells });
+      if (lines.length > mostLines || line > lastLine + 1) throw tooManySessions();
+    },
+  });
+  return { name: '', lines };
+}

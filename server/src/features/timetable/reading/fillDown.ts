@@ -1,0 +1,62 @@
+import { fold } from './cells';
+import type { Entry, Note } from './entries';
+import { readDay, type Day } from './moments';
+
+const partOfDay = /^(morning|lunch|afternoon|evening|morgon|förmiddag|eftermiddag|kväll)/i;
+
+/** Whether the file writes each day once. Where it does not, an empty day is a mistake. */
+function writesDaysOnce(entries: Entry[]): boolean {
+  const repeats = entries.some(({ day }, row) => day && day.text === entries[row - 1]?.day?.text);
+  const empty = entries.filter(({ day, unreadableDay }) => !day && !unreadableDay);
+  return !repeats && (empty.length > 1 || !entries.some(({ day }) => day?.date));
+}
+
+/** "Tuesday" under "Tuesday 12 January" is that same day, and not every week's. */
+const repeatsWeekday = (day: Day, above?: Day): boolean =>
+  !day.date && day.weekdays.join() === above?.weekdays.join();
+
+/**
+ * Gives each session the day, week and gym that are written once above it: on an earlier session,
+ * alone on a line, or as the name of the sheet. The notes are the lines that remain.
+ */
+export function fillDown(
+  items: (Entry | Note)[],
+  sheetName: string,
+  gymNames: Set<string>,
+): { entries: Entry[]; notes: Note[] } {
+  const entries = items.filter((item) => 'time' in item);
+  const notes: Note[] = [];
+  const daysCarry = writesDaysOnce(entries);
+  const sheetDay = readDay(sheetName);
+  const sheetGym = gymNames.has(fold(sheetName)) ? sheetName : '';
+  let heading = { day: sheetDay, gym: '' };
+  let above: Entry | undefined;
+
+  function fill(entry: Entry): void {
+    const { day, text, unreadableDay } = entry;
+    if (day && repeatsWeekday(day, above?.day)) entry.day = above?.day;
+    if (day || unreadableDay) heading.day = daysCarry ? entry.day : undefined;
+    else entry.day = heading.day;
+    text.gym ||= heading.gym || sheetGym;
+    text.week ||= above?.text.week ?? '';
+    above = entry;
+  }
+
+  function follow(note: Note): void {
+    const day = readDay(note.text);
+    if (day) heading.day = day;
+    else if (gymNames.has(fold(note.text))) heading.gym = note.text;
+    else {
+      notes.push(note);
+      // It may be a misspelt day or gym, and what follows must not go to the one before it.
+      if (above && !partOfDay.test(note.text))
+        heading = { day: sheetDay, gym: heading.gym && note.text };
+    }
+  }
+
+  for (const item of items) {
+    if ('time' in item) fill(item);
+    else follow(item);
+  }
+  return { entries, notes };
+}

@@ -1,0 +1,67 @@
+import type { ColumnRole } from '@inhopp/contract/timetable';
+import { fold } from './cells';
+
+type Vocabulary = [ColumnRole, RegExp][];
+
+const sure: Vocabulary = [
+  ['date', /^((start|class|session|pass)?(date|datum)|dates)$/],
+  ['weekday', /^((week)?days?|dayof(the)?week|(vecko)?dag(ar)?)$/],
+  ['week', /^(week(no|number)?|vecka|vecko(nr|nummer)|v)$/],
+  ['start', /^((start|begin)(s|ar)?(at|(date)?time|tid)?|timestart|from|från(kl)?|börjar)$/],
+  ['end', /^((end|finish|stop|slut)(e?s|ar)?(at|(date)?time|tid)?|timeend|to|until|till(kl)?)$/],
+  ['endDate', /^(enddate|slutdatum)$/],
+  [
+    'duration',
+    /^((duration|length|(pass)?längd|varaktighet)(in?)?(min.*|hours|tim.*)?|min(s|ute[rs])?)$/,
+  ],
+  [
+    'concept',
+    /^([ck]oncept|class|activity|aktivitet|(tränings|grupp)?pass|klass|workout)(name|s?namn|title)?$/,
+  ],
+  ['room', /^(room(name)?|sal|lokal|rum|hall)$/],
+  [
+    'coach',
+    /^(coach(es)?|instructors?|instrukt[öo]r(er)?|trainer|tränare|teacher|leader|ledare)(name|s?namn)?$/,
+  ],
+  ['gym', /^(gym|club|klubb|anläggning|cent(er|re)|branch|site)(name|namn)?$/],
+];
+
+/** These mean different things in different files, so the column's content speaks first. */
+const likely: Vocabulary = [
+  ['start', /^((class)?times?|tid(er|punkt)?|kl(ockan|ockslag)?|when|när)$/],
+  ['duration', /^(time|tid|hours|timmar)$/],
+  ['concept', /^(session|event|course|kurs|träning|program(me)?|subject|title|titel)(name)?$/],
+  ['concept', /^(name|namn)$/],
+  ['concept', /^((class|session|pass)?type?|format)$/],
+  ['room', /^studio$/],
+  ['room', /^(location|plats|place|venue|area|facility|where|var)$/],
+  ['gym', /^(location|plats|venue|facility|ort)$/],
+];
+
+const partOfCoach = /(e?mail|epost|mejl)(add?ress)?$|(first|last|sur)name$|^(för|efter)namn$/;
+const ofNoUse =
+  /^(id|nr|notes?|comments?|kommentar|anteckning|max|capacity|spots|platser|antal|price|pris|level|nivå|status|substitute|vikarie|reserv|created|updated|skapad|uppdaterad|ändrad)/;
+const blank = /^((col(umn)?|kolumn|field|fält|unnamed)?\d*|[a-z]\d*)$/;
+
+/** "Längd (min)" is read as "längd", and "Sal/Studio" as either. */
+const wordsOf = (heading: string): string[] =>
+  heading
+    .replace(/[([].*/, '')
+    .split('/')
+    .map(fold);
+
+const says = (heading: string, pattern: RegExp): boolean =>
+  wordsOf(heading).some((word) => pattern.test(word));
+
+const testsOf = (vocabulary: Vocabulary): [ColumnRole, (heading: string) => boolean][] =>
+  vocabulary.map(([role, pattern]) => [role, (heading) => says(heading, pattern)]);
+
+export const sureHeadings = testsOf(sure);
+export const likelyHeadings = testsOf(likely);
+
+const anyHeading = new RegExp([...sure, ...likely].map(([, { source }]) => source).join('|'));
+
+export const isHeading = (cell: string): boolean => says(cell, anyHeading);
+export const isPartOfCoach = (heading: string): boolean => says(heading, partOfCoach);
+export const isOfNoUse = (heading: string): boolean => says(heading, ofNoUse);
+export const isBlankHeading = (heading: string): boolean => says(heading, blank);

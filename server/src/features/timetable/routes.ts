@@ -1,0 +1,30 @@
+import { limits } from '@inhopp/contract/limits';
+import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { rateLimit } from '../../platform/rateLimit';
+import { changeSchedule } from '../schedule/change';
+import { draftImport, readUpload } from './draft';
+import { sampleFile } from './sample';
+import { saveImport } from './save';
+
+const limitUploads = rateLimit('timetables', limits.timetablesPerMinute, 60);
+
+export const timetable: Feature = {
+  routes: [
+    route('GET /admin/timetable/sample', async ({ query }) => sampleFile(query.language)),
+
+    route('POST /admin/timetable/preview', async ({ db, caller, file, body }) => {
+      await limitUploads(db, caller.id);
+      const upload = await readUpload(db, caller, file, body);
+      return (await draftImport(db, caller, upload)).preview;
+    }),
+
+    route('POST /admin/timetable', async ({ db, caller, file, body, transact }) => {
+      await limitUploads(db, caller.id);
+      const upload = await readUpload(db, caller, file, body);
+      return transact((tx) =>
+        changeSchedule(tx, caller, (change) => saveImport(change, caller, upload)),
+      );
+    }),
+  ],
+};

@@ -1,0 +1,88 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import writeXlsxFile from 'write-excel-file/node';
+import { read, readBriefly, refusalOf } from '../../../../test/timetable';
+
+const workbook = (sheets: Record<string, any[][]>) =>
+  writeXlsxFile(Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }))).toBuffer();
+
+function edited(file: Buffer, path: string, edit: (xml: string) => string) {
+  const parts = unzipSync(file);
+  return Buffer.from(zipSync({ ...parts, [path]: strToU8(edit(strFromU8(parts[path]))) }));
+}
+
+const header = ['Dag', 'Tid', 'Pass'];
+const yoga = ['Måndag', '18:00-19:00', 'Yoga'];
+const firstSheet = 'xl/worksheets/sheet1.xml';
+
+test("Excel's own dates, times and durations are read to the minute", async () => {
+  const clock = (minutes: number) => ({ value: minutes / 1440, format: 'hh:mm' });
+  const date = { value: new Date('2027-02-01'), format: 'mm/dd/yyyy' };
+  const file = await workbook({
+    Schema: [
+      ['Våren 2027'],
+      [],
+      [null, 'Datum', 'Start', 'Längd', 'Pass', 'Sal'],
+      [null, date, clock(17 * 60 + 20), clock(55), 'Yoga', 2],
+      [null, date, 18.3, 45, 'Spinning'],
+    ],
+  });
+  expect(await readBriefly(file)).toEqual([
+    '2027-02-01 17:20-18:15 Yoga|2',
+    '2027-02-01 18:30-19:15 Spinning',
+  ]);
+  expect((await read(file)).rows.map(({ line }) => line)).toEqual([4, 5]);
+});
+
+test('a merged cell holds for the rows that it covers, and no further', async () => {
+  const merged = (value: string) => ({ value, rowSpan: 2 });
+  const file = await workbook({
+    Schema: [
+      [...header, 'Instruktör', 'Gym'],
+      [merged('Måndag'), '17-18', 'Yoga', merged('Åsa Öberg'), merged('Solna')],
+      [null, '18-19', 'Spinning', null, null],
+      ['Tisdag', '18-19', 'Yoga', null, null],
+    ],
+  });
+  expect(await readBriefly(file)).toEqual([
+    '1 17:00-18:00 Yoga||Åsa Öberg|Solna',
+    '1 18:00-19:00 Spinning||Åsa Öberg|Solna',
+    '2 18:00-19:00 Yoga',
+  ]);
+});
+
+test('every visible timetable is read, and a sheet can be named for its gym or day', async () => {
+  const sheets = await workbook({
+    Info: [['Fyll i ett pass per rad']],
+    Solna: [header, yoga],
+    Fredag: [header.slice(1), ['07:00-08:00', 'Spinning']],
+    Old: [header, yoga],
+  });
+  const file = edited(sheets, 'xl/workbook.xml', (xml) =>
+    xml.replace('name="Old"', 'name="Old" state="hidden"'),
+  );
+  expect(await readBriefly(file)).toEqual(['1 18:00-19:00 Yoga|||Solna', '5 07:00-08:00 Spinning']);
+  expect(await readBriefly(file, { sheets: [2] })).toEqual(['5 07:00-08:00 Spinning']);
+});
+
+test.each([
+  ['unpacks to too much', ' '.repeat(31 * 1024 * 1024)],
+  ['has a cell in its far corner', '<row r="99999"><c r="XFD99999"><v>1</v></c></row>'],
+])(
+  'a workbook that %s is refused',
+  async (_, filling) => {
+    const file = edited(await workbook({ Schema: [header, yoga] }), firstSheet, (xml) =>
+      xml.replace('</sheetData>', `${filling}</sheetData>`),
+    );
+    expect(await refusalOf(file)).toMatchObject({ code: 'workbook_too_large' });
+  },
+  60_000,
+);
+
+test('a damaged workbook, or another kind of archive, is refused', async () => {
+  const whole = await workbook({ Schema: [header, yoga] });
+  const other = Buffer.from(zipSync({ 'content.xml': strToU8('<office/>') }));
+  for (const file of [whole.subarray(0, 900), other]) {
+    expect(await refusalOf(file)).toMatchObject({ code: 'unreadable_file' });
+  }
+});
