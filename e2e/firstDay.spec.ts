@@ -2,7 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { callerFor } from '../dev/caller';
 import { findFreePort } from '../dev/freePort';
 import { startServerProcess } from '../dev/serverProcess';
 import { expect, nextWeek, test } from './support';
@@ -45,11 +44,13 @@ async function invite(page: Page, name: string, email: string): Promise<Account>
   return { email, password };
 }
 
-async function addSession(url: string) {
-  const api = callerFor(url, (await callerFor(url)<any>('POST /auth/login', owner)).token);
-  const { gyms, concepts } = await api<any>('GET /directory');
-  const slot = { date: nextWeek(2), startTime: '18:00', endTime: '19:00' };
-  await api('POST /sessions', { gymId: gyms[0].id, conceptId: concepts[0].id, ...slot });
+async function addSession(page: Page) {
+  await press(page, /^Add your first session/);
+  await page.getByRole('radio', { name: 'Spinning', exact: true }).click();
+  await type(page, 'Date', nextWeek(2));
+  await type(page, 'Start', '18:00');
+  await type(page, 'End', '19:00');
+  await press(page, 'Add session');
 }
 
 async function signIn(page: Page, url: string, account: Account) {
@@ -80,7 +81,7 @@ test('from the printed link to a taken swap, all still there after a restart', a
     const bosAccount = await invite(page, 'Bo Ek', 'bo@example.com');
     const anna = await signIn(phones[0], server.url, annasAccount);
     const bo = await signIn(phones[1], server.url, bosAccount);
-    await addSession(server.url);
+    await addSession(page);
 
     await press(anna, /^1 session you can take/);
     await press(anna, /^Take Spinning/);
