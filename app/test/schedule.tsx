@@ -53,6 +53,7 @@ export const requestOf = (session: Session, fields: Partial<SwapRequest> = {}): 
   takenBy: null,
   messageId: randomUUID(),
   note: '',
+  includePlan: true,
   createdAt: '2027-01-12T08:00:00.000Z',
   ...fields,
 });

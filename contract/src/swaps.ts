@@ -15,6 +15,7 @@ export const swapSchema = z
     takenBy: id.nullable(),
     messageId: id,
     note: z.string(),
+    includePlan: z.boolean().describe('Whether the plan stays attached for whoever takes it'),
     createdAt: instant,
   })
   .meta({ id: 'SwapRequest' });

@@ -15,6 +15,7 @@ export const swap = {
   planLeftOut: 'Whoever takes it brings their own',
   message: 'Message',
   promise: 'You stay the coach until someone takes it. We tell you as soon as they do.',
+  withoutPlan: 'The plan does not come along, so bring your own.',
   send: 'Send request',
   ask_zero: 'Alert the admins',
   ask_one: 'Ask {{count}} coach',

@@ -17,6 +17,7 @@ export const swap: typeof english = {
   planLeftOut: 'Vikarien tar med ett eget',
   message: 'Meddelande',
   promise: 'Du står kvar som instruktör tills någon tar passet. Vi säger till så fort det händer.',
+  withoutPlan: 'Passupplägget följer inte med, så ta med ett eget.',
   send: 'Skicka förfrågan',
   ask_zero: 'Meddela admin',
   ask_one: 'Fråga {{count}} instruktör',

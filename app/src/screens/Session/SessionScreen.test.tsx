@@ -52,6 +52,14 @@ describe('taking', () => {
     expect(screen.queryByRole('button', { name: 'Take session' })).toBeNull();
   });
 
+  test('a plan that will not come along is said so beforehand', async () => {
+    const session = upForSwap({ coachId: hugo.id });
+    server.on('GET /sessions/:id/swap', () => requestOf(session, { includePlan: false }));
+    await open(session);
+
+    expect(screen.getByText('The plan does not come along, so bring your own.')).toBeTruthy();
+  });
+
   test('Take goes as the session starts', async () => {
     const session = await open(unstaffed());
     jest.setSystemTime(new Date(session.start));

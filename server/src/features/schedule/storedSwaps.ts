@@ -8,7 +8,7 @@ type NewTags = Pick<SwapRequest, 'id' | 'taggedUserIds' | 'messageId'>;
 
 const swapColumns = sql`
   w.id, w.session_id, w.requester_id, w.tagged_user_ids, w.status, w.taken_by, w.message_id,
-  w.note, w.created_at`;
+  w.note, w.include_plan, w.created_at`;
 
 export function swapsWhere(db: Queries, condition: Sql): Promise<SwapRequest[]> {
   return db.all(sql`select ${swapColumns} from swaps w where ${condition} order by w.created_at`);

@@ -43,6 +43,7 @@ export function OpenRequest({ session, swap }: Props): ReactElement {
         </Card>
       )}
       <Caption>{mine && t('swap.promise')}</Caption>
+      <Caption>{!mine && request?.includePlan === false && t('swap.withoutPlan')}</Caption>
     </Card>
   );
 }
