@@ -7,7 +7,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import { ConfirmHost } from '@/components/features/frame/ConfirmHost';
 import { timing } from '@/config/timing';
 import { kept } from '@/services/userStorage';
-import { fakeServer, settle } from '../../../test/fakeServer';
+import { fakeServer, refuse, settle } from '../../../test/fakeServer';
 import { renderOnPhone } from '../../../test/phone';
 import { aPlan, servePlans } from '../../../test/plans';
 import { OwnPlansScreen } from './OwnPlansScreen';
@@ -187,6 +187,20 @@ test('a plan that is deleted elsewhere while open is saved as a new one', async 
 
   expect(sent()[0].params.id).not.toBe(plan.id);
   expect(sent()[0].body).not.toHaveProperty('baseUpdatedAt');
+});
+
+test('a refused save stays in the editor, until its changes are discarded', async () => {
+  server.on('PUT /plans/:id', () => refuse('invalid_input'));
+  await openEditor();
+  type('Title', 'Refused');
+  await press('Save plan');
+  expect(screen.getByText('Could not be synced')).toBeTruthy();
+
+  await press('Discard changes');
+  await press('Discard');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(plan.title);
+  expect(kept.keys('')).toEqual([]);
 });
 
 test('deleting asks first, and takes the draft along', async () => {

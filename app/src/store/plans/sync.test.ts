@@ -159,6 +159,15 @@ describe('failures', () => {
     },
   );
 
+  test.each(['synced', 'refused'])('asked again, a %s change answers at once', async (outcome) => {
+    if (outcome === 'refused') server.on('PUT /plans/:id', () => refuse('invalid_input'));
+    const change = (await queueEdit(plan.id, plan))!;
+    void syncChange(change);
+    await settle();
+
+    expect(await syncChange(change)).toBe(outcome);
+  });
+
   test('mending a refused edit replaces it', async () => {
     server.on('PUT /plans/:id', () => refuse('invalid_input'));
     await save('Refused');
@@ -224,6 +233,16 @@ describe('deleting', () => {
     expect([...held.plans.keys()]).toEqual([plan.id]);
   });
 
+  test('an edit that is refused after it does not bring the plan back', async () => {
+    const answer = server.hold('PUT /plans/:id');
+    await save('Edited');
+    await remove();
+
+    await answer(refuse('plan_deleted'));
+
+    expect(shown()).toEqual([]);
+  });
+
   test('if it is refused, the plan is shown again', async () => {
     server.on('DELETE /plans/:id', () => refuse('invalid_input'));
     await remove();
@@ -279,6 +298,13 @@ describe('another user', () => {
     await signOut();
     await answer({ ...plan, conflictCopyId: randomUUID() });
     expect(toastText()).toBeUndefined();
+  });
+
+  test('a change that was about to be sent stays behind at a sign-out', async () => {
+    void syncChange((await queueEdit(plan.id, { ...plan, title: 'Secret' }))!);
+    await signOut();
+    await settle();
+    expect(sent()).toEqual([]);
   });
 
   test('signing out wipes plans and queue', async () => {

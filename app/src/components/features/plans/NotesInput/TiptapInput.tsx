@@ -7,7 +7,7 @@ import {
   useEditorState,
 } from '@tiptap/react';
 import { StarterKit } from '@tiptap/starter-kit';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { fonts } from '@/theme';
 import { linkOptions, notesCss, notesHeight } from './setup';
 import type { NotesControls, NotesInputProps } from './types';
@@ -64,7 +64,22 @@ export function TiptapInput({
     extensions: [allowedFormats, Placeholder.configure({ placeholder })],
     editorProps: { attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': label } },
   }));
-  const editor = useEditor({ ...setup, onUpdate: (update) => onChange(update.editor.getHTML()) });
+  const unreported = useRef(false);
+
+  function report(written: Editor): void {
+    if (unreported.current && !written.isDestroyed) onChange(written.getHTML());
+    unreported.current = false;
+  }
+
+  const editor = useEditor({
+    ...setup,
+    // Long notes take a while to turn into HTML, and the typed letter need not wait for that.
+    onUpdate(update) {
+      unreported.current = true;
+      setTimeout(() => report(update.editor));
+    },
+    onBlur: (blur) => report(blur.editor),
+  });
   const state = useEditorState({
     editor,
     selector: ({ editor: now }) => ({
