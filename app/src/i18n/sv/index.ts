@@ -24,5 +24,6 @@ export { signIn } from './signIn';
 export { swap } from './swap';
 export { take } from './take';
 export { timeAway } from './timeAway';
+export { timetable } from './timetable';
 export { titles } from './titles';
 export { twoStep } from './twoStep';

@@ -7,6 +7,7 @@ export { CoachScreen as Coach } from '@/screens/Staff/CoachScreen';
 export { EventFormScreen as EventForm } from '@/screens/Events/EventFormScreen';
 export { EventsScreen as Events } from '@/screens/Events/EventsScreen';
 export { GymsScreen as Gyms } from '@/screens/Staff/GymsScreen';
+export { ImportTimetableScreen as ImportTimetable } from '@/screens/Timetable/ImportTimetableScreen';
 export { InboxScreen as Inbox } from '@/screens/Inbox/InboxScreen';
 export { NotificationSettingsScreen as NotificationSettings } from '@/screens/Inbox/NotificationSettingsScreen';
 export { ChannelScreen as Channel } from '@/screens/Chat/ChannelScreen';

@@ -30,4 +30,5 @@ export const adminRows: MoreRow[] = [
   { screen: 'Attention', icon: 'alarm', hue: 'red', Badge: AttentionBadge },
   { screen: 'Coaches', icon: 'team', hue: 'green' },
   { screen: 'Gyms', icon: 'gym', hue: 'teal' },
+  { screen: 'ImportTimetable', icon: 'upload', hue: 'purple' },
 ];

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Row, Stack, Text } from '@/components/common';
+import { importSteps, type ImportStep } from '@/utils/importSteps';
+import { styles } from './styles';
+
+export function StepBar({ step }: { step: ImportStep }): ReactElement {
+  const { t } = useTranslation();
+  const current = importSteps.indexOf(step);
+
+  return (
+    <Row
+      gap="xs"
+      align="start"
+      accessible
+      role="img"
+      aria-label={t('setup.step', { number: current + 1, total: importSteps.length })}
+    >
+      {importSteps.map((name, position) => (
+        <Stack key={name} gap="xs" grow>
+          <View
+            style={[
+              styles.bar,
+              position < current && styles.done,
+              position === current && styles.current,
+            ]}
+          />
+          <Text variant="small" tone={position === current ? 'blue' : 'muted'} align="center">
+            {t(`timetable.${name}.step`)}
+          </Text>
+        </Stack>
+      ))}
+    </Row>
+  );
+}

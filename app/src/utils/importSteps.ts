@@ -1,0 +1,98 @@
+import type {
+  ColumnRole,
+  ImportChoices,
+  NameChoice,
+  TimetablePreview,
+  TimetableRow,
+  TimetableSheet,
+} from '@inhopp/contract/timetable';
+
+export const importSteps = ['file', 'columns', 'dates', 'names', 'review'] as const;
+export type ImportStep = (typeof importSteps)[number];
+
+/** What a step that asks the admin something is given. */
+export interface StepProps {
+  preview: TimetablePreview;
+  choices: ImportChoices;
+  onChoose: (change: ImportChoices) => void;
+}
+
+/** Without those that have nothing to ask about this file. */
+export function stepsFor({ needsTerm, dateQuestion, unmatched }: TimetablePreview): ImportStep[] {
+  return importSteps.filter((step) => {
+    if (step === 'dates') return needsTerm || dateQuestion !== null;
+    return step !== 'names' || unmatched.length > 0;
+  });
+}
+
+export const isBefore = (step: ImportStep, other: ImportStep): boolean =>
+  importSteps.indexOf(step) < importSteps.indexOf(other);
+
+/** Holds back the answers of later steps, so that a refusal comes where it can be put right. */
+export function choicesUpTo(step: ImportStep, choices: ImportChoices): ImportChoices {
+  return {
+    ...choices,
+    term:
+      isBefore(step, 'dates') || !choices.term?.from || !choices.term.to ? undefined : choices.term,
+    names: isBefore(step, 'names') ? undefined : choices.names,
+  };
+}
+
+export const nameKey = ({ kind, gymId, name }: NameChoice): string => `${kind} ${gymId} ${name}`;
+
+/** Picking a gym can bring up the names on its rows, which keeps the admin on that step. */
+export function stepAfter(
+  step: ImportStep,
+  before: TimetablePreview | undefined,
+  now: TimetablePreview,
+): ImportStep {
+  const asked = new Set(before?.unmatched.map(nameKey));
+  if (step === 'names' && now.unmatched.some((name) => !asked.has(nameKey(name)))) return step;
+  return stepsFor(now).find((next) => isBefore(step, next)) ?? step;
+}
+
+/** The sheets as the admin has corrected them. */
+export function correctedSheets(
+  { sheets }: TimetablePreview,
+  choices: ImportChoices,
+): TimetableSheet[] {
+  return sheets.map(({ name, chosen, columns }, sheet) => ({
+    name,
+    chosen: choices.sheets?.includes(sheet) ?? chosen,
+    columns: columns.map((column) => {
+      const choice = choices.columns?.find(
+        (one) => one.sheet === sheet && one.index === column.index,
+      );
+      return { ...column, role: (choice ?? column).role };
+    }),
+  }));
+}
+
+export function withRole(
+  { columns = [] }: ImportChoices,
+  choice: { sheet: number; index: number; role: ColumnRole | null },
+): ImportChoices {
+  const others = columns.filter(
+    ({ sheet, index }) => sheet !== choice.sheet || index !== choice.index,
+  );
+  return { columns: [...others, choice] };
+}
+
+export const hasProblem = ({ problems }: TimetableRow): boolean => problems.length > 0;
+export const hasClash = ({ clashes }: TimetableRow): boolean => clashes.length > 0;
+
+/** What the admin must still say before the step is done. */
+export function openQuestion(
+  step: ImportStep,
+  preview: TimetablePreview,
+  choices: ImportChoices,
+): 'sheet' | 'dateOrder' | 'term' | 'problems' | 'clashes' | undefined {
+  if (step === 'columns' && choices.sheets?.length === 0) return 'sheet';
+  if (step === 'dates') {
+    if (preview.dateQuestion && !choices.dateOrder) return 'dateOrder';
+    if (preview.needsTerm && !choicesUpTo(step, choices).term) return 'term';
+  }
+  if (step !== 'review') return undefined;
+  if (preview.rows.some(hasProblem) && !choices.skipProblems) return 'problems';
+  return preview.totals.clashes > 0 && !choices.leaveClashesUnstaffed ? 'clashes' : undefined;
+}
