@@ -14,7 +14,9 @@ create table socket_tickets (
 );
 
 create table idempotency_keys (
-  user_id uuid not null references users on delete cascade,
+  -- Checked at commit. The row is written before the chain is locked, and a check then would lock
+  -- the user first, the other way round from deleting an account.
+  user_id uuid not null references users on delete cascade deferrable initially deferred,
   call text not null,
   key text not null,
   request_hash text not null,

@@ -1,4 +1,5 @@
 import type { User } from '@inhopp/contract/directory';
+import pg from 'pg';
 import type { Queries } from './database/queries';
 import { sql } from './database/sql';
 import { Problem } from './problem';
@@ -15,6 +16,8 @@ export interface Caller extends Member {
 
 /** A sign-in ends after this long without use. */
 export const signInIdleLimit = sql`interval '90 days'`;
+
+const foreignKeyViolation = '23503';
 
 const memberColumns = sql`u.id, u.chain_id, u.role, to_json(u.gym_ids) as gym_ids, to_json(u.concept_ids) as concept_ids`;
 
@@ -38,6 +41,19 @@ export function memberOfSignIn(db: Queries, signInId: string): Promise<Member | 
   return db.optional(sql`
     select ${memberColumns} from sign_ins s join users u on u.id = s.user_id
     where s.id = ${signInId} and u.active`);
+}
+
+/** A write breaks a foreign key if its caller is deleted meanwhile, which is no fault of ours. */
+export async function explainFailure(
+  db: Queries,
+  signInId: string,
+  error: unknown,
+): Promise<unknown> {
+  if (!(error instanceof pg.DatabaseError) || error.code !== foreignKeyViolation) return error;
+  return memberOfSignIn(db, signInId).then(
+    (member) => (member ? error : new Problem('signed_out')),
+    () => error,
+  );
 }
 
 /** A gym outside the caller's own does not exist, as far as they can tell. */

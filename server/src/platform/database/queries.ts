@@ -22,10 +22,10 @@ const camelCase = remembered((column) =>
   column.replace(/_(\w)/g, (_, letter: string) => letter.toUpperCase()),
 );
 
-// SQLSTATE classes: lost connection, out of resources, shutting down.
-const outage = /^(08|53|57)/;
+// SQLSTATE classes: lost connection, deadlock, out of resources, shutting down.
+const outage = /^(08|40|53|57)/;
 
-/** Anything but the database's own verdict on a statement means that it cannot be reached. */
+/** Anything but the database's own verdict on a statement is worth trying again. */
 export function rethrowOutage(error: unknown): never {
   if (error instanceof pg.DatabaseError && !outage.test(error.code ?? '')) throw error;
   throw new Problem('unavailable', {}, { cause: error });

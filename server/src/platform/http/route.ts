@@ -10,7 +10,7 @@ import {
 import type { CallSpec } from '@inhopp/contract/callSpec';
 import { id } from '@inhopp/contract/fields';
 import type { Request, Response } from 'express';
-import { authenticate, type Caller } from '../callers';
+import { authenticate, explainFailure, type Caller } from '../callers';
 import type { Transaction } from '../database/database';
 import { found, parseInput, Problem } from '../problem';
 import { digest } from '../secrets';
@@ -86,7 +86,11 @@ export function route<K extends CallKey>(
     }
 
     const context = { caller, params, query, body, file, request, response, transact, ...services };
-    respond(response, spec, await handler(context as CallContext<K>));
+    try {
+      respond(response, spec, await handler(context as CallContext<K>));
+    } catch (error) {
+      throw caller ? await explainFailure(db, caller.signInId, error) : error;
+    }
   }
 
   return { key, handle };

@@ -1,7 +1,7 @@
 import { id } from '@inhopp/contract/fields';
 import { clientFrameSchema, type ParsedFrame, type ServerEvent } from '@inhopp/contract/socket';
 import { z } from 'zod';
-import type { Member } from '../callers';
+import { explainFailure, type Member } from '../callers';
 import { reportProblem } from '../log';
 import { parseInput, Problem } from '../problem';
 import type { Services } from '../services';
@@ -43,7 +43,8 @@ async function handleFrame(
     const handler = handlers[frame.type] as FrameHandler | undefined;
     await handler?.({ ...services, caller: peer.member, frame, reply });
   } catch (error) {
-    const { body } = reportProblem(services.log, error, 'socket frame');
+    const failure = await explainFailure(services.db, peer.signInId, error);
+    const { body } = reportProblem(services.log, failure, 'socket frame');
     reply({ ...body, type: 'error', id: identified.safeParse(input).data?.id });
   }
 }
