@@ -66,6 +66,7 @@ export const planningCalls = {
     access: 'admin',
     body: sessionEditSchema,
     answer: sessionsSchema,
+    creates: true,
   },
   'POST /sessions/:id/cancel': {
     summary: 'Cancel a session, or it and the following ones that have not started',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { CallTable } from './callSpec';
 import { id, instant, localDate } from './fields';
+import { limits } from './limits';
 import { attachedPlanSchema, planSummarySchema } from './planContent';
 
 export const sessionSchema = z
@@ -58,7 +59,9 @@ export type Scope = z.infer<typeof scopeSchema>;
 
 export const sessionCalls = {
   'GET /sessions': {
-    summary: "A gym's sessions, or without gymId the caller's own, by start. Cancelled ones too",
+    summary:
+      "A gym's sessions, or without gymId the caller's own, by start. Cancelled ones too. " +
+      `A period of over ${limits.rangeDays} days may hold at most ${limits.sessionsPerSave}`,
     access: 'member',
     query: dateRangeSchema.extend({ gymId: id.optional() }),
     answer: sessionsSchema,

@@ -20,7 +20,7 @@ export type TestChain = Awaited<ReturnType<typeof makeChain>>;
 export type TestMember = TestChain['admin'];
 
 /** A chain with two gyms, two concepts and an admin of both gyms. Make one a test. */
-export async function makeChain(server: TestServer) {
+export async function makeChain(server: Pick<TestServer, 'db' | 'client'>) {
   const { chainId, gym, otherGym, spinning, yoga } = await server.db.transaction(async (tx) => {
     const [chainId] = await tx.column<string>(
       sql`insert into chains (name) values ('Puls') returning id`,

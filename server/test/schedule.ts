@@ -1,10 +1,11 @@
+import { Temporal } from 'temporal-polyfill';
 import { followUp } from '../src/features/schedule/followUp';
 import { sql } from '../src/platform/database/sql';
-import { inDays, makeChain, type TestChain, type TestMember } from './chain';
+import { inDays, makeChain, timezone, type TestChain, type TestMember } from './chain';
 import type { TestServer } from './server';
 
 /** A chain with three spinning coaches, and Dina, who only has yoga. */
-export async function makeTeam(server: TestServer) {
+export async function makeTeam(server: Pick<TestServer, 'db' | 'client'>) {
   const chain = await makeChain(server);
   return {
     ...chain,
@@ -37,6 +38,13 @@ export async function inbox(member: TestMember) {
 export async function cardsIn(member: TestMember, concept: { chatChannelId: string }) {
   const messages: any[] = await member.get(`/channels/${concept.chatChannelId}/messages`);
   return messages.flatMap(({ swap }) => swap ?? []);
+}
+
+/** Half an hour that starts about so many hours from now, but never while the clocks change. */
+export function slotIn(hours: number) {
+  const start = Temporal.Now.zonedDateTimeISO(timezone).add({ hours });
+  const hour = String(start.hour === 2 ? 3 : start.hour).padStart(2, '0');
+  return { date: start.toPlainDate().toString(), startTime: `${hour}:00`, endTime: `${hour}:30` };
 }
 
 /** Shifts sessions and their swaps back in time, until the first starts in so many hours. */

@@ -90,7 +90,7 @@ export async function draftEdit(
   if (input.gymId) requireGym(caller, input.gymId);
   if (input.conceptId) await requireConcept(db, caller, input.conceptId);
 
-  const edits = (await sessionsInScope(db, session, input.scope)).map((before) =>
+  const edits = (await sessionsInScope(db, caller, session, input.scope)).map((before) =>
     withFields(before, input),
   );
   const days = daysBetween(session.date, input.date ?? session.date);

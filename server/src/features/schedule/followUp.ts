@@ -3,7 +3,7 @@ import type { Database } from '../../platform/database/database';
 import { sql, type Sql } from '../../platform/database/sql';
 import { changeSchedule, type ScheduleChange } from './change';
 import { eligibleFor } from './eligibility';
-import { alertHours, edited, saveEdits } from './save';
+import { alertHours, edited, reminderHours, saveEdits } from './save';
 import { notStarted, sessionsWhere, uncovered, type StoredSession } from './storedSessions';
 
 const hasOpenSwap = (condition: Sql): Sql => sql`
@@ -15,7 +15,7 @@ const startsWithin = (hours: number): Sql =>
 const untoldSince = (hours: number): Sql =>
   sql`(${startsWithin(hours)} and w.told_at < s.starts_at - make_interval(hours => ${hours}))`;
 
-const [firstReminderHours, lastReminderHours] = [48, 12];
+const [firstReminderHours, lastReminderHours] = reminderHours;
 
 const expiryDue = sql`s.status = 'swap_requested' and s.starts_at <= now()`;
 const alertDue = sql`${uncovered} and not s.admins_alerted and ${startsWithin(alertHours)}`;

@@ -4,7 +4,9 @@ import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { JsonText } from '../../platform/http/jsonText';
+import { daysBetween } from '../../platform/localTime';
 import { found } from '../../platform/problem';
+import { checkRange } from './localTime';
 import { visibleSession } from './storedSessions';
 
 /** A list of Sessions by start, which passes from the database to the client unparsed. */
@@ -13,6 +15,16 @@ export async function sessionList(db: Queries, condition: Sql): Promise<JsonText
     select string_agg(s.record::text, ',' order by s.starts_at, s.id) as records
     from sessions s where ${condition}`);
   return new JsonText(`[${records ?? ''}]`);
+}
+
+/** A long period is refused only if it holds more sessions than one answer should. */
+export async function checkListSize(db: Queries, range: DateRange, condition: Sql): Promise<void> {
+  const isTooMany =
+    daysBetween(range.from, range.to) > limits.rangeDays &&
+    (await db.run(
+      sql`select from sessions s where ${condition} offset ${limits.sessionsPerSave} limit 1`,
+    )) > 0;
+  checkRange(range, isTooMany ? limits.rangeDays : Infinity);
 }
 
 export async function sessionRecord(db: Queries, id: string): Promise<Session> {

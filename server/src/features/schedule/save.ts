@@ -12,6 +12,11 @@ export interface Edit {
 
 /** Admins hear of an uncovered session this long before it starts. */
 export const alertHours = 24;
+/** Those who could take an open swap are reminded this long before it starts. */
+export const reminderHours = [48, 12] as const;
+
+export const hoursUntil = ({ now }: ScheduleChange, { start }: StoredSession): number =>
+  (Date.parse(start) - Date.parse(now)) / hourMs;
 
 export const edited = (before: StoredSession, fields: Partial<StoredSession> = {}): Edit => ({
   before,
@@ -55,10 +60,12 @@ async function settleSwaps(
 /** Admins hear once of each gap in the next day, and again only if it is a new gap. */
 async function alertAdmins(change: ScheduleChange, { before, after }: Edit): Promise<void> {
   const isUncovered = !after.cancelled && (!after.coachId || after.swapId);
-  if (!isUncovered || after.start !== before.start || after.coachId !== before.coachId) {
-    after.adminsAlerted = false;
-  }
-  const hoursLeft = (Date.parse(after.start) - Date.parse(change.now)) / hourMs;
+  const isSameGap =
+    after.start === before.start &&
+    after.gymId === before.gymId &&
+    after.coachId === before.coachId;
+  if (!isUncovered || !isSameGap) after.adminsAlerted = false;
+  const hoursLeft = hoursUntil(change, after);
   if (!isUncovered || after.adminsAlerted || hoursLeft <= 0 || hoursLeft > alertHours) return;
   after.adminsAlerted = true;
   change.outbox.tell(await change.adminsOf(after.gymId), 'uncovered', after);

@@ -1,4 +1,5 @@
 import type { ParsedBodyOf } from '@inhopp/contract/calls';
+import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
@@ -13,17 +14,18 @@ const noPlan: Attachment = { planId: null, planContentId: null };
 
 export async function attachPlan(
   change: ScheduleChange,
+  caller: Member,
   session: StoredSession,
   { planId, scope }: ParsedBodyOf<'PUT /sessions/:id/plan'>,
 ): Promise<void> {
-  const { tx, actor } = change;
+  const { tx } = change;
   requireOwnUpcoming(change, session);
   const ownPlan = sql`
     select id as plan_id, content_id as plan_content_id
-    from plans where id = ${planId} and owner_id = ${actor.id}`;
+    from plans where id = ${planId} and owner_id = ${caller.id}`;
   const attachment = planId ? found(await tx.optional<Attachment>(ownPlan)) : noPlan;
-  const inScope = await sessionsInScope(tx, session, scope);
-  const own = inScope.filter(({ coachId, cancelled }) => coachId === actor.id && !cancelled);
+  const inScope = await sessionsInScope(tx, caller, session, scope);
+  const own = inScope.filter(({ coachId, cancelled }) => coachId === caller.id && !cancelled);
   await saveEdits(
     change,
     own.map((each) => edited(each, attachment)),

@@ -45,16 +45,22 @@ export async function requireSession(
   return found(session);
 }
 
-/** The session alone, or those of its series from it on that have not started. */
+/**
+ * The session alone, or those of its series from it on that have not started. Weeks that were moved
+ * to a gym outside the caller's are left out.
+ */
 export async function sessionsInScope(
   db: Queries,
+  caller: Member,
   session: StoredSession,
   scope: Scope,
 ): Promise<StoredSession[]> {
   if (scope === 'one' || !session.seriesId) return [session];
   return sessionsWhere(
     db,
-    sql`s.series_id = ${session.seriesId} and s.starts_at >= ${session.start} and ${notStarted}`,
+    sql`
+    s.series_id = ${session.seriesId} and s.starts_at >= ${session.start} and ${notStarted}
+    and array[s.gym_id] <@ ${caller.gymIds}`,
   );
 }
 

@@ -4,7 +4,15 @@ import { sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
 import type { ScheduleChange } from './change';
 import { eligibleFor } from './eligibility';
-import { edited, isMoved, requireUpcoming, saveEdits, type Edit } from './save';
+import {
+  edited,
+  hoursUntil,
+  isMoved,
+  reminderHours,
+  requireUpcoming,
+  saveEdits,
+  type Edit,
+} from './save';
 import type { StoredSession } from './storedSessions';
 import { findSwap, insertSwaps, swapsWhere, updateTags } from './storedSwaps';
 
@@ -74,6 +82,24 @@ export async function withdrawSwap(
   return found(await findSwap(change.tx, session.swapId));
 }
 
+/** Those who were asked before hear again only if the edit brought a reminder forward to now. */
+function tellOfEditedSwap(
+  change: ScheduleChange,
+  { before, after }: Edit,
+  userIds: string[],
+  askedBefore: string[],
+): void {
+  const hoursLeft = hoursUntil(change, after);
+  if (hoursLeft <= 0) return;
+  const isReminderDue = reminderHours.some(
+    (hours) => hoursLeft <= hours && hours < hoursUntil(change, before),
+  );
+  for (const userId of userIds) {
+    if (!askedBefore.includes(userId)) change.outbox.tell([userId], 'tagged', after, after.coachId);
+    else if (isReminderDue) change.outbox.tell([userId], 'swap_reminder', after);
+  }
+}
+
 /** After saved edits: tags whoever is eligible now for the open swaps that moved or changed concept. */
 export async function retagSwaps(change: ScheduleChange, saved: Edit[]): Promise<void> {
   const changesConcept = ({ before, after }: Edit): boolean => before.conceptId !== after.conceptId;
@@ -81,7 +107,7 @@ export async function retagSwaps(change: ScheduleChange, saved: Edit[]): Promise
     (edit) => edit.after.swapId && (isMoved(edit) || changesConcept(edit)),
   );
   if (edits.length === 0) return;
-  const { tx, actor, outbox } = change;
+  const { tx, actor } = change;
   const sessions = edits.map(({ after }) => after);
   const eligible = await eligibleFor(tx, actor.chainId, sessions);
   const swaps = await swapsWhere(tx, sql`w.id = any(${sessions.map(({ swapId }) => swapId)})`);
@@ -89,11 +115,7 @@ export async function retagSwaps(change: ScheduleChange, saved: Edit[]): Promise
   const tags = edits.map((edit) => {
     const { id, messageId, taggedUserIds } = swapOf(swaps, edit.after);
     const { all, present } = eligible(edit.after);
-    outbox.tell(
-      present.filter((userId) => !taggedUserIds.includes(userId)),
-      'tagged',
-      edit.after,
-    );
+    tellOfEditedSwap(change, edit, present, taggedUserIds);
     // Another concept has another channel, which needs a card of its own.
     return { id, taggedUserIds: all, messageId: changesConcept(edit) ? randomUUID() : messageId };
   });

@@ -22,7 +22,7 @@ export const planningRoutes: Route[] = [
   ),
   writeRoute('POST /sessions/:id/cancel', (call) =>
     onSession(call, async (change, session) =>
-      cancelSessions(change, await sessionsInScope(call.tx, session, call.body.scope)),
+      cancelSessions(change, await sessionsInScope(call.tx, call.caller, session, call.body.scope)),
     ),
   ),
   writeRoute('POST /sessions/:id/restore', (call) => onSession(call, restoreSession)),

@@ -2,8 +2,14 @@ import { requireGym } from '../../../platform/callers';
 import { ifChanged } from '../../../platform/http/ifChanged';
 import { route, writeRoute, type Route } from '../../../platform/http/route';
 import { historyOf } from '../history';
-import { checkRange } from '../localTime';
-import { atGym, ledByOn, sessionDetail, sessionList, upcomingDetails } from '../records';
+import {
+  atGym,
+  checkListSize,
+  ledByOn,
+  sessionDetail,
+  sessionList,
+  upcomingDetails,
+} from '../records';
 import { attachPlan } from '../sessionPlans';
 import { requireSession } from '../storedSessions';
 import { onSession } from './onSession';
@@ -11,11 +17,12 @@ import { onSession } from './onSession';
 export const sessionRoutes: Route[] = [
   route('GET /sessions', (call) => {
     const { db, caller, query } = call;
-    checkRange(query);
     if (query.gymId) requireGym(caller, query.gymId);
-    return ifChanged(call, `${caller.scheduleVersion}.${caller.id}`, () =>
-      sessionList(db, query.gymId ? atGym(query.gymId, query) : ledByOn(caller, query)),
-    );
+    return ifChanged(call, `${caller.scheduleVersion}.${caller.id}`, async () => {
+      const wanted = query.gymId ? atGym(query.gymId, query) : ledByOn(caller, query);
+      await checkListSize(db, query, wanted);
+      return sessionList(db, wanted);
+    });
   }),
   route('GET /sessions/:id', ({ db, caller, params }) => sessionDetail(db, caller, params.id)),
   route('GET /sessions/:id/history', async ({ db, caller, params }) =>
@@ -23,7 +30,7 @@ export const sessionRoutes: Route[] = [
   ),
   route('GET /me/upcoming', ({ db, caller }) => upcomingDetails(db, caller)),
   writeRoute('PUT /sessions/:id/plan', async (call) => {
-    await onSession(call, (change, session) => attachPlan(change, session, call.body));
+    await onSession(call, (change, session) => attachPlan(change, call.caller, session, call.body));
     return sessionDetail(call.tx, call.caller, call.params.id);
   }),
 ];
