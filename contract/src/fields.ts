@@ -27,10 +27,16 @@ export const ids = z
 const inThisCentury = (iso: string): boolean => iso.startsWith('20');
 const outsideCentury = 'The year must be from 2000 to 2099';
 
-export const instant = z.iso
+const anyInstant = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((value) => new Date(value).toISOString())
-  .refine(inThisCentury, outsideCentury);
+  .overwrite((value) => new Date(value).toISOString());
+
+export const instant = anyInstant.refine(inThisCentury, outsideCentury);
+/** By a device's own clock, which may be decades wrong. */
+export const deviceInstant = anyInstant.refine(
+  (iso) => /^[1-9]/.test(iso),
+  'The year must be from 1000 to 9999',
+);
 export const localDate = z.iso.date().refine(inThisCentury, outsideCentury);
 export const localTime = z.iso.time({ precision: -1 });
 
@@ -43,11 +49,13 @@ export const newPassword = storable.min(limits.passwordMin).max(limits.passwordM
 /** A password or code that is compared and never stored. */
 export const secret = storable.min(1).max(1024);
 
+const abbreviation = /^(?!UTC|GMT|[CEMW]ET|[EHM]ST)[a-z]{3}$/i;
+
 function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
-    // An offset such as +01:00 has no clock changes, and PostgreSQL reads its sign the other way.
-    return /^[a-z]/i.test(timeZone);
+    // Intl also takes offsets (+01:00) and abbreviations (PST), which name no place and its clocks.
+    return /^[a-z]/i.test(timeZone) && !abbreviation.test(timeZone);
   } catch {
     return false;
   }

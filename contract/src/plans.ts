@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CallTable } from './callSpec';
-import { id, instant, line } from './fields';
+import { deviceInstant, id, instant, line } from './fields';
 import { limits } from './limits';
 import { blockSchema, planSummarySchema } from './planContent';
 
@@ -25,8 +25,8 @@ export const planFieldsSchema = z.object({
 export type PlanFields = z.infer<typeof planFieldsSchema>;
 
 const planEditSchema = planFieldsSchema.extend({
-  updatedAt: instant.describe('When the edit was made. A time in the future counts as now'),
-  baseUpdatedAt: instant
+  updatedAt: deviceInstant.describe('When the edit was made. A time in the future counts as now'),
+  baseUpdatedAt: deviceInstant
     .nullish()
     .describe('The updatedAt of the version that was edited, as stored or as it was sent'),
 });

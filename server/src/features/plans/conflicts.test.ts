@@ -31,6 +31,15 @@ test('an edit of the stored version wins even with a clock a day behind', async 
   expect(await titlesOf(maja)).toEqual(['Behind']);
 });
 
+test.each(['1970', '2999'])('a phone that believes it is %s loses no edit', async (year) => {
+  const updatedAt = `${year}-01-01T00:00:00.000Z`;
+  await editPlan(maja, plan, { title: 'First', updatedAt });
+  const next = { title: 'Second', updatedAt: `${year}-01-01T00:05:00.000Z` };
+  await editPlan(maja, { ...plan, updatedAt }, next);
+
+  expect(await titlesOf(maja)).toEqual(['Second']);
+});
+
 test.each([
   { hours: 24, winner: 'Phone', loser: 'Tablet' },
   { hours: -24, winner: 'Tablet', loser: 'Phone' },
