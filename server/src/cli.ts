@@ -5,6 +5,7 @@ import { backUp, moveToPostgres, restore } from './commands/backup';
 import { printTemporaryPassword } from './commands/resetPassword';
 import { serve } from './commands/serve';
 import { printSetupLink } from './commands/setupLink';
+import { signOutAll } from './commands/signOutAll';
 import { StartupError } from './platform/startupError';
 import { readSettings, type Settings } from './settings';
 
@@ -33,6 +34,11 @@ program
   .action((email: string, options: { twoStepOff: boolean }) =>
     printTemporaryPassword(settings(), email, options),
   );
+
+program
+  .command('sign-out-all')
+  .description("end every sign-in, which also empties every app's cache")
+  .action(() => signOutAll(settings()));
 
 program
   .command('backup [file]')

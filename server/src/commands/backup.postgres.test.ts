@@ -57,14 +57,23 @@ const contentOf = (env) =>
 async function serve(env) {
   const server = await new TestServer().start(env);
   onTestFinished(() => server.stop());
-  return callerFor(server.url, gym.token);
+  return server.url;
+}
+
+const stillSignedIn = async (env) => callerFor(await serve(env), gym.token);
+
+async function signedInAgain(env) {
+  const url = await serve(env);
+  await expect(callerFor(url, gym.token)('GET /me')).rejects.toThrow('signed_out');
+  return callerFor(url, (await callerFor(url)('POST /auth/login', gym.form)).token);
 }
 
 beforeAll(async () => {
   vi.spyOn(console, 'log').mockImplementation(() => {});
   const server = await new TestServer().start(source);
   const code = setupCodeIn(await createSetupLink(server.db, server.url));
-  const { token, user } = await callerFor(server.url)('POST /setup', setupForm(code));
+  const form = setupForm(code);
+  const { token, user } = await callerFor(server.url)('POST /setup', form);
   const admin = callerFor(server.url, token);
   const { concepts } = await admin('GET /directory');
   const slot = (days) => ({
@@ -80,13 +89,14 @@ beforeAll(async () => {
   await admin(`POST /sessions/${session.id}/swap`, { note: 'Två\nrader' });
   await server.stop();
   await backUp(readSettings(source), backup);
-  gym = { token, slot, session, content: await contentOf(source) };
+  gym = { form, token, slot, session, content: await contentOf(source) };
 });
 afterAll(() => rm(folder, { recursive: true, force: true }));
 
-async function expectWholeGym(env) {
-  expect(await contentOf(env)).toEqual(gym.content);
-  const admin = await serve(env);
+async function expectWholeGym(env, { signedOut = true } = {}) {
+  const ended = signedOut ? { 'public.sign_ins': [] } : {};
+  expect(await contentOf(env)).toEqual({ ...gym.content, ...ended });
+  const admin = await (signedOut ? signedInAgain : stillSignedIn)(env);
   expect(await admin(`GET /sessions/${gym.session.id}`)).toMatchObject({
     status: 'swap_requested',
   });
@@ -96,7 +106,7 @@ async function expectWholeGym(env) {
 it.each([
   ['the embedded database', async () => embedded('restored')],
   ['PostgreSQL', emptyPostgres],
-])('restores everything into %s', async (_, target) => {
+])('restores everything into %s, and signs everyone out', async (_, target) => {
   const env = await target();
   await restore(readSettings(env), backup);
   await expectWholeGym(env);
@@ -108,11 +118,11 @@ it('moves everything to PostgreSQL, and never over a gym', async () => {
   await moveToPostgres(settings);
   await expect(moveToPostgres(settings)).rejects.toThrow('already holds a gym');
   await expect(restore(settings, backup)).rejects.toThrow('already holds a gym');
-  await expectWholeGym(target);
+  await expectWholeGym(target, { signedOut: false });
 });
 
 it('backs up a running server, for its owner alone, but does not move one', async () => {
-  const admin = await serve(source);
+  const admin = await stillSignedIn(source);
   await admin('PATCH /me', { name: 'Maria Nyberg' });
   const live = join(folder, 'live.backup');
   await backUp(readSettings(source), live);
@@ -124,7 +134,7 @@ it('backs up a running server, for its owner alone, but does not move one', asyn
   const target = await emptyPostgres();
   await expect(moveToPostgres(readSettings({ ...source, ...target }))).rejects.toThrow('in use');
   await restore(readSettings(target), live);
-  expect(await (await serve(target))('GET /me')).toMatchObject({ name: 'Maria Nyberg' });
+  expect(await (await signedInAgain(target))('GET /me')).toMatchObject({ name: 'Maria Nyberg' });
 });
 
 it('loads nothing from a damaged backup, and a whole one afterwards', async () => {

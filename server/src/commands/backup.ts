@@ -11,6 +11,7 @@ import type { Entry } from '../platform/database/transfer/entries';
 import { loadDatabase } from '../platform/database/transfer/load';
 import { StartupError } from '../platform/startupError';
 import type { Settings } from '../settings';
+import { signOutAll } from './signOutAll';
 import { withDatabase } from './withDatabase';
 
 /** A nightly job with the wrong settings must fail, and not save an empty database for years. */
@@ -32,7 +33,7 @@ async function fillEmptyDatabase(
       const setting = settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
       throw new StartupError(`The database already holds a gym. Set ${setting} to a new one.`);
     };
-    // Older data is loaded into the tables of its day, and the next start migrates it.
+    // Older data is loaded into the tables of its day, and the next opening migrates it.
     const upToMigration = Number.parseInt(start.migrations.at(-1) ?? '');
     return await withDatabase(settings, load, {
       openEmbedded: startEmbeddedDatabase,
@@ -83,6 +84,8 @@ export async function backUp(settings: Settings, file?: string): Promise<void> {
 
 export async function restore(settings: Settings, file: string): Promise<void> {
   const rows = await fillEmptyDatabase(settings, readBackup(file));
+  // Devices hold data that is newer than the backup, and some of its sign-ins have ended since.
+  await signOutAll(settings);
   console.log(`Restored ${rows} rows. Start Inhopp with the same settings.`);
 }
 

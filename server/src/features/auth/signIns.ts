@@ -27,3 +27,11 @@ export async function endSignIns(
     returning id`);
   tx.signals.push({ kind: 'signedOut', userId, signInIds });
 }
+
+/** Every app then drops its copy of the server's data, and keeps only its unsynced work. */
+export async function endEverySignIn(tx: Transaction): Promise<void> {
+  const ended = await tx.all<{ userId: string; signInIds: string[] }>(sql`
+    with ended as (delete from sign_ins returning id, user_id)
+    select user_id, json_agg(id) as sign_in_ids from ended group by user_id`);
+  for (const signIns of ended) tx.signals.push({ kind: 'signedOut', ...signIns });
+}
