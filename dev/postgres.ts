@@ -11,7 +11,7 @@ import { findOnPath, isRoot, requireTool } from './systemTools';
 export interface ThrowawayPostgres {
   url: string;
   /** Drops every connection and comes back at the same address. */
-  restart(): Promise<void>;
+  restart(whileDown?: () => Promise<void>): Promise<void>;
   /** Deletes the data too. */
   stop(): Promise<void>;
 }
@@ -101,8 +101,9 @@ export async function startThrowawayPostgres({
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    async restart() {
+    async restart(whileDown) {
       await shutDown(server, 'SIGINT');
+      await whileDown?.();
       server = await launch();
     },
     async stop() {

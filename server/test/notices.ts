@@ -39,11 +39,11 @@ export async function say(sender: TestMember, channel: { id: string }, text: str
   return id;
 }
 
-export const waitingJobs = (server: TestServer) =>
+export const waitingJobs = (server: Pick<TestServer, 'db'>) =>
   server.db.column<any>(sql`select data from pgboss.job`);
 
 /** Waits until no push is still to come, bringing retries forward to save time. */
-export const jobsDone = (server: TestServer) =>
+export const jobsDone = (server: Pick<TestServer, 'db'>) =>
   expect
     .poll(async () => {
       const due = await server.db.run(

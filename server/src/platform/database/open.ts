@@ -25,7 +25,13 @@ const oldestPostgres = 15;
 
 async function connectToPostgres(connectionString: string, log: Logger): Promise<Connection> {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
-  const pool = new pg.Pool({ ...config, max: 10, idleTimeoutMillis: 300_000 });
+  const pool = new pg.Pool({
+    ...config,
+    max: 10,
+    idleTimeoutMillis: 300_000,
+    // A machine that loses power never hangs up, and would keep its chain locked for hours.
+    onConnect: (client) => client.query(`set idle_in_transaction_session_timeout = '1min'`),
+  });
   // A lost connection fails the statement that meets it. Unheard, it would end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
   try {
@@ -53,7 +59,7 @@ function withLocalBus(embedded: Omit<Connection, 'bus'>): Connection {
   return { ...embedded, bus };
 }
 
-async function migrate(pool: pg.Pool, log: Logger, upTo: number): Promise<void> {
+export async function migrate(pool: pg.Pool, log: Logger, upTo: number): Promise<void> {
   const dbClient = await pool.connect();
   try {
     await runner({

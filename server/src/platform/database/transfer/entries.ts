@@ -13,4 +13,5 @@ export const PORTABLE_TEXT = `
   set local datestyle = 'ISO';
   set local intervalstyle = 'postgres';
   set local extra_float_digits = 3;
-  set local statement_timeout = 0`;
+  set local statement_timeout = 0;
+  set local idle_in_transaction_session_timeout = 0`;
