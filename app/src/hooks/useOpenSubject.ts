@@ -4,20 +4,20 @@ import { markNoticeRead } from '@/store/inbox';
 import { useIsAdmin } from '@/store/signIn';
 import { dayIn } from '@/utils/days';
 import { useDirectory } from './useDirectory';
+import { useOpenPlanning } from './useOpenPlanning';
 
 /** Opens what a push or an inbox entry is about. A summary of several sessions opens their list. */
 export function useOpenSubject(): (subject: PushSubject) => void {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const { gym } = useDirectory();
+  const openPlanning = useOpenPlanning();
 
   function openNotice({ kind, session, count }: InboxNotice): void {
     if (!session) return navigation.navigate('Account');
     if (count <= 1) return navigation.navigate('Session', { id: session.id });
     const { gymId } = session;
     const date = dayIn(session.start, gym(gymId).timezone);
-    const openPlanning = (): void =>
-      navigation.navigate('Tabs', { screen: 'Planning', params: { gymId, date } }, { pop: true });
 
     switch (kind) {
       case 'tagged':
@@ -26,9 +26,9 @@ export function useOpenSubject(): (subject: PushSubject) => void {
         return navigation.navigate('Openings');
       case 'uncovered':
       case 'coach_left':
-        return isAdmin ? navigation.navigate('Attention') : openPlanning();
+        return isAdmin ? navigation.navigate('Attention') : openPlanning({ gymId, date });
       case 'swap_expired':
-        return openPlanning();
+        return openPlanning({ gymId, date });
       default:
         return navigation.navigate(
           'Tabs',

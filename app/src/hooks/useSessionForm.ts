@@ -38,6 +38,7 @@ export function useSessionForm(initial: SessionDraft, id?: string): SessionForm 
       time_does_not_exist: 'date',
       range_reversed: 'repeatUntil',
       range_too_long: 'repeatUntil',
+      coach_unavailable: 'coachId',
     },
   });
   const start = useStartingValues(form, initial);

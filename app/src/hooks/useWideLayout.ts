@@ -5,8 +5,13 @@ export function useWideLayout(): boolean {
   return useWindowDimensions().width >= layout.wideFrom;
 }
 
+/** The window's width as text finds it: large text makes it narrower. */
+export function useTextWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
+
 /** A narrow phone, or large text. */
 export function useCramped(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < layout.narrowBelow;
+  return useTextWidth() < layout.narrowBelow;
 }

@@ -45,9 +45,7 @@ export const layout = {
   column: 720,
   dialog: 480,
   rail: 200,
-  /** Below this, the week board has narrow columns and a header of two rows. */
-  roomyFrom: 1360,
-  weekName: 148,
+  board: { roomyColumnsFrom: 1360, oneRowHeaderFrom: 1420, weekName: 148, filters: 336 },
 } as const;
 
 export const shadows = {

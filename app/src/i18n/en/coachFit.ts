@@ -21,6 +21,6 @@ export const coachFit = {
   otherSessions: 'other sessions',
   andMore: '{{named}} and {{more}} more',
   clashOn: 'The coach has another session on {{dates}}.',
-  leaveUnstaffed_one: 'Save with that date unstaffed',
-  leaveUnstaffed_other: 'Save with those dates unstaffed',
+  leaveUnstaffed_one: 'Save that date unstaffed',
+  leaveUnstaffed_other: 'Save those dates unstaffed',
 };

@@ -6,8 +6,9 @@ export const manage = {
   assigned_zero: '{{name}} got no more sessions',
   assigned_one: '{{name}} now leads the session',
   assigned_other: '{{name}} now leads {{count}} more sessions',
-  told: '{{name}} is told.',
-  bothTold: '{{name}} and {{other}} are told.',
+  told: '{{name}} will be told.',
+  bothTold: '{{name}} and {{other}} will be told.',
+  replacesAll: 'This replaces whoever leads these sessions now. Each coach is told once.',
   swapEnds: 'The swap request is withdrawn.',
 
   takeOff: 'Take coach off',
@@ -18,8 +19,9 @@ export const manage = {
     following:
       'This session and all that follow are marked “Needs coach”, whoever leads them now. Coaches who can take them are asked.',
   },
-  asked_one: '{{count}} coach is asked to step in',
-  asked_other: '{{count}} coaches are asked to step in',
+  asked_one: '{{count}} coach will be asked to step in',
+  asked_other: '{{count}} coaches will be asked to step in',
+  nobody: 'No colleague is free to step in',
   nobodyHint: 'You can still assign anyone at the gym, or cancel the session.',
   takenOff_one: 'The session now needs a coach',
   takenOff_other: '{{count}} sessions now need a coach',

@@ -27,6 +27,6 @@ export const coachFit: typeof english = {
   otherSessions: 'andra pass',
   andMore: '{{named}} och {{more}} till',
   clashOn: 'Instruktören har ett annat pass {{dates}}.',
-  leaveUnstaffed_one: 'Spara utan instruktör den dagen',
-  leaveUnstaffed_other: 'Spara utan instruktör de dagarna',
+  leaveUnstaffed_one: 'Spara det obemannat',
+  leaveUnstaffed_other: 'Spara dem obemannade',
 };

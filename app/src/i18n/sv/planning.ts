@@ -23,7 +23,7 @@ export const planning: typeof english = {
   noGymHint: 'Be en admin att lägga till dig.',
   tools: {
     title: 'Planeringsverktyg',
-    Attention: 'Kommande pass utan instruktör, och vem som är ledig',
+    Attention: 'Kommande luckor och vem som är ledig',
     ImportTimetable: 'En hel termin från ett kalkylark',
     CloseDays: 'Ställ in alla pass över en helg eller ett lov',
   },

@@ -55,7 +55,7 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
   const aroundBoard: ScreenProps = {
     fullWidth: true,
     header: (
-      <BoardHeader gymPicker={gymPicker} actions={isAdmin ? adminButtons : <Bell />}>
+      <BoardHeader gymPicker={gymPicker} actions={isAdmin && adminButtons}>
         {stepper}
         {filters}
       </BoardHeader>

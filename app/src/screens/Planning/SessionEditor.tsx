@@ -1,7 +1,8 @@
 import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Field, Notice } from '@/components/common';
+import { Card, Field, Notice, Row, Stack } from '@/components/common';
+import { GymPicker } from '@/components/features/directory/GymPicker';
 import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
 import { CoachNotice } from '@/components/features/planning/CoachNotice';
@@ -10,6 +11,7 @@ import { RepeatFields } from '@/components/features/planning/RepeatFields';
 import { ScopeChoice } from '@/components/features/planning/ScopeChoice';
 import { SlotFields } from '@/components/features/planning/SlotFields';
 import { useSessionForm } from '@/hooks/useSessionForm';
+import { useWideLayout } from '@/hooks/useWideLayout';
 import { isRefusal } from '@/store/failures';
 import { type SessionDraft, weeklyCount } from '@/utils/sessionDraft';
 
@@ -21,6 +23,7 @@ interface Props {
 
 export function SessionEditor({ initial, session }: Props): ReactElement {
   const { t } = useTranslation();
+  const wide = useWideLayout();
   const form = useSessionForm(initial, session?.id);
   const { values, changes, scope, availability, saveAroundClashes } = form;
   // Unless a coach is chosen, each of the following sessions keeps its own.
@@ -50,23 +53,43 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
     </>
   );
 
-  return (
-    <Page title={t(session ? 'sessionForm.edit' : 'planning.add')} footer={footer}>
-      {session && <ScopeChoice session={session} value={scope} onChange={form.setScope} />}
-      {scope === 'following' && <Notice icon="repeat" text={t('sessionForm.followingHint')} />}
+  const fields = (
+    <>
       <SlotFields form={form} />
       <RepeatFields form={form} extending={!!session?.seriesId} />
-      <Card>
-        <Field label={t('common.optional', { label: t('sessionForm.coach') })}>
-          <CoachPicker
-            optional
-            subject={values}
-            availability={availability}
-            value={values.coachId}
-            onChange={(coachId) => form.set({ coachId })}
-          />
-        </Field>
-      </Card>
+    </>
+  );
+  const coach = (
+    <Card>
+      <Field
+        label={t('common.optional', { label: t('sessionForm.coach') })}
+        error={form.errors.coachId}
+      >
+        <CoachPicker
+          optional
+          folded
+          subject={values}
+          availability={availability}
+          value={values.coachId}
+          onChange={(coachId) => form.set({ coachId })}
+        />
+      </Field>
+    </Card>
+  );
+  const Parts = wide ? Row : Stack;
+
+  return (
+    <Page
+      title={t(session ? 'sessionForm.edit' : 'planning.add')}
+      actions={<GymPicker value={values.gymId} onChange={(gymId) => form.set({ gymId })} />}
+      footer={footer}
+    >
+      {session && <ScopeChoice session={session} value={scope} onChange={form.setScope} />}
+      {scope === 'following' && <Notice icon="repeat" text={t('sessionForm.followingHint')} />}
+      <Parts align={wide ? 'start' : undefined}>
+        <Stack grow={wide}>{fields}</Stack>
+        <Stack grow={wide}>{coach}</Stack>
+      </Parts>
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useDirectory } from '@/hooks/useDirectory';
 import { type CoachFit, type Objection, verdictOn } from '@/utils/coachFit';
+import { unbroken } from '@/utils/dotted';
 
 /** What a coach is being chosen for. */
 export type Subject = Pick<Session, 'gymId' | 'conceptId'>;
@@ -26,7 +27,7 @@ export function useFitWords({ gymId, conceptId }: Subject): FitWords {
 
   function dates(days: string[]): string {
     const spell = days.length === 1 ? words.shortDay : words.dayAndMonth;
-    const named = days.slice(0, mostDatesNamed).map(spell).join(', ');
+    const named = days.slice(0, mostDatesNamed).map(spell).map(unbroken).join(', ');
     const more = days.length - mostDatesNamed;
     return more > 0 ? t('coachFit.andMore', { named, more }) : named;
   }

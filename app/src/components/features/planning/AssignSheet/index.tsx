@@ -70,7 +70,9 @@ export function AssignSheet({ session, suggestedId, onClose }: Props): ReactElem
             onLeaveUnstaffed={scope === 'following' ? assignWhereFree : undefined}
           />
           {!!error && !isRefusal(failure, 'overlap') && <Notice kind="error" text={error} />}
-          {!!coachId && !error && <Caption>{told}</Caption>}
+          {!!coachId && !error && (
+            <Caption>{scope === 'one' ? told : t('manage.replacesAll')}</Caption>
+          )}
           <OnlineButton
             label={coachId ? t('manage.assign', { name }) : t('manage.chooseCoach')}
             disabled={!coachId}

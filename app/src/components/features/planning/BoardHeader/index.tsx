@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Stack, Text } from '@/components/common';
-import { useRoomyBoard } from '../useRoomyBoard';
+import { Bell } from '@/components/features/inbox/Bell';
+import { useTextWidth } from '@/hooks/useWideLayout';
+import { layout } from '@/theme';
 
 interface Props {
   gymPicker: ReactNode;
@@ -12,7 +14,7 @@ interface Props {
 
 export function BoardHeader({ gymPicker, actions, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const roomy = useRoomyBoard();
+  const roomy = useTextWidth() >= layout.board.oneRowHeaderFrom;
 
   return (
     <Stack gap="sm">
@@ -24,7 +26,10 @@ export function BoardHeader({ gymPicker, actions, children }: Props): ReactEleme
           {gymPicker}
           {roomy && children}
         </Row>
-        <Row gap="sm">{actions}</Row>
+        <Row gap="sm">
+          {actions}
+          <Bell />
+        </Row>
       </Row>
       {!roomy && (
         <Row justify="between" wrap>

@@ -16,7 +16,7 @@ import { useDirectory } from '@/hooks/useDirectory';
 import { useMe } from '@/store/signIn';
 import { personHue } from '@/theme';
 import { capitalised } from '@/utils/dateWords';
-import { dotted } from '@/utils/dotted';
+import { unbroken } from '@/utils/dotted';
 import { sortedByName } from '@/utils/lists';
 
 const daysAtFirst = 7;
@@ -33,9 +33,8 @@ export function ClosurePreview({ sessions }: { sessions: Session[] }): ReactElem
   const shownDays = unfolded ? days : days.slice(0, daysAtFirst);
   const coachIds = sessions.flatMap(({ coachId }) => (coachId && coachId !== me.id ? coachId : []));
   const told = sortedByName([...new Set(coachIds)].map((id) => ({ id, name: personName(id) })));
-  // A time stays on the same line as its concept.
   const briefly = ({ start, gymId, conceptId }: Session): string =>
-    `${words.time(start, gym(gymId).timezone)}\u00a0${concept(conceptId).name}`;
+    unbroken(`${words.time(start, gym(gymId).timezone)} ${concept(conceptId).name}`);
 
   return (
     <>
@@ -46,7 +45,10 @@ export function ClosurePreview({ sessions }: { sessions: Session[] }): ReactElem
             bold
             key={day}
             title={capitalised(words.longDay(day))}
-            detail={dotted(...sessions.filter(({ date }) => date === day).map(briefly))}
+            detail={sessions
+              .filter(({ date }) => date === day)
+              .map(briefly)
+              .join(', ')}
           />
         ))}
         {shownDays.length < days.length && (

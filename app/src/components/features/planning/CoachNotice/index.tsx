@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { isRefusal } from '@/store/failures';
 import { type CoachFit, objectionsTo } from '@/utils/coachFit';
 import { type Subject, useFitWords } from '../useFitWords';
@@ -24,6 +25,7 @@ export function CoachNotice({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const words = useFitWords(subject);
+  const typing = useKeyboardOpen();
 
   if (isRefusal(failure, 'overlap')) {
     const dates = failure.details.dates as string[];
@@ -47,6 +49,7 @@ export function CoachNotice({
     fit &&
     objectionsTo(fit)
       .map((objection) => words.sentence(fit, objection))
-      .join(' ');
-  return text ? <Notice kind="warning" text={text} /> : null;
+      .join('\n');
+  // With the keyboard open, it would cover the field on a small phone.
+  return text && !typing ? <Notice kind="warning" text={text} /> : null;
 }

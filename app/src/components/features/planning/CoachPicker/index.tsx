@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import {
   Avatar,
   Caption,
@@ -24,11 +25,13 @@ interface Props {
   onChange: (coachId: string | null) => void;
   /** Offers "No coach" too. */
   optional?: boolean;
+  /** Starts with the best few. */
+  folded?: boolean;
   /** Someone who is no choice, such as the coach who is being replaced. */
   except?: string | null;
 }
 
-const shownAtFirst = 6;
+const few = 6;
 const shownPerStep = 30;
 
 const verdictHues: Record<Verdict, Hue> = {
@@ -46,23 +49,30 @@ export function CoachPicker({
   value,
   onChange,
   optional,
+  folded,
   except,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { personName } = useDirectory();
   const words = useFitWords(subject);
   const [query, setQuery] = useState('');
-  const [most, setMost] = useState(shownAtFirst);
+  const [most, setMost] = useState(folded ? few : shownPerStep);
 
   const coaches = bestFirst(
     (availability.data?.coaches ?? [])
       .filter(({ userId }) => userId !== except)
       .map((fit) => ({ ...fit, name: personName(fit.userId) })),
   );
-  const searchable = coaches.length > shownAtFirst;
+  const searchable = coaches.length > few;
   const sought = searchable ? query.trim().toLowerCase() : '';
   const matches = coaches.filter(({ name }) => name.toLowerCase().includes(sought));
   const shown = matches.filter(({ userId }, place) => place < most || userId === value);
+
+  function choose(coachId: string): void {
+    // Warnings wait for the room that the keyboard takes.
+    Keyboard.dismiss();
+    onChange(coachId);
+  }
 
   const reason = (fit: CoachFit): ReactElement | undefined =>
     availability.current && (
@@ -95,7 +105,7 @@ export function CoachPicker({
                 leading={<Avatar id={fit.userId} name={fit.name} />}
                 trailing={reason(fit)}
                 checked={fit.userId === value}
-                onPress={() => onChange(fit.userId)}
+                onPress={() => choose(fit.userId)}
               />
             ))}
           </Stack>

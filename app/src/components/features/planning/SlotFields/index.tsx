@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, DateField, Notice, Row, TimeField, ToggleRow } from '@/components/common';
 import { ConceptChips } from '@/components/features/directory/ConceptChips';
-import { GymPicker } from '@/components/features/directory/GymPicker';
 import { useDirectory } from '@/hooks/useDirectory';
 import { useNow } from '@/hooks/useNow';
 import type { SessionForm } from '@/hooks/useSessionForm';
 import { useSettled } from '@/hooks/useSettled';
-import { useWideLayout } from '@/hooks/useWideLayout';
 import { couldEndNextDay, endingAt, startingAt, startsInPast } from '@/utils/sessionDraft';
 import { RoomField } from './RoomField';
 
@@ -15,7 +13,6 @@ import { RoomField } from './RoomField';
 export function SlotFields({ form }: { form: SessionForm }): ReactElement {
   const { t } = useTranslation();
   const { values, errors, set } = form;
-  const wide = useWideLayout();
   const { timezone } = useDirectory().gym(values.gymId);
   // "20:00" passes through 02:00 as it is typed.
   const endsEarly = useSettled(couldEndNextDay(values));
@@ -24,7 +21,6 @@ export function SlotFields({ form }: { form: SessionForm }): ReactElement {
   return (
     <Card>
       <ConceptChips
-        wrap={wide}
         value={values.conceptId}
         error={errors.conceptId}
         onChange={(conceptId) => set({ conceptId })}
@@ -62,12 +58,6 @@ export function SlotFields({ form }: { form: SessionForm }): ReactElement {
         />
       )}
       {isPast && <Notice kind="warning" text={t('sessionForm.inPast')} />}
-      <GymPicker
-        asField
-        value={values.gymId}
-        error={errors.gymId}
-        onChange={(gymId) => set({ gymId })}
-      />
       <RoomField form={form} />
     </Card>
   );

@@ -6,19 +6,21 @@ import { Loaded } from '@/components/features/frame';
 import { CandidateList } from '@/components/features/schedule/CandidateList';
 import { useDirectory } from '@/hooks/useDirectory';
 import { useResource } from '@/store/loader';
+import { useMe } from '@/store/signIn';
 import { candidates } from '@/store/swaps';
 
 export function WhoIsAsked({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const { timezone } = useDirectory().gym(session.gymId);
+  const me = useMe();
   const reading = useResource(candidates, session.id);
-  const present = reading.data?.filter(({ away }) => !away);
+  const present = reading.data?.filter(({ away, userId }) => !away && userId !== me.id);
 
   return (
     <Loaded reading={{ ...reading, data: present }} cards={1}>
       {(asked) =>
         asked.length === 0 ? (
-          <Notice kind="warning" title={t('swap.nobody')} text={t('manage.nobodyHint')} />
+          <Notice kind="warning" title={t('manage.nobody')} text={t('manage.nobodyHint')} />
         ) : (
           <Card tint="grey">
             <Text variant="strong">{t('manage.asked', { count: asked.length })}</Text>

@@ -4,9 +4,10 @@ import { ScrollView, View } from 'react-native';
 import { Icon, Row, Stack, Tappable, Text } from '@/components/common';
 import { EventRow } from '@/components/features/events/EventRow';
 import { useDateWords } from '@/hooks/useDateWords';
+import { useTextWidth } from '@/hooks/useWideLayout';
+import { layout } from '@/theme';
 import { capitalised } from '@/utils/dateWords';
 import { isSession, type PlannedDay } from '@/utils/planningWeek';
-import { useRoomyBoard } from '../useRoomyBoard';
 import { BoardCard } from './BoardCard';
 import { styles } from './styles';
 
@@ -21,7 +22,7 @@ interface Props {
 export function WeekBoard({ days, today, onAdd }: Props): ReactElement {
   const { t } = useTranslation();
   const words = useDateWords();
-  const roomy = useRoomyBoard();
+  const roomy = useTextWidth() >= layout.board.roomyColumnsFrom;
   const gap = roomy ? 'sm' : 'xs';
 
   return (

@@ -23,7 +23,7 @@ export const styles = StyleSheet.create({
   },
   cancelled: { backgroundColor: colors.page },
   struck: { textDecorationLine: 'line-through' },
-  staffing: { minHeight: sizes.pill, columnGap: spacing.xs },
+  staffing: { alignContent: 'center', minHeight: sizes.pill, columnGap: spacing.xs },
   coach: { maxWidth: '100%' },
   add: {
     alignItems: 'center',

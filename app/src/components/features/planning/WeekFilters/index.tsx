@@ -2,7 +2,9 @@ import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Segments } from '@/components/common';
+import { useWideLayout } from '@/hooks/useWideLayout';
 import { countMatching, type WeekFilter } from '@/utils/planningWeek';
+import { styles } from './styles';
 
 interface Props {
   sessions: Session[];
@@ -18,11 +20,19 @@ const filters = [
 
 export function WeekFilters({ sessions, ...choice }: Props): ReactElement {
   const { t } = useTranslation();
+  const wide = useWideLayout();
   const options = filters.map(({ name, ...filter }) => ({
     ...filter,
     label: t(name),
     count: countMatching(sessions, filter.value),
   }));
 
-  return <Segments {...choice} label={t('planning.show')} options={options} />;
+  return (
+    <Segments
+      {...choice}
+      label={t('planning.show')}
+      options={options}
+      style={wide && styles.inHeaderRow}
+    />
+  );
 }

@@ -19,7 +19,7 @@ export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement
   const words = useDateWords();
   const week = weekOf(day);
   const thisMonday = weekOf(today).from;
-  const elsewhere = week.from !== thisMonday;
+  const elsewhere = day !== today;
   const year = week.from.slice(0, 4);
   const inOtherYear = !today.startsWith(year) && week.to.startsWith(year);
   const span = inOtherYear ? `${words.daySpan(week)} ${year}` : words.daySpan(week);

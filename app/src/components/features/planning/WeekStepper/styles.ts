@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: layout.weekName,
+    minWidth: layout.board.weekName,
     minHeight: sizes.touch,
     borderRadius: radii.sm,
   },

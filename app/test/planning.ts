@@ -1,0 +1,10 @@
+import type { CoachFit } from '@/utils/coachFit';
+
+export const aFit = ({ id }: { id: string }, fields: Partial<CoachFit> = {}): CoachFit => ({
+  userId: id,
+  qualified: true,
+  clashes: [],
+  awayDates: [],
+  tightDates: [],
+  ...fields,
+});
