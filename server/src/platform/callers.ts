@@ -19,7 +19,7 @@ export const signInIdleLimit = sql`interval '90 days'`;
 
 const foreignKeyViolation = '23503';
 
-const memberColumns = sql`u.id, u.chain_id, u.role, to_json(u.gym_ids) as gym_ids, to_json(u.concept_ids) as concept_ids`;
+const memberColumns = sql`u.id, u.chain_id, u.role, u.gym_ids, u.concept_ids`;
 
 export async function authenticate(db: Queries, authorization = ''): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { Problem } from '../problem';
+import { remembered } from '../remembered';
 import type { Sql } from './sql';
 
 const { builtins } = pg.types;
@@ -8,15 +9,10 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseMoment(text).toISOString());
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
+// pg reads an array a character at a time, in case of quotes. Ids have none.
+const uuidArray: number = 2951;
+types.setTypeParser(uuidArray, (text: string) => text.match(/[^{},]+/g) ?? []);
 
-function remembered(compute: (key: string, count: number) => string): (key: string) => string {
-  const known = new Map<string, string>();
-  return (key) => {
-    const value = known.get(key) ?? compute(key, known.size);
-    known.set(key, value);
-    return value;
-  };
-}
 const statementName = remembered((_, count) => `inhopp_${count}`);
 const camelCase = remembered((column) =>
   column.replace(/_(\w)/g, (_, letter: string) => letter.toUpperCase()),
