@@ -55,3 +55,4 @@ create table users (
   created_at timestamptz not null default now()
 );
 create index on users (chain_id);
+create index on users using gin (gym_ids) with (fastupdate = off);

@@ -31,6 +31,7 @@ create table sessions (
 create index on sessions (gym_id, local_date);
 create index on sessions (coach_id, starts_at) where coach_id is not null;
 create index on sessions (gym_id, starts_at) where status in ('unstaffed', 'swap_requested');
+create index on sessions (gym_id, starts_at) where status = 'swap_requested';
 create index on sessions (series_id) where series_id is not null;
 create index on sessions (plan_id) where plan_id is not null;
 create index on sessions (plan_content_id) where plan_content_id is not null;

@@ -54,10 +54,11 @@ export class ScheduleChange {
 
   async finish(): Promise<void> {
     const { tx, actor } = this;
-    this.publishSessions();
     if (this.history.length > 0) await insertHistory(tx, actor.id, this.history);
     if (this.swapIds.size > 0)
       await showSwapCards(tx, actor.chainId, await swapCards(tx, [...this.swapIds]));
+    // After the cards, which coaches race to take.
+    this.publishSessions();
     await notify(tx, this.outbox.notices());
   }
 

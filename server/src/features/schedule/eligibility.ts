@@ -16,7 +16,7 @@ export const isNear = (minutes: number): Sql => sql`
 export const leadsNear = (minutes: number): Sql => sql`o.coach_id = u.id and ${isNear(minutes)}`;
 
 export const isQualified = sql`
-  u.active and s.gym_id = any(u.gym_ids) and s.concept_id = any(u.concept_ids)
+  u.active and u.gym_ids @> array[s.gym_id] and s.concept_id = any(u.concept_ids)
   and u.id is distinct from s.coach_id`;
 
 // `offset 0` keeps this a lookup for each pair, where the planner might join whole tables.

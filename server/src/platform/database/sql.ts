@@ -20,3 +20,6 @@ export const sql = (strings: TemplateStringsArray, ...parts: unknown[]): Sql =>
 
 /** Rows for `jsonb_to_recordset`, so that any number of them is one statement. */
 export const jsonb = (value: unknown): Sql => sql`${JSON.stringify(value)}::jsonb`;
+
+/** A fixed page size. As a parameter, it would have the statement planned anew on every call. */
+export const limit = (rows: number): Sql => new Sql([`limit ${rows.toFixed()}`], []);
