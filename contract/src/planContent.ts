@@ -13,7 +13,6 @@ export type Block = z.infer<typeof blockSchema>;
 export const planSummarySchema = z
   .object({ title: z.string(), format: z.string(), blockMinutes: z.array(z.int()) })
   .meta({ id: 'PlanSummary' });
-export type PlanSummary = z.infer<typeof planSummarySchema>;
 
 export const attachedPlanSchema = z
   .object({

@@ -1,22 +1,17 @@
-import { useEffect, useState } from 'react';
-import { timing } from '@/config/timing';
+import { useState } from 'react';
 import { type Reading, useResource } from '@/store/loader';
 import { bank, type BankPages, loadMoreOfBank } from '@/store/plans/bank';
 import type { PlanFilter } from '@/store/plans/filter';
 import { type Action, useAction } from './useAction';
 import { useOnline } from './useOnline';
+import { useSettled } from './useSettled';
 
 /** Searches when typing pauses, and shows the last result until the next has come. */
 export function useBankSearch({ conceptId, text: typed }: PlanFilter): {
   reading: Reading<BankPages>;
   loadMore: Action<void>;
 } {
-  const [text, setText] = useState(typed.trim());
-  useEffect(() => {
-    const pause = setTimeout(() => setText(typed.trim()), timing.searchPause);
-    return () => clearTimeout(pause);
-  }, [typed]);
-
+  const text = useSettled(typed.trim());
   const reading = useResource(bank, { conceptId, text });
   const [last, setLast] = useState(reading.data);
   if (reading.data && reading.data !== last) setLast(reading.data);

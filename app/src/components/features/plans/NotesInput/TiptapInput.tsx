@@ -7,7 +7,7 @@ import {
   useEditorState,
 } from '@tiptap/react';
 import { StarterKit } from '@tiptap/starter-kit';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { fonts } from '@/theme';
 import { linkOptions, notesCss, notesHeight } from './setup';
 import type { NotesControls, NotesInputProps } from './types';
@@ -80,6 +80,13 @@ export function TiptapInput({
     },
     onBlur: (blur) => report(blur.editor),
   });
+  const reportNow = useEffectEvent(() => report(editor));
+  useEffect(() => {
+    // Captured, to come before the draft is stored for a page that is closing.
+    window.addEventListener('visibilitychange', reportNow, true);
+    return () => window.removeEventListener('visibilitychange', reportNow, true);
+  }, []);
+
   const state = useEditorState({
     editor,
     selector: ({ editor: now }) => ({
