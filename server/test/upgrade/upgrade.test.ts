@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { readdir, readFile, rm } from 'node:fs/promises';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { withDatabase } from '../../src/commands/withDatabase';
+import type { Database } from '../../src/platform/database/database';
+import { migrate } from '../../src/platform/database/open';
+import { listTables } from '../../src/platform/database/transfer/catalogue';
+import { createLog } from '../../src/platform/log';
+import { readSettings } from '../../src/settings';
+import { authenticatorCode, publicCalls } from '../auth';
+import { say } from '../chat';
+import { cardsIn, inbox, take } from '../schedule';
+import { freshDatabase, TestServer } from '../server';
+
+// Each file in stored/ runs right after the migration with its number, so every later migration
+// meets rows as that version wrote them. There, `:anna` is the id that `id('anna')` gives here.
+const stored = new URL('stored/', import.meta.url);
+const ids: Record<string, string> = {};
+const id = (name: string) => (ids[name] ??= randomUUID());
+
+const server = new TestServer();
+const anna = server.client('token-from-before-the-upgrade');
+const { logIn, verify } = publicCalls(server);
+const emptyTables: string[] = [];
+
+async function liveThroughEveryVersion({ pool }: Database) {
+  const log = createLog('silent');
+  for (const file of (await readdir(stored)).sort()) {
+    await migrate(pool, log, Number.parseInt(file));
+    const statements = await readFile(new URL(file, stored), 'utf8');
+    await pool.query(statements.replace(/(?<!:):([a-z]\w*)/g, (_, name) => `'${id(name)}'::uuid`));
+  }
+  await migrate(pool, log, Infinity);
+  for (const { name } of await listTables(pool)) {
+    if ((await pool.query(`table ${name}`)).rowCount === 0) emptyTables.push(name);
+  }
+}
+
+beforeAll(async () => {
+  server.env = await freshDatabase();
+  await withDatabase(readSettings(server.env), liveThroughEveryVersion, { upToMigration: 1 });
+  await server.start();
+});
+afterAll(async () => {
+  await server.stop();
+  await rm(server.env.DATA_DIR, { recursive: true });
+});
+
+test('stored/ has rows for every table, so that the next migration meets some', () => {
+  expect(emptyTables).toEqual([]);
+});
+
+test('all that was stored is there after the last migration', async () => {
+  expect(await anna.get('/me/export')).toMatchObject({
+    profile: { name: 'Anna Alm', role: 'admin', gymIds: [id('gym')] },
+    gyms: [{ name: 'Södermalm' }],
+    concepts: [{ name: 'Spinning' }],
+    plans: [{ title: 'Backar', blocks: [{ title: 'Uppför' }] }],
+    sessions: [{ status: 'swap_requested', planSummary: { title: 'Backar' } }],
+    swapRequests: [{ status: 'open' }],
+    timeAway: [{ from: '2090-01-09', openSwaps: 1 }],
+    notificationPrefs: { chat: false },
+    devices: [{ platform: 'ios' }],
+  });
+  expect(await anna.get('/bank?q=back')).toMatchObject([{ id: id('plan') }]);
+  expect(await anna.get('/events')).toMatchObject([{ title: 'Kickoff' }]);
+  expect(await anna.get('/channels')).toMatchObject([
+    { unread: 0 },
+    { unread: 1, lastMessage: { text: 'Hej' } },
+  ]);
+  expect(String(await anna.get(`/uploads/${id('image')}`))).toBe('picture');
+});
+
+test('a stored password and authenticator still sign in', async () => {
+  const { challenge } = await logIn('anna@example.com');
+  const code = authenticatorCode('JBSWY3DPEHPK3PXP', 0);
+  expect(await verify(challenge, code)).toMatchObject({ user: { id: id('anna') } });
+});
+
+test('a swap that was open can be taken, and the chat goes on', async () => {
+  const bo = server.client((await logIn('bo@example.com')).token);
+  await take(bo, { id: id('session') }, id('swap'));
+
+  const spinning = id('spinning');
+  expect(await cardsIn(bo, { chatChannelId: spinning })).toMatchObject([{ takenBy: id('bo') }]);
+  expect(await inbox(anna)).toEqual(['assigned', 'swap_taken']);
+  expect(await say(await bo.socket(), spinning, 'Tack')).toMatchObject({ position: 3, seq: 4 });
+});
