@@ -28,6 +28,20 @@ export function useSessionForm(initial: SessionDraft, id?: string): SessionForm 
   const { t } = useTranslation();
   const openPlanning = useOpenPlanning();
   const [scope, setScope] = useState<Scope>('one');
+
+  async function save(input: NewSession, key: string): Promise<void> {
+    if (id) {
+      const edit = { ...changedFields<NewSession>(start, input), scope };
+      const { length: count } = await editSessions(id, edit, key);
+      toast.success(t('sessionForm.saved', { count }));
+      leave();
+    } else {
+      const { length: count } = await addSessions(input, key);
+      toast.success(t('sessionForm.added', { count }));
+      leave(() => openPlanning(input));
+    }
+  }
+
   const form = useForm({
     schema: newSessionSchema,
     initial,
@@ -46,19 +60,6 @@ export function useSessionForm(initial: SessionDraft, id?: string): SessionForm 
   const saveAroundClashes = useAction((draft: SessionDraft, key) =>
     save({ ...draft, leaveClashesUnstaffed: true }, key),
   );
-
-  async function save(input: NewSession, key: string): Promise<void> {
-    if (id) {
-      const edit = { ...changedFields<NewSession>(start, input), scope };
-      const { length: count } = await editSessions(id, edit, key);
-      toast.success(t('sessionForm.saved', { count }));
-      leave();
-    } else {
-      const { length: count } = await addSessions(input, key);
-      toast.success(t('sessionForm.added', { count }));
-      leave(() => openPlanning(input));
-    }
-  }
 
   function proposal(): Proposal | null {
     if (!newSessionSchema.safeParse(form.values).success) return null;

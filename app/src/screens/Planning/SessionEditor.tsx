@@ -11,7 +11,7 @@ import { RepeatFields } from '@/components/features/planning/RepeatFields';
 import { ScopeChoice } from '@/components/features/planning/ScopeChoice';
 import { SlotFields } from '@/components/features/planning/SlotFields';
 import { useSessionForm } from '@/hooks/useSessionForm';
-import { useWideLayout } from '@/hooks/useWideLayout';
+import { useCramped, useWideLayout } from '@/hooks/useWideLayout';
 import { isRefusal } from '@/store/failures';
 import { type SessionDraft, weeklyCount } from '@/utils/sessionDraft';
 
@@ -24,6 +24,7 @@ interface Props {
 export function SessionEditor({ initial, session }: Props): ReactElement {
   const { t } = useTranslation();
   const wide = useWideLayout();
+  const cramped = useCramped();
   const form = useSessionForm(initial, session?.id);
   const { values, changes, scope, availability, saveAroundClashes } = form;
   // Unless a coach is chosen, each of the following sessions keeps its own.
@@ -53,8 +54,12 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
     </>
   );
 
+  const gymPicker = (
+    <GymPicker asField={cramped} value={values.gymId} onChange={(gymId) => form.set({ gymId })} />
+  );
   const fields = (
     <>
+      {cramped && gymPicker}
       <SlotFields form={form} />
       <RepeatFields form={form} extending={!!session?.seriesId} />
     </>
@@ -81,7 +86,7 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
   return (
     <Page
       title={t(session ? 'sessionForm.edit' : 'planning.add')}
-      actions={<GymPicker value={values.gymId} onChange={(gymId) => form.set({ gymId })} />}
+      actions={!cramped && gymPicker}
       footer={footer}
     >
       {session && <ScopeChoice session={session} value={scope} onChange={form.setScope} />}

@@ -18,7 +18,7 @@ export function BoardHeader({ gymPicker, actions, children }: Props): ReactEleme
 
   return (
     <Stack gap="sm">
-      <Row gap="sm" align="start">
+      <Row gap="md" align="start">
         <Row wrap grow>
           <Text variant="display" heading={1}>
             {t('titles.Planning')}
