@@ -135,7 +135,7 @@ test('a wrong file is refused by its cause, and the sample file is read', async 
   await upload(page, 'Choose file', 'huge.csv', Buffer.alloc(5 * 1024 * 1024 + 1));
   await expect(page.getByText('larger than the limit of 5 MB')).toBeVisible();
   await upload(page, 'Choose file', 'wall.csv', Buffer.from('Time,Mon,Tue,Wed\n18:00,Yoga,,Core'));
-  await expect(page.getByText('The file has a column for each weekday')).toBeVisible();
+  await expect(page.getByText('The file has days side by side')).toBeVisible();
 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download a sample file' }).click();
@@ -143,4 +143,19 @@ test('a wrong file is refused by its cause, and the sample file is read', async 
   expect(sample.toString()).toMatch(/^\uFEFFDay,Start,End/);
   await upload(page, 'Choose file', 'sample.csv', sample);
   await expect(page.getByRole('button', { name: 'Day: Weekday' })).toBeVisible();
+});
+
+test('a dropped file is read, and a column that it lacks is named', async ({ gym, openAs }) => {
+  const page = await openAs(gym.admin, 'import', { width: 1440 });
+  const target = page.getByText('You can also drop it here');
+  const dataTransfer = await target.evaluateHandle(() => {
+    const dragged = new DataTransfer();
+    dragged.items.add(new File(['Day,Time,Class\nMon,18:00,Yoga'], 'term.csv'));
+    return dragged;
+  });
+  await target.dispatchEvent('drop', { dataTransfer });
+  await expect(page.getByText('There is no end time or duration')).toBeVisible();
+
+  await press(page, 'Back');
+  await expect(page.getByRole('button', { name: 'term.csv' })).toBeVisible();
 });

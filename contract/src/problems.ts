@@ -69,7 +69,7 @@ export const problems = {
   ],
   timetable_is_grid: [
     400,
-    'The file has a column for each weekday. Give each session a row of its own, as in the sample file',
+    'The file has days side by side. Give each session a row of its own, as in the sample file',
   ],
   stray_quote: [400, 'A quotation mark on line {line} is out of place or never closed'],
   term_needed: [400, 'The file has weekdays, so it needs the first and last day of the term'],
@@ -81,9 +81,9 @@ export const problems = {
     400,
     'At most {limit} concepts can be created at once. Check which column holds the concept',
   ],
-  workbook_too_large: [
+  too_much_to_read: [
     413,
-    'The workbook holds too much to read. Copy the timetable to a file of its own',
+    'The file holds too much to read. Copy the timetable to a file of its own',
   ],
 
   // Plans

@@ -11,7 +11,7 @@ export const rowProblems = {
   missing_start: 'There is no start time',
   missing_end: 'There is no end time or duration',
   unreadable_time: '“{{value}}” is not a time. Write it as 18:30',
-  ambiguous_time: '“{{value}}” can be night or afternoon. Write it as 03:00 or 15:00',
+  ambiguous_time: '“{{value}}” can be morning or afternoon. Write it as 04:30 or 16:30',
   unreadable_duration: '“{{value}}” is not a duration. Write it as 45 min',
   wrong_duration: 'The duration “{{value}}” does not match the start and end',
   end_before_start: 'The end time must be after the start time',
@@ -20,6 +20,7 @@ export const rowProblems = {
   long_concept: `The name of the concept is longer than ${limits.conceptName} characters`,
   long_room: `The name of the room is longer than ${limits.room} characters`,
   extra_cells: 'There are more cells than headings. Put quotes around text that has a separator',
+  marked_cancelled: 'The file marks it as cancelled',
   unknown_gym: '“{{value}}” is not one of your gyms',
   duplicate: 'It repeats line {{value}}',
 };

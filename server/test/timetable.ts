@@ -1,5 +1,5 @@
 import type { ImportChoices, TimetableRow } from '@inhopp/contract/timetable';
-import { readTimetable } from '../src/features/timetable/reading';
+import { readWithinBounds } from '../src/features/timetable/reading';
 
 const known = {
   gym: new Set(['södermalm', 'solna']),
@@ -9,9 +9,10 @@ const known = {
 
 /** Reads a file, or lines of text, as on 7 January 2027. */
 export const read = (file: Buffer | string[], choices: ImportChoices = {}) =>
-  readTimetable(Array.isArray(file) ? Buffer.from(file.join('\n')) : file, {
+  readWithinBounds(Array.isArray(file) ? Buffer.from(file.join('\n')) : file, {
     known,
     today: '2027-01-07',
+    timezone: 'Europe/Stockholm',
     choices,
   });
 

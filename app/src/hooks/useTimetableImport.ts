@@ -1,7 +1,9 @@
 import type { ImportChoices, ImportTotals, TimetablePreview } from '@inhopp/contract/timetable';
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import type { TimetableUpload } from '@/api/services/timetable';
 import { t } from '@/i18n';
+import { onFileDropped } from '@/services/droppedFile';
 import type { LocalFile } from '@/services/localFile';
 import { isRefusal } from '@/store/failures';
 import { holdTimetable, pickTimetable, previewTimetable, saveTimetable } from '@/store/timetable';
@@ -67,15 +69,19 @@ export function useTimetableImport(gymId: string): TimetableImport {
   // The term and the picked names suit the next file too. The rest is about this one.
   const lasting = { term: choices.term, names: choices.names };
 
+  async function open(picked: LocalFile | undefined): Promise<void> {
+    if (picked) await action.run({ from: 'file', gymId, file: picked, choices: lasting });
+  }
+
+  const takesDrops = useIsFocused() && !progress.result;
+  useEffect(() => (takesDrops ? onFileDropped(open) : undefined));
+
   return {
     ...progress,
     busy: action.busy,
     error: isRefusal(action.failure, 'overlap') ? t('timetable.review.newClash') : action.error,
     choose: (change) => show({ ...progress, choices: { ...choices, ...change } }),
-    async pickFile() {
-      const picked = await pickTimetable();
-      if (picked) await action.run({ from: 'file', gymId, file: picked, choices: lasting });
-    },
+    pickFile: () => pickTimetable().then(open),
     proceed: () => file && action.run({ from: step, gymId, file, choices }),
     back() {
       const earlier = preview && stepsFor(preview).filter((other) => isBefore(other, step));

@@ -68,6 +68,15 @@ export function correctedSheets(
   }));
 }
 
+const essentials = ['missing_day', 'missing_start', 'missing_end', 'missing_concept'] as const;
+
+/** What no row has, which points to a column that is missing or not in use. */
+export function lackedByAll({ rows }: TimetablePreview): (typeof essentials)[number][] {
+  return essentials.filter((lack) =>
+    rows.every(({ problems }) => problems.some(({ code }) => code === lack)),
+  );
+}
+
 export function withRole(
   { columns = [] }: ImportChoices,
   choice: { sheet: number; index: number; role: ColumnRole | null },

@@ -18,6 +18,7 @@ export const timetable = {
     gymHint: 'For rows that name no gym.',
     own: 'Your timetable',
     formats: 'Excel (xlsx) or CSV, up to {{megabytes}} MB',
+    drop: 'You can also drop it here',
     choose: 'Choose file',
     another: 'Choose another file',
     sample: 'Download a sample file',
@@ -40,6 +41,7 @@ export const timetable = {
     sheet: 'Sheet “{{name}}”',
     unnamed: 'Column {{number}}',
     empty: 'Empty',
+    lacking: 'Say which column holds it, or add one to the file.',
     unused: 'Not used',
   },
   roles: {

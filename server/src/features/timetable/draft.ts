@@ -8,9 +8,10 @@ import { compareWithSchedule } from './alreadyThere';
 import { groupBy } from './groupBy';
 import { knownNames, matchNames, registerOf } from './names';
 import { occurrencesOf, type Occurrence } from './occurrences';
-import { readTimetable, type Reading } from './reading';
+import { readWithinBounds } from './reading';
 import { fold } from './reading/cells';
 import type { ReadRow } from './reading/rows';
+import type { Reading } from './reading/timetable';
 
 export interface Upload {
   gymId: string;
@@ -34,9 +35,15 @@ export async function readUpload(
   { gymId, choices = {} }: { gymId: string; choices?: ImportChoices },
 ): Promise<Upload> {
   requireGym(caller, gymId);
-  const known = knownNames(await registerOf(db, caller));
-  const today = new Date().toISOString().slice(0, 10);
-  return { gymId, choices, reading: await readTimetable(file, { known, today, choices }) };
+  const register = await registerOf(db, caller);
+  const [timezone, another] = new Set(register.myGyms.map((gym) => gym.timezone));
+  const reading = await readWithinBounds(file, {
+    known: knownNames(register),
+    today: new Date().toISOString().slice(0, 10),
+    timezone: another ? undefined : timezone,
+    choices,
+  });
+  return { gymId, choices, reading };
 }
 
 async function additionsOf(db: Queries, occurrences: Occurrence[]): Promise<Addition[]> {
@@ -110,7 +117,7 @@ export async function draftImport(
   }
   const preview = {
     ...reading,
-    rows: rows.map(({ email, ...row }) => row),
+    rows: rows.map((row) => ({ ...row, email: undefined })),
     needsTerm,
     unmatched,
     totals: totalsOf(rows, additions, clashes.size),

@@ -12,9 +12,6 @@ export interface Sheet {
   lines: Line[];
 }
 
-/** Leaves room for headings and notes between the sessions. */
-export const mostLines = limits.sessionsPerSave * 1.25;
-
 export const tooManySessions = (): Problem =>
   new Problem('too_many_sessions', { limit: limits.sessionsPerSave });
 
@@ -36,6 +33,18 @@ export function tidy(cell: string): string {
 
 /** What two spellings of one name have in common: "Body Pump" is "BODYPUMP®". */
 export const fold = (name: string): string =>
-  name.toLowerCase().replace(/[\s\p{P}®™]/gu, '') || name;
+  name
+    .replace(/[\s\p{P}®™]/gu, '')
+    .normalize('NFKC')
+    .toLowerCase() || name;
 
 export const distinctValues = (cells: string[]): string[] => [...new Set(cells.filter(Boolean))];
+
+const dittoMark = /^([-–]? ?["”〃] ?[-–]?|ditt?o)$/i;
+
+export function spellOutDittos(lines: Line[]): void {
+  lines.forEach((line, position) => {
+    const above = lines[position - 1]?.cells ?? [];
+    line.cells = line.cells.map((cell, index) => (dittoMark.test(cell) && above[index]) || cell);
+  });
+}

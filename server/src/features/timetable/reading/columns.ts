@@ -16,6 +16,8 @@ export type KnownNames = Record<NameChoice['kind'], Set<string>>;
 
 export interface Table {
   header?: Line;
+  /** Titles stand above this line. */
+  top: number;
   columns: TimetableSheet['columns'];
 }
 
@@ -47,11 +49,13 @@ function findHeader(lines: Line[]): Line | undefined {
   return above.cells.length === wide[first]?.cells.length ? above : undefined;
 }
 
-/** A wall chart, with the weekdays side by side. */
+/** A wall chart, with weekdays or whole tables side by side. */
 export const isGrid = (lines: Line[]): boolean =>
   lines.slice(0, linesSampled).some(({ cells }) => {
     const weekdays = cells.flatMap((cell) => readDay(cell)?.weekdays[0] ?? []);
-    return new Set(weekdays).size >= 3 && !cells.some(hasTime);
+    const headings = cells.filter(isHeading);
+    const repeated = headings.filter((heading, index) => headings.indexOf(heading) < index);
+    return (new Set(weekdays).size >= 3 || new Set(repeated).size >= 2) && !cells.some(hasTime);
   });
 
 const mostly =
@@ -64,7 +68,8 @@ const holdsWeekdays = mostly((value) => readDay(value)?.weekdays.length);
 const holdsTimes = mostly(hasTime);
 const holdsWords = mostly((value) => /\p{L}{2}/u.test(value) && !isMoment(value));
 const holdsRooms = mostly((value) => /(sal(en)?|studio|room|hall(en)?|rum(met)?)\b/i.test(value));
-const holdsFullNames = mostly((value) => /^\p{Lu}\S+( \p{L}\S+){1,2}$/u.test(value));
+const holdsFullNames = mostly((value) => /^\p{Lu}\S+( \p{Lu}\S*){1,2}$/u.test(value));
+const holdsOneWordNames = mostly((value) => /^\p{Lu}[\p{L}-]+$/u.test(value));
 const holdsRoundNumbers = mostly((value) => /^\d{1,2}[05]$/.test(value));
 const holdsDurations = mostly(
   (value) => /\D/.test(value) && (readDuration(value) ?? Infinity) <= longestUsualMinutes,
@@ -109,10 +114,20 @@ function assignRoles(columns: Column[], known: KnownNames): void {
   );
   give('room', holdsRooms);
   give('concept', holdsWords);
-  give('coach', (column) => isBlankHeading(column.header) && holdsFullNames(column));
-  if (!withRole('end')) {
-    give('duration', (column) => isBlankHeading(column.header) && holdsRoundNumbers(column));
-  }
+
+  // With no heading to go by, the coach usually stands after the room.
+  const unnamed = free().filter(({ header }) => isBlankHeading(header));
+  const coach = unnamed.findLast(holdsFullNames) ?? unnamed.findLast(holdsOneWordNames);
+  give('coach', (column) => column === coach);
+  give(
+    'room',
+    (column) =>
+      unnamed.includes(column) &&
+      holdsOneWordNames(column) &&
+      column.index < (withRole('coach')?.index ?? 0),
+  );
+  if (!withRole('end'))
+    give('duration', (column) => unnamed.includes(column) && holdsRoundNumbers(column));
 }
 
 /** Of two columns of times without headings, the earlier times are the starts. */
@@ -128,9 +143,9 @@ function putInOrder(start?: Column, end?: Column): void {
 /** Finds the header, and what each column holds: by its heading, or else by its content. */
 export function findTable(lines: Line[], known: KnownNames): Table {
   const header = findHeader(lines.slice(0, linesSampled));
-  const body = lines.filter(
-    ({ line, cells }) => line > (header?.line ?? 0) && cells.filter(Boolean).length > 1,
-  );
+  const wide = lines.filter(({ cells }) => cells.filter(Boolean).length > 1);
+  const top = (header ?? wide.find(({ cells }) => cells.some(isMoment)))?.line ?? 0;
+  const body = wide.filter((line) => line.line >= top && line !== header);
   const width = body.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
   const columns = Array.from({ length: width }, (_, index): Column => {
     const heading = header?.cells[index] ?? '';
@@ -142,6 +157,7 @@ export function findTable(lines: Line[], known: KnownNames): Table {
   assignRoles(columns, known);
   return {
     header,
+    top,
     columns: columns.map(({ values, ...column }) => ({
       ...column,
       examples: distinctValues(values).slice(0, examplesShown),

@@ -3,14 +3,14 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { Problem } from '../../../platform/problem';
-import { mostLines, tidy, tooManySessions, type Line, type Sheet } from './cells';
+import { tidy, tooManySessions, type Line, type Sheet } from './cells';
 import { isHeading } from './headers';
 import { isMoment } from './moments';
 
 const separators = [';', '\t', ',', '|'];
 const sampleLength = 20_000;
-// A spreadsheet has no more rows than this, empty ones included.
-const lastLine = 2 ** 20;
+// Leaves room for headings and notes between the sessions.
+const mostLines = limits.sessionsPerSave * 2;
 
 /** The one that yields most headings, days and times. Counting cells is misled by a title. */
 function separatorOf(text: string): string | undefined {
@@ -35,7 +35,7 @@ export function readCsv(file: Buffer): Sheet {
       if (errors.length > 0) throw new Problem('stray_quote', { line });
       const cells = data.slice(0, limits.timetableColumns).map(tidy);
       if (cells.some(Boolean)) lines.push({ line, cells });
-      if (lines.length > mostLines || line > lastLine + 1) throw tooManySessions();
+      if (lines.length > mostLines) throw tooManySessions();
     },
   });
   return { name: '', lines };

@@ -1,8 +1,8 @@
 import { columnRoles, type ColumnRole } from '@inhopp/contract/timetable';
-import { inTurns } from '../inTurns';
+import { toWallClock } from '../../../platform/localTime';
 import { distinctValues, fold, type Line } from './cells';
 import { isHeaderLine, type Table } from './columns';
-import { readMoment, type Day } from './moments';
+import { isInstant, isTimedInstant, readDay, readMoment, type Day } from './moments';
 import { readTimes } from './times';
 
 /** A line that is meant as a session, with what it takes from the lines above it. */
@@ -16,6 +16,7 @@ export interface Entry {
   email: string;
   durationHeading?: string;
   hasExtraCells: boolean;
+  isCancelled: boolean;
 }
 
 export interface Note {
@@ -25,13 +26,23 @@ export interface Note {
 
 const emailPattern = /[<(]?([^\s<(]+@[^\s>)]+)[>)]?/;
 const sumPattern = /^(total|sum|summa|antal)t?\b/i;
-const partOfDay = /^(morning|lunch|afternoon|evening|morgon|förmiddag|eftermiddag|kväll)/i;
+const cancelledPattern = /^(cancell?ed|inställ[dt])!?$/i;
 
-function toEntry({ line, cells }: Line, { header, columns }: Table): Entry {
+function onLocalClock(instant: string, timezone: string): string {
+  const { date, time } = toWallClock(new Date(instant).toISOString(), timezone);
+  return `${date} ${time}`;
+}
+
+function toEntry({ line, cells }: Line, { header, columns }: Table, timezone?: string): Entry {
   const text = {} as Entry['text'];
   for (const role of columnRoles) text[role] = '';
   for (const { role, index } of columns) {
-    if (role && cells[index]) text[role] = `${text[role]} ${cells[index]}`.trim();
+    const cell = cells[index];
+    if (!role || !cell) continue;
+    const isZoned = role === 'start' || role === 'end' ? isInstant(cell) : isTimedInstant(cell);
+    const local = timezone && isZoned ? onLocalClock(cell, timezone) : cell;
+    // Several columns can share a role, as a first name, a surname and an email do.
+    text[role] = `${text[role]} ${local}`.trim();
   }
   const [address = '', email = ''] =
     (text.coach.includes('@') && emailPattern.exec(text.coach)) || [];
@@ -51,17 +62,20 @@ function toEntry({ line, cells }: Line, { header, columns }: Table): Entry {
     time: timed?.time ?? '',
     email: email.toLowerCase(),
     durationHeading: columns.find(({ role }) => role === 'duration')?.header,
+    isCancelled: cells.some((cell) => cancelledPattern.test(cell)),
     hasExtraCells: cells.slice(header?.cells.length ?? cells.length).some(Boolean),
   };
 }
 
 /** A line with a mistake in it is still a session, so that the mistake gets named. */
 function isSession({ line, day, time, text }: Entry, values: string[], table: Table): boolean {
-  if (values.length < 2) return /\D/.test(time) && readTimes(time) !== undefined;
-  if (line < (table.header?.line ?? 0)) return Boolean(day && readTimes(time));
-  if (day) return Boolean(time || text.concept) || values.length > 2;
-  if (text.concept && readTimes(time)) return true;
-  return !sumPattern.test(values[0] ?? '') && (values.length > 2 || readTimes(time) !== undefined);
+  const isTimed = readTimes(time) !== undefined;
+  if (values.length < 2) return isTimed && /\D/.test(time);
+  if (line < table.top) return isTimed && day !== undefined;
+  if (isTimed && (day || text.concept)) return true;
+  if (day && text.concept) return true;
+  const isHeadingOrSum = readDay(values.join(' ')) || sumPattern.test(values[0] ?? '');
+  return !isHeadingOrSum && (isTimed || values.length > 2 || Boolean(day && time));
 }
 
 /** A second table on the sheet can have the same headings in another order. */
@@ -72,21 +86,20 @@ function under(header: Line, table: Table): Table {
     const hasMoved = column.header && index >= 0 && headings[column.index] !== headings[index];
     return hasMoved ? { ...column, index } : column;
   });
-  return { header, columns };
+  return { ...table, header, columns };
 }
 
 /** Parts a sheet's sessions from its titles, headings and notes. */
-export async function readEntries(lines: Line[], firstTable: Table): Promise<(Entry | Note)[]> {
+export function readEntries(lines: Line[], firstTable: Table, timezone?: string): (Entry | Note)[] {
   const items: (Entry | Note)[] = [];
   let table = firstTable;
-  await inTurns(lines, (line) => {
-    if (line === firstTable.header) return;
+  for (const line of lines) {
+    if (line === firstTable.header) continue;
     const values = distinctValues(line.cells);
-    const entry = toEntry(line, table);
-    const isBelowHeader = line.line > (firstTable.header?.line ?? 0);
-    if (!entry.day && isBelowHeader && isHeaderLine(line)) table = under(line, firstTable);
+    const entry = toEntry(line, table, timezone);
+    if (!entry.day && line.line > table.top && isHeaderLine(line)) table = under(line, firstTable);
     else if (isSession(entry, values, table)) items.push(entry);
     else items.push({ line: line.line, text: values.join(' ') });
-  });
+  }
   return items;
 }

@@ -4,6 +4,8 @@ import { readDay, type Day } from './moments';
 
 const partOfDay = /^(morning|lunch|afternoon|evening|morgon|förmiddag|eftermiddag|kväll)/i;
 
+const weekHeading = /^(v|vecka|week)\.? ?\d\d?$/i;
+
 /** Whether the file writes each day once. Where it does not, an empty day is a mistake. */
 function writesDaysOnce(entries: Entry[]): boolean {
   const repeats = entries.some(({ day }, row) => day && day.text === entries[row - 1]?.day?.text);
@@ -31,6 +33,10 @@ export function fillDown(
   const sheetGym = gymNames.has(fold(sheetName)) ? sheetName : '';
   let heading = { day: sheetDay, gym: '' };
   let above: Entry | undefined;
+  // One week in a title can be the first of many. Several weeks each date their own rows.
+  const hasWeeks =
+    items.filter((item) => !('time' in item) && weekHeading.test(item.text)).length > 1;
+  let week = weekHeading.test(sheetName) ? sheetName : '';
 
   function fill(entry: Entry): void {
     const { day, text, unreadableDay } = entry;
@@ -38,13 +44,15 @@ export function fillDown(
     if (day || unreadableDay) heading.day = daysCarry ? entry.day : undefined;
     else entry.day = heading.day;
     text.gym ||= heading.gym || sheetGym;
-    text.week ||= above?.text.week ?? '';
+    text.week ||= week;
+    week = text.week;
     above = entry;
   }
 
   function follow(note: Note): void {
     const day = readDay(note.text);
     if (day) heading.day = day;
+    else if (hasWeeks && weekHeading.test(note.text)) week = note.text;
     else if (gymNames.has(fold(note.text))) heading.gym = note.text;
     else {
       notes.push(note);

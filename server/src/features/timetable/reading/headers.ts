@@ -33,6 +33,7 @@ const likely: Vocabulary = [
   ['concept', /^(session|event|course|kurs|träning|program(me)?|subject|title|titel)(name)?$/],
   ['concept', /^(name|namn)$/],
   ['concept', /^((class|session|pass)?type?|format)$/],
+  ['coach', /^(who|vem|staff|personal|ansvarig|(led|taught)by|ledsav)$/],
   ['room', /^studio$/],
   ['room', /^(location|plats|place|venue|area|facility|where|var)$/],
   ['gym', /^(location|plats|venue|facility|ort)$/],

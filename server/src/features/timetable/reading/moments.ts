@@ -65,14 +65,23 @@ export function readDay(text: string): Day | undefined {
 }
 
 const timeAfterDay = /(?: |(?<=\d)T)((?:kl\.? ?|at )?\d\d?(?:[:.]\d\d(?!\.\d)| ?[ap]\.?m\b).*)$/i;
-// With an offset, the time and perhaps the day are not the gym's. Midnight only marks a date.
-const inOtherZone = /T(?!00:00)[\d:.]+(Z|[+-][\d:]+)$/i;
+
+const instant = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:?\d\d)$/;
+
+/** As a booking system exports it. "2027-01-12 10:00-11:00" is a range, and not one of these. */
+export const isInstant = (cell: string): boolean =>
+  instant.test(cell) && !/ \d\d:\d\d-/.test(cell) && !Number.isNaN(Date.parse(cell));
+
+/** Some programs write a mere date as its midnight. */
+export const isTimedInstant = (cell: string): boolean =>
+  isInstant(cell) && cell.slice(11, 16) !== '00:00';
 
 /** Parts a cell such as "2027-01-12 18:00" or "Måndag 18.00–19.00". Either part can be missing. */
 export function readMoment(cell: string): { day?: Day; time: string } {
   const whole = readDay(cell);
   if (whole) return { day: whole, time: '' };
-  const match = inOtherZone.test(cell) ? null : timeAfterDay.exec(cell);
+  // In another zone, the time and perhaps the day are not the gym's.
+  const match = isTimedInstant(cell) ? null : timeAfterDay.exec(cell);
   const day = match && readDay(cell.slice(0, match.index));
   return day ? { day, time: match[1] ?? '' } : { time: cell };
 }
@@ -80,7 +89,7 @@ export function readMoment(cell: string): { day?: Day; time: string } {
 /** Whether a cell is a time on its own evidence, which a bare number is not. */
 export function hasTime(cell: string): boolean {
   if (!/\d/.test(cell) || /^\d+$/.test(cell)) return false;
-  return readTimes(readMoment(cell).time) !== undefined;
+  return isTimedInstant(cell) || readTimes(readMoment(cell).time) !== undefined;
 }
 
 export const isMoment = (cell: string): boolean => hasTime(cell) || readDay(cell) !== undefined;

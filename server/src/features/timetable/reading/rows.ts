@@ -6,16 +6,26 @@ import { distinctValues } from './cells';
 import { dateIn, dateInWeek, weekdayOf, type WrittenDate } from './dates';
 import type { Entry } from './entries';
 import { readMoment } from './moments';
-import { clockText, dayMinutes, minutesOf, readClock, readDuration, readTimes } from './times';
+import {
+  clockText,
+  dayMinutes,
+  minutesOf,
+  noon,
+  readClock,
+  readDuration,
+  readTimes,
+} from './times';
 
 export interface ReadRow extends TimetableRow {
   /** The coach's, where the file gives it beside the name or in its place. */
   email: string;
 }
 
-interface Calendar {
+/** What the file as a whole says about how to read one row. */
+interface Habits {
   today: string;
   orders: DateOrder[];
+  twelveHour: boolean;
 }
 
 type Report = (code: RowProblemCode, value?: string) => undefined;
@@ -31,35 +41,40 @@ export const rowProblem = (code: RowProblemCode, value = ''): TimetableRow['prob
   message: rowProblems[code].replace('{{value}}', () => value),
 });
 
-const possibleDates = (written: WrittenDate, { orders, today }: Calendar): string[] =>
+const possibleDates = (written: WrittenDate, { orders, today }: Habits): string[] =>
   distinctValues(orders.map((order) => dateIn(written, order, today) ?? ''));
 
-function daysOf(entry: Entry, calendar: Calendar, report: Report): Days | undefined {
+function daysOf(entry: Entry, habits: Habits, report: Report): Days | undefined {
   const { day, unreadableDay, text } = entry;
   if (unreadableDay) return report('unreadable_day', unreadableDay);
   if (!day) return report('missing_day');
   if (!day.date) {
     const days = day.weekdays.map((weekday) => ({
-      date: dateInWeek(text.week, weekday, calendar.today) ?? null,
+      date: dateInWeek(text.week, weekday, habits.today) ?? null,
       weekday,
     }));
     return text.week && !days[0]?.date ? report('unreadable_week', text.week) : days;
   }
-  const [date, another] = possibleDates(day.date, calendar);
+  const [date, another] = possibleDates(day.date, habits);
   if (!date || another) return report(date ? 'ambiguous_date' : 'unreadable_day', day.text);
   if (day.weekdays.some((weekday) => weekday !== weekdayOf(date))) report('wrong_weekday', date);
   return [{ date, weekday: day.weekdays[0] ?? null }];
 }
 
 /** In minutes from the midnight before the start. */
-function timesOf(entry: Entry, report: Report): [start: number, end?: number] | undefined {
+function timesOf(
+  entry: Entry,
+  { twelveHour }: Habits,
+  report: Report,
+): [start: number, end?: number] | undefined {
   const { time, text, durationHeading } = entry;
   const times = readTimes(time);
   if (!times) return report(time ? 'unreadable_time' : 'missing_start', time);
   const endClock = text.end ? readClock(readMoment(text.end).time) : times.end;
   const [start, end] = endClock ? minutesOf(times.start, endClock) : [times.start.minutes];
   if (start >= dayMinutes) return report('unreadable_time', time);
-  if (times.start.half === 'open' && endClock?.half !== 'stated' && start < earliestUsualStart) {
+  const lacksAmOrPm = times.start.half === 'open' && endClock?.half !== 'stated' && start < noon;
+  if (lacksAmOrPm && (twelveHour || start < earliestUsualStart)) {
     return report('ambiguous_time', time);
   }
 
@@ -77,19 +92,20 @@ function timesOf(entry: Entry, report: Report): [start: number, end?: number] | 
 }
 
 /** One row, or one for each weekday of "Mon, Wed". What it means for the schedule is left empty. */
-export function readRows(entry: Entry, sheet: number, calendar: Calendar): ReadRow[] {
+export function readRows(entry: Entry, sheet: number, habits: Habits): ReadRow[] {
   const { line, email, text } = entry;
   const { concept, room, coach, gym } = text;
   const problems: TimetableRow['problems'] = [];
   const report: Report = (code, value) => void problems.push(rowProblem(code, value));
 
+  if (entry.isCancelled) report('marked_cancelled');
   if (entry.hasExtraCells) report('extra_cells');
-  const days = daysOf(entry, calendar, report) ?? [{ date: null, weekday: null }];
-  const [start, end] = timesOf(entry, report) ?? [];
+  const days = daysOf(entry, habits, report) ?? [{ date: null, weekday: null }];
+  const [start, end] = timesOf(entry, habits, report) ?? [];
   const endDay = readMoment(text.endDate || text.end).day;
   if (endDay?.date && days[0]?.date && end !== undefined) {
     const expected = [days[0].date, addDays(days[0].date, Math.floor(end / dayMinutes))];
-    const fits = possibleDates(endDay.date, calendar).some((date) => expected.includes(date));
+    const fits = possibleDates(endDay.date, habits).some((date) => expected.includes(date));
     if (!fits) report('several_days', endDay.text);
   }
   if (!concept) report('missing_concept');

@@ -1,5 +1,5 @@
 export const dayMinutes = 24 * 60;
-const noon = dayMinutes / 2;
+export const noon = dayMinutes / 2;
 
 export interface Clock {
   /** Since midnight. */
@@ -10,6 +10,12 @@ export interface Clock {
 
 const clockPattern =
   /^(?:kl\.? ?|klockan |at )?(\d{1,2})(?:[:.,h]?(\d\d)(?:[:.]\d\d(?:\.0+)?)?)? ?(?:([apfe])\.?(?: ?m\.?)?|h)?$/;
+
+const inFigures = (text: string): string =>
+  text
+    .toLowerCase()
+    .replace(/^(12(:00)? ?)?noon$/, '12pm')
+    .replace(/^(12(:00)? ?)?midn(ight|att)$/, '12am');
 
 /** A spreadsheet shows an unformatted 18:00 as 0.75, and takes a typed 18.30 for the number 18.3. */
 function fromNumber(text: string): Clock | undefined {
@@ -22,7 +28,7 @@ function fromNumber(text: string): Clock | undefined {
 export function readClock(text: string): Clock | undefined {
   const number = fromNumber(text);
   if (number) return number;
-  const [, hourText, minuteText = '0', half] = clockPattern.exec(text.toLowerCase()) ?? [];
+  const [, hourText, minuteText = '0', half] = clockPattern.exec(inFigures(text)) ?? [];
   const [hour, minute] = [Number(hourText), Number(minuteText)];
   const minutes = hour * 60 + minute;
   if (!hourText || minute > 59 || minutes > dayMinutes) return undefined;

@@ -1,4 +1,3 @@
-import { setImmediate as breathe } from 'node:timers/promises';
 import { limits } from '@inhopp/contract/limits';
 import { Unzip, UnzipInflate } from 'fflate';
 import { Problem } from '../../../platform/problem';
@@ -21,8 +20,10 @@ interface Layout {
 const stepBytes = 4096;
 const mostParts = 2000;
 
+export const isWorkbook = (file: Buffer): boolean => file.toString('hex', 0, 4) === '504b0304';
+
 /** Counts what really comes out, as the sizes that an archive states can be false. */
-export async function unpack(file: Buffer): Promise<Parts> {
+export function unpack(file: Buffer): Parts {
   const parts: Parts = {};
   let bytes = 0;
   let entries = 0;
@@ -42,9 +43,8 @@ export async function unpack(file: Buffer): Promise<Parts> {
   for (let at = 0; at < file.length; at += stepBytes) {
     archive.push(file.subarray(at, at + stepBytes), at + stepBytes >= file.length);
     if (bytes > limits.timetableUnpackedBytes || entries > mostParts) {
-      throw new Problem('workbook_too_large');
+      throw new Problem('too_much_to_read');
     }
-    await breathe();
   }
   return parts;
 }
@@ -69,7 +69,7 @@ export function layoutsOf(parts: Parts): Layout[] {
   const links = tagsIn(parts['xl/_rels/workbook.xml.rels'], 'Relationship');
   const sheets = tagsIn(parts['xl/workbook.xml'], 'sheet');
   if (sheets.length > limits.timetableSheets || links.length > mostParts) {
-    throw new Problem('workbook_too_large');
+    throw new Problem('too_much_to_read');
   }
   const targets = new Map(links.map((link) => [attribute(link, 'Id'), attribute(link, 'Target')]));
   return sheets.map((sheet) => {

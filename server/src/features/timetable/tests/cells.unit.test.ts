@@ -11,6 +11,8 @@ test.each([
   ['20270112', '2027-01-12'],
   ['46399', '2027-01-12'],
   ['2027-01-12 00:00:00', '2027-01-12'],
+  ['2027-01-11T23:00:00Z', '2027-01-12'],
+  ['2027-01-12T00:00:00.000Z', '2027-01-12'],
   ['12 januari 2027', '2027-01-12'],
   ['tisdag den 12:e jan.', '2027-01-12'],
   ['Tuesday, January 12th, 2027', '2027-01-12'],
@@ -30,7 +32,7 @@ test.each([
   ['1927-01-12', 'unreadable_day'],
   ['Varannan måndag', 'unreadable_day'],
   ['2', 'unreadable_day'],
-  ['2027-01-11T23:00:00Z', 'unreadable_day'],
+
   ['Monday 12 January 2027', 'wrong_weekday'],
   ['01/02/2027', 'ambiguous_date'],
 ])('the day %s is %s', async (written, meant) => {
@@ -61,6 +63,7 @@ test.each([
   ['0.75;0,78125;', '18:00-18:45'],
   ['6:30 PM;7:15 p.m.;', '18:30-19:15'],
   ['12:00 AM;12:30am;', '00:00-00:30'],
+  ['Noon;1 PM;', '12:00-13:00'],
   ['15:00 - 16:00;;', '15:00-16:00'],
   ['6:30–7:15pm;;', '18:30-19:15'],
   ['11:30 to 12:15 PM;;', '11:30-12:15'],
@@ -88,6 +91,8 @@ test.each([
 test.each([
   ['Start,End,Class', '2027-01-12 18:00,2027-01-12T19:00:00,Yoga'],
   ['Date,Length (hours),Class', '12 Jan 2027 6 PM,1,Yoga'],
+  ['Start,End,Class', '2027-01-12T17:00:00Z,2027-01-12T19:00:00+01:00,Yoga'],
+  ['När,Pass', '2027-01-12 18:00-19:00,Yoga'],
   ['Vecka,Dag,Tid,Pass', 'v. 2,Tisdag,18.00-19.00,Yoga'],
   ['Subject,Start Date,Start Time,End Date,End Time', 'Yoga,2027-01-12,6pm,2027-01-12,7pm'],
 ])('%s gives a date and both times', async (...lines) => {
@@ -97,4 +102,9 @@ test.each([
 test('a course of many weeks is not taken for its first session', async () => {
   const lines = ['Från;Till;Tid;Pass', '2027-01-12;2027-03-16;18:00-19:00;Yoga'];
   expect(await readBriefly(lines)).toEqual(['several_days']);
+});
+
+test('a time without AM or PM is questioned where the others have it', async () => {
+  const lines = ['Day,Time,Class', 'Mon,9-10 AM,Yoga', 'Mon,7-8 PM,Yoga', 'Mon,5:30-6:30,Yoga'];
+  expect((await readBriefly(lines)).at(-1)).toBe('ambiguous_time');
 });

@@ -46,6 +46,7 @@ test('a file reads the same whatever its separator, encoding, column order and h
 
 test.each([
   ['on its first row', [header, body[0], `;${second}`, body[2]]],
+  ['with ditto marks under it', [header, body[0], `-"-;${second}`, body[2]]],
   ['above its rows', [dayless, 'Måndag', first, 'Kväll', second, 'LÖRDAG;;;;', third]],
   ['above each table', ['Måndag', dayless, first, second, '', 'Lördag', dayless, third]],
 ])('a weekday written once, %s, holds for them all', async (_, lines) => {
@@ -85,6 +86,21 @@ test.each([
 ])('%s over %s is read as %s', async (heading, value, names) => {
   const lines = [`Day,Time,Class,${heading}`, `Mon,18:00-19:00,Yoga,${value}`];
   expect(await readBriefly(lines)).toEqual([`1 18:00-19:00 ${names}`]);
+});
+
+test('a single line without headings is read, in Windows-1252 too', async () => {
+  const file = iconv.encode('Måndag;18:00;45;Vattengympa;Poolen;Åsa', 'windows-1252');
+  expect(await readBriefly(file)).toEqual(['1 18:00-18:45 Vattengympa|Poolen|Åsa']);
+});
+
+test('weeks above their rows give dates, and a cancelled row is named', async () => {
+  const yoga = 'Måndag;18-19;Yoga;';
+  const lines = ['Dag;Tid;Pass;Status', 'Vecka 2', yoga, 'Vecka 3', yoga, `${yoga}Inställt`];
+  expect(await readBriefly(lines)).toEqual([
+    '2027-01-11 18:00-19:00 Yoga',
+    '2027-01-18 18:00-19:00 Yoga',
+    'marked_cancelled',
+  ]);
 });
 
 test('the admin can correct a column', async () => {

@@ -74,7 +74,7 @@ test.each([
     const file = edited(await workbook({ Schema: [header, yoga] }), firstSheet, (xml) =>
       xml.replace('</sheetData>', `${filling}</sheetData>`),
     );
-    expect(await refusalOf(file)).toMatchObject({ code: 'workbook_too_large' });
+    expect(await refusalOf(file)).toMatchObject({ code: 'too_much_to_read' });
   },
   60_000,
 );

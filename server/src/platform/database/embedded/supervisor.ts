@@ -1,18 +1,11 @@
-import { fork, type ChildProcess } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { dirname, extname, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { packageRoot } from '../../paths';
+import { forkBeside } from '../../forkBeside';
 import { StartupError } from '../../startupError';
 import type { EngineOrder, EngineReport } from './messages';
 
-// The engine lies beside this module, both in the source and in the build.
-const here = fileURLToPath(import.meta.url);
-const enginePath = join(dirname(here), `engine${extname(here)}`);
-const execArgv = extname(here) === '.ts' ? ['--import', 'tsx'] : [];
-
 async function launch(order: EngineOrder): Promise<ChildProcess> {
-  const child = fork(enginePath, [JSON.stringify(order)], { cwd: packageRoot, execArgv });
+  const child = forkBeside(import.meta.url, 'engine', [JSON.stringify(order)]);
   const report = await new Promise<EngineReport>((resolve, reject) => {
     child.once('message', resolve);
     child.once('close', () => resolve({ state: 'failed', reason: 'its process ended' }));

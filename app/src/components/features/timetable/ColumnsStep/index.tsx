@@ -1,10 +1,10 @@
 import { columnRoles, type ColumnRole } from '@inhopp/contract/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ToggleRow, type GlyphName } from '@/components/common';
+import { ListCard, Notice, ToggleRow, type GlyphName } from '@/components/common';
 import type { Hue } from '@/theme';
 import { dotted } from '@/utils/dotted';
-import { correctedSheets, withRole, type StepProps } from '@/utils/importSteps';
+import { correctedSheets, lackedByAll, withRole, type StepProps } from '@/utils/importSteps';
 import { MatchRow } from '../MatchRow';
 
 const looks: Record<ColumnRole, { icon: GlyphName; hue: Hue }> = {
@@ -24,6 +24,7 @@ const looks: Record<ColumnRole, { icon: GlyphName; hue: Hue }> = {
 export function ColumnsStep({ preview, choices, onChoose }: StepProps): ReactElement {
   const { t } = useTranslation();
   const sheets = correctedSheets(preview, choices);
+  const lacking = choices.columns ? [] : lackedByAll(preview);
   const options = [
     { value: null, label: t('timetable.columns.unused'), icon: 'forbid', hue: 'grey' } as const,
     ...columnRoles.map((value) => ({
@@ -40,6 +41,13 @@ export function ColumnsStep({ preview, choices, onChoose }: StepProps): ReactEle
 
   return (
     <>
+      {lacking.length > 0 && (
+        <Notice
+          kind="warning"
+          title={lacking.map((code) => t(`timetable.problems.${code}`)).join('. ')}
+          text={t('timetable.columns.lacking')}
+        />
+      )}
       {sheets.map(({ name, chosen, columns }, sheet) => (
         <ListCard key={sheet}>
           {sheets.length > 1 && (

@@ -1,10 +1,13 @@
 import { limits } from '@inhopp/contract/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Caption, Card, ListCard, ListRow, SectionTitle } from '@/components/common';
 import { useAction } from '@/hooks/useAction';
 import { useDirectory } from '@/hooks/useDirectory';
+import { useWideLayout } from '@/hooks/useWideLayout';
 import { shareSampleTimetable } from '@/store/timetable';
+import { dotted } from '@/utils/dotted';
 import { GymPicker } from '../../directory/GymPicker';
 
 interface Props {
@@ -24,6 +27,7 @@ const ingredients = [
 export function FileStep({ gymId, fileName, onChangeGym, onPickFile }: Props): ReactElement {
   const { t } = useTranslation();
   const { myGyms } = useDirectory();
+  const canDrop = useWideLayout() && Platform.OS === 'web';
   const sample = useAction(shareSampleTimetable);
   const formats = t('timetable.file.formats', { megabytes: limits.timetableBytes / 1024 / 1024 });
 
@@ -41,7 +45,11 @@ export function FileStep({ gymId, fileName, onChangeGym, onPickFile }: Props): R
           icon="spreadsheet"
           hue="green"
           title={fileName ?? t('timetable.file.own')}
-          detail={fileName ? t('timetable.file.another') : formats}
+          detail={
+            fileName
+              ? t('timetable.file.another')
+              : dotted(formats, canDrop && t('timetable.file.drop'))
+          }
           onPress={onPickFile}
         />
         <ListRow
