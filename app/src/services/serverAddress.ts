@@ -21,10 +21,14 @@ export async function saveServerAddress(origin: string): Promise<void> {
   address = origin;
 }
 
-/** The origin of a typed host name or a pasted link. HTTPS unless it says otherwise. */
+const privateAddress = /^(10\.\d+|127\.\d+|172\.(1[6-9]|2\d|3[01])|192\.168)\.\d+\.\d+(:\d+)?$/;
+const localName = /^[a-z][\w-]*(\.local)?(:\d+)?$/;
+
+/** The origin of a typed host name or a pasted link. Plain HTTP never leaves the local network. */
 export function originOf(typed: string): string | undefined {
-  const match = /^(https?:\/\/)?([^\s/?#@]*[^\s/?#@:])(?:[/?#]\S*)?$/.exec(
-    typed.trim().toLowerCase(),
-  );
-  return match ? `${match[1] ?? 'https://'}${match[2]}` : undefined;
+  const [, scheme = 'http', host] =
+    /^(?:(https?):\/\/)?([^\s/?#@]*[^\s/?#@:])(?:[/?#]\S*)?$/.exec(typed.trim().toLowerCase()) ??
+    [];
+  if (!host) return undefined;
+  return `${privateAddress.test(host) || localName.test(host) ? scheme : 'https'}://${host}`;
 }
