@@ -11,8 +11,9 @@ import { showLanguage } from '@/i18n';
 import { reportServer } from '@/services/connectivity';
 import { saveServerAddress } from '@/services/serverAddress';
 import { currentToken } from '@/services/token';
-import { tokenVault } from '@/services/tokenVault';
+import { signOutVault, tokenVault } from '@/services/tokenVault';
 import { completeSignIn, restoreSignIn, signOut } from '@/store/signIn';
+import { resumeSignOuts } from '@/store/signOuts';
 import { chainDirectory, maja } from './records';
 
 interface Call {
@@ -152,6 +153,8 @@ export function fakeServer() {
     server.on('POST /auth/logout', () => undefined);
     server.on('POST /auth/socket-ticket', () => ({ token: 'ticket' }));
     await AsyncStorage.clear();
+    await signOutVault!.clear();
+    await resumeSignOuts();
     await saveServerAddress('https://inhopp.test');
     reportServer(true);
     showLanguage('en');

@@ -1,10 +1,20 @@
 import * as SecureStore from 'expo-secure-store';
 
-const key = 'inhopp.token';
+interface Vault {
+  read: () => Promise<string | null>;
+  write: (secret: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const tokenVault = {
-  read: (): Promise<string | null> => SecureStore.getItemAsync(key, options),
-  write: (token: string): Promise<void> => SecureStore.setItemAsync(key, token, options),
-  clear: (): Promise<void> => SecureStore.deleteItemAsync(key, options),
-};
+const vaultAt = (key: string): Vault => ({
+  read: () => SecureStore.getItemAsync(key, options),
+  write: (secret) => SecureStore.setItemAsync(key, secret, options),
+  clear: () => SecureStore.deleteItemAsync(key, options),
+});
+
+export const tokenVault = vaultAt('inhopp.token');
+
+/** For the tokens of sign-outs that the server has yet to hear of. */
+export const signOutVault: Vault | undefined = vaultAt('inhopp.signOuts');

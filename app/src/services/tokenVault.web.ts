@@ -5,3 +5,6 @@ export const tokenVault = {
   write: async (token: string): Promise<void> => localStorage.setItem(key, token),
   clear: async (): Promise<void> => localStorage.removeItem(key),
 };
+
+/** The next person at the browser could read a token that was left in its storage. */
+export const signOutVault = undefined;

@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { currentLanguage } from '@/i18n';
 import { isOnline } from '@/services/connectivity';
-import { tokenVault } from '@/services/tokenVault';
+import { signOutVault, tokenVault } from '@/services/tokenVault';
 import { kept } from '@/services/userStorage';
 import { fakeServer, refuse, settle } from '../../test/fakeServer';
 import { hugo, maja } from '../../test/records';
@@ -101,4 +101,36 @@ test('my new language applies at once, and an older answer does not undo it', as
   expect(currentLanguage()).toBe('sv');
   await answer(maja);
   expect(currentLanguage()).toBe('sv');
+});
+
+test('a sign-out made offline reaches its server once that answers, also after a restart', async () => {
+  await server.signIn();
+  const bearer = `Bearer ${await tokenVault.read()}`;
+  const heard = [];
+  server.on('POST /auth/logout', ({ headers }) => void heard.push(headers.Authorization));
+  server.state = 'down';
+  await signOut();
+  await settle();
+  await server.restartApp();
+  await settle();
+  expect(heard).toEqual([]);
+
+  server.state = 'up';
+  await server.signIn(hugo);
+  expect(heard).toEqual([bearer]);
+  expect(await signOutVault.read()).toBeNull();
+  expect(currentUser()).toEqual(hugo);
+});
+
+test('a sign-out is kept through a server fault, and dropped once the sign-in has ended anyway', async () => {
+  await server.signIn();
+  server.on('POST /auth/logout', () => refuse('server_error'));
+  await signOut();
+  await settle();
+  expect(await signOutVault.read()).not.toBeNull();
+
+  server.on('POST /auth/logout', () => refuse('signed_out'));
+  await server.restartApp();
+  await settle();
+  expect(await signOutVault.read()).toBeNull();
 });

@@ -14,6 +14,7 @@ import { currentToken, replaceToken, restoreToken } from '@/services/token';
 import { closeUserStorage, eraseKeptOf, openUserStorage } from '@/services/userStorage';
 import { announceAccessChange, startUserWork, stopUserWork, whileSignedIn } from './lifecycle';
 import { defineResource } from './loader';
+import { reportSignOut, resumeSignOuts } from './signOuts';
 
 interface SignInState {
   me?: User;
@@ -92,7 +93,7 @@ export function putMe(user: User): void {
 
 /** Reads the device only, so the app starts as fast with no server as with one. */
 export async function restoreSignIn(): Promise<void> {
-  await Promise.all([restoreServerAddress(), restoreToken()]);
+  await Promise.all([restoreServerAddress(), restoreToken(), resumeSignOuts()]);
   if (!currentToken()) return;
   // The iOS keychain outlives an uninstall, and its token must not go to another server.
   if (!serverAddress()) return replaceToken(null);
@@ -122,9 +123,13 @@ export async function signIn(
 
 /** Wipes all that the device holds of this user, unsynced work included. */
 export async function signOut(): Promise<void> {
-  // The device is wiped whether or not the server hears of it.
-  if (currentToken()) signInApi.logout().catch(() => undefined);
-  await Promise.all([leave(), lastUserId && eraseKeptOf(lastUserId)]);
+  const token = currentToken();
+  const origin = serverAddress();
+  await Promise.all([
+    token && origin && reportSignOut({ token, origin }),
+    leave(),
+    lastUserId && eraseKeptOf(lastUserId),
+  ]);
 }
 
 onSignInRefused(({ code }) => void leave(code === 'deactivated' ? code : 'signed_out'));
