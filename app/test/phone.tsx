@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { KeyboardSafe } from '@/components/common/KeyboardSafe';
 import { showLanguage } from '@/i18n';
 
 const frame = { x: 0, y: 0, width: 390, height: 844 };
@@ -14,12 +15,14 @@ export async function renderOnPhone(element, language = 'en') {
   await act(async () => {});
 }
 
-export async function openKeyboard(height) {
-  const [view] = screen.UNSAFE_getByType(KeyboardAvoidingView).children;
-  await act(async () =>
-    fireEvent(view, 'layout', { persist() {}, nativeEvent: { layout: frame } }),
-  );
+/** Gives every screen and sheet the size of the window. */
+export function layOut() {
+  for (const { children } of screen.UNSAFE_getAllByType(KeyboardSafe))
+    fireEvent(children[0], 'layout', { nativeEvent: { layout: frame } });
+}
 
+export async function openKeyboard(height) {
+  layOut();
   const endCoordinates = { screenX: 0, screenY: frame.height - height, width: frame.width, height };
   const event = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
   await act(async () => DeviceEventEmitter.emit(event, { endCoordinates }));

@@ -2,13 +2,14 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useKeyboardOpen } from '@/hooks/useKeyboard';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { gradients } from '@/theme';
 import { Card } from '../Card';
+import { FormScroll } from '../FormScroll';
 import { KeyboardSafe } from '../KeyboardSafe';
 import { Mark } from '../Mark';
 import { Row, Stack } from '../Stack';
@@ -37,10 +38,7 @@ export function BrandBackdrop({ title, corner, children }: Props): ReactElement 
       <View style={[styles.bubble, styles.upper]} />
       <View style={[styles.bubble, styles.lower]} />
       <KeyboardSafe>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[insets, wide && styles.centred]}
-        >
+        <FormScroll contentContainerStyle={[insets, wide && styles.centred]}>
           <Stack gap="md" style={styles.column}>
             <Row align="start" justify="between" style={typing && styles.away}>
               <View style={styles.tile}>
@@ -65,7 +63,7 @@ export function BrandBackdrop({ title, corner, children }: Props): ReactElement 
               {children}
             </Card>
           </Stack>
-        </ScrollView>
+        </FormScroll>
       </KeyboardSafe>
     </LinearGradient>
   );

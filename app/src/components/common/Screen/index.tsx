@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useWideLayout } from '@/hooks/useWideLayout';
 import { hues } from '@/theme';
+import { FormScroll } from '../FormScroll';
 import { KeyboardSafe } from '../KeyboardSafe';
 import { styles } from './styles';
 import { TitleBar, type TitleBarProps } from './TitleBar';
@@ -50,7 +52,9 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const clearOfHomeBar = { paddingBottom: aboveTabs ? 0 : bottomInset };
+  // On a tablet the tabs stand at the side.
+  const wide = useWideLayout();
+  const clearOfHomeBar = { paddingBottom: aboveTabs && !wide ? 0 : bottomInset };
   const bodyInset = !footer && clearOfHomeBar;
   const column = !fullWidth && styles.column;
   const refreshControl = onRefresh && (
@@ -73,15 +77,14 @@ export function Screen({
       {banner}
       <View style={styles.body}>
         {scroll ? (
-          <ScrollView
+          <FormScroll
             ref={scrollRef}
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.scrolled, bodyInset]}
           >
             <View style={[fab ? listContentWithFab : listContent, column]}>{children}</View>
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[styles.body, column, bodyInset]}>{children}</View>
         )}

@@ -1,6 +1,8 @@
 import type { ComponentType, Context, PropsWithChildren, ReactElement } from 'react';
 import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useScreenInFront } from '@/hooks/useScreenInFront';
+import { TopOfLayer } from './AboveSheets';
 
 type Props = PropsWithChildren<{ label: string; onClose: () => void }>;
 
@@ -13,7 +15,10 @@ const ScrollContext = (ScrollView as unknown as { Context: Context<null> }).Cont
  * Lifts a sheet above the app. iOS drops a Modal that is presented while another is open or
  * closing, so there sheets are overlays on the window, of which any number may come and go.
  */
-export function Layer({ label, onClose, children }: Props): ReactElement {
+export function Layer({ label, onClose, children }: Props): ReactElement | null {
+  // A tapped push may open another screen. The sheet then waits with its own.
+  if (!useScreenInFront()) return null;
+
   if (Platform.OS === 'ios') {
     return (
       <FullWindowOverlay>
@@ -26,6 +31,7 @@ export function Layer({ label, onClose, children }: Props): ReactElement {
           <OutsideLists>
             <ScrollContext value={null}>{children}</ScrollContext>
           </OutsideLists>
+          <TopOfLayer />
         </View>
       </FullWindowOverlay>
     );
@@ -40,6 +46,7 @@ export function Layer({ label, onClose, children }: Props): ReactElement {
       onRequestClose={onClose}
     >
       {children}
+      <TopOfLayer />
     </Modal>
   );
 }

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { FlatList, Modal, Platform, ScrollView } from 'react-native';
-import { openKeyboard, renderOnPhone, roomUnder } from '../../../../test/phone';
+import { layOut, openKeyboard, renderOnPhone, roomUnder } from '../../../../test/phone';
 import { Button } from '../Button';
+import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { Sheet } from '.';
 
@@ -41,6 +43,25 @@ test("a sheet's footer stays above the home bar, and then above the keyboard", a
 
   await openKeyboard(300);
   expect(roomUnder('Ask')).toBe(300);
+});
+
+test('a sheet that opens while the keyboard is up stands above it', async () => {
+  function Notes() {
+    const [open, setOpen] = useState(false);
+    return (
+      <>
+        <Screen footer={<Button label="Link" onPress={() => setOpen(true)} />} />
+        <Sheet visible={open} title="Link" onClose={jest.fn()} />
+      </>
+    );
+  }
+  await renderOnPhone(<Notes />);
+  await openKeyboard(300);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Link' }));
+  layOut();
+
+  expect(roomUnder('Close')).toBe(300);
 });
 
 if (Platform.OS === 'ios') {

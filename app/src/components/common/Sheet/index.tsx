@@ -1,12 +1,13 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, Pressable, ScrollView, TextInput, View } from 'react-native';
+import { Animated, Platform, Pressable, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { spacing, type Hue } from '@/theme';
 import { Caption } from '../Caption';
+import { FormScroll } from '../FormScroll';
 import type { GlyphName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { IconCircle } from '../IconCircle';
@@ -91,14 +92,13 @@ function Panel({
             </Row>
           </View>
           {scroll ? (
-            <ScrollView
+            <FormScroll
               tabIndex={0}
               alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </FormScroll>
           ) : (
             <View style={[styles.content, styles.fitted]}>{children}</View>
           )}

@@ -40,6 +40,9 @@ export function SystemPicker({
       value: start,
       is24Hour: true,
       firstDayOfWeek: monday,
+      // The dialog otherwise speaks the phone's language, which need not be the user's.
+      positiveButton: { label: t('common.done') },
+      negativeButton: { label: t('common.cancel') },
       onValueChange: (_event, picked) => onPick(picked),
     });
   }

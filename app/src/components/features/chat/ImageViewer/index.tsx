@@ -25,7 +25,7 @@ export function ImageViewer({ message, onClose }: Props): ReactElement {
   const { imageId: id, imageSize, senderId } = message;
   const { t } = useTranslation();
   const online = useOnline();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [zoomed, setZoomed] = useState(false);
   const full = useResource(chatImages, id ? { id, size: 'full' } : null);
@@ -44,7 +44,7 @@ export function ImageViewer({ message, onClose }: Props): ReactElement {
     <Layer label={label} onClose={onClose}>
       <StatusBar style="light" />
       <View style={[styles.backdrop, { paddingTop: top, paddingBottom: bottom }]}>
-        <Row gap="xs" style={styles.bar}>
+        <Row gap="xs" style={[styles.bar, { marginLeft: left, marginRight: right }]}>
           <Text variant="strong" tone="inverse" numberOfLines={1} grow>
             {label}
           </Text>

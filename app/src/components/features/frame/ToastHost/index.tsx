@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast } from '@/components/common';
+import { AboveSheets } from '@/components/common/Sheet/AboveSheets';
 import { dismissToast, useFeedback } from '@/store/feedback';
-import { AboveSheets } from './AboveSheets';
 import { styles } from './styles';
 
 /** Toasts stand at the top, clear of the keyboard, sheets and the main action. */
@@ -19,8 +19,8 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <AboveSheets key={id}>
-      <View style={[styles.place, { top }]}>
+    <AboveSheets>
+      <View key={id} style={[styles.place, { top }]}>
         <Toast {...toast} action={action && { ...action, onPress: act }} />
       </View>
     </AboveSheets>

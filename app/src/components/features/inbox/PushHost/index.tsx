@@ -5,6 +5,7 @@ import { useOpenSubject } from '@/hooks/useOpenSubject';
 import { serverPush } from '@/services/push/gateway';
 import { tray } from '@/services/push/tray';
 import type { PushGateway } from '@/services/push/types';
+import { answerQuestion } from '@/store/feedback';
 import { keepDeviceRegistered } from '@/store/push/device';
 import { isNews } from '@/store/push/isNews';
 import { PushBanner } from '../PushBanner';
@@ -19,6 +20,8 @@ export function PushHost({ gateway = serverPush }: { gateway?: PushGateway }): R
 
   function open(subject: PushSubject): void {
     close();
+    // A question that was left open is about the screen that is now covered.
+    answerQuestion(false);
     openSubject(subject);
   }
 

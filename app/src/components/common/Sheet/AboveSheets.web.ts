@@ -3,3 +3,5 @@ import { createPortal } from 'react-dom';
 
 export const AboveSheets = ({ children }: { children: ReactNode }): ReactNode =>
   createPortal(children, document.body);
+
+export const TopOfLayer = (): ReactNode => null;
