@@ -5,6 +5,7 @@ import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import envPaths from 'env-paths';
+import { renderUnicodeCompact } from 'uqr';
 import { expoEnvironment } from '../scripts/run';
 import { packageRoot } from '../server/src/platform/paths';
 import { startMailSink } from './mailSink';
@@ -25,6 +26,11 @@ const { HOST = '0.0.0.0', PORT = '3000', EXPO_PORT = '8081' } = process.env;
 const host = HOST === '0.0.0.0' ? addressOnNetwork() : HOST;
 const mail = await startMailSink();
 mail.onMail(printMail);
+
+const phoneUrl = `exp://${host}:${EXPO_PORT}`;
+console.log(renderUnicodeCompact(phoneUrl));
+console.log(`On a phone, scan the code with Expo Go or open ${phoneUrl}`);
+console.log(`In a browser, open http://${host}:${EXPO_PORT}/app/\n`);
 
 const children = [
   launch(
@@ -50,6 +56,8 @@ const children = [
     env: {
       EXPO_PUBLIC_SERVER_URL: `http://${host}:${PORT}`,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      // Expo otherwise downloads a desktop debugger as it starts. This also drops its QR code.
+      EXPO_UNSTABLE_HEADLESS: '1',
       ...expoEnvironment,
       ...process.env,
     },

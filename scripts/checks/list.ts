@@ -18,6 +18,9 @@ export interface Suite extends Check {
 
 export const REPORTS = '.cache/reports';
 
+// Compiling finds the syntax that Hermes lacks, but it has no compiler for Linux on Arm.
+const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
+
 /** Each passes or fails as a whole and mostly keeps to one core, so they run side by side. */
 export const CHECKS: Check[] = [
   { name: 'Lint', command: 'npm run -s lint', quick: true },
@@ -25,8 +28,7 @@ export const CHECKS: Check[] = [
   { name: 'Import rules', command: 'npm run -s imports', quick: true },
   ...['ios', 'android'].map((platform) => ({
     name: `Bundle for ${platform}`,
-    // Hermes has no compiler for Linux on Arm.
-    command: `expo export --platform ${platform} --no-bytecode --output-dir ../.cache/${platform}`,
+    command: `expo export --platform ${platform} ${bytecode} --output-dir ../.cache/${platform}`,
     cwd: 'app',
     quick: false,
   })),
