@@ -17,7 +17,11 @@ const project = (platform) => ({
   displayName: platform,
   cacheDirectory: '<rootDir>/../.cache/jest',
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The entry that Metro takes for a phone. In the package's CommonJS build, Babel finds no worklets.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${untranspiled.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',

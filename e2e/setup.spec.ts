@@ -58,6 +58,25 @@ test('a link that no longer works, or has no code, says what to do', async ({ pa
   await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
 });
 
+test('a link that is opened while signed in asks to sign out first', async ({
+  gym,
+  openAs,
+  server,
+}) => {
+  const page = await openAs(gym.admin);
+  const link = await server.setupLink();
+  await page.goto(link);
+  await expect(page.getByText('Set up a new chain?')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Stay signed in' }).click();
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+
+  await page.goto(link);
+  await page.getByRole('button', { name: 'Sign out first' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByLabel('Gym name')).toBeVisible();
+});
+
 test.describe('on a Swedish phone in Finland', () => {
   test.use({ locale: 'sv-FI', timezoneId: 'Europe/Helsinki' });
 

@@ -37,3 +37,26 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key: string) => void vault.delete(key),
   };
 });
+
+// What Node has and a phone's Hermes may lack, so that any use of it fails here too.
+const notOnHermes: [object, string[]][] = [
+  [
+    Intl,
+    [
+      'DisplayNames',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+  ],
+  [Intl.DateTimeFormat.prototype, ['formatRange', 'formatRangeToParts']],
+  [Array.prototype, ['toSorted']],
+  [String.prototype, ['isWellFormed', 'toWellFormed']],
+  [Object, ['groupBy']],
+  [Map, ['groupBy']],
+];
+for (const [owner, names] of notOnHermes)
+  names.forEach((name) => Reflect.deleteProperty(owner, name));

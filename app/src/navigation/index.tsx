@@ -20,6 +20,7 @@ import { currentUser, identification, useSignIn } from '@/store/signIn';
 import { colors, hues } from '@/theme';
 import { linkingFor, takeWaitingLink } from './linking';
 import { navigationRef } from './ref';
+import { screenForEachRecord } from './router';
 import { type Audience, stackScreensOf } from './routes';
 import { AppWideParts, screenComponents } from './screenComponents';
 import { SideRail } from './SideRail';
@@ -62,10 +63,18 @@ function AfterFirstScreen(): ReactElement | false {
   return due && <AppWideParts />;
 }
 
+function useLastUserId(): string | undefined {
+  const id = useSignIn(({ me }) => me?.id);
+  const [last, setLast] = useState(id);
+  if (id && id !== last) setLast(id);
+  return last;
+}
+
 function Screens(): ReactElement {
   const { t } = useTranslation();
   const audience = useSignIn(viewer);
   const signedIn = audience !== 'signedOut';
+  const lastUserId = useLastUserId();
   const wide = useWideLayout();
 
   useEffect(() => {
@@ -87,6 +96,7 @@ function Screens(): ReactElement {
     >
       <Navigator
         initialRouteName={serverAddress() ? undefined : 'ServerAddress'}
+        UNSTABLE_router={screenForEachRecord}
         screenOptions={{ headerShown: false }}
         screenLayout={({ children, navigation }) => (
           <CrashGuard onRestart={() => navigation.canGoBack() && navigation.goBack()}>
@@ -112,8 +122,8 @@ function Screens(): ReactElement {
             key={name}
             name={name}
             component={name === 'Tabs' ? Tabs : screenComponents[name]}
-            // Another record opens as another screen, and inherits nothing typed into this one.
-            getId={({ params }) => (params && 'id' in params ? params.id : undefined)}
+            // Set-up is open to anyone. It stays through a sign-out, and ends with a sign-in.
+            navigationKey={lastUserId}
           />
         ))}
       </Navigator>

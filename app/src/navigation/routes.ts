@@ -12,37 +12,38 @@ export const tabPaths: Record<TabName, string> = {
   More: 'more',
 };
 
-export const stackRoutes: Record<keyof StackParams, [path: string, audience: Audience]> = {
-  SignIn: ['sign-in', 'signedOut'],
-  SignInCode: ['sign-in/code', 'signedOut'],
-  ForgotPassword: ['forgot-password', 'signedOut'],
-  Setup: ['setup', 'signedOut'],
-  ServerAddress: ['server', 'signedOut'],
+export const stackRoutes: Record<keyof StackParams, [path: string, audience: Audience | 'anyone']> =
+  {
+    SignIn: ['sign-in', 'signedOut'],
+    SignInCode: ['sign-in/code', 'signedOut'],
+    ForgotPassword: ['forgot-password', 'signedOut'],
+    Setup: ['setup', 'anyone'],
+    ServerAddress: ['server', 'signedOut'],
 
-  Session: ['sessions/:id', 'member'],
-  Openings: ['openings', 'member'],
-  TimeAway: ['time-away', 'member'],
-  MyPlans: ['plans', 'member'],
-  PlanEditor: ['plan/:id?', 'member'],
-  BankPlan: ['bank/:id', 'member'],
-  Channel: ['chat/:id', 'member'],
-  Inbox: ['inbox', 'member'],
-  NotificationSettings: ['notification-settings', 'member'],
-  Events: ['events', 'member'],
-  Account: ['account', 'member'],
-  ChangePassword: ['account/password', 'member'],
-  TwoStep: ['account/two-step', 'member'],
-  DeleteAccount: ['account/delete', 'member'],
+    Session: ['sessions/:id', 'member'],
+    Openings: ['openings', 'member'],
+    TimeAway: ['time-away', 'member'],
+    MyPlans: ['plans', 'member'],
+    PlanEditor: ['plan/:id?', 'member'],
+    BankPlan: ['bank/:id', 'member'],
+    Channel: ['chat/:id', 'member'],
+    Inbox: ['inbox', 'member'],
+    NotificationSettings: ['notification-settings', 'member'],
+    Events: ['events', 'member'],
+    Account: ['account', 'member'],
+    ChangePassword: ['account/password', 'member'],
+    TwoStep: ['account/two-step', 'member'],
+    DeleteAccount: ['account/delete', 'member'],
 
-  SessionForm: ['session-form/:id?', 'admin'],
-  Attention: ['attention', 'admin'],
-  CloseDays: ['close-days', 'admin'],
-  ImportTimetable: ['import', 'admin'],
-  EventForm: ['event/:id?', 'admin'],
-  Coaches: ['coaches', 'admin'],
-  Coach: ['coach/:id?', 'admin'],
-  Gyms: ['gyms', 'admin'],
-};
+    SessionForm: ['session-form/:id?', 'admin'],
+    Attention: ['attention', 'admin'],
+    CloseDays: ['close-days', 'admin'],
+    ImportTimetable: ['import', 'admin'],
+    EventForm: ['event/:id?', 'admin'],
+    Coaches: ['coaches', 'admin'],
+    Coach: ['coach/:id?', 'admin'],
+    Gyms: ['gyms', 'admin'],
+  };
 
 export const isTab = (name: string): name is TabName => name in tabPaths;
 
@@ -50,5 +51,7 @@ export const stackScreensOf = (viewer: Audience): (keyof StackParams)[] =>
   (Object.keys(stackRoutes) as (keyof StackParams)[]).filter((name) => {
     const [, audience] = stackRoutes[name];
     if (name === 'ServerAddress' && !asksForServer) return false;
-    return audience === viewer || (audience === 'member' && viewer === 'admin');
+    return (
+      audience === viewer || audience === 'anyone' || (audience === 'member' && viewer === 'admin')
+    );
   });

@@ -14,6 +14,13 @@ export const setup = {
   ownConcept: 'Add your own',
   yourName: 'Your name',
   finish: 'Create gym',
+  signedIn: {
+    title: 'Set up a new chain?',
+    text: 'You are signed in as {{name}}. A new chain gets an admin account of its own, so sign out first.',
+    signOut: 'Sign out first',
+    stay: 'Stay signed in',
+    goOn: 'Go to My sessions',
+  },
   linkSpent: 'This link has been used or has expired',
   linkMissing: 'Set-up needs its own link',
   alreadySetUp: 'If your gym is already set up, just sign in.',

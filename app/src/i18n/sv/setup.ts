@@ -16,6 +16,13 @@ export const setup: typeof english = {
   ownConcept: 'Lägg till ett eget',
   yourName: 'Ditt namn',
   finish: 'Skapa gymmet',
+  signedIn: {
+    title: 'Skapa en ny kedja?',
+    text: 'Du är inloggad som {{name}}. En ny kedja får ett eget adminkonto, så du behöver logga ut först.',
+    signOut: 'Logga ut först',
+    stay: 'Fortsätt inloggad',
+    goOn: 'Gå till Mina pass',
+  },
   linkSpent: 'Länken är redan använd eller har gått ut',
   linkMissing: 'Du behöver en startlänk',
   alreadySetUp: 'Om ditt gym redan är skapat är det bara att logga in.',

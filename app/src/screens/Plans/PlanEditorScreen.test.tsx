@@ -15,11 +15,6 @@ import { PlanEditorScreen } from './PlanEditorScreen';
 
 const mockToPage = jest.fn();
 
-// The entry that Metro takes for a phone. In the package's CommonJS build, Babel finds no worklets.
-jest.mock('react-native-draggable-flatlist', () =>
-  jest.requireActual('react-native-draggable-flatlist/src'),
-);
-
 // tentap's own bridge runs. The test plays the page in its web view.
 jest.mock('react-native-webview', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');

@@ -6,9 +6,15 @@ import type { RouteProps } from '@/navigation/types';
 import { isRefusal } from '@/store/failures';
 import { useResource } from '@/store/loader';
 import { setupCode } from '@/store/setup';
+import { useSignIn } from '@/store/signIn';
 import { SetupSteps } from './SetupSteps';
+import { SignOutFirst } from './SignOutFirst';
 
-export function SetupScreen({ route, navigation }: RouteProps<'Setup'>): ReactElement {
+function SetupLink({
+  route,
+  navigation,
+  signedIn,
+}: RouteProps<'Setup'> & { signedIn: boolean }): ReactElement {
   const { t } = useTranslation();
   const code = route.params?.code || null;
   const reading = useResource(setupCode, code);
@@ -17,7 +23,7 @@ export function SetupScreen({ route, navigation }: RouteProps<'Setup'>): ReactEl
     return (
       <BrandBackdrop corner={<LanguageSwitch />}>
         <Loaded reading={reading} spinner>
-          {() => <SetupSteps code={code} />}
+          {() => (signedIn ? <SignOutFirst /> : <SetupSteps code={code} />)}
         </Loaded>
       </BrandBackdrop>
     );
@@ -27,8 +33,11 @@ export function SetupScreen({ route, navigation }: RouteProps<'Setup'>): ReactEl
       title={t(code ? 'setup.linkSpent' : 'setup.linkMissing')}
       corner={<LanguageSwitch />}
     >
-      <Text>{t('setup.alreadySetUp')}</Text>
-      <Button label={t('signIn.submit')} onPress={() => navigation.popTo('SignIn')} />
+      {!signedIn && <Text>{t('setup.alreadySetUp')}</Text>}
+      <Button
+        label={t(signedIn ? 'setup.signedIn.goOn' : 'signIn.submit')}
+        onPress={() => navigation.popTo(signedIn ? 'Tabs' : 'SignIn')}
+      />
       <Text>{t('setup.newLink')}</Text>
       <Card tint="grey" compact>
         <Text variant="strong" selectable>
@@ -40,4 +49,10 @@ export function SetupScreen({ route, navigation }: RouteProps<'Setup'>): ReactEl
       </Text>
     </BrandBackdrop>
   );
+}
+
+export function SetupScreen(props: RouteProps<'Setup'>): ReactElement {
+  const signedIn = useSignIn(({ me }) => !!me);
+  // Signing out drops all that was fetched, so the link is checked afresh.
+  return <SetupLink key={String(signedIn)} {...props} signedIn={signedIn} />;
 }

@@ -1,0 +1,151 @@
+import 'react-native-gesture-handler/jestSetup';
+import { act, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { signOut, useSignIn } from '@/store/signIn';
+import { channelId, echoSocket } from '../../test/echoSocket';
+import { fakeServer } from '../../test/fakeServer';
+import { nativeFaults } from '../../test/nativeTree';
+import { aPlan, servePlans } from '../../test/plans';
+import { aNotice } from '../../test/push';
+import { aSession, gym, hugo, maja } from '../../test/records';
+import {
+  aCandidate,
+  anOpening,
+  on,
+  openApp,
+  requestOf,
+  tap,
+  unstaffed,
+  upForSwap,
+} from '../../test/schedule';
+import { stackRoutes, tabPaths } from './routes';
+
+const server = fakeServer();
+const channel = echoSocket(server);
+
+const admin = { ...maja, role: 'admin' };
+const plan = aPlan({ shared: true });
+const planSummary = { title: plan.title, blockMinutes: [10, 35] };
+const mine = aSession({ planId: plan.id, planSummary });
+const gap = unstaffed({ ...on('2027-01-13'), room: 'Studio 2' });
+const swap = upForSwap({ ...on('2027-01-14'), coachId: hugo.id, room: '' });
+const sessions = [mine, gap, swap];
+const event = {
+  ...on('2027-01-15'),
+  id: randomUUID(),
+  gymId: gym.id,
+  title: 'Kick-off',
+  place: '',
+  description: '',
+};
+const coverOf = (session) => ({ session, candidates: [aCandidate(hugo)] });
+
+const answers = {
+  'GET /about': { product: 'inhopp', mail: true, setUp: true },
+  'GET /admin/attention': [gap, swap].map(coverOf),
+  'GET /admin/coaches': [admin, hugo],
+  'GET /admin/first-steps': { hasCoaches: true, hasSessions: false },
+  'GET /admin/gyms/:id/rooms': ['Studio 1'],
+  'GET /bank': [{ ...plan, ...planSummary, ownerName: maja.name }],
+  'GET /events': [event],
+  'GET /me/deletion': { futureSessions: 0, lastAdminOf: null },
+  'GET /me/notification-prefs': { chat: true, swaps: true, assigned: false },
+  'GET /me/openings': [anOpening(gap), anOpening(swap)],
+  'GET /me/swaps': [],
+  'GET /me/time-away': [{ id: randomUUID(), from: '2027-02-01', to: '2027-02-07', openSwaps: 0 }],
+  'GET /notifications': [aNotice()],
+  'GET /notifications/unread': { unread: 1 },
+  'GET /plans/:id': plan,
+  'GET /sessions': sessions,
+  'GET /sessions/:id': { ...mine, plan },
+  'GET /sessions/:id/candidates': [aCandidate(hugo)],
+  'GET /sessions/:id/history': [],
+  'GET /setup/timezones': ['Europe/Stockholm'],
+  'POST /sessions/:id/availability': {
+    count: 1,
+    roomInUseDates: [],
+    coaches: [{ userId: hugo.id, qualified: true, clashes: [], awayDates: [], tightDates: [] }],
+  },
+  'POST /setup/check': undefined,
+};
+
+/** Each screen: a text that shows that its data is drawn, and the buttons that open its sheets. */
+const visits = {
+  MySessions: { shows: /Hill intervals/ },
+  Planning: { shows: /Studio 2/, sheets: [/Kick-off/, 'Planning tools'] },
+  Bank: { shows: 'Hill intervals' },
+  Chat: { shows: /Hugo Ek:/ },
+  More: { shows: 'Maja Lind' },
+
+  SignIn: { shows: 'Password' },
+  SignInCode: { shows: /recovery code/ },
+  ForgotPassword: { shows: 'Email' },
+  Setup: { params: { code: 'a-code' }, shows: 'Gym name', sheets: [/^Time zone/] },
+  ServerAddress: { shows: 'Address' },
+
+  Session: {
+    params: { id: mine.id },
+    shows: 'Easy spin',
+    sheets: [
+      'Request swap',
+      'Replace plan',
+      'History',
+      'Change coach',
+      'Take coach off',
+      'Cancel session',
+    ],
+  },
+  Openings: { shows: /Studio 2/ },
+  TimeAway: { shows: /1–7 February/ },
+  MyPlans: { shows: 'Hill intervals' },
+  PlanEditor: { params: { id: plan.id }, shows: 'Easy spin' },
+  BankPlan: { params: { id: plan.id }, shows: 'Easy spin' },
+  Channel: { params: { id: channelId }, shows: 'Take it', sheets: [/^2 /] },
+  Inbox: { shows: /Hugo Ek assigned you/ },
+  NotificationSettings: { shows: 'Chat messages' },
+  Events: { shows: 'Kick-off' },
+  Account: { shows: /Download my data/ },
+  ChangePassword: { shows: 'New password' },
+  TwoStep: { shows: /authenticator/ },
+  DeleteAccount: { shows: /DELETE/ },
+
+  SessionForm: { params: { id: mine.id }, shows: 'Hugo Ek' },
+  Attention: { shows: /Studio 2/ },
+  CloseDays: { shows: /First day/ },
+  ImportTimetable: { shows: /CSV/ },
+  EventForm: { params: { id: event.id }, shows: /15 January/ },
+  Coaches: { shows: 'Hugo Ek' },
+  Coach: { params: { id: hugo.id }, shows: hugo.email },
+  Gyms: { shows: 'Södermalm', sheets: [/Södermalm/, /Spinning/] },
+};
+
+beforeEach(() => {
+  for (const [call, answer] of Object.entries(answers)) server.on(call, () => answer);
+  servePlans(server, plan);
+  channel.post({ text: 'See puls.se' });
+  channel.post({ text: '', swap: { ...requestOf(swap), session: swap, plan: planSummary } });
+});
+
+test.each(Object.keys({ ...tabPaths, ...stackRoutes }))(
+  '%s and its sheets hold nothing that a phone cannot draw',
+  async (name) => {
+    const { params, shows, sheets = [] } = visits[name];
+    const logged = jest.spyOn(console, 'error').mockClear();
+    await server.signIn(admin);
+    if (['signedOut', 'anyone'].includes(stackRoutes[name]?.[1])) {
+      await act(signOut);
+      useSignIn.setState({ challenge: 'a challenge' });
+    }
+
+    await openApp(name, params);
+    expect(screen.getAllByText(shows)[0]).toBeOnTheScreen();
+    expect(nativeFaults()).toEqual([]);
+
+    for (const button of sheets) {
+      await tap(button);
+      expect(nativeFaults()).toEqual([]);
+      await tap('Close');
+    }
+    expect(logged).not.toHaveBeenCalled();
+  },
+);

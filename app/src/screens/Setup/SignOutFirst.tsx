@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Text } from '@/components/common';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useSignOut } from '@/hooks/useSignOut';
+import { useMe } from '@/store/signIn';
+
+export function SignOutFirst(): ReactElement {
+  const { t } = useTranslation(undefined, { keyPrefix: 'setup.signedIn' });
+
+  return (
+    <>
+      <Text variant="title" heading={2}>
+        {t('title')}
+      </Text>
+      <Text>{t('text', { name: useMe().name })}</Text>
+      <Button label={t('signOut')} onPress={useSignOut()} />
+      <Button variant="secondary" label={t('stay')} onPress={useGoBack()} />
+    </>
+  );
+}
