@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useKeyboardOpen } from '@/hooks/useKeyboard';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { gradients } from '@/theme';
 import { Card } from '../Card';

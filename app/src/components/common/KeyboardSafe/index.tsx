@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { useKeyboardTop } from '@/hooks/useKeyboard';
+import { useKeyboardTop } from '@/hooks/useKeyboardTop';
 import { styles } from './styles';
 
 /**

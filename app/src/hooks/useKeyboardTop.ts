@@ -22,5 +22,3 @@ export const useKeyboardTop = create<number | undefined>((set, get) => {
   }
   return undefined;
 });
-
-export const useKeyboardOpen = (): boolean => useKeyboardTop((top) => top !== undefined);

@@ -1,0 +1,3 @@
+import { useKeyboardTop } from './useKeyboardTop';
+
+export const useKeyboardOpen = (): boolean => useKeyboardTop((top) => top !== undefined);
