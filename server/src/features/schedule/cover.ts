@@ -13,21 +13,33 @@ function whyNobody(candidates: Candidate[], anyQualified: boolean): Cover['whyNo
   return candidates.every(({ away }) => away) ? 'all_away' : null;
 }
 
+/** The coach whom an admin took off `s`, as at a sick call, is no cover for it. */
+const takenOff = sql`(
+  select coach_id from (
+    select action, coach_id from session_history
+    where session_id = s.id and action <> 'changed' order by id desc limit 1
+  ) latest where action = 'unassigned')`;
+
+type CoverRow = Omit<Cover, 'whyNobody'> & { takenOffId: string | null; anyQualified: boolean };
+
 /** Sessions, each with who could take it or why nobody can. */
 export async function coverWhere(
   db: Queries,
   { chainId }: Member,
   condition: Sql,
 ): Promise<Cover[]> {
-  const rows = await db.all<Omit<Cover, 'whyNobody'> & { anyQualified: boolean }>(sql`
+  const rows = await db.all<CoverRow>(sql`
     select s.record as session, ${candidateList(chainId)} as candidates,
-      exists (select from users u where u.chain_id = ${chainId} and ${isQualified}) as any_qualified
-    from sessions s where ${condition} order by s.starts_at, s.id`);
-  return rows.map(({ session, candidates, anyQualified }) => ({
-    session,
-    candidates,
-    whyNobody: whyNobody(candidates, anyQualified),
-  }));
+      taken_off.coach_id as taken_off_id, exists (
+        select from users u
+        where u.chain_id = ${chainId} and ${isQualified} and u.id is distinct from taken_off.coach_id
+      ) as any_qualified
+    from sessions s left join lateral ${takenOff} taken_off on true
+    where ${condition} order by s.starts_at, s.id`);
+  return rows.map(({ session, candidates: eligible, takenOffId, anyQualified }) => {
+    const candidates = eligible.filter(({ userId }) => userId !== takenOffId);
+    return { session, candidates, whyNobody: whyNobody(candidates, anyQualified) };
+  });
 }
 
 export async function candidatesFor(

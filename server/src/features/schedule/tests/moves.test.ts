@@ -89,3 +89,43 @@ test('a retried move of the weeks after a past session shifts them once', async 
 
   expect(await reread(admin, coming)).toMatchObject({ date: inDays(5) });
 });
+
+test('a coach who called in sick is no cover, until the session moves', async () => {
+  const { admin, dina, yoga, addSession } = await makeTeam(server);
+  const session = await addSession({ conceptId: yoga.id, coachId: dina.id });
+  const gapAfter = async (edit: object) => {
+    await admin.patch(`/sessions/${session.id}`, edit);
+    return (await admin.get('/admin/attention'))[0];
+  };
+
+  const nobody = { candidates: [], whyNobody: 'nobody_qualified' };
+  expect(await gapAfter({ coachId: null })).toMatchObject(nobody);
+  expect(await gapAfter({ room: 'Attic' })).toMatchObject(nobody);
+  expect(await dina.get('/me/openings')).toHaveLength(1);
+  expect(await gapAfter({ date: inDays(9) })).toMatchObject({ candidates: [{ userId: dina.id }] });
+});
+
+test('two weeks of a series cannot be moved onto each other', async () => {
+  const { admin, anna, addSessions } = await makeTeam(server);
+  const [first, second] = await addSessions({ coachId: anna.id, repeatUntil: inDays(14) });
+  const late = { startTime: '20:00', endTime: '21:00' };
+  await admin.patch(`/sessions/${second.id}`, { date: first.date, ...late });
+  const [path, body] = [`/sessions/${first.id}`, { ...late, scope: 'following' }];
+
+  expect(await admin.refusal('PATCH', path, body)).toMatchObject({
+    status: 422,
+    dates: [first.date],
+  });
+  const saved = await admin.patch(path, { ...body, leaveClashesUnstaffed: true });
+  expect(saved.map(({ status }) => status).sort()).toEqual(['staffed', 'unstaffed']);
+});
+
+test('correcting a past session tells nobody, and postponing it tells its coach', async () => {
+  const { admin, anna, addSession } = await makeTeam(server);
+  const session = await addSession({ date: inDays(-2) });
+
+  await admin.patch(`/sessions/${session.id}`, { coachId: anna.id });
+  await admin.patch(`/sessions/${session.id}`, { date: inDays(2) });
+
+  expect(await inbox(anna)).toEqual(['moved']);
+});
