@@ -103,8 +103,11 @@ export async function startThrowawayPostgres({
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     async restart(whileDown) {
       await shutDown(server, 'SIGINT');
-      await whileDown?.();
-      server = await launch();
+      try {
+        await whileDown?.();
+      } finally {
+        server = await launch();
+      }
     },
     async stop() {
       process.off('exit', abandon);

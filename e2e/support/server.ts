@@ -3,7 +3,7 @@ import { setupCodeIn } from '../../dev/caller';
 import { findFreePort } from '../../dev/freePort';
 import { startMailSink } from '../../dev/mailSink';
 import { startThrowawayPostgres } from '../../dev/postgres';
-import { startServerProcess } from '../../dev/serverProcess';
+import { runInhopp, startServerProcess } from '../../dev/serverProcess';
 import { createSetupLink } from '../../server/src/features/auth/setupCodes';
 import { Queries } from '../../server/src/platform/database/queries';
 
@@ -18,7 +18,7 @@ export async function startTestServer() {
     SMTP_URL: mail.url,
   };
   let running = await startServerProcess(settings);
-  const pool = new pg.Pool({ connectionString: postgres.url });
+  const pool = new pg.Pool({ connectionString: postgres.url }).on('error', () => undefined);
   const setupLink = () => createSetupLink(new Queries(pool), running.url);
 
   return {
@@ -38,6 +38,9 @@ export async function startTestServer() {
         running = await startServerProcess(settings);
       }
     },
+    restartDatabase: postgres.restart,
+    /** Runs one of the operator's commands. */
+    inhopp: (...args: string[]) => runInhopp(args, settings),
     async stop() {
       await Promise.all([running.stop(), pool.end()]);
       await Promise.all([postgres.stop(), mail.stop()]);
