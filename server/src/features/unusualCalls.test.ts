@@ -59,3 +59,10 @@ test.each(['UTC', 'CET', 'europe/stockholm', 'Pacific/Kiritimati', 'Pacific/Pago
     expect(await admin.get(`/sessions?from=${fields.date}&to=${fields.date}`)).toEqual(sessions);
   },
 );
+
+test.each(['BST', 'ist'])('the abbreviation %s is no time zone', async (timezone) => {
+  const { admin } = await makeTeam(server);
+  expect(await admin.refusal('POST', '/admin/gyms', { name: 'Far away', timezone })).toMatchObject({
+    issues: [{ path: 'timezone' }],
+  });
+});

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { limits } from '@inhopp/contract/limits';
 import type { NewSession } from '@inhopp/contract/planning';
 import type { Session } from '@inhopp/contract/sessions';
 import type { Member } from '../../platform/callers';
@@ -50,9 +49,6 @@ export async function addSessions(
   leaveClashesUnstaffed?: boolean,
 ): Promise<Session[]> {
   if (drafts.length === 0) return [];
-  if (drafts.length > limits.sessionsPerSave) {
-    throw new Problem('too_many_sessions', { limit: limits.sessionsPerSave });
-  }
   await requireActiveCoaches(change.tx, drafts);
   await resolveClashes(change.tx, drafts, leaveClashesUnstaffed);
   for (const draft of drafts.filter(({ coachId }) => coachId)) {

@@ -4,7 +4,7 @@ insert into messages (id, channel_id, position, seq, sender_id, swap_id, swap)
 select w.message_id, s.concept_id, 1, 1, w.requester_id, w.id, jsonb_build_object(
   'id', w.id, 'sessionId', s.id, 'requesterId', w.requester_id, 'taggedUserIds', w.tagged_user_ids,
   'status', w.status, 'takenBy', null, 'messageId', w.message_id, 'note', w.note, 'plan', null,
-  'createdAt', iso(w.created_at), 'session', jsonb_build_object(
+  'includePlan', w.include_plan, 'createdAt', iso(w.created_at), 'session', jsonb_build_object(
     'gymId', s.gym_id, 'conceptId', s.concept_id, 'room', s.room,
     'start', iso(s.starts_at), 'end', iso(s.ends_at)))
 from swaps w join sessions s on s.id = w.session_id;

@@ -36,6 +36,7 @@ test.each([
   [{ language: 'en' }, 'Puls invites you to Inhopp'],
   [{ language: 'sv' }, 'Puls bjuder in dig till Inhopp'],
   [{ hasSignedIn: true }, 'New sign-in details from Puls'],
+  [{ hasSignedIn: true, language: 'sv' }, 'Nya inloggningsuppgifter från Puls'],
 ])('a temporary password for %o comes as "%s", in text and HTML', async (traits, subject) => {
   const mail = await sendInvite(traits);
 

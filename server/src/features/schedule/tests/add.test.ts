@@ -226,3 +226,12 @@ describe('repeated calls', () => {
     ]);
   });
 });
+
+test("another chain's concept does not exist", async () => {
+  const { admin, sessionInput, addSession } = await makeChain(server);
+  const foreign = { conceptId: (await makeChain(server)).yoga.id };
+  const session = await addSession();
+
+  expect((await admin.send('POST', '/sessions', sessionInput(foreign))).status).toBe(404);
+  expect((await admin.send('PATCH', `/sessions/${session.id}`, foreign)).status).toBe(404);
+});

@@ -261,3 +261,14 @@ test('history tells who did what, in order', async () => {
     { action: 'restored' },
   ]);
 });
+
+test('a change to over 100 sessions tells the gym to fetch again', async () => {
+  const { admin, anna, gym, addSessions } = await makeTeam(server);
+  for (const room of ['One', 'Two']) await addSessions({ room, repeatUntil: inDays(365) });
+  const socket = await anna.socket();
+
+  await admin.post('/admin/closures', { gymId: gym.id, from: inDays(0), to: inDays(365) });
+
+  expect(await socket.waitFor('schedule_stale')).toMatchObject({ gymId: gym.id });
+  expect(socket.received('sessions_changed')).toEqual([]);
+});
