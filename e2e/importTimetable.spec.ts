@@ -4,8 +4,7 @@ import type { Page } from '@playwright/test';
 import iconv from 'iconv-lite';
 import writeXlsxFile from 'write-excel-file/node';
 import { expect, expectAccessible, nextWeek, test } from './support';
-
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+import { press } from './support/schedule';
 
 async function upload(page: Page, button: string, name: string, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');

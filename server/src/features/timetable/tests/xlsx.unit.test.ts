@@ -68,16 +68,12 @@ test('every visible timetable is read, and a sheet can be named for its gym or d
 test.each([
   ['unpacks to too much', ' '.repeat(31 * 1024 * 1024)],
   ['has a cell in its far corner', '<row r="99999"><c r="XFD99999"><v>1</v></c></row>'],
-])(
-  'a workbook that %s is refused',
-  async (_, filling) => {
-    const file = edited(await workbook({ Schema: [header, yoga] }), firstSheet, (xml) =>
-      xml.replace('</sheetData>', `${filling}</sheetData>`),
-    );
-    expect(await refusalOf(file)).toMatchObject({ code: 'too_much_to_read' });
-  },
-  60_000,
-);
+])('a workbook that %s is refused', async (_, filling) => {
+  const file = edited(await workbook({ Schema: [header, yoga] }), firstSheet, (xml) =>
+    xml.replace('</sheetData>', `${filling}</sheetData>`),
+  );
+  expect(await refusalOf(file)).toMatchObject({ code: 'too_much_to_read' });
+});
 
 test('a damaged workbook, or another kind of archive, is refused', async () => {
   const whole = await workbook({ Schema: [header, yoga] });
