@@ -95,6 +95,25 @@ test('an edit of a plan deleted elsewhere blocks no other, and can be saved as n
   await expect.poll(() => titlesOf(coach)).toEqual(['Behind it', 'Worth keeping']);
 });
 
+test('a deletion made offline spares what another device has written since', async ({
+  gym,
+  openAs,
+}) => {
+  const coach = await gym.addCoach();
+  const { title } = await addPlan(coach);
+  const [phone, tablet] = [await openAs(coach, 'plans', installed), await openAs(coach, 'plans')];
+  await expect(planCard(phone, title)).toBeVisible();
+
+  await inAirplaneMode(phone, async () => {
+    await deletePlan(phone, title);
+    await renamePlan(tablet, title, 'On the tablet');
+  });
+
+  await expect(phone.getByText('so it has not been deleted')).toBeVisible();
+  await expect(planCard(phone, 'On the tablet')).toBeVisible();
+  expect(await titlesOf(coach)).toEqual(['On the tablet']);
+});
+
 test('an edit made offline shows on my coming session at once', async ({ gym, openAs }) => {
   const coach = await gym.addCoach();
   const [session, plan] = [await gym.addSession({ coach }), await addPlan(coach)];

@@ -6,6 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync } from '@testing-library/react-native';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { randomUUID } from 'node:crypto';
+import { AppState } from 'react-native';
 import { timing } from '@/config/timing';
 import { showLanguage } from '@/i18n';
 import { reportServer } from '@/services/connectivity';
@@ -33,8 +34,22 @@ class Refused {
 /** For a handler to return. */
 export const refuse = (code: ProblemCode, details = {}) => new Refused(code, details);
 
+class ForeignPage {
+  constructor(readonly status: number) {}
+}
+
+/** For a handler to return: the page of a proxy, or of a Wi-Fi network that wants a sign-in. */
+export const foreignPage = (status: number) => new ForeignPage(status);
+
 /** Lets promises settle and the fake clock run. */
 export const settle = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function returnToApp() {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const listening = calls.filter((_, at) => !(results[at].value as any).remove.mock.calls.length);
+  act(() => listening.forEach(([, listener]) => listener('active')));
+  await settle();
+}
 
 const handlers = new Map<string, (call: Call) => unknown>();
 let received: InternalAxiosRequestConfig[] = [];
@@ -57,6 +72,10 @@ async function adapter(config: InternalAxiosRequestConfig) {
   }
   const key = [...handlers.keys()].find((known) => asCall(known, config));
   const answer = key ? await handlers.get(key)!(asCall(key, config)!) : refuse('not_found');
+  if (answer instanceof ForeignPage) {
+    const headers = { 'content-type': 'text/html' };
+    return { status: answer.status, data: '<html></html>', statusText: '', headers, config };
+  }
   const [status, data] =
     answer instanceof Refused
       ? [problems[answer.code][0], { code: answer.code, message: answer.code, ...answer.details }]

@@ -30,8 +30,10 @@ export function servePlans(server: ReturnType<typeof fakeServer>, ...initial: Pl
   }
   server.on('GET /plans', () => [...plans.values()]);
   server.on('PUT /plans/:id', accept);
-  server.on('DELETE /plans/:id', ({ params }) =>
-    plans.delete(params.id) ? undefined : refuse('not_found'),
-  );
+  server.on('DELETE /plans/:id', ({ params: { id }, query }) => {
+    if (!plans.has(id)) return refuse('not_found');
+    if (plans.get(id)!.updatedAt !== query.baseUpdatedAt) return refuse('plan_edited');
+    plans.delete(id);
+  });
   return { plans, accept };
 }

@@ -85,6 +85,11 @@ export const planCalls = {
   'DELETE /plans/:id': {
     summary: 'Delete my plan for good, and detach it from future sessions. Safe to repeat',
     access: 'member',
+    query: z.object({
+      baseUpdatedAt: deviceInstant
+        .optional()
+        .describe('The updatedAt of the version to delete. A plan edited since then is kept'),
+    }),
   },
   'POST /plans/:id/copy': {
     summary: 'Take a private copy of a shared plan',

@@ -88,6 +88,7 @@ export const problems = {
 
   // Plans
   plan_deleted: [410, 'The plan has been deleted'],
+  plan_edited: [409, 'The plan was changed on another device, so it has not been deleted'],
 
   // Chat
   not_an_image: [400, 'The file is not a JPEG, PNG or WebP image'],

@@ -1,6 +1,6 @@
 import type { AnswerOf, BodyOf, CallKey, Calls, ParamsOf, QueryOf } from '@inhopp/contract/calls';
 import type { ProblemBody } from '@inhopp/contract/problems';
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { timing } from '@/config/timing';
 import { doubtServer, reportServer } from '@/services/connectivity';
 import { type LocalFile, multipartOf } from '@/services/localFile';
@@ -50,6 +50,10 @@ export const onSignInRefused = signInRefused.listen;
 
 const isGatewayFailure = (status: number): boolean => status >= 502 && status <= 504;
 
+/** A Wi-Fi network's sign-in page answers 200 to anything. No call of ours answers with a page. */
+const isIntercepted = ({ status, headers }: AxiosResponse): boolean =>
+  status < 300 && String(headers['content-type']).startsWith('text/html');
+
 async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse> {
   const suspicion = setTimeout(doubtServer, timing.suspicion);
   try {
@@ -58,6 +62,7 @@ async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse> {
       validateStatus: null,
       transitional: { clarifyTimeoutError: true },
     });
+    if (isIntercepted(response)) throw new AxiosError('Intercepted', AxiosError.ERR_NETWORK);
     reportServer(!isGatewayFailure(response.status));
     return response;
   } catch (error) {

@@ -7,6 +7,8 @@ export const timing = {
   probe: 4_000,
   betweenProbes: 2_000,
   loadRetries: [1_000, 3_000],
+  /** How long a refresh of something that is already shown waits for the socket. */
+  socketWait: 1_000,
   heartbeat: 8_000,
   firstReconnect: 500,
   slowestReconnect: 20_000,

@@ -4,11 +4,10 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { isInBackground, onForeground, onLeavingForeground } from '@/services/foreground';
 import { onServerEvent, sendFrame } from '@/services/socket';
 import { markRead } from '@/store/chat/channels';
+import { stopAll } from '@/utils/signal';
 
-function onAppStateChange(listener: () => void): () => void {
-  const stops = [onForeground(listener), onLeavingForeground(listener)];
-  return () => stops.forEach((stop) => stop());
-}
+const onAppStateChange = (listener: () => void): (() => void) =>
+  stopAll(onForeground(listener), onLeavingForeground(listener));
 
 function nowAndOnReconnect(send: () => void): () => void {
   send();
@@ -27,15 +26,14 @@ export function useChannelVisit(channelId: string, seenPosition?: number): Readi
   // Frames are answered in order, so this answer tells how things stood before the read below.
   useEffect(() => {
     if (!looking) return undefined;
-    const stops = [
+    const stop = stopAll(
       nowAndOnReconnect(() => sendFrame({ type: 'join', channelId })),
       onServerEvent('unread', (reading) => {
         if (reading.channelId !== channelId) return;
         if (reading.unread > 0) setMissed(reading);
         stop();
       }),
-    ];
-    const stop = (): void => stops.forEach((each) => each());
+    );
     return stop;
   }, [channelId, looking]);
 

@@ -6,5 +6,5 @@ const none: KeptDraft[] = [];
 /** The kept drafts, for a list that lies under the editor and need not follow its typing. */
 export function useDraftsInView(): KeptDraft[] {
   const inView = useIsFocused();
-  return useKeptDrafts(({ drafts }) => (inView ? drafts : none));
+  return useKeptDrafts((drafts) => (inView ? drafts : none));
 }

@@ -105,7 +105,7 @@ export function usePlanEditor({ id, plans, conceptId, attachTo, onInvalid }: Opt
       danger: true,
     };
     if (!(await confirm(question))) return;
-    const change = await queueDeletion(planId);
+    const change = await queueDeletion(planId, plan?.updatedAt);
     if (!change) return toast.error(t('plans.sync.deviceFull'));
     dropDraft();
     leave();

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import axios from 'axios';
 import { Platform } from 'react-native';
 import { timing } from '@/config/timing';
-import { createSignal } from '@/utils/signal';
+import { createSignal, stopAll } from '@/utils/signal';
 import { isInBackground, onForeground } from './foreground';
 import { serverAddress } from './serverAddress';
 
@@ -66,10 +66,8 @@ function onNetworkChange(listener: () => void): () => void {
 
 export function watchConnectivity(): () => void {
   watching = true;
-  const stops = [onNetworkChange(probeServer), onForeground(probeServer)];
-  return () => {
+  return stopAll(onNetworkChange(probeServer), onForeground(probeServer), () => {
     watching = false;
     clearTimeout(nextProbe);
-    stops.forEach((stop) => stop());
-  };
+  });
 }

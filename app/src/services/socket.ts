@@ -1,6 +1,6 @@
 import type { ClientFrame, ServerEvent } from '@inhopp/contract/socket';
 import { timing } from '@/config/timing';
-import { createSignal } from '@/utils/signal';
+import { createSignal, stopAll } from '@/utils/signal';
 import { onBackOnline, doubtServer } from './connectivity';
 import { onForeground } from './foreground';
 import { serverAddress } from './serverAddress';
@@ -20,10 +20,12 @@ export function onServerEvent<Type extends ServerEvent['type']>(
   });
 }
 
+export const isSocketOpen = (): boolean => live !== undefined;
+
 /** False if there is no connection. Nothing is queued: send it again at the next `ready`. */
 export function sendFrame(frame: ClientFrame): boolean {
   live?.send(JSON.stringify(frame));
-  return live !== undefined;
+  return isSocketOpen();
 }
 
 /** Connects, and reconnects until the returned function is called. */
@@ -94,7 +96,6 @@ export function keepSocketOpen(fetchTicket: () => Promise<{ token: string }>): (
   }
 
   const wake = (): void => (live ? ping() : connect());
-  const stops = [onForeground(wake), onBackOnline(wake), hangUp];
   connect();
-  return () => stops.forEach((stop) => stop());
+  return stopAll(onForeground(wake), onBackOnline(wake), hangUp);
 }

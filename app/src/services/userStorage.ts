@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { capacity } from '@/config/capacity';
+import { createSignal } from '@/utils/signal';
+import { onStoredInOtherTab } from './otherTabs';
 
 // The signed-in user's values are mirrored in memory as JSON, so that every read is synchronous.
 type Part = 'cache' | 'kept';
@@ -9,6 +11,7 @@ let owner: string | undefined;
 const mirror: Record<Part, Map<string, string>> = { cache: new Map(), kept: new Map() };
 let cacheSize = 0;
 const sparingRules: ((key: string) => boolean)[] = [];
+const keptInOtherTab = createSignal<string>();
 
 const prefixOf = (part: Part, userId: string): string => `inhopp.${part}.${userId}.`;
 
@@ -39,6 +42,9 @@ function read<Value>(part: Part, key: string): Value | undefined {
 const keysOf = (part: Part, prefix: string): string[] =>
   [...mirror[part].keys()].filter((key) => key.startsWith(prefix));
 
+const readAll = <Value>(part: Part, prefix: string): Value[] =>
+  keysOf(part, prefix).flatMap((key) => read<Value>(part, key) ?? []);
+
 function evict(): void {
   if (cacheSize <= capacity.cacheCharacters) return;
   const oldestFirst = [...mirror.cache.keys()];
@@ -52,6 +58,7 @@ function evict(): void {
 /** Copies of what the server holds. The least recently written go when room runs out. */
 export const cache = {
   read: <Value>(key: string): Value | undefined => read('cache', key),
+  readAll: <Value>(prefix: string): Value[] => readAll('cache', prefix),
   keys: (prefix: string): string[] => keysOf('cache', prefix),
 
   write(key: string, value: unknown): void {
@@ -85,7 +92,9 @@ export const cache = {
 /** What exists only on this device. It outlives an expired sign-in, and goes at sign-out. */
 export const kept = {
   read: <Value>(key: string): Value | undefined => read('kept', key),
+  readAll: <Value>(prefix: string): Value[] => readAll('kept', prefix),
   keys: (prefix: string): string[] => keysOf('kept', prefix),
+  onChangeInOtherTab: keptInOtherTab.listen,
 
   /** Readable at once. Rejects if the device could not store it. */
   async write(key: string, value: unknown): Promise<void> {
@@ -110,12 +119,26 @@ export async function openUserStorage(userId: string): Promise<void> {
   owner = userId;
 }
 
-/** Erases the cache, and leaves the kept part on the device for its owner's next sign-in. */
-export async function closeUserStorage(): Promise<void> {
+/** Reads and writes no more, and leaves the device as it is. */
+export function releaseUserStorage(): void {
   owner = undefined;
   mirror.cache.clear();
   mirror.kept.clear();
+}
+
+/** Erases the cache, and leaves the kept part on the device for its owner's next sign-in. */
+export async function closeUserStorage(): Promise<void> {
+  releaseUserStorage();
   await eraseUnder('inhopp.cache.');
 }
 
 export const eraseKeptOf = (userId: string): Promise<void> => eraseUnder(prefixOf('kept', userId));
+
+onStoredInOtherTab((storedKey, json) => {
+  const prefix = owner && prefixOf('kept', owner);
+  if (!prefix || !storedKey.startsWith(prefix)) return;
+  const key = storedKey.slice(prefix.length);
+  if (json === null) mirror.kept.delete(key);
+  else mirror.kept.set(key, json);
+  keptInOtherTab.emit(key);
+});

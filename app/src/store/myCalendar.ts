@@ -1,13 +1,13 @@
 import { limits } from '@inhopp/contract/limits';
 import type { Session } from '@inhopp/contract/sessions';
 import { sessionsApi } from '@/api/services/sessions';
-import { onServerEvent } from '@/services/socket';
 import { cache } from '@/services/userStorage';
 import type { CalendarView } from '@/utils/calendarPages';
 import { shiftDay } from '@/utils/days';
 import { isCancelled } from '@/utils/sessionRules';
 import { createUserStore } from './lifecycle';
 import { defineResource } from './loader';
+import { onScheduleChange } from './sessions';
 import { currentUser } from './signIn';
 
 const viewKey = 'calendarView';
@@ -34,10 +34,8 @@ export const distantSession = defineResource({
   },
 });
 
-onServerEvent('sessions_changed', ({ sessions }) => {
+onScheduleChange((sessions) => {
   const concernsMe = ({ id, coachId }: Session): boolean =>
     coachId === currentUser()?.id || id === distantSession.peek()?.id;
-  if (sessions.some(concernsMe)) distantSession.invalidate();
+  if (!sessions || sessions.some(concernsMe)) distantSession.invalidate();
 });
-onServerEvent('sessions_left', () => distantSession.invalidate());
-onServerEvent('schedule_stale', () => distantSession.invalidate());

@@ -5,6 +5,7 @@ import { capacity } from '@/config/capacity';
 import { onServerEvent } from '@/services/socket';
 import { byStart, canTake, newerOf, type Viewer } from '@/utils/sessionRules';
 import { defineResource } from './loader';
+import { onScheduleChange } from './sessions';
 import { heldSessions } from './sessions/table';
 import { currentUser } from './signIn';
 
@@ -52,7 +53,7 @@ function followInRequests(changed: SessionsById, me: Viewer): void {
 }
 
 /** Brings both lists up to date with changed sessions, and asks the server only when it must. */
-export function followSessions(sessions: Session[]): void {
+function followSessions(sessions: Session[]): void {
   const me = currentUser();
   if (!me) return;
   // An action's answer can arrive after the event of a later change.
@@ -68,9 +69,7 @@ export function invalidateOpenings(): void {
   myRequests.invalidate();
 }
 
-onServerEvent('sessions_changed', ({ sessions }) => followSessions(sessions));
-onServerEvent('sessions_left', invalidateOpenings);
-onServerEvent('schedule_stale', invalidateOpenings);
+onScheduleChange((sessions) => (sessions ? followSessions(sessions) : invalidateOpenings()));
 // A session that passes from me to another frees its time, which only the notification tells.
 onServerEvent('notification', ({ notification: { kind } }) => {
   if (kind === 'swap_taken' || kind === 'unassigned') openings.invalidate();

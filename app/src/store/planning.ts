@@ -4,7 +4,6 @@ import { planningApi } from '@/api/services/planning';
 import { cache } from '@/services/userStorage';
 import { createUserStore } from './lifecycle';
 import { defineResource } from './loader';
-import { followSessions } from './openings';
 import { onScheduleChange, putSessions } from './sessions';
 
 export type { Proposal } from '@/api/services/planning';
@@ -42,7 +41,6 @@ export const closurePreview = defineResource({
 
 function show(sessions: Session[]): Session[] {
   putSessions(sessions);
-  followSessions(sessions);
   return sessions;
 }
 

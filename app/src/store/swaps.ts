@@ -2,11 +2,9 @@ import type { Session } from '@inhopp/contract/sessions';
 import type { SwapAsk, SwapRequest } from '@inhopp/contract/swaps';
 import { asRequestError } from '@/api/requestError';
 import { swapsApi } from '@/api/services/swaps';
-import { onServerEvent } from '@/services/socket';
 import { defineResource } from './loader';
-import { followSessions, invalidateOpenings } from './openings';
+import { invalidateOpenings, myRequests } from './openings';
 import { onScheduleChange, putSessions, refreshSession } from './sessions';
-import { heldSessions } from './sessions/table';
 
 // Each of these is keyed by a session's id.
 export const openSwap = defineResource({ name: 'openSwap', load: swapsApi.open });
@@ -34,16 +32,14 @@ async function catchingUpIfRefused<Answer>(id: string, call: Promise<Answer>): P
 export async function takeSession(id: string, swapId?: string): Promise<Session> {
   const session = await catchingUpIfRefused(id, swapsApi.take(id, swapId));
   putSessions([session]);
-  followSessions([session]);
   return session;
 }
 
 /** The answer does not carry the session, and the socket that would may be down. */
 async function showSwap(swap: SwapRequest): Promise<void> {
   openSwap.set(swap.status === 'open' ? swap : null, swap.sessionId);
+  myRequests.invalidate();
   await refreshSession(swap.sessionId);
-  const session = heldSessions().get(swap.sessionId);
-  if (session) followSessions([session]);
 }
 
 export async function requestSwap(id: string, ask: SwapAsk, key: string): Promise<void> {
@@ -54,13 +50,9 @@ export async function withdrawSwap(id: string, key: string): Promise<void> {
   await showSwap(await catchingUpIfRefused(id, swapsApi.withdraw(id, key)));
 }
 
-onServerEvent('sessions_changed', ({ sessions }) => {
-  const changed = (id: string): boolean => sessions.some((session) => session.id === id);
+onScheduleChange((sessions) => {
+  const changed = (id: string): boolean => sessions?.some((session) => session.id === id) ?? true;
   openSwap.invalidate(changed);
   sessionHistory.invalidate(changed);
+  candidates.invalidate();
 });
-onServerEvent('schedule_stale', () => {
-  openSwap.invalidate();
-  sessionHistory.invalidate();
-});
-onScheduleChange(() => candidates.invalidate());

@@ -14,3 +14,9 @@ export function createSignal<Value = void>(): Signal<Value> {
     emit: (value) => [...listeners].forEach((listener) => listener(value)),
   };
 }
+
+/** Makes one function that stops them all. */
+export const stopAll =
+  (...stops: ((() => void) | undefined)[]) =>
+  (): void =>
+    stops.forEach((stop) => stop?.());

@@ -8,7 +8,8 @@ export const plansApi = {
   read: (id: string): Promise<Plan> => request('GET /plans/:id', { params: { id } }),
   save: (id: string, body: PlanEdit): Promise<SavedPlan> =>
     request('PUT /plans/:id', { params: { id }, body }),
-  remove: (id: string): Promise<void> => request('DELETE /plans/:id', { params: { id } }),
+  remove: (id: string, baseUpdatedAt?: string): Promise<void> =>
+    request('DELETE /plans/:id', { params: { id }, query: { baseUpdatedAt } }),
   copy: (id: string, idempotencyKey: string): Promise<Plan> =>
     request('POST /plans/:id/copy', { params: { id }, idempotencyKey }),
   searchBank: (query: BankSearch): Promise<BankEntry[]> => request('GET /bank', { query }),

@@ -74,6 +74,7 @@ export const refusals = {
 
   // Plans
   plan_deleted: 'The plan has been deleted',
+  plan_edited: 'The plan was changed on another device, so it has not been deleted',
 
   // Chat
   not_an_image: 'The file is not a JPEG, PNG or WebP image',

@@ -72,6 +72,7 @@ export const refusals: typeof english = {
 
   // Plans
   plan_deleted: 'Passupplägget har tagits bort',
+  plan_edited: 'Passupplägget har ändrats på en annan enhet och togs därför inte bort',
 
   // Chat
   not_an_image: 'Filen är inte en bild i formatet JPEG, PNG eller WebP',

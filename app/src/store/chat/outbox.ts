@@ -21,27 +21,23 @@ export interface Outgoing extends Draft {
   failure?: RequestError;
 }
 
-const storageKey = 'chatOutbox';
+// One message a key, so that two browser tabs do not write over each other's.
+const prefix = 'chatOutbox:';
 const deadlines = new Map<string, ReturnType<typeof setTimeout>>();
 
 // What was unsent when the app closed may be old news, so it waits for the user to retry.
 export const useOutbox = createUserStore<{ outgoing: Outgoing[] }>(() => ({
-  outgoing: (kept.read<Outgoing[]>(storageKey) ?? []).map((message) => ({
-    ...message,
-    failure: new RequestError('timed_out'),
-  })),
+  outgoing: kept
+    .readAll<Outgoing>(prefix)
+    .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+    .map((message) => ({
+      ...message,
+      failure: new RequestError('timed_out'),
+    })),
 }));
 
 const waiting = (): Outgoing[] => useOutbox.getState().outgoing;
 const find = (id: string): Outgoing | undefined => waiting().find((message) => message.id === id);
-
-function keep(outgoing: Outgoing[]): void {
-  useOutbox.setState({ outgoing });
-  const texts = outgoing.flatMap(({ id, channelId, senderId, createdAt, text }) =>
-    text ? { id, channelId, senderId, createdAt, text } : [],
-  );
-  kept.write(storageKey, texts).catch(console.warn);
-}
 
 function amend(id: string, change: Partial<Outgoing>): void {
   const message = find(id);
@@ -86,14 +82,18 @@ export async function deliver({ id, picture, imageId }: Outgoing): Promise<void>
 export function sendDraft(channelId: string, senderId: string, { text, picture }: Draft): void {
   const createdAt = new Date().toISOString();
   const message = { id: newId(), channelId, senderId, createdAt, text: text.trim(), picture };
-  keep([...waiting(), message]);
+  useOutbox.setState({ outgoing: [...waiting(), message] });
+  if (message.text)
+    kept.write(prefix + message.id, { ...message, picture: undefined }).catch(console.warn);
   editDraft(channelId, { text: '', picture: undefined });
   void deliver(message);
 }
 
 export function dropOutgoing(id: string): void {
   stopWaiting(id);
-  if (find(id)) keep(withoutId(waiting(), id));
+  if (!find(id)) return;
+  useOutbox.setState({ outgoing: withoutId(waiting(), id) });
+  kept.remove(prefix + id).catch(console.warn);
 }
 
 onServerEvent('message', ({ id }) => dropOutgoing(id));

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { asRequestError, type RequestError } from '@/api/requestError';
 import { timing } from '@/config/timing';
 import { isOnline } from '@/services/connectivity';
+import { isSocketOpen } from '@/services/socket';
 import { cache } from '@/services/userStorage';
 import { createSignal } from '@/utils/signal';
 
@@ -28,7 +29,7 @@ export class Entry<Data> {
   private flight: Promise<void> | undefined;
   private nextFlight: Promise<void> | undefined;
   private changesInFlight: Change<Data>[] = [];
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly load: (previous: Data | undefined) => Promise<Data>,
@@ -83,7 +84,9 @@ export class Entry<Data> {
 
   /** Gives no new retries, so a call that itself takes us offline cannot loop. */
   resume(): void {
-    if (this.watched && isOnline() && this.failures <= timing.loadRetries.length) void this.fetch();
+    if (isSocketOpen() || this.reading.data === undefined) return this.fetchIfWanted();
+    // All that is watched is fetched when the socket opens, so a fetch now would be made twice.
+    if (this.watched) this.fetchAfter(timing.socketWait);
   }
 
   change(change: Change<Data>): void {
@@ -97,8 +100,17 @@ export class Entry<Data> {
     this.failures = 0;
     this.flight = this.nextFlight = undefined;
     this.changesInFlight = [];
-    clearTimeout(this.retryTimer);
+    clearTimeout(this.timer);
     this.publish(this.cached(), undefined);
+  }
+
+  private fetchIfWanted(): void {
+    if (this.watched && isOnline() && this.failures <= timing.loadRetries.length) void this.fetch();
+  }
+
+  private fetchAfter(delay: number): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => this.fetchIfWanted(), delay);
   }
 
   private fetch(): Promise<void> {
@@ -114,7 +126,7 @@ export class Entry<Data> {
 
   private async fly(): Promise<void> {
     const { generation } = this;
-    clearTimeout(this.retryTimer);
+    clearTimeout(this.timer);
     const outcome = await this.load(this.reading.data).then(
       (answer) => ({ answer }),
       (error: unknown) => ({ error }),
@@ -133,7 +145,7 @@ export class Entry<Data> {
   private fail(error: RequestError): void {
     const delay = timing.loadRetries[this.failures];
     this.failures += 1;
-    if (error.undecided && delay) this.retryTimer = setTimeout(() => this.resume(), delay);
+    if (error.undecided && delay) this.fetchAfter(delay);
     if (error.gone) this.keep(undefined, error);
     else this.publish(this.reading.data, error);
   }

@@ -1,12 +1,12 @@
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { request } from '@/api/client';
 import { capacity } from '@/config/capacity';
+import { timing } from '@/config/timing';
 import { watchConnectivity } from '@/services/connectivity';
 import { kept } from '@/services/userStorage';
-import { fakeServer, refuse, settle } from '../../../test/fakeServer';
+import { fakeServer, foreignPage, refuse, returnToApp, settle } from '../../../test/fakeServer';
 import { hugo, maja } from '../../../test/records';
 import { signOut } from '../signIn';
 import { defineResource, useResource } from '.';
@@ -38,6 +38,23 @@ test('the first render after a restart has the cache, with the server silent', a
   const seen = [];
   renderHook(() => seen.push(useResource(rooms, 'a').data));
   expect(seen[0]).toEqual(['Studio']);
+});
+
+test.each([
+  ['opens', { token: 'ticket' }],
+  ['is refused', refuse('too_many_requests')],
+])('at a start where the socket %s, what is cached is fetched once', async (_, ticket) => {
+  await showStudio();
+  const answerTicket = server.hold('POST /auth/socket-ticket');
+  server.on(call, () => ['Hall']);
+  await server.restartApp();
+  const { result } = await show();
+
+  await answerTicket(ticket);
+  await settle(timing.socketWait);
+
+  expect(result.current.data).toEqual(['Hall']);
+  expect(server.calls(call)).toHaveLength(2);
 });
 
 test('many readers share one request, and refreshes during it run once after it', async () => {
@@ -92,6 +109,16 @@ test('a 404 drops what was cached', async () => {
   expect(rooms.peek('a')).toBeUndefined();
 });
 
+test.each([200, 403, 404])(
+  "someone else's page with status %i spares the cache",
+  async (status) => {
+    const { result } = await showStudio();
+    server.on(call, () => foreignPage(status));
+    await act(() => result.current.refresh());
+    expect(result.current).toMatchObject({ data: ['Studio'], error: { undecided: true } });
+  },
+);
+
 test('an unchanged answer keeps its identity', async () => {
   const { result } = await showStudio();
   const before = result.current;
@@ -112,13 +139,7 @@ test("an answer to the previous user never reaches the next one's screen or stor
 
 test.each([
   ['a reconnect', () => server.closeSocket()],
-  [
-    'a return to the foreground',
-    () =>
-      jest
-        .mocked(AppState.addEventListener)
-        .mock.calls.forEach(([, listener]) => listener('active')),
-  ],
+  ['a return to the foreground', returnToApp],
   [
     'a change of my role',
     () => server.emit({ type: 'me_changed', user: { ...maja, role: 'admin' } }),

@@ -26,7 +26,6 @@ export interface Resource<Data, Key = void> {
    * that was in flight, so it must be safe to make twice: replace by id, and do not append.
    */
   patch: (change: (data: Data) => Data, key: Key) => void;
-  patchAll: (change: (data: Data, key: Key) => Data) => void;
   /** Fetches again whatever is on screen, of all keys or of those that pass the test. */
   invalidate: (test?: (key: Key) => boolean) => void;
   /** Fetches now, on screen or not. It never rejects. */
@@ -72,9 +71,6 @@ export function defineResource<Data, Key = void>({
     return found;
   }
 
-  const patch: Resource<Data, Key>['patch'] = (change, key) =>
-    entry(key).change((data) => (data === undefined ? data : change(data)));
-
   const invalidate: Resource<Data, Key>['invalidate'] = (test) =>
     entries.forEach((held, id) => (!test || test(keyOf(id))) && held.invalidate());
 
@@ -90,14 +86,10 @@ export function defineResource<Data, Key = void>({
 
   return {
     entry,
-    patch,
     invalidate,
     peek: (key) => entry(key).reading.data,
     set: (data, key) => entry(key).change(() => data),
-    patchAll: (change) =>
-      [...new Set([...entries.keys(), ...cache.keys(prefix)])]
-        .map(keyOf)
-        .forEach((key) => patch((data) => change(data, key), key)),
+    patch: (change, key) => entry(key).change((data) => (data === undefined ? data : change(data))),
     refresh: (key) => entry(key).refresh(),
     watch: (key) => entry(key).watch(),
   };

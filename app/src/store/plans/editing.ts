@@ -1,9 +1,11 @@
 import { limits } from '@inhopp/contract/limits';
+import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand';
 import { timing } from '@/config/timing';
 import { onLeavingForeground } from '@/services/foreground';
 import { newId } from '@/services/ids';
 import { withoutId } from '@/utils/lists';
+import { stopAll } from '@/utils/signal';
 import { currentUser } from '../signIn';
 import { blankBlock, type Draft, type DraftBlock, type DraftDetails, sameDraft } from './draft';
 import { dropDraft, findDraft, keepDraft } from './keptDrafts';
@@ -30,6 +32,8 @@ export class Editing {
   readonly store: StoreApi<EditingState>;
   private readonly ownerId = currentUser()?.id;
   private pendingWrite: ReturnType<typeof setTimeout> | undefined;
+  /** The draft that this visit found or left on the device. Any other is another tab's. */
+  private onDevice: Draft | undefined;
 
   constructor(
     private readonly draftId: string,
@@ -37,6 +41,7 @@ export class Editing {
     updatedAt?: string,
   ) {
     const left = findDraft(draftId);
+    this.onDevice = left?.draft;
     const restored = left !== undefined && !sameDraft(left.draft, saved);
     const { draft, baseUpdatedAt } = restored ? left : { draft: saved, baseUpdatedAt: updatedAt };
     this.store = createStore<EditingState>(() => ({
@@ -123,14 +128,13 @@ export class Editing {
   /** Keeps unsaved work on the device, until the returned function is called. */
   keepOnDevice(): () => void {
     const flush = (): void => this.writeDraft();
-    const stops = [
+    return stopAll(
       this.store.subscribe(({ draft }, before) => {
         if (draft !== before.draft) this.pendingWrite ??= setTimeout(flush, timing.draftWrite);
       }),
       onLeavingForeground(flush),
       flush,
-    ];
-    return () => stops.forEach((stop) => stop());
+    );
   }
 
   private get blocks(): DraftBlock[] {
@@ -152,7 +156,9 @@ export class Editing {
     this.pendingWrite = undefined;
     if (currentUser()?.id !== this.ownerId) return;
     const { draft, baseUpdatedAt } = this.state;
-    if (hasUnsaved(this.state)) keepDraft({ id: this.draftId, draft, baseUpdatedAt });
-    else dropDraft(this.draftId);
+    if (hasUnsaved(this.state)) {
+      this.onDevice = draft;
+      keepDraft({ id: this.draftId, draft, baseUpdatedAt }).catch(console.warn);
+    } else if (isEqual(findDraft(this.draftId)?.draft, this.onDevice)) dropDraft(this.draftId);
   }
 }

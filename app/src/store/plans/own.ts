@@ -37,7 +37,7 @@ function withChanges(saved: Plan[], changes: QueuedChange[]): OwnPlan[] {
 export function useOwnPlans(): Reading<OwnPlan[]> {
   const reading = useResource(savedPlans);
   const saved = reading.data;
-  const { changes } = useQueue();
+  const changes = useQueue();
   const data = useMemo(
     () => (saved || changes.length ? withChanges(saved ?? [], changes) : undefined),
     [saved, changes],
@@ -47,14 +47,14 @@ export function useOwnPlans(): Reading<OwnPlan[]> {
 
 /** How many plans have a change or a draft that a sign-out would lose. */
 export function useUnsyncedPlanCount(): number {
-  const { changes } = useQueue();
-  const { drafts } = useKeptDrafts();
+  const changes = useQueue();
+  const drafts = useKeptDrafts();
   return new Set([...changes.map(({ planId }) => planId), ...drafts.map(({ id }) => id)]).size;
 }
 
 /** My latest edit of a plan, while it waits to sync. */
 export const useWaitingEdit = (planId: string | null): PlanFields | undefined =>
   useQueue(
-    ({ changes }) =>
+    (changes) =>
       changes.findLast((change) => change.planId === planId && !change.refusal)?.edit ?? undefined,
   );

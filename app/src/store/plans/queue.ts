@@ -1,9 +1,7 @@
 import type { PlanEdit } from '@inhopp/contract/plans';
 import type { FailureCode } from '@/api/requestError';
 import { newId } from '@/services/ids';
-import { kept } from '@/services/userStorage';
-import { withItem, withoutId } from '@/utils/lists';
-import { createUserStore } from '../lifecycle';
+import { createKeptList } from '../keptList';
 import type { Attachment } from './attach';
 
 /** A save or a deletion that the server has not accepted yet. */
@@ -14,6 +12,8 @@ export interface QueuedChange {
   planId: string;
   /** Null deletes the plan. */
   edit: PlanEdit | null;
+  /** The `updatedAt` of the version that a deletion is meant for. */
+  deletes?: string;
   attachTo?: Attachment;
   /** It may have reached the server, so it must be sent again exactly as it is. */
   sent?: boolean;
@@ -21,30 +21,16 @@ export interface QueuedChange {
   refusal?: FailureCode;
 }
 
-const prefix = 'planChange:';
+export const {
+  useItems: useQueue,
+  put: putChange,
+  drop: dropChange,
+} = createKeptList<QueuedChange>('planChange:', (a, b) => a.position - b.position);
 
-export const useQueue = createUserStore(() => ({
-  changes: kept
-    .keys(prefix)
-    .flatMap((key) => kept.read<QueuedChange>(key) ?? [])
-    .sort((a, b) => a.position - b.position),
-}));
-
-export const queuedChanges = (): QueuedChange[] => useQueue.getState().changes;
+export const queuedChanges = useQueue.getState;
 
 export const changesTo = (planId: string): QueuedChange[] =>
   queuedChanges().filter((change) => change.planId === planId);
-
-/** It is in the queue at once. Rejects if the device could not store it. */
-export function putChange(change: QueuedChange): Promise<void> {
-  useQueue.setState({ changes: withItem(queuedChanges(), change) });
-  return kept.write(prefix + change.id, change);
-}
-
-export function dropChange({ id }: QueuedChange): void {
-  useQueue.setState({ changes: withoutId(queuedChanges(), id) });
-  kept.remove(prefix + id).catch(console.warn);
-}
 
 const nextPlace = (): Pick<QueuedChange, 'id' | 'position'> => ({
   id: newId(),
@@ -61,23 +47,25 @@ async function enqueue(
     return change;
   } catch {
     if (replaced) await putChange(replaced).catch(console.warn);
-    else dropChange(change);
+    else dropChange(change.id);
     return undefined;
   }
 }
+
+const mayHaveArrived = ({ sent, refusal }: QueuedChange): boolean => !!sent && !refusal;
+
+/** The edit that made this version, if the server knows nothing of it. */
+const unknownEdit = (planId: string, updatedAt?: string | null): QueuedChange | undefined =>
+  changesTo(planId).find(
+    (change) => change.edit && change.edit.updatedAt === updatedAt && !mayHaveArrived(change),
+  );
 
 export function queueEdit(
   planId: string,
   edit: PlanEdit,
   attachTo?: Attachment,
 ): Promise<QueuedChange | undefined> {
-  // An edit that the server knows nothing of gives way to the one that was built on it.
-  const replaced = changesTo(planId).find(
-    (change) =>
-      (!change.sent || change.refusal) &&
-      change.edit &&
-      change.edit.updatedAt === edit.baseUpdatedAt,
-  );
+  const replaced = unknownEdit(planId, edit.baseUpdatedAt);
   if (!replaced) return enqueue({ ...nextPlace(), planId, edit, attachTo });
 
   const { id, position } = replaced;
@@ -88,17 +76,17 @@ export function queueEdit(
   );
 }
 
-export function queueDeletion(planId: string): Promise<QueuedChange | undefined> {
-  for (const change of changesTo(planId)) {
-    // A creation that may still be on its way must arrive first, or it would outlive the deletion.
-    const creating = change.sent && !change.refusal && change.edit && !change.edit.baseUpdatedAt;
-    if (!creating) dropChange(change);
-  }
-  return enqueue({ ...nextPlace(), planId, edit: null });
+/** `updatedAt` names the version that the user saw, so that a later one is not lost with it. */
+export function queueDeletion(
+  planId: string,
+  updatedAt: string | undefined,
+): Promise<QueuedChange | undefined> {
+  const unknown = unknownEdit(planId, updatedAt)?.edit;
+  const deletes = unknown ? (unknown.baseUpdatedAt ?? undefined) : updatedAt;
+  for (const change of changesTo(planId)) if (!mayHaveArrived(change)) dropChange(change.id);
+  return enqueue({ ...nextPlace(), planId, edit: null, deletes });
 }
 
 export function discardRefusedChanges(planId: string): void {
-  changesTo(planId)
-    .filter(({ refusal }) => refusal)
-    .forEach(dropChange);
+  for (const { id, refusal } of changesTo(planId)) if (refusal) dropChange(id);
 }

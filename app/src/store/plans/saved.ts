@@ -39,8 +39,7 @@ function storeOnDevice(plans: Plan[], before: Plan[] = []): void {
 }
 
 function mirrorOnDevice(): () => void {
-  if (cache.read(fetchedKey))
-    savedPlans.set(cache.keys(planPrefix).flatMap((key) => cache.read<Plan>(key) ?? []));
+  if (cache.read(fetchedKey)) savedPlans.set(cache.readAll<Plan>(planPrefix));
   let before = savedPlans.peek();
   return savedPlans.entry().subscribe(() => {
     const plans = savedPlans.peek();

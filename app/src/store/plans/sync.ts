@@ -1,11 +1,11 @@
 import type { PlanEdit } from '@inhopp/contract/plans';
-import { asRequestError, RequestError } from '@/api/requestError';
+import { asRequestError, type RequestError } from '@/api/requestError';
 import { plansApi } from '@/api/services/plans';
 import { timing } from '@/config/timing';
 import { t } from '@/i18n';
 import { isOnline, onBackOnline, onConnectivityChange } from '@/services/connectivity';
 import { onForeground } from '@/services/foreground';
-import { createSignal } from '@/utils/signal';
+import { createSignal, stopAll } from '@/utils/signal';
 import { explain } from '../failures';
 import { toast } from '../feedback';
 import { whileSignedIn } from '../lifecycle';
@@ -21,13 +21,13 @@ const settled = createSignal<{ change: QueuedChange; outcome: SyncOutcome }>();
 let syncing = new Set<string>();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-/** Asked after each wait, during which the plan may be deleted or its owner signed out. */
+/** Asked after each wait, during which another tab may settle it or its owner sign out. */
 const isQueued = ({ id, planId }: QueuedChange): boolean =>
   changesTo(planId).some((change) => change.id === id);
 
-/** Only our server's verdict on the change itself is final: not a proxy's, nor an ended sign-in. */
-const isFinal = ({ undecided, status, code }: RequestError): boolean =>
-  !undecided && status !== 401 && status !== 429 && code !== 'server_error';
+/** Only a verdict on the change itself is final: not a rate limit, nor an ended sign-in. */
+const isFinal = ({ undecided, status }: RequestError): boolean =>
+  !undecided && status !== 401 && status !== 429;
 
 async function attachSaved(planId: string, attachment: Attachment): Promise<SyncOutcome> {
   try {
@@ -43,8 +43,6 @@ async function attachSaved(planId: string, attachment: Attachment): Promise<Sync
 async function sendEdit(change: QueuedChange, edit: PlanEdit): Promise<SyncOutcome> {
   const { planId, attachTo } = change;
   const { conflictCopyId, ...plan } = await plansApi.save(planId, edit);
-  // A Wi-Fi sign-in page answers 200 to anything.
-  if (plan.id !== planId) throw new RequestError('offline');
   if (!isQueued(change)) return 'synced';
   putPlan(plan);
   const outcome = attachTo ? await attachSaved(planId, attachTo) : 'synced';
@@ -54,8 +52,8 @@ async function sendEdit(change: QueuedChange, edit: PlanEdit): Promise<SyncOutco
   return 'remarked';
 }
 
-async function sendDeletion(planId: string): Promise<SyncOutcome> {
-  await plansApi.remove(planId).catch((error: unknown) => {
+async function sendDeletion({ planId, deletes }: QueuedChange): Promise<SyncOutcome> {
+  await plansApi.remove(planId, deletes).catch((error: unknown) => {
     // The plan never reached the server.
     if (asRequestError(error).code !== 'not_found') throw error;
   });
@@ -71,19 +69,18 @@ function setAside(change: QueuedChange, error: RequestError): void {
     (other) =>
       other.id !== change.id && (!other.edit || other.edit.baseUpdatedAt === edit?.updatedAt),
   );
-  if (!edit || superseded) dropChange(change);
+  if (!edit || superseded) dropChange(change.id);
   else putChange({ ...change, refusal: error.code }).catch(console.warn);
-  if (!superseded) toast.error(explain(error), { title: edit?.title });
+  const plan = edit ?? savedPlans.peek()?.find(({ id }) => id === planId);
+  if (!superseded) toast.error(explain(error), { title: plan?.title });
 }
 
 async function send(change: QueuedChange): Promise<SyncOutcome> {
   if (!change.sent) await putChange({ ...change, sent: true }).catch(console.warn);
   if (!isQueued(change)) return 'refused';
   try {
-    const outcome = await (change.edit
-      ? sendEdit(change, change.edit)
-      : sendDeletion(change.planId));
-    dropChange(change);
+    const outcome = await (change.edit ? sendEdit(change, change.edit) : sendDeletion(change));
+    dropChange(change.id);
     return outcome;
   } catch (thrown) {
     const error = asRequestError(thrown);
@@ -119,15 +116,15 @@ function syncPlans(): void {
 export function syncChange({ id, planId }: QueuedChange): Promise<SyncOutcome> {
   if (!isOnline()) return Promise.resolve('waiting');
   return new Promise((resolve) => {
-    const stops = [
+    const stop = stopAll(
       onConnectivityChange(() => finish('waiting')),
       settled.listen(({ change, outcome }) => {
         if (change.id === id || (change.planId === planId && outcome === 'waiting'))
           finish(outcome);
       }),
-    ];
+    );
     function finish(outcome: SyncOutcome): void {
-      stops.forEach((stop) => stop());
+      stop();
       resolve(outcome);
     }
     syncPlans();
@@ -137,11 +134,9 @@ export function syncChange({ id, planId }: QueuedChange): Promise<SyncOutcome> {
 }
 
 whileSignedIn(() => {
-  const stops = [onBackOnline(syncPlans), onForeground(syncPlans)];
   syncPlans();
-  return () => {
-    stops.forEach((stop) => stop());
+  return stopAll(onBackOnline(syncPlans), onForeground(syncPlans), () => {
     clearTimeout(retryTimer);
     syncing = new Set();
-  };
+  });
 });

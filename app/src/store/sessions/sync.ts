@@ -21,9 +21,9 @@ import {
   type Selection,
 } from './table';
 
-const scheduleChanged = createSignal();
+const scheduleChanged = createSignal<Session[] | undefined>();
 
-/** Runs when an event or an action changes any session: the moment to invalidate derived lists. */
+/** Gets the sessions that an event or an action has changed, or nothing where any may have. */
 export const onScheduleChange = scheduleChanged.listen;
 
 const hasPlan = (session: Session): session is SessionDetail => 'plan' in session;
@@ -34,13 +34,13 @@ function withoutPlan(session: Session): Session {
   return rest;
 }
 
-/** The sessions go to the table, so the loader holds only how each request went. */
+/** The sessions go to the table, so the loader holds only that there has been an answer. */
 export const selections = defineResource({
   name: 'sessions',
-  stored: false,
-  async load(selection: Selection): Promise<void> {
+  async load(selection: Selection): Promise<true> {
     const asked = heldSessions();
     mergeAnswer(await sessionsApi.list(selection), asked, selection);
+    return true;
   },
 });
 
@@ -94,7 +94,7 @@ function isUpcoming(day: string): boolean {
 export function putSessions(sessions: Session[]): void {
   const before = heldSessions();
   holdSessions(sessions);
-  if (heldSessions() !== before) scheduleChanged.emit();
+  if (heldSessions() !== before) scheduleChanged.emit(sessions.map(withoutPlan));
 }
 
 /** As `putSessions`, for sessions that came with a read: `onScheduleChange` is not run. */
@@ -125,21 +125,21 @@ onServerEvent('ready', () => {
 
 onServerEvent('sessions_changed', ({ sessions }) => {
   holdSessions(sessions);
-  scheduleChanged.emit();
+  scheduleChanged.emit(sessions);
 });
 
 onServerEvent('sessions_left', ({ ids }) => {
   removeSessions(ids);
   sessionPlans.invalidate((id) => ids.includes(id));
   selections.invalidate();
-  scheduleChanged.emit();
+  scheduleChanged.emit(undefined);
 });
 
 onServerEvent('schedule_stale', ({ gymId }) => {
   selections.invalidate((selection) => (selection.gymId ?? gymId) === gymId);
   sessionPlans.invalidate();
   upcoming.invalidate();
-  scheduleChanged.emit();
+  scheduleChanged.emit(undefined);
 });
 
 onAccessChange(() => keepOnlyGyms(currentUser()?.gymIds ?? []));

@@ -154,3 +154,19 @@ test('whatever the clocks and the order, text goes only when its reader overwrit
   );
   await fc.assert(property, { seed: 3, numRuns: 20 });
 });
+
+test('a deletion spares an edit that its device has not seen', async () => {
+  const sentAt = hoursFromNow(24);
+  await editPlan(maja, plan, { title: 'Tablet', updatedAt: sentAt });
+  const version = (base: string) => `/plans/${plan.id}?baseUpdatedAt=${base}`;
+
+  expect(await maja.refusal('DELETE', version(plan.updatedAt))).toMatchObject({
+    status: 409,
+    code: 'plan_edited',
+  });
+  expect(await titlesOf(maja)).toEqual(['Tablet']);
+
+  await maja.delete(version(sentAt));
+  await maja.delete(version(sentAt));
+  expect(await titlesOf(maja)).toEqual([]);
+});

@@ -19,8 +19,8 @@ export const plans = (followPlanChange: FollowPlanChange): Feature => ({
       return transact((tx) => savePlan({ tx, caller, followPlanChange }, params.id, edit));
     }),
 
-    writeRoute('DELETE /plans/:id', ({ tx, caller, params }) =>
-      deletePlan({ tx, caller, followPlanChange }, params.id),
+    writeRoute('DELETE /plans/:id', ({ tx, caller, params, query }) =>
+      deletePlan({ tx, caller, followPlanChange }, params.id, query.baseUpdatedAt),
     ),
 
     writeRoute('POST /plans/:id/copy', (write) => copyPlan(write, write.params.id)),

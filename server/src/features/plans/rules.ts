@@ -161,11 +161,16 @@ export async function savePlan(
   return saved;
 }
 
-export async function deletePlan(write: WriteReachingSessions, id: string): Promise<void> {
+export async function deletePlan(
+  write: WriteReachingSessions,
+  id: string,
+  baseUpdatedAt?: string,
+): Promise<void> {
   const { tx, caller, followPlanChange } = write;
   await lockChain(tx, caller.chainId);
   const stored = found(await ownPlan(write, id));
   if (stored === 'deleted') return;
+  if (baseUpdatedAt && !isKnownBy(stored, baseUpdatedAt)) throw new Problem('plan_edited');
   await followPlanChange(tx, caller, id, null);
   await buryPlan(tx, id);
   await dropContentUnlessHeld(tx, stored.contentId);
