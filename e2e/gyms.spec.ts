@@ -7,7 +7,7 @@ test('an admin adds a gym and moves it to another time zone', async ({ gym, open
   await page.getByRole('button', { name: 'Add gym' }).click();
   await name.fill(gym.name.toUpperCase());
   await page.getByRole('button', { name: 'Add', exact: true }).click();
-  await expect(name).toHaveAccessibleDescription(`There is already one called ${gym.name}`);
+  await expect(name).toHaveAccessibleDescription(`The name ${gym.name} is already in use`);
   await name.fill('Kamppi');
   await page.getByRole('button', { name: 'Add', exact: true }).click();
 

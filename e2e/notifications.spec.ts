@@ -30,7 +30,7 @@ test('the bell counts what is new on every device, and an entry opens its sessio
   const eriks = await gym.addSession({ coach: erik, date: nextWeek(3) });
   await erik.api(`POST /sessions/${eriks.id}/swap`, {});
   await bell(phone, 2).click();
-  await expect(entry(phone, 'Erik Sund needs cover')).toContainText(/Spinning · Wed .* 18:00/);
+  await expect(entry(phone, 'Erik Sund asks for a swap')).toContainText(/Spinning · Wed .* 18:00/);
   await expectAccessible(phone);
 
   await entry(phone, 'assigned you a session').click();
@@ -94,7 +94,7 @@ test('a switch is kept on the server, and stops only its own banners', async ({ 
 
   const eriks = await gym.addSession({ coach: erik, date: nextWeek(3) });
   await erik.api(`POST /sessions/${eriks.id}/swap`, {});
-  await banner(page).getByRole('button', { name: 'needs cover' }).click();
+  await banner(page).getByRole('button', { name: 'asks for a swap' }).click();
   await expect(page).toHaveURL(new RegExp(`/sessions/${eriks.id}$`));
 });
 

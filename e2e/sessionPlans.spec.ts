@@ -38,7 +38,7 @@ test("the picker offers the session's concept first, and the plan gets clock tim
   await page.goto(`?date=${session.date}`);
   await page.getByText('Flow · 4 × 4 min').click();
   await button(page, 'Replace plan').click();
-  await button(page, 'Remove plan').click();
+  await button(page, 'Remove from session').click();
   await expect(button(page, 'Replace plan')).toBeHidden();
   await expect.poll(() => coach.api(`GET /sessions/${session.id}`)).toMatchObject({ plan: null });
 });

@@ -76,7 +76,7 @@ test('a take whose answer is lost times out after 15 seconds, and its retry succ
     'aria-busy',
     'true',
   );
-  await expect(page.getByRole('alert').getByText('The server took too long')).toBeVisible({
+  await expect(page.getByRole('alert').getByText('Inhopp took too long')).toBeVisible({
     timeout: 45_000,
   });
 

@@ -27,7 +27,7 @@ interface Phrases {
 const en: Phrases = {
   locale: 'en-GB',
   formerCoach: 'Former coach',
-  photo: 'Photo',
+  photo: 'Image',
   firstSession: 'First: {session}',
   twoStepOff: {
     title: 'Two-step verification is off',
@@ -40,7 +40,7 @@ const en: Phrases = {
     moved: ['{actor} changed your session', '{actor} changed {count} of your sessions'],
     cancelled: ['Your session is cancelled', '{count} of your sessions are cancelled'],
     swap_taken: ['{actor} steps in for you', '{actor} steps in for {count} of your sessions'],
-    tagged: ['{actor} needs cover', '{actor} needs cover for {count} sessions'],
+    tagged: ['{actor} asks for a swap', '{actor} asks for {count} swaps'],
     coach_needed: ['A session needs a coach', '{count} sessions need a coach'],
     swap_reminder: ['A swap is still open', '{count} swaps are still open'],
     uncovered: ['A session is not covered', '{count} sessions are not covered'],
@@ -53,10 +53,10 @@ const sv: Phrases = {
   locale: 'sv-SE',
   formerCoach: 'Tidigare instruktör',
   photo: 'Bild',
-  firstSession: 'Först: {session}',
+  firstSession: 'Det första: {session}',
   twoStepOff: {
     title: 'Tvåstegsverifieringen är avstängd',
-    body: 'En administratör stängde av den åt dig. Du kan slå på den igen under Konto.',
+    body: 'En admin stängde av den åt dig. Du kan slå på den igen under Konto.',
   },
   titles: {
     took: ['Passet är ditt', '{count} pass är dina'],
@@ -67,10 +67,13 @@ const sv: Phrases = {
     swap_taken: ['{actor} hoppar in för dig', '{actor} hoppar in på {count} av dina pass'],
     tagged: ['{actor} söker vikarie', '{actor} söker vikarie till {count} pass'],
     coach_needed: ['Ett pass saknar instruktör', '{count} pass saknar instruktör'],
-    swap_reminder: ['Vikarie söks fortfarande', '{count} pass saknar ännu vikarie'],
+    swap_reminder: ['Vikarie söks fortfarande', 'Vikarie söks fortfarande till {count} pass'],
     uncovered: ['Ett pass behöver bemannas', '{count} pass behöver bemannas'],
     swap_expired: ['Ingen vikarie tog passet', '{count} pass blev utan vikarie'],
-    coach_left: ['{actor} lämnar ett pass obemannat', '{actor} lämnar {count} pass obemannade'],
+    coach_left: [
+      '{actor} lämnar ett pass utan instruktör',
+      '{actor} lämnar {count} pass utan instruktör',
+    ],
   },
 };
 

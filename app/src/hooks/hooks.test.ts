@@ -47,7 +47,7 @@ describe('an action', () => {
     await settle(14_900);
     expect(action.current.busy).toBe(true);
     await settle(100);
-    expect(action.current.error).toBe('The server took too long to answer. Try again');
+    expect(action.current.error).toBe('Inhopp took too long to answer. Try again');
   });
 
   test('needs a connection', async () => {

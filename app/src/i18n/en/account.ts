@@ -44,13 +44,13 @@ export const account = {
     profileDetail: 'Past sessions show “Former coach”',
     plans: 'Your plans are deleted',
     plansDetail: 'From the session bank too. Colleagues keep their own copies',
-    messages: 'Your messages and images are erased',
+    messages: 'Your messages and images are deleted',
     typeWord: 'Type “{{word}}” to confirm',
     wrongWord: 'Type the word {{word}} in capital letters',
     submit: 'Delete my account',
     failed: 'Could not delete your account',
     done: 'Your account has been deleted',
     lastAdmin:
-      'You are the gym’s only admin. Make one of its coaches an admin, and you can then delete your account.',
+      'You are the gym’s only admin. Make someone else an admin before you delete your account.',
   },
 };

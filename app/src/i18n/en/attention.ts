@@ -7,10 +7,10 @@ export const attention = {
   free_other: '{{count}} coaches are free',
   atGym: '{{name}} · at the gym',
   why: {
-    nobody_qualified: 'No other coach at the gym has {{concept}}.',
-    all_busy: 'Everyone who has {{concept}} leads another session then.',
+    nobody_qualified: 'No other coach at the gym leads {{concept}}.',
+    all_busy: 'Every {{concept}} coach has another session then.',
     all_away: 'Everyone who could lead {{concept}} then is away.',
   },
   none: 'Every class has a coach',
-  noneHint: 'Nothing in the next {{days}} days is unstaffed or waits for a swap.',
+  noneHint: 'Nothing in the next {{days}} days is unstaffed or waiting for a swap.',
 };

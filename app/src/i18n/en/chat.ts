@@ -51,7 +51,7 @@ export const chat = {
     expired: 'Nobody took the session',
     asks: 'needs someone to take this session.',
     withPlan: 'Comes with the plan',
-    nobodyTagged: 'No coach was free to be asked.',
+    nobodyTagged: 'No coach was free to ask.',
     moreTagged: '+{{count}} more',
     ownRequest: 'Your request. Open the session to withdraw it.',
     otherGym: 'For coaches at {{gym}}.',

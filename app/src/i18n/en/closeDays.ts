@@ -1,6 +1,6 @@
 export const closeDays = {
   when: 'When is the gym closed?',
-  whenHint: 'You see what goes, and who is told, before anything is cancelled.',
+  whenHint: 'You see which sessions and coaches are affected before anything is cancelled.',
   from: 'First day',
   to: 'Last day',
   goes_one: '{{count}} session will be cancelled',
@@ -10,7 +10,7 @@ export const closeDays = {
   told_other: '{{count}} coaches will be told',
   toldHint: 'Each gets one notification. Open swap requests are withdrawn.',
   none: 'Nothing to cancel',
-  noneHint: 'These days have no coming sessions.',
+  noneHint: 'There are no upcoming sessions on these days.',
   closeOne: 'Close this day',
   closeSeveral: 'Close these days',
   question: 'Close {{gym}} {{days}}?',

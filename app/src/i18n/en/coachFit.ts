@@ -10,7 +10,11 @@ export const coachFit = {
     away: 'Away',
     tight: 'Tight between gyms',
   },
-  onSome: { busy: 'Busy on {{number}}', away: 'Away on {{number}}', tight: 'Tight on {{number}}' },
+  onSome: {
+    busy: 'Busy on {{number}} of {{total}}',
+    away: 'Away on {{number}} of {{total}}',
+    tight: 'Tight on {{number}} of {{total}}',
+  },
   sentence: {
     busy: '{{name}} leads {{what}} on {{dates}}.',
     unqualified: '{{name}} does not have the concept {{what}}.',

@@ -8,7 +8,7 @@ export const coaches = {
   language: 'Language',
   languages: { sv: 'Svenska', en: 'English' },
   chooseGym: 'Choose at least one gym',
-  conceptsHint: 'A coach is offered open sessions and swaps in these.',
+  conceptsHint: 'The coach can take sessions, and gets swap requests, in these concepts.',
   adminHint: 'Plans the schedule and manages coaches',
   deactivatedNote: '{{name}} cannot sign in until the account is reactivated.',
   otherGyms:
@@ -16,11 +16,11 @@ export const coaches = {
   handover: {
     mailed: {
       title: 'Email sent',
-      text: '{{name}} has been sent a temporary password and how to open the app.',
+      text: '{{name}} has been sent a temporary password and a link to the app.',
     },
     no_mail: {
       title: 'Temporary password',
-      text: 'This server does not send email, so give {{name}} the password yourself.',
+      text: 'Your gym does not send email from Inhopp, so give {{name}} the password yourself.',
     },
     mail_failed: {
       title: 'The email was not sent',
@@ -49,7 +49,7 @@ export const coaches = {
   },
   twoStepOff: {
     action: 'Turn off two-step verification',
-    text: '{{name}} can then sign in with the password alone, and is told so. Make sure that it is really them who asks.',
+    text: '{{name}} can then sign in with the password alone, and is told so. Make sure the request really comes from them.',
     confirm: 'Turn off',
     done: 'Two-step verification is off for {{name}}',
   },

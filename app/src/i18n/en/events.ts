@@ -4,7 +4,7 @@ export const events = {
   underWay: 'Happening now',
   inDays: 'In {{days}} days',
   none: 'No upcoming events',
-  noneForCoach: 'When your gym posts a workshop, a meeting or a party, you find it here.',
+  noneForCoach: 'When your gym posts a workshop, a meeting or a party, it appears here.',
   noneForAdmin:
     'Post a workshop, a meeting or a party with the plus button. Your coaches see it here and in Planning.',
   add: 'New event',

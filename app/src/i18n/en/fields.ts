@@ -9,5 +9,5 @@ export const fields = {
   tooMany: 'At most {{limit}} are allowed',
   email: 'Enter an email address, like name@gym.se',
   checkMarked: 'Check the marked fields',
-  invalid: 'This is not valid',
+  invalid: 'Check what you entered',
 };

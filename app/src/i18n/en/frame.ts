@@ -1,5 +1,5 @@
 export const frame = {
-  timedOut: 'The server took too long to answer. Try again',
+  timedOut: 'Inhopp took too long to answer. Try again',
   formerCoach: 'Former coach',
   unknownConcept: 'Session',
   admin: 'Admin',
@@ -13,7 +13,7 @@ export const frame = {
   },
   leave: {
     title: 'Discard changes?',
-    text: 'What you have changed is not saved.',
+    text: 'Your changes have not been saved.',
     discard: 'Discard',
     stay: 'Keep editing',
   },

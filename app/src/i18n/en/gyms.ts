@@ -5,7 +5,7 @@ export const gyms = {
   concepts: 'Concepts',
   name: 'Name',
   timezone: 'Time zone',
-  timezoneChange: 'Coming sessions and events keep their local times: 18:00 stays 18:00.',
+  timezoneChange: 'Upcoming sessions and events keep their local times: 18:00 stays 18:00.',
   timezoneOverlap: 'In that time zone, a coach would lead sessions at two gyms at once',
   otherAdmins: 'Run by other admins',
   addGym: 'Add gym',

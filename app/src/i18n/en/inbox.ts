@@ -7,7 +7,7 @@ export const inbox = {
   dismiss: 'Dismiss',
   empty: {
     title: 'No notifications yet',
-    text: 'This is where you hear when you are made coach of a session, or a colleague needs cover.',
+    text: 'This is where you hear when you are made coach of a session, or a colleague asks for a swap.',
   },
   settings: {
     heading: 'Notify me about',
@@ -22,12 +22,12 @@ export const inbox = {
   },
   details: {
     chat: 'New messages in your channels',
-    swaps: 'A session needs cover, or someone takes yours',
+    swaps: 'A session needs someone to step in, or someone takes yours',
     assigned: 'You get a session, or one of yours is changed or cancelled',
   },
   ask: {
     title: 'Know when you are needed',
-    text: 'Get a notification when a colleague needs cover, your session changes or someone writes in the chat. You choose which.',
+    text: 'Get a notification when a colleague asks for a swap, your session changes or someone writes in the chat. You choose which.',
     allow: 'Turn on notifications',
     later: 'Not now',
   },

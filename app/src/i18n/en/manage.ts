@@ -8,7 +8,8 @@ export const manage = {
   assigned_other: '{{name}} now leads {{count}} more sessions',
   told: '{{name}} will be told.',
   bothTold: '{{name}} and {{other}} will be told.',
-  replacesAll: 'This replaces whoever leads these sessions now. Each coach is told once.',
+  replacesAll:
+    'This replaces whoever leads these sessions now, including anyone who has stepped in. Each coach is told once.',
   swapEnds: 'The swap request is withdrawn.',
 
   takeOff: 'Take coach off',

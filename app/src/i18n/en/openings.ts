@@ -16,6 +16,6 @@ export const openings = {
   noneHint: 'Sessions in your concepts appear here when they need a coach and you are free.',
   noRequests: 'No open requests',
   noRequestsHint:
-    'Cannot lead a session? Open it and request a swap, or ask for several days at once.',
+    'Can’t lead a session? Open it and request a swap, or ask for several days at once.',
   planTimeAway: 'Plan time away',
 };

@@ -21,7 +21,7 @@ export const planning = {
   noGymHint: 'Ask an admin to add you to one.',
   tools: {
     title: 'Planning tools',
-    Attention: 'Coming gaps, and who is free',
+    Attention: 'Upcoming gaps, and who is free',
     ImportTimetable: 'A whole term from a spreadsheet',
     CloseDays: 'Cancel all sessions over a holiday',
   },

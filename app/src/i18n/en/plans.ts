@@ -22,9 +22,9 @@ export const plans = {
   },
   sync: {
     later: 'changes sync later',
-    conflict: 'It was also changed on another device. Both versions are in My plans.',
+    conflict: 'The plan was also changed on another device. Both versions are in My plans.',
     notAttached: 'The plan is saved, but not attached',
-    deviceFull: 'There is no room left on this device. Free some and try again.',
+    deviceFull: 'There is no space left on this device. Free some up and try again.',
   },
   bank: {
     view: 'Plans to show',
@@ -53,7 +53,7 @@ export const plans = {
     delete: 'Delete plan',
     deleteQuestion: 'Delete this plan?',
     deleteText:
-      'It is removed from your coming sessions and from the session bank. Past sessions keep their content.',
+      'It is removed from your upcoming sessions and from the session bank. Past sessions keep their content.',
     deleted: 'Plan deleted',
     deletedOnDevice: 'Deleted on this device. It syncs as soon as it can.',
     discard: 'Discard changes',
@@ -62,7 +62,7 @@ export const plans = {
       conflict:
         'The plan was changed on two devices, and this is the older edit. Save it to keep it as a plan of its own, or delete it.',
       deletedElsewhere: 'Your text is still here. Save it as a new plan to keep it.',
-      refused: 'The server did not accept these changes. Check them and save again.',
+      refused: 'These changes could not be synced. Check them and save again.',
     },
   },
   block: {
@@ -113,7 +113,7 @@ export const plans = {
     readable: 'All coaches at {{gym}} can read an attached plan.',
     attach: 'Attach plan',
     attached: 'Plan attached',
-    remove: 'Remove plan',
+    remove: 'Remove from session',
     removed: 'Plan removed from the session',
   },
 };

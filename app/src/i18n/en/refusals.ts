@@ -10,7 +10,7 @@ export const refusals = {
   too_large: 'That is larger than the limit of {{megabytes}} MB',
   too_many_requests: 'Too many attempts. Try again in {{wait}}',
   server_error: 'Something went wrong. Try again',
-  unavailable: 'The server is not available right now. Try again shortly',
+  unavailable: 'Inhopp is not available right now. Try again shortly',
 
   // Sign-in and account
   wrong_credentials: 'Email or password is wrong',
@@ -36,7 +36,7 @@ export const refusals = {
   other_gyms_too: 'Only an admin of all this person’s gyms can do this',
   own_account: 'Change your own password and two-step verification under Account',
   email_taken: 'That email already has an account with another chain',
-  name_taken: 'There is already one called {{name}}',
+  name_taken: 'The name {{name}} is already in use',
   last_admin: 'Name another admin for {{gym}} first',
 
   // Schedule
@@ -48,7 +48,7 @@ export const refusals = {
   range_in_past: 'That period has already ended',
   too_many_sessions: 'At most {{limit}} sessions can be saved at once',
   not_your_session: 'Only the coach of the session can do this',
-  not_qualified: 'You do not have the concept of this session',
+  not_qualified: 'This session is not in one of your concepts',
   own_swap: 'You cannot take your own swap. Withdraw it instead',
   already_taken: 'Already taken by {{name}}',
   already_started: 'The session has already started',

@@ -5,7 +5,7 @@ export const signIn = {
   password: 'Password',
   submit: 'Sign in',
   forgot: 'Forgot your password?',
-  accountsNote: 'Your gym creates your account. Ask your gym admin if you have none.',
+  accountsNote: 'Your gym creates your account. Ask your gym admin if you do not have one.',
   back: 'Back to sign-in',
   code: {
     text: 'Open your authenticator app and enter the code for Inhopp.',
@@ -20,7 +20,7 @@ export const signIn = {
     newOneSent: 'A new code is on its way. The earlier one no longer works',
   },
   reset: {
-    text: 'Enter the email that you sign in with, and we send you a code for choosing a new password.',
+    text: 'Enter the email that you sign in with, and we will send you a code to choose a new password.',
     haveCode: 'I already have a code',
     sent: 'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
     code: 'Code from the email',
@@ -38,7 +38,7 @@ export const signIn = {
     label: 'Address',
     example: 'inhopp.yourgym.se',
     submit: 'Connect',
-    notFound: 'No Inhopp server answers at that address. Check it and your connection',
+    notFound: 'Inhopp does not answer at that address. Check it and your connection',
     change: 'Change gym address',
   },
 };

@@ -5,7 +5,7 @@ export const timeAway = {
   from: 'First day',
   to: 'Last day',
   effect:
-    'You get no notifications about swaps on these days. Colleagues see that you are away, but never why.',
+    'You are not asked to take sessions on these days. Colleagues see that you are away, but never why.',
   sessions: 'Sessions to swap',
   sessionsHint: 'Untick any that you will lead',
   noSessions: 'You have no sessions on these days.',
@@ -13,7 +13,7 @@ export const timeAway = {
   whyNobody: {
     nobody_qualified: 'No other coach',
     all_busy: 'All are busy',
-    all_away: 'Nobody is in',
+    all_away: 'Others are away',
   },
   uncovered: 'Nobody can take {{count}} of the sessions right now. The admins are alerted at once.',
   includePlans: 'Include my plans',

@@ -16,8 +16,8 @@ export const account: typeof english = {
   password: {
     chooseOwn: 'Välj ett eget lösenord',
     chooseNew: 'Välj ett nytt lösenord',
-    isTemporary: 'Det du fick av gymmet är tillfälligt',
-    signsOutOthers: 'Du förblir inloggad här och loggas ut på dina andra enheter.',
+    isTemporary: 'Lösenordet från gymmet är tillfälligt',
+    signsOutOthers: 'Du förblir inloggad här men loggas ut på dina andra enheter.',
     current: 'Nuvarande lösenord',
     fromGym: 'Det tillfälliga som du fick av gymmet',
     new: 'Nytt lösenord',
@@ -40,7 +40,7 @@ export const account: typeof english = {
     downloadFirst: 'Ladda ner dina uppgifter först om du vill ha en kopia.',
     sessions_one: '{{count}} kommande pass blir utan instruktör',
     sessions_other: '{{count}} kommande pass blir utan instruktör',
-    adminsTold: 'Gymmets admin får veta det',
+    adminsTold: 'Gymmets admin får besked',
     noSessions: 'Du har inga kommande pass',
     profile: 'Din profil raderas',
     profileDetail: 'På gamla pass står det ”Tidigare instruktör”',
@@ -53,6 +53,6 @@ export const account: typeof english = {
     failed: 'Kontot gick inte att radera',
     done: 'Ditt konto har raderats',
     lastAdmin:
-      'Du är gymmets enda admin. Gör en av instruktörerna till admin, så kan du radera ditt konto sedan.',
+      'Du är gymmets enda admin. Gör någon annan till admin först, så kan du radera ditt konto.',
   },
 };

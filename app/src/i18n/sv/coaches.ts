@@ -10,7 +10,7 @@ export const coaches: typeof english = {
   language: 'Språk',
   languages: { sv: 'Svenska', en: 'English' },
   chooseGym: 'Välj minst ett gym',
-  conceptsHint: 'Instruktören erbjuds lediga pass och vikariat i de här koncepten.',
+  conceptsHint: 'Instruktören kan ta pass och får vikarieförfrågningar i de här koncepten.',
   adminHint: 'Lägger schemat och hanterar instruktörer',
   deactivatedNote: '{{name}} kan inte logga in förrän kontot aktiveras igen.',
   otherGyms:
@@ -22,7 +22,7 @@ export const coaches: typeof english = {
     },
     no_mail: {
       title: 'Tillfälligt lösenord',
-      text: 'Den här servern skickar inga mejl, så ge lösenordet till {{name}} själv.',
+      text: 'Ditt gym skickar inte mejl från Inhopp, så ge lösenordet till {{name}} själv.',
     },
     mail_failed: {
       title: 'Mejlet gick inte iväg',

@@ -22,7 +22,7 @@ export const common: typeof english = {
   search: 'Sök',
   clear: 'Rensa',
   noMatches: 'Inga träffar',
-  noMatchesHint: 'Kolla stavningen eller prova ett annat ord.',
+  noMatchesHint: 'Kontrollera stavningen eller prova ett annat ord.',
   all: 'Alla',
   today: 'Idag',
   tomorrow: 'Imorgon',

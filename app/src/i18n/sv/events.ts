@@ -10,9 +10,9 @@ export const events: typeof english = {
   noneForAdmin:
     'Lägg upp en utbildning, ett möte eller en fest med plusknappen. Instruktörerna ser det här och i Planering.',
   add: 'Nytt evenemang',
-  edit: 'Ändra evenemang',
-  editNamed: 'Ändra {{title}}',
-  title: 'Rubrik',
+  edit: 'Redigera evenemang',
+  editNamed: 'Redigera {{title}}',
+  title: 'Titel',
   place: 'Plats',
   date: 'Datum',
   start: 'Start',

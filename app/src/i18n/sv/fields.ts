@@ -8,8 +8,8 @@ export const fields: typeof english = {
   tooSmall: 'Måste vara minst {{limit}}',
   tooBig: 'Får vara högst {{limit}}',
   tooFew: 'Minst {{limit}} behövs',
-  tooMany: 'Högst {{limit}} är tillåtna',
+  tooMany: 'Det får vara högst {{limit}}',
   email: 'Ange en e-postadress, som namn@gym.se',
   checkMarked: 'Kontrollera de markerade fälten',
-  invalid: 'Det här är inte giltigt',
+  invalid: 'Kontrollera det du har fyllt i',
 };

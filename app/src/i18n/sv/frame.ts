@@ -1,7 +1,7 @@
 import type { frame as english } from '../en/frame';
 
 export const frame: typeof english = {
-  timedOut: 'Servern svarade inte i tid. Försök igen',
+  timedOut: 'Inhopp svarade inte i tid. Försök igen',
   formerCoach: 'Tidigare instruktör',
   unknownConcept: 'Pass',
   admin: 'Admin',
@@ -11,10 +11,10 @@ export const frame: typeof english = {
   notStored: 'Det här är inte sparat på enheten. Det visas så fort du är ansluten.',
   gone: {
     title: 'Det här finns inte längre',
-    text: 'Det kan ha tagits bort eller höra till ett gym som du inte tillhör.',
+    text: 'Det kan ha tagits bort eller höra till ett annat gym än ditt.',
   },
   leave: {
-    title: 'Släng ändringarna?',
+    title: 'Slänga ändringarna?',
     text: 'Det du har ändrat är inte sparat.',
     discard: 'Släng',
     stay: 'Fortsätt redigera',

@@ -10,12 +10,12 @@ export const gyms: typeof english = {
   timezoneChange:
     'Kommande pass och evenemang behåller sina klockslag: 18:00 är fortfarande 18:00.',
   timezoneOverlap: 'I den tidszonen skulle en instruktör ha pass på två gym samtidigt',
-  otherAdmins: 'Sköts av andra admins',
+  otherAdmins: 'Sköts av en annan admin',
   addGym: 'Lägg till gym',
-  editGym: 'Ändra gym',
+  editGym: 'Redigera gym',
   newGymHint: 'Du blir gymmets första admin',
   addConcept: 'Lägg till koncept',
-  editConcept: 'Ändra koncept',
+  editConcept: 'Redigera koncept',
   conceptHint: 'Gäller alla gym i {{chain}}',
   conceptsHint:
     'Ett koncept är en typ av pass. Det har en egen chattkanal och avgör vem som kan ta ett pass.',

@@ -36,7 +36,7 @@ export const inbox: typeof english = {
   },
   denied: {
     title: 'Notiser är blockerade',
-    phone: 'Du får inga notiser när Inhopp är stängd. Tillåt dem i telefonens inställningar.',
+    phone: 'Du får inga notiser när appen är stängd. Tillåt dem i mobilens inställningar.',
     browser:
       'Du ser dem bara när du har Inhopp framme. Tillåt dem i webbplatsens inställningar, bredvid adressfältet.',
     openSettings: 'Öppna inställningar',

@@ -10,7 +10,8 @@ export const manage: typeof english = {
   assigned_other: '{{name}} leder nu {{count}} pass till',
   told: '{{name}} får en notis.',
   bothTold: '{{name}} och {{other}} får en notis.',
-  replacesAll: 'Ersätter dem som leder passen nu. Varje instruktör får en enda notis.',
+  replacesAll:
+    'Ersätter alla som leder passen nu, även vikarier. Varje instruktör får en enda notis.',
   swapEnds: 'Vikarieförfrågan dras tillbaka.',
 
   takeOff: 'Ta bort instruktör',
@@ -23,7 +24,7 @@ export const manage: typeof english = {
   },
   asked_one: '{{count}} instruktör får frågan om att hoppa in',
   asked_other: '{{count}} instruktörer får frågan om att hoppa in',
-  nobody: 'Ingen kollega är ledig att hoppa in',
+  nobody: 'Ingen kollega kan hoppa in',
   nobodyHint: 'Du kan ändå sätta in vem som helst på gymmet, eller ställa in passet.',
   takenOff_one: 'Passet saknar nu instruktör',
   takenOff_other: '{{count}} pass saknar nu instruktör',

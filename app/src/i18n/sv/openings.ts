@@ -10,12 +10,13 @@ export const openings: typeof english = {
   toTake: 'Att ta',
   myRequests: 'Jag söker',
   nextToMine: 'Intill ditt pass',
-  asked_zero: 'Ingen ledig',
+  asked_zero: 'Ingen att fråga',
   asked_one: '{{count}} tillfrågad',
   asked_other: '{{count}} tillfrågade',
   closed: 'Går inte längre att ta',
   none: 'Inga pass att ta just nu',
-  noneHint: 'Här visas pass i dina koncept när de behöver en instruktör och du är ledig.',
+  noneHint:
+    'Här visas pass i dina koncept som behöver en instruktör och inte krockar med dina egna.',
   noRequests: 'Inga öppna förfrågningar',
   noRequestsHint:
     'Kan du inte leda ett pass? Öppna det och sök vikarie, eller sök för flera dagar på en gång.',

@@ -2,7 +2,7 @@ import type { planning as english } from '../en/planning';
 
 export const planning: typeof english = {
   add: 'Nytt pass',
-  addOn: 'Lägg till {{day}}',
+  addOn: 'Nytt pass {{day}}',
   import: 'Import',
   backToToday: 'Tillbaka till idag',
   show: 'Visa',
@@ -23,7 +23,7 @@ export const planning: typeof english = {
   noGymHint: 'Be en admin att lägga till dig.',
   tools: {
     title: 'Planeringsverktyg',
-    Attention: 'Kommande luckor och vem som är ledig',
+    Attention: 'Kommande luckor och vem som kan hoppa in',
     ImportTimetable: 'En hel termin från ett kalkylark',
     CloseDays: 'Ställ in alla pass över en helg eller ett lov',
   },

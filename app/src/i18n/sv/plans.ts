@@ -24,8 +24,9 @@ export const plans: typeof english = {
   },
   sync: {
     later: 'ändringar synkas senare',
-    conflict: 'Det ändrades även på en annan enhet. Båda versionerna finns i Mina passupplägg.',
-    notAttached: 'Upplägget är sparat men inte kopplat till passet',
+    conflict:
+      'Passupplägget ändrades även på en annan enhet. Båda versionerna finns i Mina passupplägg.',
+    notAttached: 'Passupplägget är sparat men kunde inte läggas på passet',
     deviceFull: 'Det finns inget utrymme kvar på enheten. Frigör plats och försök igen.',
   },
   bank: {
@@ -48,7 +49,7 @@ export const plans: typeof english = {
     share: 'Dela i passbanken',
     total: 'Totalt: {{count}} min',
     save: 'Spara passupplägg',
-    saveAndAttach: 'Spara och koppla',
+    saveAndAttach: 'Spara och använd',
     saveAsNew: 'Spara som nytt upplägg',
     saved: 'Passupplägget är sparat',
     savedOnDevice: 'Sparat på enheten. Det synkas så snart det går.',
@@ -62,10 +63,10 @@ export const plans: typeof english = {
     notice: {
       draft: 'Du är tillbaka där du slutade.',
       conflict:
-        'Upplägget ändrades på två enheter och det här är den äldre ändringen. Spara för att behålla den som ett eget upplägg, eller radera den.',
+        'Passupplägget ändrades på två enheter, och det här är den äldre versionen. Spara för att behålla den som ett eget upplägg, eller radera den.',
       deletedElsewhere:
         'Din text finns kvar här. Spara den som ett nytt upplägg för att behålla den.',
-      refused: 'Servern tog inte emot ändringarna. Kontrollera dem och spara igen.',
+      refused: 'Ändringarna gick inte att synka. Kontrollera dem och spara igen.',
     },
   },
   block: {
@@ -78,7 +79,7 @@ export const plans: typeof english = {
     unit: 'min',
     more: 'Anteckningar och val för del {{number}}',
     moveUp: 'Flytta upp',
-    moveDown: 'Flytta ned',
+    moveDown: 'Flytta ner',
     moved: 'Nu del {{number}} av {{count}}',
     duplicate: 'Duplicera del',
     remove: 'Ta bort del',
@@ -112,11 +113,11 @@ export const plans: typeof english = {
     otherConcepts: 'Andra koncept',
     shorter: '{{count}} min kortare',
     longer: '{{count}} min längre',
-    following: 'Det här och mina följande pass',
-    readable: 'Alla instruktörer på {{gym}} kan läsa ett kopplat upplägg.',
-    attach: 'Koppla till passet',
-    attached: 'Upplägget är kopplat till passet',
-    remove: 'Koppla bort',
-    removed: 'Upplägget är bortkopplat från passet',
+    following: 'Detta och mina följande pass',
+    readable: 'Alla instruktörer på {{gym}} kan läsa passupplägget du väljer.',
+    attach: 'Använd på passet',
+    attached: 'Passupplägget ligger nu på passet',
+    remove: 'Ta bort från passet',
+    removed: 'Passupplägget är borttaget från passet',
   },
 };

@@ -9,7 +9,7 @@ export const refusals: typeof english = {
   too_large: 'Det är större än gränsen på {{megabytes}} MB',
   too_many_requests: 'För många försök. Försök igen om {{wait}}',
   server_error: 'Något gick fel. Försök igen',
-  unavailable: 'Servern går inte att nå just nu. Försök igen om en stund',
+  unavailable: 'Inhopp går inte att nå just nu. Försök igen om en stund',
 
   // Sign-in and account
   wrong_credentials: 'Fel e-post eller lösenord',
@@ -34,13 +34,13 @@ export const refusals: typeof english = {
   other_gyms_too: 'Bara den som är admin på alla personens gym kan göra det här',
   own_account: 'Ditt eget lösenord och din tvåstegsverifiering ändrar du under Konto',
   email_taken: 'Den e-postadressen har redan ett konto hos en annan kedja',
-  name_taken: 'Det finns redan ett som heter {{name}}',
+  name_taken: 'Namnet {{name}} används redan',
   last_admin: 'Utse en annan admin för {{gym}} först',
 
   // Schedule
   end_before_start: 'Sluttiden måste vara efter starttiden',
   too_long: 'Ett pass kan vara högst 24 timmar',
-  time_does_not_exist: '{{time}} finns inte {{date}}, eftersom klockan ställs om',
+  time_does_not_exist: 'Klockslaget {{time}} finns inte {{date}}, eftersom klockan ställs om',
   range_reversed: 'Sista dagen kan inte vara före den första',
   range_too_long: 'Perioden kan vara högst {{days}} dagar',
   range_in_past: 'Perioden har redan passerat',
@@ -71,7 +71,7 @@ export const refusals: typeof english = {
   too_much_to_read: 'Filen innehåller för mycket för att läsas. Kopiera schemat till en egen fil',
 
   // Plans
-  plan_deleted: 'Passupplägget har tagits bort',
+  plan_deleted: 'Passupplägget är raderat',
   plan_edited: 'Passupplägget har ändrats på en annan enhet och togs därför inte bort',
 
   // Chat

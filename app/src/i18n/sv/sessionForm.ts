@@ -1,7 +1,7 @@
 import type { sessionForm as english } from '../en/sessionForm';
 
 export const sessionForm: typeof english = {
-  edit: 'Ändra passet',
+  edit: 'Redigera passet',
   date: 'Datum',
   start: 'Start',
   end: 'Slut',
@@ -9,7 +9,7 @@ export const sessionForm: typeof english = {
   inPast: 'Starttiden har redan passerat.',
   room: 'Sal',
   suggestions: 'Förslag',
-  roomInUse: 'Ett annat pass har salen vid den tiden {{dates}}.',
+  roomInUse: 'Salen är upptagen av ett annat pass {{dates}}.',
   repeat: 'Upprepa varje vecka',
   repeats: 'Till {{day}} · {{count}} pass',
   extend: 'Förläng serien',
@@ -22,7 +22,7 @@ export const sessionForm: typeof english = {
     following: 'Detta och följande',
     coming: 'Kommande pass',
   },
-  followingHint: 'Bara det du ändrar här ändras i de följande passen.',
+  followingHint: 'Bara det du ändrar här förs över till de följande passen.',
   add_one: 'Lägg till pass',
   add_other: 'Lägg till {{count}} pass',
   added_one: 'Passet är tillagt',

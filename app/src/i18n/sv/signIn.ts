@@ -40,7 +40,7 @@ export const signIn: typeof english = {
     label: 'Adress',
     example: 'inhopp.dittgym.se',
     submit: 'Anslut',
-    notFound: 'Ingen Inhopp-server svarar på adressen. Kontrollera den och din anslutning',
+    notFound: 'Inhopp svarar inte på den adressen. Kontrollera adressen och din anslutning',
     change: 'Byt gymmets adress',
   },
 };

@@ -9,7 +9,7 @@ export const twoStep: typeof english = {
   setup: {
     add: 'Lägg till Inhopp i din autentiseringsapp',
     addHow:
-      'Öppna appen på den här enheten, skanna QR-koden med en annan eller ange nyckeln själv.',
+      'Öppna appen på den här enheten, skanna QR-koden med en annan enhet eller ange nyckeln själv.',
     open: 'Öppna i appen',
     noApp: 'Ingen autentiseringsapp hittades. Installera en eller använd nyckeln',
     qrCode: 'QR-kod till din autentiseringsapp',
@@ -36,13 +36,13 @@ export const twoStep: typeof english = {
   newCodes: {
     action: 'Nya reservkoder',
     when: 'Om dina är borta eller börjar ta slut',
-    text: 'De koder som du har nu slutar att fungera.',
+    text: 'Koderna du har nu slutar gälla.',
     confirm: 'Skapa nya koder',
   },
   turnOff: {
     action: 'Stäng av',
     question: 'Stänga av skyddet?',
     text: 'Utan tvåstegsverifiering räcker ditt lösenord för att logga in.',
-    done: 'Tvåstegsverifiering är av',
+    done: 'Tvåstegsverifieringen är avstängd',
   },
 };

@@ -16,7 +16,7 @@ test('the bell opens an inbox that follows the language and forgets who has left
 
   fireEvent.press(screen.getByRole('button', { name: 'Notifications, 1 unread' }));
   await settle();
-  expect(screen.getByRole('button', { name: 'Hugo Ek needs cover' })).toHaveTextContent(
+  expect(screen.getByRole('button', { name: 'Hugo Ek asks for a swap' })).toHaveTextContent(
     /Spinning · Tue 12 Jan 18:00/,
   );
 

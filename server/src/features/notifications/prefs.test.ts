@@ -131,7 +131,7 @@ test("a banner is in its reader's language and the gym's time", async () => {
 
   expect(await english()).toMatchObject([
     {
-      title: 'Astrid Admin needs cover',
+      title: 'Astrid Admin asks for a swap',
       body: 'Spinning · Tue 12 Jan 18:00 · Södermalm',
     },
   ]);

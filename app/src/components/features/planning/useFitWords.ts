@@ -54,7 +54,7 @@ export function useFitWords({ gymId, conceptId }: Subject): FitWords {
       if (verdict === 'free') return t('coachFit.free', { count });
       const { days, what } = facts(fit, verdict);
       return verdict !== 'unqualified' && days.length < count
-        ? t(`coachFit.onSome.${verdict}`, { number: days.length })
+        ? t(`coachFit.onSome.${verdict}`, { number: days.length, total: count })
         : t(`coachFit.onAll.${verdict}`, { what });
     },
     sentence(fit, objection) {

@@ -23,7 +23,7 @@ const en = {
     password: 'Temporary password',
     open: 'Open Inhopp',
     lasts: `The password works for ${days} days. Choose one of your own once you have signed in.`,
-    address: (url: string): string => `If the phone app asks for your gym's address, enter ${url}`,
+    address: (url: string): string => `If the phone app asks for your gym’s address, enter ${url}`,
   },
   signInCode: {
     subject: 'Your Inhopp sign-in code',
@@ -71,7 +71,8 @@ const sv: typeof en = {
   signInCode: {
     subject: 'Din inloggningskod till Inhopp',
     intro: 'Ange den här koden i appen för att slutföra inloggningen.',
-    notYou: 'Var det inte du? Då kan någon annan ditt lösenord. Byt det under Konto i appen.',
+    notYou:
+      'Var det inte du? Då känner någon annan till ditt lösenord. Byt det under Konto i appen.',
   },
   resetCode: {
     subject: 'Återställ ditt lösenord till Inhopp',

@@ -38,7 +38,7 @@ describe('permission', () => {
   test('the reason comes before the system asks, and a yes registers the phone', async () => {
     system.permission = unasked;
     await openWithPush();
-    expect(screen.getByText(/when a colleague needs cover/)).toBeTruthy();
+    expect(screen.getByText(/when a colleague asks for a swap/)).toBeTruthy();
     expect(system.timesAsked).toBe(0);
 
     await press('Turn on notifications');
@@ -46,7 +46,7 @@ describe('permission', () => {
     expect(server.calls('POST /devices')).toMatchObject([
       { body: { token: 'device-token', platform: Platform.OS } },
     ]);
-    expect(screen.queryByText(/when a colleague needs cover/)).toBeNull();
+    expect(screen.queryByText(/when a colleague asks for a swap/)).toBeNull();
     expect(system.channels.swaps).toBe(Platform.select({ android: 'Help and swap requests' }));
   });
 
