@@ -5,6 +5,8 @@ import { jsonb, sql, type Sql } from '../../platform/database/sql';
 import { advanceCounters, lockChannels } from './channelLock';
 import { messageColumns, publishMessage } from './messageRecord';
 
+const swapIdsOf = (cards: SwapCard[]): string[] => cards.map(({ id }) => id);
+
 const cardRows = (cards: SwapCard[]): Sql => sql`(
   select card, ordinal, (card ->> 'id')::uuid as swap_id,
     (card ->> 'messageId')::uuid as message_id, (card ->> 'requesterId')::uuid as sender_id,
@@ -20,6 +22,7 @@ function updateCards(tx: Transaction, cards: SwapCard[]): Promise<Message[]> {
       from ${cardRows(cards)} given
       join messages m on m.swap_id = given.swap_id and m.swap <> given.card
       join channels c on c.id = m.channel_id
+      where m.swap_id = any (${swapIdsOf(cards)})
     ), written as (
       update messages m set swap = changed.card, seq = changed.seq
       from changed where m.id = changed.id returning m.*
@@ -55,7 +58,7 @@ export async function showSwapCards(
     tx,
     sql`c.chain_id = ${chainId} and (
       c.id = any (${cards.map((card) => card.session.conceptId)})
-      or c.id in (select channel_id from messages where swap_id = any (${cards.map(({ id }) => id)}))
+      or c.id in (select channel_id from messages where swap_id = any (${swapIdsOf(cards)}))
     )`,
   );
   const updated = await updateCards(tx, cards);

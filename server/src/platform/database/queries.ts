@@ -34,8 +34,9 @@ export function rethrowOutage(error: unknown): never {
 export class Queries {
   constructor(readonly client: pg.Pool | pg.PoolClient) {}
 
-  async all<Row>(statement: Sql): Promise<Row[]> {
-    const { rows, fields } = await this.execute(statement);
+  /** Unless `prepared`, the statement is planned on every call, for the values that it has then. */
+  async all<Row>(statement: Sql, { prepared = true } = {}): Promise<Row[]> {
+    const { rows, fields } = await this.execute(statement, prepared);
     const keys = fields.map((field) => camelCase(field.name));
     return rows.map((cells) => {
       const row: Record<string, unknown> = {};
@@ -66,11 +67,10 @@ export class Queries {
     return (await this.execute(statement)).rowCount ?? 0;
   }
 
-  private execute(statement: Sql): Promise<pg.QueryArrayResult<unknown[]>> {
+  private execute(statement: Sql, prepared = true): Promise<pg.QueryArrayResult<unknown[]>> {
     const values: unknown[] = [];
     const text = statement.compile(values);
-    return this.client
-      .query({ name: statementName(text), text, values, types, rowMode: 'array' })
-      .catch(rethrowOutage);
+    const name = prepared ? statementName(text) : undefined;
+    return this.client.query({ name, text, values, types, rowMode: 'array' }).catch(rethrowOutage);
   }
 }

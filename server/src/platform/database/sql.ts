@@ -21,5 +21,5 @@ export const sql = (strings: TemplateStringsArray, ...parts: unknown[]): Sql =>
 /** Rows for `jsonb_to_recordset`, so that any number of them is one statement. */
 export const jsonb = (value: unknown): Sql => sql`${JSON.stringify(value)}::jsonb`;
 
-/** A fixed page size. As a parameter, it would have the statement planned anew on every call. */
+/** A fixed page size. It is part of the text, so that a prepared statement's plan can count on it. */
 export const limit = (rows: number): Sql => new Sql([`limit ${rows.toFixed()}`], []);

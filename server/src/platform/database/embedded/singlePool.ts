@@ -1,5 +1,6 @@
 import { Socket } from 'node:net';
 import pg from 'pg';
+import { plannerSettings } from '../plannerSettings';
 
 /** pg builds a socket's path from a host and a port, which cannot spell ours or a named pipe. */
 class SocketTo extends Socket {
@@ -27,6 +28,7 @@ export function createSinglePool(address: string): pg.Pool {
       client.on('error', () => {});
       // The session still holds the last connection's prepared statements, settings and locks.
       await client.query('discard all');
+      await client.query(plannerSettings);
     },
   });
   return pool.on('error', () => {});
