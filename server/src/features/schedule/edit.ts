@@ -8,6 +8,7 @@ import { requireActiveCoaches, resolveClashes } from './clashes';
 import { draftEdit } from './editDraft';
 import { eligibleFor } from './eligibility';
 import { isMoved, saveEdits, standingAfter, type Edit } from './save';
+import { resumePlans } from './sessionPlans';
 import { idsOf } from './storedSessions';
 import { retagSwaps } from './swaps';
 
@@ -75,6 +76,7 @@ export async function editSessions(
     recordEdit(change, edit);
     tellCoaches(change, edit);
   }
+  await resumePlans(change, edits);
   await saveEdits(change, edits);
   await addSessions(change, draft.additions, input.leaveClashesUnstaffed);
   await retagSwaps(change, edits);

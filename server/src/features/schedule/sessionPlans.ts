@@ -4,12 +4,13 @@ import type { Transaction } from '../../platform/database/database';
 import { sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { changeSchedule, type Actor, type ScheduleChange } from './change';
-import { edited, saveEdits } from './save';
+import { edited, saveEdits, type Edit } from './save';
 import { notStarted, sessionsInScope, sessionsWhere, type StoredSession } from './storedSessions';
 import { requireOwnUpcoming } from './swaps';
 
 type Attachment = Pick<StoredSession, 'planId' | 'planContentId'>;
 
+const attachmentColumns = sql`id as plan_id, content_id as plan_content_id`;
 const noPlan: Attachment = { planId: null, planContentId: null };
 
 export async function attachPlan(
@@ -21,8 +22,7 @@ export async function attachPlan(
   const { tx } = change;
   requireOwnUpcoming(change, session);
   const ownPlan = sql`
-    select id as plan_id, content_id as plan_content_id
-    from plans where id = ${planId} and owner_id = ${caller.id}`;
+    select ${attachmentColumns} from plans where id = ${planId} and owner_id = ${caller.id}`;
   const attachment = planId ? found(await tx.optional<Attachment>(ownPlan)) : noPlan;
   const inScope = await sessionsInScope(tx, caller, session, scope);
   const own = inScope.filter(({ coachId, cancelled }) => coachId === caller.id && !cancelled);
@@ -60,6 +60,19 @@ export function followPlanChange(
     );
     if (!planContentId) await reattach(change, withPlan, { planId: null });
   });
+}
+
+/** A session that is postponed after its start gives up its snapshot, and follows its plan again. */
+export async function resumePlans({ tx, now }: ScheduleChange, edits: Edit[]): Promise<void> {
+  const postponed = edits
+    .filter(({ before, after }) => before.start <= now && after.start > now)
+    .map(({ after }) => after);
+  if (postponed.length === 0) return;
+  const plans = await tx.all<Attachment>(sql`
+    select ${attachmentColumns} from plans where id = any(${postponed.map(({ planId }) => planId)})`);
+  for (const session of postponed) {
+    Object.assign(session, plans.find(({ planId }) => planId === session.planId) ?? noPlan);
+  }
 }
 
 /** A deleted account's plans go from past sessions too. */

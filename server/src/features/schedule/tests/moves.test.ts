@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { inDays } from '../../../../test/chain';
+import { addPlan, editPlan } from '../../../../test/plans';
 import { ask, inbox, makeTeam, passTimeUntil, reread, slotIn } from '../../../../test/schedule';
 import { useServer } from '../../../../test/server';
 
@@ -128,4 +129,22 @@ test('correcting a past session tells nobody, and postponing it tells its coach'
   await admin.patch(`/sessions/${session.id}`, { date: inDays(2) });
 
   expect(await inbox(anna)).toEqual(['moved']);
+});
+
+test.each([
+  ['edited', (coach, plan) => editPlan(coach, plan, { title: 'Flat out' }), { title: 'Flat out' }],
+  ['deleted', (coach, plan) => coach.delete(`/plans/${plan.id}`), null],
+])('a session postponed after its start follows a plan %s meanwhile', async (_, change, shown) => {
+  const { admin, anna, addSession } = await makeTeam(server);
+  const session = await addSession({ coachId: anna.id });
+  const path = `/sessions/${session.id}`;
+  const plan = await addPlan(anna);
+  await anna.put(`${path}/plan`, { planId: plan.id });
+  await admin.patch(path, { date: inDays(-1) });
+  await change(anna, plan);
+  expect(await reread(anna, session)).toMatchObject({ plan: { title: plan.title } });
+
+  await admin.patch(path, { date: inDays(2) });
+
+  expect(await reread(anna, session)).toMatchObject({ plan: shown });
 });
