@@ -13,3 +13,7 @@ export async function replaceToken(next: string | null): Promise<void> {
   token = next;
   await (next ? tokenVault.write(next) : tokenVault.clear()).catch(console.warn);
 }
+
+export function onTokenChangeInOtherTab(listener: () => void): void {
+  tokenVault.onChangeInOtherTab?.((stored) => stored !== token && listener());
+}

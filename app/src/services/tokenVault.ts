@@ -4,6 +4,7 @@ interface Vault {
   read: () => Promise<string | null>;
   write: (secret: string) => Promise<void>;
   clear: () => Promise<void>;
+  onChangeInOtherTab?: (listener: (secret: string | null) => void) => void;
 }
 
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

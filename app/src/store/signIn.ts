@@ -10,8 +10,18 @@ import { showLanguage } from '@/i18n';
 import { recallUser, rememberUser } from '@/services/rememberedUser';
 import { restoreServerAddress, serverAddress } from '@/services/serverAddress';
 import { keepSocketOpen, onServerEvent } from '@/services/socket';
-import { currentToken, replaceToken, restoreToken } from '@/services/token';
-import { closeUserStorage, eraseKeptOf, openUserStorage } from '@/services/userStorage';
+import {
+  currentToken,
+  onTokenChangeInOtherTab,
+  replaceToken,
+  restoreToken,
+} from '@/services/token';
+import {
+  closeUserStorage,
+  eraseKeptOf,
+  openUserStorage,
+  releaseUserStorage,
+} from '@/services/userStorage';
 import { announceAccessChange, startUserWork, stopUserWork, whileSignedIn } from './lifecycle';
 import { defineResource } from './loader';
 import { reportSignOut, resumeSignOuts } from './signOuts';
@@ -133,10 +143,21 @@ export async function signOut(): Promise<void> {
 }
 
 onSignInRefused(({ code }) => void leave(code === 'deactivated' ? code : 'signed_out'));
+// The tab that signed in or out has seen to what is stored.
+onTokenChangeInOtherTab(() => {
+  releaseUserStorage();
+  useSignIn.setState({}, true);
+  stopUserWork();
+  void restoreSignIn();
+});
 onServerEvent('me_changed', ({ user }) => putMe(user));
 profile.entry().subscribe(() => {
   const user = profile.peek();
   if (user) updateUser(user);
 });
 whileSignedIn(() => keepSocketOpen(signInApi.socketTicket));
-whileSignedIn(() => profile.watch());
+whileSignedIn(() => {
+  const me = currentUser();
+  if (me) profile.set(me);
+  return profile.watch();
+});
