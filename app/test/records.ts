@@ -20,7 +20,7 @@ export const spinning: Concept = {
   icon: 'riding',
 };
 
-export const aUser = (fields: Partial<User> = {}): User => ({
+const aUser = (fields: Partial<User> = {}): User => ({
   id: randomUUID(),
   email: 'maja@example.com',
   name: 'Maja Lind',

@@ -39,7 +39,6 @@ export const iconList = {
   'arrow-down': 'arrow-down-line',
   'arrow-right': 'arrow-right-line',
   add: 'add-line',
-  minus: 'subtract-line',
   close: 'close-line',
   check: 'check-line',
   search: 'search-line',
@@ -57,7 +56,6 @@ export const iconList = {
   edit: 'pencil-fill',
   delete: 'delete-bin-line',
   copy: 'file-copy-line',
-  share: 'share-forward-fill',
   download: 'download-2-fill',
   upload: 'upload-2-fill',
   refresh: 'refresh-line',
@@ -102,7 +100,6 @@ export const iconList = {
   palette: 'palette-fill',
   settings: 'settings-3-fill',
   server: 'server-fill',
-  phone: 'smartphone-fill',
 
   // People and accounts
   user: 'user-fill',

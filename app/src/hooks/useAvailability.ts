@@ -1,8 +1,8 @@
 import type { Availability } from '@inhopp/contract/planning';
-import { useState } from 'react';
 import { type Reading, useResource } from '@/store/loader';
 import { availability, type Proposal } from '@/store/planning';
 import type { CoachFit } from '@/utils/coachFit';
+import { useLastKnown } from './useLastKnown';
 import { useOnline } from './useOnline';
 import { useSettled } from './useSettled';
 
@@ -20,13 +20,12 @@ export function useAvailability(proposal: Proposal | null): AvailabilityReading 
   const asked = useSettled(proposal);
   const reading = useResource(availability, asked);
   const onItsWay = useOnline() && asked !== null && !reading.error;
-  const [last, setLast] = useState(reading.data);
-  if (reading.data && reading.data !== last) setLast(reading.data);
+  const last = useLastKnown(reading.data);
   const current = reading.data ?? (onItsWay ? last : undefined);
 
   return {
     ...reading,
-    data: reading.data ?? last,
+    data: last,
     current,
     fitOf: (coachId) => current?.coaches.find(({ userId }) => userId === coachId),
   };

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { type Reading, useResource } from '@/store/loader';
 import { bank, type BankPages, loadMoreOfBank } from '@/store/plans/bank';
 import type { PlanFilter } from '@/store/plans/filter';
 import { type Action, useAction } from './useAction';
+import { useLastKnown } from './useLastKnown';
 import { useOnline } from './useOnline';
 import { useSettled } from './useSettled';
 
@@ -13,8 +13,7 @@ export function useBankSearch({ conceptId, text: typed }: PlanFilter): {
 } {
   const text = useSettled(typed.trim());
   const reading = useResource(bank, { conceptId, text });
-  const [last, setLast] = useState(reading.data);
-  if (reading.data && reading.data !== last) setLast(reading.data);
+  const last = useLastKnown(reading.data);
   const onItsWay = useOnline() && !reading.error && !!last?.entries.length;
 
   return {

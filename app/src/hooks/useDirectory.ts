@@ -4,6 +4,7 @@ import { directory } from '@/store/directory';
 import { useHeld } from '@/store/loader';
 import { useMe } from '@/store/signIn';
 import { sortedByName } from '@/utils/lists';
+import { deviceTimeZone } from '@/utils/timeZones';
 
 /** Every look-up answers, also for an id that is gone. Lists are sorted by name. */
 export interface Names {
@@ -30,7 +31,7 @@ function namesOf(held: Directory | undefined, me: User): Names {
   const gymsById = byId(gyms);
   const conceptsById = byId(held?.concepts);
   const myGyms = gyms.filter(({ id }) => me.gymIds.includes(id));
-  const homeZone = myGyms[0]?.timezone ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const homeZone = myGyms[0]?.timezone ?? deviceTimeZone();
   const { chainId } = me;
 
   return {

@@ -3,7 +3,7 @@ import type { DateRange } from '@inhopp/contract/sessions';
 import { useMemo } from 'react';
 import { events } from '@/store/events';
 import { useResource, type Reading } from '@/store/loader';
-import { daysOf } from '@/utils/days';
+import { daysOf, isWithin } from '@/utils/days';
 import { daysOfEvent } from '@/utils/eventDays';
 import { useDirectory } from './useDirectory';
 import { useNow } from './useNow';
@@ -28,10 +28,7 @@ export function useEventsByDay(
   return useMemo(() => {
     const atGym = data?.filter((event) => event.gymId === gymId) ?? [];
     const on = (day: string): GymEvent[] =>
-      atGym.filter((event) => {
-        const days = daysOfEvent(event, gym(event.gymId).timezone);
-        return days.from <= day && day <= days.to;
-      });
+      atGym.filter((event) => isWithin(day, daysOfEvent(event, gym(event.gymId).timezone)));
     return Object.fromEntries(daysOf({ from, to }).map((day) => [day, on(day)]));
   }, [data, gym, gymId, from, to]);
 }

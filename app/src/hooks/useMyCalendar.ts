@@ -2,8 +2,8 @@ import type { Session } from '@inhopp/contract/sessions';
 import { type Reading, useResource } from '@/store/loader';
 import { comingDays, distantSession } from '@/store/myCalendar';
 import { useMySessions } from '@/store/sessions';
-import { isWithin, monthPageOf } from '@/utils/calendarPages';
-import { shiftDay, weekOf } from '@/utils/days';
+import { monthPageOf } from '@/utils/calendarPages';
+import { isWithin, shiftDay, weekOf } from '@/utils/days';
 import { byStart, nextToLead } from '@/utils/sessionRules';
 import { useNow } from './useNow';
 

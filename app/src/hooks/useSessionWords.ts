@@ -15,6 +15,8 @@ interface SessionWords {
   hours: string;
   /** Within a sentence: "tomorrow 06:30" */
   when: string;
+  /** Spinning · tomorrow 06:30 · Södermalm */
+  summary: string;
 }
 
 /** How a session is spoken of, in the user's language and its gym's time zone. */
@@ -25,13 +27,16 @@ export function useSessionWords(): (session: Session) => SessionWords {
 
   return (session) => {
     const { name, timezone } = directory.gym(session.gymId);
+    const concept = directory.concept(session.conceptId);
+    const when = words.momentInText(session.start, timezone, now);
     return {
-      concept: directory.concept(session.conceptId),
+      concept,
       gymName: name,
       zone: timezone,
       place: dotted(name, session.room),
       hours: words.timeSpan(session, timezone),
-      when: words.momentInText(session.start, timezone, now),
+      when,
+      summary: dotted(concept.name, when, name),
     };
   };
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { dayIn } from '@/utils/days';
+import { dayIn, sameYear } from '@/utils/days';
 import { useDateWords } from './useDateWords';
 import { useDirectory } from './useDirectory';
 import { useToday } from './useNow';
@@ -13,7 +13,7 @@ export function useUpdatedText(): (updatedAt: string) => string {
 
   return (updatedAt) => {
     const day = dayIn(updatedAt, homeZone);
-    const date = day.startsWith(today.slice(0, 4)) ? words.dayAndMonth(day) : words.fullDate(day);
+    const date = sameYear(day, today) ? words.dayAndMonth(day) : words.fullDate(day);
     return t('plans.updated', { day: words.nearDay(day, today)?.toLowerCase() ?? date });
   };
 }

@@ -1,6 +1,6 @@
 import { type Language, languages } from '@inhopp/contract/choices';
 import { getLocales } from 'expo-localization';
-import i18next, { type ParseKeys } from 'i18next';
+import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
 import * as en from './en';
@@ -11,8 +11,6 @@ declare module 'i18next' {
     resources: { translation: typeof en };
   }
 }
-
-export type TextKey = ParseKeys;
 
 const supported = (code: string | null): Language | undefined =>
   languages.find((language) => language === code);

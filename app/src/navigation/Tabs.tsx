@@ -4,11 +4,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { CrashGuard } from '@/components/features/frame/CrashGuard';
 import { useWideLayout } from '@/hooks/useWideLayout';
+import { shownTabs } from './registry/tabs';
 import { screenComponents } from './screenComponents';
 import { styles } from './styles';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
-import { shownTabs } from './useTab';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParams>();
 

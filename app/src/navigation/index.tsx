@@ -13,6 +13,7 @@ import { CrashGuard } from '@/components/features/frame/CrashGuard';
 import { preloadDeferred } from '@/components/features/frame/deferred';
 import { ToastHost } from '@/components/features/frame/ToastHost';
 import { timing } from '@/config/timing';
+import { useLastKnown } from '@/hooks/useLastKnown';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { useResource } from '@/store/loader';
 import { serverAddress } from '@/store/server';
@@ -22,7 +23,7 @@ import { linkingFor, takeWaitingLink } from './linking';
 import { navigationRef } from './ref';
 import { screenForEachRecord } from './router';
 import { type Audience, stackScreensOf } from './routes';
-import { AppWideParts, screenComponents } from './screenComponents';
+import { PushHost, screenComponents } from './screenComponents';
 import { SideRail } from './SideRail';
 import { styles } from './styles';
 import { Tabs } from './Tabs';
@@ -60,13 +61,12 @@ function AfterFirstScreen(): ReactElement | false {
     }, timing.beforePreload);
     return () => clearTimeout(timer);
   }, []);
-  return due && <AppWideParts />;
+  return due && <PushHost />;
 }
 
 function useLastUserId(): string | undefined {
   const id = useSignIn(({ me }) => me?.id);
-  const [last, setLast] = useState(id);
-  if (id && id !== last) setLast(id);
+  const last = useLastKnown(id);
   return last;
 }
 

@@ -3,7 +3,7 @@ import type { StackParams, TabName } from './types';
 
 export type Audience = 'signedOut' | 'member' | 'admin';
 
-/** In the order of the tab bar. Every path lies under /app/. */
+/** Every path lies under /app/. */
 export const tabPaths: Record<TabName, string> = {
   MySessions: '',
   Planning: 'planning',

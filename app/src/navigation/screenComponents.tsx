@@ -4,29 +4,23 @@ import * as firstScreens from './registry/firstScreens';
 import { stackRoutes, tabPaths } from './routes';
 import type { RouteProps, ScreenName } from './types';
 
-type Screens = { [Name in ScreenName]?: ComponentType<RouteProps<Name>> };
+type FirstName = keyof typeof firstScreens;
+type LaterScreens = { [Name in Exclude<ScreenName, FirstName>]: ComponentType<RouteProps<Name>> };
 
 const BlankPage = ({ children }: { children: ReactNode }): ReactElement => <Page>{children}</Page>;
 const Unseen = (): null => null;
 
-const pick = (screens: Screens, name: ScreenName): ComponentType | undefined =>
-  screens[name] as ComponentType | undefined;
-
-const componentOf = (name: ScreenName): ComponentType =>
-  pick(firstScreens, name) ??
-  deferred(async () => {
-    const Found = pick((await import('./laterChunk')).screens, name);
-    if (!Found) throw new Error(`No screen is registered as ${name}`);
-    return Found;
-  }, BlankPage);
-
-const names = Object.keys({ ...tabPaths, ...stackRoutes }) as ScreenName[];
-
-export const screenComponents = Object.fromEntries(
-  names.map((name) => [name, componentOf(name)]),
-) as Record<ScreenName, ComponentType>;
-
-export const AppWideParts = deferred(
-  async () => (await import('./laterChunk')).AppWideParts,
-  Unseen,
+const laterScreens = async (): Promise<LaterScreens> => (await import('./laterChunk')).screens;
+const laterNames = Object.keys({ ...tabPaths, ...stackRoutes }).filter(
+  (name): name is keyof LaterScreens => !(name in firstScreens),
 );
+
+export const screenComponents = Object.fromEntries([
+  ...Object.entries(firstScreens),
+  ...laterNames.map((name) => [
+    name,
+    deferred(async () => (await laterScreens())[name] as ComponentType, BlankPage),
+  ]),
+]) as Record<ScreenName, ComponentType>;
+
+export const PushHost = deferred(async () => (await import('./laterChunk')).PushHost, Unseen);

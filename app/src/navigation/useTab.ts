@@ -1,14 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { GlyphName } from '@/components/common';
 import { colors, hues } from '@/theme';
-import { type Tab, tabs } from './registry/tabs';
-import { tabPaths } from './routes';
+import type { Tab } from './registry/tabs';
 import type { TabName } from './types';
-
-export const shownTabs = (Object.keys(tabPaths) as TabName[]).flatMap((name) => {
-  const tab = tabs[name];
-  return tab ? [{ ...tab, name }] : [];
-});
 
 export interface TabItemProps {
   tab: Tab & { name: TabName };

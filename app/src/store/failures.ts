@@ -25,7 +25,7 @@ export function explain(error: unknown): string {
   });
 }
 
-export function explainIssue({ path, code, origin, minimum, maximum }: FieldIssue): string {
+function explainIssue({ path, code, origin, minimum, maximum }: FieldIssue): string {
   switch (code) {
     case 'too_small':
       if (origin === 'string')

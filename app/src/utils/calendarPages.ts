@@ -1,5 +1,5 @@
 import type { DateRange } from '@inhopp/contract/sessions';
-import { shiftDay, weekOf } from './days';
+import { isWithin, shiftDay, weekOf } from './days';
 
 export type CalendarView = 'week' | 'month';
 
@@ -14,8 +14,6 @@ export const monthPageOf = (day: string): DateRange => ({
   from: weekOf(firstOfMonth(day)).from,
   to: weekOf(shiftDay(firstOfMonth(day, 1), -1)).to,
 });
-
-export const isWithin = (day: string, { from, to }: DateRange): boolean => day >= from && day <= to;
 
 /** The day to select after turning the calendar: today if it is on the new page. */
 export function turnPage(day: string, view: CalendarView, step: 1 | -1, today: string): string {

@@ -45,6 +45,11 @@ export const minutesBetween = (start: Instant, end: Instant): number =>
 export const daysOf = ({ from, to }: DateRange): string[] =>
   Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => shiftDay(from, index));
 
+export const isWithin = (day: string, { from, to }: DateRange): boolean => day >= from && day <= to;
+
+export const sameYear = (day: string, other: string): boolean =>
+  day.slice(0, 4) === other.slice(0, 4);
+
 /** Monday to Sunday. */
 export function weekOf(day: string): DateRange {
   const from = shiftDay(day, -((new Date(day).getUTCDay() + 6) % 7));

@@ -16,7 +16,6 @@ export { Fab } from './Fab';
 export { Fact } from './Fact';
 export { Failure } from './Failure';
 export { Field } from './Field';
-export { FieldButton } from './FieldButton';
 export { Icon, type GlyphName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconCircle } from './IconCircle';

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, Icon, Mark, Row, Stack, Tappable, Text } from '@/components/common';
 import { openScreen } from '../ref';
-import { shownTabs, type TabItemProps, useTab } from '../useTab';
+import { shownTabs } from '../registry/tabs';
+import { type TabItemProps, useTab } from '../useTab';
 import { styles } from './styles';
 
 function RailItem(props: TabItemProps): ReactElement {

@@ -2,7 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CountBadge, Icon, Tappable, Text } from '@/components/common';
-import { shownTabs, type TabItemProps, useTab } from '../useTab';
+import { shownTabs } from '../registry/tabs';
+import { type TabItemProps, useTab } from '../useTab';
 import { styles } from './styles';
 
 function BarItem(props: TabItemProps): ReactElement {

@@ -12,10 +12,13 @@ export interface Tab {
   useBadge?: () => number;
 }
 
-export const tabs: Partial<Record<TabName, Tab>> = {
+/** In the order of the tab bar. */
+const tabs: Record<TabName, Tab> = {
   MySessions: { icon: 'sessions', hue: 'blue' },
   Planning: { icon: 'planning', hue: 'teal' },
   Bank: { icon: 'bank', hue: 'orange' },
   Chat: { icon: 'chat', hue: 'green', useBadge: useUnreadTotal },
   More: { icon: 'more', hue: 'purple' },
 };
+
+export const shownTabs = (Object.keys(tabs) as TabName[]).map((name) => ({ ...tabs[name], name }));

@@ -14,7 +14,7 @@ import {
 } from '@/components/common';
 import { LanguageChoice } from '@/components/features/account/LanguageChoice';
 import { NameForm } from '@/components/features/account/NameForm';
-import { OnlineRow } from '@/components/features/account/OnlineRow';
+import { OnlineRow } from '@/components/features/frame/OnlineRow';
 import { SignOutRow } from '@/components/features/account/SignOutRow';
 import { Page } from '@/components/features/frame';
 import { useAction } from '@/hooks/useAction';

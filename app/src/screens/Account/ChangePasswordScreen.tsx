@@ -49,9 +49,7 @@ export function ChangePasswordScreen(): ReactElement {
           {...form.field('currentPassword')}
           label={t('account.password.current')}
           hint={passwordIsTemporary ? t('account.password.fromGym') : undefined}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => newPasswordField.current?.focus()}
+          next={newPasswordField}
         />
         <NewPasswordField
           {...form.field('newPassword')}

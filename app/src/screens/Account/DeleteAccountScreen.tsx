@@ -73,9 +73,7 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
                   autoCapitalize="characters"
                   autoComplete="off"
                   autoCorrect={false}
-                  returnKeyType="next"
-                  submitBehavior="submit"
-                  onSubmitEditing={() => passwordField.current?.focus()}
+                  next={passwordField}
                 />
                 <CurrentPasswordField
                   {...form.field('password')}

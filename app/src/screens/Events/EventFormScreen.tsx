@@ -13,8 +13,8 @@ import {
 } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
 import { Page } from '@/components/features/frame';
-import { Editing } from '@/components/features/frame/Editing';
 import { Submit } from '@/components/features/frame/Submit';
+import { WithRecord } from '@/components/features/frame/WithRecord';
 import { useAction } from '@/hooks/useAction';
 import { useDirectory } from '@/hooks/useDirectory';
 import { useForm } from '@/hooks/useForm';
@@ -152,8 +152,8 @@ export function EventFormScreen({ route: { params } }: RouteProps<'EventForm'>):
   if (!params?.id) return <EventForm initial={blankDraft(gymId, today)} />;
   return (
     // The times cannot be shown before the gym's time zone is known.
-    <Editing id={params.id} from={ready ? reading : { ...reading, data: undefined }}>
+    <WithRecord id={params.id} from={ready ? reading : { ...reading, data: undefined }}>
       {(event) => <EventForm id={event.id} initial={draftOf(event, gym(event.gymId).timezone)} />}
-    </Editing>
+    </WithRecord>
   );
 }

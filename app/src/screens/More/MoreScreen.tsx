@@ -23,20 +23,19 @@ export function MoreScreen({ navigation }: RouteProps<'More'>): ReactElement {
   const me = useMe();
   const isAdmin = me.role === 'admin';
 
-  const listOf = (rows: MoreRow[]): ReactNode =>
-    rows.length > 0 && (
-      <ListCard>
-        {rows.map(({ screen, Badge, ...look }) => (
-          <ListRow
-            key={screen}
-            {...look}
-            title={t(`titles.${screen}`)}
-            trailing={Badge && <Badge />}
-            onPress={() => navigation.navigate(screen)}
-          />
-        ))}
-      </ListCard>
-    );
+  const listOf = (rows: MoreRow[]): ReactNode => (
+    <ListCard>
+      {rows.map(({ screen, Badge, ...look }) => (
+        <ListRow
+          key={screen}
+          {...look}
+          title={t(`titles.${screen}`)}
+          trailing={Badge && <Badge />}
+          onPress={() => navigation.navigate(screen)}
+        />
+      ))}
+    </ListCard>
+  );
 
   return (
     <Page actions={<Bell />}>

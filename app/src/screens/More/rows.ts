@@ -18,7 +18,6 @@ export interface MoreRow {
 }
 
 export const memberRows: MoreRow[] = [
-  // Every coach sees these.
   { screen: 'MyPlans', icon: 'plan', hue: 'orange' },
   { screen: 'Events', icon: 'event', hue: 'pink', Badge: UpcomingEventsPill },
   { screen: 'TimeAway', icon: 'sun', hue: 'yellow' },
@@ -26,7 +25,6 @@ export const memberRows: MoreRow[] = [
 ];
 
 export const adminRows: MoreRow[] = [
-  // Only admins see these.
   { screen: 'Attention', icon: 'alarm', hue: 'red', Badge: AttentionBadge },
   { screen: 'Coaches', icon: 'team', hue: 'green' },
   { screen: 'Gyms', icon: 'gym', hue: 'teal' },

@@ -17,13 +17,11 @@ import type { RouteProps } from '@/navigation/types';
 import { useResource } from '@/store/loader';
 import { invalidateOpenings } from '@/store/openings';
 import { timeAway } from '@/store/timeAway';
-import { isWithin } from '@/utils/calendarPages';
-import { isDay } from '@/utils/days';
+import { isWithin } from '@/utils/days';
 
 export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>): ReactElement {
   const today = useToday();
-  const picked = route.params?.date;
-  const day = picked && isDay(picked) ? picked : today;
+  const day = route.params?.date ?? today;
   const { onPage, thisWeek, agenda } = useMyCalendar(day, today);
   const away = useResource(timeAway).data?.some((period) => isWithin(day, period));
 

@@ -21,9 +21,7 @@ export function GymFields({ form }: Props<'gymName' | 'chainName' | 'timezone'>)
         {...form.field('gymName')}
         label={t('setup.gymName')}
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => chainField.current?.focus()}
+        next={chainField}
       />
       <TextField
         {...form.field('chainName')}
@@ -55,17 +53,9 @@ export function AdminFields({ form }: Props<'name' | 'email' | 'password'>): Rea
         label={t('setup.yourName')}
         autoCapitalize="words"
         autoComplete="name"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => emailField.current?.focus()}
+        next={emailField}
       />
-      <EmailField
-        {...form.field('email')}
-        ref={emailField}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordField.current?.focus()}
-      />
+      <EmailField {...form.field('email')} ref={emailField} next={passwordField} />
       <NewPasswordField
         {...form.field('password')}
         ref={passwordField}

@@ -69,7 +69,7 @@ export function SetupSteps({ code }: { code: string }): ReactElement {
       {step === 'gym' && <GymFields form={gym} />}
       {step === 'concepts' && <ConceptStarter value={concepts} onChange={setConcepts} />}
       {step === 'admin' && <AdminFields form={admin} />}
-      {!!admin.error && <Notice kind="error" text={admin.error} />}
+      <Notice kind="error" text={admin.error} />
       <Button
         label={t(step === 'admin' ? 'setup.finish' : 'common.continue')}
         busy={admin.busy}

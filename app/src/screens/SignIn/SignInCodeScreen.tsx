@@ -52,7 +52,7 @@ function CodeForm({ challenge }: { challenge: string }): ReactElement {
           onPress={mail.run}
         />
       )}
-      {!!mail.error && <Notice kind="error" text={mail.error} />}
+      <Notice kind="error" text={mail.error} />
     </>
   );
 }

@@ -45,9 +45,7 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
         value={email}
         onChangeText={setTypedEmail}
         error={errors.email}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordField.current?.focus()}
+        next={passwordField}
       />
       <CurrentPasswordField
         ref={passwordField}

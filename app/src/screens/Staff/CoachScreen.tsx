@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Editing } from '@/components/features/frame/Editing';
+import { WithRecord } from '@/components/features/frame/WithRecord';
 import type { RouteProps } from '@/navigation/types';
 import { coaches } from '@/store/coaches';
 import { useResource } from '@/store/loader';
@@ -11,8 +11,8 @@ export function CoachScreen({ route: { params } }: RouteProps<'Coach'>): ReactEl
 
   if (!params?.id) return <InviteCoach />;
   return (
-    <Editing id={params.id} from={reading}>
+    <WithRecord id={params.id} from={reading}>
       {(coach) => <EditCoach coach={coach} />}
-    </Editing>
+    </WithRecord>
   );
 }

@@ -6,8 +6,8 @@ import { Blank, listContent, SearchField, SectionTitle } from '@/components/comm
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
 import { CoachCard } from '@/components/features/staff/CoachCard';
 import { useNewPassword } from '@/components/features/staff/useNewPassword';
-import { useAction } from '@/hooks/useAction';
 import { useDirectory, type Names } from '@/hooks/useDirectory';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { RouteProps } from '@/navigation/types';
 import { coaches, coachStatuses, statusOf } from '@/store/coaches';
 import { useResource } from '@/store/loader';
@@ -39,7 +39,7 @@ export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactEleme
   const { t } = useTranslation();
   const names = useDirectory();
   const reading = useResource(coaches);
-  const pull = useAction(reading.refresh, { worksOffline: true });
+  const pull = usePullToRefresh(reading.refresh);
   const newPassword = useNewPassword();
   const [query, setQuery] = useState('');
 
@@ -63,8 +63,7 @@ export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactEleme
             data={underHeadings(all.filter((coach) => isFound(coach, query, names)))}
             contentContainerStyle={listContent}
             keyboardShouldPersistTaps="handled"
-            refreshing={pull.busy}
-            onRefresh={pull.run}
+            {...pull}
             ListEmptyComponent={
               <Blank
                 icon="search"

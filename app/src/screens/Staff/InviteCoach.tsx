@@ -53,9 +53,7 @@ export function InviteCoach(): ReactElement {
           limit={limits.name}
           autoCapitalize="words"
           autoComplete="off"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => emailField.current?.focus()}
+          next={emailField}
         />
         <EmailField
           {...form.field('email')}

@@ -16,7 +16,7 @@ export function ImportFooter({ flow }: { flow: TimetableImport }): ReactElement 
 
   return (
     <Stack gap="sm">
-      {!!error && <Notice kind="error" text={error} />}
+      <Notice kind="error" text={error} />
       <Caption align="center">{question && t(`timetable.waiting.${question}`)}</Caption>
       <OnlineButton
         label={needsFile ? t(`timetable.file.${preview ? 'another' : 'choose'}`) : onward}

@@ -1,3 +1,3 @@
 export type { Reading } from './entry';
-export { defineResource, type Resource } from './resource';
+export { defineResource } from './resource';
 export { useHeld, useResource } from './useResource';

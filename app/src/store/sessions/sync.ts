@@ -6,7 +6,7 @@ import { sessionsApi } from '@/api/services/sessions';
 import { capacity } from '@/config/capacity';
 import { onServerEvent } from '@/services/socket';
 import { cache } from '@/services/userStorage';
-import { shiftDay, weekOf } from '@/utils/days';
+import { isWithin, shiftDay, weekOf } from '@/utils/days';
 import { createSignal } from '@/utils/signal';
 import { onAccessChange, whileSignedIn } from '../lifecycle';
 import { cacheKeyOf, defineResource } from '../loader/resource';
@@ -85,10 +85,7 @@ function upcomingDays(): DateRange {
   return { from: shiftDay(today, -1), to: shiftDay(today, limits.upcomingDays + 1) };
 }
 
-function isUpcoming(day: string): boolean {
-  const { from, to } = upcomingDays();
-  return day >= from && day <= to;
-}
+const isUpcoming = (day: string): boolean => isWithin(day, upcomingDays());
 
 /** Shows sessions from an action's answer everywhere. Of two copies, the higher revision wins. */
 export function putSessions(sessions: Session[]): void {

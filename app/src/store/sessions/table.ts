@@ -1,7 +1,7 @@
 import type { DateRange, Session } from '@inhopp/contract/sessions';
 import isEqual from 'fast-deep-equal';
 import { cache } from '@/services/userStorage';
-import { daysOf } from '@/utils/days';
+import { daysOf, isWithin } from '@/utils/days';
 import { byStart } from '@/utils/sessionRules';
 import { createUserStore } from '../lifecycle';
 import { currentUser } from '../signIn';
@@ -42,13 +42,12 @@ export const heldSessions = (): SessionsById => useSessionTable.getState().byId;
 export const isFetched = ({ fetched }: Table, selection: Selection): boolean =>
   daysOf(selection).every((day) => fetched[day]?.includes(whose(selection)));
 
-export function sessionsIn(byId: SessionsById, { from, to, gymId }: Selection): Session[] {
+export function sessionsIn(byId: SessionsById, { gymId, ...days }: Selection): Session[] {
   const myId = currentUser()?.id;
   return [...byId.values()]
     .filter(
       (session) =>
-        session.date >= from &&
-        session.date <= to &&
+        isWithin(session.date, days) &&
         (gymId ? session.gymId === gymId : session.coachId === myId),
     )
     .sort(byStart);

@@ -46,7 +46,7 @@ export function ConfirmSheet({
       hue={danger ? 'red' : 'blue'}
       footer={
         <>
-          {!!error && <Notice kind="error" text={error} />}
+          <Notice kind="error" text={error} />
           <Button
             variant={danger ? 'danger' : 'main'}
             label={confirmLabel}

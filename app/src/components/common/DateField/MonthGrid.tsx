@@ -6,11 +6,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hues } from '@/theme';
+import { capitalised } from '@/utils/dateWords';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { capitalised, dayOf, openingDay, spellDay, type DayRange } from './days';
+import { dayOf, openingDay, spellDay, type DayRange } from './days';
 import { styles } from './styles';
 
 interface Props extends DayRange {

@@ -1,4 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { capitalised } from '@/utils/dateWords';
 import type { FieldButtonLook } from '../FieldButton';
 
 export interface DayRange {
@@ -34,10 +35,6 @@ export function openingDay(value: string, { min, max }: DayRange): Date {
   const day = value || dayOf(new Date());
   if (min && day < min) return noonOf(min);
   return noonOf(max && day > max ? max : day);
-}
-
-export function capitalised(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** "Tuesday 12 January", with the year unless it is this one. */

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { hues } from '@/theme';
 import { Icon, type GlyphName } from '../Icon';
 import { Row, Stack } from '../Stack';
@@ -11,7 +11,6 @@ export const noticeKinds = {
   success: { hue: 'green', icon: 'check-circle' },
   warning: { hue: 'yellow', icon: 'warning' },
   error: { hue: 'red', icon: 'error' },
-  swap: { hue: 'orange', icon: 'swap' },
   neutral: { hue: 'grey', icon: 'info' },
 } as const;
 
@@ -19,19 +18,13 @@ interface Props {
   kind?: keyof typeof noticeKinds;
   icon?: GlyphName;
   title?: string;
-  text?: string;
+  text?: string | null;
   action?: { label: string; onPress: () => void; disabled?: boolean };
-  children?: ReactNode;
 }
 
-export function Notice({
-  kind = 'info',
-  icon,
-  title,
-  text,
-  action,
-  children,
-}: Props): ReactElement {
+/** Without a title or a text it takes no room. */
+export function Notice({ kind = 'info', icon, title, text, action }: Props): ReactElement | null {
+  if (!title && !text) return null;
   const { tint, edge } = hues[noticeKinds[kind].hue];
 
   return (
@@ -49,7 +42,6 @@ export function Notice({
           </Text>
         )}
         {!!text && <Text color={edge}>{text}</Text>}
-        {children}
         {action && <TextLink {...action} icon="arrow-right" color={edge} style={styles.action} />}
       </Stack>
     </Row>

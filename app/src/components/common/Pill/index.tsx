@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { colors, hues, type Hue } from '@/theme';
 import { Icon, type GlyphName } from '../Icon';
 import { Text } from '../Text';
@@ -16,15 +16,14 @@ interface Props {
   hue?: Hue;
   solid?: boolean;
   icon?: GlyphName;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Pill({ label, hue = 'grey', solid = false, icon, style }: Props): ReactElement {
+export function Pill({ label, hue = 'grey', solid = false, icon }: Props): ReactElement {
   const { backgroundColor, ink } = pillPaint(hue, solid);
 
   // The outer view keeps the pill as wide as its text, in a column as in a row.
   return (
-    <View style={[styles.holder, style]}>
+    <View style={styles.holder}>
       <View style={[styles.pill, { backgroundColor }]}>
         {icon && <Icon name={icon} size="xs" color={ink} />}
         <Text variant="badge" color={ink}>

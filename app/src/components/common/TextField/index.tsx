@@ -1,4 +1,11 @@
-import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { colors, type Hue } from '@/theme';
@@ -18,6 +25,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   limit?: number;
   /** An icon button at the end of the box. */
   trailing?: ReactNode;
+  /** The field that Return moves on to. */
+  next?: RefObject<TextInput | null>;
 }
 
 export function TextField({
@@ -31,6 +40,7 @@ export function TextField({
   password,
   limit,
   trailing,
+  next,
   style,
   onFocus,
   onBlur,
@@ -67,6 +77,11 @@ export function TextField({
             secureTextEntry: !revealed,
             autoCapitalize: 'none',
             autoCorrect: false,
+          })}
+          {...(next && {
+            returnKeyType: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: () => next.current?.focus(),
           })}
           {...input}
           onFocus={(event) => {

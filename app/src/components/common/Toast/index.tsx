@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { useEntrance } from '@/hooks/useEntrance';
 import { hues, spacing } from '@/theme';
-import { Icon, type GlyphName } from '../Icon';
+import { Icon } from '../Icon';
 import { noticeKinds } from '../Notice';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -13,12 +13,11 @@ interface Props {
   text: string;
   title?: string;
   kind?: keyof typeof noticeKinds;
-  icon?: GlyphName;
   action?: { label: string; onPress: () => void };
 }
 
 /** A short word on what just happened. Its host places it and takes it away. */
-export function Toast({ text, title, kind = 'success', icon, action }: Props): ReactElement {
+export function Toast({ text, title, kind = 'success', action }: Props): ReactElement {
   const entrance = useEntrance(spacing.md);
 
   // Browsers announce it by its role. Phones need to be told.
@@ -29,7 +28,7 @@ export function Toast({ text, title, kind = 'success', icon, action }: Props): R
       role={kind === 'error' ? 'alert' : 'status'}
       style={[styles.toast, !action && styles.untouchable, { transform: entrance.transform }]}
     >
-      <Icon name={icon ?? noticeKinds[kind].icon} color={hues[noticeKinds[kind].hue].bright} />
+      <Icon name={noticeKinds[kind].icon} color={hues[noticeKinds[kind].hue].bright} />
       <Stack gap="none" style={styles.texts}>
         {!!title && (
           <Text variant="strong" tone="inverse">

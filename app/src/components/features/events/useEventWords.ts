@@ -3,7 +3,7 @@ import { useDateWords } from '@/hooks/useDateWords';
 import { useDirectory } from '@/hooks/useDirectory';
 import { useToday } from '@/hooks/useNow';
 import { capitalised } from '@/utils/dateWords';
-import { dayIn } from '@/utils/days';
+import { dayIn, sameYear } from '@/utils/days';
 import { daysOfEvent } from '@/utils/eventDays';
 
 interface EventWords {
@@ -17,10 +17,10 @@ interface EventWords {
 export function useEventWords(event: GymEvent): EventWords {
   const words = useDateWords();
   const { timezone } = useDirectory().gym(event.gymId);
-  const thisYear = useToday(event.gymId).slice(0, 4);
+  const today = useToday(event.gymId);
   const days = daysOfEvent(event, timezone);
   const dated = (day: string, write: (day: string) => string): string =>
-    day.startsWith(thisYear) ? write(day) : words.fullDate(day);
+    sameYear(day, today) ? write(day) : words.fullDate(day);
 
   if (days.from === days.to) {
     const hours = words.timeSpan(event, timezone);

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListCard } from '@/components/common';
 import { Explainer } from '@/components/features/account/Explainer';
-import { OnlineRow } from '@/components/features/account/OnlineRow';
+import { OnlineRow } from '@/components/features/frame/OnlineRow';
 import { PasswordSheet } from '@/components/features/account/PasswordSheet';
 import { Page } from '@/components/features/frame';
 import { replaceRecoveryCodes, turnOffTwoStep } from '@/store/account';

@@ -22,7 +22,7 @@ export function EmailStep({ onSent }: { onSent: (email: string) => void }): Reac
     <>
       <Text tone="muted">{t('signIn.reset.text')}</Text>
       <EmailField {...form.field('email')} returnKeyType="send" onSubmitEditing={form.submit} />
-      {!!form.error && <Notice kind="error" text={form.error} />}
+      <Notice kind="error" text={form.error} />
       <Button label={t('signIn.code.mailMe')} busy={form.busy} onPress={form.submit} />
       {form.failure?.code === 'too_many_requests' && (
         <Button

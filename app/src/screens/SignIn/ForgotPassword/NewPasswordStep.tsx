@@ -47,9 +47,7 @@ export function NewPasswordStep({ email }: { email: string }): ReactElement {
         letters
         label={t('signIn.reset.code')}
         autoCapitalize="characters"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordField.current?.focus()}
+        next={passwordField}
       />
       <NewPasswordField
         {...form.field('newPassword')}
@@ -62,7 +60,7 @@ export function NewPasswordStep({ email }: { email: string }): ReactElement {
           <TwoStepCodeField {...form.field('twoStepCode')} onSubmitEditing={form.submit} />
         </>
       )}
-      {!!form.error && <Notice kind="error" text={form.error} />}
+      <Notice kind="error" text={form.error} />
       <Button label={t('signIn.reset.submit')} busy={form.busy} onPress={form.submit} />
       <Button
         variant="secondary"

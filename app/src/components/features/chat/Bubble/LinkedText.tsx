@@ -1,15 +1,10 @@
 import { tokenize } from 'linkifyjs';
 import { memo, type ReactElement } from 'react';
-import { Linking, Platform } from 'react-native';
 import { Text } from '@/components/common';
+import { linkTo } from '@/utils/linkTo';
 import { styles } from './styles';
 
 const openable = /^(https?|mailto):/i;
-
-const linkTo = (href: string): object =>
-  Platform.OS === 'web'
-    ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
-    : { role: 'link', onPress: () => Linking.openURL(href).catch(console.warn) };
 
 interface Props {
   text: string;

@@ -7,7 +7,7 @@ import { useDirectory } from '@/hooks/useDirectory';
 import { useToday } from '@/hooks/useNow';
 import { continuesRun, isPosted, type ChatLine } from '@/store/chat/rules';
 import { capitalised } from '@/utils/dateWords';
-import { dayIn } from '@/utils/days';
+import { dayIn, sameYear } from '@/utils/days';
 import { Bubble } from '../Bubble';
 import { OutgoingBubble } from '../Bubble/OutgoingBubble';
 import { SwapMessage } from '../SwapMessage';
@@ -28,8 +28,7 @@ interface Props {
 function DayHeading({ day }: { day: string }): ReactElement {
   const words = useDateWords();
   const today = useToday();
-  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-  const date = isThisYear ? capitalised(words.longDay(day)) : words.fullDate(day);
+  const date = sameYear(day, today) ? capitalised(words.longDay(day)) : words.fullDate(day);
 
   return (
     <Caption heading={2} align="center" style={styles.apart}>

@@ -2,12 +2,12 @@ import type { Message } from '@inhopp/contract/chat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, ListRow, Sheet, Stack } from '@/components/common';
+import { OnlineRow } from '@/components/features/frame/OnlineRow';
 import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useDirectory } from '@/hooks/useDirectory';
 import { useNow } from '@/hooks/useNow';
-import { useOnline } from '@/hooks/useOnline';
 import { deleteMessage } from '@/store/chat/messages';
 import { mayDelete } from '@/store/chat/rules';
 import { useMe } from '@/store/signIn';
@@ -20,7 +20,6 @@ interface Props {
 export function MessageSheet({ message, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const online = useOnline();
   const { personName, homeZone } = useDirectory();
   const sentAt = useDateWords().moment(message.createdAt, homeZone, useNow());
   const [confirming, setConfirming] = useState(false);
@@ -56,14 +55,12 @@ export function MessageSheet({ message, onClose }: Props): ReactElement {
           <ListRow icon="copy" title={t('chat.copy')} chevron={false} onPress={copyAndClose} />
         )}
         {mayDelete(me, message) && (
-          <ListRow
+          <OnlineRow
             icon="delete"
             hue="red"
             tone="red"
             title={t('chat.delete.action')}
-            detail={online ? undefined : t('common.needsConnection')}
             chevron={false}
-            disabled={!online}
             onPress={() => setConfirming(true)}
           />
         )}

@@ -13,6 +13,13 @@ interface Props<Data> extends ComponentProps<typeof Loading> {
   children: (data: Data) => ReactNode;
 }
 
+export function Gone(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Blank icon="search" hue="grey" title={t('frame.gone.title')} text={t('frame.gone.text')} />
+  );
+}
+
 /** Draws a reading: its data if there is any, or else why there is none. */
 export function Loaded<Data>({ reading, empty, children, ...loading }: Props<Data>): ReactNode {
   const { t } = useTranslation();
@@ -22,10 +29,7 @@ export function Loaded<Data>({ reading, empty, children, ...loading }: Props<Dat
 
   if (empty && Array.isArray(data) && data.length === 0) return <Blank {...empty} />;
   if (data !== undefined) return children(data);
-  if (error?.gone)
-    return (
-      <Blank icon="search" hue="grey" title={t('frame.gone.title')} text={t('frame.gone.text')} />
-    );
+  if (error?.gone) return <Gone />;
   if (!online)
     return <Failure offline text={t('frame.notStored')} busy={retry.busy} onRetry={retry.run} />;
   return error ? <Failure text={explain(error)} onRetry={retry.run} /> : <Loading {...loading} />;

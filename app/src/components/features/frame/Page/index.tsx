@@ -2,9 +2,9 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBar, Screen, type ScreenProps } from '@/components/common';
-import { useAction } from '@/hooks/useAction';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useOnline } from '@/hooks/useOnline';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenName } from '@/navigation/types';
 
 interface Props extends Omit<ScreenProps, 'refreshing' | 'onRefresh'> {
@@ -21,15 +21,14 @@ export function Page({ offlineDetail, onRefresh, banner, ...screen }: Props): Re
   const isTab = useNavigation().getState()?.type === 'tab';
   const goBack = useGoBack();
   const online = useOnline();
-  const pull = useAction(async () => onRefresh?.(), { worksOffline: true });
+  const pull = usePullToRefresh(onRefresh);
 
   return (
     <Screen
       title={t(`titles.${name}`)}
       aboveTabs={isTab}
       onBack={isTab ? undefined : goBack}
-      refreshing={pull.busy}
-      onRefresh={onRefresh && pull.run}
+      {...pull}
       banner={
         <>
           {!online && <OfflineBar detail={offlineDetail} />}

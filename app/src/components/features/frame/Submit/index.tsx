@@ -18,7 +18,7 @@ export function Submit({ form, ...button }: Props): ReactElement {
 
   return (
     <>
-      {!!form.error && <Notice kind="error" text={form.error} />}
+      <Notice kind="error" text={form.error} />
       {hasFieldError && (
         <Text variant="small" tone="red" align="center">
           {t('fields.checkMarked')}

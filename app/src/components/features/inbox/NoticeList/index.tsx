@@ -8,6 +8,7 @@ import { useDateWords } from '@/hooks/useDateWords';
 import { useDirectory } from '@/hooks/useDirectory';
 import { useToday } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { type HeldInbox, loadOlderNotices } from '@/store/inbox';
 import { dayIn } from '@/utils/days';
 import { NoticeCard } from '../NoticeCard';
@@ -22,7 +23,7 @@ export function NoticeList({ notices, hasOlder, onRefresh }: Props): ReactElemen
   const words = useDateWords();
   const today = useToday();
   const online = useOnline();
-  const pull = useAction(onRefresh, { worksOffline: true });
+  const pull = usePullToRefresh(onRefresh);
   const older = useAction(loadOlderNotices);
 
   function renderItem({ item, index }: ListRenderItemInfo<InboxNotice>): ReactElement {
@@ -44,8 +45,7 @@ export function NoticeList({ notices, hasOlder, onRefresh }: Props): ReactElemen
       data={notices}
       renderItem={renderItem}
       contentContainerStyle={listContent}
-      refreshing={pull.busy}
-      onRefresh={pull.run}
+      {...pull}
       // After a failure only the button tries again, so that scrolling cannot loop.
       onEndReached={() => hasOlder && online && !older.failure && older.run()}
       ListEmptyComponent={

@@ -37,7 +37,7 @@ export function CancelSheet({ session, onClose }: SessionSheetProps): ReactEleme
       onClose={onClose}
       footer={
         <>
-          {!!error && <Notice kind="error" text={error} />}
+          <Notice kind="error" text={error} />
           <OnlineButton
             variant="danger"
             label={count ? t('manage.cancelCounted', { count }) : t('manage.cancelSeveral')}

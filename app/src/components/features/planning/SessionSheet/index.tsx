@@ -2,7 +2,6 @@ import type { Session } from '@inhopp/contract/sessions';
 import type { ComponentProps, ReactElement } from 'react';
 import { Sheet } from '@/components/common';
 import { useSessionWords } from '@/hooks/useSessionWords';
-import { dotted } from '@/utils/dotted';
 
 export interface SessionSheetProps {
   session: Session;
@@ -14,6 +13,6 @@ export function SessionSheet({
   session,
   ...sheet
 }: SessionSheetProps & ComponentProps<typeof Sheet>): ReactElement {
-  const { concept, when, gymName } = useSessionWords()(session);
-  return <Sheet {...sheet} subtitle={dotted(concept.name, when, gymName)} />;
+  const { summary } = useSessionWords()(session);
+  return <Sheet {...sheet} subtitle={summary} />;
 }

@@ -35,7 +35,7 @@ export function TakeOffSheet({ session, onClose }: SessionSheetProps): ReactElem
       onClose={onClose}
       footer={
         <>
-          {!!error && <Notice kind="error" text={error} />}
+          <Notice kind="error" text={error} />
           <OnlineButton
             variant="danger"
             label={t('manage.takeOffNamed', { name })}

@@ -5,7 +5,7 @@ import { Caption, listContent, listContentWithFab, Stack, TextLink } from '@/com
 import { EventRow } from '@/components/features/events/EventRow';
 import { DayTitle } from '@/components/features/schedule/DayTitle';
 import { SessionRow } from '@/components/features/schedule/SessionRow';
-import { useAction } from '@/hooks/useAction';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useIsAdmin } from '@/store/signIn';
 import { type DayEntry, foldsBefore, isSession, type PlannedDay } from '@/utils/planningWeek';
 import { styles } from './styles';
@@ -34,7 +34,7 @@ const screensDrawn = 7;
 export function WeekList({ days, opening, today, filtered, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const hasFab = useIsAdmin();
-  const pull = useAction(onRefresh, { worksOffline: true });
+  const pull = usePullToRefresh(onRefresh);
   const [unfolded, setUnfolded] = useState(false);
   const folded = !filtered && !unfolded && foldsBefore(days, opening);
   const rows = days
@@ -66,8 +66,7 @@ export function WeekList({ days, opening, today, filtered, onRefresh }: Props): 
       initialNumToRender={rowsOnScreen}
       windowSize={screensDrawn}
       contentContainerStyle={hasFab ? listContentWithFab : listContent}
-      refreshing={pull.busy}
-      onRefresh={pull.run}
+      {...pull}
       ListHeaderComponentStyle={styles.unfold}
       ListHeaderComponent={
         folded ? (

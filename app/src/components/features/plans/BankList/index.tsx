@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Blank, listContent, Loading, Notice } from '@/components/common';
 import { Loaded } from '@/components/features/frame';
-import { useAction } from '@/hooks/useAction';
 import { useBankSearch } from '@/hooks/useBankSearch';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { isFiltering } from '@/store/plans/filter';
 import { PlanCard } from '../PlanCard';
 import { type FilterProps, NoPlanMatches } from '../PlanFilters';
@@ -14,7 +14,7 @@ export function BankList({ filter, onFilter }: FilterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { reading, loadMore } = useBankSearch(filter);
-  const pull = useAction(reading.refresh, { worksOffline: true });
+  const pull = usePullToRefresh(reading.refresh);
 
   const blank = isFiltering(filter) ? (
     <NoPlanMatches onFilter={onFilter} />
@@ -44,8 +44,7 @@ export function BankList({ filter, onFilter }: FilterProps): ReactElement {
           data={entries}
           contentContainerStyle={listContent}
           keyboardShouldPersistTaps="handled"
-          refreshing={pull.busy}
-          onRefresh={pull.run}
+          {...pull}
           onEndReached={more ? () => loadMore.run() : undefined}
           ListEmptyComponent={blank}
           ListFooterComponent={more ? nextPage : null}

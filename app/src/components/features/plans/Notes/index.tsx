@@ -1,18 +1,10 @@
 import { useFonts } from 'expo-font';
 import { memo, type ReactElement } from 'react';
-import { Linking, Platform, type TextProps } from 'react-native';
 import { Row, Stack, Text } from '@/components/common';
 import { italicFontFiles } from '@/theme';
+import { linkTo } from '@/utils/linkTo';
 import { readNotes, type Run } from '@/utils/notes';
 import { indentedBy, styles } from './styles';
-
-// On the web it is a real anchor, which the keyboard and the context menu know.
-const linkTo = (href: string): TextProps => ({
-  role: 'link',
-  ...(Platform.OS === 'web'
-    ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
-    : { onPress: () => Linking.openURL(href).catch(console.warn) }),
-});
 
 function drawRun({ text, bold, italic, link }: Run, index: number): ReactElement | string {
   if (!bold && !italic && !link) return text;

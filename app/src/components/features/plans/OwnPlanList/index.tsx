@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Blank, Fab, listContentWithFab } from '@/components/common';
 import { Loaded } from '@/components/features/frame';
-import { useAction } from '@/hooks/useAction';
 import { useDraftsInView } from '@/hooks/useDraftsInView';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useOwnPlans } from '@/store/plans';
 import { isFiltering, passesFilter } from '@/store/plans/filter';
 import { newPlanDraftId } from '@/store/plans/keptDrafts';
@@ -30,7 +30,7 @@ export function OwnPlanList({ filter, onFilter }: FilterProps): ReactElement {
   const navigation = useNavigation();
   const reading = useOwnPlans();
   const drafts = useDraftsInView();
-  const pull = useAction(reading.refresh, { worksOffline: true });
+  const pull = usePullToRefresh(reading.refresh);
 
   const blank = isFiltering(filter) ? (
     <NoPlanMatches onFilter={onFilter} />
@@ -47,8 +47,7 @@ export function OwnPlanList({ filter, onFilter }: FilterProps): ReactElement {
           data={rowsOf(plans, drafts).filter((row) => passesFilter(row, filter))}
           contentContainerStyle={listContentWithFab}
           keyboardShouldPersistTaps="handled"
-          refreshing={pull.busy}
-          onRefresh={pull.run}
+          {...pull}
           ListEmptyComponent={blank}
           renderItem={({ item }) => (
             <PlanCard

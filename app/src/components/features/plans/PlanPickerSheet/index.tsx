@@ -57,7 +57,7 @@ export function PlanPickerSheet({ session, onClose }: Props): ReactElement {
             />
           )}
           <Caption>{t('plans.picker.readable', { gym: gym.name })}</Caption>
-          {!!attach.error && <Notice kind="error" text={attach.error} />}
+          <Notice kind="error" text={attach.error} />
           <OnlineButton
             label={t('plans.picker.attach')}
             busy={attach.busy}

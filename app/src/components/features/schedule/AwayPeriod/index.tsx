@@ -19,7 +19,7 @@ import { toast } from '@/store/feedback';
 import { useResource } from '@/store/loader';
 import { myRequests } from '@/store/openings';
 import { endTimeAway } from '@/store/timeAway';
-import { isWithin } from '@/utils/calendarPages';
+import { isWithin } from '@/utils/days';
 
 /** A period of my time away: how far its swaps have come, and the way to end it. */
 export function AwayPeriod({ period }: { period: TimeAway }): ReactElement {

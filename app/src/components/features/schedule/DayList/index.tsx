@@ -3,8 +3,8 @@ import type { ComponentProps, ReactElement } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { type Blank, listContent, Stack } from '@/components/common';
 import { Loaded } from '@/components/features/frame';
-import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useNow';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Reading } from '@/store/loader';
 import { DayTitle } from '../DayTitle';
 
@@ -21,7 +21,7 @@ const screensDrawn = 7;
 /** A list of any length, with a title over each day. */
 export function DayList<Item>({ reading, sessionOf, empty, children }: Props<Item>): ReactElement {
   const today = useToday();
-  const pull = useAction(reading.refresh, { worksOffline: true });
+  const pull = usePullToRefresh(reading.refresh);
 
   function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     const { date } = sessionOf(item);
@@ -41,8 +41,7 @@ export function DayList<Item>({ reading, sessionOf, empty, children }: Props<Ite
       renderItem={renderItem}
       windowSize={screensDrawn}
       contentContainerStyle={listContent}
-      refreshing={pull.busy}
-      onRefresh={pull.run}
+      {...pull}
       ListEmptyComponent={
         <Loaded reading={reading} empty={empty}>
           {() => null}

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { SectionTitle } from '@/components/common';
 import { useDateWords } from '@/hooks/useDateWords';
 import { capitalised } from '@/utils/dateWords';
+import { sameYear } from '@/utils/days';
 
 interface Props extends Pick<ComponentProps<typeof SectionTitle>, 'badge' | 'action'> {
   day: string;
@@ -15,13 +16,12 @@ export function DayTitle({ day, today, ...extras }: Props): ReactElement {
   if (near)
     return <SectionTitle {...extras} tone="blue" title={near} detail={words.longDay(day)} />;
 
-  const thisYear = day.slice(0, 4) === today.slice(0, 4);
   return (
     <SectionTitle
       {...extras}
       tone="blue"
       title={capitalised(words.longWeekday(day))}
-      detail={thisYear ? words.daySpan({ from: day, to: day }) : words.fullDate(day)}
+      detail={sameYear(day, today) ? words.daySpan({ from: day, to: day }) : words.fullDate(day)}
     />
   );
 }

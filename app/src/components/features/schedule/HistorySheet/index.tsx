@@ -10,7 +10,6 @@ import { useNow } from '@/hooks/useNow';
 import { useSessionWords } from '@/hooks/useSessionWords';
 import { useResource } from '@/store/loader';
 import { sessionHistory } from '@/store/swaps';
-import { dotted } from '@/utils/dotted';
 import { styles } from './styles';
 import { looks, sentenceOf } from './wording';
 
@@ -25,7 +24,7 @@ export function HistorySheet({ session, onClose }: Props): ReactElement {
   const words = useDateWords();
   const now = useNow();
   const { personName } = useDirectory();
-  const { concept, when, gymName, zone } = useSessionWords()(session);
+  const { summary, zone } = useSessionWords()(session);
   const history = useResource(sessionHistory, session.id);
 
   const drawEntry = (entry: HistoryEntry, index: number): ReactElement => (
@@ -54,12 +53,7 @@ export function HistorySheet({ session, onClose }: Props): ReactElement {
   );
 
   return (
-    <Sheet
-      icon="history"
-      title={t('session.history.title')}
-      subtitle={dotted(concept.name, when, gymName)}
-      onClose={onClose}
-    >
+    <Sheet icon="history" title={t('session.history.title')} subtitle={summary} onClose={onClose}>
       <Loaded reading={history} spinner>
         {(entries) => <View role="list">{entries.map(drawEntry).reverse()}</View>}
       </Loaded>

@@ -20,8 +20,6 @@ interface Props {
   /** For a list that spans gyms. */
   showGym?: boolean;
   withoutTake?: boolean;
-  /** A control in place of Take. */
-  action?: ReactNode;
   /** More pills, after the status. */
   marks?: ReactNode;
   footer?: ReactNode;
@@ -32,7 +30,6 @@ export const SessionRow = memo(function SessionRow({
   session,
   showGym,
   withoutTake,
-  action,
   marks,
   footer,
 }: Props): ReactElement {
@@ -49,16 +46,14 @@ export const SessionRow = memo(function SessionRow({
   const cancelled = isCancelled(session);
   const coach = mine ? !staffed && t('common.you') : coachId && personName(coachId);
 
-  const control =
-    action ??
-    (!withoutTake && canTake(session, me, now) && (
-      <TakeButton
-        compact
-        sessionId={session.id}
-        swapId={session.swap?.id}
-        aria-label={t('take.named', { concept: concept.name, when })}
-      />
-    ));
+  const control = !withoutTake && canTake(session, me, now) && (
+    <TakeButton
+      compact
+      sessionId={session.id}
+      swapId={session.swap?.id}
+      aria-label={t('take.named', { concept: concept.name, when })}
+    />
+  );
 
   return (
     <Card compact onPress={() => open(session)} action={control} footer={footer}>

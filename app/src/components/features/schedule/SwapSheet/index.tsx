@@ -24,7 +24,7 @@ interface Props {
 
 export function SwapSheet({ session, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { concept, when, gymName, zone } = useSessionWords()(session);
+  const { concept, summary, zone } = useSessionWords()(session);
   const who = useResource(candidates, session.id);
   const plan = session.planSummary;
   const count = who.data && (countPresent(who.data) > 0 ? who.data.length : 0);
@@ -48,7 +48,7 @@ export function SwapSheet({ session, onClose }: Props): ReactElement {
       icon="swap"
       hue="orange"
       title={t('swap.title')}
-      subtitle={dotted(concept.name, when, gymName)}
+      subtitle={summary}
       onClose={close}
       footer={
         <Submit

@@ -1,9 +1,9 @@
 import type { User } from '@inhopp/contract/directory';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '@/components/common';
+import { ListCard } from '@/components/common';
+import { OnlineRow } from '@/components/features/frame/OnlineRow';
 import { useAction } from '@/hooks/useAction';
-import { useOnline } from '@/hooks/useOnline';
 import { countFutureSessions, editCoach, removeTwoStep } from '@/store/coaches';
 import { confirm, toast } from '@/store/feedback';
 import { useNewPassword } from '../useNewPassword';
@@ -13,13 +13,7 @@ import { useOtherGyms } from '../useOtherGyms';
 export function AccountActions({ coach }: { coach: User }): ReactElement {
   const { t } = useTranslation();
   const { id, name, active } = coach;
-  const online = useOnline();
-  const disabled = useOtherGyms(coach.gymIds).length > 0 || !online;
-  const row = {
-    disabled,
-    chevron: false,
-    detail: online ? undefined : t('common.needsConnection'),
-  };
+  const row = { disabled: useOtherGyms(coach.gymIds).length > 0, chevron: false };
   const newPassword = useNewPassword();
 
   const twoStepOff = useAction(async () => {
@@ -56,7 +50,7 @@ export function AccountActions({ coach }: { coach: User }): ReactElement {
     <>
       <ListCard>
         {active && (
-          <ListRow
+          <OnlineRow
             {...row}
             icon="key"
             hue="blue"
@@ -65,7 +59,7 @@ export function AccountActions({ coach }: { coach: User }): ReactElement {
           />
         )}
         {active && coach.twoStep && (
-          <ListRow
+          <OnlineRow
             {...row}
             icon="shield"
             hue="teal"
@@ -75,7 +69,7 @@ export function AccountActions({ coach }: { coach: User }): ReactElement {
           />
         )}
         {active ? (
-          <ListRow
+          <OnlineRow
             {...row}
             icon="user-remove"
             hue="red"
@@ -85,7 +79,7 @@ export function AccountActions({ coach }: { coach: User }): ReactElement {
             onPress={deactivation.run}
           />
         ) : (
-          <ListRow
+          <OnlineRow
             {...row}
             icon="user-check"
             hue="green"

@@ -11,7 +11,7 @@ export function OnlineRow(row: ComponentProps<typeof ListRow>): ReactElement {
   return (
     <ListRow
       {...row}
-      disabled={!online}
+      disabled={row.disabled || !online}
       detail={online ? row.detail : t('common.needsConnection')}
     />
   );
