@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 /** The value or, while there is none, the last one that there was. */
-export function useLastKnown<Value extends object>(value: Value | undefined): Value | undefined {
+export function useLastKnown<Value>(value: Value | undefined): Value | undefined {
   const [last, setLast] = useState(value);
-  if (value && value !== last) setLast(value);
+  if (value !== undefined && value !== last) setLast(value);
   return value ?? last;
 }

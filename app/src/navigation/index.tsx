@@ -64,17 +64,11 @@ function AfterFirstScreen(): ReactElement | false {
   return due && <PushHost />;
 }
 
-function useLastUserId(): string | undefined {
-  const id = useSignIn(({ me }) => me?.id);
-  const last = useLastKnown(id);
-  return last;
-}
-
 function Screens(): ReactElement {
   const { t } = useTranslation();
   const audience = useSignIn(viewer);
   const signedIn = audience !== 'signedOut';
-  const lastUserId = useLastUserId();
+  const lastUserId = useLastKnown(useSignIn(({ me }) => me?.id));
   const wide = useWideLayout();
 
   useEffect(() => {
