@@ -108,6 +108,21 @@ test('this and following: an edit keeps a swap that was taken, and leaves earlie
   expect((await newsOf(bo)).slice(0, 2)).toEqual(['cancelled 3', 'assigned 2']);
 });
 
+test('the form says that a new coach for a series replaces those who stepped in', async ({
+  gym,
+  openAs,
+}) => {
+  await gym.addCoach({ name: 'Bo Lind' });
+  const first = await gym.addSession({ repeatUntil: tuesday(1) });
+
+  const page = await openAs(gym.admin, `session-form/${first.id}`);
+  const warning = page.getByText('including anyone who has stepped in');
+  await choose(page, 'This and following');
+  await expect(warning).toBeHidden();
+  await choose(page, 'Bo Lind');
+  await expect(warning).toBeVisible();
+});
+
 test('a series can be extended', async ({ gym, openAs }) => {
   const first = await gym.addSession({ repeatUntil: tuesday(1) });
 

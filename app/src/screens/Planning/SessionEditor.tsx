@@ -1,7 +1,7 @@
 import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Field, Notice, Row, Stack } from '@/components/common';
+import { Caption, Card, Field, Notice, Row, Stack } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
 import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
@@ -28,7 +28,8 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
   const form = useSessionForm(initial, session?.id);
   const { values, changes, scope, availability, saveAroundClashes } = form;
   // Unless a coach is chosen, each of the following sessions keeps its own.
-  const hasOneCoach = scope === 'one' || 'coachId' in changes;
+  const replacesAll = scope === 'following' && 'coachId' in changes;
+  const hasOneCoach = scope === 'one' || replacesAll;
 
   const footer = (
     <>
@@ -38,6 +39,7 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
         failure={form.failure}
         onLeaveUnstaffed={() => saveAroundClashes.run(values)}
       />
+      <Caption>{replacesAll && !form.failure && t('manage.replacesAll')}</Caption>
       <Submit
         form={{
           ...form,
