@@ -5,7 +5,7 @@ const press = (page: Page, name: string) => page.getByRole('button', { name }).c
 const confirm = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
-test('an admin invites a coach, and resends the invite from the list', async ({
+test('an admin invites a coach, and resends the invite to a corrected address', async ({
   gym,
   openAs,
   server,
@@ -33,8 +33,9 @@ test('an admin invites a coach, and resends the invite from the list', async ({
   await expectAccessible(page);
 
   await press(page, 'Resend: Hugo Ek');
+  await page.getByRole('textbox', { name: 'Email' }).fill(`hugo.${email}`);
   await confirm(page, 'Resend');
-  expect(passwordIn(await server.mail.waitFor(email))).not.toBe(passwordIn(first));
+  expect(passwordIn(await server.mail.waitFor(`hugo.${email}`))).not.toBe(passwordIn(first));
 });
 
 test('when the mail fails, the admin is told, and can copy the password', async ({

@@ -39,7 +39,8 @@ export const problems = {
   other_gyms_too: [403, "Only an admin of all this person's gyms can do this"],
   own_account: [403, 'Change your own password and two-step verification under Account'],
   last_admin: [409, 'Name another admin for {gym} first'],
-  email_taken: [409, 'That email already has an account with another chain'],
+  email_taken: [409, 'That email already has an account'],
+  invite_used: [409, 'The invite has been used, so its email can no longer be changed'],
   name_taken: [409, 'There is already one called {name}'],
 
   // Schedule

@@ -87,6 +87,9 @@ export const staffCalls = {
   'POST /admin/coaches/:id/temporary-password': {
     summary: 'Resend an invite, or replace a forgotten password. Signs the coach out',
     access: 'admin',
+    body: z.object({
+      email: email.optional().describe('Corrects the address of someone who has never signed in'),
+    }),
     answer: handoverSchema,
   },
   'DELETE /admin/coaches/:id/2fa': {

@@ -30,8 +30,8 @@ function noted(handover: Handover): Handover {
 export const inviteCoach = (invite: Invite, idempotencyKey: string): Promise<Handover> =>
   coachesApi.invite(invite, idempotencyKey).then(noted);
 
-export const renewPassword = (id: string): Promise<Handover> =>
-  coachesApi.renewPassword(id).then(noted);
+export const renewPassword = (id: string, email?: string): Promise<Handover> =>
+  coachesApi.renewPassword(id, email).then(noted);
 
 export const removeTwoStep = (id: string): Promise<void> =>
   coachesApi.removeTwoStep(id).then(putCoach);

@@ -10,8 +10,8 @@ export const coachesApi = {
     request('PATCH /admin/coaches/:id', { params: { id }, body }),
   workload: (id: string, gymIds: string[]): Promise<{ futureSessions: number }> =>
     request('POST /admin/coaches/:id/workload', { params: { id }, body: { gymIds } }),
-  renewPassword: (id: string): Promise<Handover> =>
-    request('POST /admin/coaches/:id/temporary-password', { params: { id } }),
+  renewPassword: (id: string, email?: string): Promise<Handover> =>
+    request('POST /admin/coaches/:id/temporary-password', { params: { id }, body: { email } }),
   removeTwoStep: (id: string): Promise<User> =>
     request('DELETE /admin/coaches/:id/2fa', { params: { id } }),
 };

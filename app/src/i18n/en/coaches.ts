@@ -40,6 +40,8 @@ export const coaches = {
   resend: {
     action: 'Resend invite',
     text: '{{name}} gets a new temporary password, and the earlier one stops working.',
+    correct: 'Mistyped? Correct it here',
+    detail: 'Or correct the email address',
     confirm: 'Resend',
   },
   newPassword: {

@@ -35,7 +35,8 @@ export const refusals = {
   setup_code_invalid: 'This set-up link has been used or has expired',
   other_gyms_too: 'Only an admin of all this person’s gyms can do this',
   own_account: 'Change your own password and two-step verification under Account',
-  email_taken: 'That email already has an account with another chain',
+  email_taken: 'That email belongs to another account',
+  invite_used: 'The invite has been used, so its email can no longer be changed',
   name_taken: 'The name {{name}} is already in use',
   last_admin: 'Name another admin for {{gym}} first',
 

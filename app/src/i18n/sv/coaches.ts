@@ -42,6 +42,8 @@ export const coaches: typeof english = {
   resend: {
     action: 'Skicka inbjudan igen',
     text: '{{name}} får ett nytt tillfälligt lösenord och det förra slutar gälla.',
+    correct: 'Blev adressen fel? Rätta den här',
+    detail: 'Eller rätta e-postadressen',
     confirm: 'Skicka igen',
   },
   newPassword: {

@@ -33,7 +33,8 @@ export const refusals: typeof english = {
   setup_code_invalid: 'Startlänken är redan använd eller har gått ut',
   other_gyms_too: 'Bara den som är admin på alla personens gym kan göra det här',
   own_account: 'Ditt eget lösenord och din tvåstegsverifiering ändrar du under Konto',
-  email_taken: 'Den e-postadressen har redan ett konto hos en annan kedja',
+  email_taken: 'Den e-postadressen hör till ett annat konto',
+  invite_used: 'Inbjudan är redan använd, så adressen går inte längre att ändra',
   name_taken: 'Namnet {{name}} används redan',
   last_admin: 'Utse en annan admin för {{gym}} först',
 
@@ -72,7 +73,7 @@ export const refusals: typeof english = {
 
   // Plans
   plan_deleted: 'Passupplägget är raderat',
-  plan_edited: 'Passupplägget har ändrats på en annan enhet och togs därför inte bort',
+  plan_edited: 'Passupplägget har ändrats på en annan enhet och raderades därför inte',
 
   // Chat
   not_an_image: 'Filen är inte en bild i formatet JPEG, PNG eller WebP',

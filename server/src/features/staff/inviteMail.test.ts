@@ -40,6 +40,26 @@ test('Resend mails a new password, and the first stops working', async () => {
   expect(await signIn(user.email, passwordIn(second))).toBe(200);
 });
 
+test('Resend corrects a mistyped address, until the invite has been used', async () => {
+  const { admin, user } = await invite('omar@exmaple.com');
+  const astray = await sink.waitFor(user.email);
+  const resend = `/admin/coaches/${user.id}/temporary-password`;
+
+  expect(await admin.refusal('POST', resend, { email: admin.email })).toMatchObject({
+    code: 'email_taken',
+  });
+  await admin.post(resend, { email: ' Omar@example.com' });
+
+  const mail = await sink.waitFor('omar@example.com');
+  expect(await signIn(user.email, passwordIn(astray))).toBe(401);
+  expect(await signIn('omar@example.com', passwordIn(astray))).toBe(401);
+  expect(await signIn('omar@example.com', passwordIn(mail))).toBe(200);
+  expect(await admin.refusal('POST', resend, { email: 'other@example.com' })).toMatchObject({
+    code: 'invite_used',
+  });
+  expect(await signIn('omar@example.com', passwordIn(mail))).toBe(200);
+});
+
 test('a name with HTML or a line break stays text', async () => {
   await invite('sara@example.com', { name: '<b>Sara</b>\r\nBcc: other@example.com' });
 

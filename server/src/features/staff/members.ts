@@ -27,6 +27,14 @@ export async function addMember(tx: Transaction, member: NewMember): Promise<Use
   return user;
 }
 
+/** For a mistyped invite. Once someone has signed in, the address is theirs. */
+export async function correctEmail(tx: Transaction, userId: string, email: string): Promise<void> {
+  if (await tx.run(sql`select from users where email = ${email}`)) throw new Problem('email_taken');
+  const corrected = await tx.run(sql`
+    update users set email = ${email} where id = ${userId} and not has_signed_in`);
+  if (!corrected) throw new Problem('invite_used');
+}
+
 export async function extendMembership(
   tx: Transaction,
   before: User,

@@ -11,6 +11,7 @@ import { turnOffTwoStep } from '../auth/twoStep';
 import { notify } from '../notifications/notify';
 import { findCoach, lockAsAdmin, requireAllGyms } from './authority';
 import { handOver } from './invites';
+import { correctEmail } from './members';
 
 /** Not the caller: on their own account, these would be a way round the password check. */
 async function findLockedOutCoach(tx: Transaction, caller: Member, id: string): Promise<User> {
@@ -25,10 +26,12 @@ export async function renewPassword(
   services: Services,
   caller: Member,
   coachId: string,
+  email?: string,
 ): Promise<Handover> {
   const { password, hash } = await makeTemporaryPassword();
   const coach = await services.db.transaction(async (tx) => {
-    await findLockedOutCoach(tx, caller, coachId);
+    const before = await findLockedOutCoach(tx, caller, coachId);
+    if (email && email !== before.email) await correctEmail(tx, coachId, email);
     return setTemporaryPassword(tx, coachId, hash);
   });
   return handOver(services, coach, password);

@@ -53,7 +53,7 @@ export const staff: Feature = {
     }),
 
     route('POST /admin/coaches/:id/temporary-password', (context) =>
-      renewPassword(context, context.caller, context.params.id),
+      renewPassword(context, context.caller, context.params.id, context.body.email),
     ),
 
     route('DELETE /admin/coaches/:id/2fa', (context) =>

@@ -6,6 +6,7 @@ import { ConfirmSheet } from '@/components/common';
 import { useAction } from '@/hooks/useAction';
 import { renewPassword } from '@/store/coaches';
 import { HandoverSheet } from './HandoverSheet';
+import { ResendSheet } from './ResendSheet';
 
 /** Resends an invite or replaces a password. The caller draws `sheet`: the question, then the result. */
 export function useNewPassword(): { ask: (coach: User) => void; sheet: ReactNode } {
@@ -23,13 +24,14 @@ export function useNewPassword(): { ask: (coach: User) => void; sheet: ReactNode
   }
 
   if (handover) return { ask, sheet: <HandoverSheet handover={handover} onClose={close} /> };
-  const kind = coach?.hasSignedIn ? 'newPassword' : 'resend';
+  if (coach && !coach.hasSignedIn)
+    return { ask, sheet: <ResendSheet coach={coach} onSent={setHandover} onClose={close} /> };
   const sheet = coach && (
     <ConfirmSheet
       icon="key"
-      title={t(`coaches.${kind}.action`)}
-      text={t(`coaches.${kind}.text`, { name: coach.name })}
-      confirmLabel={t(`coaches.${kind}.confirm`)}
+      title={t('coaches.newPassword.action')}
+      text={t('coaches.newPassword.text', { name: coach.name })}
+      confirmLabel={t('coaches.newPassword.confirm')}
       busy={renewal.busy}
       error={renewal.error}
       onConfirm={() => renewal.run(coach.id)}
