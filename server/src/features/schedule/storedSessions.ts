@@ -79,6 +79,7 @@ export const draftRows = (drafts: SessionDraft[]): Sql => sql`(
     id uuid, "gymId" uuid, "conceptId" uuid, room text, date date, start timestamptz,
     "end" timestamptz, "coachId" uuid, "seriesId" uuid, "importKey" text))`;
 
+/** Stores them by gym and time, so that a week's rows lie together on the disk. */
 export function insertSessions(
   db: Queries,
   drafts: SessionDraft[],
@@ -87,7 +88,7 @@ export function insertSessions(
   return db.column(sql`
     insert into sessions (id, gym_id, concept_id, room, local_date, starts_at, ends_at, coach_id,
       series_id, import_key, created_by)
-    select draft.*, ${createdBy} from ${draftRows(drafts)} draft
+    select draft.*, ${createdBy} from ${draftRows(drafts)} draft order by gym_id, starts_at
     returning record`);
 }
 
