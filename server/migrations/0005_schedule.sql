@@ -28,7 +28,8 @@ create table sessions (
     where (coach_id is not null and not cancelled)
     deferrable -- checked after the statement, so that a series can move onto its own old times
 );
-create index on sessions (gym_id, local_date);
+-- A week's rows come from many series and lie far apart, so a week is read from this index alone.
+create index on sessions (gym_id, local_date) include (starts_at, id, record);
 create index on sessions (coach_id, starts_at) where coach_id is not null;
 create index on sessions (gym_id, starts_at) where status in ('unstaffed', 'swap_requested');
 create index on sessions (gym_id, starts_at) where status = 'swap_requested';

@@ -1,0 +1,45 @@
+import { limits } from '@inhopp/contract/limits';
+import { expect, test } from 'vitest';
+import { addPlan, block } from '../../../../test/plans';
+import { ask, makeTeam, reread } from '../../../../test/schedule';
+import { useServer } from '../../../../test/server';
+import { sql } from '../../../platform/database/sql';
+import { openingsFor } from '../eligibility';
+
+const server = useServer();
+
+test('a statement planned while the schedule is tiny does not scan the whole of it', async () => {
+  const { anna, addSession } = await makeTeam(server);
+  await addSession();
+  await server.db.run(sql`analyze sessions`);
+  const caller = await anna.get('/me');
+  const scans = sql`select seq_scan from pg_stat_xact_user_tables where relname = 'sessions'`;
+
+  await server.db.transaction(async (tx) => {
+    const before = await tx.one(scans);
+    expect(await openingsFor(tx, caller)).toHaveLength(1);
+    expect(await tx.one(scans)).toEqual(before);
+  });
+});
+
+test('a session whose record is as long as can be fits in the index that holds it', async () => {
+  const { anna, addSession } = await makeTeam(server);
+  // JSON spells each of these in six bytes.
+  const longest = (length) =>
+    Array.from({ length }, (_, at) => String.fromCharCode(14 + ((at ** 3 % 127) % 18))).join('');
+  const room = longest(limits.room);
+  const session = await addSession({ coachId: anna.id, room });
+  const plan = await addPlan(anna, {
+    title: longest(limits.planTitle),
+    format: longest(limits.planFormat),
+    blocks: Array(limits.blocks).fill(block('Climb', limits.blockMinutes)),
+  });
+  await anna.put(`/sessions/${session.id}/plan`, { planId: plan.id });
+  await ask(anna, session);
+
+  expect(await reread(anna, session)).toMatchObject({
+    room,
+    status: 'swap_requested',
+    planSummary: { title: plan.title, format: plan.format },
+  });
+});
