@@ -3,7 +3,7 @@ import { BackHandler, Linking, Platform } from 'react-native';
 import { Layer } from '@/components/common/Sheet/Layer';
 import { timing } from '@/config/timing';
 import { confirm, toast } from '@/store/feedback';
-import { completeSignIn, currentUser } from '@/store/signIn';
+import { completeSignIn, currentUser, signOut } from '@/store/signIn';
 import { channelId, echoSocket } from '../../test/echoSocket';
 import { fakeServer, refuse, settle } from '../../test/fakeServer';
 import { aPush, fromSystem, system } from '../../test/push';
@@ -117,6 +117,19 @@ test('a link opens its screen, with My sessions to go back to', async () => {
   ]);
 });
 
+if (Platform.OS === 'android') {
+  test('the back button goes one step back in a screen that has steps', async () => {
+    server.on('POST /setup/check', () => undefined);
+    await signOut();
+    await openApp('Setup', { code: 'a-code' });
+    fireEvent.changeText(screen.getByLabelText('Gym name'), 'Solna');
+    await tap('Continue');
+
+    await goBackBySystem();
+    expect(screen.getByDisplayValue('Solna')).toBeOnTheScreen();
+  });
+}
+
 describe('a set-up link that is opened while signed in', () => {
   const link = 'inhopp://app/setup#code=a-code';
 
@@ -136,6 +149,8 @@ describe('a set-up link that is opened while signed in', () => {
     server.on('POST /setup/check', () => refuse('setup_code_invalid'));
     await openApp();
     await openLink(link);
+    await settle(60_000);
+    expect(server.calls('POST /setup/check')).toHaveLength(1);
     await tap('Go to My sessions');
     expect(stackNames()).toEqual(['Tabs']);
     expect(currentUser()).toEqual(maja);

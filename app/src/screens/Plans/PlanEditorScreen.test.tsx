@@ -89,6 +89,9 @@ test('notes are written in one web view at a time, which knows only the allowed 
   const setup = screen.getByLabelText('Notes').props.injectedJavaScriptBeforeContentLoaded;
   expect(setup).toContain('<p>Easy spin</p>');
   expect(setup).not.toMatch(/image|heading|underline/);
+  const [, injected] = /whiteListBridgeExtensions = (.*?\])/.exec(setup)!;
+  const [pageStart] = screen.getByLabelText('Notes').props.source.html.split('</script>');
+  expect(pageStart).toContain(injected.replaceAll("'", '"'));
   await writeNotes('<p></p>');
 
   await press('Notes and options for block 2');

@@ -9,6 +9,7 @@ import {
   namesOf,
   type FirstConcepts,
 } from '@/components/features/staff/ConceptStarter';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useLanguage } from '@/hooks/useDateWords';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -30,6 +31,8 @@ export function SetupSteps({ code }: { code: string }): ReactElement {
   const [position, setPosition] = useState(0);
   const step = steps[position] ?? 'gym';
   const goOn = async (): Promise<void> => setPosition(position + 1);
+  const stepBack = position > 0 ? () => setPosition(position - 1) : undefined;
+  useBackButton(stepBack);
 
   const gym = useForm({
     schema: gymStepSchema,
@@ -75,9 +78,9 @@ export function SetupSteps({ code }: { code: string }): ReactElement {
         busy={admin.busy}
         onPress={{ gym: gym.submit, concepts: goOn, admin: admin.submit }[step]}
       />
-      {position > 0 && (
+      {stepBack && (
         <Stack align="center">
-          <TextLink label={t('common.back')} onPress={() => setPosition(position - 1)} />
+          <TextLink label={t('common.back')} onPress={stepBack} />
         </Stack>
       )}
     </>

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBar, Screen, type ScreenProps } from '@/components/common';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useOnline } from '@/hooks/useOnline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -22,6 +23,7 @@ export function Page({ offlineDetail, onRefresh, banner, ...screen }: Props): Re
   const goBack = useGoBack();
   const online = useOnline();
   const pull = usePullToRefresh(onRefresh);
+  useBackButton(screen.onBack);
 
   return (
     <Screen

@@ -2,6 +2,7 @@ import {
   BoldBridge,
   BulletListBridge,
   CoreBridge,
+  editorHtml,
   HardBreakBridge,
   HistoryBridge,
   ItalicBridge,
@@ -18,6 +19,18 @@ import { View } from 'react-native';
 import { linkOptions, notesCss, notesHeight } from './setup';
 import type { NotesInputProps } from './types';
 
+/**
+ * tentap injects these names too, but Android may run the page first. The page then expects every
+ * format, fails on the first that is missing, and tells the toolbar nothing.
+ */
+function pageWith(bridges: { name: string }[]): string {
+  const names = JSON.stringify(bridges.map(({ name }) => name));
+  return editorHtml.replace(
+    '<head>',
+    `<head><script>whiteListBridgeExtensions = ${names}</script>`,
+  );
+}
+
 /** The phone's editor: tentap, in a web view. It knows only the formats that notes allow. */
 export function NotesInput({
   initialHtml,
@@ -27,9 +40,8 @@ export function NotesInput({
   onCovered,
   children,
 }: NotesInputProps): ReactNode {
-  const [setup] = useState(() => ({
-    initialContent: initialHtml,
-    bridgeExtensions: [
+  const [setup] = useState(() => {
+    const bridgeExtensions = [
       CoreBridge.configureCSS(notesCss),
       BoldBridge,
       ItalicBridge,
@@ -39,8 +51,13 @@ export function NotesInput({
       HistoryBridge,
       LinkBridge.configureExtension(linkOptions),
       PlaceholderBridge.configureExtension({ placeholder }),
-    ],
-  }));
+    ];
+    return {
+      initialContent: initialHtml,
+      bridgeExtensions,
+      customSource: pageWith(bridgeExtensions),
+    };
+  });
   const editor = useEditorBridge({
     ...setup,
     onChange: () => void editor.getHTML().then(onChange),

@@ -1,4 +1,5 @@
 import { type ReactElement, type Ref, useCallback, useImperativeHandle, useRef } from 'react';
+import { Platform } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { type FlatList, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ListPart, Remeasured } from './Remeasured';
@@ -25,8 +26,8 @@ interface Props {
   footer: ReactElement;
 }
 
-/** Under this, a touch belongs to the row's own controls. */
-const dragFrom = 10;
+/** Under this, a touch belongs to the row's own controls, or to a scroll, which iOS starts at 10. */
+const dragFrom = Platform.OS === 'web' ? 10 : 20;
 
 /** A short list whose rows can be dragged. All of it stays mounted, so no field loses its focus. */
 export function DragList({ ref, ids, drawRow, onMove, header, footer }: Props): ReactElement {
