@@ -8,11 +8,14 @@ type StackRouter<Action extends NavigationAction> = Router<
 
 interface Destination {
   name?: string;
-  params?: { id?: string };
+  params?: object;
 }
 
+const idOf = ({ params }: Destination = {}): unknown =>
+  params && 'id' in params ? params.id : undefined;
+
 const isAnotherRecord = (from?: Destination, to?: Destination): boolean =>
-  from?.name === to?.name && from?.params?.id !== to?.params?.id;
+  from?.name === to?.name && idOf(from) !== idOf(to);
 
 /**
  * Opens another record as another screen, which inherits nothing typed into this one. A screen's
