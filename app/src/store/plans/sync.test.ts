@@ -3,7 +3,7 @@ import type { Plan } from '@inhopp/contract/plans';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderHook } from '@testing-library/react-native';
 import { timing } from '@/config/timing';
-import { reportServer } from '@/services/connectivity';
+import { reportServer, watchConnectivity } from '@/services/connectivity';
 import { fakeServer, foreignPage, refuse, returnToApp, settle } from '../../../test/fakeServer';
 import { aPlan, servePlans } from '../../../test/plans';
 import { aSession, hugo } from '../../../test/records';
@@ -217,6 +217,19 @@ describe('failures', () => {
 
     expect(shown()).toEqual(['Patient: synced']);
   });
+
+  test('a save that alone answers 503 does not loop through going offline and back', async () => {
+    const stop = watchConnectivity();
+    server.on('PUT /plans/:id', () => refuse('unavailable'));
+    await save('Patient');
+    await settle(timing.planSyncRetry);
+    expect(sent()).toHaveLength(2);
+
+    server.on('PUT /plans/:id', held.accept);
+    await settle(timing.planSyncRetry);
+    stop();
+    expect(shown()).toEqual(['Patient: synced']);
+  });
 });
 
 describe('deleting', () => {
@@ -326,13 +339,18 @@ describe('another user', () => {
     expect(shown()).toEqual(['Kept: synced']);
   });
 
-  test('an answer that comes after the sign-out shows nothing', async () => {
-    const answer = server.hold('PUT /plans/:id');
-    await save('Secret');
-    await signOut();
-    await answer({ ...plan, conflictCopyId: randomUUID() });
-    expect(toastText()).toBeUndefined();
-  });
+  test.each(['conflict', 'refusal'])(
+    'a %s that comes after the sign-out shows nothing',
+    async (kind) => {
+      const answer = server.hold('PUT /plans/:id');
+      await save('Secret');
+      await signOut();
+      await answer(
+        kind === 'refusal' ? refuse('plan_deleted') : { ...plan, conflictCopyId: randomUUID() },
+      );
+      expect(toastText()).toBeUndefined();
+    },
+  );
 
   test('a change that was about to be sent stays behind at a sign-out', async () => {
     void syncChange((await queueEdit(plan.id, { ...plan, title: 'Secret' }))!);

@@ -20,6 +20,10 @@ const settled = createSignal<{ change: QueuedChange; outcome: SyncOutcome }>();
 /** The plans that have a request in flight. Each plan has its own turn, so none blocks another. */
 let syncing = new Set<string>();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
+/** By plan. After a few it waits for the timer, so a save that takes us offline cannot loop. */
+const failures = new Map<string, number>();
+const mostFailures = 2;
+const failuresOf = (planId: string): number => failures.get(planId) ?? 0;
 
 /** Asked after each wait, during which another tab may settle it or its owner sign out. */
 const isQueued = ({ id, planId }: QueuedChange): boolean =>
@@ -98,6 +102,7 @@ async function syncPlan(planId: string, turns: Set<string>): Promise<void> {
     const outcome = await send(change);
     settled.emit({ change, outcome });
     if (outcome === 'waiting') {
+      failures.set(planId, failuresOf(planId) + 1);
       clearTimeout(retryTimer);
       retryTimer = setTimeout(syncPlans, timing.planSyncRetry);
       break;
@@ -106,10 +111,15 @@ async function syncPlan(planId: string, turns: Set<string>): Promise<void> {
   turns.delete(planId);
 }
 
-function syncPlans(): void {
+function resume(): void {
   if (!isOnline()) return;
   for (const { planId } of queuedChanges())
-    if (!syncing.has(planId)) void syncPlan(planId, syncing);
+    if (!syncing.has(planId) && failuresOf(planId) < mostFailures) void syncPlan(planId, syncing);
+}
+
+function syncPlans(): void {
+  failures.clear();
+  resume();
 }
 
 /** Sends the queue now. Resolves as soon as this change is settled, or known to have to wait. */
@@ -135,7 +145,7 @@ export function syncChange({ id, planId }: QueuedChange): Promise<SyncOutcome> {
 
 whileSignedIn(() => {
   syncPlans();
-  return stopAll(onBackOnline(syncPlans), onForeground(syncPlans), () => {
+  return stopAll(onBackOnline(resume), onForeground(syncPlans), () => {
     clearTimeout(retryTimer);
     syncing = new Set();
   });
