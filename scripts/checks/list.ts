@@ -26,6 +26,7 @@ export const CHECKS: Check[] = [
   { name: 'Lint', command: 'npm run -s lint', quick: true },
   { name: 'Types', command: 'npm run -s types', quick: true },
   { name: 'Import rules', command: 'npm run -s imports', quick: true },
+  { name: 'Unused code', command: 'npm run -s unused', quick: true },
   ...['ios', 'android'].map((platform) => ({
     name: `Bundle for ${platform}`,
     command: `expo export --platform ${platform} ${bytecode} --output-dir ../.cache/${platform}`,

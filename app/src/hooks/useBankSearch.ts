@@ -1,5 +1,6 @@
-import { type Reading, useResource } from '@/store/loader';
-import { bank, type BankPages, loadMoreOfBank } from '@/store/plans/bank';
+import type { BankEntry } from '@inhopp/contract/plans';
+import { type Pages, type Reading, useResource } from '@/store/loader';
+import { bank } from '@/store/plans/bank';
 import type { PlanFilter } from '@/store/plans/filter';
 import { type Action, useAction } from './useAction';
 import { useLastKnown } from './useLastKnown';
@@ -8,16 +9,16 @@ import { useSettled } from './useSettled';
 
 /** Searches when typing pauses, and shows the last result until the next has come. */
 export function useBankSearch({ conceptId, text: typed }: PlanFilter): {
-  reading: Reading<BankPages>;
+  reading: Reading<Pages<BankEntry>>;
   loadMore: Action<void>;
 } {
   const text = useSettled(typed.trim());
   const reading = useResource(bank, { conceptId, text });
   const last = useLastKnown(reading.data);
-  const onItsWay = useOnline() && !reading.error && !!last?.entries.length;
+  const onItsWay = useOnline() && !reading.error && !!last?.items.length;
 
   return {
     reading: { ...reading, data: reading.data ?? (onItsWay ? last : undefined) },
-    loadMore: useAction(() => loadMoreOfBank({ conceptId, text }), { inline: true }),
+    loadMore: useAction(() => bank.loadMore({ conceptId, text }), { inline: true }),
   };
 }

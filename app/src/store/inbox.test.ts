@@ -1,6 +1,6 @@
 import { fakeServer, settle } from '../../test/fakeServer';
 import { aNotice } from '../../test/push';
-import { inbox, loadOlderNotices, markInboxRead } from './inbox';
+import { inbox, markInboxRead } from './inbox';
 
 const server = fakeServer();
 
@@ -17,23 +17,23 @@ async function openInboxOf(length: number) {
 
 test('a refresh keeps the older pages, with what was read elsewhere meanwhile', async () => {
   const all = await openInboxOf(120);
-  await loadOlderNotices();
+  await inbox.loadMore();
 
   all[70].read = true;
   await inbox.refresh();
-  expect(inbox.peek()).toEqual({ notices: all.slice(0, 100), hasOlder: true });
+  expect(inbox.peek()).toEqual({ items: all.slice(0, 100), more: true });
 
-  await loadOlderNotices();
-  expect(inbox.peek()).toEqual({ notices: all, hasOlder: false });
+  await inbox.loadMore();
+  expect(inbox.peek()).toEqual({ items: all, more: false });
 });
 
 test('only the first page is stored on the device', async () => {
   const all = await openInboxOf(70);
-  await loadOlderNotices();
+  await inbox.loadMore();
 
   await server.restartApp();
 
-  expect(inbox.peek()).toEqual({ notices: all.slice(0, 50), hasOlder: true });
+  expect(inbox.peek()).toEqual({ items: all.slice(0, 50), more: true });
 });
 
 test.each([true, false])(
@@ -47,7 +47,7 @@ test.each([true, false])(
     await server.emit({ type: 'notification', notification });
     await answer(included ? [notification, ...all] : all);
 
-    expect(inbox.peek()?.notices).toEqual([notification, ...all]);
+    expect(inbox.peek()?.items).toEqual([notification, ...all]);
   },
 );
 
@@ -60,5 +60,5 @@ test('marking all as read spares one that arrives meanwhile', async () => {
   await server.emit({ type: 'notification', notification: aNotice() });
   await answer();
 
-  expect(inbox.peek()?.notices.map(({ read }) => read)).toEqual([false, true, true]);
+  expect(inbox.peek()?.items.map(({ read }) => read)).toEqual([false, true, true]);
 });

@@ -1,3 +1,4 @@
 export type { Reading } from './entry';
+export { definePages, type Pages } from './pages';
 export { defineResource } from './resource';
 export { useHeld, useResource } from './useResource';

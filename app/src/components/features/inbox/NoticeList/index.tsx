@@ -9,22 +9,23 @@ import { useDirectory } from '@/hooks/useDirectory';
 import { useToday } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { type HeldInbox, loadOlderNotices } from '@/store/inbox';
+import { inbox } from '@/store/inbox';
+import type { Pages } from '@/store/loader';
 import { dayIn } from '@/utils/days';
 import { NoticeCard } from '../NoticeCard';
 
-interface Props extends HeldInbox {
+interface Props extends Pages<InboxNotice> {
   onRefresh: () => Promise<void>;
 }
 
-export function NoticeList({ notices, hasOlder, onRefresh }: Props): ReactElement {
+export function NoticeList({ items: notices, more: hasOlder, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const { homeZone } = useDirectory();
   const words = useDateWords();
   const today = useToday();
   const online = useOnline();
   const pull = usePullToRefresh(onRefresh);
-  const older = useAction(loadOlderNotices);
+  const older = useAction(() => inbox.loadMore());
 
   function renderItem({ item, index }: ListRenderItemInfo<InboxNotice>): ReactElement {
     const day = dayIn(item.createdAt, homeZone);

@@ -39,9 +39,9 @@ export function BankList({ filter, onFilter }: FilterProps): ReactElement {
 
   return (
     <Loaded reading={reading} spinner>
-      {({ entries, more }) => (
+      {({ items, more }) => (
         <FlatList
-          data={entries}
+          data={items}
           contentContainerStyle={listContent}
           keyboardShouldPersistTaps="handled"
           {...pull}

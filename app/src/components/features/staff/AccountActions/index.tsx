@@ -55,7 +55,7 @@ export function AccountActions({ coach }: { coach: User }): ReactElement {
             icon="key"
             hue="blue"
             title={t(coach.hasSignedIn ? 'coaches.newPassword.action' : 'coaches.resend.action')}
-            detail={row.detail ?? (coach.hasSignedIn ? undefined : t('coaches.resend.detail'))}
+            detail={coach.hasSignedIn ? undefined : t('coaches.resend.detail')}
             onPress={() => newPassword.ask(coach)}
           />
         )}
