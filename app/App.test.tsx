@@ -33,7 +33,7 @@ test('a new phone asks for the server once, and then for the password', async ()
   await press('Connect');
   expect(screen.getByText(/No Inhopp server answers/)).toBeOnTheScreen();
 
-  server.on('GET /about', () => ({ product: 'inhopp', mail: true, setUp: true }));
+  server.on('GET /about', () => ({ product: 'inhopp', mail: true }));
   await press('Connect');
   expect(serverAddress()).toBe('https://puls.test');
 

@@ -37,7 +37,7 @@ export const authCalls = {
   'GET /about': {
     summary: 'What an app needs to know about this server before sign-in',
     access: 'public',
-    answer: z.object({ product: z.literal('inhopp'), mail: z.boolean(), setUp: z.boolean() }),
+    answer: z.object({ product: z.literal('inhopp'), mail: z.boolean() }),
   },
   'POST /setup': {
     summary: 'Create a chain, its first gym and its first admin with a one-time code',

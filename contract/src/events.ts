@@ -40,7 +40,7 @@ export const eventCalls = {
     access: 'admin',
     body: eventInputSchema,
     answer: gymEventSchema,
-    creates: true,
+    takesKey: true,
   },
   'PUT /events/:id': {
     summary: 'Replace an event',

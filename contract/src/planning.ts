@@ -57,7 +57,7 @@ export const planningCalls = {
     access: 'admin',
     body: newSessionSchema,
     answer: sessionsSchema,
-    creates: true,
+    takesKey: true,
   },
   'PATCH /sessions/:id': {
     summary:
@@ -66,13 +66,14 @@ export const planningCalls = {
     access: 'admin',
     body: sessionEditSchema,
     answer: sessionsSchema,
-    creates: true,
+    takesKey: true,
   },
   'POST /sessions/:id/cancel': {
     summary: 'Cancel a session, or it and the following ones that have not started',
     access: 'admin',
     body: z.object({ scope: scopeSchema }),
     answer: sessionsSchema,
+    takesKey: true,
   },
   'POST /sessions/:id/restore': {
     summary: 'Bring back a cancelled future session, as unstaffed',
@@ -107,5 +108,6 @@ export const planningCalls = {
     access: 'admin',
     body: closureSchema,
     answer: sessionsSchema,
+    takesKey: true,
   },
 } as const satisfies CallTable;

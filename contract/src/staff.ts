@@ -70,7 +70,7 @@ export const staffCalls = {
     access: 'admin',
     body: inviteSchema,
     answer: handoverSchema,
-    creates: true,
+    takesKey: true,
   },
   'PATCH /admin/coaches/:id': {
     summary: "Change a coach. `role` and `active` need an admin of all that person's gyms",
@@ -102,7 +102,7 @@ export const staffCalls = {
     access: 'admin',
     body: gymInputSchema,
     answer: gymSchema,
-    creates: true,
+    takesKey: true,
   },
   'PATCH /admin/gyms/:id': {
     summary: 'Change a gym. In a new time zone, future sessions and events keep their local times',
@@ -115,7 +115,7 @@ export const staffCalls = {
     access: 'admin',
     body: conceptInputSchema,
     answer: conceptSchema,
-    creates: true,
+    takesKey: true,
   },
   'PATCH /admin/concepts/:id': {
     summary: 'Change the name, colour or icon of a concept',

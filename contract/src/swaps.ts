@@ -79,12 +79,13 @@ export const swapCalls = {
     access: 'member',
     body: swapAskSchema,
     answer: swapSchema,
-    creates: true,
+    takesKey: true,
   },
   'DELETE /sessions/:id/swap': {
     summary: 'Withdraw my swap request',
     access: 'member',
     answer: swapSchema,
+    takesKey: true,
   },
   'GET /me/openings': {
     summary: 'Every unstaffed session and open swap that I can take, soonest first',
@@ -120,11 +121,12 @@ export const swapCalls = {
       includePlan: swapAskSchema.shape.includePlan,
     }),
     answer: timeAwaySchema,
-    creates: true,
+    takesKey: true,
   },
   'DELETE /me/time-away/:id': {
     summary: 'End time away, and withdraw the swaps in it that are still open',
     access: 'member',
     body: z.object({ withdrawSwaps: z.boolean().default(true) }),
+    takesKey: true,
   },
 } as const satisfies CallTable;

@@ -147,6 +147,6 @@ export const timetableCalls = {
     uploadBytes: limits.timetableBytes,
     body: importSchema,
     answer: totalsSchema,
-    creates: true,
+    takesKey: true,
   },
 } as const satisfies CallTable;

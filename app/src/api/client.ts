@@ -10,7 +10,6 @@ import { createSignal } from '@/utils/signal';
 import { RequestError } from './requestError';
 
 interface Extras {
-  idempotencyKey?: string;
   /** How much of an upload is sent, from 0 to 1. */
   onProgress?: (share: number) => void;
 }
@@ -24,6 +23,7 @@ type Options<K extends CallKey> = Extras &
   (K extends `${string}:${string}` ? { params: ParamsOf<K> } : unknown) &
   If<K, 'query', { query: QueryOf<K> }> &
   If<K, 'body', { body: BodyOf<K> }> &
+  If<K, 'takesKey', { idempotencyKey?: string }> &
   If<K, 'uploadBytes', { file: LocalFile }> &
   (Calls[K] extends ImageCall ? { responseType: 'blob' } : unknown);
 
@@ -38,6 +38,7 @@ type Answer<K extends CallKey> = Calls[K] extends ImageCall
     : AnswerOf<K>;
 
 interface AnyOptions extends Extras {
+  idempotencyKey?: string;
   params?: Record<string, string>;
   query?: object;
   body?: object;

@@ -41,7 +41,7 @@ const event = {
 const coverOf = (session) => ({ session, candidates: [aCandidate(hugo)] });
 
 const answers = {
-  'GET /about': { product: 'inhopp', mail: true, setUp: true },
+  'GET /about': { product: 'inhopp', mail: true },
   'GET /admin/attention': [gap, swap].map(coverOf),
   'GET /admin/coaches': [admin, hugo],
   'GET /admin/first-steps': { hasCoaches: true, hasSessions: false },

@@ -13,7 +13,6 @@ import { staff } from './staff/routes';
 import { timetable } from './timetable/routes';
 
 export const features: Feature[] = [
-  // One a line, in alphabetical order.
   account,
   auth,
   chat,

@@ -120,7 +120,7 @@ test('a phone with no authenticator app is told so', async () => {
 
 describe('on a server without mail', () => {
   async function openSignedOut(name, component) {
-    server.on('GET /about', () => ({ product: 'inhopp', mail: false, setUp: true }));
+    server.on('GET /about', () => ({ product: 'inhopp', mail: false }));
     server.on('POST /auth/login', () => ({ codeRequired: true, challenge: 'a challenge' }));
     await signIn({ email: maja.email, password });
     await open(name, component);

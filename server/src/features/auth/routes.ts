@@ -5,7 +5,6 @@ import { answerChallenge, mailSignInCode } from './challenges';
 import { dropExpiredCodes } from './expiry';
 import { logIn } from './login';
 import { mailResetCode, resetPassword } from './reset';
-import { hasChain } from './setupCodes';
 import { endSignIns } from './signIns';
 
 const limitedRoute: typeof route = (key, handler) =>
@@ -19,7 +18,6 @@ export const auth: Feature = {
     route('GET /about', async ({ db, mailer }) => ({
       product: 'inhopp' as const,
       mail: mailer !== null,
-      setUp: await hasChain(db),
     })),
     limitedRoute('POST /auth/login', ({ db, body }) => logIn(db, body)),
     limitedRoute('POST /auth/verify', ({ db, body }) =>

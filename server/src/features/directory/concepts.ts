@@ -3,6 +3,7 @@ import type { Concept } from '@inhopp/contract/directory';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { jsonb, sql } from '../../platform/database/sql';
+import { Problem } from '../../platform/problem';
 
 /** A Concept, from `concepts`. */
 export const conceptColumns = sql`id, chain_id, name, color, icon, id as chat_channel_id`;
@@ -11,6 +12,13 @@ type NewConcept = Pick<Concept, 'name'> & Partial<Pick<Concept, 'color' | 'icon'
 
 export function conceptsOf(db: Queries, chainId: string): Promise<Concept[]> {
   return db.all(sql`select ${conceptColumns} from concepts where chain_id = ${chainId}`);
+}
+
+export async function requireConcepts(db: Queries, chainId: string, ids: string[]): Promise<void> {
+  const known = await db.run(
+    sql`select from concepts where chain_id = ${chainId} and id = any(${ids})`,
+  );
+  if (known < ids.length) throw new Problem('not_found');
 }
 
 /** Adds the concepts, each with its chat channel, and a look that suits its name if given none. */

@@ -10,7 +10,7 @@ import type { Transaction } from '../../platform/database/database';
 import { found, parseInput, Problem } from '../../platform/problem';
 import { digest } from '../../platform/secrets';
 import { lockChain } from '../directory/chainLock';
-import { conceptsOf } from '../directory/concepts';
+import { requireConcepts } from '../directory/concepts';
 import { isKnownBy, judgeEdit, nextUpdatedAt, sameContent, timeOfEdit } from './conflicts';
 import { sanitiseNotes } from './notes';
 import {
@@ -153,7 +153,7 @@ export async function savePlan(
   const repeated = stored && (await findEdit(tx, id, hash));
   if (repeated) return { ...found(await findReadablePlan(tx, caller, id)), ...repeated };
 
-  found((await conceptsOf(tx, caller.chainId)).find((concept) => concept.id === edit.conceptId));
+  await requireConcepts(tx, caller.chainId, [edit.conceptId]);
   const saved = stored
     ? await reconcile(write, stored, edit, editedAt)
     : await create(write, id, edit, editedAt);

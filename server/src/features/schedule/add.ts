@@ -3,22 +3,12 @@ import type { NewSession } from '@inhopp/contract/planning';
 import type { Session } from '@inhopp/contract/sessions';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { Problem } from '../../platform/problem';
-import { conceptsOf } from '../directory/concepts';
+import { requireConcepts } from '../directory/concepts';
 import type { ScheduleChange } from './change';
 import { requireActiveCoaches, resolveClashes } from './clashes';
 import { toPeriod, weeklyDates } from './localTime';
 import { timezoneOf } from './members';
 import { insertSessions, type SessionDraft } from './storedSessions';
-
-export async function requireConcept(
-  db: Queries,
-  { chainId }: Member,
-  conceptId: string,
-): Promise<void> {
-  const concepts = await conceptsOf(db, chainId);
-  if (!concepts.some(({ id }) => id === conceptId)) throw new Problem('not_found');
-}
 
 /** The session, or the weekly series, that an admin's form describes. */
 export async function draftSessions(
@@ -28,7 +18,7 @@ export async function draftSessions(
 ): Promise<SessionDraft[]> {
   const { gymId, conceptId, room = '', coachId = null, repeatUntil } = input;
   const timezone = await timezoneOf(db, caller, gymId);
-  await requireConcept(db, caller, conceptId);
+  await requireConcepts(db, caller.chainId, [conceptId]);
   const dates = weeklyDates(input.date, repeatUntil ?? input.date);
   const seriesId = dates.length > 1 ? randomUUID() : null;
   return dates.map((date) => ({

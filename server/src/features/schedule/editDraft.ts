@@ -4,8 +4,8 @@ import { requireGym, type Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { addDays, daysBetween } from '../../platform/localTime';
 import { found, Problem } from '../../platform/problem';
+import { requireConcepts } from '../directory/concepts';
 import { gymsOf } from '../directory/gyms';
-import { requireConcept } from './add';
 import { toPeriod, toSlot, weeklyDates } from './localTime';
 import { timezoneOf } from './members';
 import { edited, type Edit } from './save';
@@ -88,7 +88,7 @@ export async function draftEdit(
   const session = await requireSession(db, caller, id);
   if (session.cancelled) throw new Problem('session_cancelled');
   if (input.gymId) requireGym(caller, input.gymId);
-  if (input.conceptId) await requireConcept(db, caller, input.conceptId);
+  if (input.conceptId) await requireConcepts(db, caller.chainId, [input.conceptId]);
 
   const edits = (await sessionsInScope(db, caller, session, input.scope)).map((before) =>
     withFields(before, input),

@@ -50,11 +50,10 @@ export class Outbox {
   notices(): NewNotice[] {
     return [...this.newsByUser].map(([userId, news]) => {
       const [{ kind, actorId, session }] = news.sort(byUrgency);
-      const { id, gymId, conceptId, start } = session;
       // Every less urgent kind is also about an uncovered session, so an alert counts them in.
       const counted = news.filter((item) => item.kind === kind || kind === 'uncovered');
       const count = new Set(counted.map((item) => item.session.id)).size;
-      return { userId, kind, actorId, count, session: { id, gymId, conceptId, start } };
+      return { userId, kind, actorId, count, session };
     });
   }
 }

@@ -2,19 +2,11 @@ import type { Concept } from '@inhopp/contract/directory';
 import type { ConceptInput } from '@inhopp/contract/staff';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
-import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
-import { found, Problem } from '../../platform/problem';
+import { found } from '../../platform/problem';
 import { addConcepts, conceptColumns, conceptsOf } from '../directory/concepts';
 import { lockAsAdmin } from './authority';
 import { requireFreeName } from './names';
-
-export async function requireConcepts(db: Queries, chainId: string, ids: string[]): Promise<void> {
-  const known = await db.run(
-    sql`select from concepts where chain_id = ${chainId} and id = any(${ids})`,
-  );
-  if (known < ids.length) throw new Problem('not_found');
-}
 
 export async function createConcept(
   tx: Transaction,

@@ -4,10 +4,10 @@ import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { endSignIns } from '../auth/signIns';
+import { requireConcepts } from '../directory/concepts';
 import { publishUser, userColumns } from '../directory/users';
 import { releaseCoach } from '../schedule/people';
 import { findCoach, lockAsAdmin, requireAllGyms } from './authority';
-import { requireConcepts } from './concepts';
 import { requireAnotherAdmin } from './lastAdmin';
 
 /** The coach keeps every gym that is not the admin's, whether `wanted` lists it or not. */

@@ -7,9 +7,9 @@ import type { Services } from '../../platform/services';
 import { clearFailures } from '../auth/lock';
 import { temporaryPasswordUntil } from '../auth/passwords';
 import { deliverTemporaryPassword } from '../auth/temporaryPassword';
+import { requireConcepts } from '../directory/concepts';
 import { userColumns } from '../directory/users';
 import { lockAsAdmin } from './authority';
-import { requireConcepts } from './concepts';
 import { addMember, extendMembership } from './members';
 
 export async function inviteCoach(
