@@ -53,7 +53,7 @@ test('a plan written from the picker is attached on save, to my following sessio
   const page = await openAs(coach, `sessions/${(await series())[1]!.id}`);
 
   await button(page, 'Attach plan').click();
-  await page.getByRole('switch', { name: 'This and my following sessions' }).click();
+  await page.getByRole('switch', { name: 'Use it in the following weeks too' }).click();
   await button(page, 'New plan').click();
   await expect(page.getByRole('radio', { name: 'Yoga' })).toBeChecked();
   await field(page, 'Title').fill('Flow');

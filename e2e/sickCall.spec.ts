@@ -72,7 +72,7 @@ test('Needs attention says who is free or why nobody is, and assigns from the li
   const page = await openAs(gym.admin);
   await press(page, /^2 sessions need attention/);
   await expect(mainOf(page)).toContainText(
-    /Spinning.*1 coach is free.*No other coach at the gym leads Yoga/,
+    /Spinning.*1 coach is free.*The gym has no Yoga coach to ask/,
   );
   await expectAccessible(page);
 

@@ -39,9 +39,9 @@ export const problems = {
   other_gyms_too: [403, "Only an admin of all this person's gyms can do this"],
   own_account: [403, 'Change your own password and two-step verification under Account'],
   last_admin: [409, 'Name another admin for {gym} first'],
-  email_taken: [409, 'That email already has an account'],
+  email_taken: [409, 'That email belongs to another account'],
   invite_used: [409, 'The invite has been used, so its email can no longer be changed'],
-  name_taken: [409, 'There is already one called {name}'],
+  name_taken: [409, 'The name {name} is already in use'],
 
   // Schedule
   end_before_start: [400, 'The end time must be after the start time'],
@@ -52,7 +52,7 @@ export const problems = {
   range_in_past: [400, 'That period has already ended'],
   too_many_sessions: [400, 'At most {limit} sessions can be saved at once'],
   not_your_session: [403, 'Only the coach of the session can do this'],
-  not_qualified: [403, 'You do not have the concept of this session'],
+  not_qualified: [403, 'This session is not in one of your concepts'],
   own_swap: [403, 'You cannot take your own swap. Withdraw it instead'],
   already_taken: [409, 'Already taken by {name}'],
   already_started: [409, 'The session has already started'],

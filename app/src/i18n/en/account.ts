@@ -1,7 +1,7 @@
 export const account = {
   name: 'Name',
   saveName: 'Save name',
-  nameSaved: 'Your name is saved',
+  nameSaved: 'Name saved',
   language: 'Language',
   security: 'Sign-in and security',
   temporary: 'Temporary',
@@ -21,7 +21,7 @@ export const account = {
     new: 'New password',
     advice: 'At least {{limit}} characters. Try a few words',
     save: 'Save password',
-    changed: 'Your password is changed',
+    changed: 'Password changed',
   },
   signOut: {
     action: 'Sign out',

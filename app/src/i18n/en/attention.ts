@@ -7,7 +7,7 @@ export const attention = {
   free_other: '{{count}} coaches are free',
   atGym: '{{name}} · at the gym',
   why: {
-    nobody_qualified: 'No other coach at the gym leads {{concept}}.',
+    nobody_qualified: 'The gym has no {{concept}} coach to ask.',
     all_busy: 'Every {{concept}} coach has another session then.',
     all_away: 'Everyone who could lead {{concept}} then is away.',
   },

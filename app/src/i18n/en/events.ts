@@ -19,10 +19,10 @@ export const events = {
   lastDay: 'Last day',
   description: 'Description',
   post: 'Post event',
-  posted: 'The event is posted',
-  saved: 'The event is saved',
+  posted: 'Event posted',
+  saved: 'Event saved',
   delete: 'Delete event',
   deleteTitle: 'Delete this event?',
   deleteText: '“{{title}}” disappears for everyone at the gym.',
-  deleted: 'The event is deleted',
+  deleted: 'Event deleted',
 };

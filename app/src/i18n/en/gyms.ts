@@ -17,7 +17,7 @@ export const gyms = {
   conceptsHint:
     'A concept is a kind of class. It has its own chat channel, and decides who can take a session.',
   noConceptsToChoose: 'There are no concepts yet. An admin adds them under Gyms and concepts.',
-  added: '{{name}} is added',
+  added: '{{name}} added',
   color: 'Colour',
   icon: 'Icon',
   colors: {

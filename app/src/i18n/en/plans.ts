@@ -109,7 +109,7 @@ export const plans = {
     otherConcepts: 'Other concepts',
     shorter: '{{count}} min shorter',
     longer: '{{count}} min longer',
-    following: 'This and my following sessions',
+    following: 'Use it in the following weeks too',
     readable: 'All coaches at {{gym}} can read an attached plan.',
     attach: 'Attach plan',
     attached: 'Plan attached',

@@ -10,6 +10,7 @@ export const session = {
   isFinished: 'This session has ended.',
   lacksConcept:
     'Only {{concept}} coaches can take this session. An admin can add the concept for you.',
+  adminLacksConcept: 'To take it yourself, you need the concept {{concept}}.',
   noPlan: 'No plan attached',
   noPlanHint: 'Pick one of your plans to have it at hand in the studio, even with no signal.',
   attachPlan: 'Attach plan',

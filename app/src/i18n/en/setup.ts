@@ -3,7 +3,7 @@ export const setup = {
   gym: { title: 'Welcome! Set up your gym', text: 'It takes about a minute.' },
   concepts: {
     title: 'Which classes do you run?',
-    text: 'Each concept gets its own colour and chat channel. You can add more later.',
+    text: 'Each kind of class is a concept, with its own colour and chat channel. You can add more later.',
   },
   admin: { title: 'Create your account', text: 'You become the gym’s first admin.' },
   gymName: 'Gym name',
@@ -29,6 +29,7 @@ export const setup = {
   next: 'Get your gym going',
   nextHint: 'A few steps, and every class has a coach.',
   steps: {
+    gyms: { title: 'More than one gym?', text: 'Add the others before you invite' },
     concepts: { title: 'Add your concepts', text: 'The kinds of class that you run' },
     coaches: { title: 'Invite your coaches', text: 'Each gets a temporary password' },
     sessions: { title: 'Add your first session', text: 'Once, or every week' },

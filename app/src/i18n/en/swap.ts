@@ -20,7 +20,7 @@ export const swap = {
   ask_zero: 'Alert the admins',
   ask_one: 'Ask {{count}} coach',
   ask_other: 'Ask {{count}} coaches',
-  sent: 'Your request is sent',
+  sent: 'Request sent',
   requested_zero: 'Swap requested · nobody free',
   requested_one: 'Swap requested · {{count}} asked',
   requested_other: 'Swap requested · {{count}} asked',

@@ -1,6 +1,7 @@
 export const timeAway = {
   youAreAway: 'You are away',
   when: 'When are you away?',
+  another: 'More time away?',
   whenHint: 'Request swaps for all your sessions at once.',
   from: 'First day',
   to: 'Last day',
@@ -22,7 +23,7 @@ export const timeAway = {
   save_zero: 'Save time away',
   save_one: 'Request {{count}} swap',
   save_other: 'Request {{count}} swaps',
-  saved_zero: 'Your time away is saved',
+  saved_zero: 'Time away saved',
   saved_one: 'Time away saved and {{count}} swap requested',
   saved_other: 'Time away saved and {{count}} swaps requested',
   stillOpen_zero: 'No open swap requests',

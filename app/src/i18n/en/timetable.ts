@@ -30,7 +30,7 @@ export const timetable = {
     time: 'A start with an end or a duration',
     timeExample: '18:00–18:45, or 18:00 and 45 min',
     concept: 'A concept',
-    conceptExample: 'New ones can be created on the way',
+    conceptExample: 'New ones can be created as you import',
     more: 'Room, coach and gym, if you like',
     moreExample: 'A coach by full name or email',
   },
@@ -49,7 +49,7 @@ export const timetable = {
     weekday: 'Weekday',
     week: 'Week number',
     endDate: 'End date',
-    start: 'Start or range',
+    start: 'Time or start',
     end: 'End',
     duration: 'Duration',
     concept: 'Concept',
@@ -60,7 +60,7 @@ export const timetable = {
   dates: {
     step: 'Dates',
     title: 'When are the sessions?',
-    text: 'The file alone does not say.',
+    text: 'The file does not give the exact dates.',
     which: 'Which date is {{example}}?',
     dayFirst: 'The day comes first',
     monthFirst: 'The month comes first',
@@ -75,10 +75,17 @@ export const timetable = {
   names: {
     step: 'Names',
     title: 'Some names are new',
-    text: 'Say what each one stands for, or go on as suggested.',
+    text: 'Say what each one stands for, or continue as suggested.',
     gym: 'Gyms',
     concept: 'Concepts',
     coach: 'Coaches',
+    hints: {
+      gym: 'To keep the rows of a missing gym, add it under Gyms and concepts first.',
+      concept:
+        'A new concept has no coaches. Give it to them under Coaches, so that they can take its sessions.',
+      coach:
+        'Only coaches at the row’s gym can be chosen. Invite anyone who is missing first: importing again does not change a session’s coach.',
+    },
     none: { gym: 'Leave out', concept: 'Create it', coach: 'No coach' },
   },
   review: {

@@ -9,7 +9,7 @@ export const attention: typeof english = {
   free_other: '{{count}} kan hoppa in',
   atGym: '{{name}} · på plats',
   why: {
-    nobody_qualified: 'Ingen annan på gymmet har konceptet {{concept}}.',
+    nobody_qualified: 'Gymmet har ingen instruktör i {{concept}} att fråga.',
     all_busy: 'Alla som har konceptet {{concept}} leder ett annat pass då.',
     all_away: 'De som hade kunnat leda {{concept}} är borta den dagen.',
   },

@@ -8,7 +8,7 @@ export const openings: typeof english = {
   next: 'Närmast: {{concept}}, {{when}}',
   show: 'Visa',
   toTake: 'Att ta',
-  myRequests: 'Jag söker',
+  myRequests: 'Mina förfrågningar',
   nextToMine: 'Intill ditt pass',
   asked_zero: 'Ingen att fråga',
   asked_one: '{{count}} tillfrågad',

@@ -2,7 +2,7 @@ import type { plans as english } from '../en/plans';
 
 export const plans: typeof english = {
   newPlan: 'Nytt passupplägg',
-  edit: 'Redigera upplägg',
+  edit: 'Redigera passupplägg',
   untitled: 'Namnlöst passupplägg',
   search: 'Sök på titel',
   updated: 'Uppdaterat {{day}}',
@@ -32,7 +32,7 @@ export const plans: typeof english = {
   bank: {
     view: 'Passupplägg att visa',
     shared: 'Delade',
-    mine: 'Mina upplägg',
+    mine: 'Mina passupplägg',
     none: {
       title: 'Inget är delat än',
       text: 'Här visas passupplägg som du och dina kollegor delar.',
@@ -113,7 +113,7 @@ export const plans: typeof english = {
     otherConcepts: 'Andra koncept',
     shorter: '{{count}} min kortare',
     longer: '{{count}} min längre',
-    following: 'Detta och mina följande pass',
+    following: 'Använd även följande veckor',
     readable: 'Alla instruktörer på {{gym}} kan läsa passupplägget du väljer.',
     attach: 'Använd på passet',
     attached: 'Passupplägget ligger nu på passet',

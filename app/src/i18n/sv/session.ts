@@ -11,6 +11,7 @@ export const session: typeof english = {
   isInProgress: 'Passet har börjat och slutar {{time}}.',
   isFinished: 'Passet är avslutat.',
   lacksConcept: 'Bara instruktörer i {{concept}} kan ta passet. En admin kan ge dig konceptet.',
+  adminLacksConcept: 'För att ta passet själv behöver du konceptet {{concept}}.',
   noPlan: 'Inget passupplägg valt',
   noPlanHint: 'Välj ett av dina passupplägg så har du det i salen, även utan täckning.',
   attachPlan: 'Välj passupplägg',

@@ -5,7 +5,7 @@ export const setup: typeof english = {
   gym: { title: 'Välkommen! Skapa ditt gym', text: 'Det tar ungefär en minut.' },
   concepts: {
     title: 'Vilka pass kör ni?',
-    text: 'Varje koncept får en egen färg och chattkanal. Du kan lägga till fler senare.',
+    text: 'Varje typ av pass blir ett koncept med egen färg och chattkanal. Du kan lägga till fler senare.',
   },
   admin: { title: 'Skapa ditt konto', text: 'Du blir gymmets första admin.' },
   gymName: 'Gymmets namn',
@@ -31,6 +31,7 @@ export const setup: typeof english = {
   next: 'Kom igång med gymmet',
   nextHint: 'Några steg, sedan har varje pass en instruktör.',
   steps: {
+    gyms: { title: 'Har ni fler gym?', text: 'Lägg till dem innan du bjuder in' },
     concepts: { title: 'Lägg till era koncept', text: 'De typer av pass som ni kör' },
     coaches: { title: 'Bjud in instruktörerna', text: 'Alla får ett tillfälligt lösenord' },
     sessions: { title: 'Lägg till första passet', text: 'En gång eller varje vecka' },

@@ -61,7 +61,7 @@ export const timetable: typeof english = {
   dates: {
     step: 'Datum',
     title: 'När går passen?',
-    text: 'Det framgår inte helt av filen.',
+    text: 'De exakta datumen framgår inte av filen.',
     which: 'Vilket datum är {{example}}?',
     dayFirst: 'Dagen står först',
     monthFirst: 'Månaden står först',
@@ -80,6 +80,13 @@ export const timetable: typeof english = {
     gym: 'Gym',
     concept: 'Koncept',
     coach: 'Instruktörer',
+    hints: {
+      gym: 'Saknas ett gym? Lägg till det under Gym och koncept först, så kommer raderna med.',
+      concept:
+        'Ett nytt koncept har inga instruktörer. Ge dem konceptet under Instruktörer, så kan de ta passen.',
+      coach:
+        'Du kan bara välja instruktörer på radens gym. Bjud först in dem som saknas, för en ny import byter inte instruktör på passen.',
+    },
     none: { gym: 'Hoppa över', concept: 'Skapa nytt', coach: 'Ingen' },
   },
   review: {
@@ -135,7 +142,7 @@ export const timetable: typeof english = {
     unreadable_day: '”{{value}}” är varken datum eller veckodag. Skriv som 2027-01-12 eller måndag',
     ambiguous_date: '”{{value}}” kan vara flera datum. Ange om dag eller månad står först',
     wrong_weekday: 'Veckodagen stämmer inte med datumet {{value}}',
-    unreadable_week: '”{{value}}” är inte numret på en vecka',
+    unreadable_week: '”{{value}}” är inget veckonummer',
     several_days: 'Passet slutar en annan dag, ”{{value}}”. Ge varje pass en egen rad',
     missing_start: 'Starttid saknas',
     missing_end: 'Sluttid eller längd saknas',

@@ -11,7 +11,7 @@ export const titles: typeof english = {
   Openings: 'Pass du kan ta',
   TimeAway: 'Frånvaro',
   Attention: 'Att åtgärda',
-  CloseDays: 'Stäng dagar',
+  CloseDays: 'Håll stängt',
   ImportTimetable: 'Importera schema',
   MyPlans: 'Mina passupplägg',
   PlanEditor: 'Redigera passupplägg',

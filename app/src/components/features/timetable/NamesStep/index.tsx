@@ -1,7 +1,7 @@
 import type { NameChoice } from '@inhopp/contract/timetable';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionTitle } from '@/components/common';
+import { Caption, SectionTitle } from '@/components/common';
 import type { Choices } from '@/components/common/OptionSheet';
 import { useDirectory } from '@/hooks/useDirectory';
 import { coaches } from '@/store/coaches';
@@ -78,6 +78,7 @@ export function NamesStep({ preview, choices, onChoose }: StepProps): ReactEleme
                 />
               )}
             </Paged>
+            <Caption>{t(`timetable.names.hints.${kind}`)}</Caption>
           </Fragment>
         );
       })}
