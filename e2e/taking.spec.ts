@@ -32,6 +32,20 @@ test('a coach without the concept is told why there is no Take', async ({ gym, o
   await expect(page.getByRole('button', { name: 'Take' })).toHaveCount(0);
 });
 
+test('an admin without the concept gives it to themselves, and takes the session', async ({
+  gym,
+  openAs,
+}) => {
+  const session = await gym.addSession({ concept: 'Yoga' });
+  const page = await openAs(gym.admin, `sessions/${session.id}`);
+
+  await press(page, 'Choose your own concepts');
+  await page.getByRole('checkbox', { name: 'Yoga' }).click();
+  await press(page, 'Save');
+  await press(page, 'Take session');
+  await expect(mainOf(page)).toContainText('You lead');
+});
+
 test('after 17–18, a session at 17:59 is refused and one at 18:00 is marked and taken', async ({
   gym,
   openAs,

@@ -26,6 +26,10 @@ export const canTake = (session: Session, me: Viewer, now: number): boolean =>
   me.conceptIds.includes(session.conceptId) &&
   !hasStarted(session, now);
 
+export const lacksOnlyConcept = (session: Session, me: Viewer, now: number): boolean =>
+  !me.conceptIds.includes(session.conceptId) &&
+  canTake(session, { ...me, conceptIds: [session.conceptId] }, now);
+
 /** Until it starts, a session's coach chooses its plan and may ask for a swap. */
 export const isMineToChange = (session: Session, me: Viewer, now: number): boolean =>
   session.coachId === me.id && !isCancelled(session) && !hasStarted(session, now);

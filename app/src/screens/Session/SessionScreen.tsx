@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common';
 import { Loaded, Page } from '@/components/features/frame';
 import { AdminActions } from '@/components/features/planning/AdminActions';
+import { ConceptNotice } from '@/components/features/schedule/ConceptNotice';
 import { HistorySheet } from '@/components/features/schedule/HistorySheet';
 import { OpenRequest } from '@/components/features/schedule/OpenRequest';
 import { RequestSwapButton } from '@/components/features/schedule/RequestSwapButton';
@@ -56,6 +57,7 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
             <SessionFacts session={session} />
             <SessionNotice session={session} />
             <AdminActions session={session} />
+            <ConceptNotice session={session} />
             {session.swap && !hasStarted(session, now) && (
               <OpenRequest session={session} swap={session.swap} />
             )}
