@@ -144,3 +144,24 @@ test('closing days shows what goes and who is told, and a session can be restore
   await expect(page.getByRole('button', { name: 'Assign coach' })).toBeVisible();
   expect(await statuses()).toEqual(['unstaffed', 'cancelled', 'staffed']);
 });
+
+test('the next gym is offered the days that were just closed', async ({ gym, openAs }) => {
+  const solna = await gym.admin.api('POST /admin/gyms', {
+    name: 'Solna',
+    timezone: 'Europe/Stockholm',
+  });
+  await gym.addSession({ date: nextWeek(2) });
+  await gym.addSession({ date: nextWeek(3), gymId: solna.id });
+
+  const page = await openAs(gym.admin, 'close-days');
+  await fillIn(page, { 'First day': nextWeek(2), 'Last day': nextWeek(3) });
+  await press(page, 'Close these days');
+  await press(page, 'Cancel 1 session');
+
+  await press(page, 'Planning tools');
+  await press(page, /^Close days/);
+  await expect(page.getByRole('button', { name: 'Close these days' })).toBeDisabled();
+  await press(page, /^Gym: /);
+  await choose(page, 'Solna');
+  await expect(page.getByText('1 session will be cancelled')).toBeVisible();
+});

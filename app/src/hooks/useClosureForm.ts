@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { explain } from '@/store/failures';
 import { confirm, toast } from '@/store/feedback';
 import { type Reading, useResource } from '@/store/loader';
-import { closeDays, closurePreview } from '@/store/planning';
+import { closeDays, closurePreview, likelyClosure } from '@/store/planning';
 import { useAction } from './useAction';
 import { useDateWords } from './useDateWords';
 import { useDirectory } from './useDirectory';
@@ -15,6 +15,7 @@ import { useOpenPlanning } from './useOpenPlanning';
 interface ClosureForm {
   closure: Closure;
   set: (changes: Partial<Closure>) => void;
+  setGym: (gymId: string) => void;
   /** Undefined until the days make a period. */
   preview: Reading<Session[]> | undefined;
   periodError: string | undefined;
@@ -28,7 +29,7 @@ export function useClosureForm(gymId: string): ClosureForm {
   const words = useDateWords();
   const { gym } = useDirectory();
   const openPlanning = useOpenPlanning();
-  const [closure, setClosure] = useState<Closure>({ gymId, from: '', to: '' });
+  const [closure, setClosure] = useState(() => likelyClosure(gymId));
   const { data: filledIn = null } = planningCalls['POST /admin/closures'].body.safeParse(closure);
   const preview = useResource(closurePreview, filledIn);
   const periodError = preview.error?.status === 400 ? explain(preview.error) : undefined;
@@ -44,6 +45,7 @@ export function useClosureForm(gymId: string): ClosureForm {
   return {
     closure,
     set: (changes) => setClosure((held) => ({ ...held, ...changes })),
+    setGym: (id) => setClosure((held) => (held.from ? { ...held, gymId: id } : likelyClosure(id))),
     preview: filledIn && !periodError ? preview : undefined,
     periodError,
     busy,

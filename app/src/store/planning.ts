@@ -56,8 +56,19 @@ export const editSessions = (id: string, edit: SessionEdit, key: string): Promis
 export const cancelSessions = (id: string, scope: Scope, key: string): Promise<Session[]> =>
   planningApi.cancel(id, scope, key).then(show);
 
-export const closeDays = (closure: Closure, key: string): Promise<Session[]> =>
-  planningApi.close(closure, key).then(show);
+const lastClosure = createUserStore<Closure>(() => ({ gymId: '', from: '', to: '' }));
+
+/** A holiday usually closes every gym, so the next gym is offered the days just closed. */
+export function likelyClosure(gymId: string): Closure {
+  const last = lastClosure.getState();
+  return last.gymId === gymId ? { gymId, from: '', to: '' } : { ...last, gymId };
+}
+
+export async function closeDays(closure: Closure, key: string): Promise<Session[]> {
+  const cancelled = show(await planningApi.close(closure, key));
+  lastClosure.setState(closure);
+  return cancelled;
+}
 
 export async function restoreSession(id: string): Promise<void> {
   show([await planningApi.restore(id)]);

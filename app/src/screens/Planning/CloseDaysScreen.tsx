@@ -36,7 +36,7 @@ export function CloseDaysScreen({ route }: RouteProps<'CloseDays'>): ReactElemen
           title={t('closeDays.when')}
           detail={t('closeDays.whenHint')}
         />
-        <GymPicker asField value={gymId} onChange={(id) => set({ gymId: id })} />
+        <GymPicker asField value={gymId} onChange={form.setGym} />
         <DateField
           label={t('closeDays.from')}
           value={from}

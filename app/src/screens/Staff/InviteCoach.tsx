@@ -1,7 +1,7 @@
 import { languages } from '@inhopp/contract/choices';
 import { limits } from '@inhopp/contract/limits';
 import { inviteSchema, type Handover, type Invite } from '@inhopp/contract/staff';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Card, ChipRow, TextField } from '@/components/common';
@@ -18,6 +18,7 @@ import { useMe } from '@/store/signIn';
 export function InviteCoach(): ReactElement {
   const { t } = useTranslation();
   const { gymIds, language } = useMe();
+  const nameField = useRef<TextInput>(null);
   const emailField = useRef<TextInput>(null);
   const [handover, setHandover] = useState<Handover>();
   const initial: Invite = {
@@ -36,6 +37,10 @@ export function InviteCoach(): ReactElement {
   });
   const leave = useLeaveGuard(form.dirty);
 
+  useEffect(() => {
+    if (!handover) nameField.current?.focus();
+  }, [handover]);
+
   function inviteAnother(): void {
     form.reset({ ...initial, gymIds: form.values.gymIds, language: form.values.language });
     setHandover(undefined);
@@ -49,6 +54,7 @@ export function InviteCoach(): ReactElement {
       <Card>
         <TextField
           {...form.field('name')}
+          ref={nameField}
           label={t('gyms.name')}
           limit={limits.name}
           autoCapitalize="words"

@@ -9,7 +9,7 @@ import { useMe } from '@/store/signIn';
 import type { Hue } from '@/theme';
 
 interface StepProps {
-  name: 'concepts' | 'coaches' | 'sessions' | 'timetable' | 'ownConcepts';
+  name: 'gyms' | 'concepts' | 'coaches' | 'sessions' | 'timetable' | 'ownConcepts';
   icon: GlyphName;
   hue: Hue;
   done?: boolean;
@@ -30,7 +30,7 @@ export function GettingStartedCard(): ReactElement | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const me = useMe();
-  const { ready, concepts } = useDirectory();
+  const { ready, myGyms, concepts } = useDirectory();
   const { data } = useResource(firstSteps, me.role === 'admin' ? undefined : null);
   if (!ready || !data || (data.hasCoaches && data.hasSessions)) return null;
 
@@ -41,6 +41,9 @@ export function GettingStartedCard(): ReactElement | null {
       </Text>
       <Caption>{t('setup.nextHint')}</Caption>
       <Stack gap="none">
+        {myGyms.length === 1 && !data.hasCoaches && (
+          <Step name="gyms" icon="gym" hue="yellow" onPress={() => navigate('Gyms')} />
+        )}
         {concepts.length === 0 && (
           <Step name="concepts" icon="palette" hue="pink" onPress={() => navigate('Gyms')} />
         )}
