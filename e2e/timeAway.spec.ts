@@ -91,4 +91,7 @@ test('missing and reversed days are refused beside their field', async ({ gym, o
   await expect(mainOf(page)).toContainText('You have no sessions on these days');
   await press(page, 'Save time away');
   await expect(mainOf(page)).toContainText('No open swap requests');
+  await expect(page.getByRole('button', { name: 'Save time away' })).toBeHidden();
+  await press(page, 'Done');
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
 });

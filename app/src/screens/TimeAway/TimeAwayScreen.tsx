@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { ListCard, listContent, Notice, SectionTitle, Stack, ToggleRow } from '@/components/common';
+import {
+  Button,
+  ListCard,
+  listContent,
+  Notice,
+  SectionTitle,
+  Stack,
+  ToggleRow,
+} from '@/components/common';
 import { Loaded, Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
 import { AwayDays } from '@/components/features/schedule/AwayDays';
 import { AwayPeriod } from '@/components/features/schedule/AwayPeriod';
 import { AwaySession } from '@/components/features/schedule/AwaySession';
 import { useAwayForm } from '@/hooks/useAwayForm';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useResource } from '@/store/loader';
 import { timeAway } from '@/store/timeAway';
@@ -18,6 +27,8 @@ export function TimeAwayScreen(): ReactElement {
   const form = useAwayForm();
   const { preview, toSwap, values } = form;
   const uncovered = toSwap.filter(({ whyNobody }) => whyNobody).length;
+  const hasSome = !!periods.data?.length;
+  const goBack = useGoBack();
   useLeaveGuard(form.dirty);
 
   const above = (
@@ -25,7 +36,7 @@ export function TimeAwayScreen(): ReactElement {
       <Loaded reading={periods} cards={1}>
         {(list) => list.map((period) => <AwayPeriod key={period.id} period={period} />)}
       </Loaded>
-      <AwayDays form={form} />
+      <AwayDays form={form} title={t(hasSome ? 'timeAway.another' : 'timeAway.when')} />
       {!!preview?.data?.length && (
         <SectionTitle title={t('timeAway.sessions')} detail={t('timeAway.sessionsHint')} />
       )}
@@ -59,12 +70,16 @@ export function TimeAwayScreen(): ReactElement {
     <Page
       scroll={false}
       footer={
-        <Submit
-          form={form}
-          label={t('timeAway.save', { count: toSwap.length })}
-          // Nobody is asked about sessions that have not been shown.
-          disabled={preview && !preview.data}
-        />
+        hasSome && !form.dirty ? (
+          <Button label={t('common.done')} onPress={goBack} />
+        ) : (
+          <Submit
+            form={form}
+            label={t('timeAway.save', { count: toSwap.length })}
+            // Nobody is asked about sessions that have not been shown.
+            disabled={preview && !preview.data}
+          />
+        )
       }
     >
       <FlatList

@@ -2,13 +2,14 @@ import type { Session } from '@inhopp/contract/sessions';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Notice, Row, Sheet, TextLink, ToggleRow } from '@/components/common';
+import { Button, Caption, Notice, Row, Sheet, TextLink, ToggleRow } from '@/components/common';
 import { Loaded, OnlineButton } from '@/components/features/frame';
 import { useAction } from '@/hooks/useAction';
 import { useDirectory } from '@/hooks/useDirectory';
 import { toast } from '@/store/feedback';
 import { type Attachment, attachPlan, useOwnPlans } from '@/store/plans';
 import { needsSearch, PlanChoices } from './PlanChoices';
+import { styles } from './styles';
 
 interface Props {
   session: Session;
@@ -23,6 +24,7 @@ export function PlanPickerSheet({ session, onClose }: Props): ReactElement {
   const plans = useOwnPlans();
   const [planId, setPlanId] = useState(session.planId);
   const [following, setFollowing] = useState(false);
+  const hasNone = plans.data?.length === 0;
   const target: Attachment = { sessionId: session.id, scope: following ? 'following' : 'one' };
 
   const attach = useAction(
@@ -58,14 +60,18 @@ export function PlanPickerSheet({ session, onClose }: Props): ReactElement {
           )}
           <Caption>{t('plans.picker.readable', { gym: gym.name })}</Caption>
           <Notice kind="error" text={attach.error} />
-          <OnlineButton
-            label={t('plans.picker.attach')}
-            busy={attach.busy}
-            disabled={!plans.data?.some(({ id }) => id === planId)}
-            onPress={() => attach.run(planId)}
-          />
-          <Row justify="center" gap="lg">
-            <TextLink icon="add" label={t('plans.newPlan')} onPress={writeNewPlan} />
+          {hasNone ? (
+            <Button icon="add" label={t('plans.newPlan')} onPress={writeNewPlan} />
+          ) : (
+            <OnlineButton
+              label={t('plans.picker.attach')}
+              busy={attach.busy}
+              disabled={!plans.data?.some(({ id }) => id === planId)}
+              onPress={() => attach.run(planId)}
+            />
+          )}
+          <Row wrap justify="center" gap="lg" style={styles.links}>
+            {!hasNone && <TextLink icon="add" label={t('plans.newPlan')} onPress={writeNewPlan} />}
             {!!session.planSummary && (
               <TextLink
                 hue="red"

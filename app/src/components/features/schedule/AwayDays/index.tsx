@@ -4,7 +4,7 @@ import { Caption, Card, DateField, IconCircle, Row, Stack, Text } from '@/compon
 import type { AwayForm } from '@/hooks/useAwayForm';
 import { useToday } from '@/hooks/useNow';
 
-export function AwayDays({ form }: { form: AwayForm }): ReactElement {
+export function AwayDays({ form, title }: { form: AwayForm; title: string }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { from, to } = form.values;
@@ -15,7 +15,7 @@ export function AwayDays({ form }: { form: AwayForm }): ReactElement {
         <IconCircle icon="sun" hue="yellow" />
         <Stack gap="none" grow>
           <Text variant="heading" heading={2}>
-            {t('timeAway.when')}
+            {title}
           </Text>
           <Caption>{t('timeAway.whenHint')}</Caption>
         </Stack>
