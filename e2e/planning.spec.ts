@@ -112,7 +112,9 @@ test('nothing on the board overflows at 1,000 px in Swedish', async ({ gym, open
     );
   expect(overflowing).toEqual([]);
   await expect(page.getByRole('group', { name: 'söndag' })).toBeInViewport({ ratio: 1 });
-  await expect(page.getByRole('button', { name: 'Nytt pass' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Nytt pass', exact: true })).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('closing days shows what goes and who is told, and a session can be restored', async ({
