@@ -66,6 +66,19 @@ test('a message reaches the taker, and a plan that is left out does not', async 
   await expect(mainOf(b)).toContainText('No plan attached');
 });
 
+test('a colleague who is away is listed, but not counted as asked', async ({ gym, openAs }) => {
+  const anna = await gym.addCoach();
+  await gym.addCoach({ name: 'Bo Lind' });
+  const cia = await gym.addCoach({ name: 'Cia Holm' });
+  const { id, date } = await gym.addSession({ coach: anna });
+  await cia.api('POST /me/time-away', { from: date, to: date });
+  const page = await openAs(anna, `sessions/${id}`);
+
+  await press(page, 'Request swap');
+  await press(page, 'Ask 1 coach');
+  await expect(mainOf(page)).toContainText(/1 coach was asked.*Cia Holm\W*Away/);
+});
+
 test('when nobody can take it the admins are alerted, and the request can be withdrawn', async ({
   gym,
   openAs,

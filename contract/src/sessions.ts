@@ -18,7 +18,10 @@ export const sessionSchema = z
     status: z.enum(['unstaffed', 'staffed', 'swap_requested', 'cancelled']),
     createdBy: id,
     seriesId: id.nullable(),
-    swap: z.object({ id, asked: z.int() }).nullable().describe('The open swap request'),
+    swap: z
+      .object({ id, asked: z.int().describe('The tagged coaches, less those who are away') })
+      .nullable()
+      .describe('The open swap request'),
     planSummary: planSummarySchema.nullable(),
     revision: z.int().describe('Rises with every change: of two copies, keep the higher'),
   })

@@ -88,7 +88,11 @@ declare
   summary json;
 begin
   if new.swap_id is not null then
-    select json_build_object('id', id, 'asked', cardinality(tagged_user_ids))
+    select json_build_object('id', id, 'asked', (
+      select count(*) from unnest(tagged_user_ids) as tagged
+      where not exists (
+        select from time_away a
+        where a.user_id = tagged and new.local_date between a.first_day and a.last_day)))
     into swap from swaps where id = new.swap_id;
   end if;
   if new.plan_content_id is not null then

@@ -13,16 +13,15 @@ export function WhoCanTake({
   zone: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const nobody = countPresent(candidates) === 0;
+  const count = countPresent(candidates);
+  const nobody = count === 0;
 
   return (
     <>
       {nobody && <Notice kind="warning" title={t('swap.nobody')} text={t('swap.nobodyHint')} />}
       {candidates.length > 0 && (
         <Card tint="grey" gap="sm">
-          {!nobody && (
-            <Text variant="strong">{t('swap.canTake', { count: candidates.length })}</Text>
-          )}
+          {!nobody && <Text variant="strong">{t('swap.canTake', { count })}</Text>}
           <CandidateList candidates={candidates} zone={zone} />
         </Card>
       )}

@@ -27,7 +27,7 @@ export function SwapSheet({ session, onClose }: Props): ReactElement {
   const { concept, summary, zone } = useSessionWords()(session);
   const who = useResource(candidates, session.id);
   const plan = session.planSummary;
-  const count = who.data && (countPresent(who.data) > 0 ? who.data.length : 0);
+  const count = who.data && countPresent(who.data);
 
   const form = useForm({
     schema: swapCalls['POST /sessions/:id/swap'].body,
