@@ -32,6 +32,19 @@ test('a sick call takes two taps, and the coach who steps in takes one', async (
   expect(await substituteTaps()).toBe(1);
 });
 
+test('the coach who was taken off is not offered as free', async ({ gym, openAs }) => {
+  const session = await gym.addSession({ coach: await gym.addCoach() });
+  await gym.addCoach({ name: 'Bo Lind' });
+  await gym.admin.api(`PATCH /sessions/${session.id}`, { coachId: null });
+  const page = await openAs(gym.admin, `sessions/${session.id}`);
+
+  await press(page, 'Assign coach');
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toContainText(/Bo Lind.*Free.*Anna Berg.*Can’t make it/);
+  await choose(page, 'Anna Berg');
+  await expect(sheet).toContainText('Anna Berg was taken off the session');
+});
+
 test('a free coach is put in with three taps, and stands first in the list', async ({
   gym,
   openAs,

@@ -5,6 +5,7 @@ export const aFit = ({ id }: { id: string }, fields: Partial<CoachFit> = {}): Co
   qualified: true,
   clashes: [],
   awayDates: [],
+  takenOffDates: [],
   tightDates: [],
   ...fields,
 });

@@ -42,6 +42,7 @@ const availabilitySchema = z.object({
         }),
       ),
       awayDates: z.array(localDate),
+      takenOffDates: z.array(localDate).describe('An admin took them off, as at a sick call'),
       tightDates: z.array(localDate).describe('Under 30 minutes to or from another gym'),
     }),
   ),

@@ -4,25 +4,26 @@ import { sortedByName } from './lists';
 export type CoachFit = Availability['coaches'][number];
 
 /** From the best choice to the worst. Only `busy` makes the server refuse. */
-const verdicts = ['free', 'tight', 'away', 'unqualified', 'busy'] as const;
+const verdicts = ['free', 'tight', 'away', 'takenOff', 'unqualified', 'busy'] as const;
 export type Verdict = (typeof verdicts)[number];
 export type Objection = Exclude<Verdict, 'free'>;
 
 /** What speaks against a coach, the weightiest first. */
-export function objectionsTo({ clashes, qualified, awayDates, tightDates }: CoachFit): Objection[] {
+export function objectionsTo(fit: CoachFit): Objection[] {
   const found: (Objection | false)[] = [
-    clashes.length > 0 && 'busy',
-    !qualified && 'unqualified',
-    awayDates.length > 0 && 'away',
-    tightDates.length > 0 && 'tight',
+    fit.clashes.length > 0 && 'busy',
+    !fit.qualified && 'unqualified',
+    fit.takenOffDates.length > 0 && 'takenOff',
+    fit.awayDates.length > 0 && 'away',
+    fit.tightDates.length > 0 && 'tight',
   ];
   return found.filter((objection) => objection !== false);
 }
 
 export const verdictOn = (fit: CoachFit): Verdict => objectionsTo(fit)[0] ?? 'free';
 
-const missedDates = ({ clashes, awayDates }: CoachFit): number =>
-  new Set([...clashes.map(({ date }) => date), ...awayDates]).size;
+const missedDates = ({ clashes, awayDates, takenOffDates }: CoachFit): number =>
+  new Set([...clashes.map(({ date }) => date), ...awayDates, ...takenOffDates]).size;
 
 /** Those who have the concept and can lead the most dates come first. */
 export const bestFirst = <Fit extends CoachFit & { name: string }>(fits: Fit[]): Fit[] =>

@@ -3,7 +3,7 @@ import type { Availability } from '@inhopp/contract/planning';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
-import { isAway, isNear, leadsNear } from './eligibility';
+import { isAway, isNear, leadsNear, takenOff } from './eligibility';
 import { draftRows, type SessionDraft } from './storedSessions';
 
 // A session that is being edited is no obstacle to itself.
@@ -37,7 +37,8 @@ function coachFits(
 ): Promise<Availability['coaches']> {
   const rushed = sql`${leadsNear(limits.travelMinutes)} and not (${isNear(0)}) and o.gym_id <> s.gym_id`;
   return db.all(sql`
-    with draft as ${draftRows(drafts)}
+    with draft as ${draftRows(drafts)},
+      taken_off as materialized (select s.id, t.coach_id from draft s, lateral ${takenOff} t)
     select u.id as user_id, u.concept_ids @> array(select distinct concept_id from draft) as qualified,
       (
         select coalesce(json_agg(clash order by s.starts_at), '[]') from draft s, lateral (
@@ -47,6 +48,7 @@ function coachFits(
         ) clash
       ) as clashes,
       ${datesWhere(isAway)} as away_dates,
+      ${datesWhere(sql`s.id in (select id from taken_off where coach_id = u.id)`)} as taken_off_dates,
       ${datesWhere(sql`exists (select from ${others(rushed)} offset 0)`)} as tight_dates
     from users u
     where u.chain_id = ${caller.chainId} and u.active and exists (select from draft)

@@ -4,7 +4,7 @@ import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
-import { candidateList, isQualified } from './eligibility';
+import { candidateList, isQualified, takenOff } from './eligibility';
 import { notStarted, uncovered, visibleSession } from './storedSessions';
 
 function whyNobody(candidates: Candidate[], anyQualified: boolean): Cover['whyNobody'] {
@@ -12,13 +12,6 @@ function whyNobody(candidates: Candidate[], anyQualified: boolean): Cover['whyNo
   if (candidates.length === 0) return 'all_busy';
   return candidates.every(({ away }) => away) ? 'all_away' : null;
 }
-
-/** The coach whom an admin took off `s`, as at a sick call, is no cover for it. */
-const takenOff = sql`(
-  select coach_id from (
-    select action, coach_id from session_history
-    where session_id = s.id and action <> 'changed' order by id desc limit 1
-  ) latest where action = 'unassigned')`;
 
 type CoverRow = Omit<Cover, 'whyNobody'> & { takenOffId: string | null; anyQualified: boolean };
 

@@ -29,6 +29,13 @@ export const isAway = sql`exists (
   select from time_away a
   where a.user_id = u.id and s.local_date between a.first_day and a.last_day)`;
 
+/** The coach whom an admin took off `s`, as at a sick call, is no cover for it. */
+export const takenOff = sql`(
+  select coach_id from (
+    select action, coach_id from session_history
+    where session_id = s.id and action <> 'changed' order by id desc limit 1
+  ) latest where action = 'unassigned')`;
+
 const nextDoorMinutes = 45;
 const nextDoor = sql`sessions o where ${leadsNear(nextDoorMinutes)} and o.gym_id = s.gym_id`;
 

@@ -174,7 +174,7 @@ describe('coaches', () => {
       sessionInput({ room: 'övre salen', repeatUntil: inDays(14) }),
     );
 
-    const free = { qualified: true, clashes: [], awayDates: [], tightDates: [] };
+    const free = { qualified: true, clashes: [], awayDates: [], takenOffDates: [], tightDates: [] };
     expect(fit).toMatchObject({ count: 2, roomInUseDates: [inDays(7)] });
     expect(new Set(fit.coaches)).toEqual(
       new Set([
