@@ -20,7 +20,7 @@ export const INHOPP = {
 };
 
 /** Settings for a server that only this machine reaches, on a free port. */
-export function localEnvironment(settings: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
+function localEnvironment(settings: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
   const local = { HOST: '127.0.0.1', PORT: '0', PUBLIC_URL: undefined, TRUST_PROXY: undefined };
   return cleanEnvironment({ ...local, ...settings });
 }

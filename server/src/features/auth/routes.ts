@@ -15,7 +15,7 @@ const limitedRoute: typeof route = (key, handler) =>
 
 export const auth: Feature = {
   routes: [
-    route('GET /about', async ({ db, mailer }) => ({
+    route('GET /about', async ({ mailer }) => ({
       product: 'inhopp' as const,
       mail: mailer !== null,
     })),
