@@ -31,7 +31,7 @@ test('a new phone asks for the server once, and then for the password', async ()
 
   fireEvent.changeText(screen.getByLabelText('Address'), ' Puls.test/app/sign-in ');
   await press('Connect');
-  expect(screen.getByText(/No Inhopp server answers/)).toBeOnTheScreen();
+  expect(screen.getByText(/Inhopp does not answer/)).toBeOnTheScreen();
 
   server.on('GET /about', () => ({ product: 'inhopp', mail: true }));
   await press('Connect');

@@ -9,7 +9,6 @@ export const common = {
   delete: 'Delete',
   remove: 'Remove',
   add: 'Add',
-  edit: 'Edit',
   retry: 'Try again',
   close: 'Close',
   back: 'Back',

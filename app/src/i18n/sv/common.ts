@@ -10,7 +10,6 @@ export const common: typeof english = {
   delete: 'Radera',
   remove: 'Ta bort',
   add: 'Lägg till',
-  edit: 'Redigera',
   retry: 'Försök igen',
   close: 'Stäng',
   back: 'Tillbaka',
