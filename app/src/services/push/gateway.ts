@@ -1,6 +1,7 @@
 import type { Push } from '@inhopp/contract/notifications';
 import { Platform } from 'react-native';
 import { notificationsApi } from '@/api/services/notifications';
+import { stopAll } from '@/utils/signal';
 import { onServerEvent } from '../socket';
 import { tray } from './tray';
 import type { PushGateway } from './types';
@@ -20,10 +21,9 @@ export const serverPush: PushGateway = {
       seen.add(push.id);
       handler(push);
     }
-    const stops = [
+    return stopAll(
       onServerEvent('push', ({ push }) => receive(push)),
       tray.phone?.onArrival(receive),
-    ];
-    return () => stops.forEach((stop) => stop?.());
+    );
   },
 };

@@ -3,6 +3,7 @@ import { onForeground } from '@/services/foreground';
 import { tray } from '@/services/push/tray';
 import type { PushGateway } from '@/services/push/types';
 import { onServerEvent } from '@/services/socket';
+import { stopAll } from '@/utils/signal';
 import { whileSignedIn } from '../lifecycle';
 import { readPushPermission, usePushPermission } from './permission';
 
@@ -33,17 +34,18 @@ export function keepDeviceRegistered(gateway: PushGateway): () => void {
   }
 
   const check = (): void => void readPushPermission();
-  const stops = [
+  const stopChecking = stopAll(
     // A build with no push service has no token, and goes on with in-app banners alone.
     usePushPermission.subscribe(({ permission }) => permission && report().catch(() => undefined)),
     onForeground(check),
     onServerEvent('ready', check),
-  ];
+  );
   check();
 
   return () => {
     stopped = true;
-    [...stops, stopFollowingToken].forEach((stop) => stop?.());
+    stopChecking();
+    stopFollowingToken?.();
   };
 }
 
