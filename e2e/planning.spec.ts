@@ -167,3 +167,22 @@ test('the next gym is offered the days that were just closed', async ({ gym, ope
   await choose(page, 'Solna');
   await expect(page.getByText('1 session will be cancelled')).toBeVisible();
 });
+
+test('an unchanged week is not sent again, and no week is left in the HTTP cache', async ({
+  gym,
+  openAs,
+  server,
+}) => {
+  await gym.addSession({ date: nextWeek(2) });
+  const page = await openAs(gym.admin, `planning?date=${nextWeek(2)}`);
+  await expect(rowOf(page, 'Spinning')).toBeVisible();
+
+  const confirmed = page.waitForResponse(
+    (response) => response.url().includes(`from=${nextWeek(1)}`) && response.status() === 304,
+    { timeout: 60_000 },
+  );
+  await server.restart();
+
+  expect((await confirmed).headers()['cache-control']).toBe('no-store');
+  await expect(rowOf(page, 'Spinning')).toBeVisible();
+});

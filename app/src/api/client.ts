@@ -8,6 +8,7 @@ import { serverAddress } from '@/services/serverAddress';
 import { currentToken } from '@/services/token';
 import { createSignal } from '@/utils/signal';
 import { RequestError } from './requestError';
+import { keepIfTagged, taggedAnswer } from './taggedAnswers';
 
 interface Extras {
   /** How much of an upload is sent, from 0 to 1. */
@@ -91,6 +92,8 @@ export async function request<K extends CallKey>(
     {}) as AnyOptions;
   const [method, path] = call.split(' ') as [string, string];
   const token = currentToken();
+  const answerKey = JSON.stringify([call, params, query]);
+  const earlier = taggedAnswer(answerKey);
 
   const response = await exchange({
     method,
@@ -103,6 +106,7 @@ export async function request<K extends CallKey>(
     headers: {
       ...(token && { Authorization: `Bearer ${token}` }),
       ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+      ...(earlier && { 'If-None-Match': earlier.tag }),
       // Android refuses a form under axios's default type. Each platform adds the boundary.
       ...(file && { 'Content-Type': 'multipart/form-data' }),
     },
@@ -112,8 +116,11 @@ export async function request<K extends CallKey>(
   const tokenNow = currentToken();
   // An answer to the previous user must reach none of the next user's stores.
   if (token && tokenNow && token !== tokenNow) throw new RequestError('signed_out', 401);
-  if (response.status < 300)
+  if (earlier && response.status === 304) return earlier.data as Answer<K>;
+  if (response.status < 300) {
+    keepIfTagged(answerKey, response);
     return response.status === 204 ? (undefined as Answer<K>) : response.data;
+  }
 
   const refusal = refusalOf(response);
   if (refusal.status === 401 && token && token === tokenNow) signInRefused.emit(refusal);

@@ -10,7 +10,7 @@ export async function ifChanged(
   const tag = `W/"${version}"`;
   const unchanged = request.headers['if-none-match'] === tag;
   const answer = unchanged ? new JsonText('') : await read();
-  response.setHeader('ETag', tag).setHeader('Cache-Control', 'private, no-cache');
+  response.setHeader('ETag', tag);
   if (unchanged) response.status(304).end();
   return answer;
 }
