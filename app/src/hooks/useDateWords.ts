@@ -1,7 +1,7 @@
 import type { Language } from '@inhopp/contract/choices';
 import { getFixedT } from 'i18next';
-import { useTranslation } from 'react-i18next';
-import { currentLanguage } from '@/i18n';
+import { useSyncExternalStore } from 'react';
+import { currentLanguage, onLanguageChange } from '@/i18n';
 import { type DateWords, dateWordsIn } from '@/utils/dateWords';
 
 const words: Record<Language, DateWords> = {
@@ -9,9 +9,6 @@ const words: Record<Language, DateWords> = {
   en: dateWordsIn('en', getFixedT('en')),
 };
 
-export function useLanguage(): Language {
-  useTranslation();
-  return currentLanguage();
-}
+export const useLanguage = (): Language => useSyncExternalStore(onLanguageChange, currentLanguage);
 
 export const useDateWords = (): DateWords => words[useLanguage()];

@@ -1,7 +1,7 @@
 import type { Session } from '@inhopp/contract/sessions';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { Reading } from '@/store/loader';
-import { useGymSessions } from '@/store/sessions';
+import { useGymPrefetch, useGymSessions } from '@/store/sessions';
 import { shiftDay, weekOf } from '@/utils/days';
 import { type PlannedDay, plannedDays, type WeekFilter } from '@/utils/planningWeek';
 import { useEventsByDay } from './useEvents';
@@ -21,8 +21,9 @@ export function usePlanningWeek(gymId: string, day: string, filter: WeekFilter):
   const sessions = reading.data;
 
   // The neighbours are fetched once this week shows, so that changing week waits for nothing.
-  useGymSessions(sessions && gymId, weekOf(shiftDay(day, 7)));
-  useGymSessions(sessions && gymId, weekOf(shiftDay(day, -7)));
+  const shownDay = useDeferredValue(day);
+  useGymPrefetch(sessions && gymId, weekOf(shiftDay(shownDay, 7)));
+  useGymPrefetch(sessions && gymId, weekOf(shiftDay(shownDay, -7)));
 
   const data = useMemo(() => {
     const days = sessions && plannedDays(week, sessions, events, filter);

@@ -40,6 +40,11 @@ export const { t } = i18next;
 
 export const currentLanguage = (): Language => supported(i18next.language) ?? 'en';
 
+export function onLanguageChange(listener: () => void): () => void {
+  i18next.on('languageChanged', listener);
+  return () => i18next.off('languageChanged', listener);
+}
+
 export function showLanguage(language: Language): void {
   if (language !== i18next.language) void i18next.changeLanguage(language);
 }

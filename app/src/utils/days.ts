@@ -10,20 +10,27 @@ import { parseISO } from 'date-fns/parseISO';
 export type Instant = string | number;
 
 const dayMs = 86_400_000;
-const mostClocks = 5_000;
-const clocks = new Map<string, string>();
+const mostOffsets = 5_000;
+const offsets = new Map<string, number>();
 
-function wallClock(instant: Instant, zone: string): string {
-  const key = `${zone} ${instant}`;
-  let clock = clocks.get(key);
-  if (!clock) {
-    // Formatting the time itself is an hour off when the device's own zone skips that hour.
-    const offset = getTimezoneOffset(formatInTimeZone(instant, zone, 'xxx'));
-    clock = new Date(new Date(instant).getTime() + offset).toISOString();
-    if (clocks.size >= mostClocks) clocks.clear();
-    clocks.set(key, clock);
+function offsetAt(time: number, zone: string): number {
+  const key = `${zone} ${time}`;
+  let offset = offsets.get(key);
+  if (offset === undefined) {
+    offset = getTimezoneOffset(formatInTimeZone(time, zone, 'xxx'));
+    if (offsets.size >= mostOffsets) offsets.clear();
+    offsets.set(key, offset);
   }
-  return clock;
+  return offset;
+}
+
+// Formatting the time itself is an hour off when the device's own zone skips that hour.
+function wallClock(instant: Instant, zone: string): string {
+  const time = new Date(instant).getTime();
+  const midnight = Math.floor(time / dayMs) * dayMs;
+  // Looking up an offset is slow, so one serves a whole day unless the clocks change in it.
+  const steady = offsetAt(midnight, zone) === offsetAt(midnight + dayMs, zone);
+  return new Date(time + offsetAt(steady ? midnight : time, zone)).toISOString();
 }
 
 export const dayIn = (instant: Instant, zone: string): string =>

@@ -1,5 +1,5 @@
 import { aSession } from '../../test/records';
-import { countMatching, foldsBefore, plannedDays } from './planningWeek';
+import { countMatching, foldsBefore, plannedDays, slotOf } from './planningWeek';
 
 const week = { from: '2027-01-11', to: '2027-01-17' };
 const staffed = aSession({ start: '2027-01-12T06:00:00.000Z' });
@@ -31,4 +31,12 @@ test('earlier days are folded only when they are in the way of something', () =>
   expect(foldsBefore(days, '2027-01-12')).toBe(false);
   expect(foldsBefore(days, '2027-01-13')).toBe(true);
   expect(foldsBefore(days, '2027-01-15')).toBe(false);
+});
+
+test('a series keeps its slot from week to week, and shares it with no other entry', () => {
+  const [thisWeek, nextWeek, postponed] = [1, 2, 3].map(() => aSession({ seriesId: 'mondays' }));
+  const day = [nextWeek, postponed, gap, lunch];
+
+  expect(slotOf(nextWeek, day)).toBe(slotOf(thisWeek, [thisWeek]));
+  expect(new Set(day.map((entry) => slotOf(entry, day))).size).toBe(4);
 });

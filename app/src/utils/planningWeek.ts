@@ -36,6 +36,13 @@ export function plannedDays(
   });
 }
 
+/** Tells a day's entries apart, and is the same for a repeating session from week to week. */
+export function slotOf(entry: DayEntry, entries: DayEntry[]): string {
+  if (!isSession(entry) || !entry.seriesId) return entry.id;
+  const first = entries.find((other) => isSession(other) && other.seriesId === entry.seriesId);
+  return entry === first ? entry.seriesId : entry.id;
+}
+
 /** With so few rows above it, a day is in view anyway. */
 const fewRows = 2;
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Fab, Row, type ScreenProps } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
-import { Loaded, Page } from '@/components/features/frame';
+import { Loaded, Page, Unhurried } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
 import { BoardHeader } from '@/components/features/planning/BoardHeader';
 import { EmptyWeek } from '@/components/features/planning/EmptyWeek';
@@ -110,7 +110,9 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
       scroll={!days.data?.length}
       onRefresh={days.refresh}
     >
-      <Loaded reading={days}>{draw}</Loaded>
+      <Unhurried>
+        <Loaded reading={days}>{draw}</Loaded>
+      </Unhurried>
     </Page>
   );
 }

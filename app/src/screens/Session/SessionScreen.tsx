@@ -2,7 +2,7 @@ import type { Session } from '@inhopp/contract/sessions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common';
-import { Loaded, Page } from '@/components/features/frame';
+import { Loaded, Page, Unhurried } from '@/components/features/frame';
 import { AdminActions } from '@/components/features/planning/AdminActions';
 import { ConceptNotice } from '@/components/features/schedule/ConceptNotice';
 import { HistorySheet } from '@/components/features/schedule/HistorySheet';
@@ -55,13 +55,15 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
         {(session) => (
           <>
             <SessionFacts session={session} />
-            <SessionNotice session={session} />
-            <AdminActions session={session} />
-            <ConceptNotice session={session} />
-            {session.swap && !hasStarted(session, now) && (
-              <OpenRequest session={session} swap={session.swap} />
-            )}
-            <SessionPlan session={session} plan={reading.plan} />
+            <Unhurried atFirst={null}>
+              <SessionNotice session={session} />
+              <AdminActions session={session} />
+              <ConceptNotice session={session} />
+              {session.swap && !hasStarted(session, now) && (
+                <OpenRequest session={session} swap={session.swap} />
+              )}
+              <SessionPlan session={session} plan={reading.plan} />
+            </Unhurried>
             {showsHistory && (
               <HistorySheet session={session} onClose={() => setShowsHistory(false)} />
             )}

@@ -21,16 +21,28 @@ const entryOf = <Data, Key>(
 const useReading = <Data>(entry: Entry<Data> | undefined): Reading<Data> =>
   useSyncExternalStore(entry?.subscribe ?? neverChanges, () => entry?.reading ?? waiting);
 
+function useWatched<Data>(entry: Entry<Data> | undefined): void {
+  const screen = useContext(NavigationContext);
+  useEffect(() => entry?.watch(), [entry]);
+  useEffect(() => screen?.addListener('focus', () => entry?.revisit()), [screen, entry]);
+}
+
 /** Gives what is cached at once, and keeps it fresh for as long as the component is mounted. */
 export function useResource<Data, Key>(
   resource: Resource<Data, Key>,
   ...[key]: KeyArgument<Key>
 ): Reading<Data> {
   const entry = entryOf(resource, key);
-  const screen = useContext(NavigationContext);
-  useEffect(() => entry?.watch(), [entry]);
-  useEffect(() => screen?.addListener('focus', () => entry?.revisit()), [screen, entry]);
+  useWatched(entry);
   return useReading(entry);
+}
+
+/** Keeps fresh what the component may show next, without drawing it again for the answer. */
+export function usePrefetch<Data, Key>(
+  resource: Resource<Data, Key>,
+  ...[key]: KeyArgument<Key>
+): void {
+  useWatched(entryOf(resource, key));
 }
 
 /** Follows what is held without fetching it, for rows that read what something else keeps fresh. */

@@ -1,7 +1,7 @@
 import type { AttachedPlan } from '@inhopp/contract/planContent';
 import type { DateRange, Session } from '@inhopp/contract/sessions';
 import { useShallow } from 'zustand/react/shallow';
-import { type Reading, useResource } from '../loader';
+import { type Reading, usePrefetch, useResource } from '../loader';
 import { selections, sessionPlans } from './sync';
 import { isFetched, type Selection, sessionsIn, useSessionTable } from './table';
 
@@ -27,6 +27,9 @@ export const useGymSessions = (
   gymId: string | undefined,
   { from, to }: DateRange,
 ): Reading<Session[]> => useSelection(gymId ? { gymId, from, to } : null);
+
+export const useGymPrefetch = (gymId: string | undefined, { from, to }: DateRange): void =>
+  usePrefetch(selections, gymId ? { gymId, from, to } : null);
 
 /** The newest copy that is held. It fetches nothing. */
 export const useHeldSession = (id: string | undefined): Session | undefined =>

@@ -26,6 +26,8 @@ const frame: CSSProperties = {
 /** Enough of the shortest lines to fill half the window. */
 const linesPerStep = (): number => Math.max(8, Math.ceil(window.innerHeight / sizes.chip / 2));
 const stepsDrawn = 6;
+/** So few that drawing them fits in a frame. */
+const linesPerSlide = 3;
 
 /**
  * Draws three windows' worth of lines, and slides that stretch along as the reader scrolls. In a
@@ -104,19 +106,18 @@ export class Scroller extends Component<ScrollerProps, State> implements Scrolle
     if (!element?.clientHeight) return;
     const { lines, onNearStart, onAtEndChange } = this.props;
     const { start, end } = this.stretch();
-    const step = linesPerStep();
     const below = -element.scrollTop;
     const above = element.scrollHeight - element.clientHeight - below;
     const margin = element.clientHeight / 2;
     const atEnd = end === lines.length && below < endZone;
 
     let nextEnd = end;
-    if (above < margin && start > 0) nextEnd -= step;
-    else if (below < margin) nextEnd += step;
+    if (above < margin && start > 0) nextEnd -= linesPerSlide;
+    else if (below < margin) nextEnd += linesPerSlide;
     const lastId = atEnd && below < 1 ? undefined : this.idEndingAt(nextEnd);
     if (lastId !== this.state.lastId) this.setState({ lastId });
     onAtEndChange(atEnd);
-    if (start < step * (atEnd ? 1 : stepsDrawn)) onNearStart();
+    if (start < linesPerStep() * (atEnd ? 1 : stepsDrawn)) onNearStart();
   };
 
   override render(): ReactElement {

@@ -7,7 +7,7 @@ import { useDateWords } from '@/hooks/useDateWords';
 import { useTextWidth } from '@/hooks/useWideLayout';
 import { layout } from '@/theme';
 import { capitalised } from '@/utils/dateWords';
-import { isSession, type PlannedDay } from '@/utils/planningWeek';
+import { isSession, type PlannedDay, slotOf } from '@/utils/planningWeek';
 import { BoardCard } from './BoardCard';
 import { styles } from './styles';
 
@@ -18,7 +18,7 @@ interface Props {
   onAdd?: (day: string) => void;
 }
 
-/** The week on a wide screen: a column a day. */
+/** The week on a wide screen: a column a day. Weeks are much alike, so the next reuses its cards. */
 export function WeekBoard({ days, today, onAdd }: Props): ReactElement {
   const { t } = useTranslation();
   const words = useDateWords();
@@ -42,9 +42,9 @@ export function WeekBoard({ days, today, onAdd }: Props): ReactElement {
         </Row>
       </View>
       <Row gap={gap} align="start">
-        {days.map(({ day, entries }) => (
+        {days.map(({ day, entries }, weekday) => (
           <Stack
-            key={day}
+            key={weekday}
             role="group"
             aria-label={words.longDay(day)}
             gap={gap}
@@ -52,7 +52,7 @@ export function WeekBoard({ days, today, onAdd }: Props): ReactElement {
           >
             {entries.map((entry) =>
               isSession(entry) ? (
-                <BoardCard key={entry.id} session={entry} roomy={roomy} />
+                <BoardCard key={slotOf(entry, entries)} session={entry} roomy={roomy} />
               ) : (
                 <EventRow key={entry.id} event={entry} compact />
               ),

@@ -28,7 +28,8 @@ interface WeekRow {
 }
 
 const rowsOnScreen = 14;
-const screensDrawn = 7;
+const rowsPerBatch = 4;
+const screensDrawn = 5;
 
 /** The week on a phone. */
 export function WeekList({ days, opening, today, filtered, onRefresh }: Props): ReactElement {
@@ -64,6 +65,8 @@ export function WeekList({ days, opening, today, filtered, onRefresh }: Props): 
       keyExtractor={({ day, entry }) => `${day} ${entry?.id}`}
       renderItem={renderItem}
       initialNumToRender={rowsOnScreen}
+      maxToRenderPerBatch={rowsPerBatch}
+      updateCellsBatchingPeriod={0}
       windowSize={screensDrawn}
       contentContainerStyle={hasFab ? listContentWithFab : listContent}
       {...pull}

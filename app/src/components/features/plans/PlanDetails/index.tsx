@@ -8,12 +8,20 @@ import { ConceptChips } from '@/components/features/directory/ConceptChips';
 import { detailErrors } from '@/store/plans/draft';
 import type { Editing } from '@/store/plans/editing';
 
-/** The editor's fields above the blocks. */
-export const PlanDetails = memo(function PlanDetails({
-  editing,
-}: {
+interface Props {
   editing: Editing;
-}): ReactElement {
+}
+
+/** Its many chips are not drawn again for each letter typed beside them. */
+const PlanConcept = memo(function PlanConcept({
+  editing,
+  ...choice
+}: Props & { value: string | null; error?: string }): ReactElement {
+  return <ConceptChips {...choice} onChange={(conceptId) => editing.setDetails({ conceptId })} />;
+});
+
+/** The editor's fields above the blocks. */
+export const PlanDetails = memo(function PlanDetails({ editing }: Props): ReactElement {
   const { t } = useTranslation();
   const { saveTried, ...details } = useStore(
     editing.store,
@@ -33,11 +41,7 @@ export const PlanDetails = memo(function PlanDetails({
         error={errors.title}
         onChangeText={(title) => editing.setDetails({ title })}
       />
-      <ConceptChips
-        value={details.conceptId}
-        error={errors.conceptId}
-        onChange={(conceptId) => editing.setDetails({ conceptId })}
-      />
+      <PlanConcept editing={editing} value={details.conceptId} error={errors.conceptId} />
       <TextField
         label={t('plans.editor.format')}
         placeholder={t('plans.editor.formatExample')}
