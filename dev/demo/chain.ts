@@ -2,7 +2,7 @@ import type { SignedIn } from '@inhopp/contract/auth';
 import type { Directory } from '@inhopp/contract/directory';
 import type { Handover } from '@inhopp/contract/staff';
 import { createSetupLink } from '../../server/src/features/auth/setupCodes';
-import type { Database } from '../../server/src/platform/database/database';
+import type { Queries } from '../../server/src/platform/database/queries';
 import { addDays, toWallClock } from '../../server/src/platform/localTime';
 import { callerFor, setupCodeIn, type Caller } from '../caller';
 import { passwordIn } from '../mailedPassword';
@@ -23,7 +23,7 @@ import {
 
 export interface DemoServer {
   url: string;
-  db: Database;
+  db: Queries;
   mail: MailSink;
 }
 

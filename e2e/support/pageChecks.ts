@@ -19,18 +19,20 @@ export function collectErrors(context: BrowserContext, errors: string[]) {
 }
 
 /** Checks what the page shows against WCAG 2.2 AA. */
+export async function findViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 300)}\n${failureSummary}`),
+  );
+}
+
 export async function expectAccessible(page: Page) {
-  const findViolations = async () => {
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-      .analyze();
-    return violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 300)}\n${failureSummary}`),
-    );
-  };
   // Text that is still fading in has too little contrast.
-  await expect.poll(findViolations).toEqual([]);
+  await expect.poll(() => findViolations(page)).toEqual([]);
 }
 
 /** Saves the page at a small phone's, a phone's and a desktop's width in .cache/screens/. */

@@ -19,10 +19,12 @@ export async function startTestServer() {
   };
   let running = await startServerProcess(settings);
   const pool = new pg.Pool({ connectionString: postgres.url }).on('error', () => undefined);
-  const setupLink = () => createSetupLink(new Queries(pool), running.url);
+  const db = new Queries(pool);
+  const setupLink = () => createSetupLink(db, running.url);
 
   return {
     url: running.url,
+    db,
     mail,
     setupLink,
     setupCode: async () => setupCodeIn(await setupLink()),

@@ -21,7 +21,7 @@ export async function signInAs(page: Page, member: Pick<Member, 'email' | 'passw
 export const expectMySessions = (page: Page) =>
   expect(page.getByRole('tab', { name: 'My sessions', selected: true })).toBeVisible();
 
-export async function protectWithTwoStep({ api, password }: Member) {
+export async function protectWithTwoStep({ api, password }: Pick<Member, 'api' | 'password'>) {
   const { secret } = await api('POST /me/2fa', { password });
   const { recoveryCodes } = await api('POST /me/2fa/confirm', {
     code: authenticatorCode(secret, 0),

@@ -27,7 +27,8 @@ type Props<T> = {
 );
 
 // A mouse cannot swipe, so there the chips always wrap.
-const hasMouse = Platform.OS === 'web' && window.matchMedia('(pointer: fine)').matches;
+const hasMouse = (): boolean =>
+  Platform.OS === 'web' && window.matchMedia('(pointer: fine)').matches;
 
 export function ChipRow<T extends string | number | null>(props: Props<T>): ReactElement {
   const { label, showLabel, options, wrap, hint, error } = props;
@@ -45,7 +46,7 @@ export function ChipRow<T extends string | number | null>(props: Props<T>): Reac
     scroller.current?.scrollTo({ x: layout.x - spacing.xxl, animated: false });
   }
 
-  const wraps = wrap || hasMouse;
+  const wraps = wrap || hasMouse();
   const chips = (
     <View
       role={props.multiple ? 'group' : 'radiogroup'}

@@ -1,0 +1,31 @@
+import { demoCast } from './screens/casts';
+import { findOverflow } from './screens/overflow';
+import { routesWithoutScene, scenes } from './screens/scenes';
+import { openStage } from './screens/stage';
+import { states } from './screens/states';
+import { expect, expectAccessible, test } from './support';
+
+test('every route has a scene', () => {
+  expect(routesWithoutScene).toEqual([]);
+});
+
+test('every scene passes axe, fits a phone and logs no error', async ({ browser, server }) => {
+  test.setTimeout(scenes.length * 20_000);
+  const cast = await demoCast(server);
+  const stage = await openStage(browser, {
+    url: server.url,
+    cast,
+    state: states.full,
+    language: 'sv',
+  });
+
+  for (const scene of scenes) {
+    await test.step(scene.name, async () => {
+      await stage.play(scene);
+      await expectAccessible(stage.page);
+      expect.soft(await findOverflow(stage.page), scene.name).toEqual([]);
+      expect.soft(stage.takeErrors(), scene.name).toEqual([]);
+    });
+  }
+  await stage.close();
+});

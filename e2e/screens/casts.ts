@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { seedDemo } from '../../dev/demo/seed';
+import { createGym, type Member } from '../support/gym';
+import type { TestServer } from '../support/server';
+import { protectWithTwoStep } from '../support/signIn';
+import { demoPassword, emailOf } from '../../dev/demo/content/people';
+import type { Session } from '@inhopp/contract/sessions';
+
+/** The asker has an open swap request, `away` has time away, and `guarded` two-step verification. */
+export type Viewer = 'admin' | 'coach' | 'asker' | 'away' | 'guarded' | 'nobody';
+
+/** Who plays the scenes at one chain, and the records that they open. */
+export interface Cast {
+  viewers: Partial<Record<Viewer, Pick<Member, 'token' | 'api'>>>;
+  ids: Record<string, string>;
+}
+
+export async function demoCast(server: TestServer): Promise<Cast> {
+  const { admin, coach, idOf, day } = await seedDemo(server);
+  await protectWithTwoStep({ ...coach('Omar'), password: demoPassword });
+  const sessions = await admin.api<Session[]>(
+    `GET /sessions?gymId=${idOf('Södermalm')}&from=${day(1)}&to=${day(5)}`,
+  );
+  const spinning = sessions.filter(({ conceptId }) => conceptId === idOf('Spinning'));
+  const mine = spinning.findLast(({ coachId, planId }) => coachId === admin.id && planId)!;
+  const swapped = spinning.find(({ status }) => status === 'swap_requested')!;
+  const [event] = await admin.api<{ id: string }[]>('GET /events');
+  const [invited] = await server.sql('select id from users where email = $1', [emailOf('Wilma')]);
+
+  return {
+    viewers: {
+      admin,
+      coach: coach('Hugo'),
+      asker: coach(swapped.coachId),
+      away: coach('Elsa'),
+      guarded: coach('Omar'),
+    },
+    ids: {
+      mine: mine.id,
+      plan: mine.planId!,
+      swapped: swapped.id,
+      swapDay: swapped.date,
+      unstaffed: spinning.find(({ status }) => status === 'unstaffed')!.id,
+      cancelled: sessions.find(({ status }) => status === 'cancelled')!.id,
+      channel: idOf('Spinning'),
+      event: event.id,
+      coach: coach('Hugo').id,
+      invited: invited.id,
+      setupCode: await server.setupCode(),
+    },
+  };
+}
+
+/** A gym on its first day. The records that it lacks are opened as if they had been removed. */
+export async function emptyCast(server: TestServer): Promise<Cast> {
+  const gym = await createGym(server);
+  const coach = await gym.inviteCoach();
+  const removed = randomUUID();
+
+  return {
+    viewers: { admin: gym.admin, coach },
+    ids: { mine: removed, plan: removed, event: removed, channel: gym.id, coach: coach.id },
+  };
+}
+
+/** Brings names close to their limits, with words as long as Swedish makes them. */
+export function lengthenNames(server: TestServer) {
+  return server.sql(`
+    update users set name = replace(name, ' ', '-Alexandrina Wilhelmina ') || ' af Silfverstolpe-Gyllenhammar';
+    update gyms set name = name || ' Motionsanläggning och Friskvårdscentrum vid Hammarbykajen';
+    update concepts set name = name || ' högintensiv nybörjarträning';
+    update sessions set room = room || ' på översta våningen bakom omklädningsrummen';
+    update events set title = title || ' för samtliga gruppträningsinstruktörer och receptionister',
+      place = place || ' på översta våningen bakom omklädningsrummen';
+    update plan_contents set title = title || ' med uthållighetsintervaller och avslutande rörlighet',
+      format = format || ', omväxlande sittande och stående med stigande motstånd',
+      blocks = jsonb_set(blocks, '{0,title}', '"Uppvärmningsövningar med gradvis stigande belastning"')`);
+}

@@ -1,0 +1,214 @@
+import { randomInt } from 'node:crypto';
+import { titles } from '../../app/src/i18n/en/titles';
+import type { ScreenName } from '../../app/src/navigation/types';
+import { demoPassword, emailOf } from '../../dev/demo/content/people';
+import { inDays } from '../support/days';
+import type { Viewer } from './casts';
+import { select, tap, type, upload, type Step } from './steps';
+
+/** A `:name` in the path is an id from casts.ts. */
+type Row = [viewer: Viewer, path: string, ...steps: Step[]];
+
+const next = tap('common.continue');
+const password = type('signIn.password', demoPassword);
+const signIn = [type('signIn.email', emailOf('Omar')), password, tap('signIn.submit')];
+// An address is sent only so many codes.
+const newEmail: Step = (...visit) =>
+  type('signIn.email', `kim${randomInt(1e6)}@example.com`)(...visit);
+const nameGym = [type('setup.gymName', 'Kungsholmen'), next];
+const period = (texts: string) => [
+  type(`${texts}.from`, inDays(7)),
+  type(`${texts}.to`, inDays(12)),
+];
+const timetable = upload('timetable.file.choose', 'spring.csv', [
+  'Day;Time;Class;Room;Coach',
+  'Monday;21:00-21:45;Spinning;Studio 1;Hugo Ek',
+  'Tuesday;21:00-21:45;Pilates;Studio 2;Freja',
+  'Wednesday;evening;Yoga;Studio 2;',
+]);
+const term = [
+  timetable,
+  next,
+  type('timetable.dates.first', inDays(7)),
+  tap('timetable.dates.weeks'),
+];
+const review = [...term, next, next];
+
+/** Every screen and its sheets. A screen's first scene is also shown empty, failed and offline. */
+const table: Partial<Record<ScreenName, Record<string, Row>>> = {
+  MySessions: {
+    week: ['admin', ''],
+    coach: ['coach', '?date=:swapDay'],
+    month: ['coach', '', tap('mySessions.month.name')],
+  },
+  Openings: {
+    list: ['coach', 'openings'],
+    requests: ['asker', 'openings', tap('openings.myRequests')],
+  },
+  Planning: {
+    admin: ['admin', 'planning'],
+    coach: ['coach', `planning?date=${inDays(1)}`],
+    gaps: ['coach', `planning?date=${inDays(1)}`, tap('session.status.unstaffed')],
+    gyms: ['admin', 'planning', tap('gyms.gym')],
+    tools: ['admin', 'planning', tap('planning.tools.title')],
+    event: ['coach', `planning?date=${inDays(2)}`, tap('events.event')],
+  },
+  Session: {
+    mine: ['admin', 'sessions/:mine'],
+    swap: ['admin', 'sessions/:mine', tap('swap.request')],
+    plans: ['admin', 'sessions/:mine', tap('session.replacePlan')],
+    unstaffed: ['coach', 'sessions/:unstaffed'],
+    wanted: ['admin', 'sessions/:swapped'],
+    waiting: ['asker', 'sessions/:swapped'],
+    withdraw: ['asker', 'sessions/:swapped', tap('swap.withdrawRequest')],
+    history: ['coach', 'sessions/:swapped', tap('session.history.title')],
+    assign: ['admin', 'sessions/:unstaffed', tap('manage.assignCoach')],
+    takeOff: ['admin', 'sessions/:swapped', tap('manage.takeOff')],
+    cancel: ['admin', 'sessions/:swapped', tap('manage.cancel')],
+    cancelled: ['admin', 'sessions/:cancelled'],
+  },
+  SessionForm: {
+    add: ['admin', 'session-form'],
+    series: [
+      'admin',
+      `session-form?date=${inDays(3)}`,
+      tap(/^Spinning/),
+      type('sessionForm.start', '17:00'),
+      type('sessionForm.end', '17:45'),
+      tap('sessionForm.repeat'),
+    ],
+    edit: ['admin', 'session-form/:mine'],
+    day: ['admin', 'session-form', tap('common.pickDay')],
+    discard: ['admin', 'session-form', type('sessionForm.room', 'Roof'), tap('common.back')],
+  },
+  Attention: { list: ['admin', 'attention'] },
+  CloseDays: {
+    form: ['admin', 'close-days'],
+    preview: ['admin', 'close-days', ...period('closeDays')],
+    confirm: ['admin', 'close-days', ...period('closeDays'), tap('closeDays.closeSeveral')],
+  },
+  TimeAway: {
+    form: ['admin', 'time-away'],
+    preview: ['coach', 'time-away', ...period('timeAway')],
+    end: ['away', 'time-away', tap('timeAway.endNamed')],
+  },
+  Chat: { list: ['admin', 'chat'] },
+  Channel: {
+    talk: ['admin', 'chat/:channel'],
+    members: ['coach', 'chat/:channel', tap('chat.members')],
+    options: ['coach', 'chat/:channel', tap('chat.options')],
+    image: ['coach', 'chat/:channel', tap('chat.image.from')],
+  },
+  Bank: {
+    shared: ['coach', 'bank'],
+    mine: ['admin', 'bank?view=mine'],
+    noMatch: ['coach', 'bank', type('plans.search', 'Water polo')],
+  },
+  BankPlan: { plan: ['coach', 'bank/:plan'] },
+  MyPlans: { list: ['admin', 'plans'] },
+  PlanEditor: {
+    edit: ['admin', 'plan/:plan'],
+    errors: ['coach', 'plan', tap('plans.editor.save')],
+    notes: ['admin', 'plan/:plan', tap('plans.block.more')],
+    link: [
+      'admin',
+      'plan/:plan',
+      tap('plans.block.more'),
+      select('plans.notes.label'),
+      tap('plans.notes.link'),
+    ],
+    delete: ['admin', 'plan/:plan', tap('plans.editor.delete')],
+  },
+  More: { admin: ['admin', 'more'] },
+  Inbox: { list: ['admin', 'inbox'] },
+  NotificationSettings: { switches: ['coach', 'notification-settings'] },
+  Events: { list: ['admin', 'events'] },
+  EventForm: {
+    edit: ['admin', 'event/:event'],
+    errors: ['admin', 'event', tap('events.post')],
+    delete: ['admin', 'event/:event', tap('events.delete')],
+  },
+  Account: {
+    profile: ['coach', 'account'],
+    signOut: ['coach', 'account', tap('account.signOut.action')],
+  },
+  ChangePassword: { form: ['coach', 'account/password'] },
+  TwoStep: {
+    off: ['coach', 'account/two-step'],
+    setup: ['coach', 'account/two-step', password, next],
+    on: ['guarded', 'account/two-step'],
+    turnOff: ['guarded', 'account/two-step', tap('twoStep.turnOff.action')],
+    codes: [
+      'guarded',
+      'account/two-step',
+      tap('twoStep.newCodes.action'),
+      password,
+      tap('twoStep.newCodes.confirm'),
+    ],
+  },
+  DeleteAccount: {
+    form: ['coach', 'account/delete'],
+    lastAdmin: ['admin', 'account/delete'],
+  },
+  Coaches: { list: ['admin', 'coaches'] },
+  Coach: {
+    edit: ['admin', 'coach/:coach'],
+    invite: ['admin', 'coach'],
+    deactivate: ['admin', 'coach/:coach', tap('coaches.deactivate.action')],
+    handover: [
+      'admin',
+      'coach/:invited',
+      tap('coaches.resend.action'),
+      tap('coaches.resend.confirm'),
+    ],
+  },
+  Gyms: {
+    list: ['admin', 'gyms'],
+    gym: ['admin', 'gyms', tap(/^Vasastan/)],
+    zones: ['admin', 'gyms', tap('gyms.addGym'), tap('gyms.timezone')],
+    concept: ['admin', 'gyms', tap(/^Yoga/)],
+  },
+  ImportTimetable: {
+    file: ['admin', 'import'],
+    columns: ['admin', 'import', timetable],
+    dates: ['admin', 'import', ...term],
+    names: ['admin', 'import', ...term, next],
+    review: ['admin', 'import', ...review],
+  },
+  SignIn: {
+    form: ['nobody', 'sign-in'],
+    errors: ['nobody', 'sign-in', tap('signIn.submit')],
+  },
+  SignInCode: { code: ['nobody', 'sign-in', ...signIn] },
+  ForgotPassword: {
+    email: ['nobody', 'forgot-password'],
+    code: ['nobody', 'forgot-password', newEmail, tap('signIn.code.mailMe')],
+  },
+  Setup: {
+    gym: ['nobody', 'setup#code=:setupCode'],
+    concepts: ['nobody', 'setup#code=:setupCode', ...nameGym, tap(/^Spinning/)],
+    admin: ['nobody', 'setup#code=:setupCode', ...nameGym, next],
+    noLink: ['nobody', 'setup'],
+  },
+};
+
+/** A browser already knows its server, so it never asks for the address. */
+const phoneOnly = ['ServerAddress'];
+
+/** The types see to it that every route has a title. */
+export const routesWithoutScene = Object.keys(titles).filter(
+  (screen) => !(screen in table) && !phoneOnly.includes(screen),
+);
+
+export const scenes = Object.entries(table).flatMap(([screen, rows]) =>
+  Object.entries(rows).map(([name, [viewer, path, ...steps]], index) => ({
+    name: `${screen}.${name}`,
+    screen,
+    isFirst: index === 0,
+    viewer,
+    path,
+    steps,
+  })),
+);
+
+export type Scene = (typeof scenes)[number];
