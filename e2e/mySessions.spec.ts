@@ -66,11 +66,11 @@ test('2027-01-03 is in week 53, and 2027-01-04 stands under "mån" in week 1', a
     expect(Math.abs((await middleOf(day(name))).x - label.x)).toBeLessThan(2);
   }
 
-  await expect(page.getByRole('heading', { name: 'Januari · vecka 53' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Vecka 53' })).toBeVisible();
   await expectUnder('sön', 'söndag 3 januari');
 
   await press(page, 'Nästa vecka');
-  await expect(page.getByRole('heading', { name: 'Januari · vecka 1' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Vecka 1' })).toBeVisible();
   await expectUnder('mån', 'måndag 4 januari');
 
   await day('Månad').click();

@@ -40,7 +40,7 @@ test('the bell counts what is new on every device, and an entry opens its sessio
   await phone.goBack();
   await phone.getByRole('button', { name: 'Mark all as read' }).click();
   await expect(bell(laptop)).toBeVisible();
-  await expect(phone.getByText('New', { exact: true })).toHaveCount(0);
+  await expect(phone.getByRole('img', { name: 'New', exact: true })).toHaveCount(0);
 });
 
 test('a weekly series is one entry, which opens My sessions on its first day', async ({

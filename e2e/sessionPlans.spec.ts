@@ -28,7 +28,7 @@ test("the picker offers the session's concept first, and the plan gets clock tim
   await picker.getByRole('button', { name: 'Attach plan' }).click();
 
   await expect(page.getByRole('main')).toContainText(
-    /Warm-up18:00.*Four climbs18:10.*Sprints18:30/,
+    /Warm-up\d+ min18:00.*Four climbs\d+ min18:10.*Sprints\d+ min18:30/,
   );
   await button(page, 'Replace plan').click();
   await picker.getByRole('radio', { name: 'Flow' }).click();

@@ -48,9 +48,6 @@ export const iconList = {
   'zoom-in': 'zoom-in-line',
   'zoom-out': 'zoom-out-line',
   drag: 'draggable',
-  radio: 'checkbox-blank-circle-line',
-  checkbox: 'checkbox-blank-line',
-  'checkbox-on': 'checkbox-fill',
 
   // Actions
   edit: 'pencil-fill',
@@ -72,6 +69,7 @@ export const iconList = {
 
   // States
   'check-circle': 'checkbox-circle-fill',
+  question: 'question-fill',
   'close-circle': 'close-circle-fill',
   info: 'information-fill',
   warning: 'alert-fill',

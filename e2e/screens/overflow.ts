@@ -25,3 +25,23 @@ export function findOverflow(page: Page): Promise<string[]> {
     }),
   );
 }
+
+/** Words that a box is too narrow for, so that they end on the next line. */
+export function findBrokenWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const broken: string[] = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const range = new Range();
+    for (let text; (text = texts.nextNode());) {
+      if (text.textContent!.includes('://')) continue;
+      for (const { 0: word, index } of text.textContent!.matchAll(/\p{L}+/gu)) {
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        const followsSoftHyphen = text.textContent![index - 1] === '\u00ad';
+        const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+        if (lines.size > 1 && !followsSoftHyphen) broken.push(`"${word}" is broken in two`);
+      }
+    }
+    return broken;
+  });
+}

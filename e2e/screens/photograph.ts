@@ -1,6 +1,6 @@
 import { findViolations } from '../support/pageChecks';
 import { frames } from './frames';
-import { findOverflow } from './overflow';
+import { findBrokenWords, findOverflow } from './overflow';
 import type { Scene } from './scenes';
 import type { Stage } from './stage';
 
@@ -23,6 +23,7 @@ export async function photograph(stage: Stage, scene: Scene, frameNames: string[
       pictures[name] = await page.screenshot({ path: `${folder}-${name}/${scene.name}.png` });
       const found = [
         ...(await findOverflow(page)),
+        ...(stage.state.chain === 'long' ? [] : await findBrokenWords(page)),
         ...(frames[name].audited ? await findViolations(page) : []),
       ];
       faults.push(...[...new Set(found)].map((fault) => `${name}: ${fault}`));

@@ -65,7 +65,8 @@ export async function openStage(
       const before = document.body.innerHTML;
       await document.fonts.ready;
       for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
-      const working = document.querySelectorAll(
+      const inFront = document.querySelector('[role=dialog]') ?? document;
+      const working = inFront.querySelectorAll(
         '[role=progressbar]:not([aria-valuenow]), [aria-busy=true]',
       );
       return (
@@ -83,6 +84,7 @@ export async function openStage(
 
   return {
     page,
+    state,
     fitTo,
     settle,
 

@@ -43,6 +43,7 @@ export const layout = {
   narrowBelow: 360,
   wideFrom: 1000,
   column: 720,
+  twoColumns: 960,
   dialog: 480,
   rail: 200,
   board: { roomyColumnsFrom: 1360, oneRowHeaderFrom: 1420, weekName: 148, filters: 336 },

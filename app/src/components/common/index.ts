@@ -5,6 +5,7 @@ export { BrandBackdrop } from './BrandBackdrop';
 export { Button } from './Button';
 export { Caption } from './Caption';
 export { Card } from './Card';
+export { CardTitle } from './CardTitle';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { ChoiceRow } from './ChoiceRow';

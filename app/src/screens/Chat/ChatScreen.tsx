@@ -31,7 +31,7 @@ export function ChatScreen(): ReactElement {
       <Loaded
         reading={reading}
         empty={{
-          icon: 'chat',
+          icon: 'chat-fill',
           hue: 'green',
           title: t('chat.none.title'),
           text: t('chat.none.text'),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Row } from '@/components/common';
+import { useTranslation } from 'react-i18next';
+import { Row, TextLink } from '@/components/common';
 import { OwnPasswordCard } from '@/components/features/account/OwnPasswordCard';
 import { Loaded, Page } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
@@ -20,6 +21,7 @@ import { timeAway } from '@/store/timeAway';
 import { isWithin } from '@/utils/days';
 
 export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>): ReactElement {
+  const { t } = useTranslation();
   const today = useToday();
   const day = route.params?.date ?? today;
   const { onPage, thisWeek, agenda } = useMyCalendar(day, today);
@@ -49,7 +51,21 @@ export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>
       <AttentionCard />
       <OpeningsCard />
       <MyCalendar day={day} today={today} sessions={onPage} onPick={pick} />
-      <DayTitle day={day} today={today} badge={away && <AwayPill />} />
+      <DayTitle
+        day={day}
+        today={today}
+        badge={away && <AwayPill />}
+        action={
+          day !== today && (
+            <TextLink
+              icon="undo"
+              label={t('common.today')}
+              aria-label={t('mySessions.backToToday')}
+              onPress={() => pick(today)}
+            />
+          )
+        }
+      />
       <Loaded reading={agenda}>
         {(shown) => <Agenda {...shown} day={day} today={today} onPickDay={pick} />}
       </Loaded>

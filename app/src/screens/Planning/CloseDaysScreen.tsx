@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, DateField, ListRow } from '@/components/common';
+import { Card, CardTitle, DateField } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
 import { ClosurePreview } from '@/components/features/planning/ClosurePreview';
@@ -29,8 +29,7 @@ export function CloseDaysScreen({ route }: RouteProps<'CloseDays'>): ReactElemen
       }
     >
       <Card>
-        <ListRow
-          bold
+        <CardTitle
           icon="calendar-close"
           hue="orange"
           title={t('closeDays.when')}

@@ -53,7 +53,7 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
   );
 
   const aroundBoard: ScreenProps = {
-    fullWidth: true,
+    span: 'full',
     header: (
       <BoardHeader gymPicker={gymPicker} actions={isAdmin && adminButtons}>
         {stepper}

@@ -61,8 +61,7 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
   );
   const fields = (
     <>
-      {cramped && gymPicker}
-      <SlotFields form={form} />
+      <SlotFields form={form}>{cramped && gymPicker}</SlotFields>
       <RepeatFields form={form} extending={!!session?.seriesId} />
     </>
   );
@@ -89,6 +88,7 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
     <Page
       title={t(session ? 'sessionForm.edit' : 'planning.add')}
       actions={!cramped && gymPicker}
+      span={wide ? 'twoColumns' : 'column'}
       footer={footer}
     >
       {session && <ScopeChoice session={session} value={scope} onChange={form.setScope} />}

@@ -4,7 +4,7 @@ import { inviteSchema, type Handover, type Invite } from '@inhopp/contract/staff
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { Card, ChipRow, TextField } from '@/components/common';
+import { Card, Field, Segments, TextField } from '@/components/common';
 import { EmailField } from '@/components/features/account/EmailField';
 import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
@@ -67,14 +67,14 @@ export function InviteCoach(): ReactElement {
           autoComplete="off"
           returnKeyType="done"
         />
-        <ChipRow
-          showLabel
-          wrap
-          label={t('coaches.language')}
-          options={languages.map((value) => ({ value, label: t(`coaches.languages.${value}`) }))}
-          value={form.values.language}
-          onChange={(chosen) => form.set({ language: chosen })}
-        />
+        <Field label={t('coaches.language')}>
+          <Segments
+            label={t('coaches.language')}
+            options={languages.map((value) => ({ value, label: t(`coaches.languages.${value}`) }))}
+            value={form.values.language ?? language}
+            onChange={(chosen) => form.set({ language: chosen })}
+          />
+        </Field>
       </Card>
       <AccessFields form={form} />
       {handover && (

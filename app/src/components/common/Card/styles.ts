@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexGrow: 1 },
   inside: { flex: 1, justifyContent: 'center', borderRadius: radii.lg },
   action: { justifyContent: 'center', paddingRight: spacing.list, paddingVertical: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.list },
 });
 
 const oneThirdOpaque = '55';

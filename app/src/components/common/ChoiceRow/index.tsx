@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { colors, hues } from '@/theme';
-import { Icon } from '../Icon';
 import { RowContent, type RowContentProps } from '../ListRow/RowContent';
 import { styles } from '../ListRow/styles';
 import { Tappable } from '../Tappable';
+import { Tick } from './Tick';
 
 interface Props extends RowContentProps {
   role?: 'radio' | 'checkbox';
@@ -12,8 +11,6 @@ interface Props extends RowContentProps {
   disabled?: boolean;
 }
 
-const checkedIcons = { radio: 'check-circle', checkbox: 'checkbox-on' } as const;
-
 export function ChoiceRow({
   role = 'radio',
   checked,
@@ -21,8 +18,6 @@ export function ChoiceRow({
   disabled,
   ...content
 }: Props): ReactElement {
-  const uncheckedIcon = disabled ? 'forbid' : role;
-
   return (
     <Tappable
       role={role}
@@ -32,11 +27,7 @@ export function ChoiceRow({
       style={styles.row}
     >
       <RowContent bold={checked} {...content} />
-      <Icon
-        name={checked ? checkedIcons[role] : uncheckedIcon}
-        size="lg"
-        color={checked && !disabled ? hues.blue.fill : colors.control}
-      />
+      <Tick square={role === 'checkbox'} checked={checked} disabled={disabled} />
     </Tappable>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Hue } from '@/theme';
 import { Button } from '../Button';
 import type { GlyphName } from '../Icon';
 import { Notice } from '../Notice';
@@ -12,6 +13,7 @@ interface Props {
   /** What will happen. */
   text?: string;
   icon?: GlyphName;
+  hue?: Hue;
   confirmLabel: string;
   cancelLabel?: string;
   danger?: boolean;
@@ -26,7 +28,6 @@ interface Props {
 
 export function ConfirmSheet({
   text,
-  icon,
   confirmLabel,
   cancelLabel,
   danger,
@@ -41,9 +42,9 @@ export function ConfirmSheet({
 
   return (
     <Sheet
-      {...sheet}
-      icon={icon ?? (danger ? 'warning' : 'info')}
+      icon={danger ? 'warning' : 'question'}
       hue={danger ? 'red' : 'blue'}
+      {...sheet}
       footer={
         <>
           <Notice kind="error" text={error} />

@@ -20,5 +20,5 @@ export const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexShrink: 1 },
   // A long detail wraps before it pushes what trails it onto a line of its own.
-  wrapping: { flexBasis: '55%' },
+  wrapping: { flexBasis: '55%', paddingVertical: spacing.xxs },
 });

@@ -25,18 +25,19 @@ export interface Choices<T> {
 interface Props<T> extends Choices<T> {
   visible: boolean;
   title: string;
+  icon?: GlyphName;
+  hue?: Hue;
   onClose: () => void;
 }
 
 const searchableAbove = 10;
 
 export function OptionSheet<T extends string | number | null>({
-  visible,
-  title,
   options,
   value,
   onChange,
   onClose,
+  ...sheet
 }: Props<T>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
@@ -54,13 +55,13 @@ export function OptionSheet<T extends string | number | null>({
   }
 
   return (
-    <Sheet visible={visible} title={title} onClose={close} scroll={false} tall={searchable}>
+    <Sheet {...sheet} onClose={close} scroll={false} tall={searchable}>
       {searchable && (
         <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
       )}
       <FlatList
         role="radiogroup"
-        aria-label={title}
+        aria-label={sheet.title}
         data={matches}
         keyExtractor={(option) => String(option.value)}
         initialNumToRender={20}

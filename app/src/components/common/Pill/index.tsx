@@ -16,17 +16,19 @@ interface Props {
   hue?: Hue;
   solid?: boolean;
   icon?: GlyphName;
+  /** Shortens the label to the room that a row has left. */
+  oneLine?: boolean;
 }
 
-export function Pill({ label, hue = 'grey', solid = false, icon }: Props): ReactElement {
+export function Pill({ label, hue = 'grey', solid = false, icon, oneLine }: Props): ReactElement {
   const { backgroundColor, ink } = pillPaint(hue, solid);
 
   // The outer view keeps the pill as wide as its text, in a column as in a row.
   return (
-    <View style={styles.holder}>
+    <View style={[styles.holder, oneLine && styles.yielding]}>
       <View style={[styles.pill, { backgroundColor }]}>
         {icon && <Icon name={icon} size="xs" color={ink} />}
-        <Text variant="badge" color={ink}>
+        <Text variant="badge" color={ink} numberOfLines={oneLine ? 1 : undefined}>
           {label}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import { radii, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   holder: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  yielding: { flexShrink: 1 },
   pill: {
     flexDirection: 'row',
     flexShrink: 1,

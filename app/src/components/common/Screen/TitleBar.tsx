@@ -25,14 +25,14 @@ export function TitleBar({ title, subtitle, onBack, actions }: TitleBarProps): R
           <IconButton plain icon="chevron-left" label={t('common.back')} onPress={onBack} />
         </View>
       )}
-      <Stack gap="none" grow>
+      <Stack gap="none" grow={!!onBack} style={!onBack && styles.tabTitle}>
         <Text variant="title" heading={1} numberOfLines={2}>
           {title}
         </Text>
         <Caption numberOfLines={1}>{subtitle}</Caption>
       </Stack>
       {!!actions && (
-        <Row gap="xs" style={styles.actions}>
+        <Row gap="xs" style={onBack ? styles.actions : styles.tabActions}>
           {actions}
         </Row>
       )}

@@ -3,7 +3,7 @@ import { RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useWideLayout } from '@/hooks/useWideLayout';
-import { hues } from '@/theme';
+import { hues, layout } from '@/theme';
 import { FormScroll } from '../FormScroll';
 import { KeyboardSafe } from '../KeyboardSafe';
 import { styles } from './styles';
@@ -19,8 +19,8 @@ export interface ScreenProps extends TitleBarProps {
   /** Turn off for a body that scrolls by itself, and give that list `listContent`. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  /** Leaves the readable column. */
-  fullWidth?: boolean;
+  /** How much of a wide screen to use. */
+  span?: 'column' | 'twoColumns' | 'full';
   /** The main action, pinned above the keyboard and the home bar. */
   footer?: ReactNode;
   fab?: ReactNode;
@@ -41,7 +41,7 @@ export function Screen({
   banner,
   scroll = true,
   scrollRef,
-  fullWidth,
+  span = 'column',
   footer,
   fab,
   aboveTabs,
@@ -56,7 +56,7 @@ export function Screen({
   const wide = useWideLayout();
   const clearOfHomeBar = { paddingBottom: aboveTabs && !wide ? 0 : bottomInset };
   const bodyInset = !footer && clearOfHomeBar;
-  const column = !fullWidth && styles.column;
+  const column = span !== 'full' && [styles.centred, { maxWidth: layout[span] }];
   const refreshControl = onRefresh && (
     <RefreshControl
       refreshing={refreshing}

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { colors, layout, sizes, spacing } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   page: { backgroundColor: colors.page },
-  column: { width: '100%', maxWidth: layout.column, alignSelf: 'center' },
+  centred: { width: '100%', alignSelf: 'center' },
   gutters: { paddingHorizontal: spacing.md },
   whiteHeader: {
     backgroundColor: colors.surface,
@@ -12,7 +12,10 @@ export const styles = StyleSheet.create({
   },
   ownHeader: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   titleBar: { minHeight: sizes.header, paddingVertical: spacing.xs },
-  actions: { maxWidth: '60%' },
+  actions: { maxWidth: '50%' },
+  // A tab's title is one short word, so there the actions give way.
+  tabTitle: { flexGrow: 1, paddingRight: spacing.xs },
+  tabActions: { flexShrink: 1 },
   back: { marginLeft: -spacing.list },
   belowHeader: { gap: spacing.sm, paddingBottom: spacing.list },
   body: { flex: 1 },

@@ -24,6 +24,8 @@ export function SelectField<T extends string | number | null>({
       <OptionSheet
         visible={open}
         title={field.label}
+        icon={field.icon}
+        hue={field.hue}
         options={options}
         value={value}
         onChange={onChange}

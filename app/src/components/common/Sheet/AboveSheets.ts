@@ -1,25 +1,18 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { create } from 'zustand';
+import { useAnyLayerOpen } from './openLayers';
 
 // Nothing can be laid over an Android dialog, so the topmost sheet draws it within its own.
-const useLayers = create<{ open: string[]; lifted?: ReactNode }>(() => ({ open: [] }));
+const useLifted = create<{ lifted?: ReactNode }>(() => ({}));
 
 export function AboveSheets({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
-    useLayers.setState({ lifted: children });
-    return () => useLayers.setState({ lifted: undefined });
+    useLifted.setState({ lifted: children });
+    return () => useLifted.setState({ lifted: undefined });
   }, [children]);
 
-  return useLayers(({ open }) => open.length === 0) && children;
+  return !useAnyLayerOpen() && children;
 }
 
-/** Where a layer draws the children of `AboveSheets` while it is the topmost. */
-export function TopOfLayer(): ReactNode {
-  const id = useId();
-  useEffect(() => {
-    useLayers.setState(({ open }) => ({ open: [...open, id] }));
-    return () => useLayers.setState(({ open }) => ({ open: open.filter((each) => each !== id) }));
-  }, [id]);
-
-  return useLayers(({ open, lifted }) => open.at(-1) === id && lifted);
-}
+/** Where the topmost layer draws the children of `AboveSheets`. */
+export const TopOfLayer = (): ReactNode => useLifted(({ lifted }) => lifted);

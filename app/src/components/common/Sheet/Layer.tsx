@@ -3,6 +3,7 @@ import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useScreenInFront } from '@/hooks/useScreenInFront';
 import { TopOfLayer } from './AboveSheets';
+import { useCovered } from './openLayers';
 
 type Props = PropsWithChildren<{ label: string; onClose: () => void }>;
 
@@ -12,12 +13,11 @@ const OutsideLists = (Modal as unknown as { Context: ComponentType<PropsWithChil
 const ScrollContext = (ScrollView as unknown as { Context: Context<null> }).Context;
 
 /**
- * Lifts a sheet above the app. iOS drops a Modal that is presented while another is open or
- * closing, so there sheets are overlays on the window, of which any number may come and go.
+ * iOS drops a Modal that is presented while another is open or closing, so there sheets are
+ * overlays on the window, of which any number may come and go.
  */
-export function Layer({ label, onClose, children }: Props): ReactElement | null {
-  // A tapped push may open another screen. The sheet then waits with its own.
-  if (!useScreenInFront()) return null;
+function OpenLayer({ label, onClose, children }: Props): ReactElement {
+  const covered = useCovered();
 
   if (Platform.OS === 'ios') {
     return (
@@ -31,7 +31,7 @@ export function Layer({ label, onClose, children }: Props): ReactElement | null 
           <OutsideLists>
             <ScrollContext value={null}>{children}</ScrollContext>
           </OutsideLists>
-          <TopOfLayer />
+          {!covered && <TopOfLayer />}
         </View>
       </FullWindowOverlay>
     );
@@ -40,13 +40,20 @@ export function Layer({ label, onClose, children }: Props): ReactElement | null 
   return (
     <Modal
       aria-label={label}
+      aria-hidden={covered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
     >
       {children}
-      <TopOfLayer />
+      {!covered && <TopOfLayer />}
     </Modal>
   );
+}
+
+/** Lifts a sheet above the app. */
+export function Layer(props: Props): ReactElement | null {
+  // A tapped push may open another screen. The sheet then waits with its own.
+  return useScreenInFront() ? <OpenLayer {...props} /> : null;
 }

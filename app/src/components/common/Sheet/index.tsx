@@ -4,7 +4,7 @@ import { Animated, Platform, Pressable, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useEntrance } from '@/hooks/useEntrance';
-import { useWideLayout } from '@/hooks/useWideLayout';
+import { useCramped, useWideLayout } from '@/hooks/useWideLayout';
 import { spacing, type Hue } from '@/theme';
 import { Caption } from '../Caption';
 import { FormScroll } from '../FormScroll';
@@ -47,6 +47,7 @@ function Panel({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const wide = useWideLayout();
+  const cramped = useCramped();
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const { opacity, transform } = useEntrance(spacing.xxl);
@@ -75,12 +76,12 @@ function Panel({
           <View {...(!wide && swipe.handlers)} style={styles.header}>
             {!wide && <View style={styles.grabber} />}
             <Row>
-              {icon && <IconCircle icon={icon} hue={hue} />}
+              {icon && !cramped && <IconCircle icon={icon} hue={hue} />}
               <Stack gap="none" grow>
                 <Text variant="title" heading={2}>
                   {title}
                 </Text>
-                <Caption>{subtitle}</Caption>
+                <Caption numberOfLines={2}>{subtitle}</Caption>
               </Stack>
               <IconButton
                 plain
@@ -102,7 +103,7 @@ function Panel({
           ) : (
             <View style={[styles.content, styles.fitted]}>{children}</View>
           )}
-          {!!footer && <View style={styles.footer}>{footer}</View>}
+          {!!footer && <View style={[styles.footer, tall && styles.underList]}>{footer}</View>}
         </Animated.View>
       </Animated.View>
       {/* Last in the tree, so that the focus starts in the panel. */}

@@ -44,6 +44,11 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.borderStrong,
   },
   content: { gap: spacing.list, padding: spacing.md, paddingTop: spacing.xs },
+  underList: {
+    paddingTop: spacing.list,
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.border,
+  },
   fitted: { flexGrow: 1, flexShrink: 1 },
   footer: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs },
 });

@@ -2,7 +2,7 @@ import type { TwoStepSetup } from '@inhopp/contract/account';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, type TextInput } from 'react-native';
-import { Button, Card, IconCircle, Row, Text } from '@/components/common';
+import { Button, Card, CardTitle, Text } from '@/components/common';
 import { CodeField } from '@/components/features/account/CodeField';
 import { CopyRow } from '@/components/features/account/CopyRow';
 import { QrCode } from '@/components/features/account/QrCode';
@@ -15,17 +15,6 @@ interface Props {
   setup: TwoStepSetup;
   onConfirmed: (recoveryCodes: string[]) => void;
   onRestart: () => void;
-}
-
-function StepTitle({ step, title }: { step: number; title: string }): ReactElement {
-  return (
-    <Row>
-      <IconCircle text={step} size="sm" />
-      <Text variant="heading" heading={2} grow>
-        {title}
-      </Text>
-    </Row>
-  );
 }
 
 export function AuthenticatorStep({
@@ -55,7 +44,7 @@ export function AuthenticatorStep({
   return (
     <Page footer={footer}>
       <Card animated>
-        <StepTitle step={1} title={t('add')} />
+        <CardTitle size="sm" text={1} title={t('add')} />
         <Text tone="muted">{t('addHow')}</Text>
         <Button
           compact
@@ -77,7 +66,7 @@ export function AuthenticatorStep({
         </CopyRow>
       </Card>
       <Card animated>
-        <StepTitle step={2} title={t('confirm')} />
+        <CardTitle size="sm" text={2} title={t('confirm')} />
         <CodeField ref={codeField} {...code.field} />
       </Card>
     </Page>

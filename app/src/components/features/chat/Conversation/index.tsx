@@ -48,7 +48,12 @@ export function Conversation({ channelId, messages, scroller }: Props): ReactEle
 
   if (lines.length === 0) {
     return (
-      <Blank icon="chat" hue="green" title={t('chat.empty.title')} text={t('chat.empty.text')} />
+      <Blank
+        icon="chat-fill"
+        hue="green"
+        title={t('chat.empty.title')}
+        text={t('chat.empty.text')}
+      />
     );
   }
 

@@ -49,7 +49,13 @@ export function MessageSheet({ message, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet title={personName(message.senderId)} subtitle={sentAt} onClose={onClose}>
+    <Sheet
+      icon="chat-fill"
+      hue="green"
+      title={personName(message.senderId)}
+      subtitle={sentAt}
+      onClose={onClose}
+    >
       <Stack gap="none">
         {!!message.text && (
           <ListRow icon="copy" title={t('chat.copy')} chevron={false} onPress={copyAndClose} />

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, OptionSheet, Pill, SelectField } from '@/components/common';
 import { useDirectory } from '@/hooks/useDirectory';
+import { useCramped } from '@/hooks/useWideLayout';
 
 interface Props {
   value: string | null | undefined;
@@ -16,11 +17,13 @@ export function GymPicker({ asField, error, ...choice }: Props): ReactElement | 
   const { t } = useTranslation();
   const { myGyms } = useDirectory();
   const [open, setOpen] = useState(false);
+  const icon = useCramped() ? undefined : 'pin';
   const label = t('gyms.gym');
   const options = myGyms.map(({ id, name }) => ({ value: id, label: name }));
   const chosen = options.find(({ value }) => value === choice.value)?.label;
 
-  if (options.length < 2) return asField || !chosen ? null : <Pill icon="pin" label={chosen} />;
+  if (options.length < 2)
+    return asField || !chosen ? null : <Pill oneLine icon={icon} label={chosen} />;
   if (asField) {
     return (
       <SelectField
@@ -37,7 +40,7 @@ export function GymPicker({ asField, error, ...choice }: Props): ReactElement | 
     <>
       <Chip
         dropdown
-        icon="pin"
+        icon={icon}
         label={chosen ?? label}
         aria-label={`${label}: ${chosen ?? t('common.choose')}`}
         onPress={() => setOpen(true)}
@@ -46,6 +49,8 @@ export function GymPicker({ asField, error, ...choice }: Props): ReactElement | 
         {...choice}
         visible={open}
         title={label}
+        icon="gym"
+        hue="teal"
         options={options}
         onClose={() => setOpen(false)}
       />

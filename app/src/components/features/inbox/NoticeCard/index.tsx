@@ -2,12 +2,14 @@ import { wordNotice } from '@inhopp/contract/noticeWording';
 import type { InboxNotice } from '@inhopp/contract/notifications';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
+import { View } from 'react-native';
+import { Caption, Card, IconCircle, Row, Stack, Text } from '@/components/common';
 import { useDateWords, useLanguage } from '@/hooks/useDateWords';
 import { useDirectory } from '@/hooks/useDirectory';
 import { useOpenSubject } from '@/hooks/useOpenSubject';
 import { useMe } from '@/store/signIn';
 import { noticeLooks } from '../looks';
+import { styles } from './styles';
 
 export const NoticeCard = memo(function NoticeCard({
   notice,
@@ -31,13 +33,19 @@ export const NoticeCard = memo(function NoticeCard({
     <Card compact onPress={() => open({ notice })}>
       <Row>
         <IconCircle {...noticeLooks[kind]} />
-        <Stack gap="xxs" grow>
-          <Text variant={read ? 'medium' : 'strong'}>{title}</Text>
+        <Stack gap="none" grow>
+          <Row gap="sm">
+            <Text variant={read ? 'medium' : 'strong'} grow>
+              {title}
+            </Text>
+            <Caption tone={read ? 'muted' : 'blue'} bold={!read}>
+              {words.time(createdAt, homeZone)}
+            </Caption>
+            {!read && (
+              <View accessible role="img" aria-label={t('inbox.new')} style={styles.unread} />
+            )}
+          </Row>
           <Caption>{body}</Caption>
-        </Stack>
-        <Stack gap="xxs" align="end">
-          <Caption>{words.time(createdAt, homeZone)}</Caption>
-          {!read && <Pill solid hue="blue" label={t('inbox.new')} />}
         </Stack>
       </Row>
     </Card>

@@ -48,7 +48,7 @@ export function CoverRow({
           return (
             <Chip
               key={userId}
-
+              icon="add"
               label={(atGymUntil ?? atGymFrom) ? t('attention.atGym', { name }) : name}
               disabled={!online}
               onPress={() => onAssign(userId)}

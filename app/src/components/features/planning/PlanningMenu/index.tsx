@@ -24,7 +24,13 @@ export function PlanningMenu({ gymId }: { gymId: string }): ReactElement {
   return (
     <>
       <IconButton icon="menu" label={t('planning.tools.title')} onPress={() => setOpen(true)} />
-      <Sheet visible={open} title={t('planning.tools.title')} onClose={() => setOpen(false)}>
+      <Sheet
+        visible={open}
+        icon="planning-fill"
+        hue="teal"
+        title={t('planning.tools.title')}
+        onClose={() => setOpen(false)}
+      >
         <Stack gap="xs">
           {tools.map(({ screen, ...look }) => (
             <ListRow

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, DateField, Notice, Row, TimeField, ToggleRow } from '@/components/common';
 import { ConceptChips } from '@/components/features/directory/ConceptChips';
@@ -10,7 +10,10 @@ import { couldEndNextDay, endingAt, startingAt, startsInPast } from '@/utils/ses
 import { RoomField } from './RoomField';
 
 /** What, when and where. */
-export function SlotFields({ form }: { form: SessionForm }): ReactElement {
+export function SlotFields({
+  form,
+  children,
+}: PropsWithChildren<{ form: SessionForm }>): ReactElement {
   const { t } = useTranslation();
   const { values, errors, set } = form;
   const { timezone } = useDirectory().gym(values.gymId);
@@ -20,6 +23,7 @@ export function SlotFields({ form }: { form: SessionForm }): ReactElement {
 
   return (
     <Card>
+      {children}
       <ConceptChips
         value={values.conceptId}
         error={errors.conceptId}

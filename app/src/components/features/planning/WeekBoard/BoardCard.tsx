@@ -35,7 +35,7 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
         cancelled && styles.cancelled,
       ]}
     >
-      <Caption>{roomy ? dotted(hours, room) : hours}</Caption>
+      <Caption numberOfLines={1}>{roomy ? dotted(hours, room) : hours}</Caption>
       <Row gap="xs">
         <Icon
           name={concept.icon}
@@ -45,6 +45,7 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
         <Text
           grow
           bold
+          numberOfLines={2}
           variant={roomy ? 'strong' : 'caption'}
           tone={cancelled ? 'muted' : 'default'}
           style={cancelled && styles.struck}
@@ -52,10 +53,16 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
           {concept.name}
         </Text>
       </Row>
-      {!roomy && <Caption>{room}</Caption>}
+      {!roomy && <Caption numberOfLines={1}>{room}</Caption>}
       <Row gap="none" wrap style={styles.staffing}>
         {!!coachId && !cancelled && (
-          <Text variant="caption" bold={mine} tone={mine ? 'blue' : 'default'} style={styles.coach}>
+          <Text
+            variant="caption"
+            bold={mine}
+            tone={mine ? 'blue' : 'default'}
+            numberOfLines={2}
+            style={styles.coach}
+          >
             {mine ? t('common.you') : personName(coachId)}
           </Text>
         )}

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { Row, Stack, Text } from '@/components/common';
 import { italicFontFiles } from '@/theme';
 import { linkTo } from '@/utils/linkTo';
-import { readNotes, type Run } from '@/utils/notes';
+import { readNotes, type Paragraph, type Run } from '@/utils/notes';
 import { indentedBy, styles } from './styles';
 
 function drawRun({ text, bold, italic, link }: Run, index: number): ReactElement | string {
@@ -20,10 +20,24 @@ function drawRun({ text, bold, italic, link }: Run, index: number): ReactElement
   );
 }
 
+/** The lead opens the first line, but stands alone above a list. */
+function ledBy(lead: string, paragraphs: Paragraph[]): Paragraph[] {
+  const [first, ...rest] = paragraphs;
+  if (first?.depth === 0)
+    return [{ ...first, runs: [{ text: `${lead} · ` }, ...first.runs] }, ...rest];
+  return [{ depth: 0, afterBlankLine: false, runs: [{ text: lead }] }, ...paragraphs];
+}
+
+interface Props {
+  html: string;
+  /** The time at which the block begins. */
+  lead?: string;
+}
+
 /** A block's notes, to read. */
-export const Notes = memo(function Notes({ html }: { html: string }): ReactElement | null {
+export const Notes = memo(function Notes({ html, lead }: Props): ReactElement | null {
   const [italicsLoaded] = useFonts(italicFontFiles);
-  const paragraphs = readNotes(html);
+  const paragraphs = lead ? ledBy(lead, readNotes(html)) : readNotes(html);
   if (!paragraphs.length) return null;
 
   // A phone keeps the font that text was first drawn in.

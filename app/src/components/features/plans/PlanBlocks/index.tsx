@@ -1,17 +1,7 @@
 import type { Block } from '@inhopp/contract/planContent';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BlockBar,
-  Caption,
-  Card,
-  Divider,
-  IconCircle,
-  Pill,
-  Row,
-  Stack,
-  Text,
-} from '@/components/common';
+import { BlockBar, Card, Divider, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
 import { blockHue } from '@/theme';
 import { minutesOf, totalOf } from '@/utils/blocks';
 import { timeIn } from '@/utils/days';
@@ -41,21 +31,18 @@ export function PlanBlocks({ blocks, start, timezone }: Props): ReactElement {
       {blocks.map((block, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}
-          <Stack gap="xxs">
-            <Row>
-              <IconCircle text={index + 1} hue={blockHue(index)} size="sm" />
-              <Stack gap="none" grow>
-                <Text variant="strong" heading={3}>
+          <Row align="start">
+            <IconCircle text={index + 1} hue={blockHue(index)} size="sm" />
+            <Stack gap="none" justify="center" grow style={styles.texts}>
+              <Row gap="sm">
+                <Text variant="strong" heading={3} grow>
                   {block.title}
                 </Text>
-                <Caption>{clockTimeOf(index)}</Caption>
-              </Stack>
-              <Pill label={t('common.minutes', { count: block.minutes })} />
-            </Row>
-            <Stack style={styles.underTitle}>
-              <Notes html={block.notesHtml} />
+                <Pill label={t('common.minutes', { count: block.minutes })} />
+              </Row>
+              <Notes html={block.notesHtml} lead={clockTimeOf(index)} />
             </Stack>
-          </Stack>
+          </Row>
         </Fragment>
       ))}
     </Card>

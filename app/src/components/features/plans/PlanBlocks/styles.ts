@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '@/theme';
+import { sizes } from '@/theme';
 
 export const styles = StyleSheet.create({
-  underTitle: { paddingLeft: sizes.circle.sm + spacing.list },
+  texts: { minHeight: sizes.circle.sm },
 });

@@ -4,6 +4,8 @@ import { BlockBar, Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/c
 import { useDirectory } from '@/hooks/useDirectory';
 import { useUpdatedText } from '@/hooks/useUpdatedText';
 import { totalOf } from '@/utils/blocks';
+import { useCramped } from '@/hooks/useWideLayout';
+import { dotted } from '@/utils/dotted';
 
 const looks = {
   waiting: { hue: 'blue', icon: 'sync' },
@@ -39,6 +41,8 @@ export function PlanCard({
   const { t } = useTranslation();
   const concept = useDirectory().concept(conceptId);
   const updatedText = useUpdatedText();
+  const cramped = useCramped();
+  const length = t('common.minutes', { count: totalOf(blockMinutes) });
 
   return (
     <Card animated onPress={onPress} tint={onPress ? undefined : 'grey'}>
@@ -46,9 +50,9 @@ export function PlanCard({
         <IconCircle icon={concept.icon} hue={concept.color} />
         <Stack gap="none" grow>
           <Text variant="heading">{title.trim() || t('plans.untitled')}</Text>
-          <Caption>{conceptId && concept.name}</Caption>
+          <Caption>{dotted(conceptId && concept.name, cramped && length)}</Caption>
         </Stack>
-        <Pill label={t('common.minutes', { count: totalOf(blockMinutes) })} />
+        {!cramped && <Pill label={length} />}
       </Row>
       <BlockBar minutes={blockMinutes} />
       <Row align="start">

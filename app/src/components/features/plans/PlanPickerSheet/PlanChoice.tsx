@@ -24,7 +24,7 @@ export function PlanChoice({ plan, sessionMinutes, ...choice }: Props): ReactEle
   });
 
   return (
-    <Stack gap="none">
+    <Stack gap="xxs">
       <ChoiceRow
         {...choice}
         bold

@@ -28,7 +28,7 @@ export function AgendaCard({ session }: { session: Session }): ReactElement {
             </Text>
             {cancelled ? <StatusPill status="cancelled" /> : <Countdown session={session} />}
           </Row>
-          <Caption>{dotted(hours, place)}</Caption>
+          <Caption numberOfLines={2}>{dotted(hours, place)}</Caption>
         </Stack>
       </Row>
       {!cancelled && plan && <BlockBar minutes={plan.blockMinutes} />}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Card, DateField, IconCircle, Row, Stack, Text } from '@/components/common';
+import { Caption, Card, CardTitle, DateField } from '@/components/common';
 import type { AwayForm } from '@/hooks/useAwayForm';
 import { useToday } from '@/hooks/useNow';
 
@@ -11,15 +11,8 @@ export function AwayDays({ form, title }: { form: AwayForm; title: string }): Re
 
   return (
     <Card>
-      <Row>
-        <IconCircle icon="sun" hue="yellow" />
-        <Stack gap="none" grow>
-          <Text variant="heading" heading={2}>
-            {title}
-          </Text>
-          <Caption>{t('timeAway.whenHint')}</Caption>
-        </Stack>
-      </Row>
+      <CardTitle icon="sun" hue="yellow" title={title} detail={t('timeAway.whenHint')} />
+
       <DateField
         label={t('timeAway.from')}
         value={from}

@@ -20,11 +20,13 @@ import { useResource } from '@/store/loader';
 import { myRequests } from '@/store/openings';
 import { endTimeAway } from '@/store/timeAway';
 import { isWithin } from '@/utils/days';
+import { useCramped } from '@/hooks/useWideLayout';
 
 /** A period of my time away: how far its swaps have come, and the way to end it. */
 export function AwayPeriod({ period }: { period: TimeAway }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const cramped = useCramped();
   const days = useDateWords().daySpan(period);
   const [ending, setEnding] = useState(false);
   const [withdraws, setWithdraws] = useState(true);
@@ -56,7 +58,7 @@ export function AwayPeriod({ period }: { period: TimeAway }): ReactElement {
         }
       >
         <Row>
-          <IconCircle icon="sun" hue="yellow" />
+          {!cramped && <IconCircle icon="sun" hue="yellow" />}
           <Stack gap="none" grow>
             <Text variant="strong">{days}</Text>
             <Caption tone={count > 0 ? 'orange' : 'muted'}>
@@ -68,6 +70,7 @@ export function AwayPeriod({ period }: { period: TimeAway }): ReactElement {
       <ConfirmSheet
         visible={ending}
         icon="sun"
+        hue="yellow"
         title={t('timeAway.endQuestion')}
         text={t('timeAway.endEffect', { days })}
         confirmLabel={t('timeAway.endConfirm')}

@@ -2,7 +2,7 @@ import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Caption, Card, IconButton, Row, Segments, Text, TextLink } from '@/components/common';
+import { Caption, Card, IconButton, Row, Segments, Stack, Text } from '@/components/common';
 import { deferred } from '@/components/features/frame';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useCramped } from '@/hooks/useWideLayout';
@@ -16,7 +16,6 @@ import { useSideSwipe } from './useSideSwipe';
 const MonthDays = deferred(async () => (await import('./MonthDays')).MonthDays);
 
 const views = ['week', 'month'] as const;
-const noBreakSpace = '\u00A0';
 
 interface Props {
   day: string;
@@ -32,7 +31,6 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
   const { view } = useCalendarView();
   const cramped = useCramped();
   const week = weekOf(day);
-  const weekName = words.week(day).toLowerCase().replace(' ', noBreakSpace);
   const turn = (step: 1 | -1): void => onPick(turnPage(day, view, step, today));
   const swipe = useSideSwipe(turn);
 
@@ -48,38 +46,35 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
 
   return (
     <Card padding={cramped ? 'xs' : 'sm'} gap="none">
-      <Row gap="sm" style={styles.header}>
-        <Text variant="heading" heading={2} aria-live="polite" grow>
-          {view === 'week'
-            ? [words.month(day), weekName].join(cramped ? '\n' : ' · ')
-            : `${words.month(day)} ${day.slice(0, 4)}`}
-        </Text>
+      <Row gap="xs" wrap style={styles.header}>
+        <Row gap="none" style={styles.stepper}>
+          <IconButton
+            plain
+            hue="grey"
+            icon="chevron-left"
+            label={t(`mySessions.${view}.previous`)}
+            onPress={() => turn(-1)}
+          />
+          <Stack gap="none" align="center" aria-live="polite" style={styles.pageName}>
+            <Text variant="heading" heading={2}>
+              {view === 'week' ? words.week(day) : words.month(day)}
+            </Text>
+            <Caption>{view === 'week' ? words.daySpan(week) : day.slice(0, 4)}</Caption>
+          </Stack>
+          <IconButton
+            plain
+            hue="grey"
+            icon="chevron-right"
+            label={t(`mySessions.${view}.next`)}
+            onPress={() => turn(1)}
+          />
+        </Row>
         <Segments
           label={t('mySessions.view')}
           options={views.map((value) => ({ value, label: t(`mySessions.${value}.name`) }))}
           value={view}
           onChange={chooseCalendarView}
-        />
-      </Row>
-      <Row gap="none" justify="between">
-        <IconButton
-          plain
-          hue="grey"
-          icon="chevron-left"
-          label={t(`mySessions.${view}.previous`)}
-          onPress={() => turn(-1)}
-        />
-        {day === today ? (
-          <Caption>{view === 'week' ? words.daySpan(week) : words.week(day)}</Caption>
-        ) : (
-          <TextLink label={t('mySessions.backToToday')} onPress={() => onPick(today)} />
-        )}
-        <IconButton
-          plain
-          hue="grey"
-          icon="chevron-right"
-          label={t(`mySessions.${view}.next`)}
-          onPress={() => turn(1)}
+          style={styles.views}
         />
       </Row>
       <Row aria-hidden gap="none">

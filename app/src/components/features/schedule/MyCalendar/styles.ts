@@ -4,7 +4,11 @@ import { colors, hues, radii, sizes, spacing } from '@/theme';
 export const monthTheme = { calendarBackground: colors.surface, weekVerticalMargin: spacing.none };
 
 export const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  // The stepper takes the free room, until the views have to move to a line of their own.
+  stepper: { flexGrow: 1000 },
+  pageName: { flexGrow: 1 },
+  views: { flexGrow: 1, marginHorizontal: spacing.xs },
   column: { flex: 1 },
   month: { paddingLeft: spacing.none, paddingRight: spacing.none },
   target: {

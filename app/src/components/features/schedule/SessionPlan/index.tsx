@@ -23,7 +23,7 @@ import { useWaitingEdit } from '@/store/plans';
 import { useMe } from '@/store/signIn';
 import { minutesOf, totalOf } from '@/utils/blocks';
 import { dotted } from '@/utils/dotted';
-import { isMineToChange } from '@/utils/sessionRules';
+import { isCancelled, isMineToChange } from '@/utils/sessionRules';
 import { PlanLink } from './PlanLink';
 
 interface Props {
@@ -107,7 +107,7 @@ export function SessionPlan({ session, plan }: Props): ReactElement {
           {plan.data && <PlanLink plan={plan.data} editable={!!pick} />}
         </>
       ) : (
-        <NoPlan onAttach={pick} />
+        !isCancelled(session) && <NoPlan onAttach={pick} />
       )}
       {picking && <PlanPickerSheet session={session} onClose={() => setPicking(false)} />}
     </>

@@ -46,6 +46,8 @@ export const SessionRow = memo(function SessionRow({
   const cancelled = isCancelled(session);
   const coach = mine ? !staffed && t('common.you') : coachId && personName(coachId);
 
+  const details = showGym && me.gymIds.length > 1 ? [coach, place] : [dotted(coach, session.room)];
+
   const control = !withoutTake && canTake(session, me, now) && (
     <TakeButton
       compact
@@ -66,7 +68,7 @@ export const SessionRow = memo(function SessionRow({
         </Stack>
         {!cramped && <IconCircle icon={concept.icon} hue={cancelled ? 'grey' : concept.color} />}
         <Row gap="xs" wrap grow>
-          <Stack gap="none" style={control ? styles.textsAbove : styles.textsBeside}>
+          <Stack gap="none" style={control || marks ? styles.textsAbove : styles.textsBeside}>
             <Text
               variant="strong"
               tone={cancelled ? 'muted' : 'default'}
@@ -74,15 +76,19 @@ export const SessionRow = memo(function SessionRow({
             >
               {concept.name}
             </Text>
-            <Caption>
-              {dotted(coach, showGym && me.gymIds.length > 1 ? place : session.room)}
-            </Caption>
+            {details.map((line, index) => (
+              <Caption key={index} numberOfLines={2}>
+                {line}
+              </Caption>
+            ))}
           </Stack>
           <StatusPill status={status} />
           {staffed && mine && <Pill solid hue="blue" label={t('common.you')} />}
           {marks}
         </Row>
-        {staffed && !mine && coachId && <Avatar id={coachId} name={personName(coachId)} />}
+        {staffed && !mine && !cramped && coachId && (
+          <Avatar id={coachId} name={personName(coachId)} />
+        )}
       </Row>
     </Card>
   );

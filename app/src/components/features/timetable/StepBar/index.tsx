@@ -18,7 +18,7 @@ export function StepBar({ step }: { step: ImportStep }): ReactElement {
       aria-label={t('setup.step', { number: current + 1, total: importSteps.length })}
     >
       {importSteps.map((name, position) => (
-        <Stack key={name} gap="xs" grow>
+        <Stack key={name} gap="xs" style={styles.step}>
           <View
             style={[
               styles.bar,
