@@ -27,7 +27,9 @@ test('an admin invites a coach, and resends the invite to a corrected address', 
   await expect(page.getByRole('dialog', { name: 'Email sent' })).toBeVisible();
   const first = await server.mail.waitFor(email);
   expect(first.text).toMatch(/lösenord/);
-  await confirm(page, 'Done');
+  await confirm(page, 'Invite another');
+  await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toBeFocused();
+  await press(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Invited' })).toBeVisible();
   await expect(page.getByRole('button', { name: email })).toContainText('Yoga');
   await expectAccessible(page);

@@ -5,6 +5,7 @@ import { signOut, useSignIn } from '@/store/signIn';
 import { channelId, echoSocket } from '../../test/echoSocket';
 import { fakeServer } from '../../test/fakeServer';
 import { nativeFaults } from '../../test/nativeTree';
+import { aFit } from '../../test/planning';
 import { aPlan, servePlans } from '../../test/plans';
 import { aNotice } from '../../test/push';
 import { aSession, gym, hugo, maja } from '../../test/records';
@@ -64,7 +65,7 @@ const answers = {
   'POST /sessions/:id/availability': {
     count: 1,
     roomInUseDates: [],
-    coaches: [{ userId: hugo.id, qualified: true, clashes: [], awayDates: [], tightDates: [] }],
+    coaches: [aFit(hugo)],
   },
   'POST /setup/check': undefined,
 };

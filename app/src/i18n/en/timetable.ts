@@ -82,7 +82,7 @@ export const timetable = {
     hints: {
       gym: 'To keep the rows of a missing gym, add it under Gyms and concepts first.',
       concept:
-        'A new concept has no coaches. Give it to them under Coaches, so that they can take its sessions.',
+        'A new concept has no coaches. Choose who leads it under Coaches, so that they can take its sessions.',
       coach:
         'Only coaches at the row’s gym can be chosen. Invite anyone who is missing first: importing again does not change a session’s coach.',
     },

@@ -83,7 +83,7 @@ export const timetable: typeof english = {
     hints: {
       gym: 'Saknas ett gym? Lägg till det under Gym och koncept först, så kommer raderna med.',
       concept:
-        'Ett nytt koncept har inga instruktörer. Ge dem konceptet under Instruktörer, så kan de ta passen.',
+        'Ett nytt koncept har inga instruktörer. Välj under Instruktörer vilka som leder det, så kan de ta passen.',
       coach:
         'Du kan bara välja instruktörer på radens gym. Bjud först in dem som saknas, för en ny import byter inte instruktör på passen.',
     },
