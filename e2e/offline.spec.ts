@@ -8,6 +8,7 @@ import {
   withSilentServer,
 } from './support/offline';
 import { addPlan, block, button, field, planCard, renamePlan } from './support/plans';
+import { openTab } from './support/schedule';
 import type { TestServer } from './support/server';
 
 type Outage = (page: Page, server: TestServer, meanwhile: () => Promise<void>) => Promise<void>;
@@ -22,8 +23,6 @@ const outages: Record<string, Outage> = {
   'after a reload with a server that never answers': (page, server, meanwhile) =>
     withSilentServer(server, afterReload(page, meanwhile)),
 };
-
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** Everything that the app has put on the device, but its own files. */
 const storedText = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
