@@ -1,5 +1,5 @@
 import { demoCast } from './screens/casts';
-import { findOverflow } from './screens/overflow';
+import { findBrokenWords, findOverflow } from './screens/overflow';
 import { routesWithoutScene, scenes } from './screens/scenes';
 import { openStage } from './screens/stage';
 import { states } from './screens/states';
@@ -7,6 +7,16 @@ import { expect, expectAccessible, test } from './support';
 
 test('every route has a scene', () => {
   expect(routesWithoutScene).toEqual([]);
+});
+
+test('what sticks out or breaks is found, and what scrolls is not', async ({ page }) => {
+  await page.setContent(`
+    <div style="width: 100px"><div style="width: 130px">Wide</div></div>
+    <div style="width: 100px; overflow-x: auto"><div style="width: 130px">Chips</div></div>
+    <div style="width: 40px; overflow-wrap: break-word">Din planering</div>`);
+
+  expect(await findOverflow(page)).toEqual(['"Wide" overflows by 30 px']);
+  expect(await findBrokenWords(page)).toEqual(['"planering" is broken in two']);
 });
 
 test('every scene passes axe, fits a phone and logs no error', async ({ browser, server }) => {

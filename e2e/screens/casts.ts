@@ -69,10 +69,11 @@ export function lengthenNames(server: TestServer) {
     update users set name = replace(name, ' ', '-Alexandrina Wilhelmina ') || ' af Silfverstolpe-Gyllenhammar';
     update gyms set name = name || ' Motionsanläggning och Friskvårdscentrum vid Hammarbykajen';
     update concepts set name = name || ' högintensiv nybörjarträning';
-    update sessions set room = room || ' på översta våningen bakom omklädningsrummen';
     update events set title = title || ' för samtliga gruppträningsinstruktörer och receptionister',
       place = place || ' på översta våningen bakom omklädningsrummen';
     update plan_contents set title = title || ' med uthållighetsintervaller och avslutande rörlighet',
       format = format || ', omväxlande sittande och stående med stigande motstånd',
-      blocks = jsonb_set(blocks, '{0,title}', '"Uppvärmningsövningar med gradvis stigande belastning"')`);
+      blocks = jsonb_set(blocks, '{0,title}', '"Uppvärmningsövningar med gradvis stigande belastning"');
+    -- After the plans, since a session stores its plan's title.
+    update sessions set room = room || ' på översta våningen bakom omklädningsrummen'`);
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Whatever sticks out of its parent's sides, unless it is placed there or scrolls there. */
+/** Whatever sticks out of its parent's sides, unless it is placed, spins or scrolls there. */
 export function findOverflow(page: Page): Promise<string[]> {
   return page.evaluate(() =>
     [...document.body.querySelectorAll('*')].flatMap((element) => {
@@ -8,7 +8,7 @@ export function findOverflow(page: Page): Promise<string[]> {
         return [];
       const parent = element.parentElement!;
       const [own, around] = [getComputedStyle(element), getComputedStyle(parent)];
-      const isPlaced = ['absolute', 'fixed'].includes(own.position);
+      const isPlaced = ['absolute', 'fixed'].includes(own.position) || own.animationName !== 'none';
       const isHeld =
         ['auto', 'scroll'].includes(around.overflowX) || around.textOverflow === 'ellipsis';
       if (isPlaced || isHeld || around.display === 'contents') return [];

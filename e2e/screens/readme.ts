@@ -14,7 +14,7 @@ const wanted: [file: string, frame: Frame, scenes: string[]][] = [
   [
     'docs/screens.png',
     frames.phone,
-    ['MySessions.week', 'Planning.coach', 'Session.swap', 'Channel.talk', 'Bank.shared'],
+    ['MySessions.week', 'Planning.coach', 'Session.swap', 'Channel.card', 'Bank.shared'],
   ],
   ['docs/board.png', frames.wide, ['Planning.admin']],
 ];

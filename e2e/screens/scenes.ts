@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { titles } from '../../app/src/i18n/en/titles';
 import type { ScreenName } from '../../app/src/navigation/types';
 import { demoPassword, emailOf } from '../../dev/demo/content/people';
+import { conversation } from '../support/chat';
 import { inDays } from '../support/days';
 import type { Viewer } from './casts';
 import { select, tap, type, upload, type Step } from './steps';
@@ -15,6 +16,7 @@ const signIn = [type('signIn.email', emailOf('Omar')), password, tap('signIn.sub
 // An address is sent only so many codes.
 const newEmail: Step = (...visit) =>
   type('signIn.email', `kim${randomInt(1e6)}@example.com`)(...visit);
+const toLatestMessage: Step = (page) => conversation(page).evaluate((log) => log.scrollTo(0, 0));
 const nameGym = [type('setup.gymName', 'Kungsholmen'), next];
 const period = (texts: string) => [
   type(`${texts}.from`, inDays(7)),
@@ -32,7 +34,6 @@ const term = [
   type('timetable.dates.first', inDays(7)),
   tap('timetable.dates.weeks'),
 ];
-const review = [...term, next, next];
 
 /** Every screen and its sheets. A screen's first scene is also shown empty, failed and offline. */
 const table: Partial<Record<ScreenName, Record<string, Row>>> = {
@@ -95,6 +96,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
   Chat: { list: ['admin', 'chat'] },
   Channel: {
     talk: ['admin', 'chat/:channel'],
+    card: ['coach', 'chat/:channel', toLatestMessage],
     members: ['coach', 'chat/:channel', tap('chat.members')],
     options: ['coach', 'chat/:channel', tap('chat.options')],
     image: ['coach', 'chat/:channel', tap('chat.image.from')],
@@ -173,7 +175,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     columns: ['admin', 'import', timetable],
     dates: ['admin', 'import', ...term],
     names: ['admin', 'import', ...term, next],
-    review: ['admin', 'import', ...review],
+    review: ['admin', 'import', ...term, next, next],
   },
   SignIn: {
     form: ['nobody', 'sign-in'],

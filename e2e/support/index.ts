@@ -7,7 +7,7 @@ export { expect };
 export { passwordIn } from '../../dev/mailedPassword';
 export { inDays, nextWeek } from './days';
 export type { Member, TestGym } from './gym';
-export { expectAccessible, photograph } from './pageChecks';
+export { expectAccessible } from './pageChecks';
 
 type Device = BrowserContextOptions & { width?: number; timezone?: string };
 

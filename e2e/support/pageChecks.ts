@@ -34,17 +34,3 @@ export async function expectAccessible(page: Page) {
   // Text that is still fading in has too little contrast.
   await expect.poll(() => findViolations(page)).toEqual([]);
 }
-
-/** Saves the page at a small phone's, a phone's and a desktop's width in .cache/screens/. */
-export async function photograph(page: Page, name: string, widths = [320, 390, 1440]) {
-  const viewport = page.viewportSize()!;
-  for (const width of widths) {
-    await page.setViewportSize({ ...viewport, width });
-    await page.evaluate(async () => {
-      await document.fonts.ready;
-      for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
-    });
-    await page.screenshot({ path: `.cache/screens/${name}-${width}.png` });
-  }
-  await page.setViewportSize(viewport);
-}

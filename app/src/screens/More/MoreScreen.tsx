@@ -47,7 +47,9 @@ export function MoreScreen({ navigation }: RouteProps<'More'>): ReactElement {
           <Avatar id={me.id} name={me.name} size="lg" />
           <Stack gap="none" grow>
             <Row gap="sm" wrap>
-              <Text variant="title">{me.name}</Text>
+              <Text variant="title" numberOfLines={2}>
+                {me.name}
+              </Text>
               {isAdmin && <Pill hue="purple" label={t('frame.admin')} />}
             </Row>
             <Text variant="caption" tone="muted">

@@ -23,7 +23,7 @@ function SharedPlan({ plan }: { plan: Plan }): ReactElement {
   return (
     <>
       <Card gap="xxs" animated>
-        <Text variant="display" heading={2}>
+        <Text variant="title" heading={2}>
           {plan.title}
         </Text>
         <ListRow

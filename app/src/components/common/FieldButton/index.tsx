@@ -42,7 +42,7 @@ export function FieldButton({
         style={fieldBox({ invalid: !!field.error, disabled })}
       >
         {icon && <Icon name={icon} tone={hue} />}
-        <Text variant="input" tone={text ? 'default' : 'muted'} grow>
+        <Text variant="input" tone={text ? 'default' : 'muted'} numberOfLines={2} grow>
           {shown}
         </Text>
         {dropdown && <Icon name="chevron-down" tone="muted" />}

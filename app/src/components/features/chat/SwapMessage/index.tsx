@@ -81,7 +81,7 @@ export function SwapMessage({ message, swap, onOptions }: Props): ReactElement {
               </Row>
               {status === 'open' && <Pill hue="orange" label={t('chat.swap.open')} />}
             </Row>
-            <Caption>{dotted(concept, gym, session.room)}</Caption>
+            <Caption numberOfLines={2}>{dotted(concept, gym, session.room)}</Caption>
           </Stack>
         </Row>
         {status === 'open' ? (

@@ -32,7 +32,7 @@ export function EventCard({
   return (
     <Card animated>
       <Row align="start">
-        <Stack gap="xs" align="start" grow>
+        <Stack gap="xs" grow>
           <Countdown event={event} />
           <Text variant="title" heading={2}>
             {event.title}

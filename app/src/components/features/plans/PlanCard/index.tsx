@@ -56,7 +56,9 @@ export function PlanCard({
       </Row>
       <BlockBar minutes={blockMinutes} />
       <Row align="start">
-        <Caption grow>{byline}</Caption>
+        <Caption numberOfLines={1} grow>
+          {byline}
+        </Caption>
         <Caption>{updatedAt && updatedText(updatedAt)}</Caption>
       </Row>
       {states.length > 0 && (
