@@ -17,7 +17,6 @@ export function explain(error: unknown): string {
   return t(`refusals.${code}`, {
     replace: {
       ...details,
-      name: details.name ?? t('frame.formerCoach'),
       wait: waitOf(Number(details.seconds)),
     },
     // A newer server may know refusals that this app does not.

@@ -39,10 +39,9 @@ export async function takeSession(
   }
   if (winnerId) {
     const winner = await findUser(tx, winnerId);
-    throw new Problem('already_taken', {
-      name: winner?.name ?? 'a former coach',
-      takenBy: winnerId,
-    });
+    if (winner) throw new Problem('already_taken', { name: winner.name, takenBy: winnerId });
+    // A deleted account is left only on ended swaps and past sessions.
+    throw new Problem(swapId ? 'swap_ended' : 'already_started');
   }
 
   requireUpcoming(change, session);

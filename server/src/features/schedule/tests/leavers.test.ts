@@ -10,11 +10,11 @@ test('the card of a swap whose taker is deleted names nobody', async () => {
   const session = await addSession({ coachId: anna.id });
   const swap = await ask(anna, session);
   await take(bo, session);
+  const past = await addSession({ coachId: bo.id, date: '2026-01-05' });
   await bo.delete('/me', { password, confirmation: 'DELETE' });
 
-  expect(await refusedTake(cia, session, swap.id)).toMatchObject({
-    message: 'Already taken by a former coach',
-  });
+  expect(await refusedTake(cia, session, swap.id)).toMatchObject({ code: 'swap_ended' });
+  expect(await refusedTake(cia, past)).toMatchObject({ code: 'already_started' });
   expect(await cia.get(`/sessions/${session.id}/swap`)).toBeNull();
   expect(await take(cia, session)).toMatchObject({ coachId: cia.id });
 });
