@@ -7,7 +7,6 @@ import type { TabName } from './types';
 export interface TabItemProps {
   tab: Tab & { name: TabName };
   active: boolean;
-  onPress: () => void;
 }
 
 interface TabLook {

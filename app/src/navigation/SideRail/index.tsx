@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, Icon, Mark, Row, Stack, Tappable, Text } from '@/components/common';
@@ -15,7 +15,7 @@ function RailItem(props: TabItemProps): ReactElement {
       role="tab"
       aria-label={spoken}
       aria-selected={props.active}
-      onPress={props.onPress}
+      onPress={() => openScreen(props.tab.name)}
       style={[styles.item, { backgroundColor: ground }]}
     >
       <Icon name={icon} size="lg" color={ink} />
@@ -27,7 +27,11 @@ function RailItem(props: TabItemProps): ReactElement {
   );
 }
 
-export function SideRail({ activeTab = shownTabs[0]?.name }: { activeTab?: string }): ReactElement {
+export const SideRail = memo(function SideRail({
+  activeTab = shownTabs[0]?.name,
+}: {
+  activeTab?: string;
+}): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -42,14 +46,9 @@ export function SideRail({ activeTab = shownTabs[0]?.name }: { activeTab?: strin
       </Row>
       <Stack role="tablist" gap="none">
         {shownTabs.map((tab) => (
-          <RailItem
-            key={tab.name}
-            tab={tab}
-            active={tab.name === activeTab}
-            onPress={() => openScreen(tab.name)}
-          />
+          <RailItem key={tab.name} tab={tab} active={tab.name === activeTab} />
         ))}
       </Stack>
     </Stack>
   );
-}
+});

@@ -1,20 +1,29 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CountBadge, Icon, Tappable, Text } from '@/components/common';
 import { shownTabs } from '../registry/tabs';
 import { type TabItemProps, useTab } from '../useTab';
 import { styles } from './styles';
 
-function BarItem(props: TabItemProps): ReactElement {
-  const { title, spoken, badge, icon, iconColor, ground } = useTab(props);
+type ItemProps = TabItemProps & Pick<BottomTabBarProps, 'navigation'>;
+
+const BarItem = memo(function BarItem({ navigation, ...item }: ItemProps): ReactElement {
+  const { title, spoken, badge, icon, iconColor, ground } = useTab(item);
+
+  function press(): void {
+    const route = navigation.getState().routes.find(({ name }) => name === item.tab.name);
+    // Lists listen for this, to scroll to the top when their own tab is pressed.
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    if (!item.active) navigation.navigate(item.tab.name, route?.params);
+  }
 
   return (
     <Tappable
       role="tab"
       aria-label={spoken}
-      aria-selected={props.active}
-      onPress={props.onPress}
+      aria-selected={item.active}
+      onPress={press}
       style={styles.item}
     >
       {/* Android squares the corners of a flattened view that later gets a background. */}
@@ -33,19 +42,9 @@ function BarItem(props: TabItemProps): ReactElement {
       </Text>
     </Tappable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  function press(index: number, name: string): void {
-    // Lists listen for this, to scroll to the top when their own tab is pressed.
-    navigation.emit({
-      type: 'tabPress',
-      target: state.routes[index]?.key,
-      canPreventDefault: true,
-    });
-    if (index !== state.index) navigation.navigate(name, state.routes[index]?.params);
-  }
-
   return (
     <View
       role="navigation"
@@ -60,7 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={tab.name}
             tab={tab}
             active={index === state.index}
-            onPress={() => press(index, tab.name)}
+            navigation={navigation}
           />
         ))}
       </View>

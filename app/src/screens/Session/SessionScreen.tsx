@@ -53,21 +53,19 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
     >
       <Loaded reading={reading} cards={2}>
         {(session) => (
-          <>
+          <Unhurried atFirst={null}>
             <SessionFacts session={session} />
-            <Unhurried atFirst={null}>
-              <SessionNotice session={session} />
-              <AdminActions session={session} />
-              <ConceptNotice session={session} />
-              {session.swap && !hasStarted(session, now) && (
-                <OpenRequest session={session} swap={session.swap} />
-              )}
-              <SessionPlan session={session} plan={reading.plan} />
-            </Unhurried>
+            <SessionNotice session={session} />
+            <AdminActions session={session} />
+            <ConceptNotice session={session} />
+            {session.swap && !hasStarted(session, now) && (
+              <OpenRequest session={session} swap={session.swap} />
+            )}
+            <SessionPlan session={session} plan={reading.plan} />
             {showsHistory && (
               <HistorySheet session={session} onClose={() => setShowsHistory(false)} />
             )}
-          </>
+          </Unhurried>
         )}
       </Loaded>
     </Page>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common';
 import { unreadNotices } from '@/store/inbox';
 import { useResource } from '@/store/loader';
 
-export function Bell(): ReactElement {
+export const Bell = memo(function Bell(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useResource(unreadNotices).data?.unread ?? 0;
@@ -19,4 +19,4 @@ export function Bell(): ReactElement {
       onPress={() => navigation.navigate('Inbox')}
     />
   );
-}
+});
