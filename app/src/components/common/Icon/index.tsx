@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { sizes, type Scale } from '@/theme';
 import glyphs from '../../../../assets/glyphs.json';
@@ -16,11 +16,16 @@ interface Props {
 }
 
 /** Screen readers skip an icon, so the control or text beside it carries the meaning. */
-export function Icon({ name, size = 'md', tone = 'default', color }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 'md',
+  tone = 'default',
+  color,
+}: Props): ReactElement {
   const side = sizes.icon[size];
   return (
     <Svg aria-hidden width={side} height={side} viewBox="0 0 24 24" style={styles.icon}>
       <Path d={glyphs[name]} fill={color ?? toneColor(tone)} />
     </Svg>
   );
-}
+});
