@@ -157,6 +157,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     edit: ['admin', 'coach/:coach'],
     invite: ['admin', 'coach'],
     deactivate: ['admin', 'coach/:coach', tap('coaches.deactivate.action')],
+    resend: ['admin', 'coach/:invited', tap('coaches.resend.action')],
     handover: [
       'admin',
       'coach/:invited',

@@ -2,12 +2,23 @@ import type { GymEvent } from '@inhopp/contract/events';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Icon, IconCircle, Row, Sheet, Stack, Text } from '@/components/common';
+import {
+  Button,
+  Caption,
+  Card,
+  Icon,
+  IconCircle,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+} from '@/components/common';
 import { useIsAdmin } from '@/store/signIn';
 import { hues } from '@/theme';
 import { dotted } from '@/utils/dotted';
 import { EventFacts } from '../EventFacts';
 import { useEventWords } from '../useEventWords';
+import { styles } from './styles';
 
 interface Props {
   event: GymEvent;
@@ -21,7 +32,8 @@ export function EventRow({ event, compact }: Props): ReactElement {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const [open, setOpen] = useState(false);
-  const summary = dotted(useEventWords(event).briefly, event.place);
+  const { briefly } = useEventWords(event);
+  const summary = dotted(briefly, event.place);
 
   function edit(): void {
     setOpen(false);
@@ -32,27 +44,37 @@ export function EventRow({ event, compact }: Props): ReactElement {
     <>
       <Card
         tint="pink"
+        style={compact && styles.onBoard}
         compact={!compact}
         padding={compact ? 'sm' : 'md'}
         aria-label={`${t('events.event')}: ${event.title}, ${summary}`}
         onPress={() => setOpen(true)}
       >
-        <Row>
-          {!compact && <IconCircle icon="event" hue="pink" ground="white" />}
-          <Stack gap="none" grow>
+        {compact ? (
+          <Stack gap="xxs">
+            <Caption color={hues.pink.edge}>{briefly}</Caption>
             <Text variant="strong" numberOfLines={2}>
-              {compact && (
-                <>
-                  <Icon name="event" size="xs" tone="pink" />{' '}
-                </>
-              )}
-              {event.title}
+              <Icon name="event" size="xs" tone="pink" /> {event.title}
             </Text>
-            <Text variant="caption" color={hues.pink.edge}>
-              {summary}
-            </Text>
+            <Row style={styles.place}>
+              <Caption color={hues.pink.edge} numberOfLines={1}>
+                {event.place}
+              </Caption>
+            </Row>
           </Stack>
-        </Row>
+        ) : (
+          <Row>
+            <IconCircle icon="event" hue="pink" ground="white" />
+            <Stack gap="none" grow>
+              <Text variant="strong" numberOfLines={2}>
+                {event.title}
+              </Text>
+              <Caption color={hues.pink.edge} numberOfLines={2}>
+                {summary}
+              </Caption>
+            </Stack>
+          </Row>
+        )}
       </Card>
       <Sheet
         visible={open}

@@ -46,7 +46,7 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
 
   return (
     <Card padding={cramped ? 'xs' : 'sm'} gap="none">
-      <Row gap="xs" wrap style={styles.header}>
+      <Row gap="none" wrap style={styles.header}>
         <Row gap="none" style={styles.stepper}>
           <IconButton
             plain
@@ -59,7 +59,7 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
             <Text variant="heading" heading={2}>
               {view === 'week' ? words.week(day) : words.month(day)}
             </Text>
-            <Caption>{view === 'week' ? words.daySpan(week) : day.slice(0, 4)}</Caption>
+            <Caption>{view === 'week' ? words.month(day) : day.slice(0, 4)}</Caption>
           </Stack>
           <IconButton
             plain

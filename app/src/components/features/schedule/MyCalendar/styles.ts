@@ -4,7 +4,7 @@ import { colors, hues, radii, sizes, spacing } from '@/theme';
 export const monthTheme = { calendarBackground: colors.surface, weekVerticalMargin: spacing.none };
 
 export const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  header: { rowGap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   // The stepper takes the free room, until the views have to move to a line of their own.
   stepper: { flexGrow: 1000 },
   pageName: { flexGrow: 1 },
