@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
-import { titles } from '../../app/src/i18n/en/titles';
 import type { ScreenName } from '../../app/src/navigation/types';
 import { demoPassword, emailOf } from '../../dev/demo/content/people';
 import { conversation } from '../support/chat';
 import { inDays } from '../support/days';
 import type { Viewer } from './casts';
 import { select, tap, type, upload, type Step } from './steps';
+import { texts } from './wording';
 
 /** A `:name` in the path is an id from casts.ts. */
 type Row = [viewer: Viewer, path: string, ...steps: Step[]];
@@ -199,7 +199,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
 const phoneOnly = ['ServerAddress'];
 
 /** The types see to it that every route has a title. */
-export const routesWithoutScene = Object.keys(titles).filter(
+export const routesWithoutScene = Object.keys(texts.en.titles).filter(
   (screen) => !(screen in table) && !phoneOnly.includes(screen),
 );
 

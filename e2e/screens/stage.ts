@@ -65,6 +65,8 @@ export async function openStage(
       const before = document.body.innerHTML;
       await document.fonts.ready;
       for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
+      // React may still be drawing in the background.
+      await new Promise((idle) => requestIdleCallback(idle, { timeout: 5_000 }));
       const inFront = document.querySelector('[role=dialog]') ?? document;
       const working = inFront.querySelectorAll(
         '[role=progressbar]:not([aria-valuenow]), [aria-busy=true]',

@@ -1,26 +1,8 @@
 import type { Language } from '@inhopp/contract/choices';
 import type { Page } from '@playwright/test';
-import * as en from '../../app/src/i18n/en';
-import * as sv from '../../app/src/i18n/sv';
+import { wording, type Label } from './wording';
 
 export type Step = (page: Page, language: Language) => Promise<unknown>;
-
-/** The key of one of the app's texts, so that a step works in both languages, or the gym's own words. */
-type Label = string | RegExp;
-
-export function wording(label: Label, language: Language): RegExp {
-  if (label instanceof RegExp) return label;
-  const forms = ['', '_one', '_other']
-    .map((plural) =>
-      `${label}${plural}`
-        .split('.')
-        .reduce<any>((texts, key) => texts?.[key], { en, sv }[language]),
-    )
-    .filter(Boolean)
-    .map((text) => text.replace(/[.?+*()]/g, '\\$&').replace(/\{\{.*?\}\}/g, '.+'));
-  if (forms.length === 0) throw new Error(`The app has no text ${label}`);
-  return new RegExp(`^(${forms.join('|')})(?![a-zåäö])`);
-}
 
 /** Looks in the top sheet while one is open. */
 async function control(page: Page, roles: Parameters<Page['getByRole']>[0][], name: RegExp) {

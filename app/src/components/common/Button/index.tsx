@@ -53,7 +53,12 @@ export function Button({
             {/* The label keeps its room while busy, so that the button keeps its width. */}
             <View style={[styles.content, busy && styles.unseen]}>
               {icon && <Icon name={icon} size="sm" color={ink} />}
-              <Text variant={compact ? 'buttonCompact' : 'button'} color={ink} align="center">
+              <Text
+                variant={compact ? 'buttonCompact' : 'button'}
+                color={ink}
+                align="center"
+                numberOfLines={2}
+              >
                 {label}
               </Text>
             </View>

@@ -16,6 +16,8 @@ interface Props {
   dropdown?: boolean;
   /** For a chip on a coloured ground. */
   white?: boolean;
+  /** In a row that scrolls, where nothing else limits it. */
+  maxWidth?: number;
   disabled?: boolean;
   'aria-label'?: string;
   onLayout?: (event: LayoutChangeEvent) => void;
@@ -28,6 +30,7 @@ export function Chip({
   selected = false,
   dropdown,
   white,
+  maxWidth,
   ...rest
 }: Props): ReactElement {
   const idleTone = rest.disabled ? 'muted' : 'default';
@@ -41,7 +44,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       style={styles.target}
     >
-      <View style={[styles.chip, white && styles.white, selected && styles.selected]}>
+      <View style={[styles.chip, white && styles.white, selected && styles.selected, { maxWidth }]}>
         {shownIcon && <Icon name={shownIcon} size="sm" tone={tone} />}
         <Text variant="control" tone={tone} numberOfLines={1}>
           {label}

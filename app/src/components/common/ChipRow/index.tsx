@@ -28,7 +28,7 @@ type Props<T> = {
 
 // A mouse cannot swipe, so there the chips always wrap.
 const hasMouse = (): boolean =>
-  Platform.OS === 'web' && window.matchMedia('(pointer: fine)').matches;
+  Platform.OS === 'web' && !window.matchMedia('(pointer: coarse)').matches;
 
 export function ChipRow<T extends string | number | null>(props: Props<T>): ReactElement {
   const { label, showLabel, options, wrap, hint, error } = props;
@@ -59,6 +59,7 @@ export function ChipRow<T extends string | number | null>(props: Props<T>): Reac
           {...chip}
           role={props.multiple ? 'checkbox' : 'radio'}
           selected={props.multiple ? props.value.includes(value) : props.value === value}
+          maxWidth={wraps ? undefined : visibleWidth - spacing.xxl}
           onPress={() => choose(value)}
           onLayout={(event) => revealIfChosen(value, event)}
         />

@@ -70,7 +70,7 @@ export function PlanPickerSheet({ session, onClose }: Props): ReactElement {
               onPress={() => attach.run(planId)}
             />
           )}
-          <Row wrap justify="center" gap="lg" style={styles.links}>
+          <Row wrap justify="center" gap="none" style={styles.links}>
             {!hasNone && <TextLink icon="add" label={t('plans.newPlan')} onPress={writeNewPlan} />}
             {!!session.planSummary && (
               <TextLink
