@@ -6,7 +6,7 @@ import type { Cast } from './casts';
 import { frames, scaleText, type Frame } from './frames';
 import type { Scene } from './scenes';
 import type { State } from './states';
-import { wording } from './steps';
+import { wording } from './wording';
 
 const timeout = 30_000;
 

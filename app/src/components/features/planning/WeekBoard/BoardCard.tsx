@@ -16,6 +16,8 @@ interface Props {
   roomy: boolean;
 }
 
+const mostLines = 3;
+
 export const BoardCard = memo(function BoardCard({ session, roomy }: Props): ReactElement {
   const { t } = useTranslation();
   const open = useOpenSession();
@@ -35,7 +37,7 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
         cancelled && styles.cancelled,
       ]}
     >
-      <Caption numberOfLines={1}>{roomy ? dotted(hours, room) : hours}</Caption>
+      <Caption numberOfLines={mostLines}>{roomy ? dotted(hours, room) : hours}</Caption>
       <Row gap="xs">
         <Icon
           name={concept.icon}
@@ -45,7 +47,7 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
         <Text
           grow
           bold
-          numberOfLines={2}
+          numberOfLines={mostLines}
           variant={roomy ? 'strong' : 'caption'}
           tone={cancelled ? 'muted' : 'default'}
           style={cancelled && styles.struck}
@@ -53,14 +55,14 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
           {concept.name}
         </Text>
       </Row>
-      {!roomy && <Caption numberOfLines={1}>{room}</Caption>}
+      {!roomy && <Caption numberOfLines={mostLines}>{room}</Caption>}
       <Row gap="none" wrap style={styles.staffing}>
         {!!coachId && !cancelled && (
           <Text
             variant="caption"
             bold={mine}
             tone={mine ? 'blue' : 'default'}
-            numberOfLines={2}
+            numberOfLines={mostLines}
             style={styles.coach}
           >
             {mine ? t('common.you') : personName(coachId)}
