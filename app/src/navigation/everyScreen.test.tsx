@@ -86,7 +86,7 @@ const visits = {
 
   Session: {
     params: { id: mine.id },
-    shows: 'Easy spin',
+    shows: / · Easy spin$/,
     sheets: [
       'Request swap',
       'Replace plan',
