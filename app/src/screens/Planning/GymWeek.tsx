@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Fab, Row, type ScreenProps } from '@/components/common';
+import { View } from 'react-native';
+import { Button, Fab, listContent, Loading, Row, type ScreenProps } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
 import { Loaded, Page, Unhurried } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
@@ -25,6 +26,12 @@ interface Props {
   onGymChange: (gymId: string) => void;
   onDateChange: (date: string | undefined) => void;
 }
+
+const skeleton = (
+  <View style={listContent}>
+    <Loading />
+  </View>
+);
 
 /** The same week and controls as a list on a phone, and as a board on a wide screen. */
 export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): ReactElement {
@@ -104,13 +111,11 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
     );
   }
 
+  const hasEntries = !!days.data?.length;
+
   return (
-    <Page
-      {...(wide ? aroundBoard : aroundList)}
-      scroll={!days.data?.length}
-      onRefresh={days.refresh}
-    >
-      <Unhurried>
+    <Page {...(wide ? aroundBoard : aroundList)} scroll={!hasEntries} onRefresh={days.refresh}>
+      <Unhurried atFirst={hasEntries ? skeleton : undefined}>
         <Loaded reading={days}>{draw}</Loaded>
       </Unhurried>
     </Page>
