@@ -33,7 +33,8 @@ export function findBrokenWords(page: Page): Promise<string[]> {
     const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     const range = new Range();
     for (let text; (text = texts.nextNode());) {
-      if (text.textContent!.includes('://')) continue;
+      // An email or web address may break anywhere.
+      if (/\w@|:\/\//.test(text.textContent!)) continue;
       for (const { 0: word, index } of text.textContent!.matchAll(/\p{L}+/gu)) {
         range.setStart(text, index);
         range.setEnd(text, index + word.length);

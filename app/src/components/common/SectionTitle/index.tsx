@@ -19,7 +19,7 @@ export function SectionTitle({ title, tone, detail, badge, action }: Props): Rea
   return (
     <Row style={styles.section}>
       <Row gap="none" align={badge ? 'center' : 'baseline'} wrap grow style={styles.texts}>
-        <Text variant="heading" tone={tone} heading={2}>
+        <Text variant="heading" tone={tone} heading={2} style={styles.title}>
           {title}
         </Text>
         <Caption>{detail}</Caption>
