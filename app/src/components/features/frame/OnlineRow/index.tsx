@@ -8,11 +8,7 @@ export function OnlineRow(row: ComponentProps<typeof ListRow>): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
 
-  return (
-    <ListRow
-      {...row}
-      disabled={row.disabled || !online}
-      detail={online ? row.detail : t('common.needsConnection')}
-    />
-  );
+  if (online) return <ListRow {...row} />;
+  // The reason takes the pill's place, as a small phone has no room for both.
+  return <ListRow {...row} disabled detail={t('common.needsConnection')} trailing={null} />;
 }

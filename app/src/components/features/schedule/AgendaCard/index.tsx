@@ -35,7 +35,7 @@ export function AgendaCard({ session }: { session: Session }): ReactElement {
       {!cancelled && (
         <Row gap="sm" justify="between" wrap>
           {plan ? (
-            <Caption>
+            <Caption numberOfLines={3}>
               <Text bold tone="default">
                 {plan.title}
               </Text>
