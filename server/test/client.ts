@@ -16,8 +16,8 @@ function noteSecrets(body: unknown) {
   for (const [key, value] of Object.entries(body ?? {})) {
     if (!/password|token|code|challenge|secret/i.test(key)) continue;
     for (const secret of [value].flat()) {
-      // Shorter ones could match a timestamp by chance.
-      if (typeof secret === 'string' && secret.length >= 8) secretsSeen.add(secret);
+      // Anything else is too short to be a secret, and could be in the log by chance.
+      if (typeof secret === 'string' && /^\d{6}$|.{8}/s.test(secret)) secretsSeen.add(secret);
     }
   }
 }

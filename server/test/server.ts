@@ -64,10 +64,10 @@ export function useServer(extraEnv: () => Env | Promise<Env> = () => ({})) {
     await server.stop();
     await rm(server.env.DATA_DIR, { recursive: true, force: true });
     const logs = server.logs.join('');
-    expect(
-      [...secretsSeen].filter((secret) => logs.includes(secret)),
-      'secrets in the log',
-    ).toEqual([]);
+    // A six-digit code counts only as a word of its own, as a timestamp could hold its digits.
+    const isLogged = (secret: string) =>
+      (secret.length === 6 ? logs.split(/\W/) : logs).includes(secret);
+    expect([...secretsSeen].filter(isLogged), 'secrets in the log').toEqual([]);
     expect(server.logs.filter((line) => line.includes('went wrong on the server'))).toEqual([]);
   });
   return server;
