@@ -56,7 +56,7 @@ test('all that was stored is there after the last migration', async () => {
     gyms: [{ name: 'Södermalm' }],
     concepts: [{ name: 'Spinning' }],
     plans: [{ title: 'Backar', blocks: [{ title: 'Uppför' }] }],
-    sessions: [{ status: 'swap_requested', planSummary: { title: 'Backar' } }],
+    sessions: [{ status: 'swap_requested', swap: { asked: 1 }, planSummary: { title: 'Backar' } }],
     swapRequests: [{ status: 'open' }],
     timeAway: [{ from: '2090-01-09', openSwaps: 1 }],
     notificationPrefs: { chat: false },

@@ -3,12 +3,14 @@ import type { Availability } from '@inhopp/contract/planning';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
-import { isAway, isNear, leadsNear, takenOff } from './eligibility';
+import { hasConcept, isAway, isNear, leadsNear, takenOff, worksAtGym } from './eligibility';
 import { draftRows, type SessionDraft } from './storedSessions';
 
-// A session that is being edited is no obstacle to itself.
+// Leaves out the sessions being edited, so that none clashes with its own old time.
 const others = (condition: Sql): Sql =>
   sql`sessions o where ${condition} and o.id not in (select id from draft)`;
+
+const forEveryDraft = (condition: Sql): Sql => sql`(select bool_and(${condition}) from draft s)`;
 
 const datesWhere = (condition: Sql): Sql => sql`(
   select coalesce(json_agg(s.local_date order by s.starts_at), '[]') from draft s where ${condition})`;
@@ -39,7 +41,7 @@ function coachFits(
   return db.all(sql`
     with draft as ${draftRows(drafts)},
       taken_off as materialized (select s.id, t.coach_id from draft s, lateral ${takenOff} t)
-    select u.id as user_id, u.concept_ids @> array(select distinct concept_id from draft) as qualified,
+    select u.id as user_id, ${forEveryDraft(hasConcept)} as qualified,
       (
         select coalesce(json_agg(clash order by s.starts_at), '[]') from draft s, lateral (
           select s.local_date as date, iso(o.starts_at) as start,
@@ -51,8 +53,7 @@ function coachFits(
       ${datesWhere(sql`s.id in (select id from taken_off where coach_id = u.id)`)} as taken_off_dates,
       ${datesWhere(sql`exists (select from ${others(rushed)} offset 0)`)} as tight_dates
     from users u
-    where u.chain_id = ${caller.chainId} and u.active and exists (select from draft)
-      and u.gym_ids @> array(select distinct gym_id from draft)`);
+    where u.chain_id = ${caller.chainId} and ${forEveryDraft(worksAtGym)}`);
 }
 
 /** What an admin should know before saving these sessions. */

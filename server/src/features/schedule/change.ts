@@ -1,5 +1,6 @@
 import type { HistoryEntry, Session } from '@inhopp/contract/sessions';
 import type { Transaction } from '../../platform/database/database';
+import { sql } from '../../platform/database/sql';
 import { showSwapCards } from '../chat/swapCards';
 import { lockChain } from '../directory/chainLock';
 import { notify } from '../notifications/notify';
@@ -8,13 +9,17 @@ import { activeAdmins, type GymMember } from './members';
 import { Outbox } from './outbox';
 import { swapCards } from './storedSwaps';
 
-/** Who changes the schedule. The clock has no id. */
+/** Who changes the schedule. The id is null when a timer does. */
 export interface Actor {
   id: string | null;
   chainId: string;
 }
 
-const mostSessionsInEvent = 100;
+const maxSessionsPerEvent = 100;
+
+/** Changes the ETag of every list of the chain's sessions. */
+const renewScheduleVersion = (tx: Transaction, chainId: string): Promise<number> =>
+  tx.run(sql`update chains set schedule_version = gen_random_uuid() where id = ${chainId}`);
 
 /** One action on a chain's schedule. It gathers the history, cards and news, and writes each once. */
 export class ScheduleChange {
@@ -28,7 +33,7 @@ export class ScheduleChange {
   constructor(
     readonly tx: Transaction,
     readonly actor: Actor,
-    /** The database's clock when the lock was won. */
+    /** The database's clock when the lock was taken. */
     readonly now: string,
   ) {
     this.outbox = new Outbox(actor.id);
@@ -55,9 +60,10 @@ export class ScheduleChange {
   async finish(): Promise<void> {
     const { tx, actor } = this;
     if (this.history.length > 0) await insertHistory(tx, actor.id, this.history);
+    if (this.sessions.size > 0) await renewScheduleVersion(tx, actor.chainId);
     if (this.swapIds.size > 0)
       await showSwapCards(tx, actor.chainId, await swapCards(tx, [...this.swapIds]));
-    // After the cards, which coaches race to take.
+    // The cards go out first, since coaches race to take them.
     this.publishSessions();
     await notify(tx, this.outbox.notices());
   }
@@ -68,7 +74,7 @@ export class ScheduleChange {
       const sessions = changed.filter((session) => session.gymId === gymId);
       this.tx.publish(
         { chainId: this.actor.chainId, gymId },
-        sessions.length > mostSessionsInEvent
+        sessions.length > maxSessionsPerEvent
           ? { type: 'schedule_stale', gymId }
           : { type: 'sessions_changed', sessions },
       );

@@ -4,7 +4,7 @@ import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { idsOf, notStarted, uncovered } from './storedSessions';
 
-// These conditions speak of a user `u`, a session `s` and another session `o`.
+// In these conditions, `u` is a user, `s` a session and `o` another session.
 
 /** `o` comes within so many minutes of `s`. No session outlasts a day, which bounds the search. */
 export const isNear = (minutes: number): Sql => sql`
@@ -15,9 +15,9 @@ export const isNear = (minutes: number): Sql => sql`
 
 export const leadsNear = (minutes: number): Sql => sql`o.coach_id = u.id and ${isNear(minutes)}`;
 
-export const isQualified = sql`
-  u.active and u.gym_ids @> array[s.gym_id] and s.concept_id = any(u.concept_ids)
-  and u.id is distinct from s.coach_id`;
+export const worksAtGym = sql`u.active and u.gym_ids @> array[s.gym_id]`;
+export const hasConcept = sql`s.concept_id = any(u.concept_ids)`;
+export const isQualified = sql`${worksAtGym} and ${hasConcept} and u.id is distinct from s.coach_id`;
 
 // `offset 0` keeps this a lookup for each pair, where the planner might join whole tables.
 const isFree = sql`not exists (select from sessions o where ${leadsNear(0)} offset 0)`;
@@ -29,28 +29,28 @@ export const isAway = sql`exists (
   select from time_away a
   where a.user_id = u.id and s.local_date between a.first_day and a.last_day)`;
 
-/** The coach whom an admin took off `s`, as at a sick call, is no cover for it. */
+/** The coach whom an admin last took off `s`, if any. They are not suggested for it again. */
 export const takenOff = sql`(
   select coach_id from (
     select action, coach_id from session_history
     where session_id = s.id and action <> 'changed' order by id desc limit 1
   ) latest where action = 'unassigned')`;
 
-const nextDoorMinutes = 45;
-const nextDoor = sql`sessions o where ${leadsNear(nextDoorMinutes)} and o.gym_id = s.gym_id`;
+const adjacentMinutes = 45;
+const adjacentSessions = sql`sessions o where ${leadsNear(adjacentMinutes)} and o.gym_id = s.gym_id`;
 
-const circumstances = sql`
+const candidateColumns = sql`
   ${isAway} as away,
-  (select iso(o.ends_at) from ${nextDoor} and o.starts_at < s.starts_at
+  (select iso(o.ends_at) from ${adjacentSessions} and o.starts_at < s.starts_at
     order by o.starts_at desc limit 1) as "atGymUntil",
-  (select iso(o.starts_at) from ${nextDoor} and o.starts_at > s.starts_at
+  (select iso(o.starts_at) from ${adjacentSessions} and o.starts_at > s.starts_at
     order by o.starts_at limit 1) as "atGymFrom"`;
 
 /** The Candidates for `s`, as JSON: those at the gym anyway first, those who are away last. */
 export const candidateList = (chainId: string): Sql => sql`(
   select coalesce(json_agg(c order by away, coalesce("atGymUntil", "atGymFrom"), "userId"), '[]')
   from (
-    select u.id as "userId", ${circumstances}
+    select u.id as "userId", ${candidateColumns}
     from users u where u.chain_id = ${chainId} and ${isEligible} offset 0
   ) c)`;
 
@@ -78,7 +78,7 @@ export async function eligibleFor(
   return ({ id }) => byId.get(id) ?? { all: [], present: [] };
 }
 
-export function fitOf(
+export function eligibilityOf(
   db: Queries,
   userId: string,
   sessionId: string,
@@ -90,7 +90,7 @@ export function fitOf(
 
 export function openingsFor(db: Queries, caller: Member): Promise<Opening[]> {
   return db.all(sql`
-    select s.record as session, ${circumstances}
+    select s.record as session, ${candidateColumns}
     from sessions s join users u on u.id = ${caller.id} and ${isEligible}
     where s.gym_id = any(${caller.gymIds}) and ${uncovered} and ${notStarted}
     order by s.starts_at, s.id`);

@@ -16,7 +16,7 @@ export async function insertHistory(
       as entry ("sessionId" uuid, action text, "coachId" uuid, "previousStart" timestamptz)`);
 }
 
-/** "Added" comes from the session's own row, which spares a whole term as many history rows. */
+/** "Added" is read from the session's own row, so adding a session writes no history row. */
 export function historyOf(db: Queries, sessionId: string): Promise<HistoryEntry[]> {
   return db.all(sql`
     select action, actor_id, coach_id, previous_start, at from (

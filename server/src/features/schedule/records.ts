@@ -35,11 +35,11 @@ export async function sessionRecord(db: Queries, id: string): Promise<Session> {
 export const atGym = (gymId: string, { from, to }: DateRange): Sql =>
   sql`s.gym_id = ${gymId} and s.local_date between ${from} and ${to}`;
 
-// Written as containment, the gyms only filter: the coach's index finds the rows.
+// `<@` instead of `= any` keeps the planner off the gym's index, which holds every coach's sessions.
 export const ledBy = ({ id, gymIds }: Pick<Member, 'id' | 'gymIds'>): Sql =>
   sql`s.coach_id = ${id} and array[s.gym_id] <@ ${gymIds}`;
 
-/** The bounds on the start hold in every time zone, and are what the coach's index can use. */
+/** The coach's index is on `starts_at`, so that is bounded too, with a margin for any time zone. */
 export const ledByOn = (coach: Member, { from, to }: DateRange): Sql => sql`
   ${ledBy(coach)} and s.local_date between ${from} and ${to}
   and s.starts_at between (${from}::date - 2)::timestamptz and (${to}::date + 3)::timestamptz`;

@@ -35,8 +35,11 @@ export function requireUpcoming({ now }: ScheduleChange, session: StoredSession)
   if (session.start <= now) throw new Problem('already_started');
 }
 
-/** A swap ends with its coach's hold on the session, and takes along a plan that was left out. */
-async function settleSwaps(
+/**
+ * Ends the swap of a session that is cancelled or changes coach. The new coach does not get a plan
+ * that the requester chose to leave out.
+ */
+async function endSwaps(
   change: ScheduleChange,
   edits: Edit[],
   outcome: SwapOutcome,
@@ -44,6 +47,7 @@ async function settleSwaps(
   const ended: string[] = [];
   for (const { before, after } of edits) {
     if (after.cancelled || after.coachId !== before.coachId) after.swapId = null;
+    if (!after.swapId) after.askedIds = [];
     if (before.swapId && !after.swapId) ended.push(before.swapId);
     const swapId = before.swapId ?? after.swapId;
     if (swapId) change.swapIds.add(swapId);
@@ -78,7 +82,7 @@ export async function saveEdits(
   outcome: SwapOutcome = 'withdrawn',
 ): Promise<Session[]> {
   if (edits.length === 0) return [];
-  await settleSwaps(change, edits, outcome);
+  await endSwaps(change, edits, outcome);
   for (const edit of edits) await alertAdmins(change, edit);
   return change.announce(
     await updateSessions(

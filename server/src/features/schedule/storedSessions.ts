@@ -18,6 +18,8 @@ export interface StoredSession extends Omit<SessionDraft, 'importKey'> {
   swapId: string | null;
   planId: string | null;
   planContentId: string | null;
+  /** The coaches who were asked to take it. */
+  askedIds: string[];
   adminsAlerted: boolean;
 }
 
@@ -29,7 +31,7 @@ export function sessionsWhere(db: Queries, condition: Sql): Promise<StoredSessio
   return db.all(sql`
     select s.id, s.gym_id, s.concept_id, s.room, s.local_date as date, s.starts_at as start,
       s.ends_at as end, s.coach_id, s.series_id, s.cancelled, s.swap_id, s.plan_id,
-      s.plan_content_id, s.admins_alerted
+      s.plan_content_id, s.asked_ids, s.admins_alerted
     from sessions s where ${condition} order by s.starts_at, s.id`);
 }
 
@@ -99,11 +101,11 @@ export function updateSessions(db: Queries, sessions: StoredSession[]): Promise<
         local_date = n.date, starts_at = n.start, ends_at = n.end, coach_id = n."coachId",
         series_id = n."seriesId", cancelled = n.cancelled, swap_id = n."swapId",
         plan_id = n."planId", plan_content_id = n."planContentId",
-        admins_alerted = n."adminsAlerted"
+        asked_ids = n."askedIds", admins_alerted = n."adminsAlerted"
       from jsonb_to_recordset(${jsonb(sessions)}) as n (
         id uuid, "gymId" uuid, "conceptId" uuid, room text, date date, start timestamptz,
         "end" timestamptz, "coachId" uuid, "seriesId" uuid, cancelled boolean, "swapId" uuid,
-        "planId" uuid, "planContentId" uuid, "adminsAlerted" boolean)
+        "planId" uuid, "planContentId" uuid, "askedIds" uuid[], "adminsAlerted" boolean)
       where s.id = n.id and s.id = any(${idsOf(sessions)})
       returning s.record, s.starts_at, s.id
     )

@@ -45,7 +45,7 @@ export async function openSwaps(
     outbox.tell(present, 'tagged', session);
     if (present.length === 0)
       outbox.tell(await change.adminsOf(session.gymId), 'uncovered', session);
-    edits.push(edited(session, { swapId: swapOf(swaps, session).id }));
+    edits.push(edited(session, { swapId: swapOf(swaps, session).id, askedIds: present }));
   }
   await saveEdits(change, edits);
   return swaps;
@@ -120,9 +120,8 @@ export async function retagSwaps(change: ScheduleChange, saved: Edit[]): Promise
     return { id, taggedUserIds: all, messageId: changesConcept(edit) ? randomUUID() : messageId };
   });
   await updateTags(tx, tags);
-  // A session's record says how many were asked.
   await saveEdits(
     change,
-    sessions.map((session) => edited(session)),
+    sessions.map((session) => edited(session, { askedIds: eligible(session).present })),
   );
 }

@@ -4,14 +4,14 @@ import type { Queries } from '../../platform/database/queries';
 import { Problem } from '../../platform/problem';
 import { findUser } from '../directory/users';
 import type { ScheduleChange } from './change';
-import { fitOf } from './eligibility';
+import { eligibilityOf } from './eligibility';
 import { sessionRecord } from './records';
 import { edited, requireUpcoming, saveEdit } from './save';
 import type { StoredSession } from './storedSessions';
 import { findSwap } from './storedSwaps';
 
-/** Who has already won what the caller is reaching for, if anyone has. */
-async function earlierWinner(
+/** Who has already taken the session, or that swap of it. */
+async function alreadyTakenBy(
   db: Queries,
   session: StoredSession,
   swapId?: string | null,
@@ -31,7 +31,7 @@ export async function takeSession(
 ): Promise<Session> {
   const { tx, outbox } = change;
   if (session.cancelled) throw new Problem('session_cancelled');
-  const winnerId = await earlierWinner(tx, session, swapId);
+  const winnerId = await alreadyTakenBy(tx, session, swapId);
   if (winnerId === caller.id) {
     // A second tap or a retry succeeds, unless the session has passed on since.
     if (session.coachId !== caller.id) throw new Problem('swap_ended');
@@ -46,7 +46,7 @@ export async function takeSession(
 
   requireUpcoming(change, session);
   if (session.coachId === caller.id) throw new Problem('own_swap');
-  const fit = await fitOf(tx, caller.id, session.id);
+  const fit = await eligibilityOf(tx, caller.id, session.id);
   if (!fit?.qualified) throw new Problem('not_qualified');
   if (!fit.free) throw new Problem('overlap', { dates: [session.date] });
 

@@ -40,18 +40,18 @@ export async function comingTimeAway(db: Queries, caller: Member): Promise<TimeA
 }
 
 /** The coach's sessions that being away on those days affects. */
-export function missedBy(coach: Member, range: DateRange): Sql {
+export function ledDuring(coach: Member, range: DateRange): Sql {
   checkRange(range);
   return sql`${ledByOn(coach, range)} and not s.cancelled and ${notStarted}`;
 }
 
-export async function goAway(
+export async function addTimeAway(
   change: ScheduleChange,
   caller: Member,
   input: ParsedBodyOf<'POST /me/time-away'>,
 ): Promise<TimeAway> {
   const { tx } = change;
-  const missed = await sessionsWhere(tx, missedBy(caller, input));
+  const missed = await sessionsWhere(tx, ledDuring(caller, input));
   if (input.to < (await todayFor(tx, caller))) throw new Problem('range_in_past');
   const kept = new Set(input.keepSessionIds);
   const toSwap = missed.filter(({ id, swapId }) => !swapId && !kept.has(id));
@@ -64,7 +64,7 @@ export async function goAway(
   return found(timeAway);
 }
 
-export async function comeBack(
+export async function removeTimeAway(
   change: ScheduleChange,
   caller: Member,
   id: string,
@@ -77,6 +77,6 @@ export async function comeBack(
   );
   if (!withdraw) return;
   const stillAway = sql`(select ${isAway} from users u where u.id = s.coach_id)`;
-  const open = sql`${missedBy(caller, range)} and s.swap_id is not null and not ${stillAway}`;
+  const open = sql`${ledDuring(caller, range)} and s.swap_id is not null and not ${stillAway}`;
   await withdrawSwaps(change, await sessionsWhere(change.tx, open));
 }

@@ -1,6 +1,7 @@
 import { requireGym } from '../../../platform/callers';
 import { ifChanged } from '../../../platform/http/ifChanged';
 import { route, writeRoute, type Route } from '../../../platform/http/route';
+import { digest } from '../../../platform/secrets';
 import { historyOf } from '../history';
 import {
   atGym,
@@ -18,7 +19,9 @@ export const sessionRoutes: Route[] = [
   route('GET /sessions', (call) => {
     const { db, caller, query } = call;
     if (query.gymId) requireGym(caller, query.gymId);
-    return ifChanged(call, `${caller.scheduleVersion}.${caller.id}`, async () => {
+    // A coach's own list also changes when they join or leave a gym.
+    const reader = digest([caller.id, ...caller.gymIds].join());
+    return ifChanged(call, `${caller.scheduleVersion}.${reader}`, async () => {
       const wanted = query.gymId ? atGym(query.gymId, query) : ledByOn(caller, query);
       await checkListSize(db, query, wanted);
       return sessionList(db, wanted);

@@ -8,7 +8,7 @@ import { notStarted, requireSession } from '../storedSessions';
 import { findSwap } from '../storedSwaps';
 import { requestSwap, withdrawSwap } from '../swaps';
 import { takeSession } from '../take';
-import { comeBack, comingTimeAway, goAway, missedBy } from '../timeAway';
+import { removeTimeAway, comingTimeAway, addTimeAway, ledDuring } from '../timeAway';
 import { onSession } from './onSession';
 
 export const swapRoutes: Route[] = [
@@ -36,12 +36,14 @@ export const swapRoutes: Route[] = [
 
   route('GET /me/time-away', ({ db, caller }) => comingTimeAway(db, caller)),
   route('GET /me/time-away/preview', ({ db, caller, query }) =>
-    coverWhere(db, caller, missedBy(caller, query)),
+    coverWhere(db, caller, ledDuring(caller, query)),
   ),
   writeRoute('POST /me/time-away', ({ tx, caller, body }) =>
-    changeSchedule(tx, caller, (change) => goAway(change, caller, body)),
+    changeSchedule(tx, caller, (change) => addTimeAway(change, caller, body)),
   ),
   writeRoute('DELETE /me/time-away/:id', ({ tx, caller, params, body }) =>
-    changeSchedule(tx, caller, (change) => comeBack(change, caller, params.id, body.withdrawSwaps)),
+    changeSchedule(tx, caller, (change) =>
+      removeTimeAway(change, caller, params.id, body.withdrawSwaps),
+    ),
   ),
 ];

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { inDays, makeChain } from '../../../../test/chain';
+import { addPlan, editPlan } from '../../../../test/plans';
 import { gymSessions, inbox, makeTeam, take } from '../../../../test/schedule';
 import { useServer } from '../../../../test/server';
 
@@ -224,6 +225,33 @@ describe('repeated calls', () => {
     expect((await anna.send('GET', path, undefined, seen)).body).toMatchObject([
       { coachId: bo.id },
     ]);
+  });
+
+  test('saving a plan changes the ETag only if a session has that plan', async () => {
+    const { addSession, anna } = await makeTeam(server);
+    const session = await addSession({ coachId: anna.id });
+    const path = `/sessions?from=${session.date}&to=${session.date}`;
+    const etag = async () => (await anna.send('GET', path)).headers.get('etag');
+    const before = await etag();
+
+    const plan = await editPlan(anna, await addPlan(anna), { title: 'Private' });
+    expect(await etag()).toBe(before);
+
+    await anna.put(`/sessions/${session.id}/plan`, { planId: plan.id });
+    const attached = await etag();
+    await editPlan(anna, plan, { title: 'Shown' });
+    expect(await etag()).not.toBe(attached);
+  });
+
+  test('a coach who leaves a gym is not told that their past week is unchanged', async () => {
+    const { addSession, admin, anna } = await makeTeam(server);
+    const { date } = await addSession({ coachId: anna.id, date: inDays(-3) });
+    const path = `/sessions?from=${date}&to=${date}`;
+    const seen = { 'If-None-Match': (await anna.send('GET', path)).headers.get('etag')! };
+
+    await admin.patch(`/admin/coaches/${anna.id}`, { gymIds: [] });
+
+    expect((await anna.send('GET', path, undefined, seen)).body).toEqual([]);
   });
 });
 

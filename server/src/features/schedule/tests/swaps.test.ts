@@ -255,6 +255,18 @@ describe('time away', () => {
     expect(await take(bo, session)).toMatchObject({ coachId: bo.id });
   });
 
+  test('how many were asked does not change with an unrelated save', async () => {
+    const { addSession, admin, anna, bo } = await makeTeam(server);
+    const session = await addSession({ coachId: anna.id });
+    await ask(anna, session);
+    await bo.post('/me/time-away', { from: session.date, to: session.date });
+    const { swap } = await reread(anna, session);
+
+    expect(await admin.patch(`/sessions/${session.id}`, { room: 'Hall' })).toMatchObject([
+      { swap },
+    ]);
+  });
+
   test('days that have passed are refused', async () => {
     const { admin } = await makeChain(server);
     expect(
