@@ -2,14 +2,14 @@ import { passwordChangeSchema } from '@inhopp/contract/account';
 import { describe, expect, test } from '@jest/globals';
 import { act, renderHook } from '@testing-library/react-native';
 import { request } from '@/api/client';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useAction } from '@/hooks/forms/useAction';
+import { useForm } from '@/hooks/forms/useForm';
 import { showLanguage } from '@/i18n';
 import { reportServer } from '@/services/connectivity';
 import { useFeedback } from '@/store/feedback';
 import { fakeServer, refuse, settle } from '../../test/fakeServer';
 import { chainDirectory, gym, hugo } from '../../test/records';
-import { useAction } from './useAction';
-import { useDirectory } from './useDirectory';
-import { useForm } from './useForm';
 
 const server = fakeServer();
 

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { CrashGuard } from '@/components/features/frame/CrashGuard';
-import { useWideLayout } from '@/hooks/useWideLayout';
+import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import { shownTabs } from './registry/tabs';
 import { screenComponents } from './screenComponents';
 import { styles } from './styles';

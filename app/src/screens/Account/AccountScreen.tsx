@@ -12,16 +12,16 @@ import {
   Stack,
   Text,
 } from '@/components/common';
-import { LanguageChoice } from '@/components/features/account/LanguageChoice';
-import { NameForm } from '@/components/features/account/NameForm';
-import { OnlineRow } from '@/components/features/frame/OnlineRow';
-import { SignOutRow } from '@/components/features/account/SignOutRow';
 import { Page } from '@/components/features/frame';
-import { useAction } from '@/hooks/useAction';
-import { useDirectory } from '@/hooks/useDirectory';
+import { OnlineRow } from '@/components/features/frame/OnlineRow';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useAction } from '@/hooks/forms/useAction';
 import type { RouteProps } from '@/navigation/types';
 import { shareOwnData } from '@/store/account';
 import { useMe } from '@/store/signIn';
+import { LanguageChoice } from './LanguageChoice';
+import { NameForm } from './NameForm';
+import { SignOutRow } from './SignOutRow';
 
 export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactElement {
   const { t } = useTranslation();

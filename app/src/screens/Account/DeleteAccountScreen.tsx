@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView, TextInput } from 'react-native';
 import { Blank, Card, Notice, TextField } from '@/components/common';
 import { CurrentPasswordField } from '@/components/features/account/CurrentPasswordField';
-import { DeletionSummary } from '@/components/features/account/DeletionSummary';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
-import { useForm } from '@/hooks/useForm';
+import { useForm } from '@/hooks/forms/useForm';
 import type { RouteProps } from '@/navigation/types';
 import { deleteAccount, deletionPreview } from '@/store/account';
 import { toast } from '@/store/feedback';
 import { useResource } from '@/store/loader';
+import { DeletionSummary } from './DeletionSummary';
 
 export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Composer } from '@/components/features/chat/Composer';
-import { Conversation } from '@/components/features/chat/Conversation';
-import { Members } from '@/components/features/chat/Members';
-import type { ScrollerHandle } from '@/components/features/chat/Scroller/types';
 import { Loaded, Page } from '@/components/features/frame';
 import type { RouteProps } from '@/navigation/types';
 import { useChannel } from '@/store/chat/channels';
 import { transcripts } from '@/store/chat/messages';
 import { useResource } from '@/store/loader';
+import { Composer } from './Composer';
+import { Conversation } from './Conversation';
+import { Members } from './Members';
+import type { ScrollerHandle } from './Scroller/types';
 
 export function ChannelScreen({ route }: RouteProps<'Channel'>): ReactElement {
   const { id } = route.params;

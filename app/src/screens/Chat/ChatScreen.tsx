@@ -2,12 +2,12 @@ import type { Channel } from '@inhopp/contract/chat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '@/components/common';
-import { ChannelRow } from '@/components/features/chat/ChannelRow';
 import { Loaded, Page } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
 import { channelList } from '@/store/chat/channels';
 import { useResource } from '@/store/loader';
 import { sortedByName } from '@/utils/lists';
+import { ChannelRow } from './ChannelRow';
 
 function Section({ title, channels }: { title: string; channels: Channel[] }): ReactElement | null {
   if (channels.length === 0) return null;

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow, Fab } from '@/components/common';
-import { EventCard } from '@/components/features/events/EventCard';
 import { Loaded, Page } from '@/components/features/frame';
-import { useDirectory } from '@/hooks/useDirectory';
-import { useUpcomingEvents } from '@/hooks/useEvents';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useUpcomingEvents } from '@/hooks/planning/useEvents';
 import type { RouteProps } from '@/navigation/types';
 import { useIsAdmin } from '@/store/signIn';
+import { EventCard } from './EventCard';
 
 export function EventsScreen({ navigation }: RouteProps<'Events'>): ReactElement {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
-import { NoticeList } from '@/components/features/inbox/NoticeList';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/forms/useAction';
 import type { RouteProps } from '@/navigation/types';
 import { inbox, markInboxRead, unreadNotices } from '@/store/inbox';
 import { useResource } from '@/store/loader';
+import { NoticeList } from './NoticeList';
 
 export function InboxScreen({ navigation }: RouteProps<'Inbox'>): ReactElement {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, ListCard, SectionTitle } from '@/components/common';
 import { Loaded, Page } from '@/components/features/frame';
-import { PermissionNotice } from '@/components/features/inbox/PermissionNotice';
-import { PushSwitch } from '@/components/features/inbox/PushSwitch';
 import { useResource } from '@/store/loader';
 import { pushPrefs } from '@/store/push/prefs';
+import { PermissionNotice } from './PermissionNotice';
+import { PushSwitch } from './PushSwitch';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();

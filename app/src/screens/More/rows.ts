@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 import type { GlyphName } from '@/components/common';
-import { UpcomingEventsPill } from '@/components/features/events/UpcomingEventsPill';
-import { AttentionBadge } from '@/components/features/planning/AttentionBadge';
 import type { StackParams } from '@/navigation/types';
 import type { Hue } from '@/theme';
+import { AttentionBadge } from './AttentionBadge';
+import { UpcomingEventsPill } from './UpcomingEventsPill';
 
 type PlainScreen = {
   [Name in keyof StackParams]: undefined extends StackParams[Name] ? Name : never;

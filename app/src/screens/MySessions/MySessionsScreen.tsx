@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, TextLink } from '@/components/common';
-import { OwnPasswordCard } from '@/components/features/account/OwnPasswordCard';
 import { Loaded, Page } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
-import { AttentionCard } from '@/components/features/planning/AttentionCard';
-import { Agenda } from '@/components/features/schedule/Agenda';
 import { AwayPill } from '@/components/features/schedule/AwayPill';
 import { DayTitle } from '@/components/features/schedule/DayTitle';
-import { Greeting } from '@/components/features/schedule/Greeting';
-import { MyCalendar } from '@/components/features/schedule/MyCalendar';
-import { OpeningsCard } from '@/components/features/schedule/OpeningsCard';
-import { GettingStartedCard } from '@/components/features/staff/GettingStartedCard';
-import { useMyCalendar } from '@/hooks/useMyCalendar';
-import { useToday } from '@/hooks/useNow';
+import { useMyCalendar } from '@/hooks/schedule/useMyCalendar';
+import { useToday } from '@/hooks/time/useNow';
 import type { RouteProps } from '@/navigation/types';
 import { useResource } from '@/store/loader';
 import { invalidateOpenings } from '@/store/openings';
 import { timeAway } from '@/store/timeAway';
 import { isWithin } from '@/utils/days';
+import { Agenda } from './Agenda';
+import { AttentionCard } from './AttentionCard';
+import { GettingStartedCard } from './GettingStartedCard';
+import { Greeting } from './Greeting';
+import { MyCalendar } from './MyCalendar';
+import { OpeningsCard } from './OpeningsCard';
+import { OwnPasswordCard } from './OwnPasswordCard';
 
 export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>): ReactElement {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Segments } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { DayList } from '@/components/features/schedule/DayList';
-import { OpeningRow } from '@/components/features/schedule/OpeningRow';
-import { RequestRow } from '@/components/features/schedule/RequestRow';
-import { useOpenings } from '@/hooks/useOpenings';
-import { useSteadyOpenings } from '@/hooks/useSteadyOpenings';
+import { useOpenings } from '@/hooks/schedule/useOpenings';
+import { useSteadyOpenings } from '@/hooks/schedule/useSteadyOpenings';
 import type { RouteProps } from '@/navigation/types';
 import { useResource } from '@/store/loader';
 import { myRequests } from '@/store/openings';
+import { OpeningRow } from './OpeningRow';
+import { RequestRow } from './RequestRow';
 
 export function OpeningsScreen({ navigation }: RouteProps<'Openings'>): ReactElement {
   const { t } = useTranslation();

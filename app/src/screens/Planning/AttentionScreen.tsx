@@ -4,11 +4,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/features/frame';
 import { AssignSheet } from '@/components/features/planning/AssignSheet';
-import { CoverRow } from '@/components/features/planning/CoverRow';
 import { DayList } from '@/components/features/schedule/DayList';
-import { useAttention } from '@/hooks/useAttention';
+import { useAttention } from '@/hooks/planning/useAttention';
 import { useHeldSession } from '@/store/sessions';
 import { newerOf } from '@/utils/sessionRules';
+import { CoverRow } from './CoverRow';
 
 export function AttentionScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Card, CardTitle, DateField } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
-import { ClosurePreview } from '@/components/features/planning/ClosurePreview';
-import { useClosureForm } from '@/hooks/useClosureForm';
-import { useToday } from '@/hooks/useNow';
-import { usePlanningGym } from '@/hooks/usePlanningGym';
+import { useClosureForm } from '@/hooks/planning/useClosureForm';
+import { usePlanningGym } from '@/hooks/planning/usePlanningGym';
+import { useToday } from '@/hooks/time/useNow';
 import type { RouteProps } from '@/navigation/types';
+import { ClosurePreview } from './ClosurePreview';
 
 export function CloseDaysScreen({ route }: RouteProps<'CloseDays'>): ReactElement {
   const { t } = useTranslation();

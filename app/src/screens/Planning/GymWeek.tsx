@@ -6,18 +6,18 @@ import { Button, Fab, listContent, Loading, Row, type ScreenProps } from '@/comp
 import { GymPicker } from '@/components/features/directory/GymPicker';
 import { Loaded, Page, Unhurried } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
-import { BoardHeader } from '@/components/features/planning/BoardHeader';
-import { EmptyWeek } from '@/components/features/planning/EmptyWeek';
-import { PlanningMenu } from '@/components/features/planning/PlanningMenu';
-import { WeekBoard } from '@/components/features/planning/WeekBoard';
-import { WeekFilters } from '@/components/features/planning/WeekFilters';
-import { WeekList } from '@/components/features/planning/WeekList';
-import { WeekStepper } from '@/components/features/planning/WeekStepper';
-import { useToday } from '@/hooks/useNow';
-import { usePlanningWeek } from '@/hooks/usePlanningWeek';
-import { useWideLayout } from '@/hooks/useWideLayout';
+import { useWideLayout } from '@/hooks/layout/useWideLayout';
+import { usePlanningWeek } from '@/hooks/planning/usePlanningWeek';
+import { useToday } from '@/hooks/time/useNow';
 import { useIsAdmin } from '@/store/signIn';
 import type { PlannedDay, WeekFilter } from '@/utils/planningWeek';
+import { BoardHeader } from './BoardHeader';
+import { EmptyWeek } from './EmptyWeek';
+import { PlanningMenu } from './PlanningMenu';
+import { WeekBoard } from './WeekBoard';
+import { WeekFilters } from './WeekFilters';
+import { WeekList } from './WeekList';
+import { WeekStepper } from './WeekStepper';
 
 interface Props {
   gymId: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank } from '@/components/common';
 import { Page } from '@/components/features/frame';
-import { usePlanningGym } from '@/hooks/usePlanningGym';
+import { usePlanningGym } from '@/hooks/planning/usePlanningGym';
 import type { RouteProps } from '@/navigation/types';
 import { rememberHabit } from '@/store/planning';
 import { GymWeek } from './GymWeek';

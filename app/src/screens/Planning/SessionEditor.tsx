@@ -7,13 +7,13 @@ import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
 import { CoachNotice } from '@/components/features/planning/CoachNotice';
 import { CoachPicker } from '@/components/features/planning/CoachPicker';
-import { RepeatFields } from '@/components/features/planning/RepeatFields';
 import { ScopeChoice } from '@/components/features/planning/ScopeChoice';
-import { SlotFields } from '@/components/features/planning/SlotFields';
-import { useSessionForm } from '@/hooks/useSessionForm';
-import { useCramped, useWideLayout } from '@/hooks/useWideLayout';
+import { useCramped, useWideLayout } from '@/hooks/layout/useWideLayout';
+import { useSessionForm } from '@/hooks/planning/useSessionForm';
 import { isRefusal } from '@/store/failures';
 import { type SessionDraft, weeklyCount } from '@/utils/sessionDraft';
+import { RepeatFields } from './RepeatFields';
+import { SlotFields } from './SlotFields';
 
 interface Props {
   initial: SessionDraft;

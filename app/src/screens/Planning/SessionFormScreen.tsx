@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Loaded, Page } from '@/components/features/frame';
-import { useDirectory } from '@/hooks/useDirectory';
-import { usePlanningGym } from '@/hooks/usePlanningGym';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { usePlanningGym } from '@/hooks/planning/usePlanningGym';
 import type { RouteProps } from '@/navigation/types';
 import { directory } from '@/store/directory';
 import { useResource } from '@/store/loader';

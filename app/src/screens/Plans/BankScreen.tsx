@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Segments } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
-import { BankList } from '@/components/features/plans/BankList';
-import { NewPlanButton, OwnPlanList } from '@/components/features/plans/OwnPlanList';
-import { PlanFilters } from '@/components/features/plans/PlanFilters';
 import type { RouteProps } from '@/navigation/types';
 import { noFilter } from '@/store/plans/filter';
+import { BankList } from './BankList';
+import { NewPlanButton, OwnPlanList } from './OwnPlanList';
+import { PlanFilters } from './PlanFilters';
 
 const views = ['shared', 'mine'] as const;
 

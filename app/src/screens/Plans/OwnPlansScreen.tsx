@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/features/frame';
-import { NewPlanButton, OwnPlanList } from '@/components/features/plans/OwnPlanList';
-import { PlanFilters } from '@/components/features/plans/PlanFilters';
 import { noFilter } from '@/store/plans/filter';
+import { NewPlanButton, OwnPlanList } from './OwnPlanList';
+import { PlanFilters } from './PlanFilters';
 
 export function OwnPlansScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,15 +2,15 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank, Button, IconButton } from '@/components/common';
 import { Loaded, Page } from '@/components/features/frame';
-import { BlockList } from '@/components/features/plans/BlockList';
-import { OpenEditor } from '@/components/features/plans/PlanNotice';
-import { PlanTotal } from '@/components/features/plans/PlanTotal';
-import type { SortableHandle } from '@/components/features/plans/SortableList/DragList';
-import { usePlanEditor } from '@/hooks/usePlanEditor';
+import { usePlanEditor } from '@/hooks/plans/usePlanEditor';
 import type { RouteProps, StackParams } from '@/navigation/types';
 import { type OwnPlan, useOwnPlans } from '@/store/plans';
 import { findDraft } from '@/store/plans/keptDrafts';
 import { useMe } from '@/store/signIn';
+import { BlockList } from './BlockList';
+import { OpenEditor } from './PlanNotice';
+import { PlanTotal } from './PlanTotal';
+import type { SortableHandle } from './SortableList/DragList';
 
 type FormProps = NonNullable<StackParams['PlanEditor']> & { plans: OwnPlan[] | undefined };
 

@@ -3,21 +3,21 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common';
 import { Loaded, Page, Unhurried } from '@/components/features/frame';
-import { AdminActions } from '@/components/features/planning/AdminActions';
-import { ConceptNotice } from '@/components/features/schedule/ConceptNotice';
-import { HistorySheet } from '@/components/features/schedule/HistorySheet';
-import { OpenRequest } from '@/components/features/schedule/OpenRequest';
-import { RequestSwapButton } from '@/components/features/schedule/RequestSwapButton';
-import { SessionFacts } from '@/components/features/schedule/SessionFacts';
-import { SessionNotice } from '@/components/features/schedule/SessionNotice';
-import { SessionPlan } from '@/components/features/schedule/SessionPlan';
 import { TakeButton } from '@/components/features/schedule/TakeButton';
 import { WithdrawButton } from '@/components/features/schedule/WithdrawButton';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/time/useNow';
 import type { RouteProps } from '@/navigation/types';
 import { useSession } from '@/store/sessions';
 import { useMe } from '@/store/signIn';
 import { canTake, hasStarted, isMineToChange, type Viewer } from '@/utils/sessionRules';
+import { AdminActions } from './AdminActions';
+import { ConceptNotice } from './ConceptNotice';
+import { HistorySheet } from './HistorySheet';
+import { OpenRequest } from './OpenRequest';
+import { RequestSwapButton } from './RequestSwapButton';
+import { SessionFacts } from './SessionFacts';
+import { SessionNotice } from './SessionNotice';
+import { SessionPlan } from './SessionPlan';
 
 function mainActionOf(session: Session, me: Viewer, now: number): ReactElement | undefined {
   if (canTake(session, me, now))

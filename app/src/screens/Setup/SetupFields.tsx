@@ -5,7 +5,7 @@ import { TextField } from '@/components/common';
 import { EmailField } from '@/components/features/account/EmailField';
 import { NewPasswordField } from '@/components/features/account/NewPasswordField';
 import { TimeZoneField } from '@/components/features/staff/TimeZoneField';
-import type { Form } from '@/hooks/useForm';
+import type { Form } from '@/hooks/forms/useForm';
 
 interface Props<Name extends string> {
   form: Form<Record<Name, string>>;

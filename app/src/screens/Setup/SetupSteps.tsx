@@ -4,17 +4,13 @@ import { limits } from '@inhopp/contract/limits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Stack, Text, TextLink } from '@/components/common';
-import {
-  ConceptStarter,
-  namesOf,
-  type FirstConcepts,
-} from '@/components/features/staff/ConceptStarter';
-import { useBackButton } from '@/hooks/useBackButton';
-import { useLanguage } from '@/hooks/useDateWords';
-import { useForm } from '@/hooks/useForm';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useForm } from '@/hooks/forms/useForm';
+import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
+import { useBackButton } from '@/hooks/navigation/useBackButton';
+import { useLanguage } from '@/hooks/time/useDateWords';
 import { setUpChain } from '@/store/setup';
 import { deviceTimeZone } from '@/utils/timeZones';
+import { ConceptStarter, namesOf, type FirstConcepts } from './ConceptStarter';
 import { AdminFields, GymFields } from './SetupFields';
 
 const steps = ['gym', 'concepts', 'admin'] as const;

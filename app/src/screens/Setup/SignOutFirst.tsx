@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Text } from '@/components/common';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { useGoBack } from '@/hooks/navigation/useGoBack';
 import { useMe } from '@/store/signIn';
 
 export function SignOutFirst(): ReactElement {

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandBackdrop, Button, Text, TextField } from '@/components/common';
 import { LanguageSwitch } from '@/components/features/frame';
-import { useAction } from '@/hooks/useAction';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useAction } from '@/hooks/forms/useAction';
+import { useGoBack } from '@/hooks/navigation/useGoBack';
 import { chooseServer, serverAddress } from '@/store/server';
 
 export function ServerAddressScreen(): ReactElement {

@@ -2,15 +2,15 @@ import { limits } from '@inhopp/contract/limits';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandBackdrop, Button, Notice, Text } from '@/components/common';
-import { BackToSignIn } from '@/components/features/account/BackToSignIn';
 import { TwoStepCodeField } from '@/components/features/account/CodeField';
 import { LanguageSwitch } from '@/components/features/frame';
-import { useAction } from '@/hooks/useAction';
-import { useCodeEntry } from '@/hooks/useCodeEntry';
+import { useCodeEntry } from '@/hooks/account/useCodeEntry';
+import { useAction } from '@/hooks/forms/useAction';
 import { toast } from '@/store/feedback';
 import { useResource } from '@/store/loader';
 import { useSignIn } from '@/store/signIn';
 import { aboutServer, mailSignInCode, signInWithCode, useTypedEmail } from '@/store/signInCodes';
+import { BackToSignIn } from './BackToSignIn';
 
 function Expired(): ReactElement {
   const { t } = useTranslation();

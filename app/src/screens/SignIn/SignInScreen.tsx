@@ -15,7 +15,7 @@ import {
 import { CurrentPasswordField } from '@/components/features/account/CurrentPasswordField';
 import { EmailField } from '@/components/features/account/EmailField';
 import { LanguageSwitch } from '@/components/features/frame';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/forms/useAction';
 import type { RouteProps } from '@/navigation/types';
 import { explainIssues } from '@/store/failures';
 import { asksForServer } from '@/store/server';

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Blank, listContent, SearchField, SectionTitle } from '@/components/common';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
-import { CoachCard } from '@/components/features/staff/CoachCard';
-import { useNewPassword } from '@/components/features/staff/useNewPassword';
-import { useDirectory, type Names } from '@/hooks/useDirectory';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useDirectory, type Names } from '@/hooks/common/useDirectory';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import type { RouteProps } from '@/navigation/types';
 import { coaches, coachStatuses, statusOf } from '@/store/coaches';
 import { useResource } from '@/store/loader';
 import { sortedByName } from '@/utils/lists';
+import { CoachCard } from './CoachCard';
+import { useNewPassword } from './useNewPassword';
 
 interface Heading {
   id: ReturnType<typeof statusOf>;

@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
-import { AccessFields, type Access } from '@/components/features/staff/AccessFields';
-import { AccountActions } from '@/components/features/staff/AccountActions';
-import { CoachProfile } from '@/components/features/staff/CoachProfile';
-import { useAction } from '@/hooks/useAction';
-import { useDirectory } from '@/hooks/useDirectory';
-import { useForm } from '@/hooks/useForm';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useStartingValues } from '@/hooks/useStartingValues';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useAction } from '@/hooks/forms/useAction';
+import { useForm } from '@/hooks/forms/useForm';
+import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
+import { useStartingValues } from '@/hooks/forms/useStartingValues';
 import { countFutureSessions, editCoach } from '@/store/coaches';
 import { confirm, toast } from '@/store/feedback';
 import { useMe } from '@/store/signIn';
 import { changedFields } from '@/utils/changedFields';
+import { AccessFields, type Access } from './AccessFields';
+import { AccountActions } from './AccountActions';
+import { CoachProfile } from './CoachProfile';
 
 const accessSchema = inviteSchema.pick({ gymIds: true, conceptIds: true, role: true });
 

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, ListCard, ListRow, SectionTitle, TextLink } from '@/components/common';
 import { Loaded, Page } from '@/components/features/frame';
-import { ConceptSheet } from '@/components/features/staff/ConceptSheet';
-import { GymSheet } from '@/components/features/staff/GymSheet';
-import { useDirectory } from '@/hooks/useDirectory';
+import { useDirectory } from '@/hooks/common/useDirectory';
 import { directory } from '@/store/directory';
 import { useResource } from '@/store/loader';
 import { zoneName } from '@/utils/timeZones';
+import { ConceptSheet } from './ConceptSheet';
+import { GymSheet } from './GymSheet';
 
 type OpenSheet = { kind: 'gym'; gym?: Gym } | { kind: 'concept'; concept?: Concept };
 

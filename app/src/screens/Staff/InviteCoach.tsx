@@ -8,12 +8,12 @@ import { Card, Field, Segments, TextField } from '@/components/common';
 import { EmailField } from '@/components/features/account/EmailField';
 import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
-import { AccessFields } from '@/components/features/staff/AccessFields';
-import { HandoverSheet } from '@/components/features/staff/HandoverSheet';
-import { useForm } from '@/hooks/useForm';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useForm } from '@/hooks/forms/useForm';
+import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { inviteCoach } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
+import { AccessFields } from './AccessFields';
+import { HandoverSheet } from './HandoverSheet';
 
 export function InviteCoach(): ReactElement {
   const { t } = useTranslation();

@@ -12,14 +12,14 @@ import {
 } from '@/components/common';
 import { Loaded, Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
-import { AwayDays } from '@/components/features/schedule/AwayDays';
-import { AwayPeriod } from '@/components/features/schedule/AwayPeriod';
-import { AwaySession } from '@/components/features/schedule/AwaySession';
-import { useAwayForm } from '@/hooks/useAwayForm';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
+import { useGoBack } from '@/hooks/navigation/useGoBack';
+import { useAwayForm } from '@/hooks/schedule/useAwayForm';
 import { useResource } from '@/store/loader';
 import { timeAway } from '@/store/timeAway';
+import { AwayDays } from './AwayDays';
+import { AwayPeriod } from './AwayPeriod';
+import { AwaySession } from './AwaySession';
 
 export function TimeAwayScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Notice, Stack } from '@/components/common';
 import { OnlineButton } from '@/components/features/frame';
-import type { TimetableImport } from '@/hooks/useTimetableImport';
+import type { TimetableImport } from '@/hooks/planning/useTimetableImport';
 import { openQuestion } from '@/utils/importSteps';
 
 /** The step's main action, with what went wrong or what it waits for. */

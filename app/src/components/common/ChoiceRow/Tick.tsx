@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { colors } from '@/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, hues, radii, sizes } from '@/theme';
 import { Icon } from '../Icon';
-import { styles } from './styles';
 
 interface Props {
   square: boolean;
@@ -25,3 +24,19 @@ export function Tick({ square, checked, disabled }: Props): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  tick: {
+    width: sizes.toggle.thumb,
+    height: sizes.toggle.thumb,
+    margin: sizes.hairline,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    borderWidth: sizes.outline,
+    borderColor: colors.control,
+  },
+  square: { borderRadius: radii.xs },
+  checked: { backgroundColor: hues.blue.fill, borderColor: hues.blue.fill },
+  fixed: { backgroundColor: colors.control },
+});

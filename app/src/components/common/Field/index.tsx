@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, hues, radii, sizes, spacing } from '@/theme';
 import { Caption } from '../Caption';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
-import { styles } from './styles';
 
 export interface FieldProps {
   label: string;
@@ -82,3 +82,25 @@ export function Field({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.field,
+    paddingHorizontal: spacing.list + spacing.xxs,
+    borderRadius: radii.md,
+    borderWidth: sizes.hairline,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+  focused: {
+    borderColor: hues.blue.fill,
+    outlineColor: hues.blue.fill,
+    outlineStyle: 'solid',
+    outlineWidth: sizes.hairline,
+  },
+  invalid: { borderColor: hues.red.fill, outlineColor: hues.red.fill },
+  disabled: { backgroundColor: colors.page },
+});

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomInset } from '@/hooks/useBottomInset';
-import { useWideLayout } from '@/hooks/useWideLayout';
+import { useBottomInset } from '@/hooks/layout/useBottomInset';
+import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import { hues, layout } from '@/theme';
 import { FormScroll } from '../FormScroll';
 import { KeyboardSafe } from '../KeyboardSafe';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useCramped } from '@/hooks/useWideLayout';
+import { useCramped } from '@/hooks/layout/useWideLayout';
 import type { Hue } from '@/theme';
 import { CountBadge } from '../CountBadge';
 import { Tappable } from '../Tappable';

@@ -1,7 +1,7 @@
 import type { ComponentType, Context, PropsWithChildren, ReactElement } from 'react';
 import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useScreenInFront } from '@/hooks/useScreenInFront';
+import { useScreenInFront } from '@/hooks/navigation/useScreenInFront';
 import { TopOfLayer } from './AboveSheets';
 import { useCovered } from './openLayers';
 

@@ -1,7 +1,7 @@
 import type { GymEvent } from '@inhopp/contract/events';
-import { useDateWords } from '@/hooks/useDateWords';
-import { useDirectory } from '@/hooks/useDirectory';
-import { useToday } from '@/hooks/useNow';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useDateWords } from '@/hooks/time/useDateWords';
+import { useToday } from '@/hooks/time/useNow';
 import { capitalised } from '@/utils/dateWords';
 import { dayIn, sameYear } from '@/utils/days';
 import { daysOfEvent } from '@/utils/eventDays';

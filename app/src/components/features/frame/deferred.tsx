@@ -1,7 +1,7 @@
 import { type ComponentType, Fragment, type ReactElement, type ReactNode, useEffect } from 'react';
 import { create } from 'zustand';
 import { Failure, Loading } from '@/components/common';
-import { useOnline } from '@/hooks/useOnline';
+import { useOnline } from '@/hooks/common/useOnline';
 
 const notYetLoaded: (() => Promise<void>)[] = [];
 

@@ -1,8 +1,8 @@
 import { limits } from '@inhopp/contract/limits';
 import type { Session } from '@inhopp/contract/sessions';
 import { useTranslation } from 'react-i18next';
-import { useDateWords } from '@/hooks/useDateWords';
-import { useDirectory } from '@/hooks/useDirectory';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useDateWords } from '@/hooks/time/useDateWords';
 import { type CoachFit, type Objection, verdictOn } from '@/utils/coachFit';
 import { unbroken } from '@/utils/dotted';
 

@@ -1,7 +1,7 @@
 import type { Session } from '@inhopp/contract/sessions';
 import { useTranslation } from 'react-i18next';
-import { useDirectory } from '@/hooks/useDirectory';
-import { useNow } from '@/hooks/useNow';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useNow } from '@/hooks/time/useNow';
 import { useMe } from '@/store/signIn';
 import { hasEnded } from '@/utils/sessionRules';
 

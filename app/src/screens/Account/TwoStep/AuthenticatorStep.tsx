@@ -5,11 +5,11 @@ import { Linking, type TextInput } from 'react-native';
 import { Button, Card, CardTitle, Text } from '@/components/common';
 import { CodeField } from '@/components/features/account/CodeField';
 import { CopyRow } from '@/components/features/account/CopyRow';
-import { QrCode } from '@/components/features/account/QrCode';
 import { OnlineButton, Page } from '@/components/features/frame';
-import { useCodeEntry } from '@/hooks/useCodeEntry';
+import { useCodeEntry } from '@/hooks/account/useCodeEntry';
 import { confirmTwoStep } from '@/store/account';
 import { toast } from '@/store/feedback';
+import { QrCode } from './QrCode';
 
 interface Props {
   setup: TwoStepSetup;

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Card, Notice, Row, Text } from '@/components/common';
-import { Explainer } from '@/components/features/account/Explainer';
 import { Page } from '@/components/features/frame';
-import { useAction } from '@/hooks/useAction';
-import { useCopy } from '@/hooks/useCopy';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useCopy } from '@/hooks/common/useCopy';
+import { useAction } from '@/hooks/forms/useAction';
+import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { shareTextFile } from '@/services/shareFile';
 import { confirm } from '@/store/feedback';
-import { styles } from './styles';
+import { colors, radii, spacing } from '@/theme';
+import { Explainer } from '../Explainer';
 
 interface Props {
   codes: string[];
@@ -75,3 +75,16 @@ export function RecoveryCodesStep({ codes, onDone }: Props): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  codes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.well,
+  },
+  // Two a row, or one where the text is large.
+  code: { flexGrow: 1, minWidth: '50%', paddingVertical: spacing.sm },
+  half: { flexGrow: 1, minWidth: '40%' },
+});

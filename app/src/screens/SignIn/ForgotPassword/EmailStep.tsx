@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Text } from '@/components/common';
 import { EmailField } from '@/components/features/account/EmailField';
-import { useForm } from '@/hooks/useForm';
+import { useForm } from '@/hooks/forms/useForm';
 import { mailResetCode, useTypedEmail } from '@/store/signInCodes';
 
 export function EmailStep({ onSent }: { onSent: (email: string) => void }): ReactElement {

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandBackdrop, Caption, Notice } from '@/components/common';
-import { BackToSignIn } from '@/components/features/account/BackToSignIn';
 import { LanguageSwitch, Loaded } from '@/components/features/frame';
 import { useResource } from '@/store/loader';
 import { aboutServer } from '@/store/signInCodes';
+import { BackToSignIn } from '../BackToSignIn';
 import { EmailStep } from './EmailStep';
 import { NewPasswordStep } from './NewPasswordStep';
 

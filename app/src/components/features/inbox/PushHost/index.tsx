@@ -1,15 +1,15 @@
 import type { Push, PushSubject } from '@inhopp/contract/notifications';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { useOpenSubject } from '@/hooks/useOpenSubject';
+import { useOpenSubject } from '@/hooks/navigation/useOpenSubject';
 import { serverPush } from '@/services/push/gateway';
 import { tray } from '@/services/push/tray';
 import type { PushGateway } from '@/services/push/types';
 import { answerQuestion } from '@/store/feedback';
 import { keepDeviceRegistered } from '@/store/push/device';
 import { isNews } from '@/store/push/isNews';
-import { PushBanner } from '../PushBanner';
-import { PushInvitation } from '../PushInvitation';
+import { PushBanner } from './PushBanner';
+import { PushInvitation } from './PushInvitation';
 
 /** Registers this device, shows pushes that reach the open app, and opens those that are tapped. */
 export function PushHost({ gateway = serverPush }: { gateway?: PushGateway }): ReactElement {

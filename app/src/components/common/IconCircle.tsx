@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, hues, radii, sizes, type Hue, type Scale } from '@/theme';
+import { Icon, type GlyphName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon?: GlyphName;
+  /** In place of an icon: initials, or a block's number. */
+  text?: ReactNode;
+  hue?: Hue;
+  size?: Scale;
+  ground?: 'tint' | 'white' | 'solid';
+}
+
+export function IconCircle({
+  icon,
+  text,
+  hue = 'blue',
+  size = 'md',
+  ground = 'tint',
+}: Props): ReactElement {
+  const side = sizes.circle[size];
+  const { tint, fill, edge } = hues[hue];
+  const backgroundColor = { tint, white: colors.surface, solid: fill }[ground];
+  const solid = ground === 'solid';
+
+  return (
+    <View aria-hidden style={[styles.circle, { width: side, height: side, backgroundColor }]}>
+      {icon ? (
+        <Icon name={icon} size={size} tone={solid ? 'inverse' : hue} />
+      ) : (
+        <Text
+          variant={size === 'xs' ? 'badge' : 'initials'}
+          color={solid ? colors.inverse : edge}
+          allowFontScaling={false}
+        >
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+});

@@ -1,6 +1,0 @@
-import { StyleSheet } from 'react-native';
-import { spacing } from '@/theme';
-
-export const styles = StyleSheet.create({
-  rows: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-});

@@ -1,0 +1,70 @@
+import { createContext, use, type ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { colors, fonts, hues, textStyles, type Hue, type TextVariant } from '@/theme';
+
+export type Tone = 'default' | 'muted' | 'inverse' | Hue;
+
+export function toneColor(tone: Tone): string {
+  if (tone === 'default') return colors.text;
+  return tone === 'muted' || tone === 'inverse' ? colors[tone] : hues[tone].fill;
+}
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  /** A theme colour that no tone gives, such as a hue's `edge` on its tint. */
+  color?: string;
+  bold?: boolean;
+  align?: 'center' | 'right';
+  /** Takes the free width of a row, and wraps within it. */
+  grow?: boolean;
+  /** Makes the text a heading of this level for screen readers. */
+  heading?: 1 | 2 | 3;
+}
+
+const InsideText = createContext(false);
+
+/** Text inside other text keeps the outer size and colour unless it names its own. */
+export function Text({
+  variant,
+  tone,
+  color,
+  bold,
+  align,
+  grow,
+  heading,
+  style,
+  children,
+  ...rest
+}: Props): ReactElement {
+  const nested = use(InsideText);
+  const ink = color ?? (tone && toneColor(tone));
+
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...rest}
+      style={[
+        !nested && styles.outermost,
+        variant ? styles[variant] : !nested && styles.body,
+        bold && styles.bold,
+        align && styles[align],
+        grow && styles.grow,
+        ink !== undefined && { color: ink },
+        style,
+      ]}
+    >
+      {typeof children === 'string' ? children : <InsideText value>{children}</InsideText>}
+    </NativeText>
+  );
+}
+
+const styles = StyleSheet.create({
+  ...textStyles,
+  outermost: { color: colors.text, flexShrink: 1 },
+  bold: { fontFamily: fonts.bold },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  // Without the minimum width, a browser lets a long word push its row off the screen.
+  grow: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,43 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineBar, Screen, type ScreenProps } from '@/components/common';
+import { useOnline } from '@/hooks/common/useOnline';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useBackButton } from '@/hooks/navigation/useBackButton';
+import { useGoBack } from '@/hooks/navigation/useGoBack';
+import type { ScreenName } from '@/navigation/types';
+
+interface Props extends Omit<ScreenProps, 'refreshing' | 'onRefresh'> {
+  /** What being offline means here, such as "changes sync later". */
+  offlineDetail?: string;
+  /** Pull to refresh: pass a reading's `refresh`. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A screen with its route's title, the way back unless it is a tab, and the Offline bar. */
+export function Page({ offlineDetail, onRefresh, banner, ...screen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const name = useRoute().name as ScreenName;
+  const isTab = useNavigation().getState()?.type === 'tab';
+  const goBack = useGoBack();
+  const online = useOnline();
+  const pull = usePullToRefresh(onRefresh);
+  useBackButton(screen.onBack);
+
+  return (
+    <Screen
+      title={t(`titles.${name}`)}
+      aboveTabs={isTab}
+      onBack={isTab ? undefined : goBack}
+      {...pull}
+      banner={
+        <>
+          {!online && <OfflineBar detail={offlineDetail} />}
+          {banner}
+        </>
+      }
+      {...screen}
+    />
+  );
+}

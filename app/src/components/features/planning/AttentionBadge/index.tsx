@@ -1,7 +1,0 @@
-import type { ReactElement } from 'react';
-import { CountBadge } from '@/components/common';
-import { useAttention } from '@/hooks/useAttention';
-
-export function AttentionBadge(): ReactElement {
-  return <CountBadge solid hue="red" count={useAttention().data?.length ?? 0} />;
-}

@@ -1,0 +1,79 @@
+import { useFonts } from 'expo-font';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { Row, Stack, Text } from '@/components/common';
+import { fonts, hues, italicFontFiles, spacing } from '@/theme';
+import { linkTo } from '@/utils/linkTo';
+import { readNotes, type Paragraph, type Run } from '@/utils/notes';
+
+// Deeper than this, a small phone would have no width left for the text.
+const deepest = 4;
+
+const indentedBy = (depth: number): ViewStyle | false =>
+  depth > 1 && { paddingLeft: (Math.min(depth, deepest) - 1) * spacing.md };
+
+function drawRun({ text, bold, italic, link }: Run, index: number): ReactElement | string {
+  if (!bold && !italic && !link) return text;
+  return (
+    <Text
+      key={index}
+      {...(link && linkTo(link))}
+      bold={bold}
+      style={[italic && (bold ? styles.boldItalic : styles.italic), !!link && styles.link]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** The lead opens the first line, but stands alone above a list. */
+function ledBy(lead: string, paragraphs: Paragraph[]): Paragraph[] {
+  const [first, ...rest] = paragraphs;
+  if (first?.depth === 0)
+    return [{ ...first, runs: [{ text: `${lead} · ` }, ...first.runs] }, ...rest];
+  return [{ depth: 0, afterBlankLine: false, runs: [{ text: lead }] }, ...paragraphs];
+}
+
+interface Props {
+  html: string;
+  /** The time at which the block begins. */
+  lead?: string;
+}
+
+/** A block's notes, to read. */
+export const Notes = memo(function Notes({ html, lead }: Props): ReactElement | null {
+  const [italicsLoaded] = useFonts(italicFontFiles);
+  const paragraphs = lead ? ledBy(lead, readNotes(html)) : readNotes(html);
+  if (!paragraphs.length) return null;
+
+  // A phone keeps the font that text was first drawn in.
+  return (
+    <Stack key={String(italicsLoaded)} gap="xxs">
+      {paragraphs.map(({ depth, marker, afterBlankLine, runs }, index) => (
+        <Row
+          key={index}
+          gap="none"
+          align="start"
+          style={[indentedBy(depth), afterBlankLine && styles.apart]}
+        >
+          {depth > 0 && (
+            <Text tone="muted" style={styles.marker}>
+              {marker}
+            </Text>
+          )}
+          <Text tone="muted" grow>
+            {runs.map(drawRun)}
+          </Text>
+        </Row>
+      ))}
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  italic: { fontFamily: fonts.italic },
+  boldItalic: { fontFamily: fonts.boldItalic },
+  link: { color: hues.blue.fill, textDecorationLine: 'underline' },
+  apart: { marginTop: spacing.sm },
+  marker: { minWidth: spacing.md, paddingRight: spacing.xs },
+});

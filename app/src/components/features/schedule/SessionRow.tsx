@@ -1,0 +1,104 @@
+import type { Session } from '@inhopp/contract/sessions';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar, Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useCramped } from '@/hooks/layout/useWideLayout';
+import { useOpenSession } from '@/hooks/navigation/useOpenSession';
+import { useSessionWords } from '@/hooks/schedule/useSessionWords';
+import { useNow } from '@/hooks/time/useNow';
+import { useMe } from '@/store/signIn';
+import { sizes } from '@/theme';
+import { timeIn } from '@/utils/days';
+import { dotted } from '@/utils/dotted';
+import { canTake, isCancelled } from '@/utils/sessionRules';
+import { StatusPill } from './StatusPill';
+import { TakeButton } from './TakeButton';
+
+interface Props {
+  session: Session;
+  /** For a list that spans gyms. */
+  showGym?: boolean;
+  withoutTake?: boolean;
+  /** More pills, after the status. */
+  marks?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A session in a list. It opens the session, and has Take for whoever may take it. */
+export const SessionRow = memo(function SessionRow({
+  session,
+  showGym,
+  withoutTake,
+  marks,
+  footer,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const now = useNow();
+  const open = useOpenSession();
+  const cramped = useCramped();
+  const { personName } = useDirectory();
+  const { concept, place, zone, when } = useSessionWords()(session);
+  const { coachId, status } = session;
+  const mine = coachId === me.id;
+  const staffed = status === 'staffed';
+  const cancelled = isCancelled(session);
+  const coach = mine ? !staffed && t('common.you') : coachId && personName(coachId);
+
+  const details = showGym && me.gymIds.length > 1 ? [coach, place] : [dotted(coach, session.room)];
+
+  const control = !withoutTake && canTake(session, me, now) && (
+    <TakeButton
+      compact
+      sessionId={session.id}
+      swapId={session.swap?.id}
+      aria-label={t('take.named', { concept: concept.name, when })}
+    />
+  );
+
+  return (
+    <Card compact onPress={() => open(session)} action={control} footer={footer}>
+      <Row>
+        <Stack gap="none" style={styles.times}>
+          <Text variant="strong" tone={cancelled ? 'muted' : 'default'}>
+            {timeIn(session.start, zone)}
+          </Text>
+          <Caption>{timeIn(session.end, zone)}</Caption>
+        </Stack>
+        {!cramped && <IconCircle icon={concept.icon} hue={cancelled ? 'grey' : concept.color} />}
+        <Row gap="xs" wrap grow>
+          <Stack gap="none" style={control || marks ? styles.textsAbove : styles.textsBeside}>
+            <Text
+              variant="strong"
+              tone={cancelled ? 'muted' : 'default'}
+              style={cancelled && styles.struck}
+            >
+              {concept.name}
+            </Text>
+            {details.map((line, index) => (
+              <Caption key={index} numberOfLines={2}>
+                {line}
+              </Caption>
+            ))}
+          </Stack>
+          <StatusPill status={status} />
+          {staffed && mine && <Pill solid hue="blue" label={t('common.you')} />}
+          {marks}
+        </Row>
+        {staffed && !mine && !cramped && coachId && (
+          <Avatar id={coachId} name={personName(coachId)} />
+        )}
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  times: { minWidth: sizes.chip },
+  // A lone pill stands beside the texts where it fits, but always under them next to a button.
+  textsBeside: { flexGrow: 1, flexShrink: 1 },
+  textsAbove: { width: '100%' },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,13 @@
+import { passwordProofSchema } from '@inhopp/contract/account';
+import { type Form, useForm } from '@/hooks/forms/useForm';
+
+/** The form of an action that asks for the password and nothing else. */
+export const usePasswordProof = (
+  act: (password: string) => Promise<unknown>,
+): Form<{ password: string }> =>
+  useForm({
+    schema: passwordProofSchema,
+    initial: { password: '' },
+    fieldOf: { wrong_password: 'password' },
+    onSubmit: ({ password }) => act(password),
+  });

@@ -1,0 +1,48 @@
+import type { Session } from '@inhopp/contract/sessions';
+import { useNow } from '@/hooks/time/useNow';
+import { type Reading, useResource } from '@/store/loader';
+import { comingDays, distantSession } from '@/store/myCalendar';
+import { useMySessions } from '@/store/sessions';
+import { monthPageOf } from '@/utils/calendarPages';
+import { isWithin, shiftDay, weekOf } from '@/utils/days';
+import { byStart, nextToLead } from '@/utils/sessionRules';
+
+export interface DayAgenda {
+  sessions: Session[];
+  /** Null when I have no upcoming session at all, and undefined until that is known. */
+  next: Session | null | undefined;
+}
+
+interface MyCalendar {
+  /** My sessions in the weeks of the day's month. */
+  onPage: Session[];
+  thisWeek: Session[] | undefined;
+  agenda: Reading<DayAgenda>;
+}
+
+export function useMyCalendar(day: string, today: string): MyCalendar {
+  const now = useNow();
+  const week = weekOf(today);
+  const comingRange = { from: week.from, to: shiftDay(week.to, comingDays) };
+  const page = useMySessions(monthPageOf(day));
+  const coming = useMySessions(comingRange);
+
+  const near = nextToLead([...(page.data ?? []), ...(coming.data ?? [])].sort(byStart), day, now);
+  const distant = useResource(distantSession, coming.data && !near ? undefined : null);
+  const known = page.data ?? (isWithin(day, comingRange) ? coming.data : undefined);
+
+  return {
+    onPage: page.data ?? [],
+    thisWeek: coming.data?.filter(({ date }) => isWithin(date, week)),
+    agenda: {
+      data: known && {
+        sessions: known.filter(({ date }) => date === day),
+        next: near ?? distant.data,
+      },
+      error: page.error,
+      async refresh() {
+        await Promise.all([page.refresh(), coming.refresh(), distant.refresh()]);
+      },
+    },
+  };
+}

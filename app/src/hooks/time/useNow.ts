@@ -1,0 +1,26 @@
+import { useSyncExternalStore } from 'react';
+import { timing } from '@/config/timing';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { onForeground } from '@/services/foreground';
+import { dayIn } from '@/utils/days';
+
+function onTick(listener: () => void): () => void {
+  const timer = setInterval(listener, timing.clockTick);
+  const stop = onForeground(listener);
+  return () => {
+    clearInterval(timer);
+    stop();
+  };
+}
+
+const thisMinute = (): number => Math.floor(Date.now() / 60_000) * 60_000;
+
+/** The current minute, in milliseconds. The component is drawn again when it changes. */
+export const useNow = (): number => useSyncExternalStore(onTick, thisMinute);
+
+/** Today at a gym, by default my first. The component is drawn again at midnight there. */
+export function useToday(gymId?: string): string {
+  const { gym, homeZone } = useDirectory();
+  const zone = gymId ? gym(gymId).timezone : homeZone;
+  return useSyncExternalStore(onTick, () => dayIn(thisMinute(), zone));
+}

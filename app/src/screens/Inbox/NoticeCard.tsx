@@ -1,0 +1,62 @@
+import { wordNotice } from '@inhopp/contract/noticeWording';
+import type { InboxNotice } from '@inhopp/contract/notifications';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Caption, Card, IconCircle, Row, Stack, Text } from '@/components/common';
+import { noticeLooks } from '@/components/features/inbox/looks';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useOpenSubject } from '@/hooks/navigation/useOpenSubject';
+import { useDateWords, useLanguage } from '@/hooks/time/useDateWords';
+import { useMe } from '@/store/signIn';
+import { hues, radii, spacing } from '@/theme';
+
+export const NoticeCard = memo(function NoticeCard({
+  notice,
+}: {
+  notice: InboxNotice;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { personName, concept, gym, homeZone } = useDirectory();
+  const reader = { id: useMe().id, language: useLanguage() };
+  const words = useDateWords();
+  const open = useOpenSubject();
+  const { kind, actorId, session, read, createdAt } = notice;
+  const names = {
+    actor: personName(actorId),
+    concept: session && concept(session.conceptId).name,
+    gym: session && gym(session.gymId),
+  };
+  const { title, body } = wordNotice(notice, names, reader);
+
+  return (
+    <Card compact onPress={() => open({ notice })}>
+      <Row>
+        <IconCircle {...noticeLooks[kind]} />
+        <Stack gap="none" grow>
+          <Row gap="sm">
+            <Text variant={read ? 'medium' : 'strong'} grow>
+              {title}
+            </Text>
+            <Caption tone={read ? 'muted' : 'blue'} bold={!read}>
+              {words.time(createdAt, homeZone)}
+            </Caption>
+            {!read && (
+              <View accessible role="img" aria-label={t('inbox.new')} style={styles.unread} />
+            )}
+          </Row>
+          <Caption>{body}</Caption>
+        </Stack>
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  unread: {
+    width: spacing.sm,
+    height: spacing.sm,
+    borderRadius: radii.round,
+    backgroundColor: hues.blue.fill,
+  },
+});

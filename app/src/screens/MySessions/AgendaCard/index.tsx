@@ -1,0 +1,52 @@
+import type { Session } from '@inhopp/contract/sessions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BlockBar, Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
+import { StatusPill } from '@/components/features/schedule/StatusPill';
+import { useOpenSession } from '@/hooks/navigation/useOpenSession';
+import { useSessionWords } from '@/hooks/schedule/useSessionWords';
+import { dotted } from '@/utils/dotted';
+import { isCancelled } from '@/utils/sessionRules';
+import { Countdown } from './Countdown';
+
+/** One of my own sessions, with its plan. */
+export function AgendaCard({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const open = useOpenSession();
+  const { concept, hours, place } = useSessionWords()(session);
+  const { planSummary: plan, swap } = session;
+  const cancelled = isCancelled(session);
+
+  return (
+    <Card animated gap="sm" onPress={() => open(session)}>
+      <Row>
+        <IconCircle icon={concept.icon} hue={cancelled ? 'grey' : concept.color} />
+        <Stack gap="none" grow>
+          <Row gap="xs" justify="between" wrap>
+            <Text variant="heading" tone={cancelled ? 'muted' : 'default'}>
+              {concept.name}
+            </Text>
+            {cancelled ? <StatusPill status="cancelled" /> : <Countdown session={session} />}
+          </Row>
+          <Caption numberOfLines={2}>{dotted(hours, place)}</Caption>
+        </Stack>
+      </Row>
+      {!cancelled && plan && <BlockBar minutes={plan.blockMinutes} />}
+      {!cancelled && (
+        <Row gap="sm" justify="between" wrap>
+          {plan ? (
+            <Caption numberOfLines={3}>
+              <Text bold tone="default">
+                {plan.title}
+              </Text>
+              {plan.format && ` · ${plan.format}`}
+            </Caption>
+          ) : (
+            <Caption>{t('session.noPlan')}</Caption>
+          )}
+          {swap && <Pill hue="orange" label={t('swap.requested', { count: swap.asked })} />}
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Session } from '@inhopp/contract/sessions';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenings } from '@/hooks/schedule/useOpenings';
+import { useResource } from '@/store/loader';
+import { myRequests } from '@/store/openings';
+import { SessionsCallout } from './SessionsCallout';
+
+const mostCounted = 99;
+
+/** Leads to what I can take or, when there is nothing, to my open requests. */
+export function OpeningsCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openings = useOpenings().data ?? [];
+  const requests = useResource(myRequests).data ?? [];
+  const first: Session | undefined = openings[0]?.session ?? requests[0];
+  if (!first) return null;
+
+  const count = openings.length;
+  const title =
+    count > 0
+      ? t('openings.count', { count, shown: count > mostCounted ? `${mostCounted}+` : count })
+      : t('openings.requestCount', { count: requests.length });
+
+  return (
+    <SessionsCallout
+      icon={count > 0 ? 'take' : 'swap'}
+      hue={count > 0 ? 'green' : 'orange'}
+      title={title}
+      first={first}
+      onPress={() => navigation.navigate('Openings')}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, DateField, ToggleRow } from '@/components/common';
+import type { SessionForm } from '@/hooks/planning/useSessionForm';
+import { useDateWords } from '@/hooks/time/useDateWords';
+import { usePlanningHabits } from '@/store/planning';
+import { repeatRange, suggestedEnd, weeklyCount } from '@/utils/sessionDraft';
+
+interface Props {
+  form: SessionForm;
+  /** The session already repeats, so weeks are added after its last one. */
+  extending: boolean;
+}
+
+export function RepeatFields({ form: { values, errors, set }, extending }: Props): ReactElement {
+  const { t } = useTranslation();
+  const words = useDateWords();
+  const termEnd = usePlanningHabits((habits) => habits.termEnd);
+  const { date, repeatUntil } = values;
+  const count = weeklyCount(values);
+  const summary =
+    repeatUntil && count > 1
+      ? t('sessionForm.repeats', { day: words.dayAndMonth(repeatUntil), count })
+      : undefined;
+
+  return (
+    <Card compact gap="sm">
+      <ToggleRow
+        bold
+        icon="repeat"
+        hue="teal"
+        title={t(extending ? 'sessionForm.extend' : 'sessionForm.repeat')}
+        detail={extending ? t('sessionForm.extendHint') : summary}
+        value={repeatUntil !== null}
+        onChange={(on) => set({ repeatUntil: on ? suggestedEnd(date, termEnd) : null })}
+      />
+      {repeatUntil !== null && (
+        <DateField
+          {...repeatRange(date)}
+          label={t('sessionForm.lastDay')}
+          hue="teal"
+          value={repeatUntil}
+          error={errors.repeatUntil}
+          onChange={(day) => set({ repeatUntil: day })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import type { Session } from '@inhopp/contract/sessions';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Caption, Icon, Pill, Row, Tappable, Text } from '@/components/common';
+import { StatusPill } from '@/components/features/schedule/StatusPill';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useOpenSession } from '@/hooks/navigation/useOpenSession';
+import { useSessionWords } from '@/hooks/schedule/useSessionWords';
+import { useMe } from '@/store/signIn';
+import { dotted } from '@/utils/dotted';
+import { isCancelled } from '@/utils/sessionRules';
+import { styles } from './styles';
+
+interface Props {
+  session: Session;
+  roomy: boolean;
+}
+
+const mostLines = 3;
+
+export const BoardCard = memo(function BoardCard({ session, roomy }: Props): ReactElement {
+  const { t } = useTranslation();
+  const open = useOpenSession();
+  const { personName } = useDirectory();
+  const { concept, hours } = useSessionWords()(session);
+  const { coachId, room, status } = session;
+  const mine = coachId === useMe().id;
+  const cancelled = isCancelled(session);
+
+  return (
+    <Tappable
+      onPress={() => open(session)}
+      style={[
+        styles.card,
+        !roomy && styles.narrowCard,
+        status === 'unstaffed' && styles.unstaffed,
+        cancelled && styles.cancelled,
+      ]}
+    >
+      <Caption numberOfLines={mostLines}>{roomy ? dotted(hours, room) : hours}</Caption>
+      <Row gap="xs">
+        <Icon
+          name={concept.icon}
+          size={roomy ? 'sm' : 'xs'}
+          tone={cancelled ? 'muted' : concept.color}
+        />
+        <Text
+          grow
+          bold
+          numberOfLines={mostLines}
+          variant={roomy ? 'strong' : 'caption'}
+          tone={cancelled ? 'muted' : 'default'}
+          style={cancelled && styles.struck}
+        >
+          {concept.name}
+        </Text>
+      </Row>
+      {!roomy && <Caption numberOfLines={mostLines}>{room}</Caption>}
+      <Row gap="none" wrap style={styles.staffing}>
+        {!!coachId && !cancelled && (
+          <Text
+            variant="caption"
+            bold={mine}
+            tone={mine ? 'blue' : 'default'}
+            numberOfLines={mostLines}
+            style={styles.coach}
+          >
+            {mine ? t('common.you') : personName(coachId)}
+          </Text>
+        )}
+        {status === 'swap_requested' ? (
+          <Pill hue="orange" label={t('planning.swap')} />
+        ) : (
+          <StatusPill status={status} />
+        )}
+      </Row>
+    </Tappable>
+  );
+});

@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { Caption, listContent, listContentWithFab, Stack, TextLink } from '@/components/common';
+import { DayTitle } from '@/components/features/schedule/DayTitle';
+import { SessionRow } from '@/components/features/schedule/SessionRow';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useIsAdmin } from '@/store/signIn';
+import { spacing } from '@/theme';
+import { type DayEntry, foldsBefore, isSession, type PlannedDay } from '@/utils/planningWeek';
+import { EventRow } from './EventRow';
+
+interface Props {
+  days: PlannedDay[];
+  /** The list starts here. Earlier days are one tap away. */
+  opening: string;
+  today: string;
+  /** A filtered list shows all that its filter counts, and no empty days. */
+  filtered: boolean;
+  onRefresh: () => Promise<void>;
+}
+
+/** Without an entry, the title of its day. */
+interface WeekRow {
+  day: string;
+  empty?: boolean;
+  entry?: DayEntry;
+}
+
+const rowsOnScreen = 14;
+const rowsPerBatch = 4;
+const screensDrawn = 5;
+
+/** The week on a phone. */
+export function WeekList({ days, opening, today, filtered, onRefresh }: Props): ReactElement {
+  const { t } = useTranslation();
+  const hasFab = useIsAdmin();
+  const pull = usePullToRefresh(onRefresh);
+  const [unfolded, setUnfolded] = useState(false);
+  const folded = !filtered && !unfolded && foldsBefore(days, opening);
+  const rows = days
+    .filter(({ day, entries }) =>
+      entries.length > 0 ? !folded || day >= opening : !filtered && day >= opening,
+    )
+    .flatMap(({ day, entries }): WeekRow[] => [
+      { day, empty: entries.length === 0 },
+      ...entries.map((entry) => ({ day, entry })),
+    ]);
+
+  function renderItem({ item: { day, empty, entry } }: ListRenderItemInfo<WeekRow>): ReactElement {
+    if (entry)
+      return isSession(entry) ? <SessionRow session={entry} /> : <EventRow event={entry} />;
+    return (
+      <Stack gap="none">
+        <DayTitle day={day} today={today} />
+        {empty && <Caption>{t('planning.freeDay')}</Caption>}
+      </Stack>
+    );
+  }
+
+  return (
+    <FlatList
+      data={rows}
+      // An event can lie on several days.
+      keyExtractor={({ day, entry }) => `${day} ${entry?.id}`}
+      renderItem={renderItem}
+      initialNumToRender={rowsOnScreen}
+      maxToRenderPerBatch={rowsPerBatch}
+      updateCellsBatchingPeriod={0}
+      windowSize={screensDrawn}
+      contentContainerStyle={hasFab ? listContentWithFab : listContent}
+      {...pull}
+      ListHeaderComponentStyle={styles.unfold}
+      ListHeaderComponent={
+        folded ? (
+          <TextLink
+            icon="chevron-up"
+            label={t('planning.earlierDays')}
+            onPress={() => setUnfolded(true)}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The link's touch target reaches into the space around it.
+  unfold: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginTop: -spacing.list,
+    marginBottom: -spacing.list,
+  },
+});

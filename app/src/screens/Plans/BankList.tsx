@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Blank, listContent, Loading, Notice } from '@/components/common';
+import { Loaded } from '@/components/features/frame';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useBankSearch } from '@/hooks/plans/useBankSearch';
+import { isFiltering } from '@/store/plans/filter';
+import { PlanCard } from './PlanCard';
+import { type FilterProps, NoPlanMatches } from './PlanFilters';
+
+export function BankList({ filter, onFilter }: FilterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { reading, loadMore } = useBankSearch(filter);
+  const pull = usePullToRefresh(reading.refresh);
+
+  const blank = isFiltering(filter) ? (
+    <NoPlanMatches onFilter={onFilter} />
+  ) : (
+    <Blank
+      icon="bank-fill"
+      hue="orange"
+      title={t('plans.bank.none.title')}
+      text={t('plans.bank.none.text')}
+      action={{ label: t('plans.newPlan'), onPress: () => navigation.navigate('PlanEditor') }}
+    />
+  );
+  const nextPage = loadMore.error ? (
+    <Notice
+      kind="error"
+      text={loadMore.error}
+      action={{ label: t('common.retry'), onPress: loadMore.run }}
+    />
+  ) : (
+    <Loading spinner />
+  );
+
+  return (
+    <Loaded reading={reading} spinner>
+      {({ items, more }) => (
+        <FlatList
+          data={items}
+          contentContainerStyle={listContent}
+          keyboardShouldPersistTaps="handled"
+          {...pull}
+          onEndReached={more ? () => loadMore.run() : undefined}
+          ListEmptyComponent={blank}
+          ListFooterComponent={more ? nextPage : null}
+          renderItem={({ item }) => (
+            <PlanCard
+              {...item}
+              byline={item.ownerName}
+              onPress={() => navigation.navigate('BankPlan', { id: item.id })}
+            />
+          )}
+        />
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Blank, Fab, listContentWithFab } from '@/components/common';
+import { Loaded } from '@/components/features/frame';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useDraftsInView } from '@/hooks/plans/useDraftsInView';
+import { useOwnPlans } from '@/store/plans';
+import { isFiltering, passesFilter } from '@/store/plans/filter';
+import { newPlanDraftId } from '@/store/plans/keptDrafts';
+import { PlanCard } from '../PlanCard';
+import { type FilterProps, NoPlanMatches } from '../PlanFilters';
+import { rowsOf } from './rows';
+
+export function NewPlanButton({ conceptId }: { conceptId: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Fab
+      label={t('plans.newPlan')}
+      onPress={() => navigation.navigate('PlanEditor', conceptId ? { conceptId } : undefined)}
+    />
+  );
+}
+
+export function OwnPlanList({ filter, onFilter }: FilterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reading = useOwnPlans();
+  const drafts = useDraftsInView();
+  const pull = usePullToRefresh(reading.refresh);
+
+  const blank = isFiltering(filter) ? (
+    <NoPlanMatches onFilter={onFilter} />
+  ) : (
+    <Blank icon="plan" hue="orange" title={t('plans.none.title')} text={t('plans.none.text')} />
+  );
+  const open = (id: string): void =>
+    navigation.navigate('PlanEditor', id === newPlanDraftId ? undefined : { id });
+
+  return (
+    <Loaded reading={reading} spinner>
+      {(plans) => (
+        <FlatList
+          data={rowsOf(plans, drafts).filter((row) => passesFilter(row, filter))}
+          contentContainerStyle={listContentWithFab}
+          keyboardShouldPersistTaps="handled"
+          {...pull}
+          ListEmptyComponent={blank}
+          renderItem={({ item }) => (
+            <PlanCard
+              {...item}
+              byline={t(item.shared ? 'plans.shared' : 'plans.private')}
+              onPress={item.states.includes('deleting') ? undefined : () => open(item.id)}
+            />
+          )}
+        />
+      )}
+    </Loaded>
+  );
+}

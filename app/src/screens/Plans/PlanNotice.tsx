@@ -1,0 +1,42 @@
+import { createContext, type ReactElement, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/common';
+import type { PlanEditor } from '@/hooks/plans/usePlanEditor';
+
+const kinds = {
+  deletedElsewhere: 'warning',
+  refused: 'error',
+  draft: 'info',
+  conflict: 'warning',
+} as const;
+
+/** Reaches the notice inside the list of blocks without drawing that list again. */
+export const OpenEditor = createContext<PlanEditor | undefined>(undefined);
+
+function mostPressing({ plan, savesAsNew, restored }: PlanEditor): keyof typeof kinds | undefined {
+  if (savesAsNew) return 'deletedElsewhere';
+  if (plan?.sync === 'refused') return 'refused';
+  if (restored) return 'draft';
+  return plan?.fromConflict ? 'conflict' : undefined;
+}
+
+/** Says why the editor holds something other than a plan as it is saved. */
+export function PlanNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const editor = use(OpenEditor);
+  const state = editor && mostPressing(editor);
+  if (!state) return null;
+
+  return (
+    <Notice
+      kind={kinds[state]}
+      title={t(`plans.state.${state}`)}
+      text={t(`plans.editor.notice.${state}`)}
+      action={
+        state === 'conflict'
+          ? undefined
+          : { label: t('plans.editor.discard'), onPress: editor.discard }
+      }
+    />
+  );
+}

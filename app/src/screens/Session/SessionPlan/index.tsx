@@ -1,0 +1,115 @@
+import type { AttachedPlan } from '@inhopp/contract/planContent';
+import type { Session } from '@inhopp/contract/sessions';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Caption,
+  Card,
+  IconCircle,
+  Pill,
+  Row,
+  SectionTitle,
+  Stack,
+  Text,
+  TextLink,
+} from '@/components/common';
+import { Loaded, OnlineButton } from '@/components/features/frame';
+import { PlanBlocks } from '@/components/features/plans/PlanBlocks';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useNow } from '@/hooks/time/useNow';
+import type { Reading } from '@/store/loader';
+import { useWaitingEdit } from '@/store/plans';
+import { useMe } from '@/store/signIn';
+import { minutesOf, totalOf } from '@/utils/blocks';
+import { dotted } from '@/utils/dotted';
+import { isCancelled, isMineToChange } from '@/utils/sessionRules';
+import { PlanLink } from './PlanLink';
+import { PlanPickerSheet } from './PlanPickerSheet';
+
+interface Props {
+  session: Session;
+  plan: Reading<AttachedPlan | null>;
+}
+
+function NoPlan({ onAttach }: { onAttach?: () => void }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Card animated>
+      <Row>
+        <IconCircle icon="plan" hue={onAttach ? 'orange' : 'grey'} />
+        <Stack gap="none" grow>
+          <Text variant="strong">{t('session.noPlan')}</Text>
+          <Caption>{onAttach && t('session.noPlanHint')}</Caption>
+        </Stack>
+      </Row>
+      {onAttach && (
+        <OnlineButton
+          compact
+          variant="blue"
+          icon="attach"
+          label={t('session.attachPlan')}
+          onPress={onAttach}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The plan with each block's clock time. The session's coach can attach or replace it. */
+export function SessionPlan({ session, plan }: Props): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { gym, personName } = useDirectory();
+  const [picking, setPicking] = useState(false);
+  const pick = isMineToChange(session, me, useNow()) ? () => setPicking(true) : undefined;
+  const edit = useWaitingEdit(pick ? session.planId : null);
+  const summary = edit ? { ...edit, blockMinutes: minutesOf(edit.blocks) } : session.planSummary;
+  const ownerId = plan.data?.ownerId ?? me.id;
+  const author = ownerId !== me.id && t('session.planBy', { name: personName(ownerId) });
+
+  return (
+    <>
+      {summary ? (
+        <>
+          <Stack gap="xxs">
+            <SectionTitle
+              title={summary.title}
+              badge={
+                <Pill
+                  hue="blue"
+                  label={t('common.minutes', { count: totalOf(summary.blockMinutes) })}
+                />
+              }
+              action={
+                pick && (
+                  <TextLink
+                    label={t('session.replace')}
+                    aria-label={t('session.replacePlan')}
+                    onPress={pick}
+                  />
+                )
+              }
+            />
+            <Caption>{dotted(summary.format, author, !!edit && t('plans.state.waiting'))}</Caption>
+          </Stack>
+          <Loaded reading={{ ...plan, data: edit ?? plan.data }} cards={1}>
+            {(attached) =>
+              attached && (
+                <PlanBlocks
+                  blocks={attached.blocks}
+                  start={session.start}
+                  timezone={gym(session.gymId).timezone}
+                />
+              )
+            }
+          </Loaded>
+          {plan.data && <PlanLink plan={plan.data} editable={!!pick} />}
+        </>
+      ) : (
+        !isCancelled(session) && <NoPlan onAttach={pick} />
+      )}
+      {picking && <PlanPickerSheet session={session} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

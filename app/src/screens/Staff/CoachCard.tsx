@@ -1,0 +1,55 @@
+import type { User } from '@inhopp/contract/directory';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Caption, Card, Icon, Pill, Row, Stack, Text, TextLink } from '@/components/common';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useOnline } from '@/hooks/common/useOnline';
+import { useCramped } from '@/hooks/layout/useWideLayout';
+import { statusOf } from '@/store/coaches';
+import { useMe } from '@/store/signIn';
+
+interface Props {
+  coach: User;
+  onPress: () => void;
+  onResend: () => void;
+}
+
+export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const cramped = useCramped();
+  const isMe = useMe().id === coach.id;
+  const concepts = useDirectory().concepts.filter(({ id }) => coach.conceptIds.includes(id));
+  const resend = statusOf(coach) === 'invited' && (
+    <TextLink
+      label={t('coaches.resend.confirm')}
+      aria-label={`${t('coaches.resend.confirm')}: ${coach.name}`}
+      disabled={!online}
+      onPress={onResend}
+    />
+  );
+
+  return (
+    <Card compact onPress={onPress} action={!cramped && resend} footer={cramped && resend}>
+      <Row>
+        <Avatar id={coach.id} name={coach.name} size="md" />
+        <Stack gap="xxs" grow>
+          <Row gap="xs" wrap>
+            <Text variant="strong">{coach.name}</Text>
+            {coach.role === 'admin' && <Pill hue="purple" label={t('frame.admin')} />}
+            {isMe && <Pill solid hue="blue" label={t('common.you')} />}
+          </Row>
+          <Caption numberOfLines={1}>{coach.email}</Caption>
+          {coach.active && concepts.length > 0 && (
+            <Row gap="xs" wrap>
+              {concepts.map(({ id, name, color, icon }) => (
+                <Pill key={id} hue={color} icon={icon} label={name} />
+              ))}
+            </Row>
+          )}
+        </Stack>
+        {(!resend || cramped) && <Icon name="chevron-right" tone="muted" />}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import type { TimeAway } from '@inhopp/contract/swaps';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Caption,
+  Card,
+  ConfirmSheet,
+  IconCircle,
+  Row,
+  Stack,
+  Text,
+  ToggleRow,
+} from '@/components/common';
+import { useOnline } from '@/hooks/common/useOnline';
+import { useAction } from '@/hooks/forms/useAction';
+import { useCramped } from '@/hooks/layout/useWideLayout';
+import { useDateWords } from '@/hooks/time/useDateWords';
+import { toast } from '@/store/feedback';
+import { useResource } from '@/store/loader';
+import { myRequests } from '@/store/openings';
+import { endTimeAway } from '@/store/timeAway';
+import { isWithin } from '@/utils/days';
+
+/** A period of my time away: how far its swaps have come, and the way to end it. */
+export function AwayPeriod({ period }: { period: TimeAway }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const cramped = useCramped();
+  const days = useDateWords().daySpan(period);
+  const [ending, setEnding] = useState(false);
+  const [withdraws, setWithdraws] = useState(true);
+  // My requests follow each take as it happens, which the period's own count does not.
+  const requests = useResource(myRequests).data;
+  const count = requests?.filter(({ date }) => isWithin(date, period)).length ?? period.openSwaps;
+
+  const end = useAction(
+    async (withdrawSwaps: boolean, idempotencyKey) => {
+      await endTimeAway(period.id, withdrawSwaps, idempotencyKey);
+      toast.success(t('timeAway.ended'));
+    },
+    { inline: true },
+  );
+
+  return (
+    <>
+      <Card
+        animated
+        compact
+        action={
+          <Button
+            compact
+            variant="secondary"
+            label={t('timeAway.end')}
+            aria-label={t('timeAway.endNamed', { days })}
+            onPress={() => setEnding(true)}
+          />
+        }
+      >
+        <Row>
+          {!cramped && <IconCircle icon="sun" hue="yellow" />}
+          <Stack gap="none" grow>
+            <Text variant="strong">{days}</Text>
+            <Caption tone={count > 0 ? 'orange' : 'muted'}>
+              {t('timeAway.stillOpen', { count })}
+            </Caption>
+          </Stack>
+        </Row>
+      </Card>
+      <ConfirmSheet
+        visible={ending}
+        icon="sun"
+        hue="yellow"
+        title={t('timeAway.endQuestion')}
+        text={t('timeAway.endEffect', { days })}
+        confirmLabel={t('timeAway.endConfirm')}
+        busy={end.busy}
+        disabled={!online}
+        error={online ? end.error : t('common.needsConnection')}
+        onConfirm={() => end.run(withdraws)}
+        onClose={() => setEnding(false)}
+      >
+        {count > 0 && (
+          <ToggleRow
+            title={t('timeAway.withdrawOpen', { count })}
+            value={withdraws}
+            onChange={setWithdraws}
+          />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { columnRoles, type ColumnRole } from '@inhopp/contract/timetable';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard, Notice, ToggleRow, type GlyphName } from '@/components/common';
+import type { Hue } from '@/theme';
+import { dotted } from '@/utils/dotted';
+import { correctedSheets, lackedByAll, withRole, type StepProps } from '@/utils/importSteps';
+import { MatchRow } from './MatchRow';
+
+const looks: Record<ColumnRole, { icon: GlyphName; hue: Hue }> = {
+  date: { icon: 'calendar', hue: 'blue' },
+  weekday: { icon: 'repeat', hue: 'blue' },
+  week: { icon: 'calendar', hue: 'blue' },
+  endDate: { icon: 'calendar-close', hue: 'blue' },
+  start: { icon: 'clock', hue: 'orange' },
+  end: { icon: 'alarm', hue: 'orange' },
+  duration: { icon: 'hourglass', hue: 'orange' },
+  concept: { icon: 'heart-pulse', hue: 'pink' },
+  room: { icon: 'door', hue: 'purple' },
+  coach: { icon: 'user', hue: 'green' },
+  gym: { icon: 'gym', hue: 'teal' },
+};
+
+export function ColumnsStep({ preview, choices, onChoose }: StepProps): ReactElement {
+  const { t } = useTranslation();
+  const sheets = correctedSheets(preview, choices);
+  const lacking = choices.columns ? [] : lackedByAll(preview);
+  const options = [
+    { value: null, label: t('timetable.columns.unused'), icon: 'forbid', hue: 'grey' } as const,
+    ...columnRoles.map((value) => ({
+      value,
+      label: t(`timetable.roles.${value}`),
+      ...looks[value],
+    })),
+  ];
+
+  function include(sheet: number, included: boolean): void {
+    const chosen = sheets.map((other, index) => (index === sheet ? included : other.chosen));
+    onChoose({ sheets: [...chosen.keys()].filter((index) => chosen[index]) });
+  }
+
+  return (
+    <>
+      {lacking.length > 0 && (
+        <Notice
+          kind="warning"
+          title={lacking.map((code) => t(`timetable.problems.${code}`)).join('. ')}
+          text={t('timetable.columns.lacking')}
+        />
+      )}
+      {sheets.map(({ name, chosen, columns }, sheet) => (
+        <ListCard key={sheet}>
+          {sheets.length > 1 && (
+            <ToggleRow
+              bold
+              icon="spreadsheet"
+              hue={chosen ? 'green' : 'grey'}
+              title={t('timetable.columns.sheet', { name })}
+              value={chosen}
+              onChange={(included) => include(sheet, included)}
+            />
+          )}
+          {chosen &&
+            columns.map(({ index, header, examples, role }) => (
+              <MatchRow
+                key={index}
+                name={header || t('timetable.columns.unnamed', { number: index + 1 })}
+                detail={dotted(...examples) || t('timetable.columns.empty')}
+                options={options}
+                value={role}
+                onChange={(picked) => onChoose(withRole(choices, { sheet, index, role: picked }))}
+              />
+            ))}
+        </ListCard>
+      ))}
+    </>
+  );
+}
