@@ -3,20 +3,20 @@ import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { job } from '../../platform/jobs/worker';
 import { phoneSignIns } from './devices';
-import { listeners, messageFacts, pushOfMessage, type MessageFacts } from './messagePush';
-import { pushToListeners } from './phoneJobs';
+import { recipients, messageDetails, pushOfMessage, type MessageDetails } from './messagePush';
+import { pushToChannel } from './phoneJobs';
 
-type LanguageGroup = MessageFacts & { language: Language; userIds: string[]; anyPhone: boolean };
+type LanguageGroup = MessageDetails & { language: Language; userIds: string[]; anyPhone: boolean };
 
 /** Pushes a message that the transaction has posted to those in its channel who want it. */
 export async function pushChatMessage(tx: Transaction, messageId: string): Promise<void> {
   const groups = await tx.all<LanguageGroup>(sql`
-    with listener as (select u.id, u.language ${listeners(messageId)})
-    select *, exists (select from listener u where exists (${phoneSignIns})) as any_phone
-    from (${messageFacts(messageId)}) message,
-      (select language, json_agg(id) as user_ids from listener group by language) spoken`);
+    with recipient as (select u.id, u.language ${recipients(messageId)})
+    select *, exists (select from recipient u where exists (${phoneSignIns})) as any_phone
+    from (${messageDetails(messageId)}) message,
+      (select language, json_agg(id) as user_ids from recipient group by language) by_language`);
   for (const group of groups) {
     tx.publish({ userIds: group.userIds }, { type: 'push', push: pushOfMessage(group) });
   }
-  if (groups[0]?.anyPhone) tx.jobs.push(job(pushToListeners, { messageId }));
+  if (groups[0]?.anyPhone) tx.jobs.push(job(pushToChannel, { messageId }));
 }

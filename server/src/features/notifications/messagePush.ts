@@ -5,27 +5,27 @@ import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 
 // More than a lock screen shows, and under the services' 4,096 bytes even if every one is escaped.
-const mostCharacters = 400;
+const maxCharacters = 400;
 
-export type MessageFacts = Record<'id' | 'channelId' | 'channel' | 'sender' | 'text', string>;
+export type MessageDetails = Record<'id' | 'channelId' | 'channel' | 'sender' | 'text', string>;
 
-/** Selects the MessageFacts of one message. */
-export const messageFacts = (messageId: string): Sql => sql`
+/** Selects the MessageDetails of one message. */
+export const messageDetails = (messageId: string): Sql => sql`
   select m.id, m.channel_id, s.name as sender,
     coalesce(
       (select name from gyms where id = m.channel_id),
       (select name from concepts where id = m.channel_id)) as channel,
-    case when length(m.text) > ${mostCharacters} then left(m.text, ${mostCharacters}) || '…'
+    case when length(m.text) > ${maxCharacters} then left(m.text, ${maxCharacters}) || '…'
       else m.text end as text
   from messages m join users s on s.id = m.sender_id where m.id = ${messageId}`;
 
 /** The `from` and `where` that give `users u` who should be told of `messages m`. */
-export const listeners = (messageId: string): Sql => sql`
+export const recipients = (messageId: string): Sql => sql`
   from messages m join channels c on c.id = m.channel_id join users u on is_member(u, c)
   where m.id = ${messageId} and not m.erased and u.id <> m.sender_id
     and not exists (select from notification_prefs p where p.user_id = u.id and not p.chat)`;
 
-export const pushOfMessage = (message: MessageFacts & { language: Language }): Push => ({
+export const pushOfMessage = (message: MessageDetails & { language: Language }): Push => ({
   id: message.id,
   ...wordMessage(message, message.language),
   subject: { channelId: message.channelId },
@@ -36,11 +36,11 @@ export async function unreadMessagePush(
   messageId: string,
   userId: string,
 ): Promise<Push | undefined> {
-  const message = await db.optional<MessageFacts & { language: Language }>(sql`
-    select * from (${messageFacts(messageId)}) message, (
-      select u.language ${listeners(messageId)} and u.id = ${userId} and not exists (
+  const message = await db.optional<MessageDetails & { language: Language }>(sql`
+    select * from (${messageDetails(messageId)}) message, (
+      select u.language ${recipients(messageId)} and u.id = ${userId} and not exists (
         select from channel_reads r
         where r.user_id = u.id and r.channel_id = c.id and r.position >= m.position)
-    ) listener`);
+    ) recipient`);
   return message && pushOfMessage(message);
 }

@@ -8,7 +8,7 @@ import { phoneSignIns } from './devices';
 import { noticeJson } from './inbox';
 
 /** A notice with all that it takes to push it. */
-export interface AddressedNotice extends NoticeNames {
+export interface NoticeDetails extends NoticeNames {
   notice: InboxNotice;
   userId: string;
   language: Language;
@@ -17,10 +17,10 @@ export interface AddressedNotice extends NoticeNames {
 }
 
 /**
- * Selects an AddressedNotice for each of those rows of `notifications`. `offset 0` keeps the
+ * Selects the NoticeDetails for each of those rows of `notifications`. `offset 0` keeps the
  * planner from reading every user for the sake of one notice.
  */
-export const addressed = (notifications: Sql): Sql => sql`
+export const noticeDetails = (notifications: Sql): Sql => sql`
   select ${noticeJson} as notice, n.user_id, u.language, array(${phoneSignIns}) as sign_in_ids,
     (select to_json(p) from notification_prefs p where p.user_id = u.id) as switches,
     (select name from users where id = n.actor_id) as actor,
@@ -30,10 +30,10 @@ export const addressed = (notifications: Sql): Sql => sql`
     lateral (select id, language from users where id = n.user_id and active offset 0) u`;
 
 /** Undefined where the recipient has switched that kind off. */
-export function pushOfNotice(row: AddressedNotice): Push | undefined {
+export function pushOfNotice(row: NoticeDetails): Push | undefined {
   const { notice, userId, language, switches } = row;
-  const governing = switchOf[notice.kind];
-  if (governing && switches?.[governing] === false) return undefined;
+  const switchName = switchOf[notice.kind];
+  if (switchName && switches?.[switchName] === false) return undefined;
   return {
     id: notice.id,
     ...wordNotice(notice, row, { id: userId, language }),
@@ -42,8 +42,8 @@ export function pushOfNotice(row: AddressedNotice): Push | undefined {
 }
 
 export async function unreadNoticePush(db: Queries, noticeId: string): Promise<Push | undefined> {
-  const row = await db.optional<AddressedNotice>(
-    sql`${addressed(sql`notifications`)} where n.id = ${noticeId} and not n.read`,
+  const row = await db.optional<NoticeDetails>(
+    sql`${noticeDetails(sql`notifications`)} where n.id = ${noticeId} and not n.read`,
   );
   return row && pushOfNotice(row);
 }

@@ -2,7 +2,7 @@ import type { InboxNotice } from '@inhopp/contract/notifications';
 import type { Transaction } from '../../platform/database/database';
 import { jsonb, sql } from '../../platform/database/sql';
 import { job } from '../../platform/jobs/worker';
-import { addressed, pushOfNotice, type AddressedNotice } from './noticePush';
+import { noticeDetails, pushOfNotice, type NoticeDetails } from './noticePush';
 import { pushToPhone } from './phoneJobs';
 
 export type NewNotice = { userId: string } & Pick<
@@ -20,7 +20,7 @@ function idsOnly({ session, ...notice }: NewNotice): NewNotice {
 /** Puts the notices in their inboxes and, once the transaction commits, pushes the wanted ones. */
 export async function notify(tx: Transaction, notices: NewNotice[]): Promise<void> {
   if (notices.length === 0) return;
-  const rows = await tx.all<AddressedNotice>(sql`
+  const rows = await tx.all<NoticeDetails>(sql`
     with added as (
       insert into notifications (user_id, kind, actor_id, session, count)
       select * from jsonb_to_recordset(${jsonb(notices.map(idsOnly))})
@@ -28,7 +28,7 @@ export async function notify(tx: Transaction, notices: NewNotice[]): Promise<voi
       where (select active from users where id = given."userId")
       returning *
     )
-    ${addressed(sql`added`)} order by n.position`);
+    ${noticeDetails(sql`added`)} order by n.position`);
   for (const row of rows) {
     const to = { userIds: [row.userId] };
     tx.publish(to, { type: 'notification', notification: row.notice });

@@ -1,7 +1,7 @@
 import { sql } from '../../platform/database/sql';
 import { job, type JobKind } from '../../platform/jobs/worker';
 import { deviceOf, dropDeadToken, phoneSignIns } from './devices';
-import { listeners, unreadMessagePush } from './messagePush';
+import { recipients, unreadMessagePush } from './messagePush';
 import { unreadNoticePush } from './noticePush';
 
 type Delivery = { signInId: string } & ({ noticeId: string } | { messageId: string });
@@ -27,12 +27,12 @@ export const pushToPhone: JobKind<Delivery> = {
 };
 
 /** Spares the sender of a message from waiting while a job is written for every phone. */
-export const pushToListeners: JobKind<{ messageId: string }> = {
+export const pushToChannel: JobKind<{ messageId: string }> = {
   name: 'push to a channel',
   async run({ messageId }, { db, pushSenders }) {
     if (!pushSenders.ios && !pushSenders.android) return;
     const signInIds = await db.column<string>(
-      sql`select unnest(array(${phoneSignIns})) ${listeners(messageId)}`,
+      sql`select unnest(array(${phoneSignIns})) ${recipients(messageId)}`,
     );
     return signInIds.map((signInId) => job(pushToPhone, { signInId, messageId }));
   },

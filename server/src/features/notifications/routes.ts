@@ -2,7 +2,7 @@ import type { Feature } from '../../platform/feature';
 import { route, writeRoute } from '../../platform/http/route';
 import { registerDevice, unregisterDevice } from './devices';
 import { countUnread, dropOldNotices, markRead, readInbox } from './inbox';
-import { pushToListeners, pushToPhone } from './phoneJobs';
+import { pushToChannel, pushToPhone } from './phoneJobs';
 import { changePrefs, readPrefs } from './prefs';
 
 export const notifications: Feature = {
@@ -21,6 +21,6 @@ export const notifications: Feature = {
     ),
     route('DELETE /devices', ({ db, caller }) => unregisterDevice(db, caller.signInId)),
   ],
-  jobs: [pushToListeners, pushToPhone],
+  jobs: [pushToChannel, pushToPhone],
   chores: [{ name: 'drop old notifications', everySeconds: 3600, run: dropOldNotices }],
 };

@@ -16,18 +16,18 @@ export interface ClaimedJob extends Job {
 const name = 'jobs';
 
 // The wait doubles from a second or two, so the last try comes within about two hours.
-const policy = { retryLimit: 12, retryDelay: 1, retryBackoff: true, expireInSeconds: 60 };
+const retryPolicy = { retryLimit: 12, retryDelay: 1, retryBackoff: true, expireInSeconds: 60 };
 
-const through = (client: pg.Pool | pg.PoolClient): PgBoss.Db => ({
+const asBossDb = (client: pg.Pool | pg.PoolClient): PgBoss.Db => ({
   executeSql: (text, values) => client.query(text, values),
 });
 
-/** Creates or upgrades pg-boss's tables. Servers that start together would deadlock unlocked. */
+/** Creates or upgrades pg-boss's tables. The lock keeps servers that start together from deadlocking. */
 async function install(pool: pg.Pool): Promise<void> {
   const client = await pool.connect();
   try {
     await client.query(`select pg_advisory_lock(hashtext('inhopp jobs'))`);
-    const installer = new PgBoss({ db: through(client), schedule: false, supervise: false });
+    const installer = new PgBoss({ db: asBossDb(client), schedule: false, supervise: false });
     await installer.start();
     await installer.createQueue(name);
     await client.query(`select pg_advisory_unlock(hashtext('inhopp jobs'))`);
@@ -47,7 +47,7 @@ export class JobQueue extends EventEmitter<{ added: [] }> {
     log: Logger,
   ) {
     super();
-    this.boss = new PgBoss({ db: through(pool), schedule: false, migrate: false });
+    this.boss = new PgBoss({ db: asBossDb(pool), schedule: false, migrate: false });
     this.boss.on('error', (err) => log.warn({ err }, 'Could not tidy the job queue'));
   }
 
@@ -61,8 +61,8 @@ export class JobQueue extends EventEmitter<{ added: [] }> {
   }
 
   async add(client: pg.PoolClient, jobs: Job[]): Promise<void> {
-    const rows = jobs.map((data) => ({ name, data, ...policy }));
-    await this.boss.insert(rows, { db: through(client) });
+    const rows = jobs.map((data) => ({ name, data, ...retryPolicy }));
+    await this.boss.insert(rows, { db: asBossDb(client) });
   }
 
   /** Jobs that are due. No other server gets them, unless this one dies before it has answered. */
@@ -72,7 +72,7 @@ export class JobQueue extends EventEmitter<{ added: [] }> {
   }
 
   async remove(client: pg.Pool | pg.PoolClient, { id }: ClaimedJob): Promise<void> {
-    await this.boss.deleteJob(name, id, { db: through(client) });
+    await this.boss.deleteJob(name, id, { db: asBossDb(client) });
   }
 
   async retryLater({ id }: ClaimedJob): Promise<void> {

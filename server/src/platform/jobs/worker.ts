@@ -6,7 +6,7 @@ import type { ClaimedJob, Job } from './queue';
 export interface JobKind<Data extends object = object> {
   name: string;
   /** The jobs that it returns are queued in the same transaction as this one is removed. */
-  run(data: Data, services: Services, deadline: AbortSignal): Promise<Job[] | undefined>;
+  run(data: Data, services: Services, signal: AbortSignal): Promise<Job[] | undefined>;
 }
 
 export const job = <Data extends object>({ name }: JobKind<Data>, data: Data): Job => ({
@@ -14,37 +14,40 @@ export const job = <Data extends object>({ name }: JobKind<Data>, data: Data): J
   data,
 });
 
-const mostAtOnce = 16;
-// A job that runs longer is waiting for someone else, and gives up its place.
+const concurrency = 16;
+// A job that runs longer is waiting on the network, and no longer counts towards `concurrency`.
 const slowMs = 1_000;
-const longestMs = 20_000;
-// New jobs wake the worker. It polls only for retries and others' leftovers, ever more seldom.
-const pollMs = { first: 1_000, longest: 60_000 };
+const timeoutMs = 20_000;
+// New jobs wake the worker. It polls, with backoff, only for retries and other servers' jobs.
+const pollMs = { min: 1_000, max: 60_000 };
 const stopGraceMs = 1_000;
 
-/** Returns the function that stops it. Jobs that outlast a short grace go back in the queue. */
+/**
+ * Returns the function that stops it. Jobs that outlast a short grace go back in the queue.
+ * Not pg-boss's `work`: there one hanging job blocks the next, and a database outage ends the process.
+ */
 export function startWorker(kinds: JobKind[], services: Services): () => Promise<void> {
   const { db, log } = services;
-  const underWay = new Map<Promise<void>, { since: number; deadline: AbortController }>();
+  const running = new Map<Promise<void>, { startedAt: number; controller: AbortController }>();
   let stopped = false;
-  let alarm = new AbortController();
-  const wake = (): void => alarm.abort();
+  let wakeUp = new AbortController();
+  const wake = (): void => wakeUp.abort();
 
-  async function perform(claimed: ClaimedJob, deadline: AbortSignal): Promise<void> {
+  async function runJob(claimed: ClaimedJob, signal: AbortSignal): Promise<void> {
     const kind = kinds.find(({ name }) => name === claimed.kind);
     if (!kind) throw new Error('This version has no such job');
-    const following = await kind.run(claimed.data, services, deadline);
-    if (!following) return db.queue.remove(db.pool, claimed);
+    const nextJobs = await kind.run(claimed.data, services, signal);
+    if (!nextJobs) return db.queue.remove(db.pool, claimed);
     await db.transaction(async (tx) => {
-      tx.jobs.push(...following);
+      tx.jobs.push(...nextJobs);
       await db.queue.remove(tx.client, claimed);
     });
   }
 
-  function begin(claimed: ClaimedJob): void {
-    const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), longestMs);
-    const running = perform(claimed, deadline.signal)
+  function startJob(claimed: ClaimedJob): void {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    const done = runJob(claimed, controller.signal)
       .catch(async (err: unknown) => {
         log.warn({ err, during: claimed.kind }, 'A job failed');
         // Should this fail too, the claim runs out, which has the same effect.
@@ -52,23 +55,23 @@ export function startWorker(kinds: JobKind[], services: Services): () => Promise
       })
       .finally(() => {
         clearTimeout(timer);
-        underWay.delete(running);
+        running.delete(done);
         wake();
       });
-    underWay.set(running, { since: performance.now(), deadline });
+    running.set(done, { startedAt: performance.now(), controller });
   }
 
   async function work(): Promise<void> {
-    let pause = pollMs.first;
+    let pause = pollMs.min;
     while (!stopped) {
-      alarm = new AbortController();
-      const lately = performance.now() - slowMs;
-      const busy = [...underWay.values()].filter(({ since }) => since > lately).length;
-      const due = busy < mostAtOnce ? await db.queue.claim(mostAtOnce - busy) : [];
-      due.forEach(begin);
-      if (due.length > 0) pause = pollMs.first;
-      const longer = Math.min(pause * 2, pollMs.longest);
-      pause = await sleep(pause, longer, { signal: alarm.signal }).catch(() => pollMs.first);
+      wakeUp = new AbortController();
+      const slowBefore = performance.now() - slowMs;
+      const busy = [...running.values()].filter(({ startedAt }) => startedAt > slowBefore).length;
+      const due = busy < concurrency ? await db.queue.claim(concurrency - busy) : [];
+      due.forEach(startJob);
+      if (due.length > 0) pause = pollMs.min;
+      const longer = Math.min(pause * 2, pollMs.max);
+      pause = await sleep(pause, longer, { signal: wakeUp.signal }).catch(() => pollMs.min);
     }
   }
 
@@ -80,10 +83,10 @@ export function startWorker(kinds: JobKind[], services: Services): () => Promise
     wake();
     await working;
     const grace = setTimeout(
-      () => underWay.forEach(({ deadline }) => deadline.abort()),
+      () => running.forEach(({ controller }) => controller.abort()),
       stopGraceMs,
     );
-    await Promise.all(underWay.keys());
+    await Promise.all(running.keys());
     clearTimeout(grace);
   };
 }

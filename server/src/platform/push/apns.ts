@@ -1,11 +1,10 @@
 import assert from 'node:assert';
-import { createPrivateKey, type KeyObject } from 'node:crypto';
-import { connect, type ClientHttp2Session, type OutgoingHttpHeaders } from 'node:http2';
-import { text } from 'node:stream/consumers';
+import { createPrivateKey } from 'node:crypto';
+import net from 'node:net';
+import tls from 'node:tls';
 import type { Push } from '@inhopp/contract/notifications';
-import { SignJWT } from 'jose';
-import { Bearer } from './bearer';
-import { keepSeconds, readKeyFile, refuseOrRetry, type Outcome, type PushSender } from './sender';
+import { Notification, Provider } from '@parse/node-apn';
+import { readKeyFile, refuseOrRetry, ttlSeconds, type Outcome, type PushSender } from './sender';
 
 export const apnsSettings = [
   'APNS_URL',
@@ -15,84 +14,59 @@ export const apnsSettings = [
   'APNS_TOPIC',
 ] as const;
 
-function parseKey(pem: string): KeyObject {
-  const key = createPrivateKey(pem);
-  assert(key.asymmetricKeyDetails?.namedCurve === 'prime256v1');
-  return key;
+function checkKey(pem: string): string {
+  assert(createPrivateKey(pem).asymmetricKeyDetails?.namedCurve === 'prime256v1');
+  return pem;
 }
 
-// expo-notifications hands the app only what stands under a top-level `body`.
-const payload = ({ title, body, subject }: Push): object => ({
-  aps: {
-    alert: { title, body },
-    sound: 'default',
-    'thread-id': 'channelId' in subject ? subject.channelId : 'inbox',
-  },
-  body: subject,
-});
+const openSocket = ({ protocol, hostname, port }: URL): net.Socket =>
+  protocol === 'https:'
+    ? tls.connect(Number(port || 443), hostname, { servername: hostname, ALPNProtocols: ['h2'] })
+    : net.connect(Number(port || 80), hostname);
 
 export function createApnsSender(
   settings: Record<(typeof apnsSettings)[number], string>,
 ): PushSender {
-  const key = readKeyFile(
-    'APNS_KEY_FILE',
-    settings.APNS_KEY_FILE,
-    parseKey,
-    'a .p8 key from Apple',
-  );
-  const bearer = new Bearer(() =>
-    new SignJWT()
-      .setProtectedHeader({ alg: 'ES256', kid: settings.APNS_KEY_ID })
-      .setIssuer(settings.APNS_TEAM_ID)
-      .setIssuedAt()
-      .sign(key),
-  );
-  // Apple wants one lasting connection. It is made by the first push, and again once lost.
-  let connection: ClientHttp2Session | undefined;
-
-  async function post(
-    headers: OutgoingHttpHeaders,
-    body: object,
-    signal: AbortSignal,
-  ): Promise<{ status: number; answer: string }> {
-    if (!connection || connection.closed || connection.destroyed) {
-      // Its errors also reach its requests, which report them.
-      connection = connect(settings.APNS_URL).on('error', () => undefined);
-    }
-    const used = connection;
-    try {
-      let status = 0;
-      const request = used.request({ ':method': 'POST', ...headers }, { signal });
-      request
-        .on('response', (head) => (status = Number(head[':status'])))
-        .end(JSON.stringify(body));
-      const answer = await text(request);
-      if (!status) throw new Error('APNs hung up without an answer');
-      return { status, answer };
-    } catch (error) {
-      // The network may have dropped it in silence. Other requests on it get to finish.
-      used.close();
-      throw error;
-    }
-  }
+  const { APNS_URL, APNS_KEY_FILE, APNS_KEY_ID, APNS_TEAM_ID, APNS_TOPIC } = settings;
+  const key = readKeyFile('APNS_KEY_FILE', APNS_KEY_FILE, checkKey, 'a .p8 key from Apple');
+  const url = new URL(APNS_URL);
+  // The library cannot cancel a request, and keeps a connection that has gone silent.
+  let socket: net.Socket | undefined;
+  const disconnect = (): void => void socket?.destroy();
+  const options = {
+    token: { key, keyId: APNS_KEY_ID, teamId: APNS_TEAM_ID },
+    address: url.hostname,
+    // The job queue retries, and its own time-out comes first.
+    connectionRetryLimit: 0,
+    requestTimeout: 60_000,
+    // Passed on to http2.connect.
+    createConnection: () => (socket = openSocket(url)),
+  };
+  const provider = new Provider(options);
 
   async function send(token: string, push: Push, signal: AbortSignal): Promise<Outcome> {
-    const headers = {
-      ':path': `/3/device/${token}`,
-      authorization: await bearer.header(signal),
-      'apns-topic': settings.APNS_TOPIC,
-      'apns-push-type': 'alert',
-      'apns-expiration': Math.floor(Date.now() / 1000) + keepSeconds,
+    const { id, title, body, subject } = push;
+    const notification = new Notification({
+      topic: APNS_TOPIC,
+      pushType: 'alert',
+      expiry: Math.floor(Date.now() / 1000) + ttlSeconds,
       // A retry after a lost answer replaces the first copy.
-      'apns-collapse-id': push.id,
-    };
-    const { status, answer } = await post(headers, payload(push), signal);
-    if (status === 200) return 'sent';
-    if (status === 410) return 'dead token';
-    if (!answer.includes('ExpiredProviderToken')) return refuseOrRetry('APNs', status, answer);
-    bearer.forget();
-    throw new Error('APNs wants a new access token');
+      collapseId: id,
+      alert: { title, body },
+      sound: 'default',
+      threadId: 'channelId' in subject ? subject.channelId : 'inbox',
+      // expo-notifications hands the app only what is under a top-level `body`.
+      payload: { body: subject },
+    });
+    signal.throwIfAborted();
+    signal.addEventListener('abort', disconnect);
+    const [failure] = (await provider.send(notification, token)).failed;
+    signal.removeEventListener('abort', disconnect);
+    if (!failure) return 'sent';
+    if (failure.error) throw failure.error;
+    if (failure.status === 410) return 'dead token';
+    return refuseOrRetry('APNs', Number(failure.status), failure.response?.reason ?? '');
   }
 
-  return { send, close: () => connection?.destroy() };
+  return { send, close: disconnect };
 }

@@ -3,12 +3,14 @@ import { androidChannelOf } from '@inhopp/contract/pushSwitches';
 import type { Push } from '@inhopp/contract/notifications';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
-import { Bearer } from './bearer';
-import { keepSeconds, readKeyFile, refuseOrRetry, type Outcome, type PushSender } from './sender';
+import { readKeyFile, refuseOrRetry, ttlSeconds, type Outcome, type PushSender } from './sender';
 
 export const fcmSettings = ['FCM_URL', 'FCM_KEY_FILE'] as const;
 
 const scope = 'https://www.googleapis.com/auth/firebase.messaging';
+
+// Google accepts an access token for an hour.
+const renewMs = 50 * 60 * 1000;
 
 const accountSchema = z.object({
   project_id: z.string(),
@@ -43,7 +45,7 @@ async function fetchAccessToken(account: Account, signal: AbortSignal): Promise<
 const payload = (token: string, { id, title, body, subject }: Push): object => ({
   message: {
     token,
-    android: { priority: 'high', ttl: `${keepSeconds}s` },
+    android: { priority: 'high', ttl: `${ttlSeconds}s` },
     data: {
       title,
       message: body,
@@ -64,13 +66,19 @@ export function createFcmSender(
     (json) => accountSchema.parse(JSON.parse(json)),
     "a Firebase service account's JSON key",
   );
-  const bearer = new Bearer((signal) => fetchAccessToken(account, signal));
   const url = new URL(`/v1/projects/${account.project_id}/messages:send`, settings.FCM_URL);
+  let accessToken: Promise<string>;
+  let renewAt = 0;
 
   async function send(token: string, push: Push, signal: AbortSignal): Promise<Outcome> {
+    if (Date.now() >= renewAt) {
+      renewAt = Date.now() + renewMs;
+      accessToken = fetchAccessToken(account, signal);
+      accessToken.catch(() => (renewAt = 0));
+    }
     const response = await fetch(url, {
       method: 'POST',
-      headers: { authorization: await bearer.header(signal), 'content-type': 'application/json' },
+      headers: { authorization: `Bearer ${await accessToken}`, 'content-type': 'application/json' },
       body: JSON.stringify(payload(token, push)),
       signal,
     });
@@ -78,7 +86,7 @@ export function createFcmSender(
     if (response.ok) return 'sent';
     if (answer.includes('"UNREGISTERED"')) return 'dead token';
     if (response.status !== 401) return refuseOrRetry('FCM', response.status, answer);
-    bearer.forget();
+    renewAt = 0;
     throw new Error('FCM wants a new access token');
   }
 

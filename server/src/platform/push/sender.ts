@@ -13,7 +13,7 @@ export interface PushSender {
 }
 
 /** How long a service holds a push for a phone that is switched off. */
-export const keepSeconds = 24 * 60 * 60;
+export const ttlSeconds = 24 * 60 * 60;
 
 export function refuseOrRetry(service: string, status: number, reason: string): Outcome {
   const refused = `${service} answered ${status} ${reason}`.trim();
