@@ -1,12 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { CrashGuard } from '@/components/features/frame/CrashGuard';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import { shownTabs } from './registry/tabs';
 import { screenComponents } from './screenComponents';
-import { styles } from './styles';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
 
@@ -38,3 +37,9 @@ export function Tabs(): ReactElement {
     </Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  // Unlike `display: none`, this keeps a list's size and scroll position.
+  behind: { visibility: 'hidden' } as ViewStyle,
+});

@@ -6,7 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Loaded } from '@/components/features/frame';
 import { ConfirmHost } from '@/components/features/frame/ConfirmHost';
 import { CrashGuard } from '@/components/features/frame/CrashGuard';
@@ -25,7 +25,6 @@ import { screenForEachRecord } from './router';
 import { type Audience, stackScreensOf } from './routes';
 import { PushHost, screenComponents } from './screenComponents';
 import { SideRail } from './SideRail';
-import { styles } from './styles';
 import { Tabs } from './Tabs';
 import type { RootParams, ScreenName } from './types';
 
@@ -141,3 +140,9 @@ function Identifying(): ReactElement {
 export function Navigation(): ReactElement {
   return useSignIn((state) => state.identifying) ? <Identifying /> : <Screens />;
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  besideRail: { flex: 1, flexDirection: 'row' },
+  centred: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
+});

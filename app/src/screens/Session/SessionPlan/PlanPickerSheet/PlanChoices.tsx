@@ -1,13 +1,13 @@
 import type { Session } from '@inhopp/contract/sessions';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Caption, SearchField, Text } from '@/components/common';
 import type { OwnPlan } from '@/store/plans';
 import { passesFilter } from '@/store/plans/filter';
+import { spacing } from '@/theme';
 import { minutesBetween } from '@/utils/days';
 import { PlanChoice } from './PlanChoice';
-import { styles } from './styles';
 
 interface Props {
   session: Session;
@@ -59,3 +59,8 @@ export function PlanChoices({ session, plans, value, onChange }: Props): ReactEl
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { gap: spacing.list },
+  others: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

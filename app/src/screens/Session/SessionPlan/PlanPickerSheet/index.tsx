@@ -2,14 +2,15 @@ import type { Session } from '@inhopp/contract/sessions';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, Caption, Notice, Row, Sheet, TextLink, ToggleRow } from '@/components/common';
 import { Loaded, OnlineButton } from '@/components/features/frame';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useAction } from '@/hooks/forms/useAction';
 import { toast } from '@/store/feedback';
 import { type Attachment, attachPlan, useOwnPlans } from '@/store/plans';
+import { spacing } from '@/theme';
 import { needsSearch, PlanChoices } from './PlanChoices';
-import { styles } from './styles';
 
 interface Props {
   session: Session;
@@ -99,3 +100,7 @@ export function PlanPickerSheet({ session, onClose }: Props): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { columnGap: spacing.lg },
+});
