@@ -12,7 +12,7 @@ export interface CallSpec {
   /** The media type of an answer that is a file. */
   download?: string;
   /** The call honours an `Idempotency-Key` header. */
-  takesKey?: true;
+  idempotent?: true;
 }
 
 /** Calls by method and path. Every `:parameter` is a UUID. */

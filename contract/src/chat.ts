@@ -24,15 +24,15 @@ export const messageSchema = z
   .meta({ id: 'Message' });
 export type Message = z.infer<typeof messageSchema>;
 
-const readingSchema = z.object({
+const readStateSchema = z.object({
   unread: z.int().describe("Other people's messages after readPosition that are not erased"),
   readPosition: z.int(),
   lastPosition: z.int(),
   seq: z.int().describe('The change number at which these figures held'),
 });
-export type Reading = z.infer<typeof readingSchema>;
+export type ReadState = z.infer<typeof readStateSchema>;
 
-const channelSchema = readingSchema
+const channelSchema = readStateSchema
   .extend({
     id,
     name: z.string(),
@@ -86,7 +86,7 @@ export const chatCalls = {
     access: 'member',
     uploadBytes: limits.imageBytes,
     answer: imageSizeSchema.extend({ id }),
-    takesKey: true,
+    idempotent: true,
   },
   'GET /uploads/:id': {
     summary: 'An image in one of my channels, or one that I have yet to post',
@@ -117,6 +117,6 @@ export type ChatEvent =
   /** Posted or erased. To its sender, this is the acknowledgement. */
   | ({ type: 'message' } & Message)
   | ({ type: 'swap_card_updated' } & Message)
-  | ({ type: 'unread'; channelId: string } & Reading)
+  | ({ type: 'unread'; channelId: string } & ReadState)
   /** Too many messages changed to send: catch up with `after`. */
   | { type: 'channel_stale'; channelId: string };

@@ -40,7 +40,7 @@ export const eventCalls = {
     access: 'admin',
     body: eventInputSchema,
     answer: gymEventSchema,
-    takesKey: true,
+    idempotent: true,
   },
   'PUT /events/:id': {
     summary: 'Replace an event',

@@ -58,7 +58,7 @@ export const planningCalls = {
     access: 'admin',
     body: newSessionSchema,
     answer: sessionsSchema,
-    takesKey: true,
+    idempotent: true,
   },
   'PATCH /sessions/:id': {
     summary:
@@ -67,14 +67,14 @@ export const planningCalls = {
     access: 'admin',
     body: sessionEditSchema,
     answer: sessionsSchema,
-    takesKey: true,
+    idempotent: true,
   },
   'POST /sessions/:id/cancel': {
     summary: 'Cancel a session, or it and the following ones that have not started',
     access: 'admin',
     body: z.object({ scope: scopeSchema }),
     answer: sessionsSchema,
-    takesKey: true,
+    idempotent: true,
   },
   'POST /sessions/:id/restore': {
     summary: 'Bring back a cancelled future session, as unstaffed',
@@ -109,6 +109,6 @@ export const planningCalls = {
     access: 'admin',
     body: closureSchema,
     answer: sessionsSchema,
-    takesKey: true,
+    idempotent: true,
   },
 } as const satisfies CallTable;

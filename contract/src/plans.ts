@@ -95,7 +95,7 @@ export const planCalls = {
     summary: 'Take a private copy of a shared plan',
     access: 'member',
     answer: planSchema,
-    takesKey: true,
+    idempotent: true,
   },
   'GET /bank': {
     summary: `The plans shared in my chain, last changed first, ${limits.bankPage} at a time`,

@@ -25,14 +25,14 @@ const coachEditSchema = z
   .partial();
 export type CoachEdit = z.infer<typeof coachEditSchema>;
 
-const handoverSchema = z.object({
+const passwordDeliverySchema = z.object({
   user: userSchema,
   delivery: z
     .enum(['mailed', 'no_mail', 'mail_failed', 'unchanged'])
     .describe('`unchanged`: the account was there already, and keeps its password'),
   temporaryPassword: z.string().optional().describe('Only if it was not mailed, and only once'),
 });
-export type Handover = z.infer<typeof handoverSchema>;
+export type PasswordDelivery = z.infer<typeof passwordDeliverySchema>;
 
 export const gymInputSchema = z.object({ name, timezone });
 export type GymInput = z.infer<typeof gymInputSchema>;
@@ -69,8 +69,8 @@ export const staffCalls = {
     summary: 'Invite a coach. A colleague from the same chain only gains the gyms and concepts',
     access: 'admin',
     body: inviteSchema,
-    answer: handoverSchema,
-    takesKey: true,
+    answer: passwordDeliverySchema,
+    idempotent: true,
   },
   'PATCH /admin/coaches/:id': {
     summary: "Change a coach. `role` and `active` need an admin of all that person's gyms",
@@ -90,7 +90,7 @@ export const staffCalls = {
     body: z.object({
       email: email.optional().describe('Corrects the address of someone who has never signed in'),
     }),
-    answer: handoverSchema,
+    answer: passwordDeliverySchema,
   },
   'DELETE /admin/coaches/:id/2fa': {
     summary: 'Turn off two-step verification for a coach, and tell them',
@@ -102,7 +102,7 @@ export const staffCalls = {
     access: 'admin',
     body: gymInputSchema,
     answer: gymSchema,
-    takesKey: true,
+    idempotent: true,
   },
   'PATCH /admin/gyms/:id': {
     summary: 'Change a gym. In a new time zone, future sessions and events keep their local times',
@@ -115,7 +115,7 @@ export const staffCalls = {
     access: 'admin',
     body: conceptInputSchema,
     answer: conceptSchema,
-    takesKey: true,
+    idempotent: true,
   },
   'PATCH /admin/concepts/:id': {
     summary: 'Change the name, colour or icon of a concept',

@@ -79,13 +79,13 @@ export const swapCalls = {
     access: 'member',
     body: swapAskSchema,
     answer: swapSchema,
-    takesKey: true,
+    idempotent: true,
   },
   'DELETE /sessions/:id/swap': {
     summary: 'Withdraw my swap request',
     access: 'member',
     answer: swapSchema,
-    takesKey: true,
+    idempotent: true,
   },
   'GET /me/openings': {
     summary: 'Every unstaffed session and open swap that I can take, soonest first',
@@ -121,12 +121,12 @@ export const swapCalls = {
       includePlan: swapAskSchema.shape.includePlan,
     }),
     answer: timeAwaySchema,
-    takesKey: true,
+    idempotent: true,
   },
   'DELETE /me/time-away/:id': {
     summary: 'End time away, and withdraw the swaps in it that are still open',
     access: 'member',
     body: z.object({ withdrawSwaps: z.boolean().default(true) }),
-    takesKey: true,
+    idempotent: true,
   },
 } as const satisfies CallTable;

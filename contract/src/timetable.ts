@@ -147,6 +147,6 @@ export const timetableCalls = {
     uploadBytes: limits.timetableBytes,
     body: importSchema,
     answer: totalsSchema,
-    takesKey: true,
+    idempotent: true,
   },
 } as const satisfies CallTable;

@@ -1,6 +1,6 @@
 import type { SignedIn } from '@inhopp/contract/auth';
 import type { Directory } from '@inhopp/contract/directory';
-import type { Handover } from '@inhopp/contract/staff';
+import type { PasswordDelivery } from '@inhopp/contract/staff';
 import { createSetupLink } from '../../server/src/features/auth/setupCodes';
 import type { Queries } from '../../server/src/platform/database/queries';
 import { addDays, toWallClock } from '../../server/src/platform/localTime';
@@ -96,7 +96,7 @@ export async function seedChain(server: DemoServer): Promise<DemoChain> {
 
   async function hire(firstName: FirstName): Promise<Coach[]> {
     const profile: Profile = profiles[firstName];
-    const { user } = await admin.api<Handover>('POST /admin/coaches', {
+    const { user } = await admin.api<PasswordDelivery>('POST /admin/coaches', {
       name: `${firstName} ${profile.surname}`,
       email: emailOf(firstName),
       role: profile.role,

@@ -3,8 +3,9 @@ import type { User } from '@inhopp/contract/directory';
 import type { SwapCard } from '@inhopp/contract/swaps';
 import { showSwapCards } from '../src/features/chat/swapCards';
 import { lockChain } from '../src/features/directory/chainLock';
-import { findUser, publishUser } from '../src/features/directory/users';
+import { findUser } from '../src/features/directory/users';
 import { sql } from '../src/platform/database/sql';
+import { rescopeSockets } from '../src/platform/socket/scope';
 import type { TestChain, TestMember } from './chain';
 import type { TestServer } from './server';
 import type { TestSocket } from './socket';
@@ -67,6 +68,6 @@ export function changeMember(server: TestServer, id: string, change: Partial<Use
       update users set gym_ids = ${user.gymIds}, concept_ids = ${user.conceptIds},
         role = ${user.role}, active = ${user.active}
       where id = ${id}`);
-    publishUser(tx, user);
+    await rescopeSockets(tx, sql`u.id = ${id}`);
   });
 }

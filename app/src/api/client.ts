@@ -24,7 +24,7 @@ type Options<K extends CallKey> = Extras &
   (K extends `${string}:${string}` ? { params: ParamsOf<K> } : unknown) &
   If<K, 'query', { query: QueryOf<K> }> &
   If<K, 'body', { body: BodyOf<K> }> &
-  If<K, 'takesKey', { idempotencyKey?: string }> &
+  If<K, 'idempotent', { idempotencyKey?: string }> &
   If<K, 'uploadBytes', { file: LocalFile }> &
   (Calls[K] extends ImageCall ? { responseType: 'blob' } : unknown);
 

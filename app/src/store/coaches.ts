@@ -1,5 +1,5 @@
 import type { User } from '@inhopp/contract/directory';
-import type { CoachEdit, Handover, Invite } from '@inhopp/contract/staff';
+import type { CoachEdit, PasswordDelivery, Invite } from '@inhopp/contract/staff';
 import { coachesApi } from '@/api/services/coaches';
 import { onServerEvent } from '@/services/socket';
 import { withItem, withoutId } from '@/utils/lists';
@@ -22,15 +22,15 @@ function putCoach(coach: User): void {
   putMe(coach);
 }
 
-function noted(handover: Handover): Handover {
+function noted(handover: PasswordDelivery): PasswordDelivery {
   putCoach(handover.user);
   return handover;
 }
 
-export const inviteCoach = (invite: Invite, idempotencyKey: string): Promise<Handover> =>
+export const inviteCoach = (invite: Invite, idempotencyKey: string): Promise<PasswordDelivery> =>
   coachesApi.invite(invite, idempotencyKey).then(noted);
 
-export const renewPassword = (id: string, email?: string): Promise<Handover> =>
+export const renewPassword = (id: string, email?: string): Promise<PasswordDelivery> =>
   coachesApi.renewPassword(id, email).then(noted);
 
 export const removeTwoStep = (id: string): Promise<void> =>

@@ -1,7 +1,7 @@
 import type { User } from '@inhopp/contract/directory';
 import pg from 'pg';
 import type { Queries } from './database/queries';
-import { sql } from './database/sql';
+import { sql, type Sql } from './database/sql';
 import { Problem } from './problem';
 import { digest } from './secrets';
 
@@ -19,7 +19,7 @@ export const signInIdleLimit = sql`interval '90 days'`;
 
 const foreignKeyViolation = '23503';
 
-const memberColumns = sql`u.id, u.chain_id, u.role, u.gym_ids, u.concept_ids`;
+export const memberColumns = sql`u.id, u.chain_id, u.role, u.gym_ids, u.concept_ids`;
 
 export async function authenticate(db: Queries, authorization = ''): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
@@ -37,11 +37,9 @@ export async function authenticate(db: Queries, authorization = ''): Promise<Cal
   return caller;
 }
 
-export function memberOfSignIn(db: Queries, signInId: string): Promise<Member | undefined> {
-  return db.optional(sql`
-    select ${memberColumns} from sign_ins s join users u on u.id = s.user_id
-    where s.id = ${signInId} and u.active`);
-}
+/** A condition on `users u`. */
+export const hasSignIn = (signInId: string): Sql =>
+  sql`u.active and u.id = (select user_id from sign_ins where id = ${signInId})`;
 
 /** A write breaks a foreign key if its caller is deleted meanwhile, which is no fault of ours. */
 export async function explainFailure(
@@ -50,8 +48,8 @@ export async function explainFailure(
   error: unknown,
 ): Promise<unknown> {
   if (!(error instanceof pg.DatabaseError) || error.code !== foreignKeyViolation) return error;
-  return memberOfSignIn(db, signInId).then(
-    (member) => (member ? error : new Problem('signed_out')),
+  return db.run(sql`select from users u where ${hasSignIn(signInId)}`).then(
+    (signedIn) => (signedIn ? error : new Problem('signed_out')),
     () => error,
   );
 }

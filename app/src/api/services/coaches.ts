@@ -1,16 +1,16 @@
 import type { User } from '@inhopp/contract/directory';
-import type { CoachEdit, Handover, Invite } from '@inhopp/contract/staff';
+import type { CoachEdit, PasswordDelivery, Invite } from '@inhopp/contract/staff';
 import { request } from '../client';
 
 export const coachesApi = {
   list: (): Promise<User[]> => request('GET /admin/coaches'),
-  invite: (body: Invite, idempotencyKey: string): Promise<Handover> =>
+  invite: (body: Invite, idempotencyKey: string): Promise<PasswordDelivery> =>
     request('POST /admin/coaches', { body, idempotencyKey }),
   edit: (id: string, body: CoachEdit): Promise<User> =>
     request('PATCH /admin/coaches/:id', { params: { id }, body }),
   workload: (id: string, gymIds: string[]): Promise<{ futureSessions: number }> =>
     request('POST /admin/coaches/:id/workload', { params: { id }, body: { gymIds } }),
-  renewPassword: (id: string, email?: string): Promise<Handover> =>
+  renewPassword: (id: string, email?: string): Promise<PasswordDelivery> =>
     request('POST /admin/coaches/:id/temporary-password', { params: { id }, body: { email } }),
   removeTwoStep: (id: string): Promise<User> =>
     request('DELETE /admin/coaches/:id/2fa', { params: { id } }),

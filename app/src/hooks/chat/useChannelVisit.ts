@@ -1,4 +1,4 @@
-import type { Reading } from '@inhopp/contract/chat';
+import type { ReadState } from '@inhopp/contract/chat';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { isInBackground, onForeground, onLeavingForeground } from '@/services/foreground';
@@ -18,10 +18,10 @@ function nowAndOnReconnect(send: () => void): () => void {
  * While the channel is in front of the user, marks it read up to `seenPosition`. Returns what was
  * unread when they came to it, or last came back.
  */
-export function useChannelVisit(channelId: string, seenPosition?: number): Reading | undefined {
+export function useChannelVisit(channelId: string, seenPosition?: number): ReadState | undefined {
   const hidden = useSyncExternalStore(onAppStateChange, isInBackground);
   const looking = useIsFocused() && !hidden;
-  const [missed, setMissed] = useState<Reading>();
+  const [missed, setMissed] = useState<ReadState>();
 
   // Frames are answered in order, so this answer tells how things stood before the read below.
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { languages } from '@inhopp/contract/choices';
 import { limits } from '@inhopp/contract/limits';
-import { inviteSchema, type Handover, type Invite } from '@inhopp/contract/staff';
+import { inviteSchema, type PasswordDelivery, type Invite } from '@inhopp/contract/staff';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -20,7 +20,7 @@ export function InviteCoach(): ReactElement {
   const { gymIds, language } = useMe();
   const nameField = useRef<TextInput>(null);
   const emailField = useRef<TextInput>(null);
-  const [handover, setHandover] = useState<Handover>();
+  const [handover, setHandover] = useState<PasswordDelivery>();
   const initial: Invite = {
     name: '',
     email: '',

@@ -1,5 +1,5 @@
 import type { User } from '@inhopp/contract/directory';
-import { type Handover, inviteSchema } from '@inhopp/contract/staff';
+import { type PasswordDelivery, inviteSchema } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/common';
@@ -10,7 +10,7 @@ import { FormSheet } from './FormSheet';
 
 interface Props {
   coach: User;
-  onSent: (handover: Handover) => void;
+  onSent: (handover: PasswordDelivery) => void;
   onClose: () => void;
 }
 

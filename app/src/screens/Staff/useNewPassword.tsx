@@ -1,5 +1,5 @@
 import type { User } from '@inhopp/contract/directory';
-import type { Handover } from '@inhopp/contract/staff';
+import type { PasswordDelivery } from '@inhopp/contract/staff';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/common';
@@ -12,7 +12,7 @@ import { ResendSheet } from './ResendSheet';
 export function useNewPassword(): { ask: (coach: User) => void; sheet: ReactNode } {
   const { t } = useTranslation();
   const [coach, ask] = useState<User>();
-  const [handover, setHandover] = useState<Handover>();
+  const [handover, setHandover] = useState<PasswordDelivery>();
   const renewal = useAction(async (id: string) => setHandover(await renewPassword(id)), {
     inline: true,
   });

@@ -1,4 +1,4 @@
-import type { Message, Reading } from '@inhopp/contract/chat';
+import type { Message, ReadState } from '@inhopp/contract/chat';
 import type { User } from '@inhopp/contract/directory';
 import type { SwapCard } from '@inhopp/contract/swaps';
 import { minutesBetween } from '@/utils/days';
@@ -34,7 +34,7 @@ export function whyNotMine(
 /** Undefined too while that message may lie further back than those held. */
 export function firstUnread(
   messages: Message[],
-  { readPosition, lastPosition }: Reading,
+  { readPosition, lastPosition }: ReadState,
   myId: string,
 ): Message | undefined {
   const from = readPosition + 1 - (messages[0]?.position ?? 1);

@@ -2,20 +2,20 @@ import type { DeletionPreview } from '@inhopp/contract/account';
 import type { Caller } from '../../platform/callers';
 import type { Database } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
-import { forgetTries } from '../auth/lock';
+import { deleteAttempts } from '../auth/lock';
 import { confirmPassword } from '../auth/passwords';
 import { endSignIns } from '../auth/signIns';
 import { eraseMessagesOf } from '../chat/erase';
 import { lockChain } from '../directory/chainLock';
 import { countFutureSessions, forgetCoach } from '../schedule/people';
-import { gymThatNeeds, requireAnotherAdmin } from '../staff/lastAdmin';
+import { gymLeftWithoutAdmin, requireAnotherAdmin } from '../staff/lastAdmin';
 import { ownProfile } from './profile';
 
 export async function previewDeletion(db: Database, caller: Caller): Promise<DeletionPreview> {
   const user = await ownProfile(db, caller);
   return {
     futureSessions: await countFutureSessions(db, user.id, user.gymIds),
-    lastAdminOf: (await gymThatNeeds(db, user)) ?? null,
+    lastAdminOf: (await gymLeftWithoutAdmin(db, user)) ?? null,
   };
 }
 
@@ -29,7 +29,7 @@ export async function deleteAccount(db: Database, caller: Caller, password: stri
     await forgetCoach(tx, user);
     await eraseMessagesOf(tx, chainId, id);
     await endSignIns(tx, id);
-    await forgetTries(tx, user.email);
+    await deleteAttempts(tx, user.email);
     // Plans, devices, notifications and all else that is the user's own go with this row.
     await tx.run(sql`delete from users where id = ${id}`);
     tx.publish({ chainId }, { type: 'person_removed', id });

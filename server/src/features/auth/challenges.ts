@@ -9,13 +9,13 @@ import { digest, newToken } from '../../platform/secrets';
 import type { Services } from '../../platform/services';
 import { userColumns } from '../directory/users';
 import { codeExpiry, codeHash, digitCode } from './codes';
-import { withTry } from './lock';
-import { codeMail } from './mails/letters';
+import { withAttemptLimit } from './lock';
+import { codeMail } from './mails/templates';
 import { requireMail, trySending } from './mails/send';
 import { startSignIn } from './signIns';
-import { spendTwoStepCode } from './twoStep';
+import { consumeTwoStepCode } from './twoStep';
 
-type Challenged = User & { mailedCodeHash: string | null };
+type ChallengedUser = User & { mailedCodeHash: string | null };
 
 const limitMailedCodes = rateLimit('sign-in-code', 5, 60 * 60);
 
@@ -27,8 +27,8 @@ export async function openChallenge(tx: Transaction, userId: string): Promise<st
   return challenge;
 }
 
-async function challengedUser(db: Queries, challenge: string): Promise<Challenged> {
-  const user = await db.optional<Challenged>(sql`
+async function challengedUser(db: Queries, challenge: string): Promise<ChallengedUser> {
+  const user = await db.optional<ChallengedUser>(sql`
     select ${userColumns}, c.mailed_code_hash
     from sign_in_challenges c join users u on u.id = c.user_id
     where c.token_hash = ${digest(challenge)} and c.expires_at > now()`);
@@ -43,13 +43,13 @@ export async function answerChallenge(
   code: string,
 ): Promise<SignedIn> {
   const { id, email } = await challengedUser(db, challenge);
-  return withTry(db, email, 'wrong_code', () =>
+  return withAttemptLimit(db, email, 'wrong_code', () =>
     db.transaction(async (tx) => {
       // Read again under the lock: another answer or a new password may have ended the challenge.
       await tx.run(sql`select from users where id = ${id} for no key update`);
       const { mailedCodeHash } = await challengedUser(tx, challenge);
       const isRight =
-        mailedCodeHash === codeHash(challenge, code) || (await spendTwoStepCode(tx, id, code));
+        mailedCodeHash === codeHash(challenge, code) || (await consumeTwoStepCode(tx, id, code));
       if (!isRight) return null;
       await tx.run(sql`delete from sign_in_challenges where token_hash = ${digest(challenge)}`);
       return startSignIn(tx, id);

@@ -6,20 +6,21 @@ import { digest } from '../../platform/secrets';
 // Without 0, 1, i, l and o, which are mistaken for each other.
 const readable = 'abcdefghjkmnpqrstuvwxyz23456789';
 
-const draw = (alphabet: string, length: number): string =>
+const randomString = (alphabet: string, length: number): string =>
   Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
 
 /** Such as `k7mp-x2ra-9dwe`. */
 export const readableCode = (groups: number, groupLength: number): string =>
-  Array.from({ length: groups }, () => draw(readable, groupLength)).join('-');
+  Array.from({ length: groups }, () => randomString(readable, groupLength)).join('-');
 
-export const digitCode = (): string => draw('0123456789', limits.signInCodeDigits);
+export const digitCode = (): string => randomString('0123456789', limits.signInCodeDigits);
 
 /** A code counts however it was typed: in either case, with or without spaces and dashes. */
-export const bareCode = (typed: string): string => typed.toLowerCase().replace(/[^a-z\d]/g, '');
+export const normaliseCode = (typed: string): string =>
+  typed.toLowerCase().replace(/[^a-z\d]/g, '');
 
 /** What is stored of a code. It matches only for the user or challenge that it was made for. */
 export const codeHash = (owner: string, code: string): string =>
-  digest(`${owner} ${bareCode(code)}`);
+  digest(`${owner} ${normaliseCode(code)}`);
 
 export const codeExpiry = sql`now() + make_interval(mins => ${limits.codeMinutes})`;

@@ -6,10 +6,10 @@ import { sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { digest } from '../../platform/secrets';
 
-const tries = 5;
+const maxFailures = 5;
 const lockTime = sql`interval '15 minutes'`;
-// A check this old died with its server, and holds its try no longer.
-const stillChecking = sql`
+// Attempts being checked now. After a minute they no longer count: their server must have crashed.
+const inProgress = sql`
   case when t.tried_at > now() - interval '1 minute' then t.checking else 0 end`;
 const firstWaitMs = 20;
 const longestWaitMs = 500;
@@ -21,47 +21,47 @@ async function refuseIfLocked(db: Queries, emailHash: string): Promise<void> {
   if (lock) throw new Problem('locked', lock);
 }
 
-/** While other checks hold all the tries that are left, this waits to see how they end. */
-async function takeTry(db: Queries, emailHash: string): Promise<void> {
+/** Waits while the attempts in progress would lock the account if they all failed. */
+async function beginAttempt(db: Queries, emailHash: string): Promise<void> {
   for (let waitMs = firstWaitMs; ; waitMs = Math.min(waitMs * 2, longestWaitMs)) {
     const taken = await db.run(sql`
       insert into sign_in_tries as t (email_hash) values (${emailHash})
-      on conflict (email_hash) do update set checking = ${stillChecking} + 1, tried_at = now()
-      where (t.locked_until > now()) is not true and t.failures + ${stillChecking} < ${tries}`);
+      on conflict (email_hash) do update set checking = ${inProgress} + 1, tried_at = now()
+      where (t.locked_until > now()) is not true and t.failures + ${inProgress} < ${maxFailures}`);
     if (taken) return;
     await refuseIfLocked(db, emailHash);
     await sleep(waitMs * (0.5 + Math.random()));
   }
 }
 
-/** The last failure turns the count into a lock. */
-async function settleTry(db: Queries, emailHash: string, failed: boolean): Promise<void> {
+/** The fifth failure locks the account and resets the count. */
+async function finishAttempt(db: Queries, emailHash: string, failed: boolean): Promise<void> {
   const failures = sql`(failures + ${Number(failed)})`;
   await db.run(sql`
     update sign_in_tries set
       checking = greatest(checking - 1, 0),
-      failures = ${failures} % ${tries},
-      locked_until = case when ${failures} = ${tries} then now() + ${lockTime} else locked_until end
+      failures = ${failures} % ${maxFailures},
+      locked_until = case when ${failures} = ${maxFailures} then now() + ${lockTime} else locked_until end
     where email_hash = ${emailHash}`);
 }
 
 /**
- * Checks a password or code as one of the email's five tries. `check` returns null for a wrong
- * one. The try is taken first, so guesses that arrive together get no more than those in turn.
+ * Checks a password or code as one of the email's five attempts. `check` returns null for a wrong
+ * one. The attempt is counted before the check, so parallel guesses are limited to five too.
  */
-export async function withTry<T>(
+export async function withAttemptLimit<T>(
   db: Database,
   email: string,
   ifWrong: ProblemCode,
   check: () => Promise<T | null>,
 ): Promise<T> {
   const emailHash = digest(email);
-  await takeTry(db, emailHash);
+  await beginAttempt(db, emailHash);
   const result = await check().catch(async (error: unknown) => {
-    await settleTry(db, emailHash, false);
+    await finishAttempt(db, emailHash, false);
     throw error;
   });
-  await settleTry(db, emailHash, result === null);
+  await finishAttempt(db, emailHash, result === null);
   if (result !== null) return result;
   await refuseIfLocked(db, emailHash);
   throw new Problem(ifWrong);
@@ -73,6 +73,6 @@ export async function clearFailures(db: Queries, email: string): Promise<void> {
     where email_hash = ${digest(email)}`);
 }
 
-export async function forgetTries(db: Queries, email: string): Promise<void> {
+export async function deleteAttempts(db: Queries, email: string): Promise<void> {
   await db.run(sql`delete from sign_in_tries where email_hash = ${digest(email)}`);
 }

@@ -5,13 +5,17 @@ import type { Database, Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { openChallenge } from './challenges';
-import { withTry } from './lock';
+import { withAttemptLimit } from './lock';
 import { isRightPassword, lockIfUnchanged, type StoredPassword } from './passwords';
 import { startSignIn } from './signIns';
 
-type Admission = AnswerOf<'POST /auth/login'>;
+type LoginResult = AnswerOf<'POST /auth/login'>;
 
-async function admit(tx: Transaction, user: User, passwordExpired: boolean): Promise<Admission> {
+async function finishLogin(
+  tx: Transaction,
+  user: User,
+  passwordExpired: boolean,
+): Promise<LoginResult> {
   if (!user.active) throw new Problem('deactivated');
   if (passwordExpired) throw new Problem('temporary_password_expired');
   if (user.twoStep) return { codeRequired: true, challenge: await openChallenge(tx, user.id) };
@@ -19,8 +23,8 @@ async function admit(tx: Transaction, user: User, passwordExpired: boolean): Pro
 }
 
 /** Only someone who knows the password learns anything about the account. */
-export function logIn(db: Database, { email, password }: Credentials): Promise<Admission> {
-  return withTry(db, email, 'wrong_credentials', async () => {
+export function logIn(db: Database, { email, password }: Credentials): Promise<LoginResult> {
+  return withAttemptLimit(db, email, 'wrong_credentials', async () => {
     const stored = await db.optional<StoredPassword & { expired: boolean }>(sql`
       select id as user_id, password_hash, (temporary_password_until < now()) is true as expired
       from users where email = ${email}`);
@@ -28,7 +32,7 @@ export function logIn(db: Database, { email, password }: Credentials): Promise<A
     if (!stored || !isRight) return null;
     return db.transaction(async (tx) => {
       const user = await lockIfUnchanged(tx, stored);
-      return user ? admit(tx, user, stored.expired) : null;
+      return user ? finishLogin(tx, user, stored.expired) : null;
     });
   });
 }

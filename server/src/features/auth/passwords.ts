@@ -30,7 +30,7 @@ export async function hashNewPassword(password: string): Promise<string> {
   return hashPassword(password);
 }
 
-/** Takes as long where there is no account, so that the time gives none away. */
+/** Takes equally long without an account, so that timing does not reveal which emails have one. */
 export async function isRightPassword(password: string, stored?: StoredPassword): Promise<boolean> {
   if (stored) return verify(stored.passwordHash, password.normalize());
   await hashPassword(password);
@@ -48,8 +48,8 @@ export function lockIfUnchanged(
 }
 
 /**
- * Checks a signed-in user's password. Returns the function that locks them in the transaction
- * which acts on it, and that refuses if the password has been replaced by then.
+ * Checks a signed-in user's password, which is too slow to do in a transaction. Call the returned
+ * function inside one: it locks the user's row, and refuses if the password has changed since.
  */
 export async function confirmPassword(
   db: Database,
@@ -68,7 +68,7 @@ export async function confirmPassword(
   };
 }
 
-/** Stores a password, and ends all that the old one gave: sign-ins, challenges, a reset code. */
+/** Stores a password, and revokes the user's sign-ins, challenges and reset code. */
 export async function replacePassword(
   tx: Transaction,
   { userId, passwordHash }: StoredPassword,

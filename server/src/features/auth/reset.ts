@@ -9,17 +9,17 @@ import { rateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { userColumns } from '../directory/users';
 import { codeExpiry, codeHash, readableCode } from './codes';
-import { codeMail } from './mails/letters';
+import { codeMail } from './mails/templates';
 import { requireMail, trySending } from './mails/send';
 import { hashNewPassword, replacePassword } from './passwords';
 import { startSignIn } from './signIns';
-import { spendTwoStepCode } from './twoStep';
+import { consumeTwoStepCode } from './twoStep';
 
 type ResetAnswer = AnswerOf<'POST /auth/reset'>;
 
 const triesPerCode = 5;
 const limitResetCodes = rateLimit('reset-code', 3, 60 * 60);
-// More than the codes allow, but too few to tell from timing whether an email has an account.
+// Above the 15 tries that an hour's codes allow, but too few for a timing attack on the email.
 const limitResets = rateLimit('reset', 30, 60 * 60);
 
 export async function mailResetCode(services: Services, email: string): Promise<void> {
@@ -62,7 +62,7 @@ async function redeem(
   if (!user || !isRight) return fail('wrong_reset_code');
   if (user.twoStep) {
     if (!twoStepCode) return { codeRequired: true };
-    if (!(await spendTwoStepCode(tx, user.id, twoStepCode))) return fail('wrong_code');
+    if (!(await consumeTwoStepCode(tx, user.id, twoStepCode))) return fail('wrong_code');
   }
   await replacePassword(tx, { userId: user.id, passwordHash });
   return startSignIn(tx, user.id);

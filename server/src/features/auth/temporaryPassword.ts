@@ -3,7 +3,7 @@ import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import type { Services } from '../../platform/services';
 import { readableCode } from './codes';
-import { temporaryPasswordMail } from './mails/letters';
+import { temporaryPasswordMail } from './mails/templates';
 import { trySending } from './mails/send';
 import { hashPassword, replacePassword } from './passwords';
 

@@ -10,7 +10,7 @@ import { codeHash, readableCode } from './codes';
 
 const recoveryCodeCount = 8;
 
-/** The secret waits with this sign-in, which is the one that gave the password. */
+/** The unconfirmed secret is stored per sign-in, so only the one that gave the password can confirm. */
 export async function startTwoStep(
   tx: Transaction,
   user: User,
@@ -69,7 +69,7 @@ export async function turnOffTwoStep(tx: Transaction, userId: string): Promise<U
   return user;
 }
 
-async function spendAuthenticatorCode(
+async function consumeAuthenticatorCode(
   tx: Transaction,
   userId: string,
   code: string,
@@ -85,12 +85,12 @@ async function spendAuthenticatorCode(
 }
 
 /** Uses up an authenticator or recovery code. False if it is wrong or was used before. */
-export async function spendTwoStepCode(
+export async function consumeTwoStepCode(
   tx: Transaction,
   userId: string,
   code: string,
 ): Promise<boolean> {
   const spent = await tx.run(sql`
     delete from recovery_codes where user_id = ${userId} and code_hash = ${codeHash(userId, code)}`);
-  return spent > 0 || spendAuthenticatorCode(tx, userId, code);
+  return spent > 0 || consumeAuthenticatorCode(tx, userId, code);
 }

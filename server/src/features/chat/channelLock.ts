@@ -3,7 +3,7 @@ import { sql, type Sql } from '../../platform/database/sql';
 
 export interface LockedChannel {
   id: string;
-  audience: { chainId: string; gymId: string | null; conceptId: string | null };
+  audience: { chainId: string; channelId: string };
 }
 
 /**
@@ -12,9 +12,7 @@ export interface LockedChannel {
  */
 export function lockChannels(tx: Transaction, which: Sql): Promise<LockedChannel[]> {
   return tx.all(sql`
-    select c.id,
-      json_build_object('chainId', c.chain_id, 'gymId', c.gym_id, 'conceptId', c.concept_id)
-        as audience
+    select c.id, json_build_object('chainId', c.chain_id, 'channelId', c.id) as audience
     from channels c where ${which} for no key update`);
 }
 

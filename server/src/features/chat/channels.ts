@@ -1,4 +1,4 @@
-import type { Channel, ChatEvent, Message, Reading } from '@inhopp/contract/chat';
+import type { Channel, ChatEvent, Message, ReadState } from '@inhopp/contract/chat';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
@@ -8,10 +8,10 @@ import { hasMember } from './membership';
 import { asSeenBy, messageColumns } from './messageRecord';
 
 /**
- * The user's `channels c`, each with a Reading as `reading`. Positions have no gaps, so the unread
+ * The user's `channels c`, each with a ReadState as `state`. Positions have no gaps, so the unread
  * count is a subtraction: only the user's own and the erased messages are counted one by one.
  */
-const channelsWithReading = (userId: string): Sql => sql`
+const channelsWithReadState = (userId: string): Sql => sql`
   users u
   join channels c on u.id = ${userId} and is_member(u, c)
   left join channel_reads r on r.user_id = u.id and r.channel_id = c.id
@@ -24,16 +24,16 @@ const channelsWithReading = (userId: string): Sql => sql`
       - (select count(*) from messages
          where channel_id = c.id and position > seen.position and not erased and sender_id = u.id)
       as unread
-  ) reading`;
+  ) state`;
 
 export async function channelsOf(db: Queries, caller: Member): Promise<Channel[]> {
   const rows = await db.all<Message & { channel: Omit<Channel, 'lastMessage'> }>(sql`
     select ${messageColumns}, json_build_object(
       'id', c.id, 'name', coalesce(gyms.name, concepts.name), 'gymId', c.gym_id,
-      'conceptId', c.concept_id, 'unread', reading.unread, 'seq', reading.seq,
-      'readPosition', reading.read_position, 'lastPosition', reading.last_position
+      'conceptId', c.concept_id, 'unread', state.unread, 'seq', state.seq,
+      'readPosition', state.read_position, 'lastPosition', state.last_position
     ) as channel
-    from ${channelsWithReading(caller.id)}
+    from ${channelsWithReadState(caller.id)}
     left join gyms on gyms.id = c.gym_id
     left join concepts on concepts.id = c.concept_id
     left join messages m on m.channel_id = c.id and m.position = c.last_position
@@ -49,10 +49,10 @@ export async function unreadEvent(
   userId: string,
   channelId: string,
 ): Promise<ChatEvent> {
-  const reading = await db.optional<Reading>(
-    sql`select reading.* from ${channelsWithReading(userId)} where c.id = ${channelId}`,
+  const state = await db.optional<ReadState>(
+    sql`select state.* from ${channelsWithReadState(userId)} where c.id = ${channelId}`,
   );
-  return { type: 'unread', channelId, ...found(reading) };
+  return { type: 'unread', channelId, ...found(state) };
 }
 
 /** Marks a channel read up to the position, or to its end, and tells all the user's devices. */

@@ -4,6 +4,7 @@ import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { jsonb, sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
+import { rescopeSockets } from '../../platform/socket/scope';
 
 /** A Concept, from `concepts`. */
 export const conceptColumns = sql`id, chain_id, name, color, icon, id as chat_channel_id`;
@@ -42,6 +43,11 @@ export async function addConcepts(
       insert into channels (id, chain_id, concept_id) select id, chain_id, id from concept
     )
     select * from concept`);
+  await rescopeSockets(
+    tx,
+    sql`u.chain_id = ${chainId} and exists (
+      select from channels c where c.id = any(${concepts.map(({ id }) => id)}) and is_member(u, c))`,
+  );
   for (const concept of concepts) tx.publish({ chainId }, { type: 'concept_changed', concept });
   return concepts;
 }

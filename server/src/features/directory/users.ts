@@ -13,7 +13,7 @@ export function findUser(db: Queries, id: string): Promise<User | undefined> {
   return db.optional(sql`select ${userColumns} from users u where u.id = ${id}`);
 }
 
-/** Call after any change to a user: it also rescopes their open sockets, or closes them. */
+/** Call after any change to a user. */
 export function publishUser(tx: Transaction, user: User): void {
   tx.publish({ userIds: [user.id] }, { type: 'me_changed', user });
 }

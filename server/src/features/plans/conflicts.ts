@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { PlanEdit, PlanFields } from '@inhopp/contract/plans';
 import type { PlanRow } from './planSql';
 
-interface Verdict {
+interface Resolution {
   editWins: boolean;
   /** Neither author saw the other's text, so the loser must be kept. */
   conflict: boolean;
@@ -26,13 +26,13 @@ export function nextUpdatedAt(stored: PlanRow, editedAt: string): string {
   return new Date(Math.max(Date.parse(editedAt), Date.parse(stored.updatedAt) + 1)).toISOString();
 }
 
-export function isKnownBy(stored: PlanRow, time: string): boolean {
+export function isCurrentVersion(stored: PlanRow, time: string): boolean {
   return [stored.updatedAt, stored.sentUpdatedAt].includes(new Date(time).toISOString());
 }
 
-export function judgeEdit(stored: PlanRow, edit: PlanEdit, editedAt: string): Verdict {
+export function resolveEdit(stored: PlanRow, edit: PlanEdit, editedAt: string): Resolution {
   const newest = editedAt >= stored.updatedAt;
-  // An edit that names no base is taken to follow whatever is older than itself.
-  const follows = edit.baseUpdatedAt ? isKnownBy(stored, edit.baseUpdatedAt) : newest;
+  // Without `baseUpdatedAt`, an edit counts as based on the stored version if it is newer.
+  const follows = edit.baseUpdatedAt ? isCurrentVersion(stored, edit.baseUpdatedAt) : newest;
   return { editWins: follows || newest, conflict: !follows && !sameContent(stored, edit) };
 }

@@ -54,8 +54,8 @@ export async function addContent(
   return id;
 }
 
-/** For content that its plan has left. A session that started with it goes on holding it. */
-export async function dropContentUnlessHeld(tx: Transaction, id: string): Promise<void> {
+/** For a plan's former content. It is kept while a past session still shows it. */
+export async function deleteContentIfUnused(tx: Transaction, id: string): Promise<void> {
   await tx.run(sql`
     delete from plan_contents c
     where id = ${id} and not exists (select from sessions where plan_content_id = c.id)`);
@@ -88,16 +88,13 @@ export function putPlanRow(
     select ${planColumns} from p join plan_contents c on c.id = p.content_id`);
 }
 
-export async function buryPlan(tx: Transaction, id: string): Promise<void> {
+export async function replaceWithTombstone(tx: Transaction, id: string): Promise<void> {
   await tx.run(sql`
     with gone as (delete from plans where id = ${id} returning id, owner_id)
     insert into deleted_plans (id, owner_id) select id, owner_id from gone`);
 }
 
-export function findDeletedPlan(
-  db: Queries,
-  id: string,
-): Promise<Pick<Plan, 'ownerId'> | undefined> {
+export function findTombstone(db: Queries, id: string): Promise<Pick<Plan, 'ownerId'> | undefined> {
   return db.optional(sql`select owner_id from deleted_plans where id = ${id}`);
 }
 

@@ -11,13 +11,13 @@ import { found, parseInput, Problem } from '../../platform/problem';
 import { digest } from '../../platform/secrets';
 import { lockChain } from '../directory/chainLock';
 import { requireConcepts } from '../directory/concepts';
-import { isKnownBy, judgeEdit, nextUpdatedAt, sameContent, timeOfEdit } from './conflicts';
+import { isCurrentVersion, resolveEdit, nextUpdatedAt, sameContent, timeOfEdit } from './conflicts';
 import { sanitiseNotes } from './notes';
 import {
   addContent,
-  buryPlan,
-  dropContentUnlessHeld,
-  findDeletedPlan,
+  replaceWithTombstone,
+  deleteContentIfUnused,
+  findTombstone,
   findEdit,
   findPlanRow,
   findReadablePlan,
@@ -40,18 +40,18 @@ interface Write {
   caller: Owner;
 }
 
-interface WriteReachingSessions extends Write {
+interface WriteWithSessions extends Write {
   followPlanChange: FollowPlanChange;
 }
 
 type Version = PlanFields & Pick<PlanRow, 'id' | 'copiedFromId' | 'updatedAt'>;
-type Particulars = Partial<Pick<PlanRow, 'contentId' | 'sentUpdatedAt' | 'fromConflict'>>;
+type StoreOptions = Partial<Pick<PlanRow, 'contentId' | 'sentUpdatedAt' | 'fromConflict'>>;
 
 /** Stores the version and sends it to the owner's devices. */
 async function store(
   { tx, caller }: Write,
   version: Version,
-  { contentId, sentUpdatedAt = version.updatedAt, fromConflict = false }: Particulars = {},
+  { contentId, sentUpdatedAt = version.updatedAt, fromConflict = false }: StoreOptions = {},
 ): Promise<Plan> {
   contentId ??= await addContent(tx, caller.id, version);
   const row = { ...version, contentId, sentUpdatedAt, fromConflict };
@@ -66,7 +66,7 @@ async function ownPlan(
   id: string,
 ): Promise<PlanRow | 'deleted' | undefined> {
   const stored = await findPlanRow(tx, id);
-  const known = stored ?? (await findDeletedPlan(tx, id));
+  const known = stored ?? (await findTombstone(tx, id));
   if (!known) return undefined;
   if (known.ownerId !== caller.id) throw new Problem('not_found');
   return stored ?? 'deleted';
@@ -82,7 +82,7 @@ export function sanitiseEdit(edit: PlanEdit): PlanEdit {
 }
 
 async function replace(
-  write: WriteReachingSessions,
+  write: WriteWithSessions,
   stored: PlanRow,
   edit: PlanEdit,
   editedAt: string,
@@ -94,23 +94,26 @@ async function replace(
   const plan = await store(
     write,
     { ...edit, id, copiedFromId, updatedAt: nextUpdatedAt(stored, editedAt) },
-    // A time that named the old version must not name the new one too.
-    { contentId, sentUpdatedAt: isKnownBy(stored, edit.updatedAt) ? undefined : edit.updatedAt },
+    // Versions are identified by time, so the new one must not reuse the old one's.
+    {
+      contentId,
+      sentUpdatedAt: isCurrentVersion(stored, edit.updatedAt) ? undefined : edit.updatedAt,
+    },
   );
   if (rewritten) {
     await followPlanChange(tx, caller, id, contentId);
-    await dropContentUnlessHeld(tx, stored.contentId);
+    await deleteContentIfUnused(tx, stored.contentId);
   }
   return plan;
 }
 
 async function reconcile(
-  write: WriteReachingSessions,
+  write: WriteWithSessions,
   stored: PlanRow,
   edit: PlanEdit,
   editedAt: string,
 ): Promise<SavedPlan> {
-  const { editWins, conflict } = judgeEdit(stored, edit, editedAt);
+  const { editWins, conflict } = resolveEdit(stored, edit, editedAt);
   const plan = editWins
     ? await replace(write, stored, edit, editedAt)
     : found(await findReadablePlan(write.tx, write.caller, stored.id));
@@ -140,7 +143,7 @@ async function create(
 }
 
 export async function savePlan(
-  write: WriteReachingSessions,
+  write: WriteWithSessions,
   id: string,
   edit: PlanEdit,
 ): Promise<SavedPlan> {
@@ -162,7 +165,7 @@ export async function savePlan(
 }
 
 export async function deletePlan(
-  write: WriteReachingSessions,
+  write: WriteWithSessions,
   id: string,
   baseUpdatedAt?: string,
 ): Promise<void> {
@@ -170,10 +173,10 @@ export async function deletePlan(
   await lockChain(tx, caller.chainId);
   const stored = found(await ownPlan(write, id));
   if (stored === 'deleted') return;
-  if (baseUpdatedAt && !isKnownBy(stored, baseUpdatedAt)) throw new Problem('plan_edited');
+  if (baseUpdatedAt && !isCurrentVersion(stored, baseUpdatedAt)) throw new Problem('plan_edited');
   await followPlanChange(tx, caller, id, null);
-  await buryPlan(tx, id);
-  await dropContentUnlessHeld(tx, stored.contentId);
+  await replaceWithTombstone(tx, id);
+  await deleteContentIfUnused(tx, stored.contentId);
   tx.publish({ userIds: [caller.id] }, { type: 'plan_deleted', id });
 }
 

@@ -5,7 +5,7 @@ import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { addConcepts, conceptColumns, conceptsOf } from '../directory/concepts';
-import { lockAsAdmin } from './authority';
+import { lockAsAdmin } from './permissions';
 import { requireFreeName } from './names';
 
 export async function createConcept(

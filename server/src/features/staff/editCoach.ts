@@ -3,11 +3,12 @@ import type { CoachEdit } from '@inhopp/contract/staff';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
+import { rescopeSockets } from '../../platform/socket/scope';
 import { endSignIns } from '../auth/signIns';
 import { requireConcepts } from '../directory/concepts';
 import { publishUser, userColumns } from '../directory/users';
 import { releaseCoach } from '../schedule/people';
-import { findCoach, lockAsAdmin, requireAllGyms } from './authority';
+import { findCoach, lockAsAdmin, requireAllGyms } from './permissions';
 import { requireAnotherAdmin } from './lastAdmin';
 
 /** The coach keeps every gym that is not the admin's, whether `wanted` lists it or not. */
@@ -38,9 +39,10 @@ export async function editCoach(
     update users u
     set active = ${active}, role = ${role}, gym_ids = ${gymIds}, concept_ids = ${conceptIds}
     where u.id = ${coachId} returning ${userColumns}`);
+  await rescopeSockets(tx, sql`u.id = ${coachId}`);
   publishUser(tx, coach);
   if (before.active && gymsLeft.length > 0) await releaseCoach(tx, admin, coachId, gymsLeft);
-  // While deactivated, old sign-ins only serve to tell their devices why they stopped working.
+  // Sign-ins outlive deactivation so that devices can say why they stopped. They must not revive.
   if (active && !before.active) await endSignIns(tx, coachId);
   return coach;
 }

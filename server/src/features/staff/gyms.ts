@@ -7,7 +7,7 @@ import { found } from '../../platform/problem';
 import { addGym, gymsOf } from '../directory/gyms';
 import { keepEventTimes } from '../events/events';
 import { keepLocalTimes } from '../schedule/timezone';
-import { lockAsAdmin } from './authority';
+import { lockAsAdmin } from './permissions';
 import { extendMembership } from './members';
 import { requireFreeName } from './names';
 

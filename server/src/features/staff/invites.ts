@@ -1,5 +1,5 @@
 import type { User } from '@inhopp/contract/directory';
-import type { Handover, Invite } from '@inhopp/contract/staff';
+import type { PasswordDelivery, Invite } from '@inhopp/contract/staff';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
@@ -9,7 +9,7 @@ import { temporaryPasswordUntil } from '../auth/passwords';
 import { deliverTemporaryPassword } from '../auth/temporaryPassword';
 import { requireConcepts } from '../directory/concepts';
 import { userColumns } from '../directory/users';
-import { lockAsAdmin } from './authority';
+import { lockAsAdmin } from './permissions';
 import { addMember, extendMembership } from './members';
 
 export async function inviteCoach(
@@ -43,11 +43,11 @@ export async function inviteCoach(
 }
 
 /** Mails the password, or gives it to the admin with the reason. Call it after the commit. */
-export async function handOver(
+export async function sendPassword(
   services: Services,
   user: User,
   password: string,
-): Promise<Handover> {
+): Promise<PasswordDelivery> {
   const { temporaryPassword } = await deliverTemporaryPassword(services, user, password);
   if (!temporaryPassword) return { user, delivery: 'mailed' };
   return { user, delivery: services.mailer ? 'mail_failed' : 'no_mail', temporaryPassword };

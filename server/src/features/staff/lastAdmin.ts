@@ -5,7 +5,7 @@ import { sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 
 /** The name of a gym that, without `user`, would have active members and nobody to run it. */
-export async function gymThatNeeds(
+export async function gymLeftWithoutAdmin(
   db: Queries,
   user: User,
   gymIds = user.gymIds,
@@ -26,6 +26,6 @@ export async function requireAnotherAdmin(
   user: User,
   gymIds = user.gymIds,
 ): Promise<void> {
-  const gym = await gymThatNeeds(tx, user, gymIds);
+  const gym = await gymLeftWithoutAdmin(tx, user, gymIds);
   if (gym) throw new Problem('last_admin', { gym });
 }

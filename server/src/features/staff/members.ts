@@ -2,6 +2,7 @@ import type { User } from '@inhopp/contract/directory';
 import type { Transaction } from '../../platform/database/database';
 import { sql, type Sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
+import { rescopeSockets } from '../../platform/socket/scope';
 import { publishPerson, publishUser, userColumns } from '../directory/users';
 
 type Membership = Pick<User, 'gymIds' | 'conceptIds'>;
@@ -45,6 +46,7 @@ export async function extendMembership(
   const user = await tx.one<User>(sql`
     update users u set gym_ids = ${gymIds}, concept_ids = ${conceptIds}
     where u.id = ${before.id} returning ${userColumns}`);
+  await rescopeSockets(tx, sql`u.id = ${user.id}`);
   publishUser(tx, user);
   return user;
 }

@@ -5,12 +5,12 @@ import { limitAddress } from '../auth/addressLimit';
 import { checkSetupCode } from '../auth/setupCodes';
 import { makeTemporaryPassword } from '../auth/temporaryPassword';
 import { countFutureSessions } from '../schedule/people';
-import { findCoach, listStaff } from './authority';
+import { findCoach, listStaff } from './permissions';
 import { createConcept, editConcept } from './concepts';
 import { editCoach } from './editCoach';
 import { createGym, editGym } from './gyms';
-import { handOver, inviteCoach } from './invites';
-import { removeTwoStep, renewPassword } from './rescue';
+import { sendPassword, inviteCoach } from './invites';
+import { removeTwoStep, renewPassword } from './recovery';
 import { firstSteps, setUpChain } from './setup';
 
 export const staff: Feature = {
@@ -39,7 +39,9 @@ export const staff: Feature = {
         return invited.id;
       });
       const user = await findCoach(db, caller, id);
-      return isNew ? handOver(context, user, password) : { user, delivery: 'unchanged' as const };
+      return isNew
+        ? sendPassword(context, user, password)
+        : { user, delivery: 'unchanged' as const };
     }),
 
     writeRoute('PATCH /admin/coaches/:id', ({ tx, caller, params, body }) =>

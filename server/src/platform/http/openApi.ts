@@ -38,7 +38,7 @@ function operation(path: string, spec: CallSpec): ZodOpenApiOperationObject {
     requestParams: {
       path: z.object(Object.fromEntries(pathParams)),
       ...(spec.query && { query: spec.query }),
-      ...(spec.takesKey && { header: z.object({ 'Idempotency-Key': z.string().optional() }) }),
+      ...(spec.idempotent && { header: z.object({ 'Idempotency-Key': z.string().optional() }) }),
     },
     requestBody: requestBody(spec),
     responses: {

@@ -79,7 +79,7 @@ export function route<K extends CallKey>(
 
     function transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
       const repeatKey = request.get('Idempotency-Key');
-      if (!spec.takesKey || !repeatKey || !caller) return db.transaction(work);
+      if (!spec.idempotent || !repeatKey || !caller) return db.transaction(work);
       const requestHash = digest(JSON.stringify([params, body, file && digest(file)]));
       const attempt = { userId: caller.id, call: key, key: repeatKey, requestHash };
       return db.transaction((tx) => once(tx, attempt, work));

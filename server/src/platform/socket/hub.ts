@@ -1,8 +1,6 @@
-import type { User } from '@inhopp/contract/directory';
 import type { ServerEvent } from '@inhopp/contract/socket';
 import type { WebSocket } from 'ws';
-import type { Member } from '../callers';
-import type { Audience, Signal } from './signals';
+import type { Audience, Scope, Signal } from './signals';
 
 export const closeCodes = { signedOut: 4401, restarting: 1012 } as const;
 
@@ -15,7 +13,7 @@ export interface Peer {
   chainId: string;
   signInId: string;
   /** Unset until it has been read from the database. */
-  member?: Member;
+  member?: Scope;
 }
 
 function write({ socket }: Peer, json: string | Buffer): void {
@@ -25,11 +23,11 @@ function write({ socket }: Peer, json: string | Buffer): void {
 
 export const send = (peer: Peer, event: ServerEvent): void => write(peer, JSON.stringify(event));
 
-function isIn(to: Audience, { role, gymIds, conceptIds }: Member): boolean {
+function isIn(to: Audience, { gymIds, channelIds }: Scope): boolean {
   if ('userIds' in to) return true;
   if (to.gymId && !gymIds.includes(to.gymId)) return false;
   if (to.outsideGymId && gymIds.includes(to.outsideGymId)) return false;
-  return !to.conceptId || role === 'admin' || conceptIds.includes(to.conceptId);
+  return !to.channelId || channelIds.includes(to.channelId);
 }
 
 /** This server's open sockets, and who gets which event. */
@@ -50,21 +48,22 @@ export class Hub {
 
   deliver(signals: Signal[]): void {
     for (const signal of signals) {
-      if (signal.kind === 'event') {
-        if (signal.event.type === 'me_changed') this.rescope(signal.event.user);
-        this.broadcast(signal.to, signal.event);
-        continue;
-      }
-      for (const peer of this.groups.get(signal.userId) ?? []) {
-        if (signal.signInIds.includes(peer.signInId)) peer.socket.close(closeCodes.signedOut);
-      }
+      if (signal.kind === 'event') this.broadcast(signal.to, signal.event);
+      else if (signal.kind === 'scope') this.rescope(signal.scope);
+      else this.signOut(signal.userId, signal.signInIds);
     }
   }
 
-  private rescope(user: User): void {
-    for (const peer of this.groups.get(user.id) ?? []) {
-      peer.member = user;
-      if (!user.active) peer.socket.close(closeCodes.signedOut);
+  private signOut(userId: string, signInIds: string[]): void {
+    for (const peer of this.groups.get(userId) ?? []) {
+      if (signInIds.includes(peer.signInId)) peer.socket.close(closeCodes.signedOut);
+    }
+  }
+
+  private rescope(scope: Scope): void {
+    for (const peer of this.groups.get(scope.id) ?? []) {
+      peer.member = scope;
+      if (!scope.active) peer.socket.close(closeCodes.signedOut);
     }
   }
 

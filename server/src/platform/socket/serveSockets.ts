@@ -2,13 +2,14 @@ import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { limits } from '@inhopp/contract/limits';
 import { WebSocketServer, type WebSocket } from 'ws';
-import { memberOfSignIn } from '../callers';
+import { hasSignIn } from '../callers';
 import type { Bus } from '../database/bus';
 import { reportProblem } from '../log';
 import { Problem } from '../problem';
 import type { Services } from '../services';
 import { receiveFrames, type FrameHandlers } from './frames';
 import { closeCodes, Hub, send, type Peer } from './hub';
+import { scopesWhere } from './scope';
 import { redeemTicket, type TicketHolder } from './tickets';
 
 const heartbeatMs = 30_000;
@@ -27,7 +28,7 @@ export function serveSockets(
 
   // The scope is read after joining the hub, so that no change to it can fall in between.
   async function admit(peer: Peer): Promise<void> {
-    const member = await memberOfSignIn(services.db, peer.signInId);
+    const [member] = await scopesWhere(services.db, hasSignIn(peer.signInId));
     if (!member) return peer.socket.close(closeCodes.signedOut);
     peer.member ??= member;
     send(peer, { type: 'ready' });

@@ -1,16 +1,20 @@
 import type { ServerEvent } from '@inhopp/contract/socket';
+import type { Member } from '../callers';
+
+/** Decides which events a user's sockets get. */
+export type Scope = Member & { active: boolean; channelIds: string[] };
 
 /** Certain users, or everyone in a chain who meets all the given conditions. */
 export type Audience =
   | { userIds: string[] }
   | {
       chainId: string;
-      gymId?: string | null;
+      gymId?: string;
       outsideGymId?: string;
-      /** Those who have the concept, and the admins. */
-      conceptId?: string | null;
+      channelId?: string;
     };
 
 export type Signal =
   | { kind: 'event'; to: Audience; event: ServerEvent }
+  | { kind: 'scope'; scope: Scope }
   | { kind: 'signedOut'; userId: string; signInIds: string[] };

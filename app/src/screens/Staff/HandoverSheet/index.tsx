@@ -1,4 +1,4 @@
-import type { Handover } from '@inhopp/contract/staff';
+import type { PasswordDelivery } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Sheet, Text } from '@/components/common';
@@ -6,7 +6,7 @@ import { statusOf } from '@/store/coaches';
 import { ShownPassword } from './ShownPassword';
 
 interface Props {
-  handover: Handover;
+  handover: PasswordDelivery;
   onClose: () => void;
   onInviteAnother?: () => void;
 }

@@ -5,7 +5,7 @@ import { wording } from './wording';
 export type Recipient = Pick<User, 'name' | 'email' | 'language'>;
 
 /** A mail's content, all of it plain text. */
-interface Letter {
+interface MailContent {
   subject: string;
   intro: string;
   /** What the reader is to type. */
@@ -40,8 +40,8 @@ const styles = {
 const element = (tag: string, style: keyof typeof styles, text: string): string =>
   `<${tag} style="${styles[style]}">${escape(text)}</${tag}>`;
 
-function asHtml({ name, language }: Recipient, letter: Letter): string {
-  const { subject, intro, facts, button, notes } = letter;
+function asHtml({ name, language }: Recipient, mail: MailContent): string {
+  const { subject, intro, facts, button, notes } = mail;
   const factLines = facts?.flatMap(({ label, value, large }) => [
     element('div', 'label', label),
     element('div', large ? 'largeValue' : 'value', value),
@@ -75,7 +75,10 @@ function asHtml({ name, language }: Recipient, letter: Letter): string {
 </html>`;
 }
 
-function asText({ name, language }: Recipient, { intro, facts, button, notes }: Letter): string {
+function asText(
+  { name, language }: Recipient,
+  { intro, facts, button, notes }: MailContent,
+): string {
   const paragraphs = [
     wording[language].greeting(name),
     intro,
@@ -87,11 +90,11 @@ function asText({ name, language }: Recipient, { intro, facts, button, notes }: 
   return paragraphs.filter(Boolean).join('\n\n');
 }
 
-export function composeMail(recipient: Recipient, letter: Letter): Mail {
+export function composeMail(recipient: Recipient, mail: MailContent): Mail {
   return {
     to: { name: recipient.name, address: recipient.email },
-    subject: letter.subject,
-    text: asText(recipient, letter),
-    html: asHtml(recipient, letter),
+    subject: mail.subject,
+    text: asText(recipient, mail),
+    html: asHtml(recipient, mail),
   };
 }

@@ -7,7 +7,7 @@ import { makeChain } from '../../../../test/chain';
 import { useServer } from '../../../../test/server';
 import { createMailer } from '../../../platform/mail';
 import { readSettings } from '../../../settings';
-import { temporaryPasswordMail } from './letters';
+import { temporaryPasswordMail } from './templates';
 
 const { server, inbox } = await useServerWithMail();
 

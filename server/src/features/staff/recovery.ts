@@ -1,16 +1,16 @@
 import type { User } from '@inhopp/contract/directory';
-import type { Handover } from '@inhopp/contract/staff';
+import type { PasswordDelivery } from '@inhopp/contract/staff';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { Problem } from '../../platform/problem';
 import type { Services } from '../../platform/services';
-import { twoStepOffMail } from '../auth/mails/letters';
+import { twoStepOffMail } from '../auth/mails/templates';
 import { trySending } from '../auth/mails/send';
 import { makeTemporaryPassword, setTemporaryPassword } from '../auth/temporaryPassword';
 import { turnOffTwoStep } from '../auth/twoStep';
 import { notify } from '../notifications/notify';
-import { findCoach, lockAsAdmin, requireAllGyms } from './authority';
-import { handOver } from './invites';
+import { findCoach, lockAsAdmin, requireAllGyms } from './permissions';
+import { sendPassword } from './invites';
 import { correctEmail } from './members';
 
 /** Not the caller: on their own account, these would be a way round the password check. */
@@ -27,14 +27,14 @@ export async function renewPassword(
   caller: Member,
   coachId: string,
   email?: string,
-): Promise<Handover> {
+): Promise<PasswordDelivery> {
   const { password, hash } = await makeTemporaryPassword();
   const coach = await services.db.transaction(async (tx) => {
     const before = await findLockedOutCoach(tx, caller, coachId);
     if (email && email !== before.email) await correctEmail(tx, coachId, email);
     return setTemporaryPassword(tx, coachId, hash);
   });
-  return handOver(services, coach, password);
+  return sendPassword(services, coach, password);
 }
 
 export async function removeTwoStep(
