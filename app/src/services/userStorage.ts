@@ -2,16 +2,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { capacity } from '@/config/capacity';
 import { createSignal } from '@/utils/signal';
 import { onStoredInOtherTab } from './otherTabs';
+import { migrateStorage, storageVersion, type StoredValues } from './storageVersions';
 
 // The signed-in user's values are mirrored in memory as JSON, so that every read is synchronous.
-type Part = 'cache' | 'kept';
+type Part = keyof StoredValues;
 
 let owner: string | undefined;
 /** The cache is in order of use, oldest first. */
-const mirror: Record<Part, Map<string, string>> = { cache: new Map(), kept: new Map() };
+const mirror: StoredValues = { cache: new Map(), kept: new Map() };
 let cacheSize = 0;
 const sparingRules: ((key: string) => boolean)[] = [];
 const keptInOtherTab = createSignal<string>();
+const versionKey = 'version';
 
 const prefixOf = (part: Part, userId: string): string => `inhopp.${part}.${userId}.`;
 
@@ -110,11 +112,33 @@ export const kept = {
   },
 };
 
+async function writeDifference(
+  prefix: string,
+  before: Map<string, string>,
+  after: Map<string, string>,
+): Promise<void> {
+  for (const [key, json] of after)
+    if (json !== before.get(key)) await AsyncStorage.setItem(prefix + key, json);
+  for (const key of before.keys()) if (!after.has(key)) await AsyncStorage.removeItem(prefix + key);
+}
+
+/** Migrates the mirror at once, and then the device. */
+async function upgrade(userId: string, from: number | undefined): Promise<void> {
+  const before = { cache: new Map(mirror.cache), kept: new Map(mirror.kept) };
+  migrateStorage(mirror, from);
+  for (const part of ['cache', 'kept'] as const)
+    await writeDifference(prefixOf(part, userId), before[part], mirror[part]);
+  await AsyncStorage.setItem(prefixOf('kept', userId) + versionKey, String(storageVersion));
+}
+
 export async function openUserStorage(userId: string): Promise<void> {
   [mirror.cache, mirror.kept] = await Promise.all([
     readPart('cache', userId),
     readPart('kept', userId),
   ]);
+  const version = read<number>('kept', versionKey);
+  mirror.kept.delete(versionKey);
+  if (version !== storageVersion) await upgrade(userId, version).catch(console.warn);
   cacheSize = [...mirror.cache.values()].reduce((sum, json) => sum + json.length, 0);
   owner = userId;
 }
@@ -128,8 +152,13 @@ export function releaseUserStorage(): void {
 
 /** Erases the cache, and leaves the kept part on the device for its owner's next sign-in. */
 export async function closeUserStorage(): Promise<void> {
+  // Where nothing is kept, the version would be the only trace of the user.
+  const unusedVersion = owner && !mirror.kept.size && prefixOf('kept', owner) + versionKey;
   releaseUserStorage();
-  await eraseUnder('inhopp.cache.');
+  await Promise.all([
+    eraseUnder('inhopp.cache.'),
+    unusedVersion && AsyncStorage.removeItem(unusedVersion),
+  ]);
 }
 
 export const eraseKeptOf = (userId: string): Promise<void> => eraseUnder(prefixOf('kept', userId));

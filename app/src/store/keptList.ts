@@ -3,6 +3,15 @@ import { kept } from '@/services/userStorage';
 import { withItem, withoutId } from '@/utils/lists';
 import { createUserStore } from './lifecycle';
 
+interface Options<Item> {
+  order?: (a: Item, b: Item) => number;
+  /** The part of an item to store. With nothing, the item stays in memory only. */
+  toStored?: (item: Item) => Item | undefined;
+  fromStored?: (item: Item) => Item;
+  /** False leaves each browser tab with the items that it found or made. */
+  syncTabs?: boolean;
+}
+
 interface KeptList<Item> {
   useItems: UseBoundStore<StoreApi<Item[]>>;
   /** It is in the list at once. Rejects if the device could not store it. */
@@ -10,20 +19,29 @@ interface KeptList<Item> {
   drop: (id: string) => void;
 }
 
-/** Unsynced work, stored one item a key and the same in every browser tab. */
+/** Unsynced work, stored one item a key so that browser tabs do not overwrite each other. */
 export function createKeptList<Item extends { id: string }>(
   prefix: string,
-  order: (a: Item, b: Item) => number = () => 0,
+  {
+    order = () => 0,
+    toStored = (item) => item,
+    fromStored = (item) => item,
+    syncTabs = true,
+  }: Options<Item> = {},
 ): KeptList<Item> {
-  const stored = (): Item[] => kept.readAll<Item>(prefix).sort(order);
-  const useItems = createUserStore(stored);
-  kept.onChangeInOtherTab((key) => key.startsWith(prefix) && useItems.setState(stored(), true));
+  const readItems = (): Item[] => kept.readAll<Item>(prefix).map(fromStored).sort(order);
+  const useItems = createUserStore(readItems);
+  if (syncTabs)
+    kept.onChangeInOtherTab(
+      (key) => key.startsWith(prefix) && useItems.setState(readItems(), true),
+    );
 
   return {
     useItems,
-    put(item) {
+    async put(item) {
       useItems.setState((items) => withItem(items, item), true);
-      return kept.write(prefix + item.id, item);
+      const stored = toStored(item);
+      if (stored) await kept.write(prefix + item.id, stored);
     },
     drop(id) {
       useItems.setState((items) => withoutId(items, id), true);

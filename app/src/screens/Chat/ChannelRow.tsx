@@ -40,7 +40,7 @@ export const ChannelRow = memo(function ChannelRow({
   const today = useToday();
   const { concept, homeZone } = useDirectory();
   const draft = useDraft(id).text.trim();
-  const unsent = useOutbox(({ outgoing }) =>
+  const unsent = useOutbox((outgoing) =>
     outgoing.find(({ channelId, failure }) => channelId === id && failure),
   );
   const latest = usePreview(lastMessage);

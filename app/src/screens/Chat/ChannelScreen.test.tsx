@@ -132,7 +132,7 @@ test('a photo is shrunk to JPEG, and shows its progress until it is posted', asy
   await press('Add an image');
   await press('Send');
   expect(screen.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
-  expect(useOutbox.getState().outgoing).toMatchObject([
+  expect(useOutbox.getState()).toMatchObject([
     { picture: { uri: 'file:///shrunk.jpeg', width: 1536, height: 2048 } },
   ]);
 

@@ -27,7 +27,7 @@ export function Conversation({ channelId, messages, scroller }: Props): ReactEle
   const { t } = useTranslation();
   const me = useMe();
   const unread = useChannel(channelId)?.unread ?? 0;
-  const { outgoing } = useOutbox();
+  const outgoing = useOutbox();
   const [atEnd, setAtEnd] = useState(true);
   const [opened, setOpened] = useState<Opened>();
   const missed = useChannelVisit(channelId, atEnd ? messages.at(-1)?.position : undefined);

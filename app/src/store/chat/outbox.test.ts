@@ -11,7 +11,7 @@ const server = fakeServer();
 const channel = echoSocket(server);
 
 const picture = { uri: 'file:///a.jpg', name: 'a.jpg', type: 'image/jpeg', width: 4, height: 3 };
-const outgoing = () => useOutbox.getState().outgoing;
+const outgoing = () => useOutbox.getState();
 const draftText = () => renderHook(() => useDraft(channelId)).result.current.text;
 
 beforeEach(() => server.signIn());

@@ -3,9 +3,9 @@ import { chatApi } from '@/api/services/chat';
 import { timing } from '@/config/timing';
 import { newId } from '@/services/ids';
 import { onServerEvent, sendFrame } from '@/services/socket';
-import { kept } from '@/services/userStorage';
-import { withItem, withoutId } from '@/utils/lists';
-import { createUserStore, onUserChange } from '../lifecycle';
+import { withItem } from '@/utils/lists';
+import { createKeptList } from '../keptList';
+import { onUserChange } from '../lifecycle';
 import { editDraft, type Draft } from './drafts';
 
 /** A message of mine that the server has not acknowledged. */
@@ -21,27 +21,24 @@ export interface Outgoing extends Draft {
   failure?: RequestError;
 }
 
-// One message a key, so that two browser tabs do not write over each other's.
-const prefix = 'chatOutbox:';
 const deadlines = new Map<string, ReturnType<typeof setTimeout>>();
 
-// What was unsent when the app closed may be old news, so it waits for the user to retry.
-export const useOutbox = createUserStore<{ outgoing: Outgoing[] }>(() => ({
-  outgoing: kept
-    .readAll<Outgoing>(prefix)
-    .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
-    .map((message) => ({
-      ...message,
-      failure: new RequestError('timed_out'),
-    })),
-}));
+const outbox = createKeptList<Outgoing>('chatOutbox:', {
+  order: (a, b) => a.createdAt.localeCompare(b.createdAt),
+  toStored: ({ picture, ...message }) => (message.text ? message : undefined),
+  // What was unsent when the app closed may be old news, so it waits for the user to retry.
+  fromStored: (message) => ({ ...message, failure: new RequestError('timed_out') }),
+  syncTabs: false,
+});
+export const useOutbox = outbox.useItems;
 
-const waiting = (): Outgoing[] => useOutbox.getState().outgoing;
-const find = (id: string): Outgoing | undefined => waiting().find((message) => message.id === id);
+const find = (id: string): Outgoing | undefined =>
+  useOutbox.getState().find((message) => message.id === id);
 
-function amend(id: string, change: Partial<Outgoing>): void {
+/** How the sending goes is not stored. */
+function update(id: string, change: Partial<Outgoing>): void {
   const message = find(id);
-  if (message) useOutbox.setState({ outgoing: withItem(waiting(), { ...message, ...change }) });
+  if (message) useOutbox.setState((all) => withItem(all, { ...message, ...change }), true);
 }
 
 function stopWaiting(id: string): void {
@@ -51,7 +48,7 @@ function stopWaiting(id: string): void {
 
 function fail(id: string, failure: RequestError): void {
   stopWaiting(id);
-  amend(id, { failure, ...(failure.code === 'image_gone' && { imageId: undefined }) });
+  update(id, { failure, ...(failure.code === 'image_gone' && { imageId: undefined }) });
 }
 
 function transmit(id: string): void {
@@ -63,11 +60,11 @@ function transmit(id: string): void {
 
 /** Sends it, or sends it again: the server posts each id once. It never rejects. */
 export async function deliver({ id, picture, imageId }: Outgoing): Promise<void> {
-  amend(id, { failure: undefined, progress: imageId ? 1 : 0 });
+  update(id, { failure: undefined, progress: imageId ? 1 : 0 });
   if (picture && !imageId) {
     try {
-      const image = await chatApi.upload(picture, (progress) => amend(id, { progress }));
-      amend(id, { imageId: image.id });
+      const image = await chatApi.upload(picture, (progress) => update(id, { progress }));
+      update(id, { imageId: image.id });
     } catch (error) {
       return fail(id, asRequestError(error));
     }
@@ -82,18 +79,14 @@ export async function deliver({ id, picture, imageId }: Outgoing): Promise<void>
 export function sendDraft(channelId: string, senderId: string, { text, picture }: Draft): void {
   const createdAt = new Date().toISOString();
   const message = { id: newId(), channelId, senderId, createdAt, text: text.trim(), picture };
-  useOutbox.setState({ outgoing: [...waiting(), message] });
-  if (message.text)
-    kept.write(prefix + message.id, { ...message, picture: undefined }).catch(console.warn);
+  outbox.put(message).catch(console.warn);
   editDraft(channelId, { text: '', picture: undefined });
   void deliver(message);
 }
 
 export function dropOutgoing(id: string): void {
   stopWaiting(id);
-  if (!find(id)) return;
-  useOutbox.setState({ outgoing: withoutId(waiting(), id) });
-  kept.remove(prefix + id).catch(console.warn);
+  if (find(id)) outbox.drop(id);
 }
 
 onServerEvent('message', ({ id }) => dropOutgoing(id));

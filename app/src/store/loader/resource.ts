@@ -7,7 +7,7 @@ import { onAccessChange, onUserChange, whileSignedIn } from '../lifecycle';
 import { Entry } from './entry';
 
 interface Definition<Data, Key> {
-  /** Unique in the app. It names what is stored, so change it when the data's shape changes. */
+  /** Unique in the app. When the data changes shape, add a migration in `storageVersions`. */
   name: string;
   /** `previous` is what is held now, for a resource that fetches only what is new. */
   load: (key: Key, previous: NoInfer<Data> | undefined) => Promise<Data>;

@@ -25,7 +25,7 @@ export const {
   useItems: useQueue,
   put: putChange,
   drop: dropChange,
-} = createKeptList<QueuedChange>('planChange:', (a, b) => a.position - b.position);
+} = createKeptList<QueuedChange>('planChange:', { order: (a, b) => a.position - b.position });
 
 export const queuedChanges = useQueue.getState;
 
