@@ -1,9 +1,10 @@
 import type { SignedIn } from '@inhopp/contract/auth';
+import { addDays } from '@inhopp/contract/days';
 import type { Directory } from '@inhopp/contract/directory';
 import type { PasswordDelivery } from '@inhopp/contract/staff';
 import { createSetupLink } from '../../server/src/features/auth/setupCodes';
 import type { Queries } from '../../server/src/platform/database/queries';
-import { addDays, toWallClock } from '../../server/src/platform/localTime';
+import { toWallClock } from '../../server/src/platform/localTime';
 import { callerFor, setupCodeIn, type Caller } from '../caller';
 import { passwordIn } from '../mailedPassword';
 import type { MailSink } from '../mailSink';

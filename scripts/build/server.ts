@@ -9,7 +9,7 @@ export async function bundleServer(folder: string): Promise<void> {
     entryPoints: {
       cli: 'server/src/cli.ts',
       engine: 'server/src/platform/database/embedded/engine.ts',
-      readerProcess: 'server/src/features/timetable/reading/readerProcess.ts',
+      readerProcess: 'server/src/features/timetable/parsing/readerProcess.ts',
     },
     outdir: folder,
     bundle: true,

@@ -1,5 +1,5 @@
 import type { ImportChoices, TimetableRow } from '@inhopp/contract/timetable';
-import { readWithinBounds } from '../src/features/timetable/reading';
+import { parseTimetable } from '../src/features/timetable/parsing';
 
 const known = {
   gym: new Set(['södermalm', 'solna']),
@@ -9,7 +9,7 @@ const known = {
 
 /** Reads a file, or lines of text, as on 7 January 2027. */
 export const read = (file: Buffer | string[], choices: ImportChoices = {}) =>
-  readWithinBounds(Array.isArray(file) ? Buffer.from(file.join('\n')) : file, {
+  parseTimetable(Array.isArray(file) ? Buffer.from(file.join('\n')) : file, {
     known,
     today: '2027-01-07',
     timezone: 'Europe/Stockholm',

@@ -7,7 +7,7 @@ import { startEmbeddedDatabase } from '../platform/database/embedded';
 import { copyDataFolder } from '../platform/database/embedded/snapshot';
 import { readBackup, writeBackup } from '../platform/database/transfer/backupFile';
 import { dumpDatabase } from '../platform/database/transfer/dump';
-import type { Entry } from '../platform/database/transfer/entries';
+import type { BackupRecord } from '../platform/database/transfer/records';
 import { loadDatabase } from '../platform/database/transfer/load';
 import { StartupError } from '../platform/startupError';
 import type { Settings } from '../settings';
@@ -23,13 +23,13 @@ async function requireGym(db: Database, settings: Settings): Promise<void> {
 
 async function fillEmptyDatabase(
   settings: Settings,
-  entries: AsyncGenerator<Entry, undefined>,
+  records: AsyncGenerator<BackupRecord, undefined>,
 ): Promise<number> {
   try {
-    const { value: start } = await entries.next();
+    const { value: start } = await records.next();
     if (start?.kind !== 'start') throw new StartupError('That is not a backup made by Inhopp.');
     const load = async (db: Database): Promise<number> => {
-      if (!(await hasChain(db))) return loadDatabase(db.pool, start.migrations, entries);
+      if (!(await hasChain(db))) return loadDatabase(db.pool, start.migrations, records);
       const setting = settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
       throw new StartupError(`The database already holds a gym. Set ${setting} to a new one.`);
     };
@@ -40,7 +40,7 @@ async function fillEmptyDatabase(
       upToMigration,
     });
   } finally {
-    await entries.return(undefined);
+    await records.return(undefined);
   }
 }
 

@@ -1,11 +1,11 @@
 import type { Database } from '../platform/database/database';
-import { visitEmbeddedDatabase } from '../platform/database/embedded';
+import { connectOrStartEmbedded } from '../platform/database/embedded';
 import { openDatabase } from '../platform/database/open';
 import { createLog } from '../platform/log';
 import type { Settings } from '../settings';
 
 interface Options {
-  openEmbedded?: typeof visitEmbeddedDatabase;
+  openEmbedded?: typeof connectOrStartEmbedded;
   upToMigration?: number;
 }
 
@@ -16,7 +16,7 @@ interface Options {
 export async function withDatabase<T>(
   settings: Settings,
   work: (db: Database) => Promise<T>,
-  { openEmbedded = visitEmbeddedDatabase, upToMigration }: Options = {},
+  { openEmbedded = connectOrStartEmbedded, upToMigration }: Options = {},
 ): Promise<T> {
   const log = createLog(settings.LOG_LEVEL, process.stderr);
   const { db, stop } = await openDatabase(settings, log, openEmbedded, upToMigration);

@@ -1,5 +1,5 @@
 import type { Feature } from '../platform/feature';
-import { upkeep } from '../platform/upkeep';
+import { platformFeature } from '../platform/platformFeature';
 import { account } from './account/routes';
 import { auth } from './auth/routes';
 import { chat } from './chat/routes';
@@ -23,5 +23,5 @@ export const features: Feature[] = [
   schedule,
   staff,
   timetable,
-  upkeep,
+  platformFeature,
 ];

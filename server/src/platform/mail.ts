@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { withTimeout } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings';
 
@@ -15,12 +15,7 @@ export interface Mailer {
 }
 
 // Under the app's 15 seconds, so that an admin hears of a failure instead of a time-out.
-const patienceMs = 10_000;
-
-async function giveUpInTime(): Promise<never> {
-  await sleep(patienceMs, undefined, { ref: false });
-  throw new Error('The mail server did not answer in time');
-}
+const timeoutMs = 10_000;
 
 export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer | null {
   if (!SMTP_URL) return null;
@@ -28,16 +23,16 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mai
     MAIL_FROM ?? `Inhopp <no-reply@${new URL(PUBLIC_URL ?? 'http://localhost').hostname}>`;
   const transport = createTransport({
     url: SMTP_URL,
-    connectionTimeout: patienceMs,
-    greetingTimeout: patienceMs,
-    socketTimeout: patienceMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
   });
   return {
     async send(mail) {
       // The header keeps out-of-office replies away.
       const headers = { 'Auto-Submitted': 'auto-generated' };
       // The transport's own time-outs are for one step each, and a slow server can use them all.
-      await Promise.race([transport.sendMail({ ...mail, from, headers }), giveUpInTime()]);
+      await withTimeout(() => transport.sendMail({ ...mail, from, headers }), timeoutMs);
     },
   };
 }

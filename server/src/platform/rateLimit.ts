@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from './database/database';
 import { rethrowOutage } from './database/queries';
@@ -9,10 +10,8 @@ export type RateLimit = (db: Database, who: string) => Promise<void>;
 
 /** A limit of so many uses in so many seconds, counted across all servers. */
 export function rateLimit(name: string, uses: number, seconds: number): RateLimit {
-  const limiters = new WeakMap<Database, RateLimiterPostgres>();
-  return async (db, who) => {
-    const limiter =
-      limiters.get(db) ??
+  const limiterOn = memoize(
+    (db: Database) =>
       new RateLimiterPostgres({
         storeClient: db.pool,
         storeType: 'pool',
@@ -22,11 +21,14 @@ export function rateLimit(name: string, uses: number, seconds: number): RateLimi
         keyPrefix: name,
         points: uses,
         duration: seconds,
+      }),
+  );
+  return async (db, who) => {
+    await limiterOn(db)
+      .consume(digest(who))
+      .catch((refusal: unknown) => {
+        if (!(refusal instanceof RateLimiterRes)) rethrowOutage(refusal);
+        throw new Problem('too_many_requests', { seconds: Math.ceil(refusal.msBeforeNext / 1000) });
       });
-    limiters.set(db, limiter);
-    await limiter.consume(digest(who)).catch((refusal: unknown) => {
-      if (!(refusal instanceof RateLimiterRes)) rethrowOutage(refusal);
-      throw new Problem('too_many_requests', { seconds: Math.ceil(refusal.msBeforeNext / 1000) });
-    });
   };
 }

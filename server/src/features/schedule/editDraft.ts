@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { addDays, daysBetween } from '@inhopp/contract/days';
 import type { SessionEdit } from '@inhopp/contract/planning';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { addDays, daysBetween } from '../../platform/localTime';
 import { found, Problem } from '../../platform/problem';
 import { requireConcepts } from '../directory/concepts';
 import { gymsOf } from '../directory/gyms';

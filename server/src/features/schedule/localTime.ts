@@ -1,7 +1,8 @@
+import { addDays, daysBetween } from '@inhopp/contract/days';
 import { limits } from '@inhopp/contract/limits';
 import type { NewSession } from '@inhopp/contract/planning';
 import type { DateRange, Session } from '@inhopp/contract/sessions';
-import { addDays, daysBetween, toInstant, toWallClock } from '../../platform/localTime';
+import { toInstant, toWallClock } from '../../platform/localTime';
 import { Problem } from '../../platform/problem';
 
 /** A session's time as the gym's clock shows it. */

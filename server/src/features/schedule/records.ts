@@ -1,10 +1,10 @@
+import { daysBetween } from '@inhopp/contract/days';
 import { limits } from '@inhopp/contract/limits';
 import type { DateRange, Session, SessionDetail } from '@inhopp/contract/sessions';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { JsonText } from '../../platform/http/jsonText';
-import { daysBetween } from '../../platform/localTime';
 import { found } from '../../platform/problem';
 import { checkRange } from './localTime';
 import { visibleSession } from './storedSessions';

@@ -1,22 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import type { ImportChoices, ImportTotals, TimetablePreview } from '@inhopp/contract/timetable';
+import { uniqBy } from 'es-toolkit';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { findClashes } from '../schedule/clashes';
 import type { SessionDraft } from '../schedule/storedSessions';
-import { compareWithSchedule } from './alreadyThere';
-import { groupBy } from './groupBy';
-import { knownNames, matchNames, registerOf } from './names';
+import { compareWithSchedule } from './existingSessions';
+import { knownNames, matchNames, directoryOf } from './names';
 import { occurrencesOf, type Occurrence } from './occurrences';
-import { readWithinBounds } from './reading';
-import { fold } from './reading/cells';
-import type { ReadRow } from './reading/rows';
-import type { Reading } from './reading/timetable';
+import { parseTimetable } from './parsing';
+import { nameKey } from './parsing/cells';
+import type { ReadRow } from './parsing/rows';
+import type { ParsedTimetable } from './parsing/timetable';
 
 export interface Upload {
   gymId: string;
   choices: ImportChoices;
-  reading: Reading;
+  parsed: ParsedTimetable;
 }
 
 interface Addition {
@@ -35,22 +35,22 @@ export async function readUpload(
   { gymId, choices = {} }: { gymId: string; choices?: ImportChoices },
 ): Promise<Upload> {
   requireGym(caller, gymId);
-  const register = await registerOf(db, caller);
-  const [timezone, another] = new Set(register.myGyms.map((gym) => gym.timezone));
-  const reading = await readWithinBounds(file, {
-    known: knownNames(register),
+  const directory = await directoryOf(db, caller);
+  const [timezone, another] = new Set(directory.myGyms.map((gym) => gym.timezone));
+  const parsed = await parseTimetable(file, {
+    known: knownNames(directory),
     today: new Date().toISOString().slice(0, 10),
     timezone: another ? undefined : timezone,
     choices,
   });
-  return { gymId, choices, reading };
+  return { gymId, choices, parsed };
 }
 
 async function additionsOf(db: Queries, occurrences: Occurrence[]): Promise<Addition[]> {
-  const { held, missing } = await compareWithSchedule(db, occurrences);
+  const { matched, missing } = await compareWithSchedule(db, occurrences);
   // A longer term continues the series that the row began.
   const seriesIds = new Map<ReadRow, string>();
-  for (const [{ row }, { seriesId, importKey }] of held) {
+  for (const [{ row }, { seriesId, importKey }] of matched) {
     row.existing++;
     if (seriesId && importKey) seriesIds.set(row, seriesId);
   }
@@ -81,9 +81,9 @@ function totalsOf(rows: ReadRow[], additions: Addition[], clashes: number): Impo
     .sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
   const [first, last] = [sessions[0], sessions.at(-1)];
   const lackingConcept = rows.filter((row) => row.sessions > 0 && !row.conceptId);
-  const spellings = groupBy(
+  const newConcepts = uniqBy(
     lackingConcept.map(({ concept }) => concept),
-    fold,
+    nameKey,
   );
   return {
     sessions: sessions.length,
@@ -91,7 +91,7 @@ function totalsOf(rows: ReadRow[], additions: Addition[], clashes: number): Impo
     unstaffed: sessions.filter(({ coachId }) => !coachId).length + clashes,
     clashes,
     past: sessions.filter(({ start }) => start <= now).length,
-    newConcepts: [...spellings.values()].flatMap((names) => names.slice(0, 1)),
+    newConcepts,
     span: first && last ? { from: first.date, to: last.date, gymId: first.gymId } : null,
   };
 }
@@ -100,13 +100,16 @@ function totalsOf(rows: ReadRow[], additions: Addition[], clashes: number): Impo
 export async function draftImport(
   db: Queries,
   caller: Member,
-  { gymId, choices, reading }: Upload,
+  { gymId, choices, parsed }: Upload,
 ): Promise<{ preview: TimetablePreview; additions: Addition[] }> {
-  const { rows } = reading;
+  const { rows } = parsed;
   const needsTerm = rows.some(({ date, weekday, problems }) => !date && weekday && !problems[0]);
-  const register = await registerOf(db, caller);
-  const unmatched = await matchNames(rows, register, gymId, choices.names);
-  const additions = await additionsOf(db, await occurrencesOf(rows, register.myGyms, choices.term));
+  const directory = await directoryOf(db, caller);
+  const unmatched = await matchNames(rows, directory, gymId, choices.names);
+  const additions = await additionsOf(
+    db,
+    await occurrencesOf(rows, directory.myGyms, choices.term),
+  );
 
   const clashes = await findClashes(
     db,
@@ -116,7 +119,7 @@ export async function draftImport(
     if (clashes.has(session.id)) row.clashes.push(session.date);
   }
   const preview = {
-    ...reading,
+    ...parsed,
     rows: rows.map((row) => ({ ...row, email: undefined })),
     needsTerm,
     unmatched,

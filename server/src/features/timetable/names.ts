@@ -1,20 +1,20 @@
 import type { Concept, Gym } from '@inhopp/contract/directory';
 import { limits } from '@inhopp/contract/limits';
 import type { NameChoice, TimetablePreview } from '@inhopp/contract/timetable';
+import { groupBy } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { Problem } from '../../platform/problem';
 import { conceptsOf } from '../directory/concepts';
 import { gymsOf } from '../directory/gyms';
-import { groupBy } from './groupBy';
-import { inTurns } from './inTurns';
-import { fold } from './reading/cells';
-import type { KnownNames } from './reading/columns';
-import { rowProblem, type ReadRow } from './reading/rows';
+import { forEachYielding } from './forEachYielding';
+import { nameKey } from './parsing/cells';
+import type { KnownNames } from './parsing/columns';
+import { rowProblem, type ReadRow } from './parsing/rows';
 import { activeCoaches, type Coach } from './timetableSql';
 
-/** What the names in a file can stand for. */
-export interface Register {
+/** The gyms, concepts and coaches that the names in a file are matched with. */
+export interface Directory {
   chainGyms: Gym[];
   myGyms: Gym[];
   concepts: Concept[];
@@ -29,7 +29,7 @@ interface Named {
 type Question = Omit<NameChoice, 'id'>;
 type Unmatched = TimetablePreview['unmatched'];
 
-export async function registerOf(db: Queries, caller: Member): Promise<Register> {
+export async function directoryOf(db: Queries, caller: Member): Promise<Directory> {
   const chainGyms = await gymsOf(db, caller.chainId);
   return {
     chainGyms,
@@ -39,28 +39,29 @@ export async function registerOf(db: Queries, caller: Member): Promise<Register>
   };
 }
 
-export function knownNames({ chainGyms, concepts, coaches }: Register): KnownNames {
-  const folded = (list: Named[]): Set<string> => new Set(list.map(({ name }) => fold(name)));
-  return { gym: folded(chainGyms), concept: folded(concepts), coach: folded(coaches) };
+export function knownNames({ chainGyms, concepts, coaches }: Directory): KnownNames {
+  const keysOf = (list: Named[]): Set<string> => new Set(list.map(({ name }) => nameKey(name)));
+  return { gym: keysOf(chainGyms), concept: keysOf(concepts), coach: keysOf(coaches) };
 }
 
 function finderOf<Item extends Named>(items: Item[]): (name: string) => Item[] {
-  const byName = groupBy(items, ({ name }) => fold(name));
+  // A Map, since a name in the file may be "constructor".
+  const byName = new Map(Object.entries(groupBy(items, ({ name }) => nameKey(name))));
   return (name) => {
-    const alike = byName.get(fold(name)) ?? [];
+    const alike = byName.get(nameKey(name)) ?? [];
     const exact = alike.filter((item) => item.name.toLowerCase() === name.toLowerCase());
     return exact.length > 0 ? exact : alike;
   };
 }
 
 const onlyId = ([match, another]: Named[]): string | undefined => (another ? undefined : match?.id);
-const keyOf = ({ kind, name, gymId }: Question): string => `${kind} ${gymId} ${fold(name)}`;
+const keyOf = ({ kind, name, gymId }: Question): string => `${kind} ${gymId} ${nameKey(name)}`;
 const givenNameFirst = (name: string): string => name.split(/, ?/).reverse().join(' ');
 
 /** Fills in each row's gym, concept and coach, and returns the names that the admin decides on. */
 export async function matchNames(
   rows: ReadRow[],
-  { myGyms, concepts, coaches }: Register,
+  { myGyms, concepts, coaches }: Directory,
   defaultGymId: string,
   choices: NameChoice[] = [],
 ): Promise<Unmatched> {
@@ -69,7 +70,7 @@ export async function matchNames(
   const gymsNamed = finderOf(myGyms);
   const conceptsNamed = finderOf(concepts);
   const coachesNamed = finderOf(coaches);
-  const byEmail = groupBy(coaches, ({ email }) => email);
+  const byEmail = new Map(coaches.map((coach) => [coach.email, [coach]]));
 
   function ask(question: Question, allowed: Named[]): string | null {
     const key = keyOf(question);
@@ -89,7 +90,7 @@ export async function matchNames(
     return onlyId(atGym(candidates)) ?? ask({ kind: 'coach', name, gymId }, atGym(coaches));
   }
 
-  await inTurns(rows, (row) => {
+  await forEachYielding(rows, (row) => {
     const { gym, concept, coach, problems } = row;
     row.gymId = gym ? (onlyId(gymsNamed(gym)) ?? null) : defaultGymId;
     row.conceptId = onlyId(conceptsNamed(concept)) ?? null;

@@ -1,13 +1,12 @@
+import { addDays, weekdayOf } from '@inhopp/contract/days';
 import type { Gym } from '@inhopp/contract/directory';
 import { limits } from '@inhopp/contract/limits';
 import type { DateRange } from '@inhopp/contract/sessions';
-import { addDays } from '../../platform/localTime';
 import { Problem } from '../../platform/problem';
 import { checkRange, toPeriod, weeklyDates, type Period } from '../schedule/localTime';
-import { inTurns } from './inTurns';
-import { fold, tooManySessions } from './reading/cells';
-import { weekdayOf } from './reading/dates';
-import { rowProblem, type ReadRow } from './reading/rows';
+import { forEachYielding } from './forEachYielding';
+import { nameKey, tooManySessions } from './parsing/cells';
+import { rowProblem, type ReadRow } from './parsing/rows';
 
 /** One session that a row stands for. */
 export interface Occurrence extends Period {
@@ -28,7 +27,7 @@ function datesByWeekday(term?: DateRange): Map<number | null, string[]> {
   );
 }
 
-/** The sessions of the sound rows. A row that repeats another, or has no such time, gets a problem. */
+/** The sessions of the valid rows. A row that repeats another, or has no such time, gets a problem. */
 export async function occurrencesOf(
   rows: ReadRow[],
   gyms: Gym[],
@@ -46,13 +45,18 @@ export async function occurrencesOf(
   const firstLines = new Map<string, number>();
   const occurrences: Occurrence[] = [];
 
-  await inTurns(rows, (row) => {
+  await forEachYielding(rows, (row) => {
     const { gymId, startTime, endTime, problems } = row;
     const timezone = gymId && timezones.get(gymId);
     if (problems.length > 0 || !timezone || !startTime || !endTime) return;
 
-    const what = JSON.stringify([gymId, startTime, fold(row.concept), fold(row.room)]);
-    const whole = [row.date ?? row.weekday, what, endTime, row.coachId ?? fold(row.coach)].join();
+    const what = JSON.stringify([gymId, startTime, nameKey(row.concept), nameKey(row.room)]);
+    const whole = [
+      row.date ?? row.weekday,
+      what,
+      endTime,
+      row.coachId ?? nameKey(row.coach),
+    ].join();
     const firstLine = firstLines.get(whole);
     if (firstLine) return void problems.push(rowProblem('duplicate', String(firstLine)));
     firstLines.set(whole, row.line);

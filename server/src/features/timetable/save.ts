@@ -6,7 +6,7 @@ import { addConcepts } from '../directory/concepts';
 import { addSessions } from '../schedule/add';
 import type { ScheduleChange } from '../schedule/change';
 import { draftImport, type Upload } from './draft';
-import { fold } from './reading/cells';
+import { nameKey } from './parsing/cells';
 
 /** Adds the file's new concepts and sessions, or nothing. */
 export async function saveImport(
@@ -29,9 +29,9 @@ export async function saveImport(
 
   const wanted = totals.newConcepts.map((name) => ({ name }));
   const created = await addConcepts(change.tx, caller.chainId, wanted);
-  const createdIds = new Map(created.map(({ id, name }) => [fold(name), id]));
+  const createdIds = new Map(created.map(({ id, name }) => [nameKey(name), id]));
   for (const { session, row } of additions) {
-    session.conceptId = row.conceptId ?? found(createdIds.get(fold(row.concept)));
+    session.conceptId = row.conceptId ?? found(createdIds.get(nameKey(row.concept)));
   }
   await addSessions(
     change,

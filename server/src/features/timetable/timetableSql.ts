@@ -6,7 +6,7 @@ import { sql } from '../../platform/database/sql';
 
 export type Coach = Pick<User, 'id' | 'name' | 'email' | 'gymIds'>;
 
-export interface HeldSession extends Pick<
+export interface ExistingSession extends Pick<
   Session,
   'gymId' | 'conceptId' | 'room' | 'start' | 'coachId' | 'seriesId'
 > {
@@ -19,21 +19,21 @@ export function activeCoaches(db: Queries, { chainId, gymIds }: Member): Promise
     where chain_id = ${chainId} and active and gym_ids && ${gymIds}`);
 }
 
-const heldColumns = sql`
+const sessionColumns = sql`
   gym_id, concept_id, room, starts_at as start, coach_id, series_id, import_key`;
 
-export function importedSessions(db: Queries, keys: string[]): Promise<HeldSession[]> {
+export function importedSessions(db: Queries, keys: string[]): Promise<ExistingSession[]> {
   return db.all(sql`
-    select ${heldColumns} from sessions where import_key in (select unnest(${keys}::text[]))`);
+    select ${sessionColumns} from sessions where import_key in (select unnest(${keys}::text[]))`);
 }
 
 /** What else stands in the schedule of those gyms on those days. */
 export function otherSessions(
   db: Queries,
   { gymIds, dates, keys }: Record<'gymIds' | 'dates' | 'keys', string[]>,
-): Promise<HeldSession[]> {
+): Promise<ExistingSession[]> {
   return db.all(sql`
-    select ${heldColumns} from sessions
+    select ${sessionColumns} from sessions
     where gym_id = any(${gymIds}) and local_date = any(${dates}::date[]) and not cancelled
       and (import_key is null or import_key not in (select unnest(${keys}::text[])))`);
 }

@@ -34,7 +34,7 @@ async function connectToPostgres(connectionString: string, log: Logger): Promise
     onConnect: (client) =>
       client.query(`set idle_in_transaction_session_timeout = '1min'; ${plannerSettings}`),
   });
-  // A lost connection fails the statement that meets it. Unheard, it would end the process.
+  // A lost connection fails its query. Without these listeners it would also crash the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
   try {
     const { rows } = await pool.query<{ fit: boolean }>(
@@ -55,8 +55,8 @@ async function connectToPostgres(connectionString: string, log: Logger): Promise
 
 function withLocalBus(embedded: Omit<Connection, 'bus'>): Connection {
   const bus = new Bus();
-  // The connection is replaced after a command has borrowed it, and what the command did went
-  // unheard here. It may have ended sign-ins, so every socket must prove itself again.
+  // The pool replaces its connection after a command has used the database. The command may have
+  // ended sign-ins without this process getting the signal, so every socket must reconnect.
   embedded.pool.on('remove', () => bus.emit('interrupted'));
   return { ...embedded, bus };
 }

@@ -1,6 +1,7 @@
+import { memoize } from 'es-toolkit';
 import pg from 'pg';
 import { Problem } from '../problem';
-import { remembered } from '../remembered';
+import { digest } from '../secrets';
 import type { Sql } from './sql';
 
 const { builtins } = pg.types;
@@ -13,8 +14,8 @@ types.setTypeParser(builtins.INT8, Number);
 const uuidArray: number = 2951;
 types.setTypeParser(uuidArray, (text: string) => text.match(/[^{},]+/g) ?? []);
 
-const statementName = remembered((_, count) => `inhopp_${count}`);
-const camelCase = remembered((column) =>
+const statementName = memoize(digest);
+const camelCase = memoize((column: string) =>
   column.replace(/_(\w)/g, (_, letter: string) => letter.toUpperCase()),
 );
 

@@ -56,7 +56,7 @@ export class SharedBus extends Bus {
     }
     if (this.listener !== listener) return;
     this.listening = true;
-    // A connection that the network dropped in silence raises no error until it is used.
+    // A connection that the network silently dropped raises no error until it is used.
     this.timer = setInterval(() => void listener.query('select').catch(lost), checkMs);
   }
 

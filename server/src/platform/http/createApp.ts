@@ -1,4 +1,5 @@
 import cors from 'cors';
+import { once } from 'es-toolkit';
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { reportProblem } from '../log';
@@ -34,7 +35,7 @@ const apiHeaders: RequestHandler = (_request, response, next) => {
   next();
 };
 
-function refuse({ log }: Services): ErrorRequestHandler {
+function errorHandler({ log }: Services): ErrorRequestHandler {
   return (error: { status?: number }, request, response, next) => {
     if (response.headersSent) return next(error);
     // Express and its file server give a 4xx status to a path that they cannot read or find.
@@ -63,13 +64,10 @@ export function createApp(routes: Route[], services: Services): Express {
       handle(services, request, response),
     );
   }
-  let document: object | undefined;
-  app.get(
-    '/openapi.json',
-    (_request, response) => void response.json((document ??= openApiDocument())),
-  );
+  const document = once(openApiDocument);
+  app.get('/openapi.json', (_request, response) => void response.json(document()));
 
   app.use((_request, _response, next) => next(new Problem('not_found')));
-  app.use(refuse(services));
+  app.use(errorHandler(services));
   return app;
 }

@@ -4,7 +4,7 @@ import { sql } from '../database/sql';
 import { parseInput, Problem } from '../problem';
 import { toJsonText } from './jsonText';
 
-export interface Attempt {
+export interface IdempotentRequest {
   userId: string;
   call: string;
   key: string;
@@ -14,9 +14,9 @@ export interface Attempt {
 const headerSchema = z.object({ 'Idempotency-Key': z.string().max(255) });
 
 /** Does the work once. A repeat, even one that arrives meanwhile, gets the first result. */
-export async function once<T>(
+export async function runIdempotently<T>(
   tx: Transaction,
-  attempt: Attempt,
+  attempt: IdempotentRequest,
   work: (tx: Transaction) => Promise<T>,
 ): Promise<T> {
   const { userId, call, key, requestHash } = attempt;

@@ -16,7 +16,7 @@ import { found, parseInput, Problem } from '../problem';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import { bodyReader } from './body';
-import { once } from './idempotency';
+import { runIdempotently } from './idempotency';
 import { toJsonText, type JsonText } from './jsonText';
 
 export interface CallContext<K extends CallKey> extends Services {
@@ -78,11 +78,11 @@ export function route<K extends CallKey>(
     const file = request.file?.buffer;
 
     function transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
-      const repeatKey = request.get('Idempotency-Key');
-      if (!spec.idempotent || !repeatKey || !caller) return db.transaction(work);
+      const idempotencyKey = request.get('Idempotency-Key');
+      if (!spec.idempotent || !idempotencyKey || !caller) return db.transaction(work);
       const requestHash = digest(JSON.stringify([params, body, file && digest(file)]));
-      const attempt = { userId: caller.id, call: key, key: repeatKey, requestHash };
-      return db.transaction((tx) => once(tx, attempt, work));
+      const attempt = { userId: caller.id, call: key, key: idempotencyKey, requestHash };
+      return db.transaction((tx) => runIdempotently(tx, attempt, work));
     }
 
     const context = { caller, params, query, body, file, request, response, transact, ...services };

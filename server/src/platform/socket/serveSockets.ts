@@ -13,7 +13,7 @@ import { scopesWhere } from './scope';
 import { redeemTicket, type TicketHolder } from './tickets';
 
 const heartbeatMs = 30_000;
-const goodbyeMs = 1_000;
+const closeTimeoutMs = 1_000;
 
 /** Serves /ws on the HTTP server. Returns the function that closes every socket. */
 export function serveSockets(
@@ -24,7 +24,7 @@ export function serveSockets(
 ): () => void {
   const sockets = new WebSocketServer({ noServer: true, maxPayload: limits.frameBytes });
   const hub = new Hub();
-  const silent = new WeakSet<WebSocket>();
+  const awaitingPong = new WeakSet<WebSocket>();
 
   // The scope is read after joining the hub, so that no change to it can fall in between.
   async function admit(peer: Peer): Promise<void> {
@@ -39,7 +39,7 @@ export function serveSockets(
     socket.on('error', (err) =>
       services.log.debug({ err }, 'Closed a socket that broke the protocol'),
     );
-    socket.on('pong', () => silent.delete(socket));
+    socket.on('pong', () => awaitingPong.delete(socket));
     hub.add(peer);
     const admitted = admit(peer).catch(() => socket.close(closeCodes.restarting));
     receiveFrames(peer, admitted, handlers, services);
@@ -66,8 +66,8 @@ export function serveSockets(
 
   const heartbeat = setInterval(() => {
     for (const socket of sockets.clients) {
-      if (silent.has(socket)) socket.terminate();
-      silent.add(socket);
+      if (awaitingPong.has(socket)) socket.terminate();
+      awaitingPong.add(socket);
       socket.ping();
     }
   }, heartbeatMs);
@@ -81,6 +81,9 @@ export function serveSockets(
     clearInterval(heartbeat);
     sockets.close();
     closeAll();
-    setTimeout(() => sockets.clients.forEach((socket) => socket.terminate()), goodbyeMs).unref();
+    setTimeout(
+      () => sockets.clients.forEach((socket) => socket.terminate()),
+      closeTimeoutMs,
+    ).unref();
   };
 }

@@ -14,7 +14,7 @@ export async function lockFolder(
   addresses: SocketAddresses,
 ): Promise<Server | null> {
   // Two that start together must not both clear away a dead owner's sockets.
-  const endTurn = await lockfile.lock(join(dataDir, 'run'), {
+  const unlock = await lockfile.lock(join(dataDir, 'run'), {
     retries: { retries: 150, factor: 1, minTimeout: 100 },
   });
   try {
@@ -24,6 +24,6 @@ export async function lockFolder(
     await once(lock, 'listening');
     return lock;
   } finally {
-    await endTurn();
+    await unlock();
   }
 }

@@ -5,9 +5,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { StartupError } from '../../startupError';
-import { startEmbeddedDatabase, visitEmbeddedDatabase } from './index';
+import { startEmbeddedDatabase, connectOrStartEmbedded } from './index';
 import { openStore } from './store';
-import { scheduleUpkeep } from './upkeep';
+import { scheduleMaintenance } from './maintenance';
 
 const root = fs.mkdtempSync(join(tmpdir(), 'inhopp-test-'));
 // Far longer than a socket's path may be.
@@ -85,9 +85,9 @@ describe('a running database', () => {
     const before = await lastCheckpoint();
 
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-    const stopUpkeep = scheduleUpkeep(database.pool);
+    const stopMaintenance = scheduleMaintenance(database.pool);
     vi.advanceTimersByTime(15 * 60_000);
-    stopUpkeep();
+    stopMaintenance();
     vi.useRealTimers();
 
     expect(await lastCheckpoint()).not.toBe(before);
@@ -98,7 +98,7 @@ describe('a running database', () => {
     const prepared = { name: 'note', text: 'select id from notes where id in (2, 3)' };
     await database.pool.query(prepared);
 
-    const visit = await visitEmbeddedDatabase(dataDir);
+    const visit = await connectOrStartEmbedded(dataDir);
     await visit.pool.query('insert into notes values (2)');
     await visit.pool.query('begin; insert into notes values (3)');
     const meanwhile = database.pool.query(prepared);

@@ -1,11 +1,11 @@
 import { resolve } from 'node:path';
 import type pg from 'pg';
 import { StartupError } from '../../startupError';
-import { admitGuests } from './guests';
+import { startCommandProxy } from './commandProxy';
 import { createSinglePool } from './singlePool';
 import { isListening, prepareSockets, type Sockets } from './sockets';
 import { superviseEngine } from './supervisor';
-import { scheduleUpkeep } from './upkeep';
+import { scheduleMaintenance } from './maintenance';
 
 interface EmbeddedDatabase {
   pool: pg.Pool;
@@ -13,7 +13,7 @@ interface EmbeddedDatabase {
   stop(): Promise<void>;
 }
 
-function enterFolder(dataDir: string): Promise<Sockets> {
+function prepareFolder(dataDir: string): Promise<Sockets> {
   return prepareSockets(dataDir).catch((error: Error) => {
     throw new StartupError(
       `DATA_DIR must be a folder that Inhopp can write to (${error.message}).`,
@@ -23,7 +23,7 @@ function enterFolder(dataDir: string): Promise<Sockets> {
 
 /** Starts the database in a data folder, and refuses a folder that another process has open. */
 export async function startEmbeddedDatabase(dataDir: string): Promise<EmbeddedDatabase> {
-  const { addresses, release } = await enterFolder(dataDir);
+  const { addresses, release } = await prepareFolder(dataDir);
   const stopEngine = await superviseEngine({ dataDir: resolve(dataDir), addresses }).catch(
     async (error: unknown) => {
       await release();
@@ -31,12 +31,12 @@ export async function startEmbeddedDatabase(dataDir: string): Promise<EmbeddedDa
     },
   );
   const pool = createSinglePool(addresses.engine);
-  const stopGuests = await admitGuests(pool, addresses);
-  const stopUpkeep = scheduleUpkeep(pool);
+  const stopProxy = await startCommandProxy(pool, addresses);
+  const stopMaintenance = scheduleMaintenance(pool);
 
   async function shutDown(): Promise<void> {
-    stopUpkeep();
-    await stopGuests();
+    stopMaintenance();
+    await stopProxy();
     await pool.end();
     await stopEngine();
     await release();
@@ -49,12 +49,12 @@ export async function startEmbeddedDatabase(dataDir: string): Promise<EmbeddedDa
  * The database for a short command: borrowed from the server where one runs, and started otherwise.
  * The server's requests wait from the command's first query until it stops.
  */
-export async function visitEmbeddedDatabase(dataDir: string): Promise<EmbeddedDatabase> {
-  const { addresses, release } = await enterFolder(dataDir);
-  if (!(await isListening(addresses.guests))) {
+export async function connectOrStartEmbedded(dataDir: string): Promise<EmbeddedDatabase> {
+  const { addresses, release } = await prepareFolder(dataDir);
+  if (!(await isListening(addresses.proxy))) {
     await release();
     return startEmbeddedDatabase(dataDir);
   }
-  const pool = createSinglePool(addresses.guests);
+  const pool = createSinglePool(addresses.proxy);
   return { pool, stop: () => pool.end().finally(release) };
 }

@@ -10,7 +10,7 @@ export interface SocketAddresses {
   /** The engine itself, used by the process that started it. */
   engine: string;
   /** Where commands wait for their turn while a server runs. */
-  guests: string;
+  proxy: string;
 }
 
 export interface Sockets {
@@ -18,11 +18,11 @@ export interface Sockets {
   release(): Promise<void>;
 }
 
-// Systems cut a socket's path short at about 104 bytes, without a word.
+// Systems silently truncate a socket's path at about 104 bytes.
 const LONGEST_FOLDER = 90;
 
 function addressesUnder(prefix: string): SocketAddresses {
-  return { lock: `${prefix}lock`, engine: `${prefix}engine`, guests: `${prefix}guests` };
+  return { lock: `${prefix}lock`, engine: `${prefix}engine`, proxy: `${prefix}guests` };
 }
 
 /** The engine asks for no password, so it listens only in a folder that its owner alone can enter. */
@@ -46,7 +46,7 @@ export async function prepareSockets(dataDir: string): Promise<Sockets> {
   };
 }
 
-/** The system answers for a living listener, however busy, and refuses for a dead one. */
+/** The kernel accepts a connection to a live process, however busy, and refuses one to a dead. */
 export function isListening(address: string): Promise<boolean> {
   return new Promise((resolve, reject) => {
     const probe = connect(address, () => {

@@ -4,18 +4,21 @@ import { pipeline as connect } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import { StartupError } from '../../startupError';
-import type { Entry } from './entries';
+import type { BackupRecord } from './records';
 
-async function* asLines(entries: AsyncIterable<Entry>): AsyncGenerator<string> {
-  for await (const entry of entries) yield `${JSON.stringify(entry)}\n`;
+async function* asLines(records: AsyncIterable<BackupRecord>): AsyncGenerator<string> {
+  for await (const record of records) yield `${JSON.stringify(record)}\n`;
 }
 
 /** Writes gzipped JSON lines. The file gets its name only once it is whole and on the disk. */
-export async function writeBackup(file: string, entries: AsyncIterable<Entry>): Promise<void> {
+export async function writeBackup(
+  file: string,
+  records: AsyncIterable<BackupRecord>,
+): Promise<void> {
   const draft = `${file}.partial`;
   try {
     await pipeline(
-      asLines(entries),
+      asLines(records),
       createGzip({ level: constants.Z_BEST_SPEED }),
       createWriteStream(draft, { mode: 0o600, flush: true }),
     );
@@ -26,7 +29,7 @@ export async function writeBackup(file: string, entries: AsyncIterable<Entry>): 
   }
 }
 
-export async function* readBackup(file: string): AsyncGenerator<Entry> {
+export async function* readBackup(file: string): AsyncGenerator<BackupRecord> {
   // A failure in either stream reaches the loop below.
   const text = connect(createReadStream(file), createGunzip(), () => {}).setEncoding('utf8');
   try {
@@ -36,7 +39,7 @@ export async function* readBackup(file: string): AsyncGenerator<Entry> {
       const lines = (chunk as string).split('\n');
       lines[0] = unfinished + lines[0];
       unfinished = lines.pop() ?? '';
-      for (const line of lines) yield JSON.parse(line) as Entry;
+      for (const line of lines) yield JSON.parse(line) as BackupRecord;
     }
   } catch (error) {
     throw new StartupError(`${file} cannot be read as a backup: ${(error as Error).message}`);

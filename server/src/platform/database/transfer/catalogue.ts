@@ -1,4 +1,4 @@
-// What the database says of itself, so that a new table or column needs no change here.
+// Read from the system catalogue, so that a new table or column needs no change here.
 import type pg from 'pg';
 
 const MIGRATIONS_TABLE = 'migrations';

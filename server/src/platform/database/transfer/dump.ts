@@ -1,8 +1,8 @@
 import type pg from 'pg';
 import { listMigrations, listSequences, listTables, type Table } from './catalogue';
-import { PORTABLE_TEXT, type Entry } from './entries';
+import { PORTABLE_TEXT, type BackupRecord } from './records';
 
-async function* dumpTable(client: pg.ClientBase, table: Table): AsyncGenerator<Entry> {
+async function* dumpTable(client: pg.ClientBase, table: Table): AsyncGenerator<BackupRecord> {
   const columns = table.columns.map(({ name }) => name);
   // An image is a row too, so few of those are held in memory at once.
   const batch = table.columns.some(({ type }) => type === 'bytea') ? 10 : 500;
@@ -19,7 +19,7 @@ async function* dumpTable(client: pg.ClientBase, table: Table): AsyncGenerator<E
 }
 
 /** Everything in the database as of one moment. */
-export async function* dumpDatabase(pool: pg.Pool): AsyncGenerator<Entry> {
+export async function* dumpDatabase(pool: pg.Pool): AsyncGenerator<BackupRecord> {
   const client = await pool.connect();
   try {
     await client.query(`begin isolation level repeatable read read only; ${PORTABLE_TEXT}`);
@@ -27,7 +27,7 @@ export async function* dumpDatabase(pool: pg.Pool): AsyncGenerator<Entry> {
     for (const table of await listTables(client)) yield* dumpTable(client, table);
     for (const sequence of await listSequences(client)) yield { kind: 'sequence', ...sequence };
   } finally {
-    // Hanging up ends the transaction, and hands a borrowed database back to its server.
+    // Closing the connection ends the transaction, and lets a waiting server go on.
     client.release(true);
   }
   yield { kind: 'end' };

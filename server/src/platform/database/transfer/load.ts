@@ -1,14 +1,14 @@
 import type pg from 'pg';
 import { StartupError } from '../../startupError';
 import { listForeignKeys, listMigrations, listTables, type Table } from './catalogue';
-import { PORTABLE_TEXT, type Entry } from './entries';
+import { PORTABLE_TEXT, type BackupRecord } from './records';
 
 /** Names in the statement come from the database itself, and never from the file. */
-function insertStatement(tables: Table[], entry: Extract<Entry, { kind: 'rows' }>): string {
-  const table = tables.find(({ name }) => name === entry.table);
+function insertStatement(tables: Table[], record: Extract<BackupRecord, { kind: 'rows' }>): string {
+  const table = tables.find(({ name }) => name === record.table);
   const names = table?.columns.map(({ name }) => name).join();
-  if (!table || names !== entry.columns.join()) {
-    throw new StartupError(`The table ${entry.table} is not as Inhopp's migrations make it.`);
+  if (!table || names !== record.columns.join()) {
+    throw new StartupError(`The table ${record.table} is not as Inhopp's migrations make it.`);
   }
   const values = table.columns.map(({ type }, index) => `(value ->> ${index})::${type}`);
   return `insert into ${table.name} (${names}) overriding system value
@@ -18,30 +18,30 @@ function insertStatement(tables: Table[], entry: Extract<Entry, { kind: 'rows' }
 async function insertAll(
   client: pg.ClientBase,
   tables: Table[],
-  entries: AsyncIterable<Entry>,
+  records: AsyncIterable<BackupRecord>,
 ): Promise<number> {
   let count = 0;
-  let whole = false;
-  // Reads past the last entry, since a file's checksum comes after it.
-  for await (const entry of entries) {
-    whole = entry.kind === 'end';
-    if (entry.kind === 'sequence') {
-      await client.query('select setval($1, $2)', [entry.name, entry.value]);
+  let complete = false;
+  // Reads past the last record, since a file's checksum comes after it.
+  for await (const record of records) {
+    complete = record.kind === 'end';
+    if (record.kind === 'sequence') {
+      await client.query('select setval($1, $2)', [record.name, record.value]);
     }
-    if (entry.kind === 'rows') {
-      await client.query(insertStatement(tables, entry), [JSON.stringify(entry.rows)]);
-      count += entry.rows.length;
+    if (record.kind === 'rows') {
+      await client.query(insertStatement(tables, record), [JSON.stringify(record.rows)]);
+      count += record.rows.length;
     }
   }
-  if (!whole) throw new StartupError('The backup is cut short.');
+  if (!complete) throw new StartupError('The backup is cut short.');
   return count;
 }
 
-/** Replaces the database's content with the entries, wholly or not at all. Counts the rows. */
+/** Replaces the database's content with the records, wholly or not at all. Counts the rows. */
 export async function loadDatabase(
   pool: pg.Pool,
   migrations: string[],
-  entries: AsyncIterable<Entry>,
+  records: AsyncIterable<BackupRecord>,
 ): Promise<number> {
   const client = await pool.connect();
   const runAll = (statements: string[]): Promise<unknown> => client.query(statements.join(';'));
@@ -65,7 +65,7 @@ export async function loadDatabase(
       ...foreignKeys.map(({ drop }) => drop),
       ...triggers('disable'),
     ]);
-    const count = await insertAll(client, tables, entries);
+    const count = await insertAll(client, tables, records);
     await runAll([
       ...foreignKeys.map(({ add }) => add),
       ...triggers('enable'),
@@ -74,7 +74,7 @@ export async function loadDatabase(
     ]);
     return count;
   } finally {
-    // Hanging up rolls back whatever was not committed.
+    // Closing the connection rolls back whatever was not committed.
     client.release(true);
   }
 }

@@ -32,8 +32,8 @@ it('keeps a table that no migration has yet, whatever its columns', async () => 
 
     await writeBackup(file, dumpDatabase(pool));
     await pool.query('truncate "Odd" restart identity');
-    const entries = readBackup(file);
-    await loadDatabase(pool, (await entries.next()).value.migrations, entries);
+    const records = readBackup(file);
+    await loadDatabase(pool, (await records.next()).value.migrations, records);
 
     expect(await read()).toEqual(before);
     const added = await pool.query('insert into "Odd" default values returning id::int');

@@ -15,10 +15,10 @@ export interface Sheet {
 export const tooManySessions = (): Problem =>
   new Problem('too_many_sessions', { limit: limits.sessionsPerSave });
 
-const saysNothing = /^([-–—?]+|#?n\/a|null)$/i;
+const placeholder = /^([-–—?]+|#?n\/a|null)$/i;
 
 /** A cell on one line, without invisible characters or the marks that force it to be text. */
-export function tidy(cell: string): string {
+export function cleanCell(cell: string): string {
   if (!cell) return cell;
   const text = cell
     .trim()
@@ -28,11 +28,11 @@ export function tidy(cell: string): string {
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(/^=?"([^"]*)"$|^'(?=\d)/, '$1')
     .trim();
-  return saysNothing.test(text) ? '' : text;
+  return placeholder.test(text) ? '' : text;
 }
 
 /** What two spellings of one name have in common: "Body Pump" is "BODYPUMP®". */
-export const fold = (name: string): string =>
+export const nameKey = (name: string): string =>
   name
     .replace(/[\s\p{P}®™]/gu, '')
     .normalize('NFKC')
@@ -42,7 +42,7 @@ export const distinctValues = (cells: string[]): string[] => [...new Set(cells.f
 
 const dittoMark = /^([-–]? ?["”〃] ?[-–]?|ditt?o)$/i;
 
-export function spellOutDittos(lines: Line[]): void {
+export function expandDittos(lines: Line[]): void {
   lines.forEach((line, position) => {
     const above = lines[position - 1]?.cells ?? [];
     line.cells = line.cells.map((cell, index) => (dittoMark.test(cell) && above[index]) || cell);

@@ -1,34 +1,38 @@
+import { groupBy } from 'es-toolkit';
 import type { Queries } from '../../platform/database/queries';
 import { digest } from '../../platform/secrets';
-import { groupBy } from './groupBy';
-import { inTurns } from './inTurns';
+import { forEachYielding } from './forEachYielding';
 import type { Occurrence } from './occurrences';
-import { distinctValues, fold } from './reading/cells';
-import { importedSessions, otherSessions, type HeldSession } from './timetableSql';
+import { distinctValues, nameKey } from './parsing/cells';
+import { importedSessions, otherSessions, type ExistingSession } from './timetableSql';
 
 interface Comparison {
   /** The session that the schedule has for an occurrence. */
-  held: Map<Occurrence, HeldSession>;
+  matched: Map<Occurrence, ExistingSession>;
   /** The import key for each of the others. */
   missing: Map<Occurrence, string>;
 }
 
-const looksOf = (gymId: string, start: string, conceptId: string | null, room: string): string =>
-  [gymId, start, conceptId, fold(room)].join();
+const slotKey = (gymId: string, start: string, conceptId: string | null, room: string): string =>
+  [gymId, start, conceptId, nameKey(room)].join();
 
-/** Pairs parallel classes with their sessions, by coach as far as that goes. Takes from `sessions`. */
-function pair(parallel: Occurrence[], sessions: HeldSession[], held: Comparison['held']): void {
+/** Pairs simultaneous classes with sessions, first by coach. Removes the paired from `sessions`. */
+function pair(
+  parallel: Occurrence[],
+  sessions: ExistingSession[],
+  matched: Comparison['matched'],
+): void {
   if (sessions.length === 0) return;
-  const waiting = (): Occurrence[] => parallel.filter((occurrence) => !held.has(occurrence));
+  const waiting = (): Occurrence[] => parallel.filter((occurrence) => !matched.has(occurrence));
   const byCoach = groupBy(sessions.splice(0), ({ coachId }) => String(coachId));
   for (const occurrence of waiting()) {
-    const session = byCoach.get(String(occurrence.row.coachId))?.pop();
-    if (session) held.set(occurrence, session);
+    const session = byCoach[String(occurrence.row.coachId)]?.pop();
+    if (session) matched.set(occurrence, session);
   }
-  sessions.push(...[...byCoach.values()].flat());
+  sessions.push(...Object.values(byCoach).flat());
   for (const occurrence of waiting()) {
     const session = sessions.pop();
-    if (session) held.set(occurrence, session);
+    if (session) matched.set(occurrence, session);
   }
 }
 
@@ -42,7 +46,8 @@ export async function compareWithSchedule(
 ): Promise<Comparison> {
   // Classes that differ only in their coach are numbered, so that a key need not name one.
   const groups: { parallel: Occurrence[]; keys: string[] }[] = [];
-  await inTurns([...groupBy(occurrences, ({ identity }) => identity)], ([identity, parallel]) => {
+  const byIdentity = groupBy(occurrences, ({ identity }) => identity);
+  await forEachYielding(Object.entries(byIdentity), ([identity, parallel]) => {
     groups.push({ parallel, keys: parallel.map((_, number) => digest(`${identity} ${number}`)) });
   });
   const allKeys = groups.flatMap(({ keys }) => keys);
@@ -53,23 +58,23 @@ export async function compareWithSchedule(
       dates: distinctValues(occurrences.map(({ date }) => date)),
       keys: allKeys,
     }),
-    ({ gymId, start, conceptId, room }) => looksOf(gymId, start, conceptId, room),
+    ({ gymId, start, conceptId, room }) => slotKey(gymId, start, conceptId, room),
   );
 
-  const { held, missing }: Comparison = { held: new Map(), missing: new Map() };
-  await inTurns(groups, ({ parallel, keys }) => {
+  const { matched, missing }: Comparison = { matched: new Map(), missing: new Map() };
+  await forEachYielding(groups, ({ parallel, keys }) => {
     const [{ gymId, start, row }] = parallel as [Occurrence];
     pair(
       parallel,
-      keys.flatMap((key) => imported.get(key) ?? []),
-      held,
+      keys.flatMap((key) => imported[key] ?? []),
+      matched,
     );
-    pair(parallel, others.get(looksOf(gymId, start, row.conceptId, row.room)) ?? [], held);
-    const freeKeys = keys.filter((key) => !imported.has(key)).reverse();
+    pair(parallel, others[slotKey(gymId, start, row.conceptId, row.room)] ?? [], matched);
+    const freeKeys = keys.filter((key) => !imported[key]).reverse();
     for (const occurrence of parallel) {
-      const key = held.has(occurrence) ? undefined : freeKeys.pop();
+      const key = matched.has(occurrence) ? undefined : freeKeys.pop();
       if (key) missing.set(occurrence, key);
     }
   });
-  return { held, missing };
+  return { matched, missing };
 }

@@ -3,7 +3,7 @@ import { extname } from 'node:path';
 import { packageRoot } from './paths';
 
 /** Starts a script that lies beside a module, both in the source and in the build. */
-export function forkBeside(
+export function forkScript(
   moduleUrl: string,
   name: string,
   args: string[],

@@ -1,15 +1,16 @@
+import { weekdayOf } from '@inhopp/contract/days';
 import { dateOrders, type DateOrder, type TimetablePreview } from '@inhopp/contract/timetable';
-import { dateIn, weekdayOf } from './dates';
+import { dateIn } from './dates';
 import type { Day } from './moments';
 
-interface Verdict {
+interface DateOrderResult {
   /** The orders that the file leaves possible. */
   orders: DateOrder[];
   question: TimetablePreview['dateQuestion'];
 }
 
 /** Settles 01/02 by the file's other dates and its weekdays, or else asks. */
-export function judgeDateOrder(days: Day[], today: string): Verdict {
+export function detectDateOrder(days: Day[], today: string): DateOrderResult {
   const open = days.filter(({ date }) => date?.dayFirst !== date?.monthFirst);
   const cases = [...new Map(open.map((day) => [day.text, day])).values()]
     .map(({ text, weekdays, date: written = {} }) => ({

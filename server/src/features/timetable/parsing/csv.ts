@@ -3,21 +3,21 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { Problem } from '../../../platform/problem';
-import { tidy, tooManySessions, type Line, type Sheet } from './cells';
+import { cleanCell, tooManySessions, type Line, type Sheet } from './cells';
 import { isHeading } from './headers';
 import { isMoment } from './moments';
 
 const separators = [';', '\t', ',', '|'];
 const sampleLength = 20_000;
 // Leaves room for headings and notes between the sessions.
-const mostLines = limits.sessionsPerSave * 2;
+const maxLines = limits.sessionsPerSave * 2;
 
 /** The one that yields most headings, days and times. Counting cells is misled by a title. */
 function separatorOf(text: string): string | undefined {
   const scores = separators.map(
     (delimiter) =>
       Papa.parse<string[]>(text.slice(0, sampleLength), { delimiter })
-        .data.flatMap((cells) => (cells.length > 1 ? cells.map(tidy) : []))
+        .data.flatMap((cells) => (cells.length > 1 ? cells.map(cleanCell) : []))
         .filter((cell) => isHeading(cell) || isMoment(cell)).length,
   );
   return separators[scores.indexOf(Math.max(...scores))];
@@ -33,9 +33,9 @@ export function readCsv(file: Buffer): Sheet {
     step({ data, errors }) {
       line++;
       if (errors.length > 0) throw new Problem('stray_quote', { line });
-      const cells = data.slice(0, limits.timetableColumns).map(tidy);
+      const cells = data.slice(0, limits.timetableColumns).map(cleanCell);
       if (cells.some(Boolean)) lines.push({ line, cells });
-      if (lines.length > mostLines) throw tooManySessions();
+      if (lines.length > maxLines) throw tooManySessions();
     },
   });
   return { name: '', lines };

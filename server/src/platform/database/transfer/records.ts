@@ -1,8 +1,8 @@
 /**
- * A database's content as a series of entries. Values are in PostgreSQL's own text form, so every
+ * A database's content as a series of records. Values are in PostgreSQL's own text form, so every
  * type comes back exactly, on any version.
  */
-export type Entry =
+export type BackupRecord =
   | { kind: 'start'; migrations: string[] }
   | { kind: 'rows'; table: string; columns: string[]; rows: (string | null)[][] }
   | { kind: 'sequence'; name: string; value: string }

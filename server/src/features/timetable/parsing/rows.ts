@@ -1,10 +1,10 @@
+import { addDays, weekdayOf } from '@inhopp/contract/days';
 import { limits } from '@inhopp/contract/limits';
 import { rowProblems, type RowProblemCode } from '@inhopp/contract/rowProblems';
 import type { DateOrder, TimetableRow } from '@inhopp/contract/timetable';
-import { addDays } from '../../../platform/localTime';
 import { distinctValues } from './cells';
-import { dateIn, dateInWeek, weekdayOf, type WrittenDate } from './dates';
-import type { Entry } from './entries';
+import { dateIn, dateInWeek, type WrittenDate } from './dates';
+import type { SessionLine } from './sessionLines';
 import { readMoment } from './moments';
 import {
   clockText,
@@ -22,7 +22,7 @@ export interface ReadRow extends TimetableRow {
 }
 
 /** What the file as a whole says about how to read one row. */
-interface Habits {
+interface FileConventions {
   today: string;
   orders: DateOrder[];
   twelveHour: boolean;
@@ -41,21 +41,25 @@ export const rowProblem = (code: RowProblemCode, value = ''): TimetableRow['prob
   message: rowProblems[code].replace('{{value}}', () => value),
 });
 
-const possibleDates = (written: WrittenDate, { orders, today }: Habits): string[] =>
+const possibleDates = (written: WrittenDate, { orders, today }: FileConventions): string[] =>
   distinctValues(orders.map((order) => dateIn(written, order, today) ?? ''));
 
-function daysOf(entry: Entry, habits: Habits, report: Report): Days | undefined {
-  const { day, unreadableDay, text } = entry;
+function daysOf(
+  session: SessionLine,
+  conventions: FileConventions,
+  report: Report,
+): Days | undefined {
+  const { day, unreadableDay, text } = session;
   if (unreadableDay) return report('unreadable_day', unreadableDay);
   if (!day) return report('missing_day');
   if (!day.date) {
     const days = day.weekdays.map((weekday) => ({
-      date: dateInWeek(text.week, weekday, habits.today) ?? null,
+      date: dateInWeek(text.week, weekday, conventions.today) ?? null,
       weekday,
     }));
     return text.week && !days[0]?.date ? report('unreadable_week', text.week) : days;
   }
-  const [date, another] = possibleDates(day.date, habits);
+  const [date, another] = possibleDates(day.date, conventions);
   if (!date || another) return report(date ? 'ambiguous_date' : 'unreadable_day', day.text);
   if (day.weekdays.some((weekday) => weekday !== weekdayOf(date))) report('wrong_weekday', date);
   return [{ date, weekday: day.weekdays[0] ?? null }];
@@ -63,11 +67,11 @@ function daysOf(entry: Entry, habits: Habits, report: Report): Days | undefined 
 
 /** In minutes from the midnight before the start. */
 function timesOf(
-  entry: Entry,
-  { twelveHour }: Habits,
+  session: SessionLine,
+  { twelveHour }: FileConventions,
   report: Report,
 ): [start: number, end?: number] | undefined {
-  const { time, text, durationHeading } = entry;
+  const { time, text, durationHeading } = session;
   const times = readTimes(time);
   if (!times) return report(time ? 'unreadable_time' : 'missing_start', time);
   const endClock = text.end ? readClock(readMoment(text.end).time) : times.end;
@@ -91,21 +95,25 @@ function timesOf(
   return [start, start + length];
 }
 
-/** One row, or one for each weekday of "Mon, Wed". What it means for the schedule is left empty. */
-export function readRows(entry: Entry, sheet: number, habits: Habits): ReadRow[] {
-  const { line, email, text } = entry;
+/** One row, or one for each weekday of "Mon, Wed". The ids and counts are filled in later. */
+export function readRows(
+  session: SessionLine,
+  sheet: number,
+  conventions: FileConventions,
+): ReadRow[] {
+  const { line, email, text } = session;
   const { concept, room, coach, gym } = text;
   const problems: TimetableRow['problems'] = [];
   const report: Report = (code, value) => void problems.push(rowProblem(code, value));
 
-  if (entry.isCancelled) report('marked_cancelled');
-  if (entry.hasExtraCells) report('extra_cells');
-  const days = daysOf(entry, habits, report) ?? [{ date: null, weekday: null }];
-  const [start, end] = timesOf(entry, habits, report) ?? [];
+  if (session.isCancelled) report('marked_cancelled');
+  if (session.hasExtraCells) report('extra_cells');
+  const days = daysOf(session, conventions, report) ?? [{ date: null, weekday: null }];
+  const [start, end] = timesOf(session, conventions, report) ?? [];
   const endDay = readMoment(text.endDate || text.end).day;
   if (endDay?.date && days[0]?.date && end !== undefined) {
     const expected = [days[0].date, addDays(days[0].date, Math.floor(end / dayMinutes))];
-    const fits = possibleDates(endDay.date, habits).some((date) => expected.includes(date));
+    const fits = possibleDates(endDay.date, conventions).some((date) => expected.includes(date));
     if (!fits) report('several_days', endDay.text);
   }
   if (!concept) report('missing_concept');

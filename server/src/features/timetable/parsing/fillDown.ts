@@ -1,5 +1,5 @@
-import { fold } from './cells';
-import type { Entry, Note } from './entries';
+import { nameKey } from './cells';
+import type { SessionLine, Note } from './sessionLines';
 import { readDay, type Day } from './moments';
 
 const partOfDay = /^(morning|lunch|afternoon|evening|morgon|förmiddag|eftermiddag|kväll)/i;
@@ -7,10 +7,10 @@ const partOfDay = /^(morning|lunch|afternoon|evening|morgon|förmiddag|eftermidd
 const weekHeading = /^(v|vecka|week)\.? ?\d\d?$/i;
 
 /** Whether the file writes each day once. Where it does not, an empty day is a mistake. */
-function writesDaysOnce(entries: Entry[]): boolean {
-  const repeats = entries.some(({ day }, row) => day && day.text === entries[row - 1]?.day?.text);
-  const empty = entries.filter(({ day, unreadableDay }) => !day && !unreadableDay);
-  return !repeats && (empty.length > 1 || !entries.some(({ day }) => day?.date));
+function writesDaysOnce(sessions: SessionLine[]): boolean {
+  const repeats = sessions.some(({ day }, row) => day && day.text === sessions[row - 1]?.day?.text);
+  const empty = sessions.filter(({ day, unreadableDay }) => !day && !unreadableDay);
+  return !repeats && (empty.length > 1 || !sessions.some(({ day }) => day?.date));
 }
 
 /** "Tuesday" under "Tuesday 12 January" is that same day, and not every week's. */
@@ -22,38 +22,38 @@ const repeatsWeekday = (day: Day, above?: Day): boolean =>
  * alone on a line, or as the name of the sheet. The notes are the lines that remain.
  */
 export function fillDown(
-  items: (Entry | Note)[],
+  items: (SessionLine | Note)[],
   sheetName: string,
   gymNames: Set<string>,
-): { entries: Entry[]; notes: Note[] } {
-  const entries = items.filter((item) => 'time' in item);
+): { sessions: SessionLine[]; notes: Note[] } {
+  const sessions = items.filter((item) => 'time' in item);
   const notes: Note[] = [];
-  const daysCarry = writesDaysOnce(entries);
+  const daysCarry = writesDaysOnce(sessions);
   const sheetDay = readDay(sheetName);
-  const sheetGym = gymNames.has(fold(sheetName)) ? sheetName : '';
+  const sheetGym = gymNames.has(nameKey(sheetName)) ? sheetName : '';
   let heading = { day: sheetDay, gym: '' };
-  let above: Entry | undefined;
+  let above: SessionLine | undefined;
   // One week in a title can be the first of many. Several weeks each date their own rows.
   const hasWeeks =
     items.filter((item) => !('time' in item) && weekHeading.test(item.text)).length > 1;
   let week = weekHeading.test(sheetName) ? sheetName : '';
 
-  function fill(entry: Entry): void {
-    const { day, text, unreadableDay } = entry;
-    if (day && repeatsWeekday(day, above?.day)) entry.day = above?.day;
-    if (day || unreadableDay) heading.day = daysCarry ? entry.day : undefined;
-    else entry.day = heading.day;
+  function fill(session: SessionLine): void {
+    const { day, text, unreadableDay } = session;
+    if (day && repeatsWeekday(day, above?.day)) session.day = above?.day;
+    if (day || unreadableDay) heading.day = daysCarry ? session.day : undefined;
+    else session.day = heading.day;
     text.gym ||= heading.gym || sheetGym;
     text.week ||= week;
     week = text.week;
-    above = entry;
+    above = session;
   }
 
   function follow(note: Note): void {
     const day = readDay(note.text);
     if (day) heading.day = day;
     else if (hasWeeks && weekHeading.test(note.text)) week = note.text;
-    else if (gymNames.has(fold(note.text))) heading.gym = note.text;
+    else if (gymNames.has(nameKey(note.text))) heading.gym = note.text;
     else {
       notes.push(note);
       // It may be a misspelt day or gym, and what follows must not go to the one before it.
@@ -66,5 +66,5 @@ export function fillDown(
     if ('time' in item) fill(item);
     else follow(item);
   }
-  return { entries, notes };
+  return { sessions, notes };
 }

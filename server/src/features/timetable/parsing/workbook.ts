@@ -18,7 +18,7 @@ interface Layout {
 
 // Deflate packs about a thousand to one at best, so a step unpacks to a few megabytes at most.
 const stepBytes = 4096;
-const mostParts = 2000;
+const maxParts = 2000;
 
 export const isWorkbook = (file: Buffer): boolean => file.toString('hex', 0, 4) === '504b0304';
 
@@ -42,7 +42,7 @@ export function unpack(file: Buffer): Parts {
   archive.register(UnzipInflate);
   for (let at = 0; at < file.length; at += stepBytes) {
     archive.push(file.subarray(at, at + stepBytes), at + stepBytes >= file.length);
-    if (bytes > limits.timetableUnpackedBytes || entries > mostParts) {
+    if (bytes > limits.timetableUnpackedBytes || entries > maxParts) {
       throw new Problem('too_much_to_read');
     }
   }
@@ -68,7 +68,7 @@ function mergesIn(sheet: Buffer | undefined): Merge[] {
 export function layoutsOf(parts: Parts): Layout[] {
   const links = tagsIn(parts['xl/_rels/workbook.xml.rels'], 'Relationship');
   const sheets = tagsIn(parts['xl/workbook.xml'], 'sheet');
-  if (sheets.length > limits.timetableSheets || links.length > mostParts) {
+  if (sheets.length > limits.timetableSheets || links.length > maxParts) {
     throw new Problem('too_much_to_read');
   }
   const targets = new Map(links.map((link) => [attribute(link, 'Id'), attribute(link, 'Target')]));

@@ -1,5 +1,5 @@
 import type { ColumnRole } from '@inhopp/contract/timetable';
-import { fold } from './cells';
+import { nameKey } from './cells';
 
 type Vocabulary = [ColumnRole, RegExp][];
 
@@ -26,7 +26,7 @@ const sure: Vocabulary = [
   ['gym', /^(gym|club|klubb|anläggning|cent(er|re)|branch|site)(name|namn)?$/],
 ];
 
-/** These mean different things in different files, so the column's content speaks first. */
+/** These mean different things in different files, so they count only if the content is unclear. */
 const likely: Vocabulary = [
   ['start', /^((class)?times?|tid(er|punkt)?|kl(ockan|ockslag)?|when|när)$/],
   ['duration', /^(time|tid|hours|timmar)$/],
@@ -40,7 +40,7 @@ const likely: Vocabulary = [
 ];
 
 const partOfCoach = /(e?mail|epost|mejl)(add?ress)?$|(first|last|sur)name$|^(för|efter)namn$/;
-const ofNoUse =
+const ignored =
   /^(id|nr|notes?|comments?|kommentar|anteckning|max|capacity|spots|platser|antal|price|pris|level|nivå|status|substitute|vikarie|reserv|created|updated|skapad|uppdaterad|ändrad)/;
 const blank = /^((col(umn)?|kolumn|field|fält|unnamed)?\d*|[a-z]\d*)$/;
 
@@ -49,7 +49,7 @@ const wordsOf = (heading: string): string[] =>
   heading
     .replace(/[([].*/, '')
     .split('/')
-    .map(fold);
+    .map(nameKey);
 
 const says = (heading: string, pattern: RegExp): boolean =>
   wordsOf(heading).some((word) => pattern.test(word));
@@ -64,5 +64,5 @@ const anyHeading = new RegExp([...sure, ...likely].map(([, { source }]) => sourc
 
 export const isHeading = (cell: string): boolean => says(cell, anyHeading);
 export const isPartOfCoach = (heading: string): boolean => says(heading, partOfCoach);
-export const isOfNoUse = (heading: string): boolean => says(heading, ofNoUse);
+export const isIgnored = (heading: string): boolean => says(heading, ignored);
 export const isBlankHeading = (heading: string): boolean => says(heading, blank);

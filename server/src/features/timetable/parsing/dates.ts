@@ -1,5 +1,5 @@
+import { addDays, daysBetween, weekdayOf } from '@inhopp/contract/days';
 import { dateOrders, type DateOrder } from '@inhopp/contract/timetable';
-import { addDays, daysBetween } from '../../../platform/localTime';
 
 type Parts = [year: string | undefined, month: string | number, day: string];
 
@@ -61,9 +61,6 @@ function inFigures(text: string): WrittenDate | undefined {
 
 export const readDate = (text: string): WrittenDate | undefined =>
   inFigures(text) ?? withMonthName(text);
-
-/** Monday is 1. */
-export const weekdayOf = (date: string): number => new Date(date).getUTCDay() || 7;
 
 const yearOf = (date: string): number => Number(date.slice(0, 4));
 

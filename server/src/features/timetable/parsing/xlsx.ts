@@ -1,14 +1,14 @@
 import { limits } from '@inhopp/contract/limits';
 import { zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
-import { tidy, type Line, type Sheet } from './cells';
+import { cleanCell, type Line, type Sheet } from './cells';
 import { layoutsOf, unpack, type Merge } from './workbook';
 
 const minuteMs = 60_000;
 
 /** Excel keeps a time of day as a moment on its day zero, in 1899 or 1904. */
 function asText(value: unknown): string {
-  if (!(value instanceof Date)) return tidy(String(value ?? ''));
+  if (!(value instanceof Date)) return cleanCell(String(value ?? ''));
   const moment = new Date(Math.round(value.getTime() / minuteMs) * minuteMs).toISOString();
   const [date, time] = [moment.slice(0, 10), moment.slice(11, 16)];
   if (date < '1905') return time;
@@ -42,6 +42,6 @@ export async function readXlsx(file: Buffer): Promise<Sheet[]> {
       return cells.some(Boolean) ? { line: index + 1, cells } : [];
     });
     spread(merges, lines);
-    return hidden || lines.length === 0 ? [] : { name: tidy(sheet), lines };
+    return hidden || lines.length === 0 ? [] : { name: cleanCell(sheet), lines };
   });
 }

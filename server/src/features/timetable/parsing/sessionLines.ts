@@ -1,12 +1,12 @@
 import { columnRoles, type ColumnRole } from '@inhopp/contract/timetable';
 import { toWallClock } from '../../../platform/localTime';
-import { distinctValues, fold, type Line } from './cells';
+import { distinctValues, nameKey, type Line } from './cells';
 import { isHeaderLine, type Table } from './columns';
 import { isInstant, isTimedInstant, readDay, readMoment, type Day } from './moments';
 import { readTimes } from './times';
 
 /** A line that is meant as a session, with what it takes from the lines above it. */
-export interface Entry {
+export interface SessionLine {
   line: number;
   text: Record<ColumnRole, string>;
   day?: Day;
@@ -33,8 +33,12 @@ function onLocalClock(instant: string, timezone: string): string {
   return `${date} ${time}`;
 }
 
-function toEntry({ line, cells }: Line, { header, columns }: Table, timezone?: string): Entry {
-  const text = {} as Entry['text'];
+function toSessionLine(
+  { line, cells }: Line,
+  { header, columns }: Table,
+  timezone?: string,
+): SessionLine {
+  const text = {} as SessionLine['text'];
   for (const role of columnRoles) text[role] = '';
   for (const { role, index } of columns) {
     const cell = cells[index];
@@ -68,7 +72,11 @@ function toEntry({ line, cells }: Line, { header, columns }: Table, timezone?: s
 }
 
 /** A line with a mistake in it is still a session, so that the mistake gets named. */
-function isSession({ line, day, time, text }: Entry, values: string[], table: Table): boolean {
+function isSession(
+  { line, day, time, text }: SessionLine,
+  values: string[],
+  table: Table,
+): boolean {
   const isTimed = readTimes(time) !== undefined;
   if (values.length < 2) return isTimed && /\D/.test(time);
   if (line < table.top) return isTimed && day !== undefined;
@@ -79,26 +87,31 @@ function isSession({ line, day, time, text }: Entry, values: string[], table: Ta
 }
 
 /** A second table on the sheet can have the same headings in another order. */
-function under(header: Line, table: Table): Table {
-  const headings = header.cells.map(fold);
+function withHeader(header: Line, table: Table): Table {
+  const headings = header.cells.map(nameKey);
   const columns = table.columns.map((column) => {
-    const index = headings.indexOf(fold(column.header));
+    const index = headings.indexOf(nameKey(column.header));
     const hasMoved = column.header && index >= 0 && headings[column.index] !== headings[index];
     return hasMoved ? { ...column, index } : column;
   });
   return { ...table, header, columns };
 }
 
-/** Parts a sheet's sessions from its titles, headings and notes. */
-export function readEntries(lines: Line[], firstTable: Table, timezone?: string): (Entry | Note)[] {
-  const items: (Entry | Note)[] = [];
+/** Separates a sheet's sessions from its titles, headings and notes. */
+export function readSessionLines(
+  lines: Line[],
+  firstTable: Table,
+  timezone?: string,
+): (SessionLine | Note)[] {
+  const items: (SessionLine | Note)[] = [];
   let table = firstTable;
   for (const line of lines) {
     if (line === firstTable.header) continue;
     const values = distinctValues(line.cells);
-    const entry = toEntry(line, table, timezone);
-    if (!entry.day && line.line > table.top && isHeaderLine(line)) table = under(line, firstTable);
-    else if (isSession(entry, values, table)) items.push(entry);
+    const session = toSessionLine(line, table, timezone);
+    if (!session.day && line.line > table.top && isHeaderLine(line))
+      table = withHeader(line, firstTable);
+    else if (isSession(session, values, table)) items.push(session);
     else items.push({ line: line.line, text: values.join(' ') });
   }
   return items;

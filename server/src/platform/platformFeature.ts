@@ -13,7 +13,7 @@ async function dropExpired({ db }: Services): Promise<void> {
 }
 
 /** The platform's own calls, frames and chores. */
-export const upkeep: Feature = {
+export const platformFeature: Feature = {
   routes: [
     route('GET /health', async ({ db }) => {
       await db.run(sql`select 1`);

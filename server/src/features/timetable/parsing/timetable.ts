@@ -2,11 +2,11 @@ import { limits } from '@inhopp/contract/limits';
 import type { ImportChoices, TimetablePreview } from '@inhopp/contract/timetable';
 import { Problem } from '../../../platform/problem';
 
-import { spellOutDittos, tooManySessions, type Sheet } from './cells';
+import { expandDittos, tooManySessions, type Sheet } from './cells';
 import { findTable, isGrid, type KnownNames, type Table } from './columns';
 import { readCsv } from './csv';
-import { judgeDateOrder } from './dateOrder';
-import { readEntries, type Entry } from './entries';
+import { detectDateOrder } from './dateOrder';
+import { readSessionLines, type SessionLine } from './sessionLines';
 import { fillDown } from './fillDown';
 import { hasTime } from './moments';
 import { readRows, type ReadRow } from './rows';
@@ -14,11 +14,14 @@ import { readTimes } from './times';
 import { isWorkbook } from './workbook';
 import { readXlsx } from './xlsx';
 
-export interface Reading extends Pick<TimetablePreview, 'sheets' | 'notes' | 'dateQuestion'> {
+export interface ParsedTimetable extends Pick<
+  TimetablePreview,
+  'sheets' | 'notes' | 'dateQuestion'
+> {
   rows: ReadRow[];
 }
 
-export interface Context {
+export interface ParseOptions {
   known: KnownNames;
   today: string;
   /** The one that all the admin's gyms are in, if there is one. */
@@ -48,25 +51,25 @@ function holdsTimetable({ columns }: Table): boolean {
 /** A CSV or xlsx file as rows of a timetable. It needs no database. */
 export async function readTimetable(
   file: Buffer,
-  { known, today, timezone, choices }: Context,
-): Promise<Reading> {
-  const reading: Pick<Reading, 'sheets' | 'notes'> = { sheets: [], notes: [] };
-  const found: { sheet: number; entry: Entry }[] = [];
+  { known, today, timezone, choices }: ParseOptions,
+): Promise<ParsedTimetable> {
+  const parsed: Pick<ParsedTimetable, 'sheets' | 'notes'> = { sheets: [], notes: [] };
+  const found: { sheet: number; session: SessionLine }[] = [];
   const sheets = await readSheets(file);
 
   for (const [sheet, { name, lines }] of sheets.entries()) {
-    spellOutDittos(lines);
+    expandDittos(lines);
     const table = findTable(lines, known);
     const chosen = choices.sheets?.includes(sheet) ?? (holdsTimetable(table) && !isGrid(lines));
     const corrections = choices.columns?.filter((column) => column.sheet === sheet);
     for (const column of table.columns) {
       column.role = (corrections?.find(({ index }) => index === column.index) ?? column).role;
     }
-    reading.sheets.push({ name, chosen, columns: table.columns });
-    const items = chosen ? readEntries(lines, table, timezone) : [];
-    const { entries, notes } = fillDown(items, name, known.gym);
-    for (const entry of entries) found.push({ sheet, entry });
-    for (const note of notes) reading.notes.push({ sheet, ...note });
+    parsed.sheets.push({ name, chosen, columns: table.columns });
+    const items = chosen ? readSessionLines(lines, table, timezone) : [];
+    const { sessions, notes } = fillDown(items, name, known.gym);
+    for (const session of sessions) found.push({ sheet, session });
+    for (const note of notes) parsed.notes.push({ sheet, ...note });
   }
   if (found.length === 0) {
     const hasGrid = sheets.some(({ lines }) => isGrid(lines));
@@ -74,17 +77,17 @@ export async function readTimetable(
   }
   if (found.length > limits.sessionsPerSave) throw tooManySessions();
 
-  const verdict = judgeDateOrder(
-    found.flatMap(({ entry }) => entry.day ?? []),
+  const dateOrder = detectDateOrder(
+    found.flatMap(({ session }) => session.day ?? []),
     today,
   );
-  const orders = verdict.question && choices.dateOrder ? [choices.dateOrder] : verdict.orders;
-  const withAmOrPm = found.filter(({ entry }) => {
-    const { start, end } = readTimes(entry.time) ?? {};
+  const orders = dateOrder.question && choices.dateOrder ? [choices.dateOrder] : dateOrder.orders;
+  const withAmOrPm = found.filter(({ session }) => {
+    const { start, end } = readTimes(session.time) ?? {};
     return (end ?? start)?.half === 'stated';
   });
-  const habits = { today, orders, twelveHour: withAmOrPm.length > found.length / 2 };
-  const rows = found.flatMap(({ sheet, entry }) => readRows(entry, sheet, habits));
+  const conventions = { today, orders, twelveHour: withAmOrPm.length > found.length / 2 };
+  const rows = found.flatMap(({ sheet, session }) => readRows(session, sheet, conventions));
   if (rows.length > limits.sessionsPerSave) throw tooManySessions();
-  return { ...reading, rows, dateQuestion: verdict.question };
+  return { ...parsed, rows, dateQuestion: dateOrder.question };
 }

@@ -76,7 +76,7 @@ export const isInstant = (cell: string): boolean =>
 export const isTimedInstant = (cell: string): boolean =>
   isInstant(cell) && cell.slice(11, 16) !== '00:00';
 
-/** Parts a cell such as "2027-01-12 18:00" or "Måndag 18.00–19.00". Either part can be missing. */
+/** Splits a cell such as "2027-01-12 18:00" or "Måndag 18.00–19.00". Either part can be missing. */
 export function readMoment(cell: string): { day?: Day; time: string } {
   const whole = readDay(cell);
   if (whole) return { day: whole, time: '' };
@@ -86,7 +86,7 @@ export function readMoment(cell: string): { day?: Day; time: string } {
   return day ? { day, time: match[1] ?? '' } : { time: cell };
 }
 
-/** Whether a cell is a time on its own evidence, which a bare number is not. */
+/** Whether a cell is clearly a time. A bare number is not. */
 export function hasTime(cell: string): boolean {
   if (!/\d/.test(cell) || /^\d+$/.test(cell)) return false;
   return isTimedInstant(cell) || readTimes(readMoment(cell).time) !== undefined;

@@ -1,9 +1,9 @@
 import type { ColumnRole, NameChoice, TimetableSheet } from '@inhopp/contract/timetable';
-import { distinctValues, fold, type Line } from './cells';
+import { distinctValues, nameKey, type Line } from './cells';
 import {
   isBlankHeading,
   isHeading,
-  isOfNoUse,
+  isIgnored,
   isPartOfCoach,
   likelyHeadings,
   sureHeadings,
@@ -11,7 +11,7 @@ import {
 import { hasTime, isMoment, readDay, readMoment } from './moments';
 import { readDuration, readTimes } from './times';
 
-/** The chain's own names, folded. */
+/** The chain's own names, each as its `nameKey`. */
 export type KnownNames = Record<NameChoice['kind'], Set<string>>;
 
 export interface Table {
@@ -78,7 +78,7 @@ const holdsDurations = mostly(
 function assignRoles(columns: Column[], known: KnownNames): void {
   const withRole = (role: ColumnRole): Column | undefined =>
     columns.find((column) => column.role === role);
-  const free = (): Column[] => columns.filter(({ role, header }) => !role && !isOfNoUse(header));
+  const free = (): Column[] => columns.filter(({ role, header }) => !role && !isIgnored(header));
   function give(role: ColumnRole, test: Test): void {
     const column = withRole(role) ? undefined : free().find(test);
     if (column) column.role = role;
@@ -86,7 +86,7 @@ function assignRoles(columns: Column[], known: KnownNames): void {
   const holdsKnown =
     (kind: keyof KnownNames): Test =>
     ({ values }) =>
-      values.filter((value) => known[kind].has(fold(value))).length > values.length / 4;
+      values.filter((value) => known[kind].has(nameKey(value))).length > values.length / 4;
 
   for (const [role, fits] of sureHeadings) {
     // "From" and "To" can head dates as well as times.
