@@ -2,13 +2,13 @@ import type { AnswerOf, BodyOf, CallKey, Calls, ParamsOf, QueryOf } from '@inhop
 import type { ProblemBody } from '@inhopp/contract/problems';
 import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { timing } from '@/config/timing';
-import { doubtServer, reportServer } from '@/services/connectivity';
+import { checkServer, reportServer } from '@/services/connectivity';
 import { type LocalFile, multipartOf } from '@/services/localFile';
 import { serverAddress } from '@/services/serverAddress';
 import { currentToken } from '@/services/token';
 import { createSignal } from '@/utils/signal';
 import { RequestError } from './requestError';
-import { keepIfTagged, taggedAnswer } from './taggedAnswers';
+import { cacheResponse, cachedResponse } from './etagCache';
 
 interface Extras {
   /** How much of an upload is sent, from 0 to 1. */
@@ -57,7 +57,7 @@ const isIntercepted = ({ status, headers }: AxiosResponse): boolean =>
   status < 300 && String(headers['content-type']).startsWith('text/html');
 
 async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse> {
-  const suspicion = setTimeout(doubtServer, timing.suspicion);
+  const suspicion = setTimeout(checkServer, timing.suspicion);
   try {
     const response = await axios.request({
       ...config,
@@ -93,7 +93,7 @@ export async function request<K extends CallKey>(
   const [method, path] = call.split(' ') as [string, string];
   const token = currentToken();
   const answerKey = JSON.stringify([call, params, query]);
-  const earlier = taggedAnswer(answerKey);
+  const earlier = cachedResponse(answerKey);
 
   const response = await exchange({
     method,
@@ -118,7 +118,7 @@ export async function request<K extends CallKey>(
   if (token && tokenNow && token !== tokenNow) throw new RequestError('signed_out', 401);
   if (earlier && response.status === 304) return earlier.data as Answer<K>;
   if (response.status < 300) {
-    keepIfTagged(answerKey, response);
+    cacheResponse(answerKey, response);
     return response.status === 204 ? (undefined as Answer<K>) : response.data;
   }
 

@@ -16,13 +16,13 @@ export class RequestError extends Error {
   }
 
   /** The server did not decide, so the same request may succeed later or may have already. */
-  get undecided(): boolean {
+  get retryable(): boolean {
     return this.status === 0 || this.status >= 500 || this.code === 'server_error';
   }
 
   /** What was asked for does not exist, or is no longer ours to see. */
   get gone(): boolean {
-    return !this.undecided && [403, 404, 410].includes(this.status);
+    return !this.retryable && [403, 404, 410].includes(this.status);
   }
 }
 

@@ -15,7 +15,7 @@ export const timing = {
   planSyncRetry: 30_000,
   draftWrite: 400,
   /** The pause in typing after which a search is sent. */
-  searchPause: 200,
+  debounce: 200,
   toast: 4_000,
   longToast: 7_000,
   pushBanner: 5_000,

@@ -30,7 +30,7 @@ describe('an action', () => {
     expect(server.calls(call)).toHaveLength(1);
   });
 
-  test('keeps its key only while the same input is undecided', async () => {
+  test('keeps its key only while the same input is retryable', async () => {
     const answers = [refuse('server_error'), refuse('server_error'), {}, {}];
     server.on(call, () => answers.shift());
     const action = showAction();

@@ -130,7 +130,7 @@ function Screens(): ReactElement {
 function Identifying(): ReactElement {
   return (
     <View role="main" style={styles.centred}>
-      <Loaded reading={useResource(identification)} spinner>
+      <Loaded query={useResource(identification)} spinner>
         {() => null}
       </Loaded>
     </View>

@@ -10,7 +10,7 @@ import { serverAddress } from './serverAddress';
 // probe: a gym's Wi-Fi can be up with no server behind it, and a local server needs no internet.
 let online = true;
 let reports = 0;
-let probesOnTheirWay = 0;
+let probesInFlight = 0;
 let watching = false;
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
 const changed = createSignal<boolean>();
@@ -35,7 +35,7 @@ export function reportServer(answers: boolean): void {
 function probeServer(): void {
   if (!serverAddress()) return;
   const reportsBefore = reports;
-  probesOnTheirWay += 1;
+  probesInFlight += 1;
   axios
     .get(healthUrl(), { timeout: timing.probe, validateStatus: (status) => status === 204 })
     .then(
@@ -43,12 +43,12 @@ function probeServer(): void {
       // Anything learnt while the probe waited is newer than its failure.
       () => reports === reportsBefore && reportServer(false),
     )
-    .finally(() => (probesOnTheirWay -= 1));
+    .finally(() => (probesInFlight -= 1));
 }
 
 /** For an answer that is slow to come. Many slow calls share one probe. */
-export function doubtServer(): void {
-  if (online && !probesOnTheirWay) probeServer();
+export function checkServer(): void {
+  if (online && !probesInFlight) probeServer();
 }
 
 function onNetworkChange(listener: () => void): () => void {

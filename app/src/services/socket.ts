@@ -1,7 +1,7 @@
 import type { ClientFrame, ServerEvent } from '@inhopp/contract/socket';
 import { timing } from '@/config/timing';
 import { createSignal, stopAll } from '@/utils/signal';
-import { onBackOnline, doubtServer } from './connectivity';
+import { onBackOnline, checkServer } from './connectivity';
 import { onForeground } from './foreground';
 import { serverAddress } from './serverAddress';
 
@@ -52,7 +52,7 @@ export function keepSocketOpen(fetchTicket: () => Promise<{ token: string }>): (
   }
 
   function retry(): void {
-    if (live) doubtServer();
+    if (live) checkServer();
     hangUp();
     const longest = Math.min(timing.firstReconnect * 2 ** failures, timing.slowestReconnect);
     failures += 1;
@@ -65,7 +65,7 @@ export function keepSocketOpen(fetchTicket: () => Promise<{ token: string }>): (
   }
 
   function doubt(): void {
-    doubtServer();
+    checkServer();
     after(timing.probe, retry);
   }
 

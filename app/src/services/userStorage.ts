@@ -11,7 +11,7 @@ let owner: string | undefined;
 /** The cache is in order of use, oldest first. */
 const mirror: StoredValues = { cache: new Map(), kept: new Map() };
 let cacheSize = 0;
-const sparingRules: ((key: string) => boolean)[] = [];
+const pinRules: ((key: string) => boolean)[] = [];
 const keptInOtherTab = createSignal<string>();
 const versionKey = 'version';
 
@@ -50,8 +50,8 @@ const readAll = <Value>(part: Part, prefix: string): Value[] =>
 function evict(): void {
   if (cacheSize <= capacity.cacheCharacters) return;
   const oldestFirst = [...mirror.cache.keys()];
-  const unspared = oldestFirst.filter((key) => !sparingRules.some((spares) => spares(key)));
-  for (const key of [...unspared, ...oldestFirst]) {
+  const unpinned = oldestFirst.filter((key) => !pinRules.some((isPinned) => isPinned(key)));
+  for (const key of [...unpinned, ...oldestFirst]) {
     if (cacheSize <= capacity.cacheCharacters) return;
     cache.remove(key);
   }
@@ -86,8 +86,8 @@ export const cache = {
   },
 
   /** Keys that pass the rule are evicted last. */
-  spare(rule: (key: string) => boolean): void {
-    sparingRules.push(rule);
+  pin(rule: (key: string) => boolean): void {
+    pinRules.push(rule);
   },
 };
 

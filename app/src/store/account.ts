@@ -9,7 +9,7 @@ import { defineResource } from './loader';
 import { currentUser, putMe, signOut } from './signIn';
 
 /** For what the server has just confirmed, without waiting for the socket to say it too. */
-function amendMe(changes: Partial<User>): void {
+function patchMe(changes: Partial<User>): void {
   const me = currentUser();
   if (me) putMe({ ...me, ...changes });
 }
@@ -30,7 +30,7 @@ export async function changeLanguage(language: Language): Promise<void> {
 
 export async function changePassword(change: PasswordChange): Promise<void> {
   await accountApi.changePassword(change);
-  amendMe({ passwordIsTemporary: false });
+  patchMe({ passwordIsTemporary: false });
 }
 
 export const { startTwoStep } = accountApi;
@@ -38,7 +38,7 @@ export const { startTwoStep } = accountApi;
 /** Resolves with the recovery codes. */
 export async function confirmTwoStep(code: string): Promise<string[]> {
   const { recoveryCodes } = await accountApi.confirmTwoStep(code);
-  amendMe({ twoStep: true });
+  patchMe({ twoStep: true });
   return recoveryCodes;
 }
 
@@ -48,7 +48,7 @@ export async function replaceRecoveryCodes(password: string): Promise<string[]> 
 
 export async function turnOffTwoStep(password: string): Promise<void> {
   await accountApi.turnOffTwoStep(password);
-  amendMe({ twoStep: false });
+  patchMe({ twoStep: false });
 }
 
 export async function shareOwnData(): Promise<void> {

@@ -18,7 +18,7 @@ export const onAccessChange = accessChanged.listen;
 export const announceAccessChange = accessChanged.emit;
 
 /** Drops what is cached but not on screen, unless it could not be fetched again. */
-export function forgetFetched(): void {
+export function clearUnusedCache(): void {
   if (isOnline()) accessChanged.emit();
 }
 

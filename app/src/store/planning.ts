@@ -8,20 +8,22 @@ import { onScheduleChange, putSessions } from './sessions';
 
 export type { Proposal } from '@/api/services/planning';
 
-interface Habits {
+interface PlanningDefaults {
   /** The gym that was last chosen. */
   gymId?: string;
   /** Where the last series ended. The next one most likely belongs to the same term. */
   termEnd?: string;
 }
 
-const habitsKey = 'planningHabits';
+const defaultsKey = 'planningHabits';
 
-export const usePlanningHabits = createUserStore(() => cache.read<Habits>(habitsKey) ?? {});
+export const usePlanningDefaults = createUserStore(
+  () => cache.read<PlanningDefaults>(defaultsKey) ?? {},
+);
 
-export function rememberHabit(habit: Habits): void {
-  usePlanningHabits.setState(habit);
-  cache.write(habitsKey, usePlanningHabits.getState());
+export function setPlanningDefaults(habit: PlanningDefaults): void {
+  usePlanningDefaults.setState(habit);
+  cache.write(defaultsKey, usePlanningDefaults.getState());
 }
 
 export const availability = defineResource({
@@ -46,7 +48,7 @@ function show(sessions: Session[]): Session[] {
 
 export async function addSessions(input: NewSession, key: string): Promise<Session[]> {
   const added = show(await planningApi.add(input, key));
-  if (input.repeatUntil) rememberHabit({ termEnd: input.repeatUntil });
+  if (input.repeatUntil) setPlanningDefaults({ termEnd: input.repeatUntil });
   return added;
 }
 
@@ -74,7 +76,7 @@ export async function restoreSession(id: string): Promise<void> {
   show([await planningApi.restore(id)]);
 }
 
-cache.spare((key) => key === habitsKey);
+cache.pin((key) => key === defaultsKey);
 onScheduleChange(() => {
   availability.invalidate();
   closurePreview.invalidate();

@@ -1,5 +1,5 @@
 import { type IssuedToken, signInApi } from '@/api/services/signIn';
-import { doubtServer, onBackOnline } from '@/services/connectivity';
+import { checkServer, onBackOnline } from '@/services/connectivity';
 import { onForeground } from '@/services/foreground';
 import { signOutVault } from '@/services/tokenVault';
 
@@ -15,7 +15,7 @@ async function keep(next: IssuedToken[]): Promise<void> {
 async function tell(ended: IssuedToken): Promise<void> {
   if (await signInApi.logout(ended))
     await keep(unheard.filter(({ token }) => token !== ended.token));
-  else doubtServer();
+  else checkServer();
 }
 
 const tellAll = (): void => unheard.forEach((ended) => void tell(ended));

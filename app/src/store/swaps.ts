@@ -20,7 +20,7 @@ async function catchingUpIfRefused<Answer>(id: string, call: Promise<Answer>): P
   try {
     return await call;
   } catch (error) {
-    if (!asRequestError(error).undecided) {
+    if (!asRequestError(error).retryable) {
       void refreshSession(id);
       invalidateOpenings();
     }

@@ -3,4 +3,4 @@ export const dotted = (...parts: (string | false | null | undefined)[]): string 
   parts.filter(Boolean).join(' · ');
 
 /** Keeps a short phrase, such as "2 Mar", on one line. */
-export const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
+export const noWrap = (text: string): string => text.replaceAll(' ', '\u00a0');

@@ -5,15 +5,15 @@ import { isCancelled } from './sessionRules';
 
 export type WeekFilter = 'all' | 'unstaffed' | 'swap_requested';
 
-export type DayEntry = Session | GymEvent;
+export type DayItem = Session | GymEvent;
 
 export interface PlannedDay {
   day: string;
   /** In order of start. */
-  entries: DayEntry[];
+  entries: DayItem[];
 }
 
-export const isSession = (entry: DayEntry): entry is Session => 'status' in entry;
+export const isSession = (entry: DayItem): entry is Session => 'status' in entry;
 
 const matching = (sessions: Session[], filter: WeekFilter): Session[] =>
   sessions.filter(({ status }) => filter === 'all' || status === filter);
@@ -37,7 +37,7 @@ export function plannedDays(
 }
 
 /** Tells a day's entries apart, and is the same for a repeating session from week to week. */
-export function slotOf(entry: DayEntry, entries: DayEntry[]): string {
+export function slotOf(entry: DayItem, entries: DayItem[]): string {
   if (!isSession(entry) || !entry.seriesId) return entry.id;
   const first = entries.find((other) => isSession(other) && other.seriesId === entry.seriesId);
   return entry === first ? entry.seriesId : entry.id;

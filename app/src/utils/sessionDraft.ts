@@ -17,17 +17,17 @@ export interface SessionDraft {
 
 type Hours = Pick<SessionDraft, 'startTime' | 'endTime' | 'endsNextDay'>;
 
-const usualHours: Hours = { startTime: '18:00', endTime: '19:00', endsNextDay: false };
-const usualTermWeeks = 20;
+const defaultHours: Hours = { startTime: '18:00', endTime: '19:00', endsNextDay: false };
+const defaultTermWeeks = 20;
 const dayMinutes = 24 * 60;
 
 export const newDraft = (
   given: Pick<SessionDraft, 'gymId' | 'conceptId' | 'date'>,
-): SessionDraft => ({ ...given, ...usualHours, room: '', repeatUntil: null, coachId: null });
+): SessionDraft => ({ ...given, ...defaultHours, room: '', repeatUntil: null, coachId: null });
 
 /** The first day on which a new draft's hours are still to come. */
 export const firstOpenDay = (now: number, zone: string): string =>
-  shiftDay(dayIn(now, zone), timeIn(now, zone) < usualHours.startTime ? 0 : 1);
+  shiftDay(dayIn(now, zone), timeIn(now, zone) < defaultHours.startTime ? 0 : 1);
 
 export function draftOfSession(session: Session, zone: string): SessionDraft {
   const { gymId, conceptId, room, date, start, end, coachId } = session;
@@ -89,7 +89,7 @@ function canRepeatUntil(date: string, until: string): boolean {
 
 export function suggestedEnd(date: string, termEnd = ''): string {
   if (canRepeatUntil(date, termEnd)) return termEnd;
-  return isDay(date) ? shiftDay(date, (usualTermWeeks - 1) * 7) : '';
+  return isDay(date) ? shiftDay(date, (defaultTermWeeks - 1) * 7) : '';
 }
 
 /** How many sessions a new draft makes. */

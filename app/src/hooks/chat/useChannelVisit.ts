@@ -28,9 +28,9 @@ export function useChannelVisit(channelId: string, seenPosition?: number): ReadS
     if (!looking) return undefined;
     const stop = stopAll(
       nowAndOnReconnect(() => sendFrame({ type: 'join', channelId })),
-      onServerEvent('unread', (reading) => {
-        if (reading.channelId !== channelId) return;
-        if (reading.unread > 0) setMissed(reading);
+      onServerEvent('unread', (query) => {
+        if (query.channelId !== channelId) return;
+        if (query.unread > 0) setMissed(query);
         stop();
       }),
     );

@@ -34,13 +34,13 @@ export function useAction<Input = void>(
   const [failure, setFailure] = useState<RequestError>();
   const running = useRef(false);
   // An attempt that may have reached the server is retried under its own key.
-  const undecided = useRef<{ input: Input; key: string }>(undefined);
+  const lastAttempt = useRef<{ input: Input; key: string }>(undefined);
 
   async function attempt(input: Input, evenOffline = worksOffline): Promise<boolean> {
     if (running.current) return false;
-    const last = undecided.current;
+    const last = lastAttempt.current;
     const key = last && isEqual(last.input, input) ? last.key : newId();
-    undecided.current = undefined;
+    lastAttempt.current = undefined;
     running.current = true;
     setBusy(true);
     setFailure(undefined);
@@ -50,7 +50,7 @@ export function useAction<Input = void>(
       return true;
     } catch (thrown) {
       const error = asRequestError(thrown);
-      if (error.undecided) undecided.current = { input, key };
+      if (error.retryable) lastAttempt.current = { input, key };
       setFailure(error);
       // A time-out counts as offline for a moment, which must not stop its own retry.
       const retry = { label: t('common.retry'), onPress: () => void attempt(input, true) };

@@ -12,6 +12,6 @@ export function useTextWidth(): number {
 }
 
 /** A narrow phone, or large text. */
-export function useCramped(): boolean {
+export function useNarrowLayout(): boolean {
   return useTextWidth() < layout.narrowBelow;
 }

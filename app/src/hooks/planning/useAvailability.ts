@@ -1,12 +1,12 @@
 import type { Availability } from '@inhopp/contract/planning';
 import { useLastKnown } from '@/hooks/common/useLastKnown';
 import { useOnline } from '@/hooks/common/useOnline';
-import { useSettled } from '@/hooks/common/useSettled';
-import { type Reading, useResource } from '@/store/loader';
+import { useDebounced } from '@/hooks/common/useDebounced';
+import { type QueryResult, useResource } from '@/store/loader';
 import { availability, type Proposal } from '@/store/planning';
 import type { CoachFit } from '@/utils/coachFit';
 
-export interface AvailabilityReading extends Reading<Availability> {
+export interface AvailabilityQuery extends QueryResult<Availability> {
   /** As `data`, unless that is left over from an earlier proposal and no new answer is coming. */
   current: Availability | undefined;
   fitOf: (coachId: string | null) => CoachFit | undefined;
@@ -16,15 +16,15 @@ export interface AvailabilityReading extends Reading<Availability> {
  * Asks when typing pauses, and keeps the last answer so that the list of coaches stays in place.
  * Null stands for a form that is not yet filled in.
  */
-export function useAvailability(proposal: Proposal | null): AvailabilityReading {
-  const asked = useSettled(proposal);
-  const reading = useResource(availability, asked);
-  const onItsWay = useOnline() && asked !== null && !reading.error;
-  const last = useLastKnown(reading.data);
-  const current = reading.data ?? (onItsWay ? last : undefined);
+export function useAvailability(proposal: Proposal | null): AvailabilityQuery {
+  const asked = useDebounced(proposal);
+  const query = useResource(availability, asked);
+  const onItsWay = useOnline() && asked !== null && !query.error;
+  const last = useLastKnown(query.data);
+  const current = query.data ?? (onItsWay ? last : undefined);
 
   return {
-    ...reading,
+    ...query,
     data: last,
     current,
     fitOf: (coachId) => current?.coaches.find(({ userId }) => userId === coachId),

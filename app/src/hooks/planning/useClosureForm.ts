@@ -9,7 +9,7 @@ import { useOpenPlanning } from '@/hooks/navigation/useOpenPlanning';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { explain } from '@/store/failures';
 import { confirm, toast } from '@/store/feedback';
-import { type Reading, useResource } from '@/store/loader';
+import { type QueryResult, useResource } from '@/store/loader';
 import { closeDays, closurePreview, likelyClosure } from '@/store/planning';
 
 interface ClosureForm {
@@ -17,7 +17,7 @@ interface ClosureForm {
   set: (changes: Partial<Closure>) => void;
   setGym: (gymId: string) => void;
   /** Undefined until the days make a period. */
-  preview: Reading<Session[]> | undefined;
+  preview: QueryResult<Session[]> | undefined;
   periodError: string | undefined;
   busy: boolean;
   /** Asks, and then cancels what the preview shows. */

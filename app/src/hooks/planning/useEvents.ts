@@ -4,18 +4,18 @@ import { useMemo } from 'react';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useNow } from '@/hooks/time/useNow';
 import { events } from '@/store/events';
-import { useResource, type Reading } from '@/store/loader';
+import { useResource, type QueryResult } from '@/store/loader';
 import { daysOf, isWithin } from '@/utils/days';
 import { daysOfEvent } from '@/utils/eventDays';
 
 /** Soonest first. An event goes when it ends, also from a list that was stored long ago. */
-export function useUpcomingEvents(): Reading<GymEvent[]> {
-  const reading = useResource(events);
+export function useUpcomingEvents(): QueryResult<GymEvent[]> {
+  const query = useResource(events);
   const now = useNow();
   return useMemo(() => {
-    const upcoming = reading.data?.filter(({ end }) => Date.parse(end) > now);
-    return { ...reading, data: upcoming?.sort((a, b) => a.start.localeCompare(b.start)) };
-  }, [reading, now]);
+    const upcoming = query.data?.filter(({ end }) => Date.parse(end) > now);
+    return { ...query, data: upcoming?.sort((a, b) => a.start.localeCompare(b.start)) };
+  }, [query, now]);
 }
 
 /** A gym's upcoming events under each day of the range that they touch. */

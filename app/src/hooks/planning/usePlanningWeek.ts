@@ -1,6 +1,6 @@
 import type { Session } from '@inhopp/contract/sessions';
 import { useDeferredValue, useMemo } from 'react';
-import type { Reading } from '@/store/loader';
+import type { QueryResult } from '@/store/loader';
 import { useGymPrefetch, useGymSessions } from '@/store/sessions';
 import { shiftDay, weekOf } from '@/utils/days';
 import { type PlannedDay, plannedDays, type WeekFilter } from '@/utils/planningWeek';
@@ -10,15 +10,15 @@ interface PlanningWeek {
   /** Whatever the filter. */
   sessions: Session[];
   /** All seven, or none when nothing passes the filter. */
-  days: Reading<PlannedDay[]>;
+  days: QueryResult<PlannedDay[]>;
 }
 
 /** A gym's week around a day. */
 export function usePlanningWeek(gymId: string, day: string, filter: WeekFilter): PlanningWeek {
   const week = useMemo(() => weekOf(day), [day]);
-  const reading = useGymSessions(gymId, week);
+  const query = useGymSessions(gymId, week);
   const events = useEventsByDay(gymId, week);
-  const sessions = reading.data;
+  const sessions = query.data;
 
   // The neighbours are fetched once this week shows, so that changing week waits for nothing.
   const shownDay = useDeferredValue(day);
@@ -30,5 +30,5 @@ export function usePlanningWeek(gymId: string, day: string, filter: WeekFilter):
     return days?.every(({ entries }) => entries.length === 0) ? [] : days;
   }, [week, sessions, events, filter]);
 
-  return { sessions: sessions ?? [], days: { ...reading, data } };
+  return { sessions: sessions ?? [], days: { ...query, data } };
 }

@@ -5,20 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { type Action, useAction } from '@/hooks/forms/useAction';
 import { type Form, useForm } from '@/hooks/forms/useForm';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
-import { useStartingValues } from '@/hooks/forms/useStartingValues';
+import { useInitialValues } from '@/hooks/forms/useInitialValues';
 import { useOpenPlanning } from '@/hooks/navigation/useOpenPlanning';
 import { toast } from '@/store/feedback';
 import { addSessions, editSessions, type Proposal } from '@/store/planning';
 import { changedFields } from '@/utils/changedFields';
 import type { SessionDraft } from '@/utils/sessionDraft';
-import { type AvailabilityReading, useAvailability } from './useAvailability';
+import { type AvailabilityQuery, useAvailability } from './useAvailability';
 
 export interface SessionForm extends Form<SessionDraft> {
   /** What the admin has changed, which is all that an edit sends. */
   changes: Partial<SessionDraft>;
   scope: Scope;
   setScope: (scope: Scope) => void;
-  availability: AvailabilityReading;
+  availability: AvailabilityQuery;
   /** Saves after a clash, with no coach on the dates that clash. */
   saveAroundClashes: Action<SessionDraft>;
 }
@@ -55,7 +55,7 @@ export function useSessionForm(initial: SessionDraft, id?: string): SessionForm 
       coach_unavailable: 'coachId',
     },
   });
-  const start = useStartingValues(form, initial);
+  const start = useInitialValues(form, initial);
   const leave = useLeaveGuard(form.dirty);
   const saveAroundClashes = useAction((draft: SessionDraft, key) =>
     save({ ...draft, leaveClashesUnstaffed: true }, key),

@@ -13,7 +13,7 @@ import {
   queueEdit,
   syncChange,
 } from '@/store/plans';
-import { blankDraft, draftOf, fieldsOf, firstFault } from '@/store/plans/draft';
+import { blankDraft, draftOf, fieldsOf, firstInvalidBlock } from '@/store/plans/draft';
 import { Editing, hasUnsaved } from '@/store/plans/editing';
 import { newPlanDraftId } from '@/store/plans/keptDrafts';
 
@@ -73,7 +73,7 @@ export function usePlanEditor({ id, plans, conceptId, attachTo, onInvalid }: Opt
     const fields = fieldsOf(draft);
     if (!fields) {
       editing.markSaveTried();
-      return onInvalid(firstFault(draft));
+      return onInvalid(firstInvalidBlock(draft));
     }
     const settled = plan && !gone && !plan.fromConflict && plan.sync !== 'refused';
     if (settled && !hasUnsaved(editing.state)) return leave();

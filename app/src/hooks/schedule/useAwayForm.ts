@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { type Form, useForm } from '@/hooks/forms/useForm';
 import { explain } from '@/store/failures';
 import { toast } from '@/store/feedback';
-import { type Reading, useResource } from '@/store/loader';
+import { type QueryResult, useResource } from '@/store/loader';
 import { awayPreview, goAway } from '@/store/timeAway';
 
 const blank = { from: '', to: '', keepSessionIds: [] as string[], includePlan: true };
 
 export interface AwayForm extends Form<typeof blank> {
   /** Undefined until the days make a period. */
-  preview: Reading<Cover[]> | undefined;
+  preview: QueryResult<Cover[]> | undefined;
   /** The sessions that saving requests a swap for. */
   toSwap: Cover[];
   setFrom: (day: string) => void;

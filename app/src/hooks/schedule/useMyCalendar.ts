@@ -1,6 +1,6 @@
 import type { Session } from '@inhopp/contract/sessions';
 import { useNow } from '@/hooks/time/useNow';
-import { type Reading, useResource } from '@/store/loader';
+import { type QueryResult, useResource } from '@/store/loader';
 import { comingDays, distantSession } from '@/store/myCalendar';
 import { useMySessions } from '@/store/sessions';
 import { monthPageOf } from '@/utils/calendarPages';
@@ -17,7 +17,7 @@ interface MyCalendar {
   /** My sessions in the weeks of the day's month. */
   onPage: Session[];
   thisWeek: Session[] | undefined;
-  agenda: Reading<DayAgenda>;
+  agenda: QueryResult<DayAgenda>;
 }
 
 export function useMyCalendar(day: string, today: string): MyCalendar {

@@ -1,7 +1,7 @@
 import type { Opening } from '@inhopp/contract/swaps';
-import { type Reading, useResource } from '@/store/loader';
+import { type QueryResult, useResource } from '@/store/loader';
 import { openings } from '@/store/openings';
 import { useNotStarted } from './useNotStarted';
 
 /** What I can take. */
-export const useOpenings = (): Reading<Opening[]> => useNotStarted(useResource(openings));
+export const useOpenings = (): QueryResult<Opening[]> => useNotStarted(useResource(openings));

@@ -48,7 +48,7 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
 
   return (
     <Page footer={footer} scrollRef={scroller}>
-      <Loaded reading={preview}>
+      <Loaded query={preview}>
         {({ futureSessions, lastAdminOf: gym }) =>
           gym ? (
             <Blank

@@ -14,7 +14,7 @@ export function ChannelScreen({ route }: RouteProps<'Channel'>): ReactElement {
   const { id } = route.params;
   const { t } = useTranslation();
   const channel = useChannel(id);
-  const reading = useResource(transcripts, id);
+  const query = useResource(transcripts, id);
   const scroller = useRef<ScrollerHandle>(null);
 
   return (
@@ -24,10 +24,10 @@ export function ChannelScreen({ route }: RouteProps<'Channel'>): ReactElement {
       title={channel?.name ?? t('titles.Channel')}
       actions={<Members channelId={id} />}
       footer={
-        !reading.error?.gone && <Composer channelId={id} onSent={() => scroller.current?.toEnd()} />
+        !query.error?.gone && <Composer channelId={id} onSent={() => scroller.current?.toEnd()} />
       }
     >
-      <Loaded spinner reading={reading}>
+      <Loaded spinner query={query}>
         {({ messages }) => <Conversation channelId={id} messages={messages} scroller={scroller} />}
       </Loaded>
     </Page>

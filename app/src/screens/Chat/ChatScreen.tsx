@@ -24,12 +24,12 @@ function Section({ title, channels }: { title: string; channels: Channel[] }): R
 
 export function ChatScreen(): ReactElement {
   const { t } = useTranslation();
-  const reading = useResource(channelList);
+  const query = useResource(channelList);
 
   return (
-    <Page actions={<Bell />} onRefresh={reading.refresh}>
+    <Page actions={<Bell />} onRefresh={query.refresh}>
       <Loaded
-        reading={reading}
+        query={query}
         empty={{
           icon: 'chat-fill',
           hue: 'green',

@@ -19,7 +19,7 @@ import { useDirectory } from '@/hooks/common/useDirectory';
 import { useAction } from '@/hooks/forms/useAction';
 import { useForm } from '@/hooks/forms/useForm';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
-import { useStartingValues } from '@/hooks/forms/useStartingValues';
+import { useInitialValues } from '@/hooks/forms/useInitialValues';
 import { useToday } from '@/hooks/time/useNow';
 import type { RouteProps } from '@/navigation/types';
 import { deleteEvent, events, saveEvent } from '@/store/events';
@@ -41,7 +41,7 @@ function EventForm({ id, initial }: { id?: string; initial: EventInput }): React
     },
   });
   const { values, set, errors } = form;
-  useStartingValues(form, initial);
+  useInitialValues(form, initial);
   const leave = useLeaveGuard(form.dirty);
   const removal = useAction(async (eventId: string) => {
     await deleteEvent(eventId);
@@ -145,14 +145,14 @@ function EventForm({ id, initial }: { id?: string; initial: EventInput }): React
 export function EventFormScreen({ route: { params } }: RouteProps<'EventForm'>): ReactElement {
   const { gymIds } = useMe();
   const { gym, ready } = useDirectory();
-  const reading = useResource(events);
+  const query = useResource(events);
   const gymId = gymIds.find((id) => id === params?.gymId) ?? gymIds[0] ?? '';
   const today = useToday(gymId);
 
   if (!params?.id) return <EventForm initial={blankDraft(gymId, today)} />;
   return (
     // The times cannot be shown before the gym's time zone is known.
-    <WithRecord id={params.id} from={ready ? reading : { ...reading, data: undefined }}>
+    <WithRecord id={params.id} from={ready ? query : { ...query, data: undefined }}>
       {(event) => <EventForm id={event.id} initial={draftOf(event, gym(event.gymId).timezone)} />}
     </WithRecord>
   );

@@ -12,14 +12,14 @@ export function EventsScreen({ navigation }: RouteProps<'Events'>): ReactElement
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   const { myGyms } = useDirectory();
-  const reading = useUpcomingEvents();
+  const query = useUpcomingEvents();
   const [chosenGymId, chooseGym] = useState<string | null>(null);
   const gymId = myGyms.find(({ id }) => id === chosenGymId)?.id;
-  const data = reading.data?.filter((event) => !gymId || event.gymId === gymId);
+  const data = query.data?.filter((event) => !gymId || event.gymId === gymId);
 
   return (
     <Page
-      onRefresh={reading.refresh}
+      onRefresh={query.refresh}
       fab={
         isAdmin && (
           <Fab
@@ -43,7 +43,7 @@ export function EventsScreen({ navigation }: RouteProps<'Events'>): ReactElement
       }
     >
       <Loaded
-        reading={{ ...reading, data }}
+        query={{ ...query, data }}
         empty={{
           icon: 'event',
           hue: 'pink',

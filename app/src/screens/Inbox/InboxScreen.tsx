@@ -10,13 +10,13 @@ import { NoticeList } from './NoticeList';
 
 export function InboxScreen({ navigation }: RouteProps<'Inbox'>): ReactElement {
   const { t } = useTranslation();
-  const reading = useResource(inbox);
+  const query = useResource(inbox);
   const count = useResource(unreadNotices).data?.unread ?? 0;
   const markAll = useAction(markInboxRead);
 
   return (
     <Page
-      scroll={!reading.data}
+      scroll={!query.data}
       subtitle={count ? t('inbox.unread', { count }) : undefined}
       actions={
         <IconButton
@@ -27,7 +27,7 @@ export function InboxScreen({ navigation }: RouteProps<'Inbox'>): ReactElement {
       }
       footer={
         count > 0 &&
-        !!reading.data && (
+        !!query.data && (
           <OnlineButton
             variant="secondary"
             label={t('inbox.markAllRead')}
@@ -37,9 +37,7 @@ export function InboxScreen({ navigation }: RouteProps<'Inbox'>): ReactElement {
         )
       }
     >
-      <Loaded reading={reading}>
-        {(held) => <NoticeList {...held} onRefresh={reading.refresh} />}
-      </Loaded>
+      <Loaded query={query}>{(held) => <NoticeList {...held} onRefresh={query.refresh} />}</Loaded>
     </Page>
   );
 }

@@ -9,12 +9,12 @@ import { PushSwitch } from './PushSwitch';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const reading = useResource(pushPrefs);
+  const query = useResource(pushPrefs);
 
   return (
     <Page offlineDetail={t('common.needsConnection')}>
       <PermissionNotice />
-      <Loaded reading={reading}>
+      <Loaded query={query}>
         {({ chat, swaps, assigned }) => (
           <>
             <SectionTitle title={t('inbox.settings.heading')} />

@@ -66,7 +66,7 @@ export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>
           )
         }
       />
-      <Loaded reading={agenda}>
+      <Loaded query={agenda}>
         {(shown) => <Agenda {...shown} day={day} today={today} onPickDay={pick} />}
       </Loaded>
     </Page>

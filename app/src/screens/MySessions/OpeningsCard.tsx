@@ -7,7 +7,7 @@ import { useResource } from '@/store/loader';
 import { myRequests } from '@/store/openings';
 import { SessionsCallout } from './SessionsCallout';
 
-const mostCounted = 99;
+const maxCounted = 99;
 
 /** Leads to what I can take or, when there is nothing, to my open requests. */
 export function OpeningsCard(): ReactElement | null {
@@ -21,7 +21,7 @@ export function OpeningsCard(): ReactElement | null {
   const count = openings.length;
   const title =
     count > 0
-      ? t('openings.count', { count, shown: count > mostCounted ? `${mostCounted}+` : count })
+      ? t('openings.count', { count, shown: count > maxCounted ? `${maxCounted}+` : count })
       : t('openings.requestCount', { count: requests.length });
 
   return (

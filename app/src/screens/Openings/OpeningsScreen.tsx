@@ -47,7 +47,7 @@ export function OpeningsScreen({ navigation }: RouteProps<'Openings'>): ReactEle
     >
       {list === 'toTake' && (
         <DayList
-          reading={{ ...openings, data: rows }}
+          query={{ ...openings, data: rows }}
           sessionOf={({ session }) => session}
           empty={{
             icon: 'take',
@@ -61,7 +61,7 @@ export function OpeningsScreen({ navigation }: RouteProps<'Openings'>): ReactEle
       )}
       {list === 'myRequests' && (
         <DayList
-          reading={requests}
+          query={requests}
           sessionOf={(session) => session}
           empty={{
             icon: 'swap',

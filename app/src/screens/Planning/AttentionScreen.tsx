@@ -12,7 +12,7 @@ import { CoverRow } from './CoverRow';
 
 export function AttentionScreen(): ReactElement {
   const { t } = useTranslation();
-  const reading = useAttention();
+  const query = useAttention();
   // The sheet outlives its row, and shows it if a coach takes the session meanwhile.
   const [assigning, setAssigning] = useState<{ session: Session; suggestedId?: string }>();
   const latest = useHeldSession(assigning?.session.id);
@@ -21,7 +21,7 @@ export function AttentionScreen(): ReactElement {
   return (
     <Page scroll={false} subtitle={t('attention.period', { days })}>
       <DayList
-        reading={reading}
+        query={query}
         sessionOf={({ session }) => session}
         empty={{
           icon: 'check-circle',

@@ -53,7 +53,7 @@ export function CloseDaysScreen({ route }: RouteProps<'CloseDays'>): ReactElemen
       </Card>
       {preview && (
         <Loaded
-          reading={preview}
+          query={preview}
           cards={2}
           empty={{ icon: 'calendar', title: t('closeDays.none'), text: t('closeDays.noneHint') }}
         >

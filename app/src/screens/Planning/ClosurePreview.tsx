@@ -16,10 +16,10 @@ import { useDateWords } from '@/hooks/time/useDateWords';
 import { useMe } from '@/store/signIn';
 import { personHue } from '@/theme';
 import { capitalised } from '@/utils/dateWords';
-import { unbroken } from '@/utils/dotted';
+import { noWrap } from '@/utils/dotted';
 import { sortedByName } from '@/utils/lists';
 
-const daysAtFirst = 7;
+const initialDays = 7;
 
 /** Who is told when these sessions are cancelled, and what goes on each day. */
 export function ClosurePreview({ sessions }: { sessions: Session[] }): ReactElement {
@@ -30,11 +30,11 @@ export function ClosurePreview({ sessions }: { sessions: Session[] }): ReactElem
   const [unfolded, setUnfolded] = useState(false);
 
   const days = [...new Set(sessions.map(({ date }) => date))];
-  const shownDays = unfolded ? days : days.slice(0, daysAtFirst);
+  const shownDays = unfolded ? days : days.slice(0, initialDays);
   const coachIds = sessions.flatMap(({ coachId }) => (coachId && coachId !== me.id ? coachId : []));
   const told = sortedByName([...new Set(coachIds)].map((id) => ({ id, name: personName(id) })));
   const briefly = ({ start, gymId, conceptId }: Session): string =>
-    unbroken(`${words.time(start, gym(gymId).timezone)} ${concept(conceptId).name}`);
+    noWrap(`${words.time(start, gym(gymId).timezone)} ${concept(conceptId).name}`);
 
   return (
     <>

@@ -12,7 +12,7 @@ interface Props {
   onAssign: (suggestedId?: string) => void;
 }
 
-const mostSuggested = 3;
+const maxSuggested = 3;
 
 /** A session that needs a coach, with who is free for it or why nobody is. */
 export function CoverRow({
@@ -43,7 +43,7 @@ export function CoverRow({
         <Notice kind="neutral" text={t(`attention.why.${whyNobody}`, { concept: concept.name })} />
       )}
       <Row gap="xs" wrap>
-        {free.slice(0, mostSuggested).map(({ userId, atGymUntil, atGymFrom }) => {
+        {free.slice(0, maxSuggested).map(({ userId, atGymUntil, atGymFrom }) => {
           const name = personName(userId);
           return (
             <Chip

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Fab, listContent, Loading, Row, type ScreenProps } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
-import { Loaded, Page, Unhurried } from '@/components/features/frame';
+import { Loaded, Page, DeferredRender } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import { usePlanningWeek } from '@/hooks/planning/usePlanningWeek';
@@ -115,9 +115,9 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
 
   return (
     <Page {...(wide ? aroundBoard : aroundList)} scroll={!hasEntries} onRefresh={days.refresh}>
-      <Unhurried atFirst={hasEntries ? skeleton : undefined}>
-        <Loaded reading={days}>{draw}</Loaded>
-      </Unhurried>
+      <DeferredRender fallback={hasEntries ? skeleton : undefined}>
+        <Loaded query={days}>{draw}</Loaded>
+      </DeferredRender>
     </Page>
   );
 }

@@ -4,7 +4,7 @@ import { Blank } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { usePlanningGym } from '@/hooks/planning/usePlanningGym';
 import type { RouteProps } from '@/navigation/types';
-import { rememberHabit } from '@/store/planning';
+import { setPlanningDefaults } from '@/store/planning';
 import { GymWeek } from './GymWeek';
 
 export function PlanningScreen({ route, navigation }: RouteProps<'Planning'>): ReactElement {
@@ -12,7 +12,7 @@ export function PlanningScreen({ route, navigation }: RouteProps<'Planning'>): R
   const gymId = usePlanningGym(route.params?.gymId);
 
   function chooseGym(id: string): void {
-    rememberHabit({ gymId: id });
+    setPlanningDefaults({ gymId: id });
     navigation.setParams({ gymId: id });
   }
 

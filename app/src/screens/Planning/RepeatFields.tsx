@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, DateField, ToggleRow } from '@/components/common';
 import type { SessionForm } from '@/hooks/planning/useSessionForm';
 import { useDateWords } from '@/hooks/time/useDateWords';
-import { usePlanningHabits } from '@/store/planning';
+import { usePlanningDefaults } from '@/store/planning';
 import { repeatRange, suggestedEnd, weeklyCount } from '@/utils/sessionDraft';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 export function RepeatFields({ form: { values, errors, set }, extending }: Props): ReactElement {
   const { t } = useTranslation();
   const words = useDateWords();
-  const termEnd = usePlanningHabits((habits) => habits.termEnd);
+  const termEnd = usePlanningDefaults((habits) => habits.termEnd);
   const { date, repeatUntil } = values;
   const count = weeklyCount(values);
   const summary =

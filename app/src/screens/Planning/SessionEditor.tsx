@@ -8,7 +8,7 @@ import { Submit } from '@/components/features/frame/Submit';
 import { CoachNotice } from '@/components/features/planning/CoachNotice';
 import { CoachPicker } from '@/components/features/planning/CoachPicker';
 import { ScopeChoice } from '@/components/features/planning/ScopeChoice';
-import { useCramped, useWideLayout } from '@/hooks/layout/useWideLayout';
+import { useNarrowLayout, useWideLayout } from '@/hooks/layout/useWideLayout';
 import { useSessionForm } from '@/hooks/planning/useSessionForm';
 import { isRefusal } from '@/store/failures';
 import { type SessionDraft, weeklyCount } from '@/utils/sessionDraft';
@@ -24,7 +24,7 @@ interface Props {
 export function SessionEditor({ initial, session }: Props): ReactElement {
   const { t } = useTranslation();
   const wide = useWideLayout();
-  const cramped = useCramped();
+  const narrow = useNarrowLayout();
   const form = useSessionForm(initial, session?.id);
   const { values, changes, scope, availability, saveAroundClashes } = form;
   // Unless a coach is chosen, each of the following sessions keeps its own.
@@ -57,11 +57,11 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
   );
 
   const gymPicker = (
-    <GymPicker asField={cramped} value={values.gymId} onChange={(gymId) => form.set({ gymId })} />
+    <GymPicker asField={narrow} value={values.gymId} onChange={(gymId) => form.set({ gymId })} />
   );
   const fields = (
     <>
-      <SlotFields form={form}>{cramped && gymPicker}</SlotFields>
+      <SlotFields form={form}>{narrow && gymPicker}</SlotFields>
       <RepeatFields form={form} extending={!!session?.seriesId} />
     </>
   );
@@ -87,7 +87,7 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
   return (
     <Page
       title={t(session ? 'sessionForm.edit' : 'planning.add')}
-      actions={!cramped && gymPicker}
+      actions={!narrow && gymPicker}
       span={wide ? 'twoColumns' : 'column'}
       footer={footer}
     >

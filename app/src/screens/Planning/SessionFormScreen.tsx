@@ -21,7 +21,7 @@ export function SessionFormScreen({ route: { params } }: RouteProps<'SessionForm
   if (!ready || (params?.id && !session)) {
     return (
       <Page>
-        <Loaded<unknown> reading={ready ? edited : names}>{() => null}</Loaded>
+        <Loaded<unknown> query={ready ? edited : names}>{() => null}</Loaded>
       </Page>
     );
   }

@@ -7,7 +7,7 @@ import { SessionRow } from '@/components/features/schedule/SessionRow';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { useIsAdmin } from '@/store/signIn';
 import { spacing } from '@/theme';
-import { type DayEntry, foldsBefore, isSession, type PlannedDay } from '@/utils/planningWeek';
+import { type DayItem, foldsBefore, isSession, type PlannedDay } from '@/utils/planningWeek';
 import { EventRow } from './EventRow';
 
 interface Props {
@@ -24,7 +24,7 @@ interface Props {
 interface WeekRow {
   day: string;
   empty?: boolean;
-  entry?: DayEntry;
+  entry?: DayItem;
 }
 
 const rowsOnScreen = 14;

@@ -13,8 +13,8 @@ import { type FilterProps, NoPlanMatches } from './PlanFilters';
 export function BankList({ filter, onFilter }: FilterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { reading, loadMore } = useBankSearch(filter);
-  const pull = usePullToRefresh(reading.refresh);
+  const { query, loadMore } = useBankSearch(filter);
+  const pull = usePullToRefresh(query.refresh);
 
   const blank = isFiltering(filter) ? (
     <NoPlanMatches onFilter={onFilter} />
@@ -38,7 +38,7 @@ export function BankList({ filter, onFilter }: FilterProps): ReactElement {
   );
 
   return (
-    <Loaded reading={reading} spinner>
+    <Loaded query={query} spinner>
       {({ items, more }) => (
         <FlatList
           data={items}

@@ -50,8 +50,8 @@ function SharedPlan({ plan }: { plan: Plan }): ReactElement {
 export function BankPlanScreen({ route, navigation }: RouteProps<'BankPlan'>): ReactElement {
   const { t } = useTranslation();
   const { id } = route.params;
-  const reading = useResource(bankPlans, id);
-  const isMine = useMe().id === reading.data?.ownerId;
+  const query = useResource(bankPlans, id);
+  const isMine = useMe().id === query.data?.ownerId;
 
   const copy = useAction(async (_: void, idempotencyKey) => {
     const { id: copyId } = await copyFromBank(id, idempotencyKey);
@@ -61,11 +61,11 @@ export function BankPlanScreen({ route, navigation }: RouteProps<'BankPlan'>): R
 
   return (
     <Page
-      onRefresh={reading.refresh}
+      onRefresh={query.refresh}
       footer={
-        reading.data && (
+        query.data && (
           <>
-            {reading.data.shared && (
+            {query.data.shared && (
               <OnlineButton label={t('plans.bank.copy')} busy={copy.busy} onPress={copy.run} />
             )}
             {isMine && (
@@ -79,7 +79,7 @@ export function BankPlanScreen({ route, navigation }: RouteProps<'BankPlan'>): R
         )
       }
     >
-      <Loaded reading={reading}>{(plan) => <SharedPlan plan={plan} />}</Loaded>
+      <Loaded query={query}>{(plan) => <SharedPlan plan={plan} />}</Loaded>
     </Page>
   );
 }

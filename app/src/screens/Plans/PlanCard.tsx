@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlockBar, Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
-import { useCramped } from '@/hooks/layout/useWideLayout';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useUpdatedText } from '@/hooks/plans/useUpdatedText';
 import { totalOf } from '@/utils/blocks';
 import { dotted } from '@/utils/dotted';
@@ -41,7 +41,7 @@ export function PlanCard({
   const { t } = useTranslation();
   const concept = useDirectory().concept(conceptId);
   const updatedText = useUpdatedText();
-  const cramped = useCramped();
+  const narrow = useNarrowLayout();
   const length = t('common.minutes', { count: totalOf(blockMinutes) });
 
   return (
@@ -50,9 +50,9 @@ export function PlanCard({
         <IconCircle icon={concept.icon} hue={concept.color} />
         <Stack gap="none" grow>
           <Text variant="heading">{title.trim() || t('plans.untitled')}</Text>
-          <Caption>{dotted(conceptId && concept.name, cramped && length)}</Caption>
+          <Caption>{dotted(conceptId && concept.name, narrow && length)}</Caption>
         </Stack>
-        {!cramped && <Pill label={length} />}
+        {!narrow && <Pill label={length} />}
       </Row>
       <BlockBar minutes={blockMinutes} />
       <Row align="start">

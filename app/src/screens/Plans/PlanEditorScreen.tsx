@@ -77,7 +77,7 @@ export function PlanEditorScreen({
 
   return (
     <Page>
-      <Loaded reading={plans}>
+      <Loaded query={plans}>
         {() => (
           <Blank
             icon="plan"

@@ -13,7 +13,7 @@ interface Props {
   zone: string;
 }
 
-const shownAtFirst = 4;
+const initialCount = 4;
 
 function Circumstance({
   away,
@@ -37,11 +37,11 @@ export function CandidateList({ candidates, zone }: Props): ReactElement {
   const { personName } = useDirectory();
   const [unfolded, setUnfolded] = useState(false);
   // The link takes as much room as one more name.
-  const folded = !unfolded && candidates.length > shownAtFirst + 1;
+  const folded = !unfolded && candidates.length > initialCount + 1;
 
   return (
     <Stack gap="sm">
-      {(folded ? candidates.slice(0, shownAtFirst) : candidates).map((candidate) => (
+      {(folded ? candidates.slice(0, initialCount) : candidates).map((candidate) => (
         <Row key={candidate.userId}>
           <Avatar id={candidate.userId} name={personName(candidate.userId)} />
           <Row gap="xs" justify="between" wrap grow>

@@ -2,7 +2,7 @@ import type { Session } from '@inhopp/contract/sessions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common';
-import { Loaded, Page, Unhurried } from '@/components/features/frame';
+import { Loaded, Page, DeferredRender } from '@/components/features/frame';
 import { TakeButton } from '@/components/features/schedule/TakeButton';
 import { WithdrawButton } from '@/components/features/schedule/WithdrawButton';
 import { useNow } from '@/hooks/time/useNow';
@@ -34,14 +34,14 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const now = useNow();
-  const reading = useSession(route.params.id);
+  const query = useSession(route.params.id);
   const [showsHistory, setShowsHistory] = useState(false);
 
   return (
     <Page
-      onRefresh={reading.refresh}
+      onRefresh={query.refresh}
       actions={
-        reading.data && (
+        query.data && (
           <IconButton
             icon="history"
             label={t('session.history.title')}
@@ -49,11 +49,11 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
           />
         )
       }
-      footer={reading.data && mainActionOf(reading.data, me, now)}
+      footer={query.data && mainActionOf(query.data, me, now)}
     >
-      <Loaded reading={reading} cards={2}>
+      <Loaded query={query} cards={2}>
         {(session) => (
-          <Unhurried atFirst={null}>
+          <DeferredRender fallback={null}>
             <SessionFacts session={session} />
             <SessionNotice session={session} />
             <AdminActions session={session} />
@@ -61,11 +61,11 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
             {session.swap && !hasStarted(session, now) && (
               <OpenRequest session={session} swap={session.swap} />
             )}
-            <SessionPlan session={session} plan={reading.plan} />
+            <SessionPlan session={session} plan={query.plan} />
             {showsHistory && (
               <HistorySheet session={session} onClose={() => setShowsHistory(false)} />
             )}
-          </Unhurried>
+          </DeferredRender>
         )}
       </Loaded>
     </Page>

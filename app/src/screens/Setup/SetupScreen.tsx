@@ -17,12 +17,12 @@ function SetupLink({
 }: RouteProps<'Setup'> & { signedIn: boolean }): ReactElement {
   const { t } = useTranslation();
   const code = route.params?.code || null;
-  const reading = useResource(setupCode, code);
+  const query = useResource(setupCode, code);
 
-  if (code && !isRefusal(reading.error, 'setup_code_invalid')) {
+  if (code && !isRefusal(query.error, 'setup_code_invalid')) {
     return (
       <BrandBackdrop corner={<LanguageSwitch />}>
-        <Loaded reading={reading} spinner>
+        <Loaded query={query} spinner>
           {() => (signedIn ? <SignOutFirst /> : <SetupSteps code={code} />)}
         </Loaded>
       </BrandBackdrop>

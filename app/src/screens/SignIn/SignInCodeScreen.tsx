@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BrandBackdrop, Button, Notice, Text } from '@/components/common';
 import { TwoStepCodeField } from '@/components/features/account/CodeField';
 import { LanguageSwitch } from '@/components/features/frame';
-import { useCodeEntry } from '@/hooks/account/useCodeEntry';
+import { useCodeForm } from '@/hooks/account/useCodeForm';
 import { useAction } from '@/hooks/forms/useAction';
 import { toast } from '@/store/feedback';
 import { useResource } from '@/store/loader';
@@ -22,7 +22,7 @@ function CodeForm({ challenge }: { challenge: string }): ReactElement {
   const email = useTypedEmail((typed) => typed.email.trim());
   const sendsMail = useResource(aboutServer).data?.mail;
   const [mailed, setMailed] = useState(false);
-  const code = useCodeEntry((typed) => signInWithCode(challenge, typed));
+  const code = useCodeForm((typed) => signInWithCode(challenge, typed));
   const mail = useAction(
     async () => {
       await mailSignInCode(challenge);

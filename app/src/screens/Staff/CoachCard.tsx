@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Caption, Card, Icon, Pill, Row, Stack, Text, TextLink } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useOnline } from '@/hooks/common/useOnline';
-import { useCramped } from '@/hooks/layout/useWideLayout';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { statusOf } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
 
@@ -17,7 +17,7 @@ interface Props {
 export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const cramped = useCramped();
+  const narrow = useNarrowLayout();
   const isMe = useMe().id === coach.id;
   const concepts = useDirectory().concepts.filter(({ id }) => coach.conceptIds.includes(id));
   const resend = statusOf(coach) === 'invited' && (
@@ -30,7 +30,7 @@ export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
   );
 
   return (
-    <Card compact onPress={onPress} action={!cramped && resend} footer={cramped && resend}>
+    <Card compact onPress={onPress} action={!narrow && resend} footer={narrow && resend}>
       <Row>
         <Avatar id={coach.id} name={coach.name} size="md" />
         <Stack gap="xxs" grow>
@@ -48,7 +48,7 @@ export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
             </Row>
           )}
         </Stack>
-        {(!resend || cramped) && <Icon name="chevron-right" tone="muted" />}
+        {(!resend || narrow) && <Icon name="chevron-right" tone="muted" />}
       </Row>
     </Card>
   );

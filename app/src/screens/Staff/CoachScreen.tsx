@@ -7,11 +7,11 @@ import { EditCoach } from './EditCoach';
 import { InviteCoach } from './InviteCoach';
 
 export function CoachScreen({ route: { params } }: RouteProps<'Coach'>): ReactElement {
-  const reading = useResource(coaches);
+  const query = useResource(coaches);
 
   if (!params?.id) return <InviteCoach />;
   return (
-    <WithRecord id={params.id} from={reading}>
+    <WithRecord id={params.id} from={query}>
       {(coach) => <EditCoach coach={coach} />}
     </WithRecord>
   );

@@ -18,12 +18,12 @@ interface Heading {
   count: number;
 }
 
-function isFound(coach: User, query: string, names: Names): boolean {
+function isFound(coach: User, search: string, names: Names): boolean {
   const memberships = [...coach.gymIds.map(names.gym), ...coach.conceptIds.map(names.concept)];
   const text = [coach.name, coach.email, ...memberships.map(({ name }) => name)]
     .join(' ')
     .toLowerCase();
-  return query
+  return search
     .toLowerCase()
     .split(' ')
     .every((word) => text.includes(word));
@@ -38,16 +38,16 @@ const underHeadings = (found: User[]): (Heading | User)[] =>
 export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactElement {
   const { t } = useTranslation();
   const names = useDirectory();
-  const reading = useResource(coaches);
-  const pull = usePullToRefresh(reading.refresh);
+  const query = useResource(coaches);
+  const pull = usePullToRefresh(query.refresh);
   const newPassword = useNewPassword();
-  const [query, setQuery] = useState('');
+  const [search, setSearch] = useState('');
 
   return (
     <Page
       scroll={false}
       belowHeader={
-        <SearchField label={t('coaches.search')} value={query} onChangeText={setQuery} />
+        <SearchField label={t('coaches.search')} value={search} onChangeText={setSearch} />
       }
       footer={
         <OnlineButton
@@ -57,10 +57,10 @@ export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactEleme
         />
       }
     >
-      <Loaded reading={reading}>
+      <Loaded query={query}>
         {(all) => (
           <FlatList
-            data={underHeadings(all.filter((coach) => isFound(coach, query, names)))}
+            data={underHeadings(all.filter((coach) => isFound(coach, search, names)))}
             contentContainerStyle={listContent}
             keyboardShouldPersistTaps="handled"
             {...pull}

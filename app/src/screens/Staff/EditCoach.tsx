@@ -8,7 +8,7 @@ import { useDirectory } from '@/hooks/common/useDirectory';
 import { useAction } from '@/hooks/forms/useAction';
 import { useForm } from '@/hooks/forms/useForm';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
-import { useStartingValues } from '@/hooks/forms/useStartingValues';
+import { useInitialValues } from '@/hooks/forms/useInitialValues';
 import { countFutureSessions, editCoach } from '@/store/coaches';
 import { confirm, toast } from '@/store/feedback';
 import { useMe } from '@/store/signIn';
@@ -34,7 +34,7 @@ export function EditCoach({ coach }: { coach: User }): ReactElement {
       leave();
     },
   });
-  const before = useStartingValues(form, stored);
+  const before = useInitialValues(form, stored);
   const leave = useLeaveGuard(form.dirty);
 
   async function confirmGymsLeft(): Promise<boolean> {

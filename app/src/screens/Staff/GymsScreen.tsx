@@ -14,15 +14,15 @@ type OpenSheet = { kind: 'gym'; gym?: Gym } | { kind: 'concept'; concept?: Conce
 
 export function GymsScreen(): ReactElement {
   const { t } = useTranslation();
-  const reading = useResource(directory);
+  const query = useResource(directory);
   const { gyms, myGyms, concepts } = useDirectory();
   const otherGyms = gyms.filter((gym) => !myGyms.includes(gym));
   const [sheet, open] = useState<OpenSheet>();
   const close = (): void => open(undefined);
 
   return (
-    <Page onRefresh={reading.refresh}>
-      <Loaded reading={reading}>
+    <Page onRefresh={query.refresh}>
+      <Loaded query={query}>
         {() => (
           <>
             <SectionTitle

@@ -14,7 +14,7 @@ import {
 } from '@/components/common';
 import { useOnline } from '@/hooks/common/useOnline';
 import { useAction } from '@/hooks/forms/useAction';
-import { useCramped } from '@/hooks/layout/useWideLayout';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { toast } from '@/store/feedback';
 import { useResource } from '@/store/loader';
@@ -26,7 +26,7 @@ import { isWithin } from '@/utils/days';
 export function AwayPeriod({ period }: { period: TimeAway }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const cramped = useCramped();
+  const narrow = useNarrowLayout();
   const days = useDateWords().daySpan(period);
   const [ending, setEnding] = useState(false);
   const [withdraws, setWithdraws] = useState(true);
@@ -58,7 +58,7 @@ export function AwayPeriod({ period }: { period: TimeAway }): ReactElement {
         }
       >
         <Row>
-          {!cramped && <IconCircle icon="sun" hue="yellow" />}
+          {!narrow && <IconCircle icon="sun" hue="yellow" />}
           <Stack gap="none" grow>
             <Text variant="strong">{days}</Text>
             <Caption tone={count > 0 ? 'orange' : 'muted'}>

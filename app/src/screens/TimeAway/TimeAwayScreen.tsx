@@ -33,7 +33,7 @@ export function TimeAwayScreen(): ReactElement {
 
   const above = (
     <Stack>
-      <Loaded reading={periods} cards={1}>
+      <Loaded query={periods} cards={1}>
         {(list) => list.map((period) => <AwayPeriod key={period.id} period={period} />)}
       </Loaded>
       <AwayDays form={form} title={t(hasSome ? 'timeAway.another' : 'timeAway.when')} />
@@ -41,7 +41,7 @@ export function TimeAwayScreen(): ReactElement {
         <SectionTitle title={t('timeAway.sessions')} detail={t('timeAway.sessionsHint')} />
       )}
       {preview && (
-        <Loaded reading={preview} cards={2}>
+        <Loaded query={preview} cards={2}>
           {(list) => list.length === 0 && <Notice kind="success" text={t('timeAway.noSessions')} />}
         </Loaded>
       )}

@@ -6,7 +6,7 @@ import { useToday } from '@/hooks/time/useNow';
 import { daysBetween, shiftDay, weekOf } from '@/utils/days';
 import type { StepProps } from '@/utils/importSteps';
 
-const usualWeeks = [4, 8, 12, 16, 20, 26];
+const defaultWeeks = [4, 8, 12, 16, 20, 26];
 
 function TermCard({ choices, onChoose }: StepProps): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ function TermCard({ choices, onChoose }: StepProps): ReactElement {
       <ChipRow
         wrap
         label={t('timetable.dates.length')}
-        options={usualWeeks.map((value) => ({
+        options={defaultWeeks.map((value) => ({
           value,
           label: t('timetable.dates.weeks', { weeks: value }),
         }))}

@@ -6,7 +6,7 @@ import { isSocketOpen } from '@/services/socket';
 import { cache } from '@/services/userStorage';
 import { createSignal } from '@/utils/signal';
 
-export interface Reading<Data> {
+export interface QueryResult<Data> {
   /** Undefined until something is cached or fetched. A failed refresh keeps it. */
   data: Data | undefined;
   /** Why the last fetch failed. */
@@ -18,16 +18,16 @@ export interface Reading<Data> {
 type Change<Data> = (data: Data | undefined) => Data | undefined;
 
 /** One key of one resource: its data, its single request in flight, and who shows it. */
-export class Entry<Data> {
-  reading: Reading<Data>;
+export class CacheEntry<Data> {
+  query: QueryResult<Data>;
   private readonly changed = createSignal();
   private listeners = 0;
   private watchers = 0;
   private failures = 0;
   /** Rises at each reset, which disowns the request in flight. */
   private generation = 0;
-  private flight: Promise<void> | undefined;
-  private nextFlight: Promise<void> | undefined;
+  private request: Promise<void> | undefined;
+  private nextRequest: Promise<void> | undefined;
   private changesInFlight: Change<Data>[] = [];
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -37,7 +37,7 @@ export class Entry<Data> {
     private readonly cacheKey: string | undefined,
     private readonly storedPart = (data: Data): Data => data,
   ) {
-    this.reading = { data: this.cached(), error: undefined, refresh: () => this.refresh() };
+    this.query = { data: this.cached(), error: undefined, refresh: () => this.refresh() };
   }
 
   get watched(): boolean {
@@ -45,7 +45,7 @@ export class Entry<Data> {
   }
 
   get idle(): boolean {
-    return !this.watched && !this.listeners && !this.flight;
+    return !this.watched && !this.listeners && !this.request;
   }
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -68,7 +68,7 @@ export class Entry<Data> {
 
   refresh(): Promise<void> {
     this.failures = 0;
-    this.publish(this.reading.data, undefined);
+    this.publish(this.query.data, undefined);
     return this.fetch();
   }
 
@@ -78,27 +78,27 @@ export class Entry<Data> {
     this.resume();
   }
 
-  revisit(): void {
-    if (!this.flight) this.invalidate();
+  refetchOnFocus(): void {
+    if (!this.request) this.invalidate();
   }
 
   /** Gives no new retries, so a call that itself takes us offline cannot loop. */
   resume(): void {
-    if (isSocketOpen() || this.reading.data === undefined) return this.fetchIfWanted();
+    if (isSocketOpen() || this.query.data === undefined) return this.fetchIfWanted();
     // All that is watched is fetched when the socket opens, so a fetch now would be made twice.
     if (this.watched) this.fetchAfter(timing.socketWait);
   }
 
   change(change: Change<Data>): void {
-    if (this.flight) this.changesInFlight.push(change);
-    const data = change(this.reading.data);
-    if (data !== this.reading.data) this.keep(data, undefined);
+    if (this.request) this.changesInFlight.push(change);
+    const data = change(this.query.data);
+    if (data !== this.query.data) this.store(data, undefined);
   }
 
   reset(): void {
     this.generation += 1;
     this.failures = 0;
-    this.flight = this.nextFlight = undefined;
+    this.request = this.nextRequest = undefined;
     this.changesInFlight = [];
     clearTimeout(this.timer);
     this.publish(this.cached(), undefined);
@@ -114,29 +114,29 @@ export class Entry<Data> {
   }
 
   private fetch(): Promise<void> {
-    if (!this.flight) return (this.flight = this.fly());
+    if (!this.request) return (this.request = this.send());
     // The request in flight may have been answered before whatever prompted this one.
     const { generation } = this;
-    return (this.nextFlight ??= this.flight.then(() => {
+    return (this.nextRequest ??= this.request.then(() => {
       if (generation !== this.generation) return undefined;
-      this.nextFlight = undefined;
-      return this.flight ?? this.fetch();
+      this.nextRequest = undefined;
+      return this.request ?? this.fetch();
     }));
   }
 
-  private async fly(): Promise<void> {
+  private async send(): Promise<void> {
     const { generation } = this;
     clearTimeout(this.timer);
-    const outcome = await this.load(this.reading.data).then(
+    const outcome = await this.load(this.query.data).then(
       (answer) => ({ answer }),
       (error: unknown) => ({ error }),
     );
     if (generation !== this.generation) return;
-    this.flight = undefined;
+    this.request = undefined;
     const changes = this.changesInFlight.splice(0);
     if ('error' in outcome) return this.fail(asRequestError(outcome.error));
     this.failures = 0;
-    this.keep(
+    this.store(
       changes.reduce<Data | undefined>((data, change) => change(data), outcome.answer),
       undefined,
     );
@@ -145,16 +145,16 @@ export class Entry<Data> {
   private fail(error: RequestError): void {
     const delay = timing.loadRetries[this.failures];
     this.failures += 1;
-    if (error.undecided && delay) this.fetchAfter(delay);
-    if (error.gone) this.keep(undefined, error);
-    else this.publish(this.reading.data, error);
+    if (error.retryable && delay) this.fetchAfter(delay);
+    if (error.gone) this.store(undefined, error);
+    else this.publish(this.query.data, error);
   }
 
   private cached(): Data | undefined {
     return this.cacheKey ? cache.read<Data>(this.cacheKey) : undefined;
   }
 
-  private keep(data: Data | undefined, error: RequestError | undefined): void {
+  private store(data: Data | undefined, error: RequestError | undefined): void {
     if (this.cacheKey) {
       if (data === undefined) cache.remove(this.cacheKey);
       else cache.write(this.cacheKey, this.storedPart(data));
@@ -163,11 +163,11 @@ export class Entry<Data> {
   }
 
   private publish(data: Data | undefined, error: RequestError | undefined): void {
-    const shown = this.reading;
+    const shown = this.query;
     // An unchanged answer keeps its identity, so nothing is drawn again.
     const unchanged = isEqual(data, shown.data);
     if (unchanged && error === shown.error) return;
-    this.reading = { ...shown, data: unchanged ? shown.data : data, error };
+    this.query = { ...shown, data: unchanged ? shown.data : data, error };
     this.changed.emit();
   }
 }

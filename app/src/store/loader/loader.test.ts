@@ -115,7 +115,7 @@ test.each([200, 403, 404])(
     const { result } = await showStudio();
     server.on(call, () => foreignPage(status));
     await act(() => result.current.refresh());
-    expect(result.current).toMatchObject({ data: ['Studio'], error: { undecided: true } });
+    expect(result.current).toMatchObject({ data: ['Studio'], error: { retryable: true } });
   },
 );
 

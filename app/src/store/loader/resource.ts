@@ -4,7 +4,7 @@ import { onForeground } from '@/services/foreground';
 import { onServerEvent } from '@/services/socket';
 import { cache } from '@/services/userStorage';
 import { onAccessChange, onUserChange, whileSignedIn } from '../lifecycle';
-import { Entry } from './entry';
+import { CacheEntry } from './entry';
 
 interface Definition<Data, Key> {
   /** Unique in the app. When the data changes shape, add a migration in `storageVersions`. */
@@ -33,7 +33,7 @@ export interface Resource<Data, Key = void> {
   /** Keeps a key fresh without a screen, until the returned function is called. */
   watch: (key: Key) => () => void;
   /** For the loader's own hooks. */
-  entry: (key: Key) => Entry<Data>;
+  entry: (key: Key) => CacheEntry<Data>;
 }
 
 const sortFields = (_: string, value: unknown): unknown =>
@@ -51,17 +51,17 @@ export function defineResource<Data, Key = void>({
   storedPart,
 }: Definition<Data, Key>): Resource<Data, Key> {
   const prefix = cacheKeyOf(name);
-  const entries = new Map<string, Entry<Data>>();
+  const entries = new Map<string, CacheEntry<Data>>();
   const keyOf = (id: string): Key =>
     (id === prefix ? undefined : JSON.parse(id.slice(prefix.length))) as Key;
 
-  function entry(key: Key): Entry<Data> {
+  function entry(key: Key): CacheEntry<Data> {
     const id = cacheKeyOf(name, key);
     let found = entries.get(id);
     if (!found) {
       const idle = [...entries].filter(([, held]) => held.idle);
       idle.slice(0, -capacity.idleKeys).forEach(([oldest]) => entries.delete(oldest));
-      found = new Entry<Data>(
+      found = new CacheEntry<Data>(
         async (previous) => load(key, previous),
         stored ? id : undefined,
         storedPart,
@@ -74,7 +74,7 @@ export function defineResource<Data, Key = void>({
   const invalidate: Resource<Data, Key>['invalidate'] = (test) =>
     entries.forEach((held, id) => (!test || test(keyOf(id))) && held.invalidate());
 
-  cache.spare((id) => entries.get(id)?.watched ?? false);
+  cache.pin((id) => entries.get(id)?.watched ?? false);
   onUserChange(() => entries.forEach((held) => held.reset()));
   onServerEvent('ready', () => invalidate());
   onBackOnline(() => entries.forEach((held) => held.resume()));
@@ -87,7 +87,7 @@ export function defineResource<Data, Key = void>({
   return {
     entry,
     invalidate,
-    peek: (key) => entry(key).reading.data,
+    peek: (key) => entry(key).query.data,
     set: (data, key) => entry(key).change(() => data),
     patch: (change, key) => entry(key).change((data) => (data === undefined ? data : change(data))),
     refresh: (key) => entry(key).refresh(),

@@ -1,12 +1,12 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useSyncExternalStore } from 'react';
-import type { Entry, Reading } from './entry';
+import type { CacheEntry, QueryResult } from './entry';
 import type { Resource } from './resource';
 
 /** A null key means "not yet": nothing is read or fetched. */
 type KeyArgument<Key> = [Key] extends [void] ? [key?: null] : [key: NoInfer<Key> | null];
 
-const waiting: Reading<never> = {
+const waiting: QueryResult<never> = {
   data: undefined,
   error: undefined,
   refresh: async () => undefined,
@@ -16,25 +16,25 @@ const neverChanges = (): (() => void) => () => undefined;
 const entryOf = <Data, Key>(
   resource: Resource<Data, Key>,
   key: unknown,
-): Entry<Data> | undefined => (key === null ? undefined : resource.entry(key as Key));
+): CacheEntry<Data> | undefined => (key === null ? undefined : resource.entry(key as Key));
 
-const useReading = <Data>(entry: Entry<Data> | undefined): Reading<Data> =>
-  useSyncExternalStore(entry?.subscribe ?? neverChanges, () => entry?.reading ?? waiting);
+const useQueryResult = <Data>(entry: CacheEntry<Data> | undefined): QueryResult<Data> =>
+  useSyncExternalStore(entry?.subscribe ?? neverChanges, () => entry?.query ?? waiting);
 
-function useWatched<Data>(entry: Entry<Data> | undefined): void {
+function useWatched<Data>(entry: CacheEntry<Data> | undefined): void {
   const screen = useContext(NavigationContext);
   useEffect(() => entry?.watch(), [entry]);
-  useEffect(() => screen?.addListener('focus', () => entry?.revisit()), [screen, entry]);
+  useEffect(() => screen?.addListener('focus', () => entry?.refetchOnFocus()), [screen, entry]);
 }
 
 /** Gives what is cached at once, and keeps it fresh for as long as the component is mounted. */
 export function useResource<Data, Key>(
   resource: Resource<Data, Key>,
   ...[key]: KeyArgument<Key>
-): Reading<Data> {
+): QueryResult<Data> {
   const entry = entryOf(resource, key);
   useWatched(entry);
-  return useReading(entry);
+  return useQueryResult(entry);
 }
 
 /** Keeps fresh what the component may show next, without drawing it again for the answer. */
@@ -50,5 +50,5 @@ export function useHeld<Data, Key>(
   resource: Resource<Data, Key>,
   ...[key]: KeyArgument<Key>
 ): Data | undefined {
-  return useReading(entryOf(resource, key)).data;
+  return useQueryResult(entryOf(resource, key)).data;
 }

@@ -22,13 +22,13 @@ export interface Draft extends Omit<PlanFields, 'conceptId' | 'blocks'> {
 export type DraftDetails = Omit<Draft, 'blocks'>;
 type Errors = Partial<Record<string, string>>;
 
-const usualMinutes = '10';
+const defaultMinutes = '10';
 const detailsSchema = planFieldsSchema.omit({ blocks: true });
 
 export const blankBlock = (): DraftBlock => ({
   id: newId(),
   title: '',
-  minutes: usualMinutes,
+  minutes: defaultMinutes,
   notesHtml: '',
 });
 
@@ -77,7 +77,7 @@ export const blockErrors = (block: DraftBlock, saveTried: boolean): Errors =>
   errorsOf(blockSchema, blockOf(block), saveTried);
 
 /** The position of the first block to mend, or -1 if the details above the blocks come first. */
-export function firstFault(draft: Draft): number {
+export function firstInvalidBlock(draft: Draft): number {
   if (!detailsSchema.safeParse(draft).success) return -1;
   return draft.blocks.findIndex((block) => !blockSchema.safeParse(blockOf(block)).success);
 }

@@ -1,6 +1,6 @@
 import type { Plan, PlanFields } from '@inhopp/contract/plans';
 import { useMemo } from 'react';
-import { type Reading, useResource } from '../loader';
+import { type QueryResult, useResource } from '../loader';
 import { useKeptDrafts } from './keptDrafts';
 import { type QueuedChange, useQueue } from './queue';
 import { savedPlans } from './saved';
@@ -34,15 +34,15 @@ function withChanges(saved: Plan[], changes: QueuedChange[]): OwnPlan[] {
 }
 
 /** Unsynced ones first, then the last changed. */
-export function useOwnPlans(): Reading<OwnPlan[]> {
-  const reading = useResource(savedPlans);
-  const saved = reading.data;
+export function useOwnPlans(): QueryResult<OwnPlan[]> {
+  const query = useResource(savedPlans);
+  const saved = query.data;
   const changes = useQueue();
   const data = useMemo(
     () => (saved || changes.length ? withChanges(saved ?? [], changes) : undefined),
     [saved, changes],
   );
-  return { ...reading, data };
+  return { ...query, data };
 }
 
 /** How many plans have a change or a draft that a sign-out would lose. */

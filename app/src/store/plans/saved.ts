@@ -50,6 +50,6 @@ function mirrorOnDevice(): () => void {
 
 onServerEvent('plan_changed', ({ plan }) => putPlan(plan));
 onServerEvent('plan_deleted', ({ id }) => dropPlan(id));
-cache.spare((key) => key.startsWith(planPrefix) || key === fetchedKey);
+cache.pin((key) => key.startsWith(planPrefix) || key === fetchedKey);
 whileSignedIn(mirrorOnDevice);
 whileSignedIn(() => savedPlans.watch());

@@ -22,7 +22,7 @@ let syncing = new Set<string>();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 /** By plan. After a few it waits for the timer, so a save that takes us offline cannot loop. */
 const failures = new Map<string, number>();
-const mostFailures = 2;
+const maxFailures = 2;
 const failuresOf = (planId: string): number => failures.get(planId) ?? 0;
 
 /** Asked after each wait, during which another tab may settle it or its owner sign out. */
@@ -30,8 +30,8 @@ const isQueued = ({ id, planId }: QueuedChange): boolean =>
   changesTo(planId).some((change) => change.id === id);
 
 /** Only a verdict on the change itself is final: not a rate limit, nor an ended sign-in. */
-const isFinal = ({ undecided, status }: RequestError): boolean =>
-  !undecided && status !== 401 && status !== 429;
+const isFinal = ({ retryable, status }: RequestError): boolean =>
+  !retryable && status !== 401 && status !== 429;
 
 async function attachSaved(planId: string, attachment: Attachment): Promise<SyncOutcome> {
   try {
@@ -114,7 +114,7 @@ async function syncPlan(planId: string, turns: Set<string>): Promise<void> {
 function resume(): void {
   if (!isOnline()) return;
   for (const { planId } of queuedChanges())
-    if (!syncing.has(planId) && failuresOf(planId) < mostFailures) void syncPlan(planId, syncing);
+    if (!syncing.has(planId) && failuresOf(planId) < maxFailures) void syncPlan(planId, syncing);
 }
 
 function syncPlans(): void {

@@ -1,32 +1,32 @@
 import type { AttachedPlan } from '@inhopp/contract/planContent';
 import type { DateRange, Session } from '@inhopp/contract/sessions';
 import { useShallow } from 'zustand/react/shallow';
-import { type Reading, usePrefetch, useResource } from '../loader';
+import { type QueryResult, usePrefetch, useResource } from '../loader';
 import { selections, sessionPlans } from './sync';
 import { isFetched, type Selection, sessionsIn, useSessionTable } from './table';
 
 export { holdSessions, onScheduleChange, putSessions } from './sync';
 
-function useSelection(selection: Selection | null): Reading<Session[]> {
-  const reading = useResource(selections, selection);
+function useSelection(selection: Selection | null): QueryResult<Session[]> {
+  const query = useResource(selections, selection);
   const sessions = useSessionTable(
     useShallow(({ byId }) => (selection ? sessionsIn(byId, selection) : [])),
   );
   const fetched = useSessionTable((table) => selection !== null && isFetched(table, selection));
   // My next sessions are always held, so they show at once in a month that was never opened.
   const known = fetched || (!selection?.gymId && sessions.length > 0);
-  return { ...reading, data: known && !reading.error?.gone ? sessions : undefined };
+  return { ...query, data: known && !query.error?.gone ? sessions : undefined };
 }
 
 /** By start, cancelled ones too. */
-export const useMySessions = ({ from, to }: DateRange): Reading<Session[]> =>
+export const useMySessions = ({ from, to }: DateRange): QueryResult<Session[]> =>
   useSelection({ from, to });
 
 /** By start, cancelled ones too. */
 export const useGymSessions = (
   gymId: string | undefined,
   { from, to }: DateRange,
-): Reading<Session[]> => useSelection(gymId ? { gymId, from, to } : null);
+): QueryResult<Session[]> => useSelection(gymId ? { gymId, from, to } : null);
 
 export const useGymPrefetch = (gymId: string | undefined, { from, to }: DateRange): void =>
   usePrefetch(selections, gymId ? { gymId, from, to } : null);
@@ -35,12 +35,12 @@ export const useGymPrefetch = (gymId: string | undefined, { from, to }: DateRang
 export const useHeldSession = (id: string | undefined): Session | undefined =>
   useSessionTable(({ byId }) => (id ? byId.get(id) : undefined));
 
-interface SessionReading extends Reading<Session> {
+interface SessionQuery extends QueryResult<Session> {
   /** Null when no plan is attached. It can arrive after the session, which a list may have held. */
-  plan: Reading<AttachedPlan | null>;
+  plan: QueryResult<AttachedPlan | null>;
 }
 
-export function useSession(id: string | undefined): SessionReading {
+export function useSession(id: string | undefined): SessionQuery {
   const plan = useResource(sessionPlans, id ?? null);
   const session = useHeldSession(id);
   const summary = session?.planSummary;

@@ -18,8 +18,8 @@ const plan = { id: 'p', title: 'Hills', blocks: [{ title: 'Climb', minutes: 45, 
 
 const changed = (...sessions) => server.emit({ type: 'sessions_changed', sessions });
 
-async function show(useReadings) {
-  const { result } = renderHook(useReadings);
+async function show(useQueries) {
+  const { result } = renderHook(useQueries);
   await settle();
   return result;
 }

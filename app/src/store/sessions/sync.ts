@@ -142,8 +142,8 @@ onServerEvent('schedule_stale', ({ gymId }) => {
 onAccessChange(() => keepOnlyGyms(currentUser()?.gymIds ?? []));
 whileSignedIn(() => upcoming.watch());
 
-cache.spare((key) => key.startsWith(dayPrefix) && isUpcoming(key.slice(dayPrefix.length)));
-cache.spare(
+cache.pin((key) => key.startsWith(dayPrefix) && isUpcoming(key.slice(dayPrefix.length)));
+cache.pin(
   (key) =>
     key.startsWith(planName) &&
     (upcoming.peek() ?? []).some((id) => key === cacheKeyOf(planName, id)),

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useCramped } from '@/hooks/layout/useWideLayout';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import type { Hue } from '@/theme';
 import { CountBadge } from '../CountBadge';
 import { Tappable } from '../Tappable';
@@ -26,7 +26,7 @@ export function Segments<T extends string>({
   disabled,
   style,
 }: Props<T>): ReactElement {
-  const cramped = useCramped();
+  const narrow = useNarrowLayout();
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
@@ -39,7 +39,7 @@ export function Segments<T extends string>({
             aria-checked={selected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.target, cramped && option.label.includes(' ') && styles.twoLines]}
+            style={[styles.target, narrow && option.label.includes(' ') && styles.twoLines]}
           >
             <View style={[styles.segment, selected && styles.selected]}>
               <Text variant="control" tone={selected ? 'inverse' : 'default'} align="center">

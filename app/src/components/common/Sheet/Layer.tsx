@@ -1,7 +1,7 @@
 import type { ComponentType, Context, PropsWithChildren, ReactElement } from 'react';
 import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useScreenInFront } from '@/hooks/navigation/useScreenInFront';
+import { useScreenFocused } from '@/hooks/navigation/useScreenFocused';
 import { TopOfLayer } from './AboveSheets';
 import { useCovered } from './openLayers';
 
@@ -55,5 +55,5 @@ function OpenLayer({ label, onClose, children }: Props): ReactElement {
 /** Lifts a sheet above the app. */
 export function Layer(props: Props): ReactElement | null {
   // A tapped push may open another screen. The sheet then waits with its own.
-  return useScreenInFront() ? <OpenLayer {...props} /> : null;
+  return useScreenFocused() ? <OpenLayer {...props} /> : null;
 }

@@ -4,7 +4,7 @@ import { Animated, Platform, Pressable, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/layout/useBottomInset';
 import { useEntrance } from '@/hooks/layout/useEntrance';
-import { useCramped, useWideLayout } from '@/hooks/layout/useWideLayout';
+import { useNarrowLayout, useWideLayout } from '@/hooks/layout/useWideLayout';
 import { spacing, type Hue } from '@/theme';
 import { Caption } from '../Caption';
 import { FormScroll } from '../FormScroll';
@@ -47,7 +47,7 @@ function Panel({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const wide = useWideLayout();
-  const cramped = useCramped();
+  const narrow = useNarrowLayout();
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const { opacity, transform } = useEntrance(spacing.xxl);
@@ -76,7 +76,7 @@ function Panel({
           <View {...(!wide && swipe.handlers)} style={styles.header}>
             {!wide && <View style={styles.grabber} />}
             <Row>
-              {icon && !cramped && <IconCircle icon={icon} hue={hue} />}
+              {icon && !narrow && <IconCircle icon={icon} hue={hue} />}
               <Stack gap="none" grow>
                 <Text variant="title" heading={2}>
                   {title}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, OptionSheet, Pill, SelectField } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
-import { useCramped } from '@/hooks/layout/useWideLayout';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 
 interface Props {
   value: string | null | undefined;
@@ -17,7 +17,7 @@ export function GymPicker({ asField, error, ...choice }: Props): ReactElement | 
   const { t } = useTranslation();
   const { myGyms } = useDirectory();
   const [open, setOpen] = useState(false);
-  const icon = useCramped() ? undefined : 'pin';
+  const icon = useNarrowLayout() ? undefined : 'pin';
   const label = t('gyms.gym');
   const options = myGyms.map(({ id, name }) => ({ value: id, label: name }));
   const chosen = options.find(({ value }) => value === choice.value)?.label;

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { Blank, Stack } from '@/components/common';
 import { t } from '@/i18n';
-import { forgetFetched } from '@/store/lifecycle';
+import { clearUnusedCache } from '@/store/lifecycle';
 
 interface Props {
   /** Moves away from what failed, before the children are drawn again. */
@@ -18,7 +18,7 @@ export class CrashGuard extends Component<Props, { crashed: boolean }> {
 
   private readonly restart = (): void => {
     // A cached copy that the screen cannot draw would otherwise fail it again before any fetch.
-    forgetFetched();
+    clearUnusedCache();
     this.props.onRestart?.();
     this.setState({ crashed: false });
   };

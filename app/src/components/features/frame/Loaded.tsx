@@ -4,10 +4,10 @@ import { Blank, Failure, Loading } from '@/components/common';
 import { useOnline } from '@/hooks/common/useOnline';
 import { useAction } from '@/hooks/forms/useAction';
 import { explain } from '@/store/failures';
-import type { Reading } from '@/store/loader';
+import type { QueryResult } from '@/store/loader';
 
 interface Props<Data> extends ComponentProps<typeof Loading> {
-  reading: Reading<Data>;
+  query: QueryResult<Data>;
   /** Shown in place of an empty list. */
   empty?: ComponentProps<typeof Blank>;
   children: (data: Data) => ReactNode;
@@ -20,10 +20,10 @@ export function Gone(): ReactNode {
   );
 }
 
-/** Draws a reading: its data if there is any, or else why there is none. */
-export function Loaded<Data>({ reading, empty, children, ...loading }: Props<Data>): ReactNode {
+/** Draws a query: its data if there is any, or else why there is none. */
+export function Loaded<Data>({ query, empty, children, ...loading }: Props<Data>): ReactNode {
   const { t } = useTranslation();
-  const { data, error, refresh } = reading;
+  const { data, error, refresh } = query;
   const online = useOnline();
   const retry = useAction(refresh, { worksOffline: true });
 

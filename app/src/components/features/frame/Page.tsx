@@ -11,7 +11,7 @@ import type { ScreenName } from '@/navigation/types';
 interface Props extends Omit<ScreenProps, 'refreshing' | 'onRefresh'> {
   /** What being offline means here, such as "changes sync later". */
   offlineDetail?: string;
-  /** Pull to refresh: pass a reading's `refresh`. */
+  /** Pull to refresh: pass a query's `refresh`. */
   onRefresh?: () => Promise<unknown>;
 }
 

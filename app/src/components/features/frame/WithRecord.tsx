@@ -1,12 +1,12 @@
 import { type ReactNode } from 'react';
 import { useLastKnown } from '@/hooks/common/useLastKnown';
-import type { Reading } from '@/store/loader';
+import type { QueryResult } from '@/store/loader';
 import { Gone, Loaded } from './Loaded';
 import { Page } from './Page';
 
 interface Props<Item> {
   id: string;
-  from: Reading<Item[]>;
+  from: QueryResult<Item[]>;
   children: (item: Item) => ReactNode;
 }
 
@@ -23,7 +23,7 @@ export function WithRecord<Item extends { id: string }>({
   if (item) return children(item);
   return (
     <Page>
-      <Loaded reading={from}>{() => <Gone />}</Loaded>
+      <Loaded query={from}>{() => <Gone />}</Loaded>
     </Page>
   );
 }

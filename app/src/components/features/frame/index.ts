@@ -3,4 +3,4 @@ export { LanguageSwitch } from './LanguageSwitch';
 export { Loaded } from './Loaded';
 export { OnlineButton } from './OnlineButton';
 export { Page } from './Page';
-export { Unhurried } from './Unhurried';
+export { DeferredRender } from './DeferredRender';

@@ -13,14 +13,14 @@ import {
 } from '@/components/common';
 import { Loaded } from '@/components/features/frame';
 import { useDirectory } from '@/hooks/common/useDirectory';
-import type { AvailabilityReading } from '@/hooks/planning/useAvailability';
+import type { AvailabilityQuery } from '@/hooks/planning/useAvailability';
 import type { Hue } from '@/theme';
 import { bestFirst, type CoachFit, type Verdict, verdictOn } from '@/utils/coachFit';
 import { type Subject, useFitWords } from './useFitWords';
 
 interface Props {
   subject: Subject;
-  availability: AvailabilityReading;
+  availability: AvailabilityQuery;
   value: string | null;
   onChange: (coachId: string | null) => void;
   /** Offers "No coach" too. */
@@ -56,7 +56,7 @@ export function CoachPicker({
   const { t } = useTranslation();
   const { personName } = useDirectory();
   const words = useFitWords(subject);
-  const [query, setQuery] = useState('');
+  const [search, setSearch] = useState('');
   const [most, setMost] = useState(folded ? few : shownPerStep);
 
   const coaches = bestFirst(
@@ -65,7 +65,7 @@ export function CoachPicker({
       .map((fit) => ({ ...fit, name: personName(fit.userId) })),
   );
   const searchable = coaches.length > few;
-  const sought = searchable ? query.trim().toLowerCase() : '';
+  const sought = searchable ? search.trim().toLowerCase() : '';
   const matches = coaches.filter(({ name }) => name.toLowerCase().includes(sought));
   const shown = matches.filter(({ userId }, place) => place < most || userId === value);
 
@@ -84,11 +84,11 @@ export function CoachPicker({
     );
 
   return (
-    <Loaded reading={availability} cards={2}>
+    <Loaded query={availability} cards={2}>
       {() => (
         <Stack gap="xs">
           {searchable && (
-            <SearchField label={t('coachFit.search')} value={query} onChangeText={setQuery} />
+            <SearchField label={t('coachFit.search')} value={search} onChangeText={setSearch} />
           )}
           <Stack gap="none" role="radiogroup" aria-label={t('sessionForm.coach')}>
             {optional && !sought && (

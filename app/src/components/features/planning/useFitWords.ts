@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { type CoachFit, type Objection, verdictOn } from '@/utils/coachFit';
-import { unbroken } from '@/utils/dotted';
+import { noWrap } from '@/utils/dotted';
 
 /** What a coach is being chosen for. */
 export type Subject = Pick<Session, 'gymId' | 'conceptId'>;
@@ -18,7 +18,7 @@ interface FitWords {
   sentence: (fit: CoachFit, objection: Objection) => string;
 }
 
-const mostDatesNamed = 10;
+const maxDatesNamed = 10;
 
 export function useFitWords({ gymId, conceptId }: Subject): FitWords {
   const { t } = useTranslation();
@@ -27,8 +27,8 @@ export function useFitWords({ gymId, conceptId }: Subject): FitWords {
 
   function dates(days: string[]): string {
     const spell = days.length === 1 ? words.shortDay : words.dayAndMonth;
-    const named = days.slice(0, mostDatesNamed).map(spell).map(unbroken).join(', ');
-    const more = days.length - mostDatesNamed;
+    const named = days.slice(0, maxDatesNamed).map(spell).map(noWrap).join(', ');
+    const more = days.length - maxDatesNamed;
     return more > 0 ? t('coachFit.andMore', { named, more }) : named;
   }
 

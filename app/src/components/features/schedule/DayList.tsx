@@ -5,12 +5,12 @@ import { type Blank, listContent, Stack } from '@/components/common';
 import { Loaded } from '@/components/features/frame';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { useToday } from '@/hooks/time/useNow';
-import type { Reading } from '@/store/loader';
+import type { QueryResult } from '@/store/loader';
 import { DayTitle } from './DayTitle';
 
 interface Props<Item> {
   /** In order of start. */
-  reading: Reading<Item[]>;
+  query: QueryResult<Item[]>;
   sessionOf: (item: Item) => Session;
   empty: ComponentProps<typeof Blank>;
   children: (item: Item) => ReactElement;
@@ -19,13 +19,13 @@ interface Props<Item> {
 const screensDrawn = 7;
 
 /** A list of any length, with a title over each day. */
-export function DayList<Item>({ reading, sessionOf, empty, children }: Props<Item>): ReactElement {
+export function DayList<Item>({ query, sessionOf, empty, children }: Props<Item>): ReactElement {
   const today = useToday();
-  const pull = usePullToRefresh(reading.refresh);
+  const pull = usePullToRefresh(query.refresh);
 
   function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     const { date } = sessionOf(item);
-    const above = reading.data?.[index - 1];
+    const above = query.data?.[index - 1];
     return (
       <Stack>
         {(!above || sessionOf(above).date !== date) && <DayTitle day={date} today={today} />}
@@ -36,14 +36,14 @@ export function DayList<Item>({ reading, sessionOf, empty, children }: Props<Ite
 
   return (
     <FlatList
-      data={reading.data}
+      data={query.data}
       keyExtractor={(item) => sessionOf(item).id}
       renderItem={renderItem}
       windowSize={screensDrawn}
       contentContainerStyle={listContent}
       {...pull}
       ListEmptyComponent={
-        <Loaded reading={reading} empty={empty}>
+        <Loaded query={query} empty={empty}>
           {() => null}
         </Loaded>
       }

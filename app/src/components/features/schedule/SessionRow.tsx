@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
-import { useCramped } from '@/hooks/layout/useWideLayout';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useOpenSession } from '@/hooks/navigation/useOpenSession';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import { useNow } from '@/hooks/time/useNow';
@@ -38,7 +38,7 @@ export const SessionRow = memo(function SessionRow({
   const me = useMe();
   const now = useNow();
   const open = useOpenSession();
-  const cramped = useCramped();
+  const narrow = useNarrowLayout();
   const { personName } = useDirectory();
   const { concept, place, zone, when } = useSessionWords()(session);
   const { coachId, status } = session;
@@ -67,7 +67,7 @@ export const SessionRow = memo(function SessionRow({
           </Text>
           <Caption>{timeIn(session.end, zone)}</Caption>
         </Stack>
-        {!cramped && <IconCircle icon={concept.icon} hue={cancelled ? 'grey' : concept.color} />}
+        {!narrow && <IconCircle icon={concept.icon} hue={cancelled ? 'grey' : concept.color} />}
         <Row gap="xs" wrap grow>
           <Stack gap="none" style={control || marks ? styles.textsAbove : styles.textsBeside}>
             <Text
@@ -87,7 +87,7 @@ export const SessionRow = memo(function SessionRow({
           {staffed && mine && <Pill solid hue="blue" label={t('common.you')} />}
           {marks}
         </Row>
-        {staffed && !mine && !cramped && coachId && (
+        {staffed && !mine && !narrow && coachId && (
           <Avatar id={coachId} name={personName(coachId)} />
         )}
       </Row>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnlineButton } from '@/components/features/frame';
 import { useAction } from '@/hooks/forms/useAction';
-import { useCramped } from '@/hooks/layout/useWideLayout';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import { confirm, toast } from '@/store/feedback';
 import { withdrawSwap } from '@/store/swaps';
@@ -17,7 +17,7 @@ export function WithdrawButton({
 }): ReactElement {
   const { t } = useTranslation();
   const { concept, when } = useSessionWords()(session);
-  const cramped = useCramped();
+  const narrow = useNarrowLayout();
   const named = { concept: concept.name, when };
   const withdraw = useAction(async (id: string, idempotencyKey) => {
     await withdrawSwap(id, idempotencyKey);
@@ -37,7 +37,7 @@ export function WithdrawButton({
   return (
     <OnlineButton
       variant="secondary"
-      icon={compact || !cramped ? 'undo' : undefined}
+      icon={compact || !narrow ? 'undo' : undefined}
       compact={compact}
       label={t(compact ? 'swap.withdraw' : 'swap.withdrawRequest')}
       aria-label={compact ? t('swap.withdrawNamed', named) : undefined}

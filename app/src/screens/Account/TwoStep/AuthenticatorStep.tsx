@@ -6,7 +6,7 @@ import { Button, Card, CardTitle, Text } from '@/components/common';
 import { CodeField } from '@/components/features/account/CodeField';
 import { CopyRow } from '@/components/features/account/CopyRow';
 import { OnlineButton, Page } from '@/components/features/frame';
-import { useCodeEntry } from '@/hooks/account/useCodeEntry';
+import { useCodeForm } from '@/hooks/account/useCodeForm';
 import { confirmTwoStep } from '@/store/account';
 import { toast } from '@/store/feedback';
 import { QrCode } from './QrCode';
@@ -24,7 +24,7 @@ export function AuthenticatorStep({
 }: Props): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'twoStep.setup' });
   const codeField = useRef<TextInput>(null);
-  const code = useCodeEntry(async (typed) => onConfirmed(await confirmTwoStep(typed)));
+  const code = useCodeForm(async (typed) => onConfirmed(await confirmTwoStep(typed)));
   const openAuthenticator = (): Promise<void> =>
     Linking.openURL(uri).catch(() => toast.error(t('noApp')));
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/common';
 import { CurrentPasswordField } from '@/components/features/account/CurrentPasswordField';
-import { usePasswordProof } from '@/hooks/account/usePasswordProof';
+import { usePasswordForm } from '@/hooks/account/usePasswordForm';
 
 interface Props extends Omit<ComponentProps<typeof ConfirmSheet>, 'onConfirm'> {
   onConfirm: (password: string) => Promise<unknown>;
@@ -9,7 +9,7 @@ interface Props extends Omit<ComponentProps<typeof ConfirmSheet>, 'onConfirm'> {
 
 /** Confirms an action with the password. */
 export function PasswordSheet({ onConfirm, ...sheet }: Props): ReactElement {
-  const form = usePasswordProof(onConfirm);
+  const form = usePasswordForm(onConfirm);
 
   return (
     <ConfirmSheet {...sheet} busy={form.busy} error={form.error} onConfirm={form.submit}>

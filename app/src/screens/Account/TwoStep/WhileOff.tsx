@@ -5,7 +5,7 @@ import { Card } from '@/components/common';
 import { CurrentPasswordField } from '@/components/features/account/CurrentPasswordField';
 import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
-import { usePasswordProof } from '@/hooks/account/usePasswordProof';
+import { usePasswordForm } from '@/hooks/account/usePasswordForm';
 import { startTwoStep } from '@/store/account';
 import { Explainer } from '../Explainer';
 
@@ -15,7 +15,7 @@ export function WhileOff({
   onStarted: (setup: TwoStepSetup) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const form = usePasswordProof(async (password) => onStarted(await startTwoStep(password)));
+  const form = usePasswordForm(async (password) => onStarted(await startTwoStep(password)));
 
   return (
     <Page footer={<Submit form={form} label={t('common.continue')} />}>

@@ -43,7 +43,7 @@ export function OutgoingBubble({ message }: { message: Outgoing }): ReactElement
       {failure && (
         <Stack gap="none" align="end" style={styles.failure}>
           <Caption role="alert" tone="red" align="right">
-            {failure.undecided ? t('chat.notSent') : `${t('chat.notSent')}\n${explain(failure)}`}
+            {failure.retryable ? t('chat.notSent') : `${t('chat.notSent')}\n${explain(failure)}`}
           </Caption>
           <Row gap="md">
             <TextLink hue="grey" label={t('chat.discard')} onPress={discard} />

@@ -6,20 +6,20 @@ import { useDirectory } from '@/hooks/common/useDirectory';
 import { useMe } from '@/store/signIn';
 import { sortedByName } from '@/utils/lists';
 
-const mostTags = 12;
+const maxTags = 12;
 
 function Tags({ userIds }: { userIds: string[] }): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const { personName } = useDirectory();
   const others = userIds.filter((id) => id !== me.id).map((id) => ({ id, name: personName(id) }));
-  const untold = others.length - mostTags;
+  const untold = others.length - maxTags;
   if (userIds.length === 0) return <Caption>{t('chat.swap.nobodyTagged')}</Caption>;
 
   return (
     <Row wrap gap="xs">
       {userIds.includes(me.id) && <Pill solid hue="blue" label={`@${t('common.you')}`} />}
-      {sortedByName(others.slice(0, mostTags)).map(({ id, name }) => (
+      {sortedByName(others.slice(0, maxTags)).map(({ id, name }) => (
         <Pill key={id} hue="blue" label={`@${name}`} />
       ))}
       {untold > 0 && <Pill label={t('chat.swap.moreTagged', { count: untold })} />}

@@ -17,7 +17,7 @@ interface Props {
   onPress: () => void;
 }
 
-const mostDots = 3;
+const maxDots = 3;
 
 export function RoundDay({ day, selected, isToday, sessions, onPress }: Props): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function RoundDay({ day, selected, isToday, sessions, onPress }: Props): 
           {Number(day.slice(8))}
         </Text>
         <Row gap="xxs" style={styles.dots}>
-          {toLead.slice(0, mostDots).map(({ id, conceptId }) => (
+          {toLead.slice(0, maxDots).map(({ id, conceptId }) => (
             <View
               key={id}
               style={[

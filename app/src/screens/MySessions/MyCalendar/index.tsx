@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption, Card, IconButton, Row, Segments, Stack, Text } from '@/components/common';
 import { deferred } from '@/components/features/frame';
-import { useCramped } from '@/hooks/layout/useWideLayout';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { chooseCalendarView, useCalendarView } from '@/store/myCalendar';
 import { firstOfMonth, turnPage } from '@/utils/calendarPages';
@@ -29,7 +29,7 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
   const { t } = useTranslation();
   const words = useDateWords();
   const { view } = useCalendarView();
-  const cramped = useCramped();
+  const narrow = useNarrowLayout();
   const week = weekOf(day);
   const turn = (step: 1 | -1): void => onPick(turnPage(day, view, step, today));
   const swipe = useSideSwipe(turn);
@@ -45,7 +45,7 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
   );
 
   return (
-    <Card padding={cramped ? 'xs' : 'sm'} gap="none">
+    <Card padding={narrow ? 'xs' : 'sm'} gap="none">
       <Row gap="none" wrap style={styles.header}>
         <Row gap="none" style={styles.stepper}>
           <IconButton

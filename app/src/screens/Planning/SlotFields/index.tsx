@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, DateField, Notice, Row, TimeField, ToggleRow } from '@/components/common';
 import { ConceptChips } from '@/components/features/directory/ConceptChips';
 import { useDirectory } from '@/hooks/common/useDirectory';
-import { useSettled } from '@/hooks/common/useSettled';
+import { useDebounced } from '@/hooks/common/useDebounced';
 import type { SessionForm } from '@/hooks/planning/useSessionForm';
 import { useNow } from '@/hooks/time/useNow';
 import { couldEndNextDay, endingAt, startingAt, startsInPast } from '@/utils/sessionDraft';
@@ -18,8 +18,8 @@ export function SlotFields({
   const { values, errors, set } = form;
   const { timezone } = useDirectory().gym(values.gymId);
   // "20:00" passes through 02:00 as it is typed.
-  const endsEarly = useSettled(couldEndNextDay(values));
-  const isPast = useSettled(startsInPast(values, useNow(), timezone));
+  const endsEarly = useDebounced(couldEndNextDay(values));
+  const isPast = useDebounced(startsInPast(values, useNow(), timezone));
 
   return (
     <Card>

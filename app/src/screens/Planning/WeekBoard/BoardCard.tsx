@@ -16,7 +16,7 @@ interface Props {
   roomy: boolean;
 }
 
-const mostLines = 3;
+const maxLines = 3;
 
 export const BoardCard = memo(function BoardCard({ session, roomy }: Props): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
         cancelled && styles.cancelled,
       ]}
     >
-      <Caption numberOfLines={mostLines}>{roomy ? dotted(hours, room) : hours}</Caption>
+      <Caption numberOfLines={maxLines}>{roomy ? dotted(hours, room) : hours}</Caption>
       <Row gap="xs">
         <Icon
           name={concept.icon}
@@ -47,7 +47,7 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
         <Text
           grow
           bold
-          numberOfLines={mostLines}
+          numberOfLines={maxLines}
           variant={roomy ? 'strong' : 'caption'}
           tone={cancelled ? 'muted' : 'default'}
           style={cancelled && styles.struck}
@@ -55,14 +55,14 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
           {concept.name}
         </Text>
       </Row>
-      {!roomy && <Caption numberOfLines={mostLines}>{room}</Caption>}
+      {!roomy && <Caption numberOfLines={maxLines}>{room}</Caption>}
       <Row gap="none" wrap style={styles.staffing}>
         {!!coachId && !cancelled && (
           <Text
             variant="caption"
             bold={mine}
             tone={mine ? 'blue' : 'default'}
-            numberOfLines={mostLines}
+            numberOfLines={maxLines}
             style={styles.coach}
           >
             {mine ? t('common.you') : personName(coachId)}

@@ -28,9 +28,9 @@ export function NewPlanButton({ conceptId }: { conceptId: string | null }): Reac
 export function OwnPlanList({ filter, onFilter }: FilterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reading = useOwnPlans();
+  const query = useOwnPlans();
   const drafts = useDraftsInView();
-  const pull = usePullToRefresh(reading.refresh);
+  const pull = usePullToRefresh(query.refresh);
 
   const blank = isFiltering(filter) ? (
     <NoPlanMatches onFilter={onFilter} />
@@ -41,7 +41,7 @@ export function OwnPlanList({ filter, onFilter }: FilterProps): ReactElement {
     navigation.navigate('PlanEditor', id === newPlanDraftId ? undefined : { id });
 
   return (
-    <Loaded reading={reading} spinner>
+    <Loaded query={query} spinner>
       {(plans) => (
         <FlatList
           data={rowsOf(plans, drafts).filter((row) => passesFilter(row, filter))}

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card, IconCircle, Row, Tappable, Text } from '@/components/common';
 import { AssignSheet } from '@/components/features/planning/AssignSheet';
 import { useOnline } from '@/hooks/common/useOnline';
-import { useCramped } from '@/hooks/layout/useWideLayout';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { radii, spacing } from '@/theme';
 import { CancelSheet } from './CancelSheet';
 import { TakeOffSheet } from './TakeOffSheet';
@@ -18,10 +18,10 @@ interface TileProps extends ComponentProps<typeof IconCircle> {
 
 function Tile({ label, onPress, hue, ...circle }: TileProps): ReactElement {
   const online = useOnline();
-  const cramped = useCramped();
+  const narrow = useNarrowLayout();
 
   return (
-    <Tappable disabled={!online} onPress={onPress} style={[styles.tile, cramped && styles.half]}>
+    <Tappable disabled={!online} onPress={onPress} style={[styles.tile, narrow && styles.half]}>
       <IconCircle {...circle} hue={online ? hue : 'grey'} />
       <Text variant="small" align="center" tone={online ? 'default' : 'muted'}>
         {label}

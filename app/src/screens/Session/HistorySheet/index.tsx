@@ -54,7 +54,7 @@ export function HistorySheet({ session, onClose }: Props): ReactElement {
 
   return (
     <Sheet icon="history" title={t('session.history.title')} subtitle={summary} onClose={onClose}>
-      <Loaded reading={history} spinner>
+      <Loaded query={history} spinner>
         {(entries) => <View role="list">{entries.map(drawEntry).reverse()}</View>}
       </Loaded>
     </Sheet>

@@ -17,7 +17,7 @@ import { Loaded, OnlineButton } from '@/components/features/frame';
 import { PlanBlocks } from '@/components/features/plans/PlanBlocks';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useNow } from '@/hooks/time/useNow';
-import type { Reading } from '@/store/loader';
+import type { QueryResult } from '@/store/loader';
 import { useWaitingEdit } from '@/store/plans';
 import { useMe } from '@/store/signIn';
 import { minutesOf, totalOf } from '@/utils/blocks';
@@ -28,7 +28,7 @@ import { PlanPickerSheet } from './PlanPickerSheet';
 
 interface Props {
   session: Session;
-  plan: Reading<AttachedPlan | null>;
+  plan: QueryResult<AttachedPlan | null>;
 }
 
 function NoPlan({ onAttach }: { onAttach?: () => void }): ReactElement {
@@ -93,7 +93,7 @@ export function SessionPlan({ session, plan }: Props): ReactElement {
             />
             <Caption>{dotted(summary.format, author, !!edit && t('plans.state.waiting'))}</Caption>
           </Stack>
-          <Loaded reading={{ ...plan, data: edit ?? plan.data }} cards={1}>
+          <Loaded query={{ ...plan, data: edit ?? plan.data }} cards={1}>
             {(attached) =>
               attached && (
                 <PlanBlocks

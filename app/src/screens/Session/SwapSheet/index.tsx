@@ -57,7 +57,7 @@ export function SwapSheet({ session, onClose }: Props): ReactElement {
         />
       }
     >
-      <Loaded reading={who} cards={1}>
+      <Loaded query={who} cards={1}>
         {(list) => <WhoCanTake candidates={list} zone={zone} />}
       </Loaded>
       {plan && (

@@ -29,7 +29,7 @@ export function ForgotPasswordScreen(): ReactElement {
 
   return (
     <BrandBackdrop title={t('titles.ForgotPassword')} corner={<LanguageSwitch />}>
-      <Loaded reading={useResource(aboutServer)} spinner>
+      <Loaded query={useResource(aboutServer)} spinner>
         {({ mail }) => (mail ? <ResetByMail /> : <ResetByAdmin />)}
       </Loaded>
       <BackToSignIn />

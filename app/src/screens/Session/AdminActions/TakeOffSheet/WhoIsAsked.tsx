@@ -13,11 +13,11 @@ export function WhoIsAsked({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const { timezone } = useDirectory().gym(session.gymId);
   const me = useMe();
-  const reading = useResource(candidates, session.id);
-  const present = reading.data?.filter(({ away, userId }) => !away && userId !== me.id);
+  const query = useResource(candidates, session.id);
+  const present = query.data?.filter(({ away, userId }) => !away && userId !== me.id);
 
   return (
-    <Loaded reading={{ ...reading, data: present }} cards={1}>
+    <Loaded query={{ ...query, data: present }} cards={1}>
       {(asked) =>
         asked.length === 0 ? (
           <Notice kind="warning" title={t('manage.nobody')} text={t('manage.nobodyHint')} />

@@ -86,7 +86,7 @@ export function PlanPickerSheet({ session, onClose }: Props): ReactElement {
       }
     >
       <Loaded
-        reading={plans}
+        query={plans}
         spinner
         empty={{
           icon: 'plan',

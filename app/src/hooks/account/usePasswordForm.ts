@@ -2,7 +2,7 @@ import { passwordProofSchema } from '@inhopp/contract/account';
 import { type Form, useForm } from '@/hooks/forms/useForm';
 
 /** The form of an action that asks for the password and nothing else. */
-export const usePasswordProof = (
+export const usePasswordForm = (
   act: (password: string) => Promise<unknown>,
 ): Form<{ password: string }> =>
   useForm({

@@ -4,7 +4,7 @@ import type { RequestError } from '@/api/requestError';
 import { useAction } from '@/hooks/forms/useAction';
 import { explainIssues } from '@/store/failures';
 
-interface CodeEntry {
+interface CodeForm {
   /** Props for a `CodeField`. */
   field: {
     value: string;
@@ -20,7 +20,7 @@ interface CodeEntry {
 const completeCode = new RegExp(`^\\s*(\\d\\s*){${limits.signInCodeDigits}}$`);
 
 /** A code that is sent as soon as its last digit is typed, pasted or filled in by the system. */
-export function useCodeEntry(send: (code: string) => Promise<unknown>): CodeEntry {
+export function useCodeForm(send: (code: string) => Promise<unknown>): CodeForm {
   const [value, setValue] = useState('');
   const { run, clear, busy, failure, error } = useAction(send, {
     inline: true,

@@ -1,22 +1,22 @@
 import type { AxiosResponse } from 'axios';
 
-interface TaggedAnswer {
+interface CachedResponse {
   tag: string;
   data: unknown;
 }
 
-const mostKept = 20;
+const maxKept = 20;
 
 // In memory, and not in the system's HTTP cache, which a sign-out cannot wipe. A tag names its
 // user, so the server confirms an answer to nobody else.
-const answers = new Map<string, TaggedAnswer>();
+const answers = new Map<string, CachedResponse>();
 
-export const taggedAnswer = (key: string): TaggedAnswer | undefined => answers.get(key);
+export const cachedResponse = (key: string): CachedResponse | undefined => answers.get(key);
 
 /** Keeps an answer that has an ETag, so that the server need not send it again unchanged. */
-export function keepIfTagged(key: string, { headers, data }: AxiosResponse): void {
+export function cacheResponse(key: string, { headers, data }: AxiosResponse): void {
   if (!headers.etag) return;
   answers.delete(key);
   answers.set(key, { tag: headers.etag, data });
-  for (const oldest of [...answers.keys()].slice(0, -mostKept)) answers.delete(oldest);
+  for (const oldest of [...answers.keys()].slice(0, -maxKept)) answers.delete(oldest);
 }

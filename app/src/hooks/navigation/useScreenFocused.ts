@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useSyncExternalStore } from 'react';
 
 /** False while another screen covers the caller's. What belongs to no screen is always in front. */
-export function useScreenInFront(): boolean {
+export function useScreenFocused(): boolean {
   const screen = use(NavigationContext);
   const onChange = useCallback(
     (listener: () => void) => {
