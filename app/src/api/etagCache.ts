@@ -7,8 +7,8 @@ interface CachedResponse {
 
 const maxKept = 20;
 
-// In memory, and not in the system's HTTP cache, which a sign-out cannot wipe. A tag names its
-// user, so the server confirms an answer to nobody else.
+// In memory, and not in the system's HTTP cache, which a sign-out cannot wipe. An ETag includes its
+// user's id, so another user never gets a 304 for it.
 const answers = new Map<string, CachedResponse>();
 
 export const cachedResponse = (key: string): CachedResponse | undefined => answers.get(key);

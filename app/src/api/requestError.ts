@@ -15,7 +15,7 @@ export class RequestError extends Error {
     this.issues = details.issues ?? [];
   }
 
-  /** The server did not decide, so the same request may succeed later or may have already. */
+  /** A network or server failure. The request may succeed later, or may have already. */
   get retryable(): boolean {
     return this.status === 0 || this.status >= 500 || this.code === 'server_error';
   }

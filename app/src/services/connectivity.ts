@@ -40,7 +40,7 @@ function probeServer(): void {
     .get(healthUrl(), { timeout: timing.probe, validateStatus: (status) => status === 204 })
     .then(
       () => reportServer(true),
-      // Anything learnt while the probe waited is newer than its failure.
+      // Ignores the failure if a newer report arrived during the probe.
       () => reports === reportsBefore && reportServer(false),
     )
     .finally(() => (probesInFlight -= 1));

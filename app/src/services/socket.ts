@@ -33,7 +33,7 @@ export function keepSocketOpen(fetchTicket: () => Promise<{ token: string }>): (
   let socket: WebSocket | undefined;
   let attempt = 0;
   let failures = 0;
-  // One thing is awaited at a time: the next attempt, the next heartbeat or an answer.
+  // One timer serves the next attempt, the next heartbeat and the wait for an answer.
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function after(delay: number, step: () => void): void {

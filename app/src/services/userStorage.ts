@@ -85,7 +85,7 @@ export const cache = {
     AsyncStorage.removeItem(prefixOf('cache', owner) + key).catch(console.warn);
   },
 
-  /** Keys that pass the rule are evicted last. */
+  /** Pinned keys are evicted last. */
   pin(rule: (key: string) => boolean): void {
     pinRules.push(rule);
   },

@@ -22,16 +22,16 @@ function putCoach(coach: User): void {
   putMe(coach);
 }
 
-function noted(handover: PasswordDelivery): PasswordDelivery {
+function withCoachStored(handover: PasswordDelivery): PasswordDelivery {
   putCoach(handover.user);
   return handover;
 }
 
 export const inviteCoach = (invite: Invite, idempotencyKey: string): Promise<PasswordDelivery> =>
-  coachesApi.invite(invite, idempotencyKey).then(noted);
+  coachesApi.invite(invite, idempotencyKey).then(withCoachStored);
 
 export const renewPassword = (id: string, email?: string): Promise<PasswordDelivery> =>
-  coachesApi.renewPassword(id, email).then(noted);
+  coachesApi.renewPassword(id, email).then(withCoachStored);
 
 export const removeTwoStep = (id: string): Promise<void> =>
   coachesApi.removeTwoStep(id).then(putCoach);

@@ -39,7 +39,7 @@ interface SignInState {
 export const useSignIn = create<SignInState>(() => ({}));
 export const currentUser = (): User | undefined => useSignIn.getState().me;
 
-/** Outlives the sign-in, which the server may end just before the user's own sign-out does. */
+/** Lets a sign-out erase the user's data even if the server has just ended the sign-in. */
 let lastUserId: string | undefined;
 
 /** For signed-in screens. One that is on its way out after a sign-out keeps its user. */
@@ -143,7 +143,7 @@ export async function signOut(): Promise<void> {
 }
 
 onSignInRefused(({ code }) => void leave(code === 'deactivated' ? code : 'signed_out'));
-// The tab that signed in or out has seen to what is stored.
+// The tab that signed in or out has already updated the storage.
 onTokenChangeInOtherTab(() => {
   releaseUserStorage();
   useSignIn.setState({}, true);

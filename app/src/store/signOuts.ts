@@ -4,32 +4,32 @@ import { onForeground } from '@/services/foreground';
 import { signOutVault } from '@/services/tokenVault';
 
 // Until the server hears of a sign-out, it goes on sending that user's pushes to this phone.
-let unheard: IssuedToken[] = [];
+let pending: IssuedToken[] = [];
 
-async function keep(next: IssuedToken[]): Promise<void> {
-  unheard = next;
+async function setPending(next: IssuedToken[]): Promise<void> {
+  pending = next;
   const stored = next.length ? signOutVault?.write(JSON.stringify(next)) : signOutVault?.clear();
   await stored?.catch(console.warn);
 }
 
-async function tell(ended: IssuedToken): Promise<void> {
+async function send(ended: IssuedToken): Promise<void> {
   if (await signInApi.logout(ended))
-    await keep(unheard.filter(({ token }) => token !== ended.token));
+    await setPending(pending.filter(({ token }) => token !== ended.token));
   else checkServer();
 }
 
-const tellAll = (): void => unheard.forEach((ended) => void tell(ended));
+const sendAll = (): void => pending.forEach((ended) => void send(ended));
 
 /** Ends the sign-in on its server now, or else when that next answers. It waits for no answer. */
 export function reportSignOut(ended: IssuedToken): Promise<void> {
-  void tell(ended);
-  return keep([...unheard, ended]);
+  void send(ended);
+  return setPending([...pending, ended]);
 }
 
 export async function resumeSignOuts(): Promise<void> {
-  unheard = JSON.parse((await signOutVault?.read().catch(() => null)) ?? '[]');
-  tellAll();
+  pending = JSON.parse((await signOutVault?.read().catch(() => null)) ?? '[]');
+  sendAll();
 }
 
-onBackOnline(tellAll);
-onForeground(tellAll);
+onBackOnline(sendAll);
+onForeground(sendAll);

@@ -8,7 +8,7 @@ const verdicts = ['free', 'tight', 'away', 'takenOff', 'unqualified', 'busy'] as
 export type Verdict = (typeof verdicts)[number];
 export type Objection = Exclude<Verdict, 'free'>;
 
-/** What speaks against a coach, the weightiest first. */
+/** Reasons not to choose a coach, most serious first. */
 export function objectionsTo(fit: CoachFit): Objection[] {
   const found: (Objection | false)[] = [
     fit.clashes.length > 0 && 'busy',

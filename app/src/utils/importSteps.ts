@@ -17,7 +17,7 @@ export interface StepProps {
   onChoose: (change: ImportChoices) => void;
 }
 
-/** Without those that have nothing to ask about this file. */
+/** The steps that have something to ask about this file. */
 export function stepsFor({ needsTerm, dateQuestion, unmatched }: TimetablePreview): ImportStep[] {
   return importSteps.filter((step) => {
     if (step === 'dates') return needsTerm || dateQuestion !== null;
@@ -28,7 +28,7 @@ export function stepsFor({ needsTerm, dateQuestion, unmatched }: TimetablePrevie
 export const isBefore = (step: ImportStep, other: ImportStep): boolean =>
   importSteps.indexOf(step) < importSteps.indexOf(other);
 
-/** Holds back the answers of later steps, so that a refusal comes where it can be put right. */
+/** Leaves out later steps' choices, so that an error appears on the step that can fix it. */
 export function choicesUpTo(step: ImportStep, choices: ImportChoices): ImportChoices {
   return {
     ...choices,
@@ -70,7 +70,7 @@ export function correctedSheets(
 
 const essentials = ['missing_day', 'missing_start', 'missing_end', 'missing_concept'] as const;
 
-/** What no row has, which points to a column that is missing or not in use. */
+/** The fields that every row lacks, which suggests a missing or unassigned column. */
 export function lackedByAll({ rows }: TimetablePreview): (typeof essentials)[number][] {
   return essentials.filter((lack) =>
     rows.every(({ problems }) => problems.some(({ code }) => code === lack)),

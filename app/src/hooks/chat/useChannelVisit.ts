@@ -23,7 +23,7 @@ export function useChannelVisit(channelId: string, seenPosition?: number): ReadS
   const looking = useIsFocused() && !hidden;
   const [missed, setMissed] = useState<ReadState>();
 
-  // Frames are answered in order, so this answer tells how things stood before the read below.
+  // Frames are answered in order, so this gets the read position before it is moved below.
   useEffect(() => {
     if (!looking) return undefined;
     const stop = stopAll(

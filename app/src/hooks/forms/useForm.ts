@@ -73,7 +73,7 @@ export function useForm<Values extends object, Checked>({
     const checked = schema.safeParse(values);
     setIssues(checked.success ? [] : fieldIssues(checked.error));
     const done = checked.success && (await run(checked.data));
-    // A reset made by `onSubmit` stands.
+    // Does not undo a reset made by `onSubmit`.
     if (done) setSaved((held) => (held === saved ? values : held));
     return done;
   }

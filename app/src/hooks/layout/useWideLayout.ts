@@ -5,7 +5,7 @@ export function useWideLayout(): boolean {
   return useWindowDimensions().width >= layout.wideFrom;
 }
 
-/** The window's width as text finds it: large text makes it narrower. */
+/** The window's width divided by the user's text scale. */
 export function useTextWidth(): number {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale;

@@ -7,7 +7,7 @@ import { availability, type Proposal } from '@/store/planning';
 import type { CoachFit } from '@/utils/coachFit';
 
 export interface AvailabilityQuery extends QueryResult<Availability> {
-  /** As `data`, unless that is left over from an earlier proposal and no new answer is coming. */
+  /** `data`, or nothing if it belongs to an earlier proposal and cannot be refreshed. */
   current: Availability | undefined;
   fitOf: (coachId: string | null) => CoachFit | undefined;
 }

@@ -79,7 +79,7 @@ export function useSessionForm(initial: SessionDraft, id?: string): SessionForm 
     scope,
     setScope(chosen) {
       setScope(chosen);
-      // A refusal was about other dates.
+      // Clears an error that concerned the previous dates.
       form.set({});
     },
     availability: useAvailability(proposal()),

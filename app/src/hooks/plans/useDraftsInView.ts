@@ -3,7 +3,7 @@ import { type KeptDraft, useKeptDrafts } from '@/store/plans/keptDrafts';
 
 const none: KeptDraft[] = [];
 
-/** The kept drafts, for a list that lies under the editor and need not follow its typing. */
+/** The stored drafts. Typing in the editor does not redraw the list that lies under it. */
 export function useDraftsInView(): KeptDraft[] {
   const inView = useIsFocused();
   return useKeptDrafts((drafts) => (inView ? drafts : none));

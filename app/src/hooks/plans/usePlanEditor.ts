@@ -24,7 +24,7 @@ interface Options {
   /** What a new plan starts with. */
   conceptId: string | null;
   attachTo?: Attachment;
-  /** Gets the position of the first block to mend, or -1 for the details. */
+  /** Gets the position of the first invalid block, or -1 for the details. */
   onInvalid: (position: number) => void;
 }
 

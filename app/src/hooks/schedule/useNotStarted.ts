@@ -4,7 +4,7 @@ import { useNow } from '@/hooks/time/useNow';
 import type { QueryResult } from '@/store/loader';
 import { hasStarted } from '@/utils/sessionRules';
 
-/** A list that each session leaves as it starts. */
+/** Filters out sessions as they start. */
 export function useNotStarted<Item extends { session: Session }>(
   query: QueryResult<Item[]>,
 ): QueryResult<Item[]> {

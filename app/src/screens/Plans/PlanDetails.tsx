@@ -12,7 +12,7 @@ interface Props {
   editing: Editing;
 }
 
-/** Its many chips are not drawn again for each letter typed beside them. */
+/** Memoised, so that typing a title does not redraw the chips. */
 const PlanConcept = memo(function PlanConcept({
   editing,
   ...choice

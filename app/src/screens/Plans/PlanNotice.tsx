@@ -10,10 +10,10 @@ const kinds = {
   conflict: 'warning',
 } as const;
 
-/** Reaches the notice inside the list of blocks without drawing that list again. */
+/** A context, so that the notice updates without redrawing the list of blocks. */
 export const OpenEditor = createContext<PlanEditor | undefined>(undefined);
 
-function mostPressing({ plan, savesAsNew, restored }: PlanEditor): keyof typeof kinds | undefined {
+function noticeKindOf({ plan, savesAsNew, restored }: PlanEditor): keyof typeof kinds | undefined {
   if (savesAsNew) return 'deletedElsewhere';
   if (plan?.sync === 'refused') return 'refused';
   if (restored) return 'draft';
@@ -24,7 +24,7 @@ function mostPressing({ plan, savesAsNew, restored }: PlanEditor): keyof typeof 
 export function PlanNotice(): ReactElement | null {
   const { t } = useTranslation();
   const editor = use(OpenEditor);
-  const state = editor && mostPressing(editor);
+  const state = editor && noticeKindOf(editor);
   if (!state) return null;
 
   return (

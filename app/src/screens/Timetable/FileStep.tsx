@@ -17,7 +17,7 @@ interface Props {
   onPickFile: () => void;
 }
 
-const ingredients = [
+const expectedColumns = [
   { name: 'day', icon: 'calendar', hue: 'blue' },
   { name: 'time', icon: 'clock', hue: 'orange' },
   { name: 'concept', icon: 'heart-pulse', hue: 'pink' },
@@ -65,7 +65,7 @@ export function FileStep({ gymId, fileName, onChangeGym, onPickFile }: Props): R
       </ListCard>
       <SectionTitle title={t('timetable.file.eachRow')} />
       <ListCard>
-        {ingredients.map(({ name, ...look }) => (
+        {expectedColumns.map(({ name, ...look }) => (
           <ListRow
             key={name}
             {...look}

@@ -14,7 +14,7 @@ import { Paged } from './Paged';
 
 type Options = Choices<string | null>['options'];
 
-/** With the look of the choice that picks none. */
+/** How the "none" choice looks. */
 const kinds = [
   { kind: 'gym', icon: 'forbid', hue: 'grey' },
   { kind: 'concept', icon: 'add', hue: 'green' },

@@ -31,7 +31,7 @@ export function whyNotMine(
   return me.conceptIds.includes(session.conceptId) ? undefined : 'otherConcept';
 }
 
-/** Undefined too while that message may lie further back than those held. */
+/** Undefined if there is none, or if it may be older than the loaded messages. */
 export function firstUnread(
   messages: Message[],
   { readPosition, lastPosition }: ReadState,

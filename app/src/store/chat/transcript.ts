@@ -4,14 +4,14 @@ import type { Message } from '@inhopp/contract/chat';
 export interface Transcript {
   /** By position, with none missing. */
   messages: Message[];
-  /** They show every change up to this number, so catching up starts here. */
+  /** Every change up to this number is applied, so catching up starts here. */
   seq: number;
 }
 
 export const highestSeq = (messages: Message[], floor = 0): number =>
   messages.reduce((highest, { seq }) => Math.max(highest, seq), floor);
 
-/** Takes in the changes that are newer than what is held, and that leave no hole. */
+/** Applies newer versions, and skips messages that would leave a gap in the transcript. */
 function merged(held: Message[], changes: Message[]): Message[] {
   const messages = [...held];
   const firstPosition = held[0]?.position ?? 1;
@@ -29,7 +29,7 @@ export const caughtUp = (held: Transcript, changes: Message[]): Transcript => ({
   seq: highestSeq(changes, held.seq),
 });
 
-/** One change, which moves the change number on only if none was missed before it. */
+/** Applies one change. `seq` advances only if no earlier change was missed. */
 export const withChange = (held: Transcript, change: Message): Transcript => ({
   messages: merged(held.messages, [change]),
   seq: change.seq === held.seq + 1 ? change.seq : held.seq,

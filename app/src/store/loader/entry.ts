@@ -24,7 +24,7 @@ export class CacheEntry<Data> {
   private listeners = 0;
   private watchers = 0;
   private failures = 0;
-  /** Rises at each reset, which disowns the request in flight. */
+  /** Rises at each reset, so that the answer to an earlier request is ignored. */
   private generation = 0;
   private request: Promise<void> | undefined;
   private nextRequest: Promise<void> | undefined;
@@ -72,7 +72,7 @@ export class CacheEntry<Data> {
     return this.fetch();
   }
 
-  /** What is not watched needs no mark: it is fetched whenever it is next watched. */
+  /** Refetches if it is watched. Otherwise it is fetched when it is next watched. */
   invalidate(): void {
     this.failures = 0;
     this.resume();
@@ -82,7 +82,7 @@ export class CacheEntry<Data> {
     if (!this.request) this.invalidate();
   }
 
-  /** Gives no new retries, so a call that itself takes us offline cannot loop. */
+  /** Keeps the failure count, so that a call which itself takes us offline cannot loop. */
   resume(): void {
     if (isSocketOpen() || this.query.data === undefined) return this.fetchIfWanted();
     // All that is watched is fetched when the socket opens, so a fetch now would be made twice.

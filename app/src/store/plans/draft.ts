@@ -76,7 +76,7 @@ export const detailErrors = (details: DraftDetails, saveTried: boolean): Errors 
 export const blockErrors = (block: DraftBlock, saveTried: boolean): Errors =>
   errorsOf(blockSchema, blockOf(block), saveTried);
 
-/** The position of the first block to mend, or -1 if the details above the blocks come first. */
+/** The position of the first invalid block, or -1 if the details above the blocks come first. */
 export function firstInvalidBlock(draft: Draft): number {
   if (!detailsSchema.safeParse(draft).success) return -1;
   return draft.blocks.findIndex((block) => !blockSchema.safeParse(blockOf(block)).success);

@@ -14,7 +14,7 @@ interface EditingState {
   draft: Draft;
   /** What the draft is compared with, to tell whether anything is unsaved. */
   saved: Draft;
-  /** Names the version that the draft grew from, which may be older than `saved`. */
+  /** The `updatedAt` of the version that the draft is based on. It may be older than `saved`. */
   baseUpdatedAt?: string;
   /** The draft was left from an earlier visit. */
   restored: boolean;

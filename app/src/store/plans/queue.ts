@@ -54,8 +54,8 @@ async function enqueue(
 
 const mayHaveArrived = ({ sent, refusal }: QueuedChange): boolean => !!sent && !refusal;
 
-/** The edit that made this version, if the server knows nothing of it. */
-const unknownEdit = (planId: string, updatedAt?: string | null): QueuedChange | undefined =>
+/** The queued edit that made this version, if it has not been sent. */
+const unsentEdit = (planId: string, updatedAt?: string | null): QueuedChange | undefined =>
   changesTo(planId).find(
     (change) => change.edit && change.edit.updatedAt === updatedAt && !mayHaveArrived(change),
   );
@@ -65,7 +65,7 @@ export function queueEdit(
   edit: PlanEdit,
   attachTo?: Attachment,
 ): Promise<QueuedChange | undefined> {
-  const replaced = unknownEdit(planId, edit.baseUpdatedAt);
+  const replaced = unsentEdit(planId, edit.baseUpdatedAt);
   if (!replaced) return enqueue({ ...nextPlace(), planId, edit, attachTo });
 
   const { id, position } = replaced;
@@ -81,8 +81,8 @@ export function queueDeletion(
   planId: string,
   updatedAt: string | undefined,
 ): Promise<QueuedChange | undefined> {
-  const unknown = unknownEdit(planId, updatedAt)?.edit;
-  const deletes = unknown ? (unknown.baseUpdatedAt ?? undefined) : updatedAt;
+  const unsent = unsentEdit(planId, updatedAt)?.edit;
+  const deletes = unsent ? (unsent.baseUpdatedAt ?? undefined) : updatedAt;
   for (const change of changesTo(planId)) if (!mayHaveArrived(change)) dropChange(change.id);
   return enqueue({ ...nextPlace(), planId, edit: null, deletes });
 }

@@ -116,7 +116,7 @@ describe('saving', () => {
       return { ...plan, conflictCopyId: copy.id };
     });
 
-    expect(await (await save('Mine')).outcome).toBe('remarked');
+    expect(await (await save('Mine')).outcome).toBe('warned');
     expect(toastText()).toMatch(/Both versions/);
     expect(shown()).toEqual(['Hill intervals: synced', 'Mine: synced']);
   });
@@ -315,7 +315,7 @@ describe('attaching on save', () => {
   });
 
   test.each([
-    ['already_started', 'remarked', 'synced'],
+    ['already_started', 'warned', 'synced'],
     ['server_error', 'waiting', 'waiting'],
   ] as const)('after %s the outcome is %s', async (code, outcome, state) => {
     server.on('PUT /sessions/:id/plan', () => refuse(code));

@@ -13,11 +13,11 @@ import { type Attachment, attachPlan } from './attach';
 import { changesTo, dropChange, putChange, type QueuedChange, queuedChanges } from './queue';
 import { dropPlan, putPlan, savedPlans } from './saved';
 
-/** After `remarked` (saved, with a catch) and `refused`, the user has been told already. */
-type SyncOutcome = 'synced' | 'remarked' | 'refused' | 'waiting';
+/** After `warned` (saved, with a warning) and `refused`, the user has been told already. */
+type SyncOutcome = 'synced' | 'warned' | 'refused' | 'waiting';
 
 const settled = createSignal<{ change: QueuedChange; outcome: SyncOutcome }>();
-/** The plans that have a request in flight. Each plan has its own turn, so none blocks another. */
+/** The plans that have a request in flight. Plans sync independently, so none blocks another. */
 let syncing = new Set<string>();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 /** By plan. After a few it waits for the timer, so a save that takes us offline cannot loop. */
@@ -25,11 +25,11 @@ const failures = new Map<string, number>();
 const maxFailures = 2;
 const failuresOf = (planId: string): number => failures.get(planId) ?? 0;
 
-/** Asked after each wait, during which another tab may settle it or its owner sign out. */
+/** Checked after each await: another tab may have sent it, or the user signed out. */
 const isQueued = ({ id, planId }: QueuedChange): boolean =>
   changesTo(planId).some((change) => change.id === id);
 
-/** Only a verdict on the change itself is final: not a rate limit, nor an ended sign-in. */
+/** A rate limit or an ended sign-in is retried, like a network failure. */
 const isFinal = ({ retryable, status }: RequestError): boolean =>
   !retryable && status !== 401 && status !== 429;
 
@@ -40,7 +40,7 @@ async function attachSaved(planId: string, attachment: Attachment): Promise<Sync
   } catch (error) {
     if (!isFinal(asRequestError(error))) throw error;
     toast.error(explain(error), { title: t('plans.sync.notAttached') });
-    return 'remarked';
+    return 'warned';
   }
 }
 
@@ -53,7 +53,7 @@ async function sendEdit(change: QueuedChange, edit: PlanEdit): Promise<SyncOutco
   if (!conflictCopyId) return outcome;
   savedPlans.invalidate();
   toast.info(t('plans.sync.conflict'), { title: edit.title });
-  return 'remarked';
+  return 'warned';
 }
 
 async function sendDeletion({ planId, deletes }: QueuedChange): Promise<SyncOutcome> {
@@ -65,10 +65,10 @@ async function sendDeletion({ planId, deletes }: QueuedChange): Promise<SyncOutc
   return 'synced';
 }
 
-function setAside(change: QueuedChange, error: RequestError): void {
+function markRefused(change: QueuedChange, error: RequestError): void {
   const { planId, edit } = change;
   if (error.code === 'plan_deleted') dropPlan(planId);
-  // A deletion holds no text, and a later change to this very version holds all of it.
+  // Nothing is lost by dropping a deletion, or an edit that a later change builds on.
   const superseded = changesTo(planId).some(
     (other) =>
       other.id !== change.id && (!other.edit || other.edit.baseUpdatedAt === edit?.updatedAt),
@@ -89,15 +89,15 @@ async function send(change: QueuedChange): Promise<SyncOutcome> {
   } catch (thrown) {
     const error = asRequestError(thrown);
     if (!isFinal(error)) return 'waiting';
-    if (isQueued(change)) setAside(change, error);
+    if (isQueued(change)) markRefused(change, error);
     return 'refused';
   }
 }
 
-async function syncPlan(planId: string, turns: Set<string>): Promise<void> {
+async function syncPlan(planId: string, inFlight: Set<string>): Promise<void> {
   const next = (): QueuedChange | undefined =>
-    turns === syncing ? changesTo(planId).find(({ refusal }) => !refusal) : undefined;
-  turns.add(planId);
+    inFlight === syncing ? changesTo(planId).find(({ refusal }) => !refusal) : undefined;
+  inFlight.add(planId);
   for (let change = next(); change; change = next()) {
     const outcome = await send(change);
     settled.emit({ change, outcome });
@@ -108,7 +108,7 @@ async function syncPlan(planId: string, turns: Set<string>): Promise<void> {
       break;
     }
   }
-  turns.delete(planId);
+  inFlight.delete(planId);
 }
 
 function resume(): void {
@@ -138,7 +138,7 @@ export function syncChange({ id, planId }: QueuedChange): Promise<SyncOutcome> {
       resolve(outcome);
     }
     syncPlans();
-    // A turn that was already running may have settled it while it was being stored.
+    // A sync that was already running may have sent it while it was being stored.
     if (!syncing.has(planId)) finish(changesTo(planId).length ? 'refused' : 'synced');
   });
 }

@@ -1,11 +1,11 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
 interface Props {
-  /** Shown until the children are first drawn. Without it, their first drawing is not put off. */
+  /** Shown until the first render. Without it, only later renders are deferred. */
   fallback?: ReactNode;
   children: ReactNode;
 }
 
-/** Draws a large part in short slices, after the rest. Until then it stays as it was. */
+/** Renders its children at low priority, so that the rest of the screen responds first. */
 export const DeferredRender = ({ fallback, children }: Props): ReactNode =>
   useDeferredValue(children, fallback);

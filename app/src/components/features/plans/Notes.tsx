@@ -26,7 +26,7 @@ function drawRun({ text, bold, italic, link }: Run, index: number): ReactElement
   );
 }
 
-/** The lead opens the first line, but stands alone above a list. */
+/** The prefix starts the first line, or gets a line of its own above a list. */
 function ledBy(lead: string, paragraphs: Paragraph[]): Paragraph[] {
   const [first, ...rest] = paragraphs;
   if (first?.depth === 0)

@@ -79,7 +79,7 @@ export function Bubble({ message, startsRun, onOptions, onOpenImage }: Props): R
         ) : (
           mine && startsRun && <Caption>{time}</Caption>
         )}
-        {/* The way to the options for a mouse, a keyboard and a screen reader. */}
+        {/* Opens the options for a mouse, a keyboard and a screen reader. */}
         {openOptions && (
           <Pressable
             role="button"

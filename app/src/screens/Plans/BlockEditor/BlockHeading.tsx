@@ -17,7 +17,7 @@ interface Props extends Omit<DraftBlock, 'notesHtml'> {
 }
 
 // react-native-web otherwise waits before it reports a press, and misses a quick drag.
-const atOnce = { delayPressIn: 0 };
+const noPressDelay = { delayPressIn: 0 };
 
 /** A block's handle, title and minutes, all usable without opening it. */
 export const BlockHeading = memo(function BlockHeading({
@@ -35,7 +35,7 @@ export const BlockHeading = memo(function BlockHeading({
     <Row gap="xs" style={styles.heading}>
       {/* Keyboards and screen readers have Move up and Move down. */}
       <Pressable
-        {...atOnce}
+        {...noPressDelay}
         aria-hidden
         tabIndex={-1}
         testID="block-handle"

@@ -26,8 +26,8 @@ interface Props {
   footer: ReactElement;
 }
 
-/** Under this, a touch belongs to the row's own controls, or to a scroll, which iOS starts at 10. */
-const dragFrom = Platform.OS === 'web' ? 10 : 20;
+/** A shorter movement is a tap, or a scroll, which iOS starts at 10. */
+const dragThreshold = Platform.OS === 'web' ? 10 : 20;
 
 /** A short list whose rows can be dragged. All of it stays mounted, so no field loses its focus. */
 export function DragList({ ref, ids, drawRow, onMove, header, footer }: Props): ReactElement {
@@ -55,7 +55,7 @@ export function DragList({ ref, ids, drawRow, onMove, header, footer }: Props): 
           data={ids}
           keyExtractor={String}
           renderItem={renderItem}
-          activationDistance={dragFrom}
+          activationDistance={dragThreshold}
           onDragEnd={({ from, to }) => onMove(from, to)}
           initialNumToRender={ids.length}
           keyboardShouldPersistTaps="handled"

@@ -16,9 +16,9 @@ interface Props {
   onChange: (planId: string) => void;
 }
 
-const searchFrom = 8;
+const searchThreshold = 8;
 
-export const needsSearch = (plans: OwnPlan[] = []): boolean => plans.length >= searchFrom;
+export const needsSearch = (plans: OwnPlan[] = []): boolean => plans.length >= searchThreshold;
 
 /** My plans, with those of the session's concept first. */
 export function PlanChoices({ session, plans, value, onChange }: Props): ReactElement {
