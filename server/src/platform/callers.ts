@@ -1,7 +1,7 @@
 import type { User } from '@inhopp/contract/directory';
 import pg from 'pg';
 import type { Queries } from './database/queries';
-import { sql, type Sql } from './database/sql';
+import { prepared, sql, type Sql } from './database/sql';
 import { Problem } from './problem';
 import { digest } from './secrets';
 
@@ -24,7 +24,7 @@ export const memberColumns = sql`u.id, u.chain_id, u.role, u.gym_ids, u.concept_
 export async function authenticate(db: Queries, authorization = ''): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
   if (!token) throw new Problem('signed_out');
-  const caller = await db.optional<Caller & { active: boolean; usedToday: boolean }>(sql`
+  const caller = await db.optional<Caller & { active: boolean; usedToday: boolean }>(prepared`
     select ${memberColumns}, u.active, s.id as sign_in_id, c.schedule_version,
       s.used_at > now() - interval '1 day' as used_today
     from sign_ins s join users u on u.id = s.user_id join chains c on c.id = u.chain_id

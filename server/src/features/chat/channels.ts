@@ -2,7 +2,7 @@ import type { Channel, ChatEvent, Message, ReadState } from '@inhopp/contract/ch
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { hasMember } from './membership';
 import { asSeenBy, messageColumns } from './messageRecord';
@@ -27,7 +27,7 @@ const channelsWithReadState = (userId: string): Sql => sql`
   ) state`;
 
 export async function channelsOf(db: Queries, caller: Member): Promise<Channel[]> {
-  const rows = await db.all<Message & { channel: Omit<Channel, 'lastMessage'> }>(sql`
+  const rows = await db.all<Message & { channel: Omit<Channel, 'lastMessage'> }>(prepared`
     select ${messageColumns}, json_build_object(
       'id', c.id, 'name', coalesce(gyms.name, concepts.name), 'gymId', c.gym_id,
       'conceptId', c.concept_id, 'unread', state.unread, 'seq', state.seq,
@@ -50,7 +50,7 @@ export async function unreadEvent(
   channelId: string,
 ): Promise<ChatEvent> {
   const state = await db.optional<ReadState>(
-    sql`select state.* from ${channelsWithReadState(userId)} where c.id = ${channelId}`,
+    prepared`select state.* from ${channelsWithReadState(userId)} where c.id = ${channelId}`,
   );
   return { type: 'unread', channelId, ...found(state) };
 }

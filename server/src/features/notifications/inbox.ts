@@ -2,7 +2,7 @@ import { limits } from '@inhopp/contract/limits';
 import type { InboxNotice } from '@inhopp/contract/notifications';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { limit, sql, type Sql } from '../../platform/database/sql';
+import { sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import type { Services } from '../../platform/services';
 
@@ -18,7 +18,7 @@ export function readInbox(db: Queries, userId: string, before?: string): Promise
   return db.column(sql`
     select ${noticeJson} from notifications n
     where n.user_id = ${userId} ${before ? sql`and n.position < (${positionOf(userId, before)})` : sql``}
-    order by n.position desc ${limit(limits.inboxPage)}`);
+    order by n.position desc limit ${limits.inboxPage}`);
 }
 
 export function countUnread(db: Queries, userId: string): Promise<{ unread: number }> {

@@ -16,18 +16,14 @@ export interface NoticeDetails extends NoticeNames {
   signInIds: string[];
 }
 
-/**
- * Selects the NoticeDetails for each of those rows of `notifications`. `offset 0` keeps the
- * planner from reading every user for the sake of one notice.
- */
+/** Selects the NoticeDetails for each of those rows of `notifications`. */
 export const noticeDetails = (notifications: Sql): Sql => sql`
   select ${noticeJson} as notice, n.user_id, u.language, array(${phoneSignIns}) as sign_in_ids,
     (select to_json(p) from notification_prefs p where p.user_id = u.id) as switches,
     (select name from users where id = n.actor_id) as actor,
     (select name from concepts where id = (n.session ->> 'conceptId')::uuid) as concept,
     (select to_json(g) from gyms g where id = (n.session ->> 'gymId')::uuid) as gym
-  from ${notifications} n,
-    lateral (select id, language from users where id = n.user_id and active offset 0) u`;
+  from ${notifications} n join users u on u.id = n.user_id and u.active`;
 
 /** Undefined where the recipient has switched that kind off. */
 export function pushOfNotice(row: NoticeDetails): Push | undefined {

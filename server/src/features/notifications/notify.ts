@@ -1,6 +1,6 @@
 import type { InboxNotice } from '@inhopp/contract/notifications';
 import type { Transaction } from '../../platform/database/database';
-import { jsonb, sql } from '../../platform/database/sql';
+import { jsonb, prepared, sql } from '../../platform/database/sql';
 import { job } from '../../platform/jobs/worker';
 import { noticeDetails, pushOfNotice, type NoticeDetails } from './noticePush';
 import { pushToPhone } from './phoneJobs';
@@ -20,7 +20,7 @@ function idsOnly({ session, ...notice }: NewNotice): NewNotice {
 /** Puts the notices in their inboxes and, once the transaction commits, pushes the wanted ones. */
 export async function notify(tx: Transaction, notices: NewNotice[]): Promise<void> {
   if (notices.length === 0) return;
-  const rows = await tx.all<NoticeDetails>(sql`
+  const rows = await tx.all<NoticeDetails>(prepared`
     with added as (
       insert into notifications (user_id, kind, actor_id, session, count)
       select * from jsonb_to_recordset(${jsonb(notices.map(idsOnly))})

@@ -1,7 +1,7 @@
 import { limits } from '@inhopp/contract/limits';
 import type { BankEntry, BankSearch } from '@inhopp/contract/plans';
 import type { Queries } from '../../platform/database/queries';
-import { limit, sql } from '../../platform/database/sql';
+import { sql } from '../../platform/database/sql';
 
 export const searchable = (title: string): string => title.toLowerCase();
 
@@ -13,7 +13,7 @@ export function searchBank(
   { concept, q, before, beforeId }: BankSearch,
 ): Promise<BankEntry[]> {
   // The page is picked from the indexes alone; only its own rows are then read and joined.
-  const entries = sql`
+  return db.all(sql`
     select p.id, p.owner_id, u.name as owner_name, p.concept_id, p.updated_at,
       c.title, c.format, c.block_minutes, c.total_minutes
     from (
@@ -23,12 +23,10 @@ export function searchBank(
         ${q ? sql`and search_title like ${containing(q)}` : sql``}
         ${before ? sql`and (updated_at, id) < (${before}, ${beforeId ?? null})` : sql``}
       order by updated_at desc, id desc
-      ${limit(limits.bankPage)}
+      limit ${limits.bankPage}
     ) page
     join plans p using (id)
     join plan_contents c on c.id = p.content_id
     join users u on u.id = p.owner_id
-    order by p.updated_at desc, p.id desc`;
-  // A common word is found soonest by date, and a rare one by its trigrams.
-  return db.all(entries, { prepared: !q });
+    order by p.updated_at desc, p.id desc`);
 }

@@ -1,7 +1,7 @@
 import type { Opening } from '@inhopp/contract/swaps';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { idsOf, notStarted, uncovered } from './storedSessions';
 
 // In these conditions, `u` is a user, `s` a session and `o` another session.
@@ -19,8 +19,7 @@ export const worksAtGym = sql`u.active and u.gym_ids @> array[s.gym_id]`;
 export const hasConcept = sql`s.concept_id = any(u.concept_ids)`;
 export const isQualified = sql`${worksAtGym} and ${hasConcept} and u.id is distinct from s.coach_id`;
 
-// `offset 0` keeps this a lookup for each pair, where the planner might join whole tables.
-const isFree = sql`not exists (select from sessions o where ${leadsNear(0)} offset 0)`;
+const isFree = sql`not exists (select from sessions o where ${leadsNear(0)})`;
 
 /** The one rule for tagging, previews, lists and Take. */
 const isEligible = sql`${isQualified} and ${isFree}`;
@@ -51,7 +50,7 @@ export const candidateList = (chainId: string): Sql => sql`(
   select coalesce(json_agg(c order by away, coalesce("atGymUntil", "atGymFrom"), "userId"), '[]')
   from (
     select u.id as "userId", ${candidateColumns}
-    from users u where u.chain_id = ${chainId} and ${isEligible} offset 0
+    from users u where u.chain_id = ${chainId} and ${isEligible}
   ) c)`;
 
 export interface Eligible {
@@ -83,13 +82,13 @@ export function eligibilityOf(
   userId: string,
   sessionId: string,
 ): Promise<{ qualified: boolean; free: boolean } | undefined> {
-  return db.optional(sql`
+  return db.optional(prepared`
     select ${isQualified} as qualified, ${isFree} as free
     from sessions s, users u where s.id = ${sessionId} and u.id = ${userId}`);
 }
 
 export function openingsFor(db: Queries, caller: Member): Promise<Opening[]> {
-  return db.all(sql`
+  return db.all(prepared`
     select s.record as session, ${candidateColumns}
     from sessions s join users u on u.id = ${caller.id} and ${isEligible}
     where s.gym_id = any(${caller.gymIds}) and ${uncovered} and ${notStarted}

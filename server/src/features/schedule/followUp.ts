@@ -71,7 +71,7 @@ async function inChainsWith(
 ): Promise<void> {
   const chainIds = await db.column<string>(sql`
     select distinct g.chain_id from gyms g
-    where exists (select from sessions s where s.gym_id = g.id and ${due} offset 0)`);
+    where exists (select from sessions s where s.gym_id = g.id and ${due})`);
   for (const chainId of chainIds) {
     await db.transaction((tx) => changeSchedule(tx, { id: null, chainId }, work));
   }

@@ -3,7 +3,7 @@ import { limits } from '@inhopp/contract/limits';
 import type { DateRange, Session, SessionDetail } from '@inhopp/contract/sessions';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { JsonText } from '../../platform/http/jsonText';
 import { found } from '../../platform/problem';
 import { checkRange } from './localTime';
@@ -11,7 +11,7 @@ import { visibleSession } from './storedSessions';
 
 /** A list of Sessions by start, which passes from the database to the client unparsed. */
 export async function sessionList(db: Queries, condition: Sql): Promise<JsonText> {
-  const { records } = await db.one<{ records: string | null }>(sql`
+  const { records } = await db.one<{ records: string | null }>(prepared`
     select string_agg(s.record::text, ',' order by s.starts_at, s.id) as records
     from sessions s where ${condition}`);
   return new JsonText(`[${records ?? ''}]`);

@@ -1,7 +1,7 @@
 import type { Scope, Session } from '@inhopp/contract/sessions';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, sql, type Sql } from '../../platform/database/sql';
+import { jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 
 /** A session that is about to be added. */
@@ -28,7 +28,7 @@ export const notStarted = sql`s.starts_at > statement_timestamp()`;
 export const uncovered = sql`s.status in ('unstaffed', 'swap_requested')`;
 
 export function sessionsWhere(db: Queries, condition: Sql): Promise<StoredSession[]> {
-  return db.all(sql`
+  return db.all(prepared`
     select s.id, s.gym_id, s.concept_id, s.room, s.local_date as date, s.starts_at as start,
       s.ends_at as end, s.coach_id, s.series_id, s.cancelled, s.swap_id, s.plan_id,
       s.plan_content_id, s.asked_ids, s.admins_alerted
@@ -72,7 +72,10 @@ export async function lastDateOfSeries(db: Queries, session: StoredSession): Pro
   return last ?? session.date;
 }
 
-/** Drafts as a table with the columns of `sessions`. */
+/**
+ * Drafts as a table with the columns of `sessions`. It has no statistics, so the planner would join
+ * it to every session. `offset 0` in a subquery keeps that to one index lookup for each draft.
+ */
 export const draftRows = (drafts: SessionDraft[]): Sql => sql`(
   select id, "gymId" as gym_id, "conceptId" as concept_id, room, date as local_date,
     start as starts_at, "end" as ends_at, "coachId" as coach_id, "seriesId" as series_id,
@@ -95,7 +98,7 @@ export function insertSessions(
 }
 
 export function updateSessions(db: Queries, sessions: StoredSession[]): Promise<Session[]> {
-  return db.column(sql`
+  return db.column(prepared`
     with saved as (
       update sessions s set gym_id = n."gymId", concept_id = n."conceptId", room = n.room,
         local_date = n.date, starts_at = n.start, ends_at = n.end, coach_id = n."coachId",

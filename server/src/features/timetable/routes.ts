@@ -6,6 +6,7 @@ import { changeSchedule } from '../schedule/change';
 import { draftImport, readUpload } from './draft';
 import { sampleFile } from './sample';
 import { saveImport } from './save';
+import { analyseAfterImport } from './timetableSql';
 
 const limitUploads = rateLimit('timetables', limits.timetablesPerMinute, 60);
 
@@ -22,9 +23,11 @@ export const timetable: Feature = {
     route('POST /admin/timetable', async ({ db, caller, file, body, transact }) => {
       await limitUploads(db, caller.id);
       const upload = await readUpload(db, caller, file, body);
-      return transact((tx) =>
+      const totals = await transact((tx) =>
         changeSchedule(tx, caller, (change) => saveImport(change, caller, upload)),
       );
+      await analyseAfterImport(db, totals.sessions);
+      return totals;
     }),
   ],
 };

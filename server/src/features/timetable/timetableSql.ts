@@ -37,3 +37,13 @@ export function otherSessions(
     where gym_id = any(${gymIds}) and local_date = any(${dates}::date[]) and not cancelled
       and (import_key is null or import_key not in (select unnest(${keys}::text[])))`);
 }
+
+/**
+ * Autovacuum updates the statistics only after a while, and until then a prepared statement keeps
+ * the plan that suited a much smaller table.
+ */
+export async function analyseAfterImport(db: Queries, added: number): Promise<void> {
+  const { known } = await db.one<{ known: number }>(sql`
+    select reltuples as known from pg_class where oid = 'sessions'::regclass`);
+  if (added > known / 2) await db.run(sql`analyze sessions, session_history`);
+}

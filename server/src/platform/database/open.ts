@@ -9,7 +9,6 @@ import { StartupError } from '../startupError';
 import { Bus } from './bus';
 import { Database } from './database';
 import { startEmbeddedDatabase } from './embedded';
-import { plannerSettings } from './plannerSettings';
 import { SharedBus } from './sharedBus';
 
 interface Connection {
@@ -24,15 +23,19 @@ export interface OpenDatabase extends Omit<Connection, 'pool'> {
 
 const oldestPostgres = 15;
 
+const connectionSettings = `
+  -- A machine that loses power never hangs up, and would keep its chain locked for hours.
+  set idle_in_transaction_session_timeout = '1min';
+  -- Compiling a statement takes far longer than running any of ours.
+  set jit = off;`;
+
 async function connectToPostgres(connectionString: string, log: Logger): Promise<Connection> {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
   const pool = new pg.Pool({
     ...config,
     max: 10,
     idleTimeoutMillis: 300_000,
-    // A machine that loses power never hangs up, and would keep its chain locked for hours.
-    onConnect: (client) =>
-      client.query(`set idle_in_transaction_session_timeout = '1min'; ${plannerSettings}`),
+    onConnect: (client) => client.query(connectionSettings),
   });
   // A lost connection fails its query. Without these listeners it would also crash the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));

@@ -29,15 +29,14 @@ export function rethrowOutage(error: unknown): never {
 }
 
 /**
- * Runs prepared statements. Rows come back as the API spells them: camelCase keys, instants as
+ * Runs statements. Rows come back as the API spells them: camelCase keys, instants as
  * ISO strings and dates as yyyy-mm-dd.
  */
 export class Queries {
   constructor(readonly client: pg.Pool | pg.PoolClient) {}
 
-  /** Unless `prepared`, the statement is planned on every call, for the values that it has then. */
-  async all<Row>(statement: Sql, { prepared = true } = {}): Promise<Row[]> {
-    const { rows, fields } = await this.execute(statement, prepared);
+  async all<Row>(statement: Sql): Promise<Row[]> {
+    const { rows, fields } = await this.execute(statement);
     const keys = fields.map((field) => camelCase(field.name));
     return rows.map((cells) => {
       const row: Record<string, unknown> = {};
@@ -68,10 +67,10 @@ export class Queries {
     return (await this.execute(statement)).rowCount ?? 0;
   }
 
-  private execute(statement: Sql, prepared = true): Promise<pg.QueryArrayResult<unknown[]>> {
+  private execute(statement: Sql): Promise<pg.QueryArrayResult<unknown[]>> {
     const values: unknown[] = [];
     const text = statement.compile(values);
-    const name = prepared ? statementName(text) : undefined;
+    const name = statement.isPrepared ? statementName(text) : undefined;
     return this.client.query({ name, text, values, types, rowMode: 'array' }).catch(rethrowOutage);
   }
 }

@@ -3,6 +3,7 @@ export class Sql {
   constructor(
     private readonly strings: readonly string[],
     private readonly parts: readonly unknown[],
+    readonly isPrepared = false,
   ) {}
 
   /** Returns the text with $1, $2, … and adds what they stand for to `values`. */
@@ -18,8 +19,9 @@ export class Sql {
 export const sql = (strings: TemplateStringsArray, ...parts: unknown[]): Sql =>
   new Sql(strings, parts);
 
+/** A statement that runs so often that each connection keeps its plan. Others are planned per call. */
+export const prepared = (strings: TemplateStringsArray, ...parts: unknown[]): Sql =>
+  new Sql(strings, parts, true);
+
 /** Rows for `jsonb_to_recordset`, so that any number of them is one statement. */
 export const jsonb = (value: unknown): Sql => sql`${JSON.stringify(value)}::jsonb`;
-
-/** A fixed page size. It is part of the text, so that a prepared statement's plan can count on it. */
-export const limit = (rows: number): Sql => new Sql([`limit ${rows.toFixed()}`], []);

@@ -1,6 +1,8 @@
 import { limits } from '@inhopp/contract/limits';
 import { expect, test } from 'vitest';
+import { inDays } from '../../../../test/chain';
 import { addPlan, block } from '../../../../test/plans';
+import { formOf } from '../../../../test/samples';
 import { ask, makeTeam, reread } from '../../../../test/schedule';
 import { useServer } from '../../../../test/server';
 import { sql } from '../../../platform/database/sql';
@@ -8,11 +10,20 @@ import { openingsFor } from '../eligibility';
 
 const server = useServer();
 
-test('a statement planned while the schedule is tiny does not scan the whole of it', async () => {
-  const { anna, addSession } = await makeTeam(server);
+test('a statement planned while the schedule is tiny does not scan it after an import', async () => {
+  const { admin, anna, gym, addSession } = await makeTeam(server);
   await addSession();
   await server.db.run(sql`analyze sessions`);
   const caller = await anna.get('/me');
+  // PostgreSQL settles on one plan after five calls.
+  for (let call = 0; call < 7; call++) await openingsFor(server.db, caller);
+  const rows = Array.from({ length: 50 }, (_, room) => `Mon;18-19;Yoga;Studio ${room}`);
+  const { id: gymId } = await admin.post('/admin/gyms', { name: 'Kista', timezone: gym.timezone });
+  const choices = { term: { from: inDays(1), to: inDays(280) } };
+  await admin.post(
+    '/admin/timetable',
+    formOf(['Day;Time;Class;Room', ...rows].join('\n'), { gymId, choices }),
+  );
   const scans = sql`select seq_scan from pg_stat_xact_user_tables where relname = 'sessions'`;
 
   await server.db.transaction(async (tx) => {

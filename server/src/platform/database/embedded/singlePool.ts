@@ -1,6 +1,5 @@
 import { Socket } from 'node:net';
 import pg from 'pg';
-import { plannerSettings } from '../plannerSettings';
 
 /** pg builds a socket's path from a host and a port, which cannot spell ours or a named pipe. */
 class SocketTo extends Socket {
@@ -28,7 +27,6 @@ export function createSinglePool(address: string): pg.Pool {
       client.on('error', () => {});
       // The session still holds the last connection's prepared statements, settings and locks.
       await client.query('discard all');
-      await client.query(plannerSettings);
     },
   });
   return pool.on('error', () => {});
