@@ -1,7 +1,4 @@
 import '@/i18n';
-// These keep names and my next sessions on the device, whichever screen is opened first.
-import '@/store/directory';
-import '@/store/sessions';
 import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';

@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { subscribeStores } from '@/store/subscriptions';
 import { App } from './App';
 
 void preventAutoHideAsync();
+subscribeStores();
 registerRootComponent(App);

@@ -15,7 +15,10 @@ import { currentToken } from '@/services/token';
 import { signOutVault, tokenVault } from '@/services/tokenVault';
 import { completeSignIn, restoreSignIn, signOut } from '@/store/signIn';
 import { resumeSignOuts } from '@/store/signOuts';
+import { subscribeStores } from '@/store/subscriptions';
 import { chainDirectory, maja } from './records';
+
+subscribeStores();
 
 interface Call {
   params: Record<string, string>;

@@ -3,8 +3,7 @@ import type { Language } from '@inhopp/contract/choices';
 import type { User } from '@inhopp/contract/directory';
 import { accountApi } from '@/api/services/account';
 import { showLanguage } from '@/i18n';
-import { eraseSharedFiles, shareTextFile } from '@/services/shareFile';
-import { whileSignedIn } from './lifecycle';
+import { shareTextFile } from '@/services/shareFile';
 import { defineResource } from './loader';
 import { currentUser, putMe, signOut } from './signIn';
 
@@ -67,6 +66,3 @@ export async function deleteAccount(deletion: Deletion): Promise<void> {
   await accountApi.delete(deletion);
   await signOut();
 }
-
-// An export or a file of recovery codes must not outlast the sign-in.
-whileSignedIn(() => eraseSharedFiles);

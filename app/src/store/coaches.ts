@@ -1,7 +1,6 @@
 import type { User } from '@inhopp/contract/directory';
 import type { CoachEdit, PasswordDelivery, Invite } from '@inhopp/contract/staff';
 import { coachesApi } from '@/api/services/coaches';
-import { onServerEvent } from '@/services/socket';
 import { withItem, withoutId } from '@/utils/lists';
 import { putPerson } from './directory';
 import { defineResource } from './loader';
@@ -45,5 +44,4 @@ export async function editCoach(id: string, edit: CoachEdit): Promise<void> {
 export const countFutureSessions = async (id: string, gymIds: string[]): Promise<number> =>
   (await coachesApi.workload(id, gymIds)).futureSessions;
 
-onServerEvent('person_changed', () => coaches.invalidate());
-onServerEvent('person_removed', ({ id }) => coaches.patch((held) => withoutId(held, id)));
+export const dropCoach = (id: string): void => coaches.patch((held) => withoutId(held, id));

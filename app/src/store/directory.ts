@@ -1,8 +1,6 @@
 import { directoryApi } from '@/api/services/directory';
-import { onServerEvent } from '@/services/socket';
 import { withItem, withoutId } from '@/utils/lists';
 import type { Concept, Gym, Person } from '@inhopp/contract/directory';
-import { whileSignedIn } from './lifecycle';
 import { defineResource } from './loader';
 
 export const directory = defineResource({ name: 'directory', load: directoryApi.read });
@@ -16,10 +14,5 @@ export const putConcept = (concept: Concept): void =>
 export const putPerson = ({ id, name }: Person): void =>
   directory.patch((held) => ({ ...held, people: withItem(held.people, { id, name }) }));
 
-onServerEvent('gym_changed', ({ gym }) => putGym(gym));
-onServerEvent('concept_changed', ({ concept }) => putConcept(concept));
-onServerEvent('person_changed', ({ person }) => putPerson(person));
-onServerEvent('person_removed', ({ id }) =>
-  directory.patch((held) => ({ ...held, people: withoutId(held.people, id) })),
-);
-whileSignedIn(() => directory.watch());
+export const dropPerson = (id: string): void =>
+  directory.patch((held) => ({ ...held, people: withoutId(held.people, id) }));

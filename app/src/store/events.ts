@@ -1,14 +1,13 @@
 import type { EventInput, GymEvent } from '@inhopp/contract/events';
 import { eventsApi } from '@/api/services/events';
-import { onServerEvent } from '@/services/socket';
 import { withItem, withoutId } from '@/utils/lists';
 import { defineResource } from './loader';
 
 /** Those of all my gyms, which are few enough to hold at once. */
 export const events = defineResource({ name: 'events', load: eventsApi.upcoming });
 
-const putEvent = (event: GymEvent): void => events.patch((held) => withItem(held, event));
-const dropEvent = (id: string): void => events.patch((held) => withoutId(held, id));
+export const putEvent = (event: GymEvent): void => events.patch((held) => withItem(held, event));
+export const dropEvent = (id: string): void => events.patch((held) => withoutId(held, id));
 
 /** Without an id, posts a new one. */
 export async function saveEvent(
@@ -23,6 +22,3 @@ export async function deleteEvent(id: string): Promise<void> {
   await eventsApi.remove(id);
   dropEvent(id);
 }
-
-onServerEvent('event_changed', ({ event }) => putEvent(event));
-onServerEvent('event_removed', ({ id }) => dropEvent(id));

@@ -1,6 +1,5 @@
 import { create } from 'zustand';
 import { timing } from '@/config/timing';
-import { onUserChange } from './lifecycle';
 
 interface ToastExtras {
   title?: string;
@@ -62,8 +61,3 @@ export function confirm(question: Question): Promise<boolean> {
   useFeedback.setState({ question });
   return new Promise((resolve) => (settleQuestion = resolve));
 }
-
-onUserChange(() => {
-  dismissToast();
-  answerQuestion(false);
-});

@@ -1,7 +1,6 @@
 import { limits } from '@inhopp/contract/limits';
 import type { InboxNotice } from '@inhopp/contract/notifications';
 import { notificationsApi } from '@/api/services/notifications';
-import { onServerEvent } from '@/services/socket';
 import { definePages, defineResource } from './loader';
 
 /** Newest first. */
@@ -16,7 +15,7 @@ export const unreadNotices = defineResource({
   load: notificationsApi.unread,
 });
 
-function showAsRead(ids: string[]): void {
+export function showAsRead(ids: string[]): void {
   const read = new Set(ids);
   inbox.patch((held) => ({
     ...held,
@@ -41,12 +40,11 @@ export async function markInboxRead(): Promise<void> {
   showAsRead(ids);
 }
 
-onServerEvent('notification', ({ notification }) => {
+export function putNotice(notice: InboxNotice): void {
   inbox.patch((held) =>
-    held.items.some(({ id }) => id === notification.id)
+    held.items.some(({ id }) => id === notice.id)
       ? held
-      : { ...held, items: [notification, ...held.items] },
+      : { ...held, items: [notice, ...held.items] },
   );
   unreadNotices.invalidate();
-});
-onServerEvent('notifications_read', ({ ids }) => showAsRead(ids));
+}

@@ -7,7 +7,7 @@ import { shiftDay } from '@/utils/days';
 import { isCancelled } from '@/utils/sessionRules';
 import { createUserStore } from './lifecycle';
 import { defineResource } from './loader';
-import { onScheduleChange } from './sessions';
+import { heldSessions, mergeAnswer } from './sessions/table';
 import { currentUser } from './signIn';
 
 const viewKey = 'calendarView';
@@ -24,18 +24,21 @@ export function chooseCalendarView(view: CalendarView): void {
 /** For so many days ahead, My sessions fetches all that I lead. */
 export const comingDays = 35;
 
-/** My first session beyond those days. It is asked for only when they hold none. */
+/** The id of my first session beyond those days. It is asked for only when they hold none. */
 export const distantSession = defineResource({
   name: 'distantSession',
-  async load(): Promise<Session | null> {
+  async load(): Promise<string | null> {
     const from = shiftDay(new Date().toISOString().slice(0, 10), comingDays);
+    const asked = heldSessions();
     const sessions = await sessionsApi.list({ from, to: shiftDay(from, limits.rangeDays - 1) });
-    return sessions.find((session) => !isCancelled(session)) ?? null;
+    const first = sessions.find((session) => !isCancelled(session));
+    if (first) mergeAnswer([first], asked);
+    return first?.id ?? null;
   },
 });
 
-onScheduleChange((sessions) => {
+export function updateDistantSession(sessions: Session[] | undefined): void {
   const concernsMe = ({ id, coachId }: Session): boolean =>
-    coachId === currentUser()?.id || id === distantSession.peek()?.id;
+    coachId === currentUser()?.id || id === distantSession.peek();
   if (!sessions || sessions.some(concernsMe)) distantSession.invalidate();
-});
+}

@@ -1,23 +1,25 @@
 import type { Session } from '@inhopp/contract/sessions';
 import { renderHook } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { useMyRequests, useOpenings } from '@/hooks/schedule/useOpenings';
+import { cache } from '@/services/userStorage';
 import { fakeServer, settle } from '../../test/fakeServer';
 import { aNotice } from '../../test/push';
 import { aSession, hugo, maja } from '../../test/records';
 import { anOpening, fakeSchedule, on, takenBy, unstaffed, upForSwap } from '../../test/schedule';
-import { useResource } from './loader';
-import { myRequests, openings } from './openings';
 
 const server = fakeServer();
 const schedule = fakeSchedule(server);
 
-const listed = () => openings.peek()?.map(({ session }) => session);
+let lists: { current: [ReturnType<typeof useOpenings>, ReturnType<typeof useMyRequests>] };
+const requested = () => lists.current[1].data;
+const listed = () => lists.current[0].data?.map(({ session }) => session);
 const fetches = () => server.calls('GET /me/openings').length;
 const announce = (...sessions: Session[]) => server.emit({ type: 'sessions_changed', sessions });
 
 async function watch(...sessions: Session[]) {
   schedule.sessions = sessions;
-  renderHook(() => [useResource(openings), useResource(myRequests)]);
+  lists = renderHook((): typeof lists.current => [useOpenings(), useMyRequests()]).result;
   await settle();
 }
 
@@ -72,10 +74,19 @@ test('my requests follow the events, also when they arrive out of order', async 
   await watch(later);
 
   await announce(sooner, upForSwap({ coachId: hugo.id }));
-  expect(myRequests.peek()).toEqual([sooner, later]);
+  expect(requested()).toEqual([sooner, later]);
 
   await announce(takenBy(hugo, sooner), takenBy(maja, later));
   await announce(sooner);
-  expect(myRequests.peek()).toEqual([]);
+  expect(requested()).toEqual([]);
   expect(server.calls('GET /me/swaps')).toHaveLength(1);
+});
+
+test('a long list is shown whole, and only its start is stored', async () => {
+  const days = Array.from({ length: 300 }, (_, at) => new Date(Date.UTC(2027, 2, 1 + at)));
+  await watch(...days.map((day) => unstaffed(on(day.toISOString().slice(0, 10)))));
+
+  expect(listed()).toHaveLength(300);
+  expect(cache.keys('sessionsOn:2027-03')).toHaveLength(31);
+  expect(cache.keys('sessionsOn:2027-11')).toEqual([]);
 });

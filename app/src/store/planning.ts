@@ -4,7 +4,7 @@ import { planningApi } from '@/api/services/planning';
 import { cache } from '@/services/userStorage';
 import { createUserStore } from './lifecycle';
 import { defineResource } from './loader';
-import { onScheduleChange, putSessions } from './sessions';
+import { putSessions } from './sessions';
 
 export type { Proposal } from '@/api/services/planning';
 
@@ -15,7 +15,7 @@ interface PlanningDefaults {
   termEnd?: string;
 }
 
-const defaultsKey = 'planningHabits';
+export const defaultsKey = 'planningHabits';
 
 export const usePlanningDefaults = createUserStore(
   () => cache.read<PlanningDefaults>(defaultsKey) ?? {},
@@ -75,9 +75,3 @@ export async function closeDays(closure: Closure, key: string): Promise<Session[
 export async function restoreSession(id: string): Promise<void> {
   show([await planningApi.restore(id)]);
 }
-
-cache.pin((key) => key === defaultsKey);
-onScheduleChange(() => {
-  availability.invalidate();
-  closurePreview.invalidate();
-});

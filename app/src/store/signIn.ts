@@ -4,25 +4,19 @@ import type { User } from '@inhopp/contract/directory';
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { create } from 'zustand';
-import { onSignInRefused } from '@/api/client';
 import { signInApi } from '@/api/services/signIn';
 import { showLanguage } from '@/i18n';
 import { recallUser, rememberUser } from '@/services/rememberedUser';
 import { restoreServerAddress, serverAddress } from '@/services/serverAddress';
-import { keepSocketOpen, onServerEvent } from '@/services/socket';
-import {
-  currentToken,
-  onTokenChangeInOtherTab,
-  replaceToken,
-  restoreToken,
-} from '@/services/token';
+import { currentToken, replaceToken, restoreToken } from '@/services/token';
 import {
   closeUserStorage,
   eraseKeptOf,
   openUserStorage,
   releaseUserStorage,
 } from '@/services/userStorage';
-import { announceAccessChange, startUserWork, stopUserWork, whileSignedIn } from './lifecycle';
+import { stopAll } from '@/utils/signal';
+import { announceAccessChange, startUserWork, stopUserWork } from './lifecycle';
 import { defineResource } from './loader';
 import { reportSignOut, resumeSignOuts } from './signOuts';
 
@@ -78,7 +72,7 @@ async function enter(user: User): Promise<void> {
   startUserWork();
 }
 
-async function leave(endedBecause?: SignInState['endedBecause']): Promise<void> {
+export async function leave(endedBecause?: SignInState['endedBecause']): Promise<void> {
   const erased = [replaceToken(null), closeUserStorage()];
   useSignIn.setState({ endedBecause }, true);
   stopUserWork();
@@ -142,22 +136,20 @@ export async function signOut(): Promise<void> {
   ]);
 }
 
-onSignInRefused(({ code }) => void leave(code === 'deactivated' ? code : 'signed_out'));
-// The tab that signed in or out has already updated the storage.
-onTokenChangeInOtherTab(() => {
+/** The tab that signed in or out has already updated the storage. */
+export function followOtherTab(): void {
   releaseUserStorage();
   useSignIn.setState({}, true);
   stopUserWork();
   void restoreSignIn();
-});
-onServerEvent('me_changed', ({ user }) => putMe(user));
-profile.entry().subscribe(() => {
-  const user = profile.peek();
-  if (user) updateUser(user);
-});
-whileSignedIn(() => keepSocketOpen(signInApi.socketTicket));
-whileSignedIn(() => {
+}
+
+export function watchProfile(): () => void {
   const me = currentUser();
   if (me) profile.set(me);
-  return profile.watch();
-});
+  const unsubscribe = profile.entry().subscribe(() => {
+    const user = profile.peek();
+    if (user) updateUser(user);
+  });
+  return stopAll(unsubscribe, profile.watch());
+}

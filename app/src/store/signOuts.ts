@@ -1,6 +1,5 @@
 import { type IssuedToken, signInApi } from '@/api/services/signIn';
-import { checkServer, onBackOnline } from '@/services/connectivity';
-import { onForeground } from '@/services/foreground';
+import { checkServer } from '@/services/connectivity';
 import { signOutVault } from '@/services/tokenVault';
 
 // Until the server hears of a sign-out, it goes on sending that user's pushes to this phone.
@@ -18,7 +17,7 @@ async function send(ended: IssuedToken): Promise<void> {
   else checkServer();
 }
 
-const sendAll = (): void => pending.forEach((ended) => void send(ended));
+export const retrySignOuts = (): void => pending.forEach((ended) => void send(ended));
 
 /** Ends the sign-in on its server now, or else when that next answers. It waits for no answer. */
 export function reportSignOut(ended: IssuedToken): Promise<void> {
@@ -28,8 +27,5 @@ export function reportSignOut(ended: IssuedToken): Promise<void> {
 
 export async function resumeSignOuts(): Promise<void> {
   pending = JSON.parse((await signOutVault?.read().catch(() => null)) ?? '[]');
-  sendAll();
+  retrySignOuts();
 }
-
-onBackOnline(sendAll);
-onForeground(sendAll);

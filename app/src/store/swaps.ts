@@ -4,7 +4,7 @@ import { asRequestError } from '@/api/requestError';
 import { swapsApi } from '@/api/services/swaps';
 import { defineResource } from './loader';
 import { invalidateOpenings, myRequests } from './openings';
-import { onScheduleChange, putSessions, refreshSession } from './sessions';
+import { putSessions, refreshSession } from './sessions';
 
 // Each of these is keyed by a session's id.
 export const openSwap = defineResource({ name: 'openSwap', load: swapsApi.open });
@@ -50,9 +50,9 @@ export async function withdrawSwap(id: string, key: string): Promise<void> {
   await showSwap(await catchingUpIfRefused(id, swapsApi.withdraw(id, key)));
 }
 
-onScheduleChange((sessions) => {
+export function invalidateSwaps(sessions: Session[] | undefined): void {
   const changed = (id: string): boolean => sessions?.some((session) => session.id === id) ?? true;
   openSwap.invalidate(changed);
   sessionHistory.invalidate(changed);
   candidates.invalidate();
-});
+}

@@ -3,7 +3,6 @@ import { timeAwayApi } from '@/api/services/timeAway';
 import { withItem, withoutId } from '@/utils/lists';
 import { defineResource } from './loader';
 import { invalidateOpenings } from './openings';
-import { onScheduleChange } from './sessions';
 
 /** My current and coming time away, soonest first. */
 export const timeAway = defineResource({ name: 'timeAway', load: timeAwayApi.list });
@@ -26,5 +25,3 @@ export async function endTimeAway(id: string, withdrawSwaps: boolean, key: strin
   timeAway.patch((held) => withoutId(held, id));
   invalidateOpenings();
 }
-
-onScheduleChange(() => awayPreview.invalidate());

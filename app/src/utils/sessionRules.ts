@@ -18,17 +18,27 @@ export const isStillToLead = (session: Session, now: number): boolean =>
 export const seeksCoach = ({ status }: Session): boolean =>
   status === 'unstaffed' || status === 'swap_requested';
 
-/** Whether to offer Take. Only the server knows all my sessions, so it decides about overlap. */
+/** Why I may not take over a session. Only the server knows all of mine, so it checks overlap. */
+export function whyNotEligible(
+  { coachId, gymId, conceptId }: Pick<Session, 'coachId' | 'gymId' | 'conceptId'>,
+  me: Viewer,
+): 'ownRequest' | 'otherGym' | 'otherConcept' | undefined {
+  if (coachId === me.id) return 'ownRequest';
+  if (!me.gymIds.includes(gymId)) return 'otherGym';
+  return me.conceptIds.includes(conceptId) ? undefined : 'otherConcept';
+}
+
+export const isOpen = (session: Session, now: number): boolean =>
+  seeksCoach(session) && !hasStarted(session, now);
+
 export const canTake = (session: Session, me: Viewer, now: number): boolean =>
-  seeksCoach(session) &&
-  session.coachId !== me.id &&
-  me.gymIds.includes(session.gymId) &&
-  me.conceptIds.includes(session.conceptId) &&
-  !hasStarted(session, now);
+  isOpen(session, now) && !whyNotEligible(session, me);
 
 export const lacksOnlyConcept = (session: Session, me: Viewer, now: number): boolean =>
-  !me.conceptIds.includes(session.conceptId) &&
-  canTake(session, { ...me, conceptIds: [session.conceptId] }, now);
+  isOpen(session, now) && whyNotEligible(session, me) === 'otherConcept';
+
+export const isMyRequest = ({ coachId, swap }: Session, me: Viewer): boolean =>
+  swap !== null && coachId === me.id;
 
 /** Until it starts, a session's coach chooses its plan and may ask for a swap. */
 export const isMineToChange = (session: Session, me: Viewer, now: number): boolean =>
@@ -54,6 +64,3 @@ export const byStart = (a: Session, b: Session): number =>
 /** How many would be notified of a swap: those who are away are not. */
 export const countPresent = (candidates: Candidate[]): number =>
   candidates.filter(({ away }) => !away).length;
-
-export const newerOf = (session: Session, other: Session | undefined): Session =>
-  other && other.revision > session.revision ? other : session;

@@ -1,10 +1,14 @@
 import type { Cover } from '@inhopp/contract/swaps';
-import { useNotStarted } from '@/hooks/schedule/useNotStarted';
+import { useNow } from '@/hooks/time/useNow';
 import { attention } from '@/store/attention';
 import { type QueryResult, useResource } from '@/store/loader';
+import { useRows } from '@/store/sessions/lists';
 import { useIsAdmin } from '@/store/signIn';
+import { isOpen } from '@/utils/sessionRules';
 
 /** A coach gets no data. */
 export function useAttention(): QueryResult<Cover[]> {
-  return useNotStarted(useResource(attention, useIsAdmin() ? undefined : null));
+  const now = useNow();
+  const query = useResource(attention, useIsAdmin() ? undefined : null);
+  return useRows(query, (session) => isOpen(session, now));
 }

@@ -2,7 +2,7 @@ import type { Session } from '@inhopp/contract/sessions';
 import { useNow } from '@/hooks/time/useNow';
 import { type QueryResult, useResource } from '@/store/loader';
 import { comingDays, distantSession } from '@/store/myCalendar';
-import { useMySessions } from '@/store/sessions';
+import { useHeldSession, useMySessions } from '@/store/sessions';
 import { monthPageOf } from '@/utils/calendarPages';
 import { isWithin, shiftDay, weekOf } from '@/utils/days';
 import { byStart, nextToLead } from '@/utils/sessionRules';
@@ -29,6 +29,7 @@ export function useMyCalendar(day: string, today: string): MyCalendar {
 
   const near = nextToLead([...(page.data ?? []), ...(coming.data ?? [])].sort(byStart), day, now);
   const distant = useResource(distantSession, coming.data && !near ? undefined : null);
+  const far = useHeldSession(distant.data ?? undefined);
   const known = page.data ?? (isWithin(day, comingRange) ? coming.data : undefined);
 
   return {
@@ -37,7 +38,7 @@ export function useMyCalendar(day: string, today: string): MyCalendar {
     agenda: {
       data: known && {
         sessions: known.filter(({ date }) => date === day),
-        next: near ?? distant.data,
+        next: near ?? (distant.data === null ? null : far),
       },
       error: page.error,
       async refresh() {

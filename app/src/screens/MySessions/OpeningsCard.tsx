@@ -2,9 +2,7 @@ import type { Session } from '@inhopp/contract/sessions';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenings } from '@/hooks/schedule/useOpenings';
-import { useResource } from '@/store/loader';
-import { myRequests } from '@/store/openings';
+import { useMyRequests, useOpenings } from '@/hooks/schedule/useOpenings';
 import { SessionsCallout } from './SessionsCallout';
 
 const maxCounted = 99;
@@ -14,7 +12,7 @@ export function OpeningsCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openings = useOpenings().data ?? [];
-  const requests = useResource(myRequests).data ?? [];
+  const requests = useMyRequests().data ?? [];
   const first: Session | undefined = openings[0]?.session ?? requests[0];
   if (!first) return null;
 

@@ -5,7 +5,7 @@ import { AwayPill } from '@/components/features/schedule/AwayPill';
 import { SessionRow } from '@/components/features/schedule/SessionRow';
 import type { ListedOpening } from '@/hooks/schedule/useSteadyOpenings';
 import { useHeldSession } from '@/store/sessions';
-import { newerOf, seeksCoach } from '@/utils/sessionRules';
+import { seeksCoach } from '@/utils/sessionRules';
 
 export const OpeningRow = memo(function OpeningRow({
   opening,
@@ -14,7 +14,7 @@ export const OpeningRow = memo(function OpeningRow({
 }): ReactElement {
   const { t } = useTranslation();
   const { away, atGymFrom, atGymUntil, closed } = opening;
-  const session = newerOf(opening.session, useHeldSession(opening.session.id));
+  const session = useHeldSession(opening.session.id) ?? opening.session;
 
   if (!seeksCoach(session)) return <SessionRow showGym session={session} />;
   if (closed)

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Segments } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { DayList } from '@/components/features/schedule/DayList';
-import { useOpenings } from '@/hooks/schedule/useOpenings';
+import { useMyRequests, useOpenings } from '@/hooks/schedule/useOpenings';
 import { useSteadyOpenings } from '@/hooks/schedule/useSteadyOpenings';
 import type { RouteProps } from '@/navigation/types';
-import { useResource } from '@/store/loader';
-import { myRequests } from '@/store/openings';
 import { OpeningRow } from './OpeningRow';
 import { RequestRow } from './RequestRow';
 
@@ -15,7 +13,7 @@ export function OpeningsScreen({ navigation }: RouteProps<'Openings'>): ReactEle
   const { t } = useTranslation();
   const openings = useOpenings();
   const rows = useSteadyOpenings(openings.data);
-  const requests = useResource(myRequests);
+  const requests = useMyRequests();
   const [list, setList] = useState<'toTake' | 'myRequests'>(
     requests.data?.length && !openings.data?.length ? 'myRequests' : 'toTake',
   );

@@ -7,7 +7,6 @@ import { AssignSheet } from '@/components/features/planning/AssignSheet';
 import { DayList } from '@/components/features/schedule/DayList';
 import { useAttention } from '@/hooks/planning/useAttention';
 import { useHeldSession } from '@/store/sessions';
-import { newerOf } from '@/utils/sessionRules';
 import { CoverRow } from './CoverRow';
 
 export function AttentionScreen(): ReactElement {
@@ -39,7 +38,7 @@ export function AttentionScreen(): ReactElement {
       </DayList>
       {assigning && (
         <AssignSheet
-          session={newerOf(assigning.session, latest)}
+          session={latest ?? assigning.session}
           suggestedId={assigning.suggestedId}
           onClose={() => setAssigning(undefined)}
         />

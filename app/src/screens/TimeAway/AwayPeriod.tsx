@@ -16,9 +16,8 @@ import { useOnline } from '@/hooks/common/useOnline';
 import { useAction } from '@/hooks/forms/useAction';
 import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useDateWords } from '@/hooks/time/useDateWords';
+import { useMyRequests } from '@/hooks/schedule/useOpenings';
 import { toast } from '@/store/feedback';
-import { useResource } from '@/store/loader';
-import { myRequests } from '@/store/openings';
 import { endTimeAway } from '@/store/timeAway';
 import { isWithin } from '@/utils/days';
 
@@ -31,7 +30,7 @@ export function AwayPeriod({ period }: { period: TimeAway }): ReactElement {
   const [ending, setEnding] = useState(false);
   const [withdraws, setWithdraws] = useState(true);
   // My requests follow each take as it happens, which the period's own count does not.
-  const requests = useResource(myRequests).data;
+  const requests = useMyRequests().data;
   const count = requests?.filter(({ date }) => isWithin(date, period)).length ?? period.openSwaps;
 
   const end = useAction(

@@ -1,7 +1,7 @@
 import type { Channel, Message } from '@inhopp/contract/chat';
+import type { ServerEvent } from '@inhopp/contract/socket';
 import { chatApi } from '@/api/services/chat';
-import { onServerEvent, sendFrame } from '@/services/socket';
-import { whileSignedIn } from '../lifecycle';
+import { sendFrame } from '@/services/socket';
 import { defineResource, useHeld } from '../loader';
 import { currentUser } from '../signIn';
 
@@ -13,13 +13,6 @@ export const useUnreadTotal = (): number =>
 
 export const useChannel = (id: string): Channel | undefined =>
   useHeld(channelList)?.find((channel) => channel.id === id);
-
-/** Hears every message that is posted, changed or erased. */
-export function onMessageChange(listener: (message: Message) => void): void {
-  for (const type of ['message', 'swap_card_updated'] as const) {
-    onServerEvent(type, ({ type: _type, ...message }) => listener(message));
-  }
-}
 
 const seqOf = (id: string): number =>
   channelList.peek()?.find((channel) => channel.id === id)?.seq ?? 0;
@@ -53,21 +46,16 @@ export function markRead(channelId: string, position: number): void {
   );
 }
 
-onMessageChange((message) => {
+export function countMessage(message: Message): void {
   changeChannel(message.channelId, (channel) => withChange(channel, message));
   if (seqOf(message.channelId) < message.seq) channelList.invalidate();
-});
-onServerEvent('unread', ({ channelId, seq, unread, readPosition }) => {
+}
+
+export function putUnread(event: Extract<ServerEvent, { type: 'unread' }>): void {
+  const { channelId, seq, unread, readPosition } = event;
   changeChannel(channelId, (channel) => {
     const isCurrent = seq === channel.seq && readPosition >= channel.readPosition;
     return isCurrent ? { ...channel, unread, readPosition } : channel;
   });
   if (seqOf(channelId) !== seq) channelList.invalidate();
-});
-for (const type of ['channel_stale', 'gym_changed', 'concept_changed'] as const) {
-  onServerEvent(type, () => channelList.invalidate());
 }
-for (const type of ['person_changed', 'person_removed'] as const) {
-  onServerEvent(type, () => channelMembers.invalidate());
-}
-whileSignedIn(() => channelList.watch());

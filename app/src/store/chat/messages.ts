@@ -1,9 +1,7 @@
 import type { Message, MessageRange } from '@inhopp/contract/chat';
 import { limits } from '@inhopp/contract/limits';
 import { chatApi } from '@/api/services/chat';
-import { onServerEvent } from '@/services/socket';
 import { defineResource } from '../loader';
-import { onMessageChange } from './channels';
 import { dropOutgoing } from './outbox';
 import { caughtUp, highestSeq, withChange, withEarlier, type Transcript } from './transcript';
 
@@ -36,7 +34,7 @@ function catchUpIfBehind(channelId: string, seq: number): void {
   if (held && held.seq < seq) catchUp(channelId);
 }
 
-function putMessage(message: Message): void {
+export function putMessage(message: Message): void {
   transcripts.patch((held) => withChange(held, message), message.channelId);
   catchUpIfBehind(message.channelId, message.seq);
 }
@@ -53,6 +51,3 @@ export async function loadEarlier(channelId: string): Promise<void> {
 export async function deleteMessage(id: string): Promise<void> {
   putMessage(await chatApi.erase(id));
 }
-
-onMessageChange(putMessage);
-onServerEvent('channel_stale', ({ channelId }) => catchUp(channelId));

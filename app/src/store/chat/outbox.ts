@@ -1,11 +1,11 @@
+import type { ServerEvent } from '@inhopp/contract/socket';
 import { asRequestError, RequestError } from '@/api/requestError';
 import { chatApi } from '@/api/services/chat';
 import { timing } from '@/config/timing';
 import { newId } from '@/services/ids';
-import { onServerEvent, sendFrame } from '@/services/socket';
+import { sendFrame } from '@/services/socket';
 import { withItem } from '@/utils/lists';
 import { createKeptList } from '../keptList';
-import { onUserChange } from '../lifecycle';
 import { editDraft, type Draft } from './drafts';
 
 /** A message of mine that the server has not acknowledged. */
@@ -89,9 +89,9 @@ export function dropOutgoing(id: string): void {
   if (find(id)) outbox.drop(id);
 }
 
-onServerEvent('message', ({ id }) => dropOutgoing(id));
-onServerEvent('error', (refusal) => {
+export function failRefused(refusal: Extract<ServerEvent, { type: 'error' }>): void {
   if (refusal.id) fail(refusal.id, new RequestError(refusal.code, 400, refusal));
-});
-onServerEvent('ready', () => [...deadlines.keys()].forEach(transmit));
-onUserChange(() => [...deadlines.keys()].forEach(stopWaiting));
+}
+
+export const resendWaiting = (): void => [...deadlines.keys()].forEach(transmit);
+export const stopSending = (): void => [...deadlines.keys()].forEach(stopWaiting);

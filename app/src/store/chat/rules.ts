@@ -1,6 +1,5 @@
 import type { Message, ReadState } from '@inhopp/contract/chat';
 import type { User } from '@inhopp/contract/directory';
-import type { SwapCard } from '@inhopp/contract/swaps';
 import { minutesBetween } from '@/utils/days';
 import type { Outgoing } from './outbox';
 
@@ -19,16 +18,6 @@ export function continuesRun(line: ChatLine, previous: ChatLine | undefined): bo
 
 export function mayDelete(me: User, { senderId, erased, swap }: Message): boolean {
   return !erased && swap?.status !== 'open' && (senderId === me.id || me.role === 'admin');
-}
-
-/** Why an open card has no Take button for me. The server checks for a clash when I tap. */
-export function whyNotMine(
-  me: User,
-  { requesterId, session }: SwapCard,
-): 'ownRequest' | 'otherGym' | 'otherConcept' | undefined {
-  if (requesterId === me.id) return 'ownRequest';
-  if (!me.gymIds.includes(session.gymId)) return 'otherGym';
-  return me.conceptIds.includes(session.conceptId) ? undefined : 'otherConcept';
 }
 
 /** Undefined if there is none, or if it may be older than the loaded messages. */

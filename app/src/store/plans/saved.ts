@@ -1,9 +1,7 @@
 import type { Plan } from '@inhopp/contract/plans';
 import { plansApi } from '@/api/services/plans';
-import { onServerEvent } from '@/services/socket';
 import { cache } from '@/services/userStorage';
 import { withItem, withoutId } from '@/utils/lists';
-import { whileSignedIn } from '../lifecycle';
 import { defineResource } from '../loader';
 
 // Stored one plan a key, as a few long plans together are more than Android can read back.
@@ -38,7 +36,7 @@ function storeOnDevice(plans: Plan[], before: Plan[] = []): void {
   cache.write(fetchedKey, true);
 }
 
-function mirrorOnDevice(): () => void {
+export function mirrorPlansOnDevice(): () => void {
   if (cache.read(fetchedKey)) savedPlans.set(cache.readAll<Plan>(planPrefix));
   let before = savedPlans.peek();
   return savedPlans.entry().subscribe(() => {
@@ -48,8 +46,4 @@ function mirrorOnDevice(): () => void {
   });
 }
 
-onServerEvent('plan_changed', ({ plan }) => putPlan(plan));
-onServerEvent('plan_deleted', ({ id }) => dropPlan(id));
-cache.pin((key) => key.startsWith(planPrefix) || key === fetchedKey);
-whileSignedIn(mirrorOnDevice);
-whileSignedIn(() => savedPlans.watch());
+export const isPlanKey = (key: string): boolean => key.startsWith(planPrefix) || key === fetchedKey;

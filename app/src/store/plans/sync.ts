@@ -8,7 +8,6 @@ import { onForeground } from '@/services/foreground';
 import { createSignal, stopAll } from '@/utils/signal';
 import { explain } from '../failures';
 import { toast } from '../feedback';
-import { whileSignedIn } from '../lifecycle';
 import { type Attachment, attachPlan } from './attach';
 import { changesTo, dropChange, putChange, type QueuedChange, queuedChanges } from './queue';
 import { dropPlan, putPlan, savedPlans } from './saved';
@@ -143,10 +142,10 @@ export function syncChange({ id, planId }: QueuedChange): Promise<SyncOutcome> {
   });
 }
 
-whileSignedIn(() => {
+export function keepPlansSynced(): () => void {
   syncPlans();
   return stopAll(onBackOnline(resume), onForeground(syncPlans), () => {
     clearTimeout(retryTimer);
     syncing = new Set();
   });
-});
+}

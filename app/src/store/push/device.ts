@@ -4,7 +4,6 @@ import { tray } from '@/services/push/tray';
 import type { PushGateway } from '@/services/push/types';
 import { onServerEvent } from '@/services/socket';
 import { stopAll } from '@/utils/signal';
-import { whileSignedIn } from '../lifecycle';
 import { readPushPermission, usePushPermission } from './permission';
 
 /**
@@ -48,6 +47,3 @@ export function keepDeviceRegistered(gateway: PushGateway): () => void {
     stopFollowingToken?.();
   };
 }
-
-// The next user must not read this one's news, even if the server never heard of the sign-out.
-whileSignedIn(() => tray.clear);

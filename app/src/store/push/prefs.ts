@@ -1,6 +1,5 @@
 import type { PushSwitches } from '@inhopp/contract/notifications';
 import { notificationsApi } from '@/api/services/notifications';
-import { onServerEvent } from '@/services/socket';
 import { defineResource } from '../loader';
 
 export const pushPrefs = defineResource({ name: 'pushPrefs', load: notificationsApi.prefs });
@@ -10,5 +9,3 @@ export async function switchPush(topic: keyof PushSwitches, on: boolean): Promis
   // The answer may be older than another switch's, so only this one is taken from it.
   pushPrefs.patch((prefs) => ({ ...prefs, [topic]: on }));
 }
-
-onServerEvent('notification_prefs_changed', ({ prefs }) => pushPrefs.set(prefs));

@@ -5,7 +5,7 @@ import { type QueryResult, usePrefetch, useResource } from '../loader';
 import { selections, sessionPlans } from './sync';
 import { isFetched, type Selection, sessionsIn, useSessionTable } from './table';
 
-export { holdSessions, onScheduleChange, putSessions } from './sync';
+export { holdSessions, putSessions } from './sync';
 
 function useSelection(selection: Selection | null): QueryResult<Session[]> {
   const query = useResource(selections, selection);

@@ -4,17 +4,13 @@ import type { DateRange, Session, SessionDetail } from '@inhopp/contract/session
 import { isRefusal } from '@/api/requestError';
 import { sessionsApi } from '@/api/services/sessions';
 import { capacity } from '@/config/capacity';
-import { onServerEvent } from '@/services/socket';
-import { cache } from '@/services/userStorage';
 import { isWithin, shiftDay, weekOf } from '@/utils/days';
 import { createSignal } from '@/utils/signal';
-import { onAccessChange, whileSignedIn } from '../lifecycle';
 import { cacheKeyOf, defineResource } from '../loader/resource';
 import { currentUser } from '../signIn';
 import {
   dayPrefix,
   heldSessions,
-  keepOnlyGyms,
   mergeAnswer,
   mergeSessions,
   removeSessions,
@@ -68,7 +64,7 @@ function keepPlans(details: SessionDetail[]): void {
 }
 
 /** The ids of my next sessions. Fetching them stores each with its plan, for reading offline. */
-const upcoming = defineResource({
+export const upcoming = defineResource({
   name: 'upcoming',
   async load(): Promise<string[]> {
     const asked = heldSessions();
@@ -112,39 +108,35 @@ export function holdSessions(sessions: Session[]): void {
     upcoming.invalidate();
 }
 
-// My calendar and this week's planning can then be read offline without having been opened.
-onServerEvent('ready', () => {
+/** My calendar and this week's planning can then be read offline without having been opened. */
+export function prefetchSessions(): void {
   const days = upcomingDays();
   const week = { from: weekOf(days.from).from, to: weekOf(shiftDay(days.from, 2)).to };
   const gymIds = currentUser()?.gymIds.slice(0, capacity.gymsStoredUnasked) ?? [];
   [days, ...gymIds.map((gymId) => ({ ...week, gymId }))].forEach(selections.refresh);
-});
+}
 
-onServerEvent('sessions_changed', ({ sessions }) => {
+export function receiveSessions(sessions: Session[]): void {
   holdSessions(sessions);
   scheduleChanged.emit(sessions);
-});
+}
 
-onServerEvent('sessions_left', ({ ids }) => {
+export function dropSessions(ids: string[]): void {
   removeSessions(ids);
   sessionPlans.invalidate((id) => ids.includes(id));
   selections.invalidate();
   scheduleChanged.emit(undefined);
-});
+}
 
-onServerEvent('schedule_stale', ({ gymId }) => {
+export function invalidateGym(gymId: string): void {
   selections.invalidate((selection) => (selection.gymId ?? gymId) === gymId);
   sessionPlans.invalidate();
   upcoming.invalidate();
   scheduleChanged.emit(undefined);
-});
+}
 
-onAccessChange(() => keepOnlyGyms(currentUser()?.gymIds ?? []));
-whileSignedIn(() => upcoming.watch());
-
-cache.pin((key) => key.startsWith(dayPrefix) && isUpcoming(key.slice(dayPrefix.length)));
-cache.pin(
-  (key) =>
-    key.startsWith(planName) &&
-    (upcoming.peek() ?? []).some((id) => key === cacheKeyOf(planName, id)),
-);
+/** Whether the cache key holds one of the coming days, or the plan of one of my next sessions. */
+export const isUpcomingKey = (key: string): boolean =>
+  key.startsWith(planName)
+    ? (upcoming.peek() ?? []).some((id) => key === cacheKeyOf(planName, id))
+    : key.startsWith(dayPrefix) && isUpcoming(key.slice(dayPrefix.length));

@@ -1,5 +1,6 @@
 import type { DateRange, Session } from '@inhopp/contract/sessions';
 import isEqual from 'fast-deep-equal';
+import { capacity } from '@/config/capacity';
 import { cache } from '@/services/userStorage';
 import { daysOf, isWithin } from '@/utils/days';
 import { byStart } from '@/utils/sessionRules';
@@ -53,7 +54,12 @@ export function sessionsIn(byId: SessionsById, { gymId, ...days }: Selection): S
     .sort(byStart);
 }
 
-function commit(put: Session[], removedIds: string[], fetchedNow: Table['fetched'] = {}): void {
+function commit(
+  put: Session[],
+  removedIds: string[],
+  fetchedNow: Table['fetched'] = {},
+  lastStoredDay?: string,
+): void {
   const before = useSessionTable.getState();
   const changed = put.filter((session) => !isEqual(session, before.byId.get(session.id)));
   const replaced = [...changed.map(({ id }) => id), ...removedIds].flatMap(
@@ -74,7 +80,11 @@ function commit(put: Session[], removedIds: string[], fetchedNow: Table['fetched
     [...days].map((day) => [day, { sessions: [], fetched: fetched[day] ?? [] }]),
   );
   byId.forEach((session) => toStore.get(session.date)?.sessions.push(session));
-  toStore.forEach((stored, day) => cache.write(dayPrefix + day, stored));
+  for (const [day, stored] of toStore) {
+    if (lastStoredDay && day > lastStoredDay && !stored.fetched.length)
+      cache.remove(dayPrefix + day);
+    else cache.write(dayPrefix + day, stored);
+  }
 }
 
 export function mergeSessions(sessions: Session[]): void {
@@ -88,23 +98,32 @@ export function mergeSessions(sessions: Session[]): void {
 export const removeSessions = (ids: string[]): void => commit([], ids);
 
 /**
- * Takes in a read's answer, given what was held when it was asked for. The answer is the truth
- * about every session that has not changed here since, even at a lower revision, as after a
- * restored backup. With a selection, the sessions that the answer lacks are removed.
+ * The sessions to take from a read's answer, given what was held when it was asked for. The answer
+ * is the truth about every session that has not changed here since, even at a lower revision, as
+ * after a restored backup.
  */
+function stillCurrent(answer: Session[], asked: SessionsById): Session[] {
+  const held = heldSessions();
+  return answer.filter(
+    ({ id, revision }) =>
+      held.get(id) === asked.get(id) || revision > ((held.get(id) ?? asked.get(id))?.revision ?? 0),
+  );
+}
+
+/** For a list in order of start. It can span years, so only its first days are stored. */
+export const mergeList = (answer: Session[], asked: SessionsById): void =>
+  commit(stillCurrent(answer, asked), [], {}, answer[capacity.storedOpenings]?.date);
+
+/** With a selection, the sessions that the answer lacks are removed. */
 export function mergeAnswer(answer: Session[], asked: SessionsById, selection?: Selection): void {
   const { byId, fetched } = useSessionTable.getState();
-  const untouched = (id: string): boolean => byId.get(id) === asked.get(id);
-  const current = answer.filter(
-    ({ id, revision }) =>
-      untouched(id) || revision > ((byId.get(id) ?? asked.get(id))?.revision ?? 0),
-  );
+  const current = stillCurrent(answer, asked);
   if (!selection) return commit(current, []);
 
   const answered = new Set(answer.map(({ id }) => id));
   const missing = sessionsIn(byId, selection)
     .map(({ id }) => id)
-    .filter((id) => !answered.has(id) && untouched(id));
+    .filter((id) => !answered.has(id) && byId.get(id) === asked.get(id));
   const owners = (day: string): string[] => [...new Set(fetched[day]).add(whose(selection))];
   commit(current, missing, Object.fromEntries(daysOf(selection).map((day) => [day, owners(day)])));
 }

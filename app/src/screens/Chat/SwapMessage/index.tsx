@@ -20,10 +20,11 @@ import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { useToday } from '@/hooks/time/useNow';
 import { catchUp } from '@/store/chat/messages';
-import { mayDelete, whyNotMine } from '@/store/chat/rules';
+import { mayDelete } from '@/store/chat/rules';
 import { useMe } from '@/store/signIn';
 import { spacing } from '@/theme';
 import { dayIn } from '@/utils/days';
+import { whyNotEligible } from '@/utils/sessionRules';
 import { dotted } from '@/utils/dotted';
 import { Ask } from './Ask';
 
@@ -51,7 +52,7 @@ export function SwapMessage({ message, swap, onOptions }: Props): ReactElement {
   const concept = names.concept(session.conceptId).name;
   const day = words.day(dayIn(session.start, timezone), today);
   const hours = words.timeSpan(session, timezone);
-  const obstacle = whyNotMine(me, swap);
+  const obstacle = whyNotEligible({ ...session, coachId: swap.requesterId }, me);
   const deletable = mayDelete(me, message);
   const openSession = (): void => navigation.navigate('Session', { id: sessionId });
 

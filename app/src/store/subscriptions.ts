@@ -1,0 +1,122 @@
+import { onSignInRefused } from '@/api/client';
+import { signInApi } from '@/api/services/signIn';
+import { onBackOnline } from '@/services/connectivity';
+import { onForeground } from '@/services/foreground';
+import { tray } from '@/services/push/tray';
+import { eraseSharedFiles } from '@/services/shareFile';
+import { keepSocketOpen, onServerEvent } from '@/services/socket';
+import { onTokenChangeInOtherTab } from '@/services/token';
+import { cache } from '@/services/userStorage';
+import { attention } from './attention';
+import { channelList, channelMembers, countMessage, putUnread } from './chat/channels';
+import { catchUp, putMessage } from './chat/messages';
+import { dropOutgoing, failRefused, resendWaiting, stopSending } from './chat/outbox';
+import { coaches, dropCoach } from './coaches';
+import { directory, dropPerson, putConcept, putGym, putPerson } from './directory';
+import { dropEvent, putEvent } from './events';
+import { answerQuestion, dismissToast } from './feedback';
+import { putNotice, showAsRead } from './inbox';
+import { onAccessChange, onUserChange, whileSignedIn } from './lifecycle';
+import { updateDistantSession } from './myCalendar';
+import { openings, updateOpenings } from './openings';
+import { availability, closurePreview, defaultsKey } from './planning';
+import { dropPlan, isPlanKey, mirrorPlansOnDevice, putPlan, savedPlans } from './plans/saved';
+import { keepPlansSynced } from './plans/sync';
+import { pushPrefs } from './push/prefs';
+import * as sessions from './sessions/sync';
+import { keepOnlyGyms } from './sessions/table';
+import { firstSteps } from './setup';
+import { currentUser, followOtherTab, leave, putMe, watchProfile } from './signIn';
+import { retrySignOuts } from './signOuts';
+import { invalidateSwaps } from './swaps';
+import { awayPreview } from './timeAway';
+
+/** Everything that the stores react to. Called once, before the sign-in is restored. */
+export function subscribeStores(): void {
+  // Sign-in
+  whileSignedIn(() => keepSocketOpen(signInApi.socketTicket));
+  whileSignedIn(watchProfile);
+  onServerEvent('me_changed', ({ user }) => putMe(user));
+  onSignInRefused(({ code }) => void leave(code === 'deactivated' ? code : 'signed_out'));
+  onTokenChangeInOtherTab(followOtherTab);
+
+  // Sign-out. The next user must find none of this one's files, notifications or questions.
+  whileSignedIn(() => eraseSharedFiles);
+  whileSignedIn(() => tray.clear);
+  onUserChange(dismissToast);
+  onUserChange(() => answerQuestion(false));
+  onBackOnline(retrySignOuts);
+  onForeground(retrySignOuts);
+
+  // Gyms, concepts and people
+  whileSignedIn(() => directory.watch());
+  onServerEvent('gym_changed', ({ gym }) => putGym(gym));
+  onServerEvent('concept_changed', ({ concept }) => putConcept(concept));
+  onServerEvent('person_changed', ({ person }) => {
+    putPerson(person);
+    coaches.invalidate();
+    channelMembers.invalidate();
+    firstSteps.invalidate(() => !firstSteps.peek()?.hasCoaches);
+  });
+  onServerEvent('person_removed', ({ id }) => {
+    dropPerson(id);
+    dropCoach(id);
+    channelMembers.invalidate();
+  });
+
+  // The schedule
+  whileSignedIn(() => sessions.upcoming.watch());
+  onServerEvent('ready', sessions.prefetchSessions);
+  onServerEvent('sessions_changed', (event) => sessions.receiveSessions(event.sessions));
+  onServerEvent('sessions_left', ({ ids }) => sessions.dropSessions(ids));
+  onServerEvent('schedule_stale', ({ gymId }) => sessions.invalidateGym(gymId));
+  onAccessChange(() => keepOnlyGyms(currentUser()?.gymIds ?? []));
+  sessions.onScheduleChange((changed) => {
+    updateOpenings(changed);
+    updateDistantSession(changed);
+    invalidateSwaps(changed);
+    attention.invalidate();
+    availability.invalidate();
+    awayPreview.invalidate();
+    closurePreview.invalidate();
+    firstSteps.invalidate(() => !firstSteps.peek()?.hasSessions);
+  });
+  // A session that passes from me to another frees its time, which only the notification tells.
+  onServerEvent('notification', ({ notification: { kind } }) => {
+    if (kind === 'swap_taken' || kind === 'unassigned') openings.invalidate();
+  });
+
+  // Plans
+  whileSignedIn(mirrorPlansOnDevice);
+  whileSignedIn(() => savedPlans.watch());
+  whileSignedIn(keepPlansSynced);
+  onServerEvent('plan_changed', ({ plan }) => putPlan(plan));
+  onServerEvent('plan_deleted', ({ id }) => dropPlan(id));
+
+  // Chat
+  whileSignedIn(() => channelList.watch());
+  for (const type of ['message', 'swap_card_updated'] as const)
+    onServerEvent(type, ({ type: _type, ...message }) => {
+      countMessage(message);
+      dropOutgoing(message.id);
+      putMessage(message);
+    });
+  for (const type of ['channel_stale', 'gym_changed', 'concept_changed'] as const)
+    onServerEvent(type, () => channelList.invalidate());
+  onServerEvent('channel_stale', ({ channelId }) => catchUp(channelId));
+  onServerEvent('unread', putUnread);
+  onServerEvent('error', failRefused);
+  onServerEvent('ready', resendWaiting);
+  onUserChange(stopSending);
+
+  // Events
+  onServerEvent('event_changed', ({ event }) => putEvent(event));
+  onServerEvent('event_removed', ({ id }) => dropEvent(id));
+
+  // Notifications
+  onServerEvent('notification', ({ notification }) => putNotice(notification));
+  onServerEvent('notifications_read', ({ ids }) => showAsRead(ids));
+  onServerEvent('notification_prefs_changed', ({ prefs }) => pushPrefs.set(prefs));
+
+  cache.pin((key) => sessions.isUpcomingKey(key) || isPlanKey(key) || key === defaultsKey);
+}
