@@ -1,9 +1,11 @@
 import { once } from 'node:events';
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import express from 'express';
+import { injectManifest } from 'workbox-build';
+import { bundleWorker } from '../scripts/build/installable';
 import { webApp } from '../server/src/platform/http/webApp';
 import { packageRoot } from '../server/src/platform/paths';
 import { expect, test as base } from './support';
@@ -11,7 +13,24 @@ import { installed, waitForInstall } from './support/offline';
 
 interface Releases {
   url: string;
-  publish(name: string): Promise<void>;
+  /** Each release has a script that no other has, named after it. */
+  publish(name: string, writeWorker?: typeof bundleWorker): Promise<void>;
+}
+
+const built = join(packageRoot, 'dist/web');
+
+/** The worker of 0.1.0, which browsers may still hold, with the script that registered it. */
+async function writeFirstWorker(folder: string) {
+  const first = join(packageRoot, 'e2e/firstRelease');
+  await cp(join(first, 'register-worker.js'), join(folder, 'register-worker.js'));
+  await injectManifest({
+    swSrc: join(first, 'service-worker.js'),
+    swDest: join(folder, 'service-worker.js'),
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 20_000_000,
+  });
 }
 
 /** A copy of the web app on a server of its own, where a test can publish a new release. */
@@ -19,21 +38,23 @@ const test = base.extend<{ releases: Releases }>({
   releases: async ({ server }, use) => {
     const folder = await mkdtemp(join(tmpdir(), 'inhopp-web-'));
     const filter = (path: string) => !/\.(br|gz)$/.test(path);
-    await cp(join(packageRoot, 'dist/web'), folder, { recursive: true, filter });
+    await cp(built, folder, { recursive: true, filter });
     const listener = express()
       .use(webApp(folder), (request, response) => response.redirect(307, server.url + request.url))
       .listen(0, '127.0.0.1');
     await once(listener, 'listening');
 
-    async function edit(file: string, from: RegExp, to: string) {
-      const path = join(folder, file);
-      await writeFile(path, (await readFile(path, 'utf8')).replace(from, to));
-    }
+    const page = join(folder, 'index.html');
+    const html = await readFile(page, 'utf8');
     await use({
       url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}/app/`,
-      async publish(name) {
-        await edit('index.html', /<body[^>]*>/, `<body data-release="${name}">`);
-        await edit('service-worker.js', /$/, `// ${name}`);
+      async publish(name, writeWorker = bundleWorker) {
+        await writeFile(page, html.replace('<body>', `<body data-release="${name}">`));
+        await cp(join(built, 'register-worker.js'), join(folder, 'register-worker.js'));
+        await rm(join(folder, 'own'), { recursive: true, force: true });
+        await mkdir(join(folder, 'own'));
+        await writeFile(join(folder, `own/${name}.js`), name);
+        await writeWorker(folder);
       },
     });
     listener.close().closeAllConnections();
@@ -74,12 +95,34 @@ test('a new release takes over by itself, but never under someone who is typing'
 
   await page.getByLabel('Email').fill('anna@');
   await releases.publish('third');
-  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-  await expect
-    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).installing))
-    .toBeNull();
+  await page.evaluate(async () => {
+    const replaced = new Promise((done) => (navigator.serviceWorker.oncontrollerchange = done));
+    await (await navigator.serviceWorker.ready).update();
+    await replaced;
+  });
+  // The open page still finds its own scripts, which the server has dropped.
+  expect(await page.evaluate(async () => (await fetch('/app/own/second.js')).text())).toBe(
+    'second',
+  );
   await expect(page.getByLabel('Email')).toHaveValue('anna@');
 
   await page.reload();
   await expect(page.locator('body')).toHaveAttribute('data-release', 'third');
+});
+
+test('a browser that holds the worker of 0.1.0 gets the next release, and the one after', async ({
+  page,
+  releases,
+}) => {
+  await releases.publish('first', writeFirstWorker);
+  await page.goto(releases.url);
+  await waitForInstall(page);
+
+  for (const name of ['second', 'third']) {
+    await releases.publish(name);
+    await page.reload();
+    await expect(page.locator('body')).toHaveAttribute('data-release', name);
+    await expect(page.getByLabel('Email')).toBeVisible();
+  }
+  expect(await page.evaluate(() => caches.keys())).toHaveLength(2);
 });

@@ -7,17 +7,16 @@ for (const type of ['pointerdown', 'keydown', 'input']) {
 }
 
 async function keepUpToDate(workers) {
-  const registration = await workers.register('/app/service-worker.js');
-  // Where workers are blocked, this never resolves.
-  await workers.ready;
+  let isInstalled = Boolean(workers.controller);
+  workers.addEventListener('controllerchange', () => {
+    if (isInstalled && untouched) window.location.reload();
+    isInstalled = true;
+  });
 
-  function showNewRelease({ target: worker }) {
-    if (worker.state === 'installed' && untouched) window.location.reload();
-  }
-  const watchDownload = () =>
-    registration.installing?.addEventListener('statechange', showNewRelease);
-  registration.addEventListener('updatefound', watchDownload);
-  watchDownload();
+  await new Promise((resolve) => window.addEventListener('load', resolve));
+  await workers.register('/app/service-worker.js');
+  // Where workers are blocked, this never resolves.
+  const registration = await workers.ready;
 
   // On a home screen the app may stay open for weeks.
   document.addEventListener('visibilitychange', () => {
@@ -26,6 +25,4 @@ async function keepUpToDate(workers) {
 }
 
 // Browsers offer workers over HTTPS and on localhost only. The app works without one.
-window.addEventListener('load', () => {
-  if (navigator.serviceWorker) keepUpToDate(navigator.serviceWorker).catch(console.warn);
-});
+if (navigator.serviceWorker) keepUpToDate(navigator.serviceWorker).catch(console.warn);

@@ -1,6 +1,8 @@
+import { hash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { injectManifest } from 'workbox-build';
+import { build } from 'esbuild';
+import { getManifest } from 'workbox-build';
 import { packageRoot } from '../../server/src/platform/paths';
 
 // Added here and not in the page's template, since Expo's development server has no worker.
@@ -10,18 +12,35 @@ const HEAD_TAGS = `
     <script type="module" src="/app/register-worker.js"></script>
   </head>`;
 
+/** Writes the service worker that stores the folder's files. */
+export async function bundleWorker(folder: string): Promise<void> {
+  const { manifestEntries, warnings } = await getManifest({
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    globIgnores: ['service-worker.js'],
+    maximumFileSizeToCacheInBytes: 20_000_000,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+  const release = {
+    id: hash('sha256', JSON.stringify(manifestEntries)),
+    // The cache is the release's own, so no file in it needs a revision.
+    files: manifestEntries.map(({ url }) => ({ url, revision: null })),
+  };
+  await build({
+    entryPoints: [join(packageRoot, 'app/worker/index.ts')],
+    outfile: join(folder, 'service-worker.js'),
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+    define: { RELEASE: JSON.stringify(release), 'process.env.NODE_ENV': '"production"' },
+    logLevel: 'silent',
+  });
+}
+
 /** Lets the exported web app be put on a home screen, and open without a connection. */
 export async function makeInstallable(folder: string): Promise<void> {
   const page = join(folder, 'index.html');
   await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', HEAD_TAGS));
-
-  const { warnings } = await injectManifest({
-    swSrc: join(packageRoot, 'app/public/service-worker.js'),
-    swDest: join(folder, 'service-worker.js'),
-    globDirectory: folder,
-    globPatterns: ['**/*'],
-    globIgnores: [],
-    maximumFileSizeToCacheInBytes: 20_000_000,
-  });
-  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+  await bundleWorker(folder);
 }

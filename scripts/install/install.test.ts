@@ -25,7 +25,7 @@ const sources = {
 async function expectWebApp(url) {
   expect(await (await fetch(url)).text()).toContain('<div id="root">');
   const worker = await (await fetch(`${url}/app/service-worker.js`)).text();
-  const files = [...worker.matchAll(/"url":"([^"]+)"/g)].map(([, file]) => file);
+  const files = [...worker.matchAll(/\{url:"([^"]+)"/g)].map(([, file]) => file);
   expect(files).toContainEqual(expect.stringMatching(/\.ttf$|\.woff2$/));
   for (const file of files) {
     expect((await fetch(`${url}/app/${file}`, { method: 'HEAD' })).status, file).toBe(200);
