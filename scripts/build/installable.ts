@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { sortBy } from 'es-toolkit';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 import { packageRoot } from '../../server/src/platform/paths';
@@ -22,10 +23,12 @@ export async function bundleWorker(folder: string): Promise<void> {
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 
+  // The page is stored last, since the worker of 0.1.0 serves the newest cache that holds one.
+  const files = sortBy(manifestEntries, [({ url }) => url === 'index.html']);
   const release = {
-    id: hash('sha256', JSON.stringify(manifestEntries)),
+    id: hash('sha256', JSON.stringify(files)),
     // The cache is the release's own, so no file in it needs a revision.
-    files: manifestEntries.map(({ url }) => ({ url, revision: null })),
+    files: files.map(({ url }) => ({ url, revision: null })),
   };
   await build({
     entryPoints: [join(packageRoot, 'app/worker/index.ts')],

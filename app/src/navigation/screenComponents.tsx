@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import { deferred, Page } from '@/components/features/frame';
+import { deferred } from '@/components/common/deferred';
+import { Page } from '@/components/features/frame';
 import * as firstScreens from './registry/firstScreens';
 import { stackRoutes, tabPaths } from './routes';
 import type { RouteProps, ScreenName } from './types';

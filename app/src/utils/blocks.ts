@@ -1,6 +1,3 @@
 /** Each block's length, of a saved plan or of a draft. */
 export const minutesOf = (blocks: readonly { minutes: number | string }[]): number[] =>
   blocks.map(({ minutes }) => Number(minutes));
-
-export const totalOf = (minutes: readonly number[]): number =>
-  minutes.reduce((sum, length) => sum + length, 0);

@@ -1,13 +1,7 @@
 import type { DateRange } from '@inhopp/contract/sessions';
-import { isWithin, shiftDay, weekOf } from './days';
+import { firstOfMonth, isWithin, shiftDay, weekOf } from './days';
 
 export type CalendarView = 'week' | 'month';
-
-export function firstOfMonth(day: string, monthsAhead = 0): string {
-  const first = new Date(`${day.slice(0, 7)}-01`);
-  first.setUTCMonth(first.getUTCMonth() + monthsAhead);
-  return first.toISOString().slice(0, 10);
-}
 
 /** The whole weeks that cover the day's month. */
 export const monthPageOf = (day: string): DateRange => ({

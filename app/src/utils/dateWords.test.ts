@@ -84,3 +84,9 @@ test('only real days are days', () => {
     '2027-02-28',
   ]);
 });
+
+test('a day in full has its year unless that is this one', () => {
+  expect(en.fullDay('2021-01-12', '2027-01-12')).toBe('Tuesday 12 January 2021');
+  expect(sv.fullDay('2021-01-12', '2027-01-12')).toBe('Tisdag 12 januari 2021');
+  expect(sv.fullDay('2027-01-12', '2027-12-31')).toBe('Tisdag 12 januari');
+});

@@ -4,8 +4,17 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { sv } from 'date-fns/locale/sv';
 import { parseISO } from 'date-fns/parseISO';
+import { memoize } from 'es-toolkit/function/memoize';
 import type { TFunction } from 'i18next';
-import { dayIn, daysBetween, type Instant, minutesBetween, timeIn, weekNumber } from './days';
+import {
+  dayIn,
+  daysBetween,
+  type Instant,
+  minutesBetween,
+  sameYear,
+  timeIn,
+  weekNumber,
+} from './days';
 
 export interface DateWords {
   /** 18:00 */
@@ -14,6 +23,8 @@ export interface DateWords {
   timeSpan: (span: { start: Instant; end: Instant }, zone: string) => string;
   /** Tuesday 12 January */
   longDay: (day: string) => string;
+  /** To stand alone: Tuesday 12 January, with the year unless it is this one */
+  fullDay: (day: string, today: string) => string;
   /** Sat 16 Jan */
   shortDay: (day: string) => string;
   /** 9 Jan */
@@ -50,17 +61,12 @@ const nearDays = ['common.yesterday', 'common.today', 'common.tomorrow'] as cons
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function dateWordsIn(language: Language, t: TFunction): DateWords {
-  const written = (pattern: string): ((day: string) => string) => {
-    const known = new Map<string, string>();
-    return (day) => {
-      // date-fns ends Swedish short months with a full stop, which schedules leave out.
-      const text =
-        known.get(day) ??
-        format(parseISO(day), pattern, { locale: locales[language] }).replace('.', '');
-      known.set(day, text);
-      return text;
-    };
-  };
+  // date-fns ends Swedish short months with a full stop, which schedules leave out.
+  const written = (pattern: string): ((day: string) => string) =>
+    memoize((day: string) =>
+      format(parseISO(day), pattern, { locale: locales[language] }).replace('.', ''),
+    );
+  const longDay = written('EEEE d MMMM');
   const shortDay = written('EEE d MMM');
   const dayAndMonth = written('d MMM');
   const dayAndLongMonth = written('d MMMM');
@@ -84,7 +90,9 @@ export function dateWordsIn(language: Language, t: TFunction): DateWords {
   return {
     time: timeIn,
     timeSpan: ({ start, end }, zone) => `${timeIn(start, zone)}–${timeIn(end, zone)}`,
-    longDay: written('EEEE d MMMM'),
+    longDay,
+    fullDay: (date, today) =>
+      capitalised(longDay(date)) + (sameYear(date, today) ? '' : ` ${date.slice(0, 4)}`),
     shortDay,
     dayAndMonth,
     fullDate: written('d MMM yyyy'),

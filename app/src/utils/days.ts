@@ -2,7 +2,9 @@ import type { DateRange } from '@inhopp/contract/sessions';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { getISOWeek } from 'date-fns/getISOWeek';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { memoize } from 'es-toolkit/function/memoize';
 
 // A day is a `yyyy-MM-dd` string. It has no time zone, and days compare as text.
 
@@ -10,28 +12,27 @@ import { parseISO } from 'date-fns/parseISO';
 export type Instant = string | number;
 
 const dayMs = 86_400_000;
-const mostOffsets = 5_000;
-const offsets = new Map<string, number>();
 
-function offsetAt(time: number, zone: string): number {
-  const key = `${zone} ${time}`;
-  let offset = offsets.get(key);
-  if (offset === undefined) {
-    offset = getTimezoneOffset(formatInTimeZone(time, zone, 'xxx'));
-    if (offsets.size >= mostOffsets) offsets.clear();
-    offsets.set(key, offset);
-  }
-  return offset;
-}
+const offsetAt = (time: number, zone: string): number =>
+  getTimezoneOffset(formatInTimeZone(time, zone, 'xxx'));
+
+const midnightOffsets = memoize((zone: string) => memoize((time: number) => offsetAt(time, zone)));
 
 // Formatting the time itself is an hour off when the device's own zone skips that hour.
 function wallClock(instant: Instant, zone: string): string {
   const time = new Date(instant).getTime();
   const midnight = Math.floor(time / dayMs) * dayMs;
   // Looking up an offset is slow, so one serves a whole day unless the clocks change in it.
-  const steady = offsetAt(midnight, zone) === offsetAt(midnight + dayMs, zone);
-  return new Date(time + offsetAt(steady ? midnight : time, zone)).toISOString();
+  const offset = midnightOffsets(zone)(midnight);
+  const clocksChange = offset !== midnightOffsets(zone)(midnight + dayMs);
+  return new Date(time + (clocksChange ? offsetAt(time, zone) : offset)).toISOString();
 }
+
+/** The day by the device's own clock, which is what its pickers go by. */
+export const deviceDay = (date = new Date()): string => lightFormat(date, 'yyyy-MM-dd');
+
+/** Noon exists on every day in every zone, which midnight does not. */
+export const noonOf = (day: string): Date => new Date(`${day}T12:00:00`);
 
 export const dayIn = (instant: Instant, zone: string): string =>
   wallClock(instant, zone).slice(0, 10);
@@ -61,6 +62,12 @@ export const sameYear = (day: string, other: string): boolean =>
 export function weekOf(day: string): DateRange {
   const from = shiftDay(day, -((new Date(day).getUTCDay() + 6) % 7));
   return { from, to: shiftDay(from, 6) };
+}
+
+export function firstOfMonth(day: string, monthsAhead = 0): string {
+  const first = new Date(`${day.slice(0, 7)}-01`);
+  first.setUTCMonth(first.getUTCMonth() + monthsAhead);
+  return first.toISOString().slice(0, 10);
 }
 
 export const weekNumber = (day: string): number => getISOWeek(parseISO(day));

@@ -24,6 +24,7 @@ export { ListCard } from './ListCard';
 export { ListRow } from './ListRow';
 export { Loading } from './Loading';
 export { Mark } from './Mark';
+export { MonthDays, WeekdayNames } from './MonthDays';
 export { Notice } from './Notice';
 export { OfflineBar } from './OfflineBar';
 export { OptionSheet } from './OptionSheet';

@@ -1,4 +1,5 @@
 import type { Session } from '@inhopp/contract/sessions';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -29,7 +30,7 @@ export function ClosurePreview({ sessions }: { sessions: Session[] }): ReactElem
   const { concept, gym, personName } = useDirectory();
   const [unfolded, setUnfolded] = useState(false);
 
-  const days = [...new Set(sessions.map(({ date }) => date))];
+  const days = Object.entries(groupBy(sessions, ({ date }) => date));
   const shownDays = unfolded ? days : days.slice(0, initialDays);
   const coachIds = sessions.flatMap(({ coachId }) => (coachId && coachId !== me.id ? coachId : []));
   const told = sortedByName([...new Set(coachIds)].map((id) => ({ id, name: personName(id) })));
@@ -40,15 +41,12 @@ export function ClosurePreview({ sessions }: { sessions: Session[] }): ReactElem
     <>
       <SectionTitle title={t('closeDays.goes', { count: sessions.length })} />
       <ListCard>
-        {shownDays.map((day) => (
+        {shownDays.map(([day, cancelled]) => (
           <ListRow
             bold
             key={day}
             title={capitalised(words.longDay(day))}
-            detail={sessions
-              .filter(({ date }) => date === day)
-              .map(briefly)
-              .join(', ')}
+            detail={cancelled.map(briefly).join(', ')}
           />
         ))}
         {shownDays.length < days.length && (

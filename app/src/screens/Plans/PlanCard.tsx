@@ -1,10 +1,10 @@
+import { sum } from 'es-toolkit/math/sum';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlockBar, Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useUpdatedText } from '@/hooks/plans/useUpdatedText';
-import { totalOf } from '@/utils/blocks';
 import { dotted } from '@/utils/dotted';
 
 const looks = {
@@ -42,7 +42,7 @@ export function PlanCard({
   const concept = useDirectory().concept(conceptId);
   const updatedText = useUpdatedText();
   const narrow = useNarrowLayout();
-  const length = t('common.minutes', { count: totalOf(blockMinutes) });
+  const length = t('common.minutes', { count: sum(blockMinutes) });
 
   return (
     <Card animated onPress={onPress} tint={onPress ? undefined : 'grey'}>

@@ -1,10 +1,11 @@
+import { sum } from 'es-toolkit/math/sum';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { BlockBar, Row, Text } from '@/components/common';
 import type { Editing } from '@/store/plans/editing';
-import { minutesOf, totalOf } from '@/utils/blocks';
+import { minutesOf } from '@/utils/blocks';
 
 export function PlanTotal({ editing }: { editing: Editing }): ReactElement {
   const { t } = useTranslation();
@@ -12,7 +13,7 @@ export function PlanTotal({ editing }: { editing: Editing }): ReactElement {
     editing.store,
     useShallow(({ draft }) => minutesOf(draft.blocks)),
   );
-  const count = totalOf(minutes);
+  const count = sum(minutes);
 
   return (
     <Row>

@@ -8,7 +8,6 @@ import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { useToday } from '@/hooks/time/useNow';
 import { useMe } from '@/store/signIn';
-import { capitalised } from '@/utils/dateWords';
 import { dayIn } from '@/utils/days';
 import { dotted } from '@/utils/dotted';
 
@@ -21,7 +20,6 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
   const { concept, hours, gymName, zone } = useSessionWords()(session);
   const { coachId, date, status } = session;
   const today = useToday(session.gymId);
-  const year = date.slice(0, 4);
   const overnight = dayIn(session.end, zone) !== date && t('session.endsNextDay');
 
   return (
@@ -39,7 +37,7 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
       <Fact
         icon="calendar"
         hue="blue"
-        text={capitalised(words.longDay(date)) + (today.startsWith(year) ? '' : ` ${year}`)}
+        text={words.fullDay(date, today)}
         more={dotted(hours, overnight)}
       />
       <Fact icon="pin" hue="orange" text={gymName} more={session.room} />

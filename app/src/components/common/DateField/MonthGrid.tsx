@@ -1,45 +1,35 @@
-import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { hues } from '@/theme';
-import { capitalised } from '@/utils/dateWords';
+import { StyleSheet, View } from 'react-native';
+import { useDateWords } from '@/hooks/time/useDateWords';
+import { hues, radii, sizes } from '@/theme';
+import { deviceDay, firstOfMonth } from '@/utils/days';
 import { IconButton } from '../IconButton';
+import { MonthDays, WeekdayNames } from '../MonthDays';
 import { Row, Stack } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { dayOf, openingDay, spellDay, type DayRange } from './days';
-import { styles } from './styles';
+import { openingDay, type DayRange } from './days';
 
 interface Props extends DayRange {
   value: string;
   onPick: (day: string) => void;
 }
 
-// Always six weeks, so that the arrows stay where they are from month to month.
-const cells = 6 * 7;
-
 export function MonthGrid({ value, min, max, onPick }: Props): ReactElement {
   const { t } = useTranslation();
-  const locale = t('common.locale');
-  const [month, setMonth] = useState(() => startOfMonth(openingDay(value, { min, max })));
-  const [today] = useState(() => dayOf(new Date()));
-  const dates = Array.from({ length: cells }, (_, index) => addDays(startOfISOWeek(month), index));
+  const words = useDateWords();
+  const [month, setMonth] = useState(() => firstOfMonth(openingDay(value, { min, max })));
+  const today = deviceDay();
 
-  function drawDay(date: Date): ReactElement {
-    const day = dayOf(date);
-    if (date.getMonth() !== month.getMonth()) return <View key={day} style={styles.cell} />;
+  function drawDay(day: string): ReactElement {
     const barred = (!!min && day < min) || (!!max && day > max);
 
     return (
       <Tappable
-        key={day}
         role="radio"
         aria-checked={day === value}
-        aria-label={spellDay(day, locale)}
+        aria-label={words.fullDay(day, today)}
         disabled={barred}
         onPress={() => onPick(day)}
         style={styles.cell}
@@ -50,7 +40,7 @@ export function MonthGrid({ value, min, max, onPick }: Props): ReactElement {
             tone={day === value ? 'inverse' : 'default'}
             color={barred ? hues.grey.bright : undefined}
           >
-            {date.getDate()}
+            {Number(day.slice(8))}
           </Text>
         </View>
       </Tappable>
@@ -58,32 +48,47 @@ export function MonthGrid({ value, min, max, onPick }: Props): ReactElement {
   }
 
   return (
-    <Stack gap="none">
+    <Stack>
       <Row>
         <IconButton
           icon="chevron-left"
           label={t('common.previousMonth')}
-          onPress={() => setMonth(addMonths(month, -1))}
+          onPress={() => setMonth(firstOfMonth(month, -1))}
         />
         <Text variant="heading" align="center" aria-live="polite" grow>
-          {capitalised(month.toLocaleDateString(locale, { month: 'long', year: 'numeric' }))}
+          {`${words.month(month)} ${month.slice(0, 4)}`}
         </Text>
         <IconButton
           icon="chevron-right"
           label={t('common.nextMonth')}
-          onPress={() => setMonth(addMonths(month, 1))}
+          onPress={() => setMonth(firstOfMonth(month, 1))}
         />
       </Row>
-      <Row role="radiogroup" gap="none" wrap>
-        {dates.slice(0, 7).map((date) => (
-          <View key={date.getDay()} aria-hidden style={styles.cell}>
-            <Text variant="caption" tone="muted">
-              {date.toLocaleDateString(locale, { weekday: 'short' })}
-            </Text>
-          </View>
-        ))}
-        {dates.map(drawDay)}
-      </Row>
+      <WeekdayNames />
+      <View role="radiogroup" style={styles.weeks}>
+        <MonthDays month={month} drawDay={drawDay} />
+      </View>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // Room for six weeks, so that the arrows stay where they are from month to month.
+  weeks: { minHeight: 6 * sizes.touch },
+  cell: {
+    alignSelf: 'stretch',
+    minHeight: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+  },
+  day: {
+    width: sizes.chip,
+    height: sizes.chip,
+    borderRadius: radii.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  today: { backgroundColor: hues.blue.tint },
+  chosen: { backgroundColor: hues.blue.fill },
+});

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDateWords } from '@/hooks/time/useDateWords';
+import { deviceDay, noonOf } from '@/utils/days';
 import { SystemPicker } from '../SystemPicker';
-import { dayOf, noonOf, openingDay, spellDay, type DateFieldProps } from './days';
+import { openingDay, type DateFieldProps } from './days';
 
 export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const words = useDateWords();
 
   return (
     <SystemPicker
@@ -12,11 +13,11 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
       hue="blue"
       {...field}
       mode="date"
-      text={spellDay(value, t('common.locale'))}
-      start={openingDay(value, { min, max })}
+      text={value && words.fullDay(value, deviceDay())}
+      start={noonOf(openingDay(value, { min, max }))}
       minimumDate={min ? noonOf(min) : undefined}
       maximumDate={max ? noonOf(max) : undefined}
-      onPick={(picked) => onChange(dayOf(picked))}
+      onPick={(picked) => onChange(deviceDay(picked))}
     />
   );
 }

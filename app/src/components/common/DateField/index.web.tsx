@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { colors } from '@/theme';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useDateWords } from '@/hooks/time/useDateWords';
+import { colors, radii } from '@/theme';
+import { deviceDay } from '@/utils/days';
 import { Field, fieldBox } from '../Field';
 import { useTypedValue } from '../Field/useTypedValue';
 import { Icon } from '../Icon';
@@ -9,9 +11,8 @@ import { Sheet } from '../Sheet';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { styles as textField } from '../TextField/styles';
-import { readDay, spellDay, type DateFieldProps } from './days';
+import { readDay, type DateFieldProps } from './days';
 import { MonthGrid } from './MonthGrid';
-import { styles } from './styles';
 
 /**
  * A browser's date input speaks the browser's language and not the app's. So a press opens a
@@ -29,6 +30,7 @@ export function DateField({
   ...field
 }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
+  const words = useDateWords();
   const [open, setOpen] = useState(false);
   const { input, typing, unreadable } = useTypedValue(value, onChange, readDay);
   const error = unreadable ? t('common.badDate') : field.error;
@@ -50,7 +52,7 @@ export function DateField({
             tone={value ? 'default' : 'muted'}
             style={showsInput && styles.unseen}
           >
-            {spellDay(value, t('common.locale')) || placeholder || t('common.choose')}
+            {(value && words.fullDay(value, deviceDay())) || placeholder || t('common.choose')}
           </Text>
           <TextInput
             {...input}
@@ -75,3 +77,10 @@ export function DateField({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  value: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  cover: { ...StyleSheet.absoluteFill, width: '100%' },
+  rounded: { borderRadius: radii.md },
+  unseen: { opacity: 0 },
+});

@@ -1,4 +1,3 @@
-export { deferred } from './deferred';
 export { LanguageSwitch } from './LanguageSwitch';
 export { Loaded } from './Loaded';
 export { OnlineButton } from './OnlineButton';

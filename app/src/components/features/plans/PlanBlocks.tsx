@@ -1,10 +1,11 @@
 import type { Block } from '@inhopp/contract/planContent';
+import { sum } from 'es-toolkit/math/sum';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BlockBar, Card, Divider, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
 import { blockHue, sizes } from '@/theme';
-import { minutesOf, totalOf } from '@/utils/blocks';
+import { minutesOf } from '@/utils/blocks';
 import { timeIn } from '@/utils/days';
 import { Notes } from './Notes';
 
@@ -23,7 +24,7 @@ export function PlanBlocks({ blocks, start, timezone }: Props): ReactElement {
   const clockTimeOf = (index: number): string | undefined =>
     start &&
     timezone &&
-    timeIn(Date.parse(start) + totalOf(minutes.slice(0, index)) * minuteMs, timezone);
+    timeIn(Date.parse(start) + sum(minutes.slice(0, index)) * minuteMs, timezone);
 
   return (
     <Card>

@@ -2,18 +2,25 @@ import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Caption, Card, IconButton, Row, Segments, Stack, Text } from '@/components/common';
-import { deferred } from '@/components/features/frame';
+import {
+  Caption,
+  Card,
+  IconButton,
+  MonthDays,
+  Row,
+  Segments,
+  Stack,
+  Text,
+  WeekdayNames,
+} from '@/components/common';
 import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { chooseCalendarView, useCalendarView } from '@/store/myCalendar';
-import { firstOfMonth, turnPage } from '@/utils/calendarPages';
-import { daysOf, weekOf } from '@/utils/days';
+import { turnPage } from '@/utils/calendarPages';
+import { daysOf, firstOfMonth, weekOf } from '@/utils/days';
 import { RoundDay } from './RoundDay';
 import { styles } from './styles';
 import { useSideSwipe } from './useSideSwipe';
-
-const MonthDays = deferred(async () => (await import('./MonthDays')).MonthDays);
 
 const views = ['week', 'month'] as const;
 
@@ -77,13 +84,7 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
           style={styles.views}
         />
       </Row>
-      <Row aria-hidden gap="none">
-        {daysOf(week).map((date) => (
-          <Caption key={date} align="center" grow>
-            {words.weekday(date)}
-          </Caption>
-        ))}
-      </Row>
+      <WeekdayNames />
       <View role="radiogroup" aria-label={t('common.pickDay')} {...swipe}>
         {view === 'week' ? (
           <Row gap="none">

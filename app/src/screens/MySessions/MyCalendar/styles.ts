@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, hues, radii, sizes, spacing } from '@/theme';
 
-export const monthTheme = { calendarBackground: colors.surface, weekVerticalMargin: spacing.none };
-
 export const styles = StyleSheet.create({
   header: { rowGap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   // The stepper takes the free room, until the views have to move to a line of their own.
@@ -10,7 +8,6 @@ export const styles = StyleSheet.create({
   pageName: { flexGrow: 1 },
   views: { flexGrow: 1, marginHorizontal: spacing.xs },
   column: { flex: 1 },
-  month: { paddingLeft: spacing.none, paddingRight: spacing.none },
   target: {
     alignSelf: 'stretch',
     alignItems: 'center',

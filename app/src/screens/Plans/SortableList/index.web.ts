@@ -1,3 +1,3 @@
-import { deferred } from '@/components/features/frame';
+import { deferred } from '@/components/common/deferred';
 
 export const SortableList = deferred(async () => (await import('./DragList')).DragList);

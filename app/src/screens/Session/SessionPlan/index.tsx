@@ -1,5 +1,6 @@
 import type { AttachedPlan } from '@inhopp/contract/planContent';
 import type { Session } from '@inhopp/contract/sessions';
+import { sum } from 'es-toolkit/math/sum';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -20,7 +21,7 @@ import { useNow } from '@/hooks/time/useNow';
 import type { QueryResult } from '@/store/loader';
 import { useWaitingEdit } from '@/store/plans';
 import { useMe } from '@/store/signIn';
-import { minutesOf, totalOf } from '@/utils/blocks';
+import { minutesOf } from '@/utils/blocks';
 import { dotted } from '@/utils/dotted';
 import { isCancelled, isMineToChange } from '@/utils/sessionRules';
 import { PlanLink } from './PlanLink';
@@ -78,7 +79,7 @@ export function SessionPlan({ session, plan }: Props): ReactElement {
               badge={
                 <Pill
                   hue="blue"
-                  label={t('common.minutes', { count: totalOf(summary.blockMinutes) })}
+                  label={t('common.minutes', { count: sum(summary.blockMinutes) })}
                 />
               }
               action={

@@ -1,6 +1,7 @@
 import { limits } from '@inhopp/contract/limits';
 import type { Session } from '@inhopp/contract/sessions';
 import { swapCalls } from '@inhopp/contract/swaps';
+import { sum } from 'es-toolkit/math/sum';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Sheet, TextField, ToggleRow } from '@/components/common';
@@ -12,7 +13,6 @@ import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import { toast } from '@/store/feedback';
 import { useResource } from '@/store/loader';
 import { candidates, requestSwap } from '@/store/swaps';
-import { totalOf } from '@/utils/blocks';
 import { dotted } from '@/utils/dotted';
 import { countPresent } from '@/utils/sessionRules';
 import { WhoCanTake } from './WhoCanTake';
@@ -65,7 +65,7 @@ export function SwapSheet({ session, onClose }: Props): ReactElement {
           title={t('swap.includePlan')}
           detail={
             form.values.includePlan
-              ? dotted(plan.title, t('common.minutes', { count: totalOf(plan.blockMinutes) }))
+              ? dotted(plan.title, t('common.minutes', { count: sum(plan.blockMinutes) }))
               : t('swap.planLeftOut')
           }
           value={form.values.includePlan}

@@ -1,9 +1,10 @@
+import { sum } from 'es-toolkit/math/sum';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlockBar, ChoiceRow, Pill, Stack } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import type { OwnPlan } from '@/store/plans';
-import { minutesOf, totalOf } from '@/utils/blocks';
+import { minutesOf } from '@/utils/blocks';
 import { dotted } from '@/utils/dotted';
 
 interface Props {
@@ -17,7 +18,7 @@ export function PlanChoice({ plan, sessionMinutes, ...choice }: Props): ReactEle
   const { t } = useTranslation();
   const concept = useDirectory().concept(plan.conceptId);
   const minutes = minutesOf(plan.blocks);
-  const total = totalOf(minutes);
+  const total = sum(minutes);
   const count = Math.abs(total - sessionMinutes);
   const difference = t(total < sessionMinutes ? 'plans.picker.shorter' : 'plans.picker.longer', {
     count,

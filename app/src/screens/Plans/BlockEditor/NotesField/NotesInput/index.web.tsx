@@ -1,3 +1,3 @@
-import { deferred } from '@/components/features/frame';
+import { deferred } from '@/components/common/deferred';
 
 export const NotesInput = deferred(async () => (await import('./TiptapInput')).TiptapInput);

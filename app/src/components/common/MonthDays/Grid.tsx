@@ -1,6 +1,6 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Calendar, type DateData } from 'react-native-calendars';
-import { monthTheme, styles } from './styles';
+import { colors, spacing } from '@/theme';
 
 type DrawDay = (day: string) => ReactNode;
 
@@ -12,8 +12,10 @@ function Day({ date }: { date?: DateData }): ReactNode {
 }
 
 const NoHeader = (): null => null;
+const theme = { calendarBackground: colors.surface, weekVerticalMargin: spacing.none };
+const unpadded = { paddingLeft: spacing.none, paddingRight: spacing.none };
 
-export function MonthDays({ month, drawDay }: { month: string; drawDay: DrawDay }): ReactElement {
+export function Grid({ month, drawDay }: { month: string; drawDay: DrawDay }): ReactElement {
   return (
     <DayDrawer value={drawDay}>
       <Calendar
@@ -24,8 +26,8 @@ export function MonthDays({ month, drawDay }: { month: string; drawDay: DrawDay 
         hideExtraDays
         customHeader={NoHeader}
         dayComponent={Day}
-        theme={monthTheme}
-        style={styles.month}
+        theme={theme}
+        style={unpadded}
       />
     </DayDrawer>
   );

@@ -1,7 +1,8 @@
 import { type ComponentType, Fragment, type ReactElement, type ReactNode, useEffect } from 'react';
 import { create } from 'zustand';
-import { Failure, Loading } from '@/components/common';
 import { useOnline } from '@/hooks/common/useOnline';
+import { Failure } from './Failure';
+import { Loading } from './Loading';
 
 const notYetLoaded: (() => Promise<void>)[] = [];
 
