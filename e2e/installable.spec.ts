@@ -118,11 +118,17 @@ test('a browser that holds the worker of 0.1.0 gets the next release, and the on
   await page.goto(releases.url);
   await waitForInstall(page);
 
-  for (const name of ['second', 'third']) {
-    await releases.publish(name);
-    await page.reload();
-    await expect(page.locator('body')).toHaveAttribute('data-release', name);
-    await expect(page.getByLabel('Email')).toBeVisible();
-  }
+  let loads = 0;
+  page.on('load', () => loads++);
+  await releases.publish('second');
+  await page.reload();
+  await expect(page.locator('body')).toHaveAttribute('data-release', 'second');
+  // The old worker serves the new page, which then has the new worker take over.
+  await expect.poll(() => loads).toBe(3);
+  await expect(page.getByLabel('Email')).toBeVisible();
+
+  await releases.publish('third');
+  await page.reload();
+  await expect(page.locator('body')).toHaveAttribute('data-release', 'third');
   expect(await page.evaluate(() => caches.keys())).toHaveLength(2);
 });

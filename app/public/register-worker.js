@@ -18,6 +18,12 @@ async function keepUpToDate(workers) {
   // Where workers are blocked, this never resolves.
   const registration = await workers.ready;
 
+  const takeOver = () => registration.waiting?.postMessage('take over');
+  const watchDownload = () => registration.installing?.addEventListener('statechange', takeOver);
+  registration.addEventListener('updatefound', watchDownload);
+  watchDownload();
+  takeOver();
+
   // On a home screen the app may stay open for weeks.
   document.addEventListener('visibilitychange', () => {
     if (!document.hidden) registration.update().catch(() => {});

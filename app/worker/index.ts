@@ -24,5 +24,8 @@ async function takeOver(): Promise<void> {
   await self.clients.claim();
 }
 
-self.addEventListener('install', () => void self.skipWaiting());
+// The page says when: Chromium can hang a page that reloads just as its worker is replaced.
+self.addEventListener('message', ({ data }) => {
+  if (data === 'take over') void self.skipWaiting();
+});
 self.addEventListener('activate', (event) => event.waitUntil(takeOver()));
