@@ -1,9 +1,9 @@
+import { addDays } from '@inhopp/contract/days';
 import { limits } from '@inhopp/contract/limits';
 import type { Session } from '@inhopp/contract/sessions';
 import { sessionsApi } from '@/api/services/sessions';
 import { cache } from '@/services/userStorage';
 import type { CalendarView } from '@/utils/calendarPages';
-import { shiftDay } from '@/utils/days';
 import { isCancelled } from '@/utils/sessionRules';
 import { createUserStore } from './lifecycle';
 import { defineResource } from './loader';
@@ -28,9 +28,9 @@ export const comingDays = 35;
 export const distantSession = defineResource({
   name: 'distantSession',
   async load(): Promise<string | null> {
-    const from = shiftDay(new Date().toISOString().slice(0, 10), comingDays);
+    const from = addDays(new Date().toISOString().slice(0, 10), comingDays);
     const asked = heldSessions();
-    const sessions = await sessionsApi.list({ from, to: shiftDay(from, limits.rangeDays - 1) });
+    const sessions = await sessionsApi.list({ from, to: addDays(from, limits.rangeDays - 1) });
     const first = sessions.find((session) => !isCancelled(session));
     if (first) mergeAnswer([first], asked);
     return first?.id ?? null;

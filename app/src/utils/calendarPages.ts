@@ -1,12 +1,13 @@
+import { addDays } from '@inhopp/contract/days';
 import type { DateRange } from '@inhopp/contract/sessions';
-import { firstOfMonth, isWithin, shiftDay, weekOf } from './days';
+import { firstOfMonth, isWithin, weekOf } from './days';
 
 export type CalendarView = 'week' | 'month';
 
 /** The whole weeks that cover the day's month. */
 export const monthPageOf = (day: string): DateRange => ({
   from: weekOf(firstOfMonth(day)).from,
-  to: weekOf(shiftDay(firstOfMonth(day, 1), -1)).to,
+  to: weekOf(addDays(firstOfMonth(day, 1), -1)).to,
 });
 
 /** The day to select after turning the calendar: today if it is on the new page. */
@@ -15,6 +16,6 @@ export function turnPage(day: string, view: CalendarView, step: 1 | -1, today: s
     const first = firstOfMonth(day, step);
     return first === firstOfMonth(today) ? today : first;
   }
-  const sameWeekday = shiftDay(day, 7 * step);
+  const sameWeekday = addDays(day, 7 * step);
   return isWithin(today, weekOf(sameWeekday)) ? today : sameWeekday;
 }

@@ -1,4 +1,5 @@
 import type { Language } from '@inhopp/contract/choices';
+import { daysBetween } from '@inhopp/contract/days';
 import type { DateRange } from '@inhopp/contract/sessions';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -6,15 +7,7 @@ import { sv } from 'date-fns/locale/sv';
 import { parseISO } from 'date-fns/parseISO';
 import { memoize } from 'es-toolkit/function/memoize';
 import type { TFunction } from 'i18next';
-import {
-  dayIn,
-  daysBetween,
-  type Instant,
-  minutesBetween,
-  sameYear,
-  timeIn,
-  weekNumber,
-} from './days';
+import { dayIn, type Instant, minutesBetween, sameYear, timeIn, weekNumber } from './days';
 
 export interface DateWords {
   /** 18:00 */

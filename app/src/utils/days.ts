@@ -1,3 +1,4 @@
+import { addDays, dayMs, daysBetween, weekdayOf } from '@inhopp/contract/days';
 import type { DateRange } from '@inhopp/contract/sessions';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
@@ -6,12 +7,8 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { memoize } from 'es-toolkit/function/memoize';
 
-// A day is a `yyyy-MM-dd` string. It has no time zone, and days compare as text.
-
 /** An ISO string, or milliseconds since 1970. */
 export type Instant = string | number;
-
-const dayMs = 86_400_000;
 
 const offsetAt = (time: number, zone: string): number =>
   getTimezoneOffset(formatInTimeZone(time, zone, 'xxx'));
@@ -41,17 +38,11 @@ export const dayIn = (instant: Instant, zone: string): string =>
 export const timeIn = (instant: Instant, zone: string): string =>
   wallClock(instant, zone).slice(11, 16);
 
-export const shiftDay = (day: string, days: number): string =>
-  new Date(Date.parse(day) + days * dayMs).toISOString().slice(0, 10);
-
-export const daysBetween = (from: string, to: string): number =>
-  (Date.parse(to) - Date.parse(from)) / dayMs;
-
 export const minutesBetween = (start: Instant, end: Instant): number =>
   Math.round((new Date(end).getTime() - new Date(start).getTime()) / 60_000);
 
 export const daysOf = ({ from, to }: DateRange): string[] =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => shiftDay(from, index));
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
 
 export const isWithin = (day: string, { from, to }: DateRange): boolean => day >= from && day <= to;
 
@@ -60,8 +51,8 @@ export const sameYear = (day: string, other: string): boolean =>
 
 /** Monday to Sunday. */
 export function weekOf(day: string): DateRange {
-  const from = shiftDay(day, -((new Date(day).getUTCDay() + 6) % 7));
-  return { from, to: shiftDay(from, 6) };
+  const from = addDays(day, 1 - weekdayOf(day));
+  return { from, to: addDays(from, 6) };
 }
 
 export function firstOfMonth(day: string, monthsAhead = 0): string {

@@ -1,6 +1,7 @@
+import { addDays, daysBetween } from '@inhopp/contract/days';
 import { limits } from '@inhopp/contract/limits';
 import type { Session } from '@inhopp/contract/sessions';
-import { dayIn, daysBetween, isDay, shiftDay, timeIn } from './days';
+import { dayIn, isDay, timeIn } from './days';
 
 /** A session as its form holds it: in the gym's own time, with '' for what is not filled in. */
 export interface SessionDraft {
@@ -27,7 +28,7 @@ export const newDraft = (
 
 /** The first day on which a new draft's hours are still to come. */
 export const firstOpenDay = (now: number, zone: string): string =>
-  shiftDay(dayIn(now, zone), timeIn(now, zone) < defaultHours.startTime ? 0 : 1);
+  addDays(dayIn(now, zone), timeIn(now, zone) < defaultHours.startTime ? 0 : 1);
 
 export function draftOfSession(session: Session, zone: string): SessionDraft {
   const { gymId, conceptId, room, date, start, end, coachId } = session;
@@ -80,7 +81,7 @@ export const startsInPast = (
 
 /** The days that a series from this date may end on. */
 export const repeatRange = (date: string): { min: string; max: string } | undefined =>
-  isDay(date) ? { min: shiftDay(date, 7), max: shiftDay(date, limits.repeatDays) } : undefined;
+  isDay(date) ? { min: addDays(date, 7), max: addDays(date, limits.repeatDays) } : undefined;
 
 function canRepeatUntil(date: string, until: string): boolean {
   const range = repeatRange(date);
@@ -89,7 +90,7 @@ function canRepeatUntil(date: string, until: string): boolean {
 
 export function suggestedEnd(date: string, termEnd = ''): string {
   if (canRepeatUntil(date, termEnd)) return termEnd;
-  return isDay(date) ? shiftDay(date, (defaultTermWeeks - 1) * 7) : '';
+  return isDay(date) ? addDays(date, (defaultTermWeeks - 1) * 7) : '';
 }
 
 /** How many sessions a new draft makes. */

@@ -1,8 +1,9 @@
+import { addDays } from '@inhopp/contract/days';
 import type { Session } from '@inhopp/contract/sessions';
 import { useDeferredValue, useMemo } from 'react';
 import type { QueryResult } from '@/store/loader';
 import { useGymPrefetch, useGymSessions } from '@/store/sessions';
-import { shiftDay, weekOf } from '@/utils/days';
+import { weekOf } from '@/utils/days';
 import { type PlannedDay, plannedDays, type WeekFilter } from '@/utils/planningWeek';
 import { useEventsByDay } from './useEvents';
 
@@ -22,8 +23,8 @@ export function usePlanningWeek(gymId: string, day: string, filter: WeekFilter):
 
   // The neighbours are fetched once this week shows, so that changing week waits for nothing.
   const shownDay = useDeferredValue(day);
-  useGymPrefetch(sessions && gymId, weekOf(shiftDay(shownDay, 7)));
-  useGymPrefetch(sessions && gymId, weekOf(shiftDay(shownDay, -7)));
+  useGymPrefetch(sessions && gymId, weekOf(addDays(shownDay, 7)));
+  useGymPrefetch(sessions && gymId, weekOf(addDays(shownDay, -7)));
 
   const data = useMemo(() => {
     const days = sessions && plannedDays(week, sessions, events, filter);

@@ -1,10 +1,11 @@
+import { addDays } from '@inhopp/contract/days';
 import type { Session } from '@inhopp/contract/sessions';
 import { useNow } from '@/hooks/time/useNow';
 import { type QueryResult, useResource } from '@/store/loader';
 import { comingDays, distantSession } from '@/store/myCalendar';
 import { useHeldSession, useMySessions } from '@/store/sessions';
 import { monthPageOf } from '@/utils/calendarPages';
-import { isWithin, shiftDay, weekOf } from '@/utils/days';
+import { isWithin, weekOf } from '@/utils/days';
 import { byStart, nextToLead } from '@/utils/sessionRules';
 
 export interface DayAgenda {
@@ -23,7 +24,7 @@ interface MyCalendar {
 export function useMyCalendar(day: string, today: string): MyCalendar {
   const now = useNow();
   const week = weekOf(today);
-  const comingRange = { from: week.from, to: shiftDay(week.to, comingDays) };
+  const comingRange = { from: week.from, to: addDays(week.to, comingDays) };
   const page = useMySessions(monthPageOf(day));
   const coming = useMySessions(comingRange);
 

@@ -1,3 +1,4 @@
+import { daysBetween } from '@inhopp/contract/days';
 import type { GymEvent } from '@inhopp/contract/events';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { EventFacts } from '@/components/features/events/EventFacts';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { useNow } from '@/hooks/time/useNow';
-import { dayIn, daysBetween } from '@/utils/days';
+import { dayIn } from '@/utils/days';
 
 function Countdown({ event }: { event: GymEvent }): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
+import { addDays, daysBetween } from '@inhopp/contract/days';
 import type { EventInput, GymEvent } from '@inhopp/contract/events';
-import { dayIn, daysBetween, isDay, shiftDay, timeIn } from '@/utils/days';
+import { dayIn, isDay, timeIn } from '@/utils/days';
 
 export const blankDraft = (gymId: string, today: string): EventInput => ({
   gymId,
   title: '',
-  date: shiftDay(today, 1),
+  date: addDays(today, 1),
   startTime: '18:00',
   endDate: undefined,
   endTime: '20:00',
@@ -27,10 +28,10 @@ export function draftOf({ id: _, start, end, ...fields }: GymEvent, zone: string
 export function startingOn(date: string, before: EventInput): Partial<EventInput> {
   const { endDate } = before;
   if (!endDate || ![date, before.date, endDate].every(isDay)) return { date };
-  return { date, endDate: shiftDay(endDate, daysBetween(before.date, date)) };
+  return { date, endDate: addDays(endDate, daysBetween(before.date, date)) };
 }
 
 export function lasting(severalDays: boolean, { date }: EventInput): Partial<EventInput> {
   if (!severalDays) return { endDate: undefined };
-  return { endDate: isDay(date) ? shiftDay(date, 1) : '' };
+  return { endDate: isDay(date) ? addDays(date, 1) : '' };
 }

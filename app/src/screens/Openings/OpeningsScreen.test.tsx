@@ -1,5 +1,5 @@
+import { addDays } from '@inhopp/contract/days';
 import { screen } from '@testing-library/react-native';
-import { shiftDay } from '@/utils/days';
 import { fakeServer } from '../../../test/fakeServer';
 import { hugo } from '../../../test/records';
 import {
@@ -30,7 +30,7 @@ test('a session that a colleague takes keeps its place, without Take', async () 
 
 test('of 1,500 openings, only the first are drawn', async () => {
   schedule.sessions = Array.from({ length: 1_500 }, (_, index) =>
-    unstaffed(on(shiftDay('2027-01-13', Math.floor(index / 5)))),
+    unstaffed(on(addDays('2027-01-13', Math.floor(index / 5)))),
   );
   await openApp();
   await tap(/99\+ sessions you can take/);

@@ -1,10 +1,11 @@
+import { addDays } from '@inhopp/contract/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Caption, IconButton, Pill, Row, Tappable, Text } from '@/components/common';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { layout, radii, sizes } from '@/theme';
-import { shiftDay, weekOf } from '@/utils/days';
+import { weekOf } from '@/utils/days';
 
 interface Props {
   day: string;
@@ -25,7 +26,7 @@ export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement
   const span = inOtherYear ? `${words.daySpan(week)} ${year}` : words.daySpan(week);
 
   function step(days: number): void {
-    const monday = shiftDay(week.from, days);
+    const monday = addDays(week.from, days);
     onChange(monday === thisMonday ? undefined : monday);
   }
 

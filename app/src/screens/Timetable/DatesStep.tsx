@@ -1,9 +1,10 @@
+import { addDays, daysBetween } from '@inhopp/contract/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Card, ChipRow, ChoiceRow, DateField, Stack, Text } from '@/components/common';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { useToday } from '@/hooks/time/useNow';
-import { daysBetween, shiftDay, weekOf } from '@/utils/days';
+import { weekOf } from '@/utils/days';
 import type { StepProps } from '@/utils/importSteps';
 
 const defaultWeeks = [4, 8, 12, 16, 20, 26];
@@ -11,12 +12,12 @@ const defaultWeeks = [4, 8, 12, 16, 20, 26];
 function TermCard({ choices, onChoose }: StepProps): ReactElement {
   const { t } = useTranslation();
   const words = useDateWords();
-  const nextMonday = shiftDay(weekOf(useToday()).to, 1);
+  const nextMonday = addDays(weekOf(useToday()).to, 1);
   const { from, to } = choices.term ?? { from: nextMonday, to: '' };
 
   function runFor(weeks: number): void {
     const first = from || nextMonday;
-    onChoose({ term: { from: first, to: shiftDay(first, weeks * 7 - 1) } });
+    onChoose({ term: { from: first, to: addDays(first, weeks * 7 - 1) } });
   }
 
   return (

@@ -1,3 +1,4 @@
+import { addDays } from '@inhopp/contract/days';
 import type { TimetableRow } from '@inhopp/contract/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { sizes, spacing } from '@/theme';
 import { capitalised } from '@/utils/dateWords';
-import { shiftDay } from '@/utils/days';
 import { dotted } from '@/utils/dotted';
 import { hasClash, hasProblem } from '@/utils/importSteps';
 
@@ -38,7 +38,7 @@ export function PreviewRow({ row, place }: Props): ReactElement {
 
   const day = date
     ? `${words.weekday(date)} ${words.fullDate(date)}`
-    : weekday && words.longWeekday(shiftDay(aSunday, weekday));
+    : weekday && words.longWeekday(addDays(aSunday, weekday));
   const times = [row.startTime, row.endTime].filter(Boolean).join('–');
   const gymName = gymId ? myGyms.length > 1 && gym(gymId).name : row.gym;
 

@@ -1,10 +1,11 @@
+import { addDays } from '@inhopp/contract/days';
 import { limits } from '@inhopp/contract/limits';
 import type { AttachedPlan } from '@inhopp/contract/planContent';
 import type { DateRange, Session, SessionDetail } from '@inhopp/contract/sessions';
 import { isRefusal } from '@/api/requestError';
 import { sessionsApi } from '@/api/services/sessions';
 import { capacity } from '@/config/capacity';
-import { isWithin, shiftDay, weekOf } from '@/utils/days';
+import { isWithin, weekOf } from '@/utils/days';
 import { createSignal } from '@/utils/signal';
 import { cacheKeyOf, defineResource } from '../loader/resource';
 import { currentUser } from '../signIn';
@@ -78,7 +79,7 @@ export const upcoming = defineResource({
 /** A day wider at each end, so that it holds in every time zone. */
 function upcomingDays(): DateRange {
   const today = new Date().toISOString().slice(0, 10);
-  return { from: shiftDay(today, -1), to: shiftDay(today, limits.upcomingDays + 1) };
+  return { from: addDays(today, -1), to: addDays(today, limits.upcomingDays + 1) };
 }
 
 const isUpcoming = (day: string): boolean => isWithin(day, upcomingDays());
@@ -111,7 +112,7 @@ export function holdSessions(sessions: Session[]): void {
 /** My calendar and this week's planning can then be read offline without having been opened. */
 export function prefetchSessions(): void {
   const days = upcomingDays();
-  const week = { from: weekOf(days.from).from, to: weekOf(shiftDay(days.from, 2)).to };
+  const week = { from: weekOf(days.from).from, to: weekOf(addDays(days.from, 2)).to };
   const gymIds = currentUser()?.gymIds.slice(0, capacity.gymsStoredUnasked) ?? [];
   [days, ...gymIds.map((gymId) => ({ ...week, gymId }))].forEach(selections.refresh);
 }
