@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { CallTable } from './callSpec';
 import { languages } from './choices';
 import { userSchema } from './directory';
-import { email, line, name, newPassword, secret, timezone } from './fields';
+import { email, line, list, name, newPassword, secret, timezone } from './fields';
 import { limits } from './limits';
 
 const signedInSchema = z.object({ token: z.string(), user: userSchema });
@@ -17,7 +17,7 @@ export const setupSchema = z.object({
   email,
   password: newPassword,
   language: z.enum(languages),
-  concepts: z.array(line(1, limits.conceptName)).max(100).default([]),
+  concepts: list(line(1, limits.conceptName), 100).default([]),
 });
 
 export const credentialsSchema = z.object({ email, password: secret });

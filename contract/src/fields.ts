@@ -10,12 +10,28 @@ const storable = z
 /** Text that may span several lines. */
 export const text = (min: number, max: number): z.ZodString => storable.trim().min(min).max(max);
 
+/** Normalising can take quadratic time, and never shortens a text to less than a quarter. */
+const normalizeUpTo = (max: number, value: string): string =>
+  value.length > max * 4 ? value : value.normalize();
+
 /** Text on one line: line breaks and runs of spaces become one space. */
 export const line = (min: number, max: number): z.ZodString =>
   storable
-    .overwrite((value) => value.normalize().replace(/\s+/g, ' ').trim())
+    .overwrite((value) => normalizeUpTo(max, value.replace(/\s+/g, ' ').trim()))
     .min(min)
     .max(max);
+
+/** An array in a request. One item too many is enough to refuse it, so the rest are not checked. */
+export function list<Item extends z.ZodType>(
+  item: Item,
+  max: number,
+  refine: (array: z.ZodArray<Item>) => z.ZodArray<Item> = (array) => array,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  return z.preprocess(
+    (items: z.input<Item>[]) => (Array.isArray(items) ? items.slice(0, max + 1) : items),
+    refine(z.array(item).max(max)),
+  );
+}
 
 export const id = z.guid().toLowerCase();
 
@@ -42,7 +58,12 @@ export const localTime = z.iso.time({ precision: -1 });
 
 export const name = line(1, limits.name);
 
-export const email = z.string().trim().toLowerCase().max(limits.email).check(z.email());
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(limits.email, { abort: true })
+  .check(z.email());
 
 export const newPassword = storable.min(limits.passwordMin).max(limits.passwordMax);
 

@@ -9,6 +9,11 @@ export const limits = {
   codeMinutes: 10,
   conceptName: 40,
   memberships: 500,
+  signIns: 100,
+  gyms: 500,
+  concepts: 500,
+  staff: 20_000,
+  passwordMailsPerHour: 1_000,
 
   room: 60,
   swapNote: 500,
@@ -17,6 +22,7 @@ export const limits = {
   sessionsPerSave: 20_000,
   upcomingDays: 14,
   travelMinutes: 30,
+  timeAway: 200,
 
   planTitle: 80,
   planFormat: 120,
@@ -25,16 +31,20 @@ export const limits = {
   blockMinutes: 120,
   blockNotes: 5_000,
   bankPage: 30,
+  plans: 5_000,
+  planMegabytes: 10,
 
   eventTitle: 100,
   eventPlace: 120,
   eventDescription: 2_000,
+  events: 500,
 
   messageText: 4_000,
   messagesPerMinute: 600,
   messagePage: 100,
   changePage: 500,
   imagesPerMinute: 60,
+  imagesPerDay: 500,
   imageBytes: 10 * 1024 * 1024,
   imagePixels: 50_000_000,
   imageSide: 2048,
@@ -51,4 +61,15 @@ export const limits = {
 
   bodyBytes: 1024 * 1024,
   frameBytes: 64 * 1024,
+
+  // For one user, on one server
+  sockets: 30,
+  callsAtOnce: 16,
+  uploadsAtOnce: 4,
+  callsWaiting: 1_000,
+  writesPerHour: 20_000,
 } as const;
+
+/** The limits on what can be stored. Past one, a call is refused with `limit_reached`. */
+export type Quota =
+  'gyms' | 'concepts' | 'staff' | 'timeAway' | 'plans' | 'planMegabytes' | 'events';

@@ -5,6 +5,7 @@ export const problems = {
   admin_only: [403, 'Only an admin can do this'],
   not_found: [404, 'Not found'],
   key_reused: [409, 'That Idempotency-Key was used for a different request'],
+  limit_reached: [409, 'The limit on {quota} is {limit}. Remove some first'],
   too_large: [413, 'That is larger than the limit of {megabytes} MB'],
   too_many_requests: [429, 'Too many attempts. Try again in {seconds} seconds'],
   server_error: [500, 'Something went wrong on the server'],

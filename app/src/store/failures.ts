@@ -15,6 +15,7 @@ export function explain(error: unknown): string {
   if (code === 'offline') return t('common.needsConnection');
   if (code === 'timed_out') return t('frame.timedOut');
   return t(`refusals.${code}`, {
+    context: details.quota as string | undefined,
     replace: {
       ...details,
       wait: waitOf(Number(details.seconds)),

@@ -12,6 +12,8 @@ export interface Caller extends Member {
   signInId: string;
   /** Changes with every write to the chain's schedule. */
   scheduleVersion: string;
+  /** Where the chain's admins last reached the server. */
+  appUrl: string | null;
 }
 
 /** A sign-in ends after this long without use. */
@@ -25,7 +27,7 @@ export async function authenticate(db: Queries, authorization = ''): Promise<Cal
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
   if (!token) throw new Problem('signed_out');
   const caller = await db.optional<Caller & { active: boolean; usedToday: boolean }>(prepared`
-    select ${memberColumns}, u.active, s.id as sign_in_id, c.schedule_version,
+    select ${memberColumns}, u.active, s.id as sign_in_id, c.schedule_version, c.app_url,
       s.used_at > now() - interval '1 day' as used_today
     from sign_ins s join users u on u.id = s.user_id join chains c on c.id = u.chain_id
     where s.token_hash = ${digest(token)} and s.used_at > now() - ${signInIdleLimit}`);

@@ -11,6 +11,6 @@ export interface Services {
   pushSenders: PushSenders;
   log: Logger;
   settings: Settings;
-  /** Where people reach this server, with no trailing slash. */
+  /** PUBLIC_URL, or the address listened on. Links take theirs from `appUrl`. */
   publicUrl: string;
 }

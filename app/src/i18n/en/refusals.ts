@@ -1,3 +1,4 @@
+import type { Quota } from '@inhopp/contract/limits';
 import type { ProblemCode } from '@inhopp/contract/problems';
 
 /** One text for each of the server's codes. `{{name}}` is filled from the refusal's details. */
@@ -7,6 +8,14 @@ export const refusals = {
   admin_only: 'Only an admin can do this',
   not_found: 'This is no longer available',
   key_reused: 'That was already sent. Check the result before you try again',
+  limit_reached: 'The limit of {{limit}} has been reached',
+  limit_reached_gyms: 'A chain can have at most {{limit}} gyms',
+  limit_reached_concepts: 'A chain can have at most {{limit}} concepts',
+  limit_reached_staff: 'A chain can have at most {{limit}} accounts',
+  limit_reached_timeAway: 'You can have at most {{limit}} periods of time away. Remove one first',
+  limit_reached_plans: 'You can have at most {{limit}} plans. Delete some first',
+  limit_reached_planMegabytes: 'Your plans can hold {{limit}} MB of text in all. Delete some first',
+  limit_reached_events: 'A gym can have at most {{limit}} upcoming events. Delete some first',
   too_large: 'That is larger than the limit of {{megabytes}} MB',
   too_many_requests: 'Too many attempts. Try again in {{wait}}',
   server_error: 'Something went wrong. Try again',
@@ -83,4 +92,4 @@ export const refusals = {
   card_still_open: 'An open swap request cannot be deleted. Withdraw it instead',
   image_gone: 'The image has to be uploaded again',
   too_many_pixels: 'The image is larger than the limit of {{megapixels}} megapixels',
-} satisfies Record<ProblemCode, string>;
+} satisfies Record<ProblemCode | `limit_reached_${Quota}`, string>;

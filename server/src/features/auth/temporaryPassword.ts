@@ -1,4 +1,5 @@
 import type { User } from '@inhopp/contract/directory';
+import { appUrl } from '../../platform/appUrl';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import type { Services } from '../../platform/services';
@@ -29,6 +30,7 @@ export async function deliverTemporaryPassword(
 ): Promise<{ temporaryPassword?: string }> {
   const { chain } = await services.db.one<{ chain: string }>(sql`
     select name as chain from chains where id = ${user.chainId}`);
-  const mail = temporaryPasswordMail(user, { chain, password, publicUrl: services.publicUrl });
+  const publicUrl = await appUrl(services.db, services, user.chainId);
+  const mail = temporaryPasswordMail(user, { chain, password, publicUrl });
   return (await trySending(services, mail)) ? {} : { temporaryPassword: password };
 }

@@ -4,6 +4,7 @@ import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { jsonb, sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
+import { checkQuota } from '../../platform/quota';
 import { rescopeSockets } from '../../platform/socket/scope';
 
 /** A Concept, from `concepts`. */
@@ -29,6 +30,7 @@ export async function addConcepts(
   wanted: NewConcept[],
 ): Promise<Concept[]> {
   const { length: existing } = await conceptsOf(tx, chainId);
+  checkQuota('concepts', existing + wanted.length);
   const rows = wanted.map(({ name, color, icon }, index) => {
     const look = suggestLook(name, existing + index);
     return { name, color: color ?? look.color, icon: icon ?? look.icon };

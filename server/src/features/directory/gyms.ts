@@ -2,6 +2,7 @@ import type { Gym } from '@inhopp/contract/directory';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
+import { checkRowQuota } from '../../platform/quota';
 
 export function gymsOf(db: Queries, chainId: string): Promise<Gym[]> {
   return db.all(sql`select id, chain_id, name, timezone from gyms where chain_id = ${chainId}`);
@@ -20,6 +21,7 @@ export async function addGym(
       insert into channels (id, chain_id, gym_id) select id, chain_id, id from gym
     )
     select * from gym`);
+  await checkRowQuota(tx, 'gyms', sql`from gyms where chain_id = ${chainId}`);
   tx.publish({ chainId }, { type: 'gym_changed', gym });
   return gym;
 }

@@ -3,6 +3,7 @@ import { once } from 'es-toolkit';
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { reportProblem } from '../log';
+import { isLoopback } from '../loopback';
 import { Problem } from '../problem';
 import type { Services } from '../services';
 import { openApiDocument } from './openApi';
@@ -48,11 +49,12 @@ function errorHandler({ log }: Services): ErrorRequestHandler {
 }
 
 export function createApp(routes: Route[], services: Services): Express {
-  const { TRUST_PROXY, PUBLIC_URL } = services.settings;
+  const { HOST, TRUST_PROXY, PUBLIC_URL } = services.settings;
   const app = express()
     .disable('x-powered-by')
     .disable('etag')
-    .set('trust proxy', TRUST_PROXY ?? false);
+    // Other machines can reach a server on loopback only through a proxy on this one.
+    .set('trust proxy', TRUST_PROXY ?? (isLoopback(HOST) && 'loopback'));
 
   app.get(/^\/(?:app(?:\/.*)?)?$/, pageHeaders(PUBLIC_URL), webApp());
 

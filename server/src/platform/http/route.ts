@@ -10,6 +10,7 @@ import {
 import type { CallSpec } from '@inhopp/contract/callSpec';
 import { id } from '@inhopp/contract/fields';
 import type { Request, Response } from 'express';
+import { recordAppUrl } from '../appUrl';
 import { authenticate, explainFailure, type Caller } from '../callers';
 import type { Transaction } from '../database/database';
 import { found, parseInput, Problem } from '../problem';
@@ -61,12 +62,15 @@ export function route<K extends CallKey>(
 ): Route {
   const spec: CallSpec = calls[key];
   const readBody = bodyReader(spec);
+  const isWrite = !key.startsWith('GET ');
 
   async function handle(services: Services, request: Request, response: Response): Promise<void> {
     const { db } = services;
     const caller =
       spec.access === 'public' ? undefined : await authenticate(db, request.headers.authorization);
     if (spec.access === 'admin' && caller?.role !== 'admin') throw new Problem('admin_only');
+    // A browser names its page only on calls other than GET, and the app makes one as it opens.
+    if (caller?.role === 'admin' && isWrite) await recordAppUrl(db, caller, request);
 
     const params: Record<string, string> = {};
     for (const [name, value] of Object.entries(request.params)) {
