@@ -94,7 +94,7 @@ test('a take whose answer is lost times out after 15 seconds, and its retry succ
     timeout: 45_000,
   });
 
-  await press(page, 'Try again');
+  // With no further press, the app finds out that it was saved.
   await expect(page.getByText('Thanks for stepping in!')).toBeVisible();
   await expect(mainOf(page)).toContainText('You lead');
   const history = await anna.api(`GET /sessions/${session.id}/history`);

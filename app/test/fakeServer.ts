@@ -44,6 +44,11 @@ class ForeignPage {
 /** For a handler to return: the page of a proxy, or of a Wi-Fi network that wants a sign-in. */
 export const foreignPage = (status: number) => new ForeignPage(status);
 
+/** For a handler to call once it has saved. */
+export function loseAnswer(): never {
+  throw new AxiosError('Network Error', 'ERR_NETWORK');
+}
+
 /** Lets promises settle and the fake clock run. */
 export const settle = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -70,8 +75,12 @@ async function adapter(config: InternalAxiosRequestConfig) {
   received.push(config);
   if (server.state === 'down') throw new AxiosError('Network Error', 'ERR_NETWORK');
   if (server.state === 'silent') {
-    await new Promise((resolve) => setTimeout(resolve, config.timeout));
-    throw new AxiosError('Timeout', 'ETIMEDOUT');
+    await new Promise((resolve) => {
+      config.signal?.addEventListener?.('abort', resolve);
+      if (config.timeout) setTimeout(resolve, config.timeout);
+    });
+    // As on Android, a time-out looks like any other network error.
+    throw new AxiosError('Network Error', 'ERR_NETWORK');
   }
   const key = [...handlers.keys()].find((known) => asCall(known, config));
   const answer = key ? await handlers.get(key)!(asCall(key, config)!) : refuse('not_found');

@@ -79,6 +79,11 @@ export const authCalls = {
       z.object({ codeRequired: z.literal(true) }).describe('Send it again with twoStepCode'),
     ]),
   },
+  'GET /auth/outcome': {
+    summary: 'What became of the call that had this Idempotency-Key, which must be a random UUID',
+    access: 'public',
+    answer: z.object({ outcome: z.enum(['saved', 'running', 'not_saved']) }),
+  },
   'POST /auth/logout': { summary: 'End this sign-in', access: 'member' },
   'POST /auth/socket-ticket': {
     summary: 'A single-use token for /ws?token=, valid for 30 seconds',

@@ -6,6 +6,7 @@ export const problems = {
   not_found: [404, 'Not found'],
   key_reused: [409, 'That Idempotency-Key was used for a different request'],
   limit_reached: [409, 'The limit on {quota} is {limit}. Remove some first'],
+  already_done: [409, 'That has already been done, and its answer is no longer kept'],
   too_large: [413, 'That is larger than the limit of {megabytes} MB'],
   too_many_requests: [429, 'Too many attempts. Try again in {seconds} seconds'],
   server_error: [500, 'Something went wrong on the server'],

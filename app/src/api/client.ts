@@ -1,18 +1,24 @@
 import type { AnswerOf, BodyOf, CallKey, Calls, ParamsOf, QueryOf } from '@inhopp/contract/calls';
 import type { ProblemBody } from '@inhopp/contract/problems';
-import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { timing } from '@/config/timing';
-import { checkServer, reportServer } from '@/services/connectivity';
+import { isOnline } from '@/services/connectivity';
 import { type LocalFile, multipartOf } from '@/services/localFile';
-import { serverAddress } from '@/services/serverAddress';
 import { currentToken } from '@/services/token';
 import { createSignal } from '@/utils/signal';
+import { exchange, isGatewayFailure } from './exchange';
+import { keyFor, lostAnswer } from './lostAnswer';
 import { RequestError } from './requestError';
 import { cacheResponse, cachedResponse } from './etagCache';
 
 interface Extras {
   /** How much of an upload is sent, from 0 to 1. */
   onProgress?: (share: number) => void;
+  /** For a POST that only reads, or a write with retries of its own: no key, and no repeat. */
+  once?: boolean;
+  /** Without one, a write gets a key of its own. */
+  idempotencyKey?: string;
+  timeout?: number;
 }
 
 type If<K extends CallKey, Field extends string, Then> =
@@ -24,7 +30,6 @@ type Options<K extends CallKey> = Extras &
   (K extends `${string}:${string}` ? { params: ParamsOf<K> } : unknown) &
   If<K, 'query', { query: QueryOf<K> }> &
   If<K, 'body', { body: BodyOf<K> }> &
-  If<K, 'idempotent', { idempotencyKey?: string }> &
   If<K, 'uploadBytes', { file: LocalFile }> &
   (Calls[K] extends ImageCall ? { responseType: 'blob' } : unknown);
 
@@ -39,7 +44,6 @@ type Answer<K extends CallKey> = Calls[K] extends ImageCall
     : AnswerOf<K>;
 
 interface AnyOptions extends Extras {
-  idempotencyKey?: string;
   params?: Record<string, string>;
   query?: object;
   body?: object;
@@ -50,32 +54,6 @@ interface AnyOptions extends Extras {
 const signInRefused = createSignal<RequestError>();
 export const onSignInRefused = signInRefused.listen;
 
-const isGatewayFailure = (status: number): boolean => status >= 502 && status <= 504;
-
-/** A Wi-Fi network's sign-in page answers 200 to anything. No call of ours answers with a page. */
-const isIntercepted = ({ status, headers }: AxiosResponse): boolean =>
-  status < 300 && String(headers['content-type']).startsWith('text/html');
-
-async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse> {
-  const suspicion = setTimeout(checkServer, timing.suspicion);
-  try {
-    const response = await axios.request({
-      ...config,
-      validateStatus: null,
-      transitional: { clarifyTimeoutError: true },
-    });
-    if (isIntercepted(response)) throw new AxiosError('Intercepted', AxiosError.ERR_NETWORK);
-    reportServer(!isGatewayFailure(response.status));
-    return response;
-  } catch (error) {
-    if (!axios.isAxiosError(error)) throw error;
-    reportServer(false);
-    throw new RequestError(error.code === 'ETIMEDOUT' ? 'timed_out' : 'offline');
-  } finally {
-    clearTimeout(suspicion);
-  }
-}
-
 function refusalOf({ status, data }: AxiosResponse<ProblemBody | undefined>): RequestError {
   // A proxy in front of the server answers with a page of its own.
   if (typeof data?.code !== 'string')
@@ -83,35 +61,64 @@ function refusalOf({ status, data }: AxiosResponse<ProblemBody | undefined>): Re
   return new RequestError(data.code, status, data);
 }
 
+/** The server does a write once for each key, so one that gets no answer is simply sent again. */
+async function write(
+  config: AxiosRequestConfig,
+  timeout: number,
+  identity: string,
+  key = keyFor(identity),
+): Promise<AxiosResponse> {
+  const wasOnline = isOnline();
+  const keyed = { ...config, headers: { ...config.headers, 'Idempotency-Key': key } };
+  try {
+    const response = await exchange(keyed, timeout, wasOnline ? timing.writeRepeats : []);
+    if (isGatewayFailure(response.status)) throw refusalOf(response);
+    return response;
+  } catch (error) {
+    if (!(error instanceof RequestError)) throw error;
+    const code = error.code === 'offline' && wasOnline ? 'no_answer' : error.code;
+    throw new RequestError(code, error.status, error.details, lostAnswer(identity, key));
+  }
+}
+
 /** Makes one of the contract's calls. Rejects with a RequestError. */
 export async function request<K extends CallKey>(
   call: K,
   ...[options]: OptionsArgument<K>
 ): Promise<Answer<K>> {
-  const { params, query, body, file, responseType, idempotencyKey, onProgress } = (options ??
-    {}) as AnyOptions;
+  const {
+    params,
+    query,
+    body,
+    file,
+    responseType,
+    idempotencyKey,
+    once,
+    onProgress,
+    timeout = file ? timing.upload : timing.request,
+  } = (options ?? {}) as AnyOptions;
   const [method, path] = call.split(' ') as [string, string];
   const token = currentToken();
   const answerKey = JSON.stringify([call, params, query]);
   const earlier = cachedResponse(answerKey);
 
-  const response = await exchange({
+  const config: AxiosRequestConfig = {
     method,
-    baseURL: serverAddress() ?? undefined,
     url: path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? '')),
     params: query,
     responseType,
     data: file ? await multipartOf(file, body) : body,
-    timeout: file ? timing.upload : timing.request,
     headers: {
       ...(token && { Authorization: `Bearer ${token}` }),
-      ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
       ...(earlier && { 'If-None-Match': earlier.tag }),
       // Android refuses a form under axios's default type. Each platform adds the boundary.
       ...(file && { 'Content-Type': 'multipart/form-data' }),
     },
     onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
-  });
+  };
+  const response = await (method === 'GET' || once
+    ? exchange(config, timeout)
+    : write(config, timeout, JSON.stringify([answerKey, body]), idempotencyKey));
 
   const tokenNow = currentToken();
   // An answer to the previous user must reach none of the next user's stores.

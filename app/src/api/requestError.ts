@@ -1,6 +1,14 @@
 import type { FieldIssue, ProblemBody, ProblemCode } from '@inhopp/contract/problems';
 
-export type FailureCode = ProblemCode | 'offline' | 'timed_out';
+export type FailureCode = ProblemCode | 'offline' | 'timed_out' | 'no_answer' | 'not_saved';
+
+/** A write that got no answer, and so may have been saved. */
+export interface LostAnswer {
+  /** Asks the server, as soon as it can be reached. Undefined if it never says. */
+  wasSaved: () => Promise<boolean | undefined>;
+  /** While the work runs, the same request has the same key, and so gets the first one's answer. */
+  repeating: (work: () => Promise<unknown>) => Promise<unknown>;
+}
 
 export class RequestError extends Error {
   readonly issues: FieldIssue[];
@@ -10,6 +18,7 @@ export class RequestError extends Error {
     /** 0 when there was no answer. */
     readonly status = 0,
     readonly details: Partial<ProblemBody> = {},
+    readonly lost?: LostAnswer,
   ) {
     super(details.message ?? code);
     this.issues = details.issues ?? [];

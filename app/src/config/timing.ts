@@ -7,6 +7,10 @@ export const timing = {
   probe: 4_000,
   betweenProbes: 2_000,
   loadRetries: [1_000, 3_000],
+  /** The pauses before a write that got no answer is sent again. */
+  writeRepeats: [250, 1_000, 2_000, 3_000],
+  /** After those, the pauses before the server is asked what became of it. */
+  outcomeChecks: [2_000, 2_000, 5_000, 10_000, 30_000, 60_000, 120_000],
   /** How long a refresh of something that is already shown waits for the socket. */
   socketWait: 1_000,
   heartbeat: 8_000,

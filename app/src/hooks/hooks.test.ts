@@ -1,5 +1,5 @@
 import { passwordChangeSchema } from '@inhopp/contract/account';
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { act, renderHook } from '@testing-library/react-native';
 import { request } from '@/api/client';
 import { useDirectory } from '@/hooks/common/useDirectory';
@@ -8,7 +8,7 @@ import { useForm } from '@/hooks/forms/useForm';
 import { showLanguage } from '@/i18n';
 import { reportServer } from '@/services/connectivity';
 import { useFeedback } from '@/store/feedback';
-import { fakeServer, refuse, settle } from '../../test/fakeServer';
+import { fakeServer, foreignPage, loseAnswer, refuse, settle } from '../../test/fakeServer';
 import { chainDirectory, gym, hugo } from '../../test/records';
 
 const server = fakeServer();
@@ -64,6 +64,79 @@ describe('an action', () => {
     await act(() => action.current.run('a'));
     act(() => showLanguage('sv'));
     expect(action.current.error).toBe("Redan taget av O'Neil $t(common.save)");
+  });
+});
+
+describe('after a lost answer', () => {
+  const call = 'PATCH /me';
+  const keys = () => server.calls(call).map(({ headers }) => headers['Idempotency-Key']);
+  const toastText = () => useFeedback.getState().toast?.text;
+
+  function rename() {
+    const done = jest.fn();
+    const perform = () => request(call, { body: { name: 'Maja' } }).then(done);
+    const { result, unmount } = renderHook(() => useAction(perform));
+    act(() => void result.current.run());
+    return { action: result, done, unmount };
+  }
+
+  async function reconnect(...outcomes) {
+    server.on('GET /auth/outcome', () => ({ outcome: outcomes.shift() }));
+    server.on(call, () => ({}));
+    server.state = 'up';
+    act(() => reportServer(true));
+    await settle(2_000 * outcomes.length);
+  }
+
+  async function renameAsTheLineDrops() {
+    server.state = 'down';
+    const renaming = rename();
+    await settle(7_000);
+    expect(renaming.action.current.error).toMatch(/^The connection was lost/);
+    return renaming;
+  }
+
+  test('a write is repeated under its key, and simply succeeds', async () => {
+    const answers = [loseAnswer, () => foreignPage(504), () => ({})];
+    server.on(call, () => answers.shift()());
+    const { action, done } = rename();
+    await settle(1_250);
+
+    expect(done).toHaveBeenCalledTimes(1);
+    expect(action.current.error).toBeUndefined();
+    expect(keys()).toEqual(Array(3).fill(expect.any(String)));
+    expect(new Set(keys()).size).toBe(1);
+  });
+
+  test('what turns out to be saved is finished with its own answer', async () => {
+    const { action, done } = await renameAsTheLineDrops();
+    await reconnect('running', 'saved');
+
+    expect(done).toHaveBeenCalledTimes(1);
+    expect([action.current.error, toastText()]).toEqual([undefined, undefined]);
+    expect(new Set(keys()).size).toBe(1);
+
+    await act(() => action.current.run());
+    expect(new Set(keys()).size).toBe(2);
+  });
+
+  test('what was not saved is said so, and is not done unasked', async () => {
+    const { done } = await renameAsTheLineDrops();
+    await reconnect('not_saved');
+    expect(toastText()).toBe('That did not go through. Try again');
+    expect(done).not.toHaveBeenCalled();
+
+    act(() => useFeedback.getState().toast.action.onPress());
+    await settle();
+    expect(done).toHaveBeenCalledTimes(1);
+  });
+
+  test('someone who has left the screen is only told', async () => {
+    const { done, unmount } = await renameAsTheLineDrops();
+    unmount();
+    await reconnect('saved');
+    expect(toastText()).toBe('Your last change went through after all');
+    expect(done).not.toHaveBeenCalled();
   });
 });
 

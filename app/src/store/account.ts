@@ -1,9 +1,11 @@
 import type { Deletion, PasswordChange, Profile } from '@inhopp/contract/account';
 import type { Language } from '@inhopp/contract/choices';
 import type { User } from '@inhopp/contract/directory';
+import { asRequestError } from '@/api/requestError';
 import { accountApi } from '@/api/services/account';
-import { showLanguage } from '@/i18n';
+import { showLanguage, t } from '@/i18n';
 import { shareTextFile } from '@/services/shareFile';
+import { toast } from './feedback';
 import { defineResource } from './loader';
 import { currentUser, putMe, signOut } from './signIn';
 
@@ -63,6 +65,21 @@ export const deletionPreview = defineResource({
 });
 
 export async function deleteAccount(deletion: Deletion): Promise<void> {
-  await accountApi.delete(deletion);
-  await signOut();
+  const id = currentUser()?.id;
+  async function finish(): Promise<void> {
+    if ((currentUser()?.id ?? id) !== id) return;
+    await signOut();
+    toast.success(t('account.deletion.done'));
+  }
+
+  try {
+    await accountApi.delete(deletion);
+  } catch (error) {
+    // The deletion ends the sign-in, and with it the screen that would otherwise find out.
+    void asRequestError(error)
+      .lost?.wasSaved()
+      .then((saved) => (saved ? finish() : undefined));
+    throw error;
+  }
+  await finish();
 }

@@ -14,6 +14,8 @@ export function explain(error: unknown): string {
   const { code, details } = asRequestError(error);
   if (code === 'offline') return t('common.needsConnection');
   if (code === 'timed_out') return t('frame.timedOut');
+  if (code === 'no_answer') return t('frame.noAnswer');
+  if (code === 'not_saved') return t('frame.notSaved');
   return t(`refusals.${code}`, {
     context: details.quota as string | undefined,
     replace: {

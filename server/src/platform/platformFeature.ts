@@ -1,13 +1,16 @@
 import { signInIdleLimit } from './callers';
 import { sql } from './database/sql';
 import type { Feature } from './feature';
+import { outcomeOf, randomKeyOf } from './http/idempotency';
 import { route } from './http/route';
+import { Problem } from './problem';
 import type { Services } from './services';
 import { issueTicket } from './socket/tickets';
 
 async function dropExpired({ db }: Services): Promise<void> {
   await db.run(sql`delete from socket_tickets where expires_at < now()`);
   await db.run(sql`delete from idempotency_keys where created_at < now() - interval '1 day'`);
+  await db.run(sql`delete from receipts where created_at < now() - interval '1 day'`);
   await db.run(sql`delete from rate_limits where expire < ${Date.now()}`);
   await db.run(sql`delete from sign_ins where used_at < now() - ${signInIdleLimit}`);
 }
@@ -17,6 +20,11 @@ export const platformFeature: Feature = {
   routes: [
     route('GET /health', async ({ db }) => {
       await db.run(sql`select 1`);
+    }),
+    route('GET /auth/outcome', ({ db, request }) => {
+      const key = randomKeyOf(request);
+      if (key) return outcomeOf(db, key);
+      throw new Problem('invalid_input', { reason: 'Idempotency-Key must be a random UUID' });
     }),
     route('POST /auth/socket-ticket', async ({ db, caller }) => ({
       token: await issueTicket(db, caller.signInId),

@@ -9,7 +9,7 @@ export const coachesApi = {
   edit: (id: string, body: CoachEdit): Promise<User> =>
     request('PATCH /admin/coaches/:id', { params: { id }, body }),
   workload: (id: string, gymIds: string[]): Promise<{ futureSessions: number }> =>
-    request('POST /admin/coaches/:id/workload', { params: { id }, body: { gymIds } }),
+    request('POST /admin/coaches/:id/workload', { params: { id }, body: { gymIds }, once: true }),
   renewPassword: (id: string, email?: string): Promise<PasswordDelivery> =>
     request('POST /admin/coaches/:id/temporary-password', { params: { id }, body: { email } }),
   removeTwoStep: (id: string): Promise<User> =>

@@ -13,10 +13,14 @@ export const notificationsApi = {
   unread: (): Promise<AnswerOf<'GET /notifications/unread'>> =>
     request('GET /notifications/unread'),
   markRead: (id: string, andOlder: boolean): Promise<void> =>
-    request('POST /notifications/:id/read', { params: { id }, body: { andOlder } }),
+    request('POST /notifications/:id/read', {
+      params: { id },
+      body: { andOlder },
+      once: !andOlder,
+    }),
   prefs: (): Promise<NotificationPrefs> => request('GET /me/notification-prefs'),
   changePrefs: (body: Partial<PushSwitches>): Promise<NotificationPrefs> =>
     request('PATCH /me/notification-prefs', { body }),
-  addDevice: (body: Device): Promise<void> => request('POST /devices', { body }),
-  removeDevice: (): Promise<void> => request('DELETE /devices'),
+  addDevice: (body: Device): Promise<void> => request('POST /devices', { body, once: true }),
+  removeDevice: (): Promise<void> => request('DELETE /devices', { once: true }),
 };

@@ -20,10 +20,11 @@ export const planningApi = {
     request('POST /sessions/:id/restore', { params: { id } }),
   availability: (proposal: Proposal): Promise<Availability> =>
     'slot' in proposal
-      ? request('POST /admin/availability', { body: proposal.slot })
+      ? request('POST /admin/availability', { body: proposal.slot, once: true })
       : request('POST /sessions/:id/availability', {
           params: { id: proposal.id },
           body: proposal.edit,
+          once: true,
         }),
   rooms: (gymId: string): Promise<string[]> =>
     request('GET /admin/gyms/:id/rooms', { params: { id: gymId } }),

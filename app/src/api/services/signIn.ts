@@ -12,9 +12,10 @@ export interface IssuedToken {
 
 export const signInApi = {
   login: (body: BodyOf<'POST /auth/login'>): Promise<AnswerOf<'POST /auth/login'>> =>
-    request('POST /auth/login', { body }),
+    request('POST /auth/login', { body, once: true }),
   me: (): Promise<User> => request('GET /me'),
-  socketTicket: (): Promise<{ token: string }> => request('POST /auth/socket-ticket'),
+  socketTicket: (): Promise<{ token: string }> =>
+    request('POST /auth/socket-ticket', { once: true }),
 
   /** Whether the sign-in is now over. It goes past the client, whose token may be another's. */
   logout: ({ token, origin }: IssuedToken): Promise<boolean> =>

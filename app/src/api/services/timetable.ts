@@ -13,7 +13,7 @@ export const timetableApi = {
   sample: (language: Language): Promise<string> =>
     request('GET /admin/timetable/sample', { query: { language } }),
   preview: ({ file, ...body }: TimetableUpload): Promise<TimetablePreview> =>
-    request('POST /admin/timetable/preview', { file, body }),
+    request('POST /admin/timetable/preview', { file, body, once: true }),
   save: ({ file, ...body }: TimetableUpload, idempotencyKey: string): Promise<ImportTotals> =>
     request('POST /admin/timetable', { file, body, idempotencyKey }),
 };

@@ -1,11 +1,12 @@
 import isEqual from 'fast-deep-equal';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { explain } from '@/store/failures';
-import { asRequestError, RequestError } from '@/api/requestError';
+import { asRequestError, type LostAnswer, RequestError } from '@/api/requestError';
 import { isOnline } from '@/services/connectivity';
 import { newId } from '@/services/ids';
-import { toast } from '@/store/feedback';
+import { dismissToast, toast } from '@/store/feedback';
+import { currentUser } from '@/store/signIn';
 
 interface ActionOptions {
   /** The caller shows `error` itself. Otherwise a failure is shown as a toast. */
@@ -24,6 +25,15 @@ export interface Action<Input> {
   clear: () => void;
 }
 
+/** An attempt that may have reached the server. It is retried under its own key. */
+interface Attempt<Input> {
+  input: Input;
+  key: string;
+  lost?: LostAnswer;
+  /** The user has left or gone on editing, so what follows a success would now disturb them. */
+  abandoned?: boolean;
+}
+
 /** Something the user asks for. Put what follows a success, such as a toast, inside `perform`. */
 export function useAction<Input = void>(
   perform: (input: Input, idempotencyKey: string) => Promise<unknown>,
@@ -33,30 +43,64 @@ export function useAction<Input = void>(
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<RequestError>();
   const running = useRef(false);
-  // An attempt that may have reached the server is retried under its own key.
-  const lastAttempt = useRef<{ input: Input; key: string }>(undefined);
+  const lastAttempt = useRef<Attempt<Input>>(undefined);
+  const mounted = useRef(false);
+
+  useEffect(() => {
+    mounted.current = true;
+    return () => void (mounted.current = false);
+  }, []);
+
+  function report(error: RequestError, input: Input): void {
+    setFailure(error);
+    // The sign-in screen says why a sign-in ended.
+    if ((inline && mounted.current) || error.status === 401) return;
+    // A time-out counts as offline for a moment, which must not stop its own retry.
+    const retry = { label: t('common.retry'), onPress: () => void attempt(input, true) };
+    const offersRetry = !inline && (error.code === 'timed_out' || error.code === 'not_saved');
+    toast.error(explain(error), { action: offersRetry ? retry : undefined });
+  }
+
+  /** Says what became of an attempt that got no answer. Nothing is done that was not done already. */
+  async function findOut(unanswered: Attempt<Input>): Promise<void> {
+    const userId = currentUser()?.id;
+    const saved = await unanswered.lost?.wasSaved();
+    if (saved === undefined || lastAttempt.current !== unanswered || currentUser()?.id !== userId)
+      return;
+    if (!saved) return report(new RequestError('not_saved'), unanswered.input);
+    if (mounted.current && !unanswered.abandoned) {
+      if (!inline) dismissToast();
+      await attempt(unanswered.input, true);
+    } else toast.success(t('frame.savedAfterAll'));
+  }
 
   async function attempt(input: Input, evenOffline = worksOffline): Promise<boolean> {
     if (running.current) return false;
     const last = lastAttempt.current;
-    const key = last && isEqual(last.input, input) ? last.key : newId();
+    const repeated = last && isEqual(last.input, input) ? last : undefined;
+    const key = repeated?.key ?? newId();
+    if (!evenOffline && !isOnline()) {
+      report(
+        new RequestError(repeated && failure?.code === 'no_answer' ? 'no_answer' : 'offline'),
+        input,
+      );
+      return false;
+    }
     lastAttempt.current = undefined;
     running.current = true;
     setBusy(true);
     setFailure(undefined);
     try {
-      if (!evenOffline && !isOnline()) throw new RequestError('offline');
-      await perform(input, key);
+      const work = async (): Promise<unknown> => perform(input, key);
+      await (repeated?.lost?.repeating(work) ?? work());
       return true;
     } catch (thrown) {
       const error = asRequestError(thrown);
-      if (error.retryable) lastAttempt.current = { input, key };
-      setFailure(error);
-      // A time-out counts as offline for a moment, which must not stop its own retry.
-      const retry = { label: t('common.retry'), onPress: () => void attempt(input, true) };
-      // The sign-in screen says why a sign-in ended.
-      if (!inline && error.status !== 401)
-        toast.error(explain(error), { action: error.code === 'timed_out' ? retry : undefined });
+      report(error, input);
+      if (error.retryable) {
+        lastAttempt.current = { input, key, lost: error.lost ?? repeated?.lost };
+        if (error.lost) void findOut(lastAttempt.current);
+      }
       return false;
     } finally {
       running.current = false;
@@ -69,6 +113,9 @@ export function useAction<Input = void>(
     busy,
     failure,
     error: failure && explain(failure),
-    clear: () => setFailure(undefined),
+    clear() {
+      if (lastAttempt.current) lastAttempt.current.abandoned = true;
+      setFailure(undefined);
+    },
   };
 }

@@ -1,5 +1,9 @@
 export const frame = {
   timedOut: 'Inhopp took too long to answer. Try again',
+  noAnswer:
+    'The connection was lost. Inhopp checks whether this went through as soon as it is back',
+  notSaved: 'That did not go through. Try again',
+  savedAfterAll: 'Your last change went through after all',
   formerCoach: 'Former coach',
   unknownConcept: 'Session',
   admin: 'Admin',

@@ -7,6 +7,7 @@ export const refusals = {
   signed_out: 'You have been signed out. Sign in again to continue',
   admin_only: 'Only an admin can do this',
   not_found: 'This is no longer available',
+  already_done: 'That has already been done',
   key_reused: 'That was already sent. Check the result before you try again',
   limit_reached: 'The limit of {{limit}} has been reached',
   limit_reached_gyms: 'A chain can have at most {{limit}} gyms',

@@ -2,6 +2,9 @@ import type { frame as english } from '../en/frame';
 
 export const frame: typeof english = {
   timedOut: 'Inhopp svarade inte i tid. Försök igen',
+  noAnswer: 'Anslutningen bröts. Inhopp kollar om det gick igenom så fort den är tillbaka',
+  notSaved: 'Det gick inte igenom. Försök igen',
+  savedAfterAll: 'Din senaste ändring gick igenom ändå',
   formerCoach: 'Tidigare instruktör',
   unknownConcept: 'Pass',
   admin: 'Admin',

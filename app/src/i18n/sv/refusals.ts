@@ -5,6 +5,7 @@ export const refusals: typeof english = {
   signed_out: 'Du har loggats ut. Logga in igen för att fortsätta',
   admin_only: 'Bara en admin kan göra det här',
   not_found: 'Det här finns inte längre',
+  already_done: 'Det är redan gjort',
   key_reused: 'Det här har redan skickats. Kontrollera resultatet innan du försöker igen',
   limit_reached: 'Gränsen på {{limit}} är nådd',
   limit_reached_gyms: 'En kedja kan ha högst {{limit}} gym',

@@ -8,7 +8,6 @@ import { Loaded, OnlineButton, Page } from '@/components/features/frame';
 import { useForm } from '@/hooks/forms/useForm';
 import type { RouteProps } from '@/navigation/types';
 import { deleteAccount, deletionPreview } from '@/store/account';
-import { toast } from '@/store/feedback';
 import { useResource } from '@/store/loader';
 import { DeletionSummary } from './DeletionSummary';
 
@@ -21,10 +20,7 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
     schema: deletionSchema,
     initial: { confirmation: '', password: '' },
     fieldOf: { wrong_password: 'password' },
-    async onSubmit(deletion) {
-      await deleteAccount(deletion);
-      toast.success(t('account.deletion.done'));
-    },
+    onSubmit: deleteAccount,
   });
 
   async function submit(): Promise<void> {

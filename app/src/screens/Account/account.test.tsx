@@ -7,7 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { reportServer } from '@/services/connectivity';
 import { useFeedback } from '@/store/feedback';
-import { currentUser, signIn, signOut } from '@/store/signIn';
+import { currentUser, signIn, signOut, useSignIn } from '@/store/signIn';
 import { fakeServer, refuse, settle } from '../../../test/fakeServer';
 import { openKeyboard, renderOnPhone } from '../../../test/phone';
 import { maja } from '../../../test/records';
@@ -101,6 +101,26 @@ test('a deletion that fails says so, and leaves me signed in', async () => {
   expect(screen.getByText('Could not delete your account')).toBeOnTheScreen();
   expect(screen.getByLabelText('Password')).toHaveDisplayValue(password);
   expect(currentUser()).toEqual(maja);
+});
+
+test('a deletion whose answer never came is not followed by "Sign in again"', async () => {
+  server.on('GET /me/deletion', () => ({ futureSessions: 0, lastAdminOf: null }));
+  await server.signIn();
+  await open('DeleteAccount', DeleteAccountScreen);
+  await type(/DELETE/, 'DELETE');
+  await type('Password', password);
+  server.state = 'down';
+  await press('Delete my account');
+  await settle(10_000);
+
+  server.on('GET /me', () => refuse('signed_out'));
+  server.on('GET /auth/outcome', () => ({ outcome: 'saved' }));
+  server.state = 'up';
+  act(() => reportServer(true));
+  await settle(1_000);
+
+  expect(useSignIn.getState()).toEqual({});
+  expect(useFeedback.getState().toast?.text).toBe('Your account has been deleted');
 });
 
 test('a phone with no authenticator app is told so', async () => {

@@ -2,6 +2,7 @@ import type { DeletionPreview } from '@inhopp/contract/account';
 import type { Caller } from '../../platform/callers';
 import type { Database } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
+import { eraseStoredAnswers } from '../../platform/http/idempotency';
 import { deleteAttempts } from '../auth/lock';
 import { confirmPassword } from '../auth/passwords';
 import { endSignIns } from '../auth/signIns';
@@ -30,6 +31,7 @@ export async function deleteAccount(db: Database, caller: Caller, password: stri
     await eraseMessagesOf(tx, chainId, id);
     await endSignIns(tx, id);
     await deleteAttempts(tx, user.email);
+    await eraseStoredAnswers(tx, chainId);
     // Plans, devices, notifications and all else that is the user's own go with this row.
     await tx.run(sql`delete from users where id = ${id}`);
     tx.publish({ chainId }, { type: 'person_removed', id });

@@ -55,6 +55,12 @@ async function busyCoach() {
     const note = `Thanks! /${surname}`;
     await maja.send('POST', `/sessions/${id}/swap`, { note }, { 'Idempotency-Key': id });
   }
+  await chain.admin.send(
+    'PATCH',
+    `/sessions/${kept.id}`,
+    { room: 'Hall' },
+    { 'Idempotency-Key': 'b' },
+  );
   await hugo.post(`/sessions/${givenAway.id}/take`);
   await maja.post('/me/time-away', { from: inDays(30), to: inDays(31) });
 
@@ -136,9 +142,14 @@ describe('deleting my account', () => {
   });
 
   test('leaves my name and email only where a colleague typed them', async () => {
-    const { maja, surname } = await busyCoach();
+    const { chain, maja, surname, sessions } = await busyCoach();
     expect(await tablesHolding(surname)).toEqual(
-      expect.arrayContaining(['public.users', 'public.plan_contents', 'public.swaps']),
+      expect.arrayContaining([
+        'public.idempotency_keys',
+        'public.users',
+        'public.plan_contents',
+        'public.swaps',
+      ]),
     );
 
     await maja.delete('/me', deletion);
@@ -146,6 +157,13 @@ describe('deleting my account', () => {
     expect(await tablesHolding(surname)).toEqual(['public.messages']);
     expect(await tablesHolding(`Welcome, ${surname}`)).toEqual(['public.messages']);
     expect(await tablesHolding(digest(maja.email))).toEqual([]);
+    const repeat = await chain.admin.send(
+      'PATCH',
+      `/sessions/${sessions.kept.id}`,
+      { room: 'Hall' },
+      { 'Idempotency-Key': 'b' },
+    );
+    expect(repeat.body.code).toBe('already_done');
   });
 
   test("empties the bank of my plans, but leaves colleagues' copies and a chat to read", async () => {

@@ -31,8 +31,8 @@ export const account: Feature = {
     route('POST /me/2fa', (call) =>
       withPassword(call, (tx, user) => startTwoStep(tx, user, call.caller.signInId)),
     ),
-    writeRoute('POST /me/2fa/confirm', async ({ tx, caller, body }) => ({
-      recoveryCodes: await confirmTwoStep(tx, caller, body.code),
+    route('POST /me/2fa/confirm', async ({ db, caller, body }) => ({
+      recoveryCodes: await db.transaction((tx) => confirmTwoStep(tx, caller, body.code)),
     })),
     route('POST /me/2fa/recovery-codes', async (call) => ({
       recoveryCodes: await withPassword(call, replaceRecoveryCodes),

@@ -1,8 +1,13 @@
+import type { AnswerOf } from '@inhopp/contract/calls';
+import type { Request } from 'express';
 import { z } from 'zod';
 import type { Transaction } from '../database/database';
-import { sql } from '../database/sql';
+import type { Queries } from '../database/queries';
+import { sql, type Sql } from '../database/sql';
 import { parseInput, Problem } from '../problem';
+import { digest } from '../secrets';
 import { toJsonText } from './jsonText';
+import { isRunning } from './receipts';
 
 export interface IdempotentRequest {
   userId: string;
@@ -12,6 +17,15 @@ export interface IdempotentRequest {
 }
 
 const headerSchema = z.object({ 'Idempotency-Key': z.string().max(255) });
+
+const randomKeySchema = z.uuidv4();
+
+/** Only a key that nobody can guess may unlock a receipt, or be asked about without a sign-in. */
+export const randomKeyOf = (request: Request): string | undefined =>
+  randomKeySchema.safeParse(request.get('Idempotency-Key')).data;
+
+/** An advisory lock, which shows that a call is running before its transaction commits. */
+const lockOf = (key: string): Sql => sql`hashtextextended(${key}, 0)`;
 
 /** Does the work once. A repeat, even one that arrives meanwhile, gets the first result. */
 export async function runIdempotently<T>(
@@ -24,14 +38,38 @@ export async function runIdempotently<T>(
   const thisKey = sql`user_id = ${userId} and call = ${call} and key = ${key}`;
   const isFirst = await tx.run(sql`
     insert into idempotency_keys (user_id, call, key, request_hash)
-    values (${userId}, ${call}, ${key}, ${requestHash}) on conflict do nothing`);
+    select ${userId}, ${call}, ${key}, ${requestHash}
+    from pg_advisory_xact_lock_shared(${lockOf(key)})
+    on conflict do nothing`);
   if (isFirst) {
     const result = await work(tx);
     await tx.run(sql`update idempotency_keys set answer = ${toJsonText(result)} where ${thisKey}`);
     return result;
   }
-  const first = await tx.one<{ requestHash: string; answer: string }>(sql`
+  const first = await tx.one<{ requestHash: string; answer: string | null }>(sql`
     select request_hash, answer from idempotency_keys where ${thisKey}`);
   if (first.requestHash !== requestHash) throw new Problem('key_reused');
+  if (first.answer === null) throw new Problem('already_done');
   return JSON.parse(first.answer) as T;
+}
+
+export async function outcomeOf(db: Queries, key: string): Promise<AnswerOf<'GET /auth/outcome'>> {
+  // The lock is tried first: a call that commits between the two statements is then seen as saved.
+  const [idle] = await db.column<boolean>(sql`select pg_try_advisory_xact_lock(${lockOf(key)})`);
+  const receipt = sql`select from receipts r where r.key_hash = ${digest(key)}`;
+  return db.one(sql`
+    select case
+      when exists (${receipt} and ${isRunning}) then 'running'
+      when exists (${receipt} and r.sealed_answer is not null)
+        or exists (select from idempotency_keys where key = ${key}) then 'saved'
+      when ${idle} then 'not_saved'
+      else 'running'
+    end as outcome`);
+}
+
+/** Any colleague's stored answer may quote a deleted user. The keys stay, so nothing runs twice. */
+export async function eraseStoredAnswers(tx: Transaction, chainId: string): Promise<void> {
+  await tx.run(sql`
+    update idempotency_keys set answer = null
+    where answer <> 'null' and user_id in (select id from users where chain_id = ${chainId})`);
 }

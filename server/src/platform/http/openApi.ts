@@ -29,7 +29,7 @@ function success({ answer, download }: CallSpec): ZodOpenApiOperationObject['res
   return { 200: { description: 'Done', content: { 'application/json': { schema: answer } } } };
 }
 
-function operation(path: string, spec: CallSpec): ZodOpenApiOperationObject {
+function operation(method: string, path: string, spec: CallSpec): ZodOpenApiOperationObject {
   const pathParams = [...path.matchAll(/:(\w+)/g)].map(([, name]) => [name, id]);
   return {
     summary: spec.summary,
@@ -38,7 +38,9 @@ function operation(path: string, spec: CallSpec): ZodOpenApiOperationObject {
     requestParams: {
       path: z.object(Object.fromEntries(pathParams)),
       ...(spec.query && { query: spec.query }),
-      ...(spec.idempotent && { header: z.object({ 'Idempotency-Key': z.string().optional() }) }),
+      ...((method !== 'GET' || path === '/auth/outcome') && {
+        header: z.object({ 'Idempotency-Key': z.string().optional() }),
+      }),
     },
     requestBody: requestBody(spec),
     responses: {
@@ -56,7 +58,7 @@ export function openApiDocument(): object {
   for (const [key, spec] of Object.entries<CallSpec>(calls)) {
     const [method, path] = key.split(' ') as [string, string];
     const template = path.replace(/:(\w+)/g, '{$1}');
-    paths[template] = { ...paths[template], [method.toLowerCase()]: operation(path, spec) };
+    paths[template] = { ...paths[template], [method.toLowerCase()]: operation(method, path, spec) };
   }
   return createDocument({
     openapi: '3.1.0',

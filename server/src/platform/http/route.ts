@@ -17,8 +17,9 @@ import { found, parseInput, Problem } from '../problem';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import { bodyReader } from './body';
-import { runIdempotently } from './idempotency';
+import { randomKeyOf, runIdempotently } from './idempotency';
 import { toJsonText, type JsonText } from './jsonText';
+import { withReceipt } from './receipts';
 
 export interface CallContext<K extends CallKey> extends Services {
   caller: Calls[K]['access'] extends 'public' ? undefined : Caller;
@@ -29,7 +30,7 @@ export interface CallContext<K extends CallKey> extends Services {
   request: Request;
   response: Response;
   /**
-   * The call's transaction. Where the call honours an Idempotency-Key, the result is stored and a
+   * The call's transaction. With an Idempotency-Key, the result is stored and a
    * repeat gets it back without running `work`, so the result must hold no secret.
    */
   transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
@@ -59,12 +60,14 @@ function respond(response: Response, spec: CallSpec, answer: unknown): void {
 export function route<K extends CallKey>(
   key: K,
   handler: (context: CallContext<K>) => Promise<Answer<K>>,
+  { isOneTransaction = false } = {},
 ): Route {
   const spec: CallSpec = calls[key];
   const readBody = bodyReader(spec);
   const isWrite = !key.startsWith('GET ');
+  const keepsReceipt = isWrite && !isOneTransaction && !spec.uploadBytes && !spec.download;
 
-  async function handle(services: Services, request: Request, response: Response): Promise<void> {
+  async function run(services: Services, request: Request, response: Response): Promise<unknown> {
     const { db } = services;
     const caller =
       spec.access === 'public' ? undefined : await authenticate(db, request.headers.authorization);
@@ -83,7 +86,7 @@ export function route<K extends CallKey>(
 
     function transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
       const idempotencyKey = request.get('Idempotency-Key');
-      if (!spec.idempotent || !idempotencyKey || !caller) return db.transaction(work);
+      if (!isWrite || !idempotencyKey || !caller) return db.transaction(work);
       const requestHash = digest(JSON.stringify([params, body, file && digest(file)]));
       const attempt = { userId: caller.id, call: key, key: idempotencyKey, requestHash };
       return db.transaction((tx) => runIdempotently(tx, attempt, work));
@@ -91,19 +94,31 @@ export function route<K extends CallKey>(
 
     const context = { caller, params, query, body, file, request, response, transact, ...services };
     try {
-      respond(response, spec, await handler(context as CallContext<K>));
+      return await handler(context as CallContext<K>);
     } catch (error) {
       throw caller ? await explainFailure(db, caller.signInId, error) : error;
     }
   }
 
+  async function handle(services: Services, request: Request, response: Response): Promise<void> {
+    const work = (): Promise<unknown> => run(services, request, response);
+    if (!keepsReceipt || !randomKeyOf(request)) return respond(response, spec, await work());
+    await readBody(request, response);
+    respond(response, spec, await withReceipt(services.db, request, response, work));
+  }
+
   return { key, handle };
 }
 
-/** A route whose whole handler is one transaction. Slow work (hashing, mail) needs `route`. */
+/**
+ * A route whose whole handler is one transaction. Slow work (hashing, mail) needs `route`, and so
+ * does an answer that holds a secret.
+ */
 export function writeRoute<K extends CallKey>(
   key: K,
   handler: (context: WriteContext<K>) => Promise<Answer<K>>,
 ): Route {
-  return route(key, (context) => context.transact((tx) => handler({ tx, ...context })));
+  return route(key, (context) => context.transact((tx) => handler({ tx, ...context })), {
+    isOneTransaction: true,
+  });
 }
