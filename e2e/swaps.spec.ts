@@ -66,7 +66,7 @@ test('a message reaches the taker, and a plan that is left out does not', async 
   await expect(mainOf(b)).toContainText('No plan attached');
 });
 
-test('a colleague who is away is listed, but not counted as asked', async ({ gym, openAs }) => {
+test('a colleague who is away is listed beforehand, but not asked', async ({ gym, openAs }) => {
   const anna = await gym.addCoach();
   await gym.addCoach({ name: 'Bo Lind' });
   const cia = await gym.addCoach({ name: 'Cia Holm' });
@@ -75,8 +75,10 @@ test('a colleague who is away is listed, but not counted as asked', async ({ gym
   const page = await openAs(anna, `sessions/${id}`);
 
   await press(page, 'Request swap');
+  await expect(page.getByRole('dialog')).toContainText(/Cia Holm\W*Away/);
   await press(page, 'Ask 1 coach');
-  await expect(mainOf(page)).toContainText(/1 coach was asked.*Cia Holm\W*Away/);
+  await expect(mainOf(page)).toContainText(/1 coach was asked.*Bo Lind/);
+  await expect(mainOf(page)).not.toContainText('Cia Holm');
 });
 
 test('when nobody can take it the admins are alerted, and the request can be withdrawn', async ({

@@ -49,6 +49,7 @@ export const requestOf = (session: Session, fields: Partial<SwapRequest> = {}): 
   sessionId: session.id,
   requesterId: session.coachId!,
   taggedUserIds: [],
+  reason: null,
   status: 'open',
   takenBy: null,
   messageId: randomUUID(),

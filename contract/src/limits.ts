@@ -17,6 +17,8 @@ export const limits = {
 
   room: 60,
   swapNote: 500,
+  undoSeconds: 60,
+  withdrawalsPerDay: 10,
   repeatDays: 366,
   rangeDays: 400,
   sessionsPerSave: 20_000,

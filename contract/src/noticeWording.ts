@@ -1,6 +1,6 @@
 /** The words of the inbox and of pushes. Free of zod, so any screen may import it. */
 import type { Language } from './choices';
-import type { InboxNotice, Push } from './notifications';
+import type { InboxNotice, NoticeKind, Push } from './notifications';
 
 export type Wording = Pick<Push, 'title' | 'body'>;
 
@@ -11,17 +11,36 @@ export interface NoticeNames {
   gym: { name: string; timezone: string } | null;
 }
 
+/** News of the reader's own sessions. */
+export const calendarKinds: NoticeKind[] = [
+  'assigned',
+  'take_undone',
+  'restored',
+  'unassigned',
+  'cancelled',
+  'removed',
+  'moved',
+  'swap_withdrawn',
+  'excused',
+  'restored_without_you',
+  'swap_taken',
+];
+
+type AccountKind = 'two_step_off' | 'backup_failed';
+type SessionKind = Exclude<NoticeKind, AccountKind>;
+type Forms = [one: string, many: string];
+
 interface Phrases {
   locale: string;
   formerCoach: string;
   photo: string;
   firstSession: string;
-  twoStepOff: Wording;
+  movedSession: string;
+  withoutSession: Record<AccountKind, Wording>;
   /** `took` is an `assigned` by oneself. */
-  titles: Record<
-    Exclude<InboxNotice['kind'], 'two_step_off'> | 'took',
-    [one: string, many: string]
-  >;
+  titles: Record<SessionKind | 'took', Forms>;
+  /** For a notice with several kinds of news. A kind that is left out has its title. */
+  parts: Partial<Record<NoticeKind, Forms>>;
 }
 
 const en: Phrases = {
@@ -29,9 +48,13 @@ const en: Phrases = {
   formerCoach: 'Former coach',
   photo: 'Image',
   firstSession: 'First: {session}',
-  twoStepOff: {
-    title: 'Two-step verification is off',
-    body: 'An admin turned it off for you. You can turn it on again under Account.',
+  movedSession: '{session} (was {before})',
+  withoutSession: {
+    backup_failed: { title: 'The backup failed', body: 'Open Server status to see what to do.' },
+    two_step_off: {
+      title: 'Two-step verification is off',
+      body: 'An admin turned it off for you. You can turn it on again under Account.',
+    },
   },
   titles: {
     took: ['You are the coach', 'You are the coach of {count} sessions'],
@@ -39,6 +62,29 @@ const en: Phrases = {
     unassigned: ['{actor} took you off a session', '{actor} took you off {count} sessions'],
     moved: ['{actor} changed your session', '{actor} changed {count} of your sessions'],
     cancelled: ['Your session is cancelled', '{count} of your sessions are cancelled'],
+    restored: ['Your session is on again', '{count} of your sessions are on again'],
+    restored_without_you: [
+      'A cancelled session is on again, without you',
+      '{count} cancelled sessions are on again, without you',
+    ],
+    removed: ['{actor} deleted your session', '{actor} deleted {count} of your sessions'],
+    excused: ['You no longer need a swap', 'You no longer need a swap for {count} sessions'],
+    swap_withdrawn: [
+      '{actor} withdrew your request. The session stays yours',
+      '{actor} withdrew {count} of your requests. The sessions stay yours',
+    ],
+    take_undone: [
+      '{actor} cannot step in after all. The session is still yours',
+      '{actor} cannot step in after all. {count} sessions are still yours',
+    ],
+    plan_removed: [
+      'Your session no longer has a plan',
+      '{count} of your sessions no longer have a plan',
+    ],
+    request_moved: [
+      'A session you were asked to take has moved',
+      '{count} sessions you were asked to take have moved',
+    ],
     swap_taken: ['{actor} steps in for you', '{actor} steps in for {count} of your sessions'],
     tagged: ['{actor} asks for a swap', '{actor} asks for {count} swaps'],
     coach_needed: ['A session needs a coach', '{count} sessions need a coach'],
@@ -47,6 +93,17 @@ const en: Phrases = {
     swap_expired: ['Nobody took the swap', '{count} swaps were not taken'],
     coach_left: ['{actor} leaves a session unstaffed', '{actor} leaves {count} sessions unstaffed'],
   },
+  parts: {
+    assigned: ['1 is new', '{count} are new'],
+    restored: ['1 is on again', '{count} are on again'],
+    unassigned: ['1 is no longer yours', '{count} are no longer yours'],
+    cancelled: ['1 is cancelled', '{count} are cancelled'],
+    removed: ['1 is deleted', '{count} are deleted'],
+    moved: ['1 is moved or changed', '{count} are moved or changed'],
+    swap_taken: ['1 has a substitute', '{count} have a substitute'],
+    tagged: ['A colleague asks for a swap', 'Colleagues ask for {count} swaps'],
+    coach_left: ['A session lost its coach', '{count} sessions lost their coach'],
+  },
 };
 
 const sv: Phrases = {
@@ -54,9 +111,16 @@ const sv: Phrases = {
   formerCoach: 'Tidigare instruktör',
   photo: 'Bild',
   firstSession: 'Det första: {session}',
-  twoStepOff: {
-    title: 'Tvåstegsverifieringen är avstängd',
-    body: 'En admin stängde av den åt dig. Du kan slå på den igen under Konto.',
+  movedSession: '{session} (tidigare {before})',
+  withoutSession: {
+    backup_failed: {
+      title: 'Säkerhetskopieringen misslyckades',
+      body: 'Öppna Serverstatus för att se vad du kan göra.',
+    },
+    two_step_off: {
+      title: 'Tvåstegsverifieringen är avstängd',
+      body: 'En admin stängde av den åt dig. Du kan slå på den igen under Konto.',
+    },
   },
   titles: {
     took: ['Passet är ditt', '{count} pass är dina'],
@@ -64,6 +128,29 @@ const sv: Phrases = {
     unassigned: ['{actor} tog bort dig från ett pass', '{actor} tog bort dig från {count} pass'],
     moved: ['{actor} ändrade ditt pass', '{actor} ändrade {count} av dina pass'],
     cancelled: ['Ditt pass är inställt', '{count} av dina pass är inställda'],
+    restored: ['Ditt pass blir av ändå', '{count} av dina pass blir av ändå'],
+    restored_without_you: [
+      'Ett inställt pass blir av, men utan dig',
+      '{count} inställda pass blir av, men utan dig',
+    ],
+    removed: ['{actor} raderade ditt pass', '{actor} raderade {count} av dina pass'],
+    excused: [
+      'Du behöver inte längre någon vikarie',
+      'Du behöver inte längre vikarie till {count} pass',
+    ],
+    swap_withdrawn: [
+      '{actor} drog tillbaka din förfrågan. Passet är fortfarande ditt',
+      '{actor} drog tillbaka {count} av dina förfrågningar. Passen är fortfarande dina',
+    ],
+    take_undone: [
+      '{actor} kan inte hoppa in ändå. Passet är fortfarande ditt',
+      '{actor} kan inte hoppa in ändå. {count} pass är fortfarande dina',
+    ],
+    plan_removed: ['Ditt pass saknar nu passupplägg', '{count} av dina pass saknar nu passupplägg'],
+    request_moved: [
+      'Ett pass du tillfrågats om har flyttats',
+      '{count} pass du tillfrågats om har flyttats',
+    ],
     swap_taken: ['{actor} hoppar in för dig', '{actor} hoppar in på {count} av dina pass'],
     tagged: ['{actor} söker vikarie', '{actor} söker vikarie till {count} pass'],
     coach_needed: ['Ett pass saknar instruktör', '{count} pass saknar instruktör'],
@@ -74,6 +161,17 @@ const sv: Phrases = {
       '{actor} lämnar ett pass utan instruktör',
       '{actor} lämnar {count} pass utan instruktör',
     ],
+  },
+  parts: {
+    assigned: ['1 är nytt', '{count} är nya'],
+    restored: ['1 blir av ändå', '{count} blir av ändå'],
+    unassigned: ['1 är inte längre ditt', '{count} är inte längre dina'],
+    cancelled: ['1 är inställt', '{count} är inställda'],
+    removed: ['1 är raderat', '{count} är raderade'],
+    moved: ['1 är flyttat eller ändrat', '{count} är flyttade eller ändrade'],
+    swap_taken: ['1 har fått vikarie', '{count} har fått vikarie'],
+    tagged: ['En kollega söker vikarie', 'Kollegor söker vikarie till {count} pass'],
+    coach_left: ['Ett pass blev utan instruktör', '{count} pass blev utan instruktör'],
   },
 };
 
@@ -97,30 +195,56 @@ const clockFor = (locale: string, timeZone: string): Clock =>
     time: new Intl.DateTimeFormat(locale, { timeZone, hour: '2-digit', minute: '2-digit' }),
   });
 
-/** Spinning · Tue 12 Jan 18:00 · Södermalm */
-function describeSession(start: Date, { concept, gym }: NoticeNames, locale: string): string {
-  if (!gym?.name) return '';
-  const { day, time } = clockFor(locale, gym.timezone);
-  const when = `${day.format(start).replace(/[.,]/g, '')} ${time.format(start)}`;
-  return [concept, when, gym.name].join(' · ');
+/** Spinning · Tue 12 Jan 17:00 · Södermalm (was 18:00) */
+function describeSession(
+  { session, previousStart }: InboxNotice,
+  { concept, gym }: NoticeNames,
+  phrases: Phrases,
+): string {
+  if (!session || !gym?.name) return '';
+  const clock = clockFor(phrases.locale, gym.timezone);
+  const day = (at: string): string => clock.day.format(new Date(at)).replace(/[.,]/g, '');
+  const time = (at: string): string => clock.time.format(new Date(at));
+  const moment = (at: string): string => `${day(at)} ${time(at)}`;
+  const text = [concept, moment(session.start), gym.name].join(' · ');
+  if (!previousStart) return text;
+  const before = (day(previousStart) === day(session.start) ? time : moment)(previousStart);
+  return fill(phrases.movedSession, { session: text, before });
 }
 
+const isAccountKind = (kind: NoticeKind): kind is AccountKind => kind in en.withoutSession;
+
 export function wordNotice(
-  { kind, actorId, session, count }: InboxNotice,
+  notice: InboxNotice,
   names: NoticeNames,
   reader: { id: string; language: Language },
 ): Wording {
   const phrases = phrasesIn[reader.language];
-  if (kind === 'two_step_off') return phrases.twoStepOff;
-  const [one, many] = phrases.titles[kind === 'assigned' && actorId === reader.id ? 'took' : kind];
-  const values = {
-    count,
-    actor: names.actor ?? phrases.formerCoach,
-    session: session ? describeSession(new Date(session.start), names, phrases.locale) : '',
+  if (isAccountKind(notice.kind)) return phrases.withoutSession[notice.kind];
+  const actor = names.actor ?? phrases.formerCoach;
+  const say = ([one, many]: Forms, count: number): string =>
+    fill(count > 1 ? many : one, { count, actor });
+  const titleOf = ({ kind, count }: InboxNotice['parts'][number]): string => {
+    if (isAccountKind(kind)) return phrases.withoutSession[kind].title;
+    const isOwnTake = kind === 'assigned' && notice.actorId === reader.id;
+    return say(phrases.titles[isOwnTake ? 'took' : kind], count);
   };
-  return count > 1
-    ? { title: fill(many, values), body: fill(phrases.firstSession, values) }
-    : { title: fill(one, values), body: values.session };
+
+  // Several kinds of change to one's own sessions share the title "changed 5 of your sessions".
+  const own = notice.parts.filter(({ kind }) => calendarKinds.includes(kind));
+  const ownCount = own.reduce((sum, { count }) => sum + count, 0);
+  const [headline = notice, ...others] =
+    own.length > 1 ? [{ kind: 'moved' as const, count: ownCount }, ...notice.parts] : notice.parts;
+  const session = describeSession(notice, names, phrases);
+  const first = headline.count > 1 ? fill(phrases.firstSession, { session }) : session;
+  const rest = others.map((part) => {
+    const forms = phrases.parts[part.kind];
+    return forms ? say(forms, part.count) : titleOf(part);
+  });
+  return {
+    title: titleOf(headline),
+    body: (own.length > 1 ? [...rest, first] : [first, ...rest]).join('. '),
+  };
 }
 
 /** A message with no text is a photo. */

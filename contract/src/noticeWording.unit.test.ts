@@ -12,6 +12,7 @@ const notice = {
   kind: 'assigned',
   actorId: 'erik',
   count: 1,
+  parts: [],
   session: { start: '2027-07-05T22:30:00.000Z' },
 };
 const word = (fields = {}, otherNames = {}, language = 'sv') =>

@@ -4,38 +4,73 @@ import { id, instant } from './fields';
 import { limits } from './limits';
 import { sessionSchema } from './sessions';
 
+/** Most urgent first. */
+export const noticeKinds = [
+  // To the coach of a session. One who takes a session is the actor of their own `assigned`.
+  'assigned',
+  'take_undone',
+  'restored',
+  'unassigned',
+  'cancelled',
+  'removed',
+  'moved',
+  'swap_withdrawn',
+  'excused',
+  'restored_without_you',
+  'swap_taken',
+  // To admins; `swap_expired` to the requester too
+  'swap_expired',
+  'coach_left',
+  'uncovered',
+  // To the coach of a session whose plan was someone else's
+  'plan_removed',
+  // To coaches who could take it; `request_moved` to those who no longer can
+  'tagged',
+  'coach_needed',
+  'swap_reminder',
+  'request_moved',
+  // With no session
+  'two_step_off',
+  'backup_failed',
+] as const;
+export type NoticeKind = (typeof noticeKinds)[number];
+const kind = z.enum(noticeKinds);
+
 const noticeSchema = z
   .object({
     id,
-    kind: z.enum([
-      // To the coach of a session. One who takes a session is the actor of their own `assigned`.
-      'assigned',
-      'unassigned',
-      'moved',
-      'cancelled',
-      'swap_taken',
-      // To coaches who could take it
-      'tagged',
-      'coach_needed',
-      'swap_reminder',
-      // To admins; `swap_expired` to the requester too
-      'uncovered',
-      'swap_expired',
-      'coach_left',
-      // About the account
-      'two_step_off',
-    ]),
-    actorId: id.nullable().describe('Who did it, or for coach_left, who left'),
+    kind: kind.describe('That of the first part'),
+    actorId: id
+      .nullable()
+      .describe('Who did it. For coach_left who left, and for swap_taken who steps in'),
     session: sessionSchema
       .pick({ id: true, gymId: true, conceptId: true, start: true })
       .nullable()
-      .describe('The first of the sessions concerned'),
+      .describe("The first of the reader's own sessions concerned, or else of the first part"),
     count: z.int().describe('How many sessions it concerns'),
+    sessionIds: z.array(id).describe('All the sessions that it concerns, soonest first'),
+    parts: z
+      .array(z.object({ kind, count: z.int() }))
+      .describe('How many sessions each kind of news concerns, most urgent first'),
+    previousStart: instant.nullable().describe('Where its only session started before a move'),
     read: z.boolean(),
     createdAt: instant,
   })
   .meta({ id: 'Notification' });
 export type InboxNotice = z.infer<typeof noticeSchema>;
+
+const noticeItemSchema = z.object({
+  id: id.describe("The session's"),
+  kind,
+  was: sessionSchema
+    .pick({ gymId: true, conceptId: true, room: true, date: true, start: true, end: true })
+    .optional()
+    .describe('The session before it was changed, or left the calendar'),
+  session: sessionSchema
+    .nullable()
+    .describe("As it is now. Null if deleted, or not at the reader's gyms"),
+});
+export type NoticeItem = z.infer<typeof noticeItemSchema>;
 
 const switchesSchema = z.object({ chat: z.boolean(), swaps: z.boolean(), assigned: z.boolean() });
 export type PushSwitches = z.infer<typeof switchesSchema>;
@@ -61,6 +96,11 @@ export const notificationCalls = {
     summary: 'How many notifications are unread',
     access: 'member',
     answer: z.object({ unread: z.int() }),
+  },
+  'GET /notifications/:id/sessions': {
+    summary: 'A notification, with what happened to each of its sessions',
+    access: 'member',
+    answer: z.object({ notice: noticeSchema, items: z.array(noticeItemSchema) }),
   },
   'POST /notifications/:id/read': {
     summary: 'Mark a notification as read, or it and all older ones',
@@ -100,6 +140,10 @@ export interface Push {
 export type NotificationEvent =
   | { type: 'notification'; notification: InboxNotice }
   | { type: 'notifications_read'; ids: string[] }
+  /** Replaced by a later one, or taken back. */
+  | { type: 'notifications_removed'; ids: string[] }
+  /** Their times have changed: fetch again what is shown. */
+  | { type: 'notifications_stale' }
   | { type: 'notification_prefs_changed'; prefs: NotificationPrefs }
   /** Sent only where the preference is on. */
   | { type: 'push'; push: Push };

@@ -61,6 +61,12 @@ export const problems = {
   session_cancelled: [409, 'The session is cancelled'],
   swap_already_open: [409, 'A swap is already requested for this session'],
   swap_ended: [409, 'That swap request is no longer open'],
+  undo_too_late: [409, 'It is too late to undo. Request a swap instead'],
+  undo_blocked: [409, 'Your colleague can no longer lead the session. Request a swap instead'],
+  too_many_withdrawals: [
+    429,
+    'You have changed your mind about this session too many times today. Ask your gym admin for help',
+  ],
   overlap: [422, 'You already lead a session at that time'],
   coach_unavailable: [422, 'That coach is not an active member of the gym'],
 

@@ -7,6 +7,14 @@ export const switchOf: Record<InboxNotice['kind'], keyof PushSwitches | null> = 
   unassigned: 'assigned',
   moved: 'assigned',
   cancelled: 'assigned',
+  restored: 'assigned',
+  restored_without_you: 'assigned',
+  removed: 'assigned',
+  excused: 'assigned',
+  swap_withdrawn: 'assigned',
+  plan_removed: 'assigned',
+  take_undone: 'swaps',
+  request_moved: 'swaps',
   swap_taken: 'swaps',
   tagged: 'swaps',
   coach_needed: 'swaps',
@@ -15,7 +23,15 @@ export const switchOf: Record<InboxNotice['kind'], keyof PushSwitches | null> = 
   swap_expired: 'swaps',
   coach_left: 'swaps',
   two_step_off: null,
+  backup_failed: null,
 };
+
+/** A notice alerts unless every kind of news in it is switched off. Without switches, all are on. */
+export const isWanted = (notice: InboxNotice, switches: PushSwitches | null): boolean =>
+  [notice, ...notice.parts].some(({ kind }) => {
+    const name = switchOf[kind];
+    return !name || switches?.[name] !== false;
+  });
 
 /** Android lists these in its own settings. The app makes them, and each push names one. */
 export const androidChannels = ['chat', 'swaps', 'assigned', 'account'] as const;

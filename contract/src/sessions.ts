@@ -19,7 +19,7 @@ export const sessionSchema = z
     createdBy: id,
     seriesId: id.nullable(),
     swap: z
-      .object({ id, asked: z.int().describe('The tagged coaches, less those who are away') })
+      .object({ id, asked: z.int().describe('How many coaches are tagged') })
       .nullable()
       .describe('The open swap request'),
     planSummary: planSummarySchema.nullable(),
@@ -41,6 +41,7 @@ const historyEntrySchema = z.object({
     'asked',
     'withdrew',
     'took',
+    'undid',
     'expired',
     'moved',
     'changed',

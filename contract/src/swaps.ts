@@ -10,9 +10,13 @@ export const swapSchema = z
     id,
     sessionId: id,
     requesterId: id,
-    taggedUserIds: z.array(id),
+    taggedUserIds: z.array(id).describe('Those who were asked, and still can take it'),
     status: z.enum(['open', 'taken', 'withdrawn', 'expired']),
     takenBy: id.nullable(),
+    reason: z
+      .enum(['assigned', 'unassigned', 'cancelled', 'admin_withdrew'])
+      .nullable()
+      .describe('What ended it, unless a take, the requester or the clock did'),
     messageId: id,
     note: z.string(),
     includePlan: z.boolean().describe('Whether the plan stays attached for whoever takes it'),
@@ -63,6 +67,12 @@ export const swapCalls = {
     access: 'member',
     body: z.object({ swapId: id.nullish() }),
     answer: sessionSchema,
+  },
+  'DELETE /sessions/:id/take': {
+    summary: `Undo my take within ${limits.undoSeconds} seconds. A swap that it ended is open again`,
+    access: 'member',
+    answer: sessionSchema,
+    idempotent: true,
   },
   'GET /sessions/:id/candidates': {
     summary: 'The coaches who could take a session now',

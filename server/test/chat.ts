@@ -40,6 +40,7 @@ export function swapCard(chain: TestChain, requesterId: string): SwapCard {
     taggedUserIds: [],
     status: 'open',
     takenBy: null,
+    reason: null,
     note: '',
     includePlan: true,
     createdAt: '2030-01-07T09:00:00.000Z',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { notify, type NewNotice } from '../src/features/notifications/notify';
+import { notify } from '../src/features/notifications/notify';
+import type { NewNotice } from '../src/features/notifications/storeNotices';
 import { sql } from '../src/platform/database/sql';
 import type { TestChain, TestMember } from './chain';
 import type { TestServer } from './server';

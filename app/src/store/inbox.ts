@@ -40,6 +40,11 @@ export async function markInboxRead(): Promise<void> {
   showAsRead(ids);
 }
 
+export function dropNotices(ids: string[]): void {
+  inbox.patch((held) => ({ ...held, items: held.items.filter(({ id }) => !ids.includes(id)) }));
+  unreadNotices.invalidate();
+}
+
 export function putNotice(notice: InboxNotice): void {
   inbox.patch((held) =>
     held.items.some(({ id }) => id === notice.id)

@@ -15,7 +15,7 @@ import { coaches, dropCoach } from './coaches';
 import { directory, dropPerson, putConcept, putGym, putPerson } from './directory';
 import { dropEvent, putEvent } from './events';
 import { answerQuestion, dismissToast } from './feedback';
-import { putNotice, showAsRead } from './inbox';
+import { dropNotices, inbox, putNotice, showAsRead } from './inbox';
 import { onAccessChange, onUserChange, whileSignedIn } from './lifecycle';
 import { updateDistantSession } from './myCalendar';
 import { openings, updateOpenings } from './openings';
@@ -82,8 +82,9 @@ export function subscribeStores(): void {
     firstSteps.invalidate(() => !firstSteps.peek()?.hasSessions);
   });
   // A session that passes from me to another frees its time, which only the notification tells.
-  onServerEvent('notification', ({ notification: { kind } }) => {
-    if (kind === 'swap_taken' || kind === 'unassigned') openings.invalidate();
+  onServerEvent('notification', ({ notification: { parts } }) => {
+    if (parts.some(({ kind }) => ['swap_taken', 'unassigned', 'excused'].includes(kind)))
+      openings.invalidate();
   });
 
   // Plans
@@ -116,6 +117,8 @@ export function subscribeStores(): void {
   // Notifications
   onServerEvent('notification', ({ notification }) => putNotice(notification));
   onServerEvent('notifications_read', ({ ids }) => showAsRead(ids));
+  onServerEvent('notifications_removed', ({ ids }) => dropNotices(ids));
+  onServerEvent('notifications_stale', () => inbox.invalidate());
   onServerEvent('notification_prefs_changed', ({ prefs }) => pushPrefs.set(prefs));
 
   cache.pin((key) => sessions.isUpcomingKey(key) || isPlanKey(key) || key === defaultsKey);

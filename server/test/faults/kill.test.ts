@@ -113,5 +113,7 @@ test('kill -9 loses no acknowledged write, and retries make no duplicates', asyn
   expect(await cardsIn(admin, team.spinning)).toMatchObject(
     swaps.map(({ id }) => ({ id, status: 'taken' })),
   );
-  expect(await team.cia.get('/notifications/unread')).toEqual({ unread: swaps.length });
+  // Bo has one notice of each take, whoever made it. Each ask has replaced the one before it.
+  expect(await team.bo.get('/notifications/unread')).toEqual({ unread: swaps.length + 1 });
+  expect(await team.cia.get('/notifications/unread')).toEqual({ unread: 1 });
 }, 600_000);

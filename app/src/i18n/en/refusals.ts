@@ -65,6 +65,10 @@ export const refusals = {
   already_started: 'The session has already started',
   session_cancelled: 'The session is cancelled',
   swap_already_open: 'A swap is already requested for this session',
+  undo_too_late: 'It is too late to undo. Request a swap instead',
+  undo_blocked: 'Your colleague can no longer lead the session. Request a swap instead',
+  too_many_withdrawals:
+    'You have changed your mind about this session too many times today. Ask your gym admin for help',
   swap_ended: 'That swap request is no longer open',
   overlap: 'You already lead a session at that time',
   coach_unavailable: 'That coach is not an active member of the gym',

@@ -28,6 +28,7 @@ export const session = {
     asked: '{{actor}} requested a swap',
     withdrew: '{{actor}} withdrew the swap request',
     took: '{{actor}} took the session',
+    undid: '{{actor}} took the session and undid it',
     tookOver: '{{actor}} took over from {{coach}}',
     expired: 'The swap request expired with no taker',
     moved: '{{actor}} moved the session',

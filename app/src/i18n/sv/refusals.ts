@@ -63,6 +63,10 @@ export const refusals: typeof english = {
   already_started: 'Passet har redan börjat',
   session_cancelled: 'Passet är inställt',
   swap_already_open: 'Det finns redan en vikarieförfrågan för passet',
+  undo_too_late: 'Det är för sent att ångra. Sök vikarie i stället',
+  undo_blocked: 'Din kollega kan inte längre leda passet. Sök vikarie i stället',
+  too_many_withdrawals:
+    'Du har ändrat dig om det här passet för många gånger i dag. Be gymmets admin om hjälp',
   swap_ended: 'Vikarieförfrågan är inte längre öppen',
   overlap: 'Du leder redan ett pass vid den tiden',
   coach_unavailable: 'Instruktören är inte aktiv på gymmet',

@@ -29,6 +29,7 @@ export const session: typeof english = {
     asked: '{{actor}} sökte vikarie',
     withdrew: '{{actor}} drog tillbaka vikarieförfrågan',
     took: '{{actor}} tog passet',
+    undid: '{{actor}} tog passet men ångrade sig',
     tookOver: '{{actor}} hoppade in för {{coach}}',
     expired: 'Vikarieförfrågan gick ut utan att någon tog passet',
     moved: '{{actor}} flyttade passet',

@@ -1,5 +1,6 @@
 import { limits } from '@inhopp/contract/limits';
-import type { InboxNotice } from '@inhopp/contract/notifications';
+import type { InboxNotice, NoticeItem } from '@inhopp/contract/notifications';
+import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
@@ -9,6 +10,8 @@ import type { Services } from '../../platform/services';
 /** An InboxNotice, from `notifications n`. */
 export const noticeJson = sql`json_build_object(
   'id', n.id, 'kind', n.kind, 'actorId', n.actor_id, 'session', n.session, 'count', n.count,
+  'sessionIds', n.session_ids, 'parts', n.parts, 'previousStart',
+  case n.count when 1 then nullif(n.items #>> '{0,was,start}', n.session ->> 'start') end,
   'read', n.read, 'createdAt', iso(n.created_at))`;
 
 const positionOf = (userId: string, id: string): Sql =>
@@ -19,6 +22,25 @@ export function readInbox(db: Queries, userId: string, before?: string): Promise
     select ${noticeJson} from notifications n
     where n.user_id = ${userId} ${before ? sql`and n.position < (${positionOf(userId, before)})` : sql``}
     order by n.position desc limit ${limits.inboxPage}`);
+}
+
+/** A notice, and each of its sessions as it is now. */
+export async function readNotice(
+  db: Queries,
+  caller: Member,
+  id: string,
+): Promise<{ notice: InboxNotice; items: NoticeItem[] }> {
+  return found(
+    await db.optional<{ notice: InboxNotice; items: NoticeItem[] }>(sql`
+      select ${noticeJson} as notice, (
+        select coalesce(jsonb_agg(item || jsonb_build_object('session', (
+          select record from sessions
+          where id = (item ->> 'id')::uuid and array[gym_id] <@ ${caller.gymIds}
+        )) order by place), '[]')
+        from jsonb_array_elements(n.items) with ordinality as items (item, place)
+      ) as items
+      from notifications n where n.id = ${id} and n.user_id = ${caller.id}`),
+  );
 }
 
 export function countUnread(db: Queries, userId: string): Promise<{ unread: number }> {

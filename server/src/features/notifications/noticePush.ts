@@ -1,7 +1,7 @@
 import type { Language } from '@inhopp/contract/choices';
 import { wordNotice, type NoticeNames } from '@inhopp/contract/noticeWording';
 import type { InboxNotice, Push, PushSwitches } from '@inhopp/contract/notifications';
-import { switchOf } from '@inhopp/contract/pushSwitches';
+import { isWanted } from '@inhopp/contract/pushSwitches';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { phoneSignIns } from './devices';
@@ -28,8 +28,7 @@ export const noticeDetails = (notifications: Sql): Sql => sql`
 /** Undefined where the recipient has switched that kind off. */
 export function pushOfNotice(row: NoticeDetails): Push | undefined {
   const { notice, userId, language, switches } = row;
-  const switchName = switchOf[notice.kind];
-  if (switchName && switches?.[switchName] === false) return undefined;
+  if (!isWanted(notice, switches)) return undefined;
   return {
     id: notice.id,
     ...wordNotice(notice, row, { id: userId, language }),

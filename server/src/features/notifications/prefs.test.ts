@@ -49,11 +49,27 @@ test('everything is on at first, and a change leaves the other switches alone', 
 
 test.each([
   ['chat', ['message']],
-  ['assigned', ['assigned', 'unassigned', 'moved', 'cancelled']],
+  [
+    'assigned',
+    [
+      'assigned',
+      'unassigned',
+      'moved',
+      'cancelled',
+      'restored',
+      'restored_without_you',
+      'removed',
+      'excused',
+      'swap_withdrawn',
+      'plan_removed',
+    ],
+  ],
   [
     'swaps',
     [
       'swap_taken',
+      'take_undone',
+      'request_moved',
       'tagged',
       'coach_needed',
       'swap_reminder',

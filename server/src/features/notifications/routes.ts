@@ -1,7 +1,7 @@
 import type { Feature } from '../../platform/feature';
 import { route, writeRoute } from '../../platform/http/route';
 import { registerDevice, unregisterDevice } from './devices';
-import { countUnread, dropOldNotices, markRead, readInbox } from './inbox';
+import { countUnread, dropOldNotices, markRead, readInbox, readNotice } from './inbox';
 import { pushToChannel, pushToPhone } from './phoneJobs';
 import { changePrefs, readPrefs } from './prefs';
 
@@ -9,6 +9,9 @@ export const notifications: Feature = {
   routes: [
     route('GET /notifications', ({ db, caller, query }) => readInbox(db, caller.id, query.before)),
     route('GET /notifications/unread', ({ db, caller }) => countUnread(db, caller.id)),
+    route('GET /notifications/:id/sessions', ({ db, caller, params }) =>
+      readNotice(db, caller, params.id),
+    ),
     writeRoute('POST /notifications/:id/read', ({ tx, caller, params, body }) =>
       markRead(tx, caller.id, params.id, body.andOlder),
     ),

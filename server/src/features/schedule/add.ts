@@ -8,7 +8,8 @@ import type { ScheduleChange } from './change';
 import { requireActiveCoaches, resolveClashes } from './clashes';
 import { toPeriod, weeklyDates } from './localTime';
 import { timezoneOf } from './members';
-import { insertSessions, type SessionDraft } from './storedSessions';
+import { saveNew } from './save';
+import type { SessionDraft } from './storedSessions';
 
 /** The session, or the weekly series, that an admin's form describes. */
 export async function draftSessions(
@@ -43,7 +44,6 @@ export async function addSessions(
   await resolveClashes(change.tx, drafts, leaveClashesUnstaffed);
   for (const draft of drafts.filter(({ coachId }) => coachId)) {
     change.record(draft, 'assigned', { coachId: draft.coachId });
-    if (draft.end > change.now) change.outbox.tell([draft.coachId], 'assigned', draft);
   }
-  return change.announce(await insertSessions(change.tx, drafts, change.actor.id));
+  return saveNew(change, drafts);
 }

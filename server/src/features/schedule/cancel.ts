@@ -14,10 +14,7 @@ export function cancelSessions(
   sessions: StoredSession[],
 ): Promise<Session[]> {
   const standing = sessions.filter(({ cancelled }) => !cancelled);
-  for (const session of standing) {
-    change.record(session, 'cancelled');
-    if (session.end > change.now) change.outbox.tell([session.coachId], 'cancelled', session);
-  }
+  for (const session of standing) change.record(session, 'cancelled');
   return saveEdits(
     change,
     standing.map((session) => edited(session, { cancelled: true })),

@@ -1,12 +1,17 @@
 import type { HistoryEntry, Session } from '@inhopp/contract/sessions';
+import { groupBy } from 'es-toolkit';
 import type { Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { sql, type Sql } from '../../platform/database/sql';
 import { showSwapCards } from '../chat/swapCards';
 import { lockChain } from '../directory/chainLock';
 import { notify } from '../notifications/notify';
+import type { Difference, Differences } from './differences';
+import { reviewGaps } from './gaps';
 import { insertHistory, type HistoryDetails, type NewHistory } from './history';
 import { activeAdmins, type GymMember } from './members';
+import { tellCoaches } from './news';
 import { Outbox } from './outbox';
+import { idsOf, updateSessions, type StoredSession } from './storedSessions';
 import { swapCards } from './storedSwaps';
 
 /** Who changes the schedule. The id is null when a timer does. */
@@ -21,11 +26,17 @@ const maxSessionsPerEvent = 100;
 const renewScheduleVersion = (tx: Transaction, chainId: string): Promise<number> =>
   tx.run(sql`update chains set schedule_version = gen_random_uuid() where id = ${chainId}`);
 
-/** One action on a chain's schedule. It gathers the history, cards and news, and writes each once. */
+/**
+ * One action on a chain's schedule. The action only saves sessions: who is told, who is asked and
+ * what the cards say is derived at the end, from how the sessions differ.
+ */
 export class ScheduleChange {
   readonly outbox: Outbox;
   /** The swaps whose cards must be drawn again. */
   readonly swapIds = new Set<string>();
+  readonly differences: Differences = { added: [], edited: new Map(), removed: [] };
+  /** Conditions on `sessions s`, for gaps that others may now be able or unable to take. */
+  readonly gapsToReview: Sql[] = [];
   private readonly history: NewHistory[] = [];
   private readonly sessions = new Map<string, Session>();
   private admins?: GymMember[];
@@ -43,9 +54,31 @@ export class ScheduleChange {
     this.history.push({ sessionId: id, action, ...details });
   }
 
+  /** Of several edits to a session, only where it began and where it ended count. */
+  edited({ before, after, cause }: Difference): void {
+    const earlier = this.differences.edited.get(after.id);
+    this.differences.edited.set(after.id, {
+      before: earlier?.before ?? before,
+      after,
+      cause: cause ?? earlier?.cause,
+    });
+  }
+
+  removed(sessions: StoredSession[]): void {
+    for (const session of sessions) {
+      this.differences.removed.push(this.differences.edited.get(session.id)?.before ?? session);
+      this.differences.edited.delete(session.id);
+      this.sessions.delete(session.id);
+    }
+  }
+
+  /** A session that is saved again keeps its object, so the call's answer shows the last save. */
   announce(sessions: Session[]): Session[] {
-    for (const session of sessions) this.sessions.set(session.id, session);
-    return sessions;
+    return sessions.map((saved) => {
+      const session = Object.assign(this.sessions.get(saved.id) ?? saved, saved);
+      this.sessions.set(session.id, session);
+      return session;
+    });
   }
 
   changedSessions(): Session[] {
@@ -58,14 +91,38 @@ export class ScheduleChange {
   }
 
   async finish(): Promise<void> {
-    const { tx, actor } = this;
+    const { tx, actor, differences } = this;
     if (this.history.length > 0) await insertHistory(tx, actor.id, this.history);
-    if (this.sessions.size > 0) await renewScheduleVersion(tx, actor.chainId);
+    tellCoaches(this.outbox, differences, this.now);
+    const gaps = await reviewGaps(this);
+    if (gaps.length > 0) this.announce(await updateSessions(tx, gaps));
+    if (this.sessions.size + differences.removed.length > 0)
+      await renewScheduleVersion(tx, actor.chainId);
     if (this.swapIds.size > 0)
       await showSwapCards(tx, actor.chainId, await swapCards(tx, [...this.swapIds]));
     // The cards go out first, since coaches race to take them.
+    this.publishDepartures();
     this.publishSessions();
     await notify(tx, this.outbox.notices());
+  }
+
+  /** Tells a gym's members of the sessions that are deleted, or moved to a gym that is not theirs. */
+  private publishDepartures(): void {
+    const { edited, removed } = this.differences;
+    const departed = [
+      ...removed.map(({ id, gymId }) => ({ id, gymId, outsideGymId: undefined })),
+      ...[...edited.values()]
+        .filter(({ before, after }) => before.gymId !== after.gymId)
+        .map(({ before: { id, gymId }, after }) => ({ id, gymId, outsideGymId: after.gymId })),
+    ];
+    const groups = groupBy(departed, ({ gymId, outsideGymId }) => `${gymId} ${outsideGymId}`);
+    for (const group of Object.values(groups)) {
+      const { gymId, outsideGymId } = group[0] ?? {};
+      this.tx.publish(
+        { chainId: this.actor.chainId, gymId, outsideGymId },
+        { type: 'sessions_left', ids: idsOf(group) },
+      );
+    }
   }
 
   private publishSessions(): void {

@@ -19,7 +19,7 @@ export const worksAtGym = sql`u.active and u.gym_ids @> array[s.gym_id]`;
 export const hasConcept = sql`s.concept_id = any(u.concept_ids)`;
 export const isQualified = sql`${worksAtGym} and ${hasConcept} and u.id is distinct from s.coach_id`;
 
-const isFree = sql`not exists (select from sessions o where ${leadsNear(0)})`;
+export const isFree = sql`not exists (select from sessions o where ${leadsNear(0)})`;
 
 /** The one rule for tagging, previews, lists and Take. */
 const isEligible = sql`${isQualified} and ${isFree}`;
@@ -32,7 +32,7 @@ export const isAway = sql`exists (
 export const takenOff = sql`(
   select coach_id from (
     select action, coach_id from session_history
-    where session_id = s.id and action <> 'changed' order by id desc limit 1
+    where session_id = s.id and action not in ('changed', 'undid') order by id desc limit 1
   ) latest where action = 'unassigned')`;
 
 const adjacentMinutes = 45;
@@ -53,28 +53,26 @@ export const candidateList = (chainId: string): Sql => sql`(
     from users u where u.chain_id = ${chainId} and ${isEligible}
   ) c)`;
 
-export interface Eligible {
-  all: string[];
-  /** Those who are not away, and so may be told. */
-  present: string[];
-}
-
-/** Looks up who is eligible for each of the sessions, in one statement. */
-export async function eligibleFor(
+/** Looks up whom to ask about each session: the eligible, less the away and the one taken off. */
+export async function coachesToAsk(
   db: Queries,
   chainId: string,
   sessions: { id: string }[],
-): Promise<(session: { id: string }) => Eligible> {
+): Promise<(session: { id: string }) => string[]> {
   const rows =
     sessions.length === 0
       ? []
-      : await db.all<Eligible & { id: string }>(sql`
-          select s.id, json_agg(u.id order by u.id) as all,
-            coalesce(json_agg(u.id) filter (where not ${isAway}), '[]') as present
-          from sessions s join users u on u.chain_id = ${chainId} and ${isEligible}
-          where s.id = any(${idsOf(sessions)}) group by s.id`);
-  const byId = new Map(rows.map((row) => [row.id, row]));
-  return ({ id }) => byId.get(id) ?? { all: [], present: [] };
+      : await db.all<{ id: string; userIds: string[] }>(sql`
+          select s.id, array(
+            select u.id from users u
+            where u.chain_id = ${chainId} and ${isEligible} and not ${isAway}
+              and u.id is distinct from taken_off.coach_id
+            order by u.id
+          ) as user_ids
+          from sessions s left join lateral ${takenOff} taken_off on true
+          where s.id = any(${idsOf(sessions)})`);
+  const byId = new Map(rows.map(({ id, userIds }) => [id, userIds]));
+  return ({ id }) => byId.get(id) ?? [];
 }
 
 export function eligibilityOf(

@@ -2,9 +2,15 @@ import type { Chore } from '../../platform/chores';
 import type { Database } from '../../platform/database/database';
 import { sql, type Sql } from '../../platform/database/sql';
 import { changeSchedule, type ScheduleChange } from './change';
-import { eligibleFor } from './eligibility';
+import { coachesToAsk } from './eligibility';
 import { alertHours, edited, reminderHours, saveEdits } from './save';
-import { notStarted, sessionsWhere, uncovered, type StoredSession } from './storedSessions';
+import {
+  inChain,
+  notStarted,
+  sessionsWhere,
+  uncovered,
+  type StoredSession,
+} from './storedSessions';
 
 const hasOpenSwap = (condition: Sql): Sql => sql`
   s.status = 'swap_requested' and exists (select from swaps w where w.id = s.swap_id and ${condition})`;
@@ -25,21 +31,14 @@ const reminderDue = sql`${startsWithin(firstReminderHours)} and ${hasOpenSwap(
 const followUpDue = sql`${uncovered} and ${startsWithin(firstReminderHours)} and (${alertDue} or ${reminderDue})`;
 
 function dueIn({ tx, actor }: ScheduleChange, due: Sql): Promise<StoredSession[]> {
-  return sessionsWhere(
-    tx,
-    sql`s.gym_id = any(array(select id from gyms where chain_id = ${actor.chainId})) and ${due}`,
-  );
+  return sessionsWhere(tx, sql`${inChain(actor.chainId)} and ${due}`);
 }
 
 async function expireSwaps(change: ScheduleChange): Promise<void> {
   const sessions = await dueIn(change, expiryDue);
   for (const session of sessions) {
     change.record(session, 'expired', { coachId: session.coachId });
-    change.outbox.tell(
-      [session.coachId, ...(await change.adminsOf(session.gymId))],
-      'swap_expired',
-      session,
-    );
+    change.outbox.tell(await change.adminsOf(session.gymId), 'swap_expired', session);
   }
   await saveEdits(
     change,
@@ -51,8 +50,8 @@ async function expireSwaps(change: ScheduleChange): Promise<void> {
 async function remindAndAlert(change: ScheduleChange): Promise<void> {
   const { tx, actor, outbox } = change;
   const sessions = await dueIn(change, reminderDue);
-  const eligible = await eligibleFor(tx, actor.chainId, sessions);
-  for (const session of sessions) outbox.tell(eligible(session).present, 'swap_reminder', session);
+  const toAsk = await coachesToAsk(tx, actor.chainId, sessions);
+  for (const session of sessions) outbox.tell(toAsk(session), 'swap_reminder', session);
   await tx.run(
     sql`update swaps set told_at = now() where id = any(${sessions.map(({ swapId }) => swapId)})`,
   );

@@ -1,8 +1,16 @@
+import { limits } from '@inhopp/contract/limits';
 import type { HistoryEntry } from '@inhopp/contract/sessions';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, sql } from '../../platform/database/sql';
+import { jsonb, prepared, sql } from '../../platform/database/sql';
+import { Problem } from '../../platform/problem';
 
-export type HistoryDetails = Partial<Pick<HistoryEntry, 'coachId' | 'previousStart'>>;
+interface StoredEntry extends HistoryEntry {
+  id: number;
+  /** The plan that the session had when it was taken. */
+  planId: string | null;
+}
+
+export type HistoryDetails = Partial<Pick<StoredEntry, 'coachId' | 'previousStart' | 'planId'>>;
 export type NewHistory = HistoryDetails & { sessionId: string; action: HistoryEntry['action'] };
 
 export async function insertHistory(
@@ -11,9 +19,36 @@ export async function insertHistory(
   entries: NewHistory[],
 ): Promise<void> {
   await db.run(sql`
-    insert into session_history (session_id, action, coach_id, previous_start, actor_id)
+    insert into session_history (session_id, action, coach_id, previous_start, plan_id, actor_id)
     select entry.*, ${actorId} from jsonb_to_recordset(${jsonb(entries)})
-      as entry ("sessionId" uuid, action text, "coachId" uuid, "previousStart" timestamptz)`);
+      as entry ("sessionId" uuid, action text, "coachId" uuid, "previousStart" timestamptz, "planId" uuid)`);
+}
+
+export function lastEntry(db: Queries, sessionId: string): Promise<StoredEntry | undefined> {
+  return db.optional(sql`
+    select * from session_history where session_id = ${sessionId} order by id desc limit 1`);
+}
+
+/** A take and its undoing are one entry, so that no count of takes includes it. */
+export async function markUndone(db: Queries, sessionId: string, entryId: number): Promise<void> {
+  await db.run(sql`
+    update session_history set action = 'undid' where session_id = ${sessionId} and id = ${entryId}`);
+}
+
+/** Refuses to let someone begin again what they have taken back many times in a day. */
+export async function limitRepeats(
+  db: Queries,
+  actorId: string | null,
+  takenBack: 'withdrew' | 'undid',
+  sessionIds: string[],
+): Promise<void> {
+  const [seconds] = await db.column<number>(prepared`
+    select ceil(extract(epoch from min(at) + interval '24 hours' - now()))::integer
+    from session_history
+    where session_id = any(${sessionIds}) and action = ${takenBack} and actor_id = ${actorId}
+      and at > now() - interval '24 hours'
+    group by session_id having count(*) >= ${limits.withdrawalsPerDay} order by 1 desc`);
+  if (seconds) throw new Problem('too_many_withdrawals', { seconds });
 }
 
 /** "Added" is read from the session's own row, so adding a session writes no history row. */

@@ -1,44 +1,63 @@
-import type { InboxNotice } from '@inhopp/contract/notifications';
-import type { NewNotice } from '../notifications/notify';
+import { calendarKinds } from '@inhopp/contract/noticeWording';
+import {
+  noticeKinds,
+  type InboxNotice,
+  type NoticeItem,
+  type NoticeKind,
+} from '@inhopp/contract/notifications';
+import { countBy, pick, uniq, uniqBy } from 'es-toolkit';
+import type { NewNotice } from '../notifications/storeNotices';
 
-const mostUrgentFirst = [
-  'assigned',
-  'unassigned',
-  'cancelled',
-  'moved',
-  'swap_taken',
-  'swap_expired',
-  'coach_left',
-  'uncovered',
-  'tagged',
-  'coach_needed',
-  'swap_reminder',
-] as const satisfies InboxNotice['kind'][];
-
-type Kind = (typeof mostUrgentFirst)[number];
 type Subject = NonNullable<InboxNotice['session']>;
 
-interface News {
-  kind: Kind;
+interface Details extends Pick<NoticeItem, 'was'> {
+  /** Whom the notice names, where that is not the one who acted. */
+  actorId?: string | null;
+}
+
+interface News extends Details {
+  kind: NoticeKind;
   session: Subject;
-  actorId: string | null;
 }
 
 // Other news would only tell the actor what they just did.
-const alsoToTheActor: Kind[] = ['assigned', 'coach_left', 'uncovered'];
+const alsoToTheActor: NoticeKind[] = ['assigned', 'coach_left', 'uncovered'];
 
-const byUrgency = (a: News, b: News): number =>
-  mostUrgentFirst.indexOf(a.kind) - mostUrgentFirst.indexOf(b.kind) ||
+const byStart = (a: News, b: News): number =>
   Date.parse(a.session.start) - Date.parse(b.session.start);
 
-/** Gathers the news of one action, so that each person gets one notification of it. */
+const byUrgency = (a: News, b: News): number =>
+  noticeKinds.indexOf(a.kind) - noticeKinds.indexOf(b.kind) || byStart(a, b);
+
+function toNotice(userId: string, all: [News, ...News[]]): NewNotice {
+  const [mostUrgent] = all.sort(byUrgency);
+  const news = uniqBy(all, ({ session }) => session.id);
+  const counts = countBy(news, ({ kind }) => kind);
+  const parts = uniq(news.map(({ kind }) => kind)).map((kind) => ({ kind, count: counts[kind] }));
+  news.sort(byStart);
+  return {
+    userId,
+    kind: mostUrgent.kind,
+    actorId: mostUrgent.actorId ?? null,
+    session: (news.find(({ kind }) => calendarKinds.includes(kind)) ?? mostUrgent).session,
+    count: news.length,
+    parts,
+    items: news.map(({ kind, session, was }) => ({
+      id: session.id,
+      kind,
+      was: was && pick(was, ['gymId', 'conceptId', 'room', 'date', 'start', 'end']),
+    })),
+  };
+}
+
+/** Gathers the news of one action, so that each person gets one notification with all of theirs. */
 export class Outbox {
   private readonly newsByUser = new Map<string, [News, ...News[]]>();
 
   constructor(private readonly actorId: string | null) {}
 
-  tell(userIds: (string | null)[], kind: Kind, session: Subject, actorId = this.actorId): void {
-    const news = { kind, session, actorId };
+  tell(userIds: (string | null)[], kind: NoticeKind, session: Subject, details?: Details): void {
+    const news = { kind, session, actorId: this.actorId, ...details };
     for (const userId of userIds) {
       if (!userId || (userId === this.actorId && !alsoToTheActor.includes(kind))) continue;
       const earlier = this.newsByUser.get(userId);
@@ -48,12 +67,6 @@ export class Outbox {
   }
 
   notices(): NewNotice[] {
-    return [...this.newsByUser].map(([userId, news]) => {
-      const [{ kind, actorId, session }] = news.sort(byUrgency);
-      // Every less urgent kind is also about an uncovered session, so an alert counts them in.
-      const counted = news.filter((item) => item.kind === kind || kind === 'uncovered');
-      const count = new Set(counted.map((item) => item.session.id)).size;
-      return { userId, kind, actorId, count, session };
-    });
+    return [...this.newsByUser].map(([userId, news]) => toNotice(userId, news));
   }
 }

@@ -1,15 +1,17 @@
+import type { User } from '@inhopp/contract/directory';
 import type { Session } from '@inhopp/contract/sessions';
 import type { SwapRequest, TimeAway } from '@inhopp/contract/swaps';
-import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { gymsOf } from '../directory/gyms';
 import { changeSchedule, type Actor, type ScheduleChange } from './change';
+import { isQualified } from './eligibility';
+import { asking } from './gaps';
 import { ledBy } from './records';
 import { edited, saveEdits } from './save';
 import { detachPlansOf } from './sessionPlans';
-import { idsOf, notStarted, sessionsWhere } from './storedSessions';
+import { idsOf, inChain, notStarted, sessionsWhere } from './storedSessions';
 import { eraseNotes, swapsWhere } from './storedSwaps';
 import { timeAwayWhere } from './timeAway';
 
@@ -21,27 +23,54 @@ async function release(change: ScheduleChange, coachId: string, gymIds: string[]
   for (const session of sessions.filter(({ cancelled }) => !cancelled)) {
     const admins = (await change.adminsOf(session.gymId)).filter((id) => id !== coachId);
     change.record(session, 'unassigned', { coachId });
-    change.outbox.tell(admins, 'coach_left', session, coachId);
+    change.outbox.tell(admins, 'coach_left', session, { actorId: coachId });
   }
   await saveEdits(
     change,
     sessions.map((session) => edited(session, { coachId: null })),
+    'left',
   );
 }
 
-/** Unstaffs a coach's coming sessions at those gyms, withdraws their swaps and tells the admins. */
-export function releaseCoach(
+const qualifies = (coach: User | null): Sql =>
+  coach
+    ? sql`(
+        select ${isQualified} from (
+          select ${coach.id}::uuid, ${coach.active}::boolean, ${coach.gymIds}::uuid[], ${coach.conceptIds}::uuid[]
+        ) u (id, active, gym_ids, concept_ids))`
+    : sql`false`;
+
+/** The gaps that the coach is no longer qualified for, and those that should now ask them. */
+function reviewGapsOf(change: ScheduleChange, before: User | null, after: User | null): void {
+  change.gapsToReview.push(sql`
+    ${inChain(change.actor.chainId)} and ${qualifies(before)} <> ${qualifies(after)}
+    and (${qualifies(before)} or ${asking})`);
+}
+
+/**
+ * Call it when a coach has joined, or their gyms, concepts or activity have been saved. They lose
+ * their coming sessions at the gyms that they have left.
+ */
+export function followCoachChange(
   tx: Transaction,
   actor: Actor,
-  coachId: string,
-  gymIds: string[],
+  before: User | null,
+  after: User,
 ): Promise<void> {
-  return changeSchedule(tx, actor, (change) => release(change, coachId, gymIds));
+  return changeSchedule(tx, actor, async (change) => {
+    reviewGapsOf(change, before, after);
+    if (!before?.active) return;
+    const gymsLeft = before.gymIds.filter((id) => !after.active || !after.gymIds.includes(id));
+    if (gymsLeft.length > 0) await release(change, after.id, gymsLeft);
+  });
 }
 
 /** Releases a user everywhere, and erases what they wrote from sessions and cards. */
-export function forgetCoach(tx: Transaction, user: Pick<Member, 'id' | 'chainId'>): Promise<void> {
+export function forgetCoach(tx: Transaction, user: User): Promise<void> {
   return changeSchedule(tx, user, async (change) => {
+    // Their row is deleted only later, and they must not be asked to fill their own gaps.
+    await tx.run(sql`update users set active = false where id = ${user.id}`);
+    reviewGapsOf(change, user, null);
     await release(change, user.id, idsOf(await gymsOf(tx, user.chainId)));
     await detachPlansOf(change, user.id);
     for (const swapId of await eraseNotes(tx, user.id)) change.swapIds.add(swapId);

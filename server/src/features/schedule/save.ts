@@ -1,9 +1,15 @@
 import type { Session } from '@inhopp/contract/sessions';
 import { Problem } from '../../platform/problem';
 import type { ScheduleChange } from './change';
+import { isGap, isNewGap, type Cause } from './differences';
 import { hourMs } from './localTime';
-import { updateSessions, type StoredSession } from './storedSessions';
-import { closeSwaps, type SwapOutcome } from './storedSwaps';
+import {
+  insertSessions,
+  updateSessions,
+  type SessionDraft,
+  type StoredSession,
+} from './storedSessions';
+import { closeSwaps, type SwapEnding } from './storedSwaps';
 
 export interface Edit {
   before: StoredSession;
@@ -15,7 +21,7 @@ export const alertHours = 24;
 /** Those who could take an open swap are reminded this long before it starts. */
 export const reminderHours = [48, 12] as const;
 
-export const hoursUntil = ({ now }: ScheduleChange, { start }: StoredSession): number =>
+const hoursUntil = ({ now }: ScheduleChange, { start }: StoredSession): number =>
   (Date.parse(start) - Date.parse(now)) / hourMs;
 
 export const edited = (before: StoredSession, fields: Partial<StoredSession> = {}): Edit => ({
@@ -27,63 +33,79 @@ export const edited = (before: StoredSession, fields: Partial<StoredSession> = {
 export const standingAfter = (edits: Edit[]): StoredSession[] =>
   edits.map(({ after }) => after).filter(({ cancelled }) => !cancelled);
 
-export const isMoved = ({ before, after }: Edit): boolean =>
-  before.start !== after.start || before.end !== after.end || before.gymId !== after.gymId;
-
 export function requireUpcoming({ now }: ScheduleChange, session: StoredSession): void {
   if (session.cancelled) throw new Problem('session_cancelled');
   if (session.start <= now) throw new Problem('already_started');
+}
+
+function endingOf({ actor }: ScheduleChange, { before, after }: Edit, cause?: Cause): SwapEnding {
+  if (cause === 'expired') return { status: 'expired' };
+  if (after.cancelled) return { status: 'withdrawn', reason: 'cancelled' };
+  if (!after.coachId) return { status: 'withdrawn', reason: 'unassigned' };
+  if (after.coachId !== before.coachId)
+    return { status: 'taken', takenBy: after.coachId, reason: cause ? null : 'assigned' };
+  return { status: 'withdrawn', reason: actor.id === before.coachId ? null : 'admin_withdrew' };
 }
 
 /**
  * Ends the swap of a session that is cancelled or changes coach. The new coach does not get a plan
  * that the requester chose to leave out.
  */
-async function endSwaps(
-  change: ScheduleChange,
-  edits: Edit[],
-  outcome: SwapOutcome,
-): Promise<void> {
-  const ended: string[] = [];
-  for (const { before, after } of edits) {
+async function endSwaps(change: ScheduleChange, edits: Edit[], cause?: Cause): Promise<void> {
+  const ended: (SwapEnding & { id: string })[] = [];
+  for (const edit of edits) {
+    const { before, after } = edit;
+    const { swapId } = before;
+    if (!swapId) continue;
+    change.swapIds.add(swapId);
     if (after.cancelled || after.coachId !== before.coachId) after.swapId = null;
-    if (!after.swapId) after.askedIds = [];
-    if (before.swapId && !after.swapId) ended.push(before.swapId);
-    const swapId = before.swapId ?? after.swapId;
-    if (swapId) change.swapIds.add(swapId);
+    if (!after.swapId) ended.push({ id: swapId, ...endingOf(change, edit, cause) });
   }
   if (ended.length === 0) return;
-  const withoutPlan = new Set(await closeSwaps(change.tx, ended, outcome, change.actor.id));
+  const withoutPlan = new Set(await closeSwaps(change.tx, ended));
   for (const { before, after } of edits) {
-    if (!withoutPlan.has(after.id) || after.coachId === before.coachId || outcome === 'expired')
+    if (!withoutPlan.has(after.id) || after.coachId === before.coachId || cause === 'expired')
       continue;
     after.planId = after.planContentId = null;
   }
 }
 
-/** Admins hear once of each gap in the next day, and again only if it is a new gap. */
-async function alertAdmins(change: ScheduleChange, { before, after }: Edit): Promise<void> {
-  const isUncovered = !after.cancelled && (!after.coachId || after.swapId);
-  const isSameGap =
-    after.start === before.start &&
-    after.gymId === before.gymId &&
-    after.coachId === before.coachId;
-  if (!isUncovered || !isSameGap) after.adminsAlerted = false;
+/** Who was asked and alerted outlasts a take, for Undo, and is cleared by the next gap. */
+function resetGap(edit: Edit, cause?: Cause): void {
+  const { before, after } = edit;
+  if (isNewGap(edit) && cause !== 'undone')
+    Object.assign(after, { askedIds: [], nobodyLeft: false, adminsAlerted: false });
+  if (after.start !== before.start) after.adminsAlerted = false;
+  if (after.gymId !== before.gymId) after.adminsAlerted = after.nobodyLeft = false;
+}
+
+/** Admins hear once of each gap in the next day. */
+async function alertAdmins(change: ScheduleChange, { after }: Edit): Promise<void> {
   const hoursLeft = hoursUntil(change, after);
-  if (!isUncovered || after.adminsAlerted || hoursLeft <= 0 || hoursLeft > alertHours) return;
+  if (!isGap(after) || after.adminsAlerted || hoursLeft <= 0 || hoursLeft > alertHours) return;
   after.adminsAlerted = true;
   change.outbox.tell(await change.adminsOf(after.gymId), 'uncovered', after);
+}
+
+export async function saveNew(change: ScheduleChange, drafts: SessionDraft[]): Promise<Session[]> {
+  const sessions = await insertSessions(change.tx, drafts, change.actor.id);
+  change.differences.added.push(...sessions.filter(({ status }) => status !== 'cancelled'));
+  return change.announce(sessions);
 }
 
 /** Writes edited sessions, with what follows from any edit for their swaps and for the admins. */
 export async function saveEdits(
   change: ScheduleChange,
   edits: Edit[],
-  outcome: SwapOutcome = 'withdrawn',
+  cause?: Cause,
 ): Promise<Session[]> {
   if (edits.length === 0) return [];
-  await endSwaps(change, edits, outcome);
-  for (const edit of edits) await alertAdmins(change, edit);
+  await endSwaps(change, edits, cause);
+  for (const edit of edits) {
+    resetGap(edit, cause);
+    await alertAdmins(change, edit);
+    change.edited({ ...edit, cause });
+  }
   return change.announce(
     await updateSessions(
       change.tx,
@@ -95,9 +117,9 @@ export async function saveEdits(
 export async function saveEdit(
   change: ScheduleChange,
   edit: Edit,
-  outcome?: SwapOutcome,
+  cause?: Cause,
 ): Promise<Session> {
-  const [session] = await saveEdits(change, [edit], outcome);
+  const [session] = await saveEdits(change, [edit], cause);
   if (!session) throw new Error('The session vanished under the lock');
   return session;
 }

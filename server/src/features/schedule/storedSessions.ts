@@ -18,20 +18,25 @@ export interface StoredSession extends Omit<SessionDraft, 'importKey'> {
   swapId: string | null;
   planId: string | null;
   planContentId: string | null;
-  /** The coaches who were asked to take it. */
+  /** The coaches who were asked to take it, and still can. */
   askedIds: string[];
+  /** Nobody is left to ask, and the admins have been told so. */
+  nobodyLeft: boolean;
+  /** The admins have been told that it starts soon. */
   adminsAlerted: boolean;
 }
 
 /** Conditions on `sessions s`. */
 export const notStarted = sql`s.starts_at > statement_timestamp()`;
 export const uncovered = sql`s.status in ('unstaffed', 'swap_requested')`;
+export const inChain = (chainId: string): Sql =>
+  sql`s.gym_id = any(array(select id from gyms where chain_id = ${chainId}))`;
 
 export function sessionsWhere(db: Queries, condition: Sql): Promise<StoredSession[]> {
   return db.all(prepared`
     select s.id, s.gym_id, s.concept_id, s.room, s.local_date as date, s.starts_at as start,
       s.ends_at as end, s.coach_id, s.series_id, s.cancelled, s.swap_id, s.plan_id,
-      s.plan_content_id, s.asked_ids, s.admins_alerted
+      s.plan_content_id, s.asked_ids, s.nobody_left, s.admins_alerted
     from sessions s where ${condition} order by s.starts_at, s.id`);
 }
 
@@ -104,11 +109,12 @@ export function updateSessions(db: Queries, sessions: StoredSession[]): Promise<
         local_date = n.date, starts_at = n.start, ends_at = n.end, coach_id = n."coachId",
         series_id = n."seriesId", cancelled = n.cancelled, swap_id = n."swapId",
         plan_id = n."planId", plan_content_id = n."planContentId",
-        asked_ids = n."askedIds", admins_alerted = n."adminsAlerted"
+        asked_ids = n."askedIds", nobody_left = n."nobodyLeft", admins_alerted = n."adminsAlerted"
       from jsonb_to_recordset(${jsonb(sessions)}) as n (
         id uuid, "gymId" uuid, "conceptId" uuid, room text, date date, start timestamptz,
         "end" timestamptz, "coachId" uuid, "seriesId" uuid, cancelled boolean, "swapId" uuid,
-        "planId" uuid, "planContentId" uuid, "askedIds" uuid[], "adminsAlerted" boolean)
+        "planId" uuid, "planContentId" uuid, "askedIds" uuid[], "nobodyLeft" boolean,
+        "adminsAlerted" boolean)
       where s.id = n.id and s.id = any(${idsOf(sessions)})
       returning s.record, s.starts_at, s.id
     )

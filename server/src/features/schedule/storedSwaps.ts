@@ -1,14 +1,21 @@
 import type { SwapAsk, SwapCard, SwapRequest } from '@inhopp/contract/swaps';
 import type { Queries } from '../../platform/database/queries';
 import { jsonb, sql, type Sql } from '../../platform/database/sql';
+import { idsOf } from './storedSessions';
 
-export type SwapOutcome = Exclude<SwapRequest['status'], 'open'>;
-type NewSwap = Pick<SwapRequest, 'sessionId' | 'taggedUserIds'>;
-type NewTags = Pick<SwapRequest, 'id' | 'taggedUserIds' | 'messageId'>;
+export type SwapEnding = Pick<SwapRequest, 'status'> &
+  Partial<Pick<SwapRequest, 'takenBy' | 'reason'>>;
+
+export interface NewTags extends Pick<SwapRequest, 'id' | 'taggedUserIds'> {
+  /** Everyone tagged is being told, which makes a reminder that is due needless. */
+  allTold: boolean;
+  /** For a swap that needs a new card. */
+  messageId?: string;
+}
 
 const swapColumns = sql`
   w.id, w.session_id, w.requester_id, w.tagged_user_ids, w.status, w.taken_by, w.message_id,
-  w.note, w.include_plan, w.created_at`;
+  w.reason, w.note, w.include_plan, w.created_at`;
 
 export function swapsWhere(db: Queries, condition: Sql): Promise<SwapRequest[]> {
   return db.all(sql`select ${swapColumns} from swaps w where ${condition} order by w.created_at`);
@@ -19,40 +26,47 @@ export async function findSwap(db: Queries, id: string | null): Promise<SwapRequ
   return swap ?? null;
 }
 
-export function insertSwaps(
+export async function insertSwaps(
   db: Queries,
   requesterId: string | null,
-  swaps: NewSwap[],
+  swaps: { id: string | null; sessionId: string }[],
   ask: SwapAsk,
-): Promise<SwapRequest[]> {
-  return db.all(sql`
-    insert into swaps as w
-      (id, message_id, session_id, tagged_user_ids, requester_id, note, include_plan)
-    select gen_random_uuid(), gen_random_uuid(), n.*, ${requesterId}, ${ask.note}, ${ask.includePlan}
-    from jsonb_to_recordset(${jsonb(swaps)}) as n ("sessionId" uuid, "taggedUserIds" uuid[])
-    returning ${swapColumns}`);
+): Promise<void> {
+  await db.run(sql`
+    insert into swaps (id, session_id, message_id, tagged_user_ids, requester_id, note, include_plan)
+    select n.*, gen_random_uuid(), '{}', ${requesterId}, ${ask.note}, ${ask.includePlan}
+    from jsonb_to_recordset(${jsonb(swaps)}) as n (id uuid, "sessionId" uuid)`);
 }
 
 export async function updateTags(db: Queries, swaps: NewTags[]): Promise<void> {
   await db.run(sql`
-    update swaps w set tagged_user_ids = n."taggedUserIds", message_id = n."messageId", told_at = now()
-    from jsonb_to_recordset(${jsonb(swaps)}) as n (id uuid, "taggedUserIds" uuid[], "messageId" uuid)
-    where w.id = n.id`);
+    update swaps w set tagged_user_ids = n."taggedUserIds",
+      message_id = coalesce(n."messageId", w.message_id),
+      told_at = case when n."allTold" then now() else w.told_at end
+    from jsonb_to_recordset(${jsonb(swaps)})
+      as n (id uuid, "taggedUserIds" uuid[], "messageId" uuid, "allTold" boolean)
+    where w.id = n.id and w.id = any(${idsOf(swaps)})`);
 }
 
 /** Returns the ids of the sessions whose requester chose to leave the plan out. */
-export function closeSwaps(
-  db: Queries,
-  ids: string[],
-  outcome: SwapOutcome,
-  actorId: string | null,
-): Promise<string[]> {
+export function closeSwaps(db: Queries, swaps: (SwapEnding & { id: string })[]): Promise<string[]> {
   return db.column(sql`
     with closed as (
-      update swaps set status = ${outcome}, taken_by = ${outcome === 'taken' ? actorId : null}
-      where id = any(${ids}) returning session_id, include_plan
+      update swaps w set status = n.status, taken_by = n."takenBy", reason = n.reason
+      from jsonb_to_recordset(${jsonb(swaps)}) as n (id uuid, status text, "takenBy" uuid, reason text)
+      where w.id = n.id and w.id = any(${idsOf(swaps)}) returning session_id, include_plan
     )
     select session_id from closed where not include_plan`);
+}
+
+/** Opens a session's last swap again, with a new card if its card has been deleted. */
+export async function reopenSwap(db: Queries, sessionId: string): Promise<string> {
+  const { id } = await db.one<{ id: string }>(sql`
+    update swaps w set status = 'open', taken_by = null, message_id = coalesce(
+      (select id from messages where id = w.message_id and not erased), gen_random_uuid())
+    where id = (select id from swaps where session_id = ${sessionId} order by created_at desc limit 1)
+    returning id`);
+  return id;
 }
 
 /** Returns the ids of the swaps that had one. */

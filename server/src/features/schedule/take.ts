@@ -5,6 +5,7 @@ import { Problem } from '../../platform/problem';
 import { findUser } from '../directory/users';
 import type { ScheduleChange } from './change';
 import { eligibilityOf } from './eligibility';
+import { limitRepeats } from './history';
 import { sessionRecord } from './records';
 import { edited, requireUpcoming, saveEdit } from './save';
 import type { StoredSession } from './storedSessions';
@@ -29,7 +30,7 @@ export async function takeSession(
   session: StoredSession,
   swapId?: string | null,
 ): Promise<Session> {
-  const { tx, outbox } = change;
+  const { tx } = change;
   if (session.cancelled) throw new Problem('session_cancelled');
   const winnerId = await alreadyTakenBy(tx, session, swapId);
   if (winnerId === caller.id) {
@@ -49,9 +50,8 @@ export async function takeSession(
   const fit = await eligibilityOf(tx, caller.id, session.id);
   if (!fit?.qualified) throw new Problem('not_qualified');
   if (!fit.free) throw new Problem('overlap', { dates: [session.date] });
+  await limitRepeats(tx, caller.id, 'undid', [session.id]);
 
-  change.record(session, 'took', { coachId: session.coachId });
-  outbox.tell([caller.id], 'assigned', session);
-  outbox.tell([session.coachId], 'swap_taken', session);
+  change.record(session, 'took', { coachId: session.coachId, planId: session.planId });
   return saveEdit(change, edited(session, { coachId: caller.id }), 'taken');
 }

@@ -8,7 +8,7 @@ import { toWallClock } from '../../platform/localTime';
 import { found, Problem } from '../../platform/problem';
 import { gymsOf } from '../directory/gyms';
 import type { ScheduleChange } from './change';
-import { isAway } from './eligibility';
+import { isAway, isQualified } from './eligibility';
 import { checkRange } from './localTime';
 import { ledByOn } from './records';
 import { notStarted, sessionsWhere } from './storedSessions';
@@ -45,6 +45,11 @@ export function ledDuring(coach: Member, range: DateRange): Sql {
   return sql`${ledByOn(coach, range)} and not s.cancelled and ${notStarted}`;
 }
 
+/** The sessions on those days that the coach is qualified for. */
+const couldTake = (coach: Member, { from, to }: DateRange): Sql => sql`
+  s.gym_id = any(${coach.gymIds}) and s.local_date between ${from} and ${to}
+  and exists (select from users u where u.id = ${coach.id} and ${isQualified})`;
+
 export async function addTimeAway(
   change: ScheduleChange,
   caller: Member,
@@ -53,6 +58,7 @@ export async function addTimeAway(
   const { tx } = change;
   const missed = await sessionsWhere(tx, ledDuring(caller, input));
   if (input.to < (await todayFor(tx, caller))) throw new Problem('range_in_past');
+  change.gapsToReview.push(couldTake(caller, input));
   const kept = new Set(input.keepSessionIds);
   const toSwap = missed.filter(({ id, swapId }) => !swapId && !kept.has(id));
   await openSwaps(change, toSwap, { note: '', includePlan: input.includePlan });
@@ -75,6 +81,7 @@ export async function removeTimeAway(
       delete from time_away where id = ${id} and user_id = ${caller.id}
       returning first_day as from, last_day as to`),
   );
+  change.gapsToReview.push(couldTake(caller, range));
   if (!withdraw) return;
   const stillAway = sql`(select ${isAway} from users u where u.id = s.coach_id)`;
   const open = sql`${ledDuring(caller, range)} and s.swap_id is not null and not ${stillAway}`;

@@ -7,7 +7,7 @@ import { rescopeSockets } from '../../platform/socket/scope';
 import { endSignIns } from '../auth/signIns';
 import { requireConcepts } from '../directory/concepts';
 import { publishUser, userColumns } from '../directory/users';
-import { releaseCoach } from '../schedule/people';
+import { followCoachChange } from '../schedule/people';
 import { findCoach, lockAsAdmin, requireAllGyms } from './permissions';
 import { requireAnotherAdmin } from './lastAdmin';
 
@@ -41,7 +41,7 @@ export async function editCoach(
     where u.id = ${coachId} returning ${userColumns}`);
   await rescopeSockets(tx, sql`u.id = ${coachId}`);
   publishUser(tx, coach);
-  if (before.active && gymsLeft.length > 0) await releaseCoach(tx, admin, coachId, gymsLeft);
+  await followCoachChange(tx, admin, before, coach);
   // Sign-ins outlive deactivation so that devices can say why they stopped. They must not revive.
   if (active && !before.active) await endSignIns(tx, coachId);
   return coach;

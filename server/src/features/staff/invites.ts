@@ -9,6 +9,7 @@ import { temporaryPasswordUntil } from '../auth/passwords';
 import { deliverTemporaryPassword } from '../auth/temporaryPassword';
 import { requireConcepts } from '../directory/concepts';
 import { userColumns } from '../directory/users';
+import { followCoachChange } from '../schedule/people';
 import { lockAsAdmin } from './permissions';
 import { addMember, extendMembership } from './members';
 
@@ -26,11 +27,11 @@ export async function inviteCoach(
     select ${userColumns} from users u
     where u.email = ${invite.email} and u.chain_id = ${admin.chainId}`);
   if (colleague) {
-    await extendMembership(tx, colleague, invite);
+    await followCoachChange(tx, admin, colleague, await extendMembership(tx, colleague, invite));
     return { id: colleague.id, isNew: false };
   }
 
-  const { id } = await addMember(tx, {
+  const coach = await addMember(tx, {
     ...invite,
     chainId: admin.chainId,
     language: invite.language ?? admin.language,
@@ -39,7 +40,8 @@ export async function inviteCoach(
   });
   // They may have tried to sign in before they had an account.
   await clearFailures(tx, invite.email);
-  return { id, isNew: true };
+  await followCoachChange(tx, admin, null, coach);
+  return { id: coach.id, isNew: true };
 }
 
 /** Mails the password, or gives it to the admin with the reason. Call it after the commit. */

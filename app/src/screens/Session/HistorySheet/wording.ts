@@ -11,6 +11,7 @@ export const looks: Record<Action, { icon: GlyphName; hue: Hue }> = {
   asked: { icon: 'swap', hue: 'orange' },
   withdrew: { icon: 'undo', hue: 'grey' },
   took: { icon: 'take', hue: 'green' },
+  undid: { icon: 'undo', hue: 'grey' },
   expired: { icon: 'hourglass', hue: 'red' },
   moved: { icon: 'clock', hue: 'teal' },
   changed: { icon: 'edit', hue: 'teal' },

@@ -1,5 +1,6 @@
 import { sql } from '../../../platform/database/sql';
 import { route, writeRoute, type Route } from '../../../platform/http/route';
+import { found } from '../../../platform/problem';
 import { changeSchedule } from '../change';
 import { candidatesFor, coverWhere, needingAttention } from '../cover';
 import { openingsFor } from '../eligibility';
@@ -9,6 +10,7 @@ import { findSwap } from '../storedSwaps';
 import { requestSwap, withdrawSwap } from '../swaps';
 import { takeSession } from '../take';
 import { removeTimeAway, comingTimeAway, addTimeAway, ledDuring } from '../timeAway';
+import { undoTake } from '../undo';
 import { onSession } from './onSession';
 
 export const swapRoutes: Route[] = [
@@ -17,9 +19,11 @@ export const swapRoutes: Route[] = [
       takeSession(change, call.caller, session, call.body.swapId),
     ),
   ),
-  writeRoute('POST /sessions/:id/swap', (call) =>
-    onSession(call, (change, session) => requestSwap(change, session, call.body)),
-  ),
+  writeRoute('DELETE /sessions/:id/take', (call) => onSession(call, undoTake)),
+  writeRoute('POST /sessions/:id/swap', async (call) => {
+    const id = await onSession(call, (change, session) => requestSwap(change, session, call.body));
+    return found(await findSwap(call.tx, id));
+  }),
   writeRoute('DELETE /sessions/:id/swap', (call) => onSession(call, withdrawSwap)),
   route('GET /sessions/:id/swap', async ({ db, caller, params }) =>
     findSwap(db, (await requireSession(db, caller, params.id)).swapId),

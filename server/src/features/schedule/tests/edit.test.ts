@@ -146,11 +146,13 @@ describe('editing', () => {
 });
 
 describe('an open swap', () => {
-  test('is withdrawn when the session is reassigned', async () => {
+  test('ends when the session is reassigned', async () => {
     const { series, edit, anna, bo, spinning } = await withSeries();
     await ask(anna, series[0]);
     expect(await edit(0, { coachId: bo.id })).toMatchObject([{ status: 'staffed', swap: null }]);
-    expect(await cardsIn(anna, spinning)).toMatchObject([{ status: 'withdrawn' }]);
+    expect(await cardsIn(anna, spinning)).toMatchObject([
+      { status: 'taken', takenBy: bo.id, reason: 'assigned' },
+    ]);
   });
 
   test('gets a new time and new tags when the session moves', async () => {

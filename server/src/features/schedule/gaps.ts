@@ -1,0 +1,152 @@
+import { randomUUID } from 'node:crypto';
+import { difference, groupBy, isEqual } from 'es-toolkit';
+import type { Transaction } from '../../platform/database/database';
+import { jsonb, sql, type Sql } from '../../platform/database/sql';
+import {
+  changesConcept,
+  isGap,
+  isMoved,
+  isNewGap,
+  type Difference,
+  type Differences,
+} from './differences';
+import { coachesToAsk, isQualified } from './eligibility';
+import type { Outbox } from './outbox';
+import {
+  inChain,
+  notStarted,
+  sessionsWhere,
+  uncovered,
+  type SessionDraft,
+  type StoredSession,
+} from './storedSessions';
+import { updateTags, type NewTags } from './storedSwaps';
+
+/** The part of a ScheduleChange that a review needs. */
+interface Change {
+  tx: Transaction;
+  actor: { chainId: string };
+  now: string;
+  outbox: Outbox;
+  differences: Differences;
+  gapsToReview: Sql[];
+  swapIds: Set<string>;
+  adminsOf(gymId: string): Promise<string[]>;
+}
+
+/** Nobody is asked about a session that was added without a coach: the admin is still planning. */
+const isAsking = ({ swapId, askedIds, nobodyLeft }: StoredSession): boolean =>
+  !!swapId || askedIds.length > 0 || nobodyLeft;
+
+export const asking = sql`(s.swap_id is not null or s.asked_ids <> '{}' or s.nobody_left)`;
+
+/** Whether the gap is another question to a colleague than it was before. */
+const isNewQuestion = (edit: Difference): boolean =>
+  isGap(edit.after) && (isNewGap(edit) || isMoved(edit) || changesConcept(edit));
+
+/** The sessions during which a coach has become busy or free. */
+function changedHours({ added, edited, removed }: Differences): SessionDraft[] {
+  const rebooked = [...edited.values()]
+    .filter(
+      (edit) =>
+        isMoved(edit) ||
+        edit.before.coachId !== edit.after.coachId ||
+        edit.before.cancelled !== edit.after.cancelled,
+    )
+    .flatMap(({ before, after }) => [before, after]);
+  return [...added, ...removed, ...rebooked].filter(({ coachId }) => coachId);
+}
+
+/** `s` overlaps one of the sessions, whose coach is qualified for it, and was not just added. */
+function duringAny(chainId: string, sessions: SessionDraft[]): Sql {
+  const instants = sessions.flatMap(({ start, end }) => [start, end]).sort();
+  const coaches = Object.entries(groupBy(sessions, ({ coachId }) => String(coachId))).map(
+    ([id, own]) => ({ id, hours: `{${own.map(({ start, end }) => `[${start},${end})`).join()}}` }),
+  );
+  return sql`
+    ${inChain(chainId)} and s.created_at <> now()
+    and s.starts_at between ${instants[0]}::timestamptz - interval '24 hours' and ${instants.at(-1)}
+    and exists (
+      select from jsonb_to_recordset(${jsonb(coaches)}) as coach (id uuid, hours tstzmultirange)
+      join users u on u.id = coach.id
+      where coach.hours && tstzrange(s.starts_at, s.ends_at) and ${isQualified} offset 0)`;
+}
+
+async function affectedGaps(change: Change): Promise<StoredSession[]> {
+  const { tx, actor, now, differences } = change;
+  const gaps = new Map<string, StoredSession>();
+  for (const [id, edit] of differences.edited)
+    if (isNewQuestion(edit) && edit.after.start > now) gaps.set(id, edit.after);
+
+  const hours = changedHours(differences);
+  const conditions = [...change.gapsToReview];
+  if (hours.length > 0) conditions.push(duringAny(actor.chainId, hours));
+  for (const condition of conditions) {
+    for (const gap of await sessionsWhere(tx, sql`${uncovered} and ${notStarted} and ${condition}`))
+      gaps.set(gap.id, gap);
+  }
+  return [...gaps.values()];
+}
+
+/** Those who have just got out of a session at that time. They are free, but hardly available. */
+function justExcused(edits: Difference[], gap: StoredSession): (string | null)[] {
+  return edits
+    .filter(({ before }) => before.start < gap.end && gap.start < before.end)
+    .map(({ before }) => before.coachId);
+}
+
+/** Asks those who have not yet been asked this question. */
+function ask({ outbox }: Change, gap: StoredSession, userIds: string[], edit?: Difference): void {
+  const was = edit && !isNewGap(edit) ? edit.before : undefined;
+  const unasked = edit ? userIds : difference(userIds, gap.askedIds);
+  if (gap.swapId) outbox.tell(unasked, 'tagged', gap, { was, actorId: gap.coachId });
+  else outbox.tell(unasked, 'coach_needed', gap, { was });
+
+  if (edit && was?.gymId === gap.gymId && isMoved(edit))
+    outbox.tell(difference(gap.askedIds, userIds), 'request_moved', gap, { was });
+}
+
+/**
+ * Goes over each gap that the action made or affected. It asks those who can take it, and alerts
+ * the admins when the last of them is gone. Returns the gaps that must be saved again.
+ */
+export async function reviewGaps(change: Change): Promise<StoredSession[]> {
+  const { tx, actor, outbox, differences } = change;
+  const gaps = await affectedGaps(change);
+  const available = await coachesToAsk(tx, actor.chainId, gaps);
+  const handedOver = [...differences.edited.values()].filter(
+    ({ before, after, cause }) =>
+      before.coachId !== after.coachId && !before.cancelled && cause !== 'undone',
+  );
+  const reviewed: StoredSession[] = [];
+  const tags: NewTags[] = [];
+
+  for (const gap of gaps) {
+    const edited = differences.edited.get(gap.id);
+    const edit = edited && isNewQuestion(edited) ? edited : undefined;
+    const excused = justExcused(handedOver, gap);
+    const userIds = available(gap).filter((id) => !excused.includes(id));
+    const appeared = edit && isNewGap(edit) && edit.cause !== 'undone';
+    const askedIds = appeared || isAsking(gap) ? userIds : [];
+    const nobodyLeft = userIds.length === 0;
+
+    ask(change, gap, askedIds, edit);
+    if (nobodyLeft && !gap.nobodyLeft)
+      outbox.tell(await change.adminsOf(gap.gymId), 'uncovered', gap);
+
+    const after = { ...gap, askedIds, nobodyLeft };
+    const differs = !isEqual(after, gap);
+    if (differs) reviewed.push(after);
+    if (!gap.swapId || !(differs || edit)) continue;
+    change.swapIds.add(gap.swapId);
+    tags.push({
+      id: gap.swapId,
+      taggedUserIds: askedIds,
+      allTold: !!edit,
+      // Another concept has another channel, which needs a card of its own.
+      messageId: edit && changesConcept(edit) ? randomUUID() : undefined,
+    });
+  }
+  if (tags.length > 0) await updateTags(tx, tags);
+  return reviewed;
+}

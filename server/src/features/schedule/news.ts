@@ -1,0 +1,47 @@
+import { changesConcept, isMoved, type Difference, type Differences } from './differences';
+import type { Outbox } from './outbox';
+
+function tellSameCoach(outbox: Outbox, difference: Difference): void {
+  const { before, after } = difference;
+  const coach = [after.coachId];
+  if (before.cancelled) outbox.tell(coach, 'restored', after);
+  else if (isMoved(difference) || changesConcept(difference) || before.room !== after.room)
+    outbox.tell(coach, 'moved', after, { was: before });
+  else if (before.swapId && !after.swapId) outbox.tell(coach, 'swap_withdrawn', after);
+}
+
+function tellFormerCoach(outbox: Outbox, { before, after, cause }: Difference): void {
+  const coach = [before.coachId];
+  const was = before;
+  if (before.cancelled) outbox.tell(coach, 'restored_without_you', before, { was });
+  else if (cause === 'expired') outbox.tell(coach, 'swap_expired', before);
+  else if (!before.swapId || cause === 'left') outbox.tell(coach, 'unassigned', before, { was });
+  else if (!after.coachId) outbox.tell(coach, 'excused', before, { was });
+  else outbox.tell(coach, 'swap_taken', before, { was, actorId: after.coachId });
+}
+
+/** Tells every coach whose calendar differs, whatever the action was. */
+export function tellCoaches(
+  outbox: Outbox,
+  { added, edited, removed }: Differences,
+  now: string,
+): void {
+  // A timetable is often entered from the start of a term that has already begun.
+  for (const session of added.filter(({ end }) => end > now))
+    outbox.tell([session.coachId], 'assigned', session);
+
+  for (const session of removed.filter(({ cancelled }) => !cancelled))
+    outbox.tell([session.coachId], 'removed', session, { was: session });
+
+  for (const difference of edited.values()) {
+    const { before, after, cause } = difference;
+    if (after.cancelled) {
+      if (!before.cancelled) outbox.tell([before.coachId], 'cancelled', before, { was: before });
+    } else if (before.coachId === after.coachId) {
+      tellSameCoach(outbox, difference);
+    } else {
+      tellFormerCoach(outbox, difference);
+      outbox.tell([after.coachId], cause === 'undone' ? 'take_undone' : 'assigned', after);
+    }
+  }
+}
