@@ -1,3 +1,4 @@
+import { flattenTables } from '@inhopp/contract/flattenTables';
 import { isWebLink } from '@inhopp/contract/webLink';
 import sanitizeHtml from 'sanitize-html';
 
@@ -16,5 +17,5 @@ const allowed: sanitizeHtml.IOptions = {
 /** Leaves paragraphs, bold, italic, lists and http(s) links. */
 export function sanitiseNotes(html: string): string {
   // Spelled as the editors spell it, so that notes at the limit do not grow past it.
-  return sanitizeHtml(html, allowed).replaceAll('<br />', '<br>');
+  return sanitizeHtml(flattenTables(html), allowed).replaceAll('<br />', '<br>');
 }

@@ -23,6 +23,10 @@ test.each([
     'Go <a href="http://example.com">on</a>',
   ],
   ['<h1>Warm-up</h1><h2>Climb</h2>', '<p>Warm-up</p><p>Climb</p>'],
+  [
+    '<table><tr><td>Squat</td><td>3</td></tr><tr><td><p>Lunge</p></td><td>4</td></tr></table>',
+    '<p>Squat\u20033</p><p>Lunge\u20034</p>',
+  ],
 ])('%s becomes %s', (html, clean) => {
   expect(sanitiseNotes(html)).toBe(clean);
 });

@@ -4,6 +4,7 @@ import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable
 import { type FlatList, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ListPart, Remeasured } from './Remeasured';
 import { styles } from './styles';
+import { useDragOnly } from './useDragOnly';
 
 export interface SortableRow {
   id: string;
@@ -29,9 +30,20 @@ interface Props {
 /** A shorter movement is a tap, or a scroll, which iOS starts at 10. */
 const dragThreshold = Platform.OS === 'web' ? 10 : 20;
 
+interface RowProps extends Omit<SortableRow, 'startDrag'>, Pick<Props, 'drawRow'> {
+  drag: () => void;
+  dragOnly: ReturnType<typeof useDragOnly>;
+}
+
+function DragRow({ drag, dragOnly, drawRow, ...row }: RowProps): ReactElement {
+  const startDrag = useCallback(() => dragOnly.start(drag), [dragOnly, drag]);
+  return <ListPart>{drawRow({ ...row, startDrag })}</ListPart>;
+}
+
 /** A short list whose rows can be dragged. All of it stays mounted, so no field loses its focus. */
 export function DragList({ ref, ids, drawRow, onMove, header, footer }: Props): ReactElement {
   const list = useRef<FlatList<string>>(null);
+  const dragOnly = useDragOnly();
 
   useImperativeHandle(ref, () => ({
     reveal: (index) =>
@@ -42,13 +54,16 @@ export function DragList({ ref, ids, drawRow, onMove, header, footer }: Props): 
 
   const renderItem = useCallback(
     ({ item, drag, isActive }: RenderItemParams<string>) => (
-      <ListPart>{drawRow({ id: item, startDrag: drag, dragged: isActive })}</ListPart>
+      <DragRow id={item} dragged={isActive} {...{ drag, dragOnly, drawRow }} />
     ),
-    [drawRow],
+    [dragOnly, drawRow],
   );
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView
+      style={styles.fill}
+      onStartShouldSetResponderCapture={dragOnly.onTouchCapture}
+    >
       <Remeasured>
         <DraggableFlatList
           ref={list}
@@ -56,7 +71,10 @@ export function DragList({ ref, ids, drawRow, onMove, header, footer }: Props): 
           keyExtractor={String}
           renderItem={renderItem}
           activationDistance={dragThreshold}
-          onDragEnd={({ from, to }) => onMove(from, to)}
+          onAnimValInit={dragOnly.onAnimValInit}
+          onPlaceholderIndexChange={dragOnly.onPlaceholderIndexChange}
+          onRelease={dragOnly.onRelease}
+          onDragEnd={({ from, to }) => dragOnly.end(from, to) && onMove(from, to)}
           initialNumToRender={ids.length}
           keyboardShouldPersistTaps="handled"
           onScrollToIndexFailed={() => list.current?.scrollToEnd()}

@@ -1,3 +1,4 @@
+import { flattenTables } from '@inhopp/contract/flattenTables';
 import { Placeholder } from '@tiptap/extensions';
 import {
   type ChainedCommands,
@@ -9,7 +10,8 @@ import {
 import { StarterKit } from '@tiptap/starter-kit';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { fonts } from '@/theme';
-import { linkOptions, notesCss, notesHeight } from './setup';
+import { keepEmptyLines, linkOptions } from './asTyped';
+import { notesCss, notesHeight } from './setup';
 import type { NotesControls, NotesInputProps } from './types';
 
 const allowedFormats = StarterKit.configure({
@@ -62,7 +64,14 @@ export function TiptapInput({
   const [setup] = useState(() => ({
     content: initialHtml,
     extensions: [allowedFormats, Placeholder.configure({ placeholder })],
-    editorProps: { attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': label } },
+    enableInputRules: false,
+    enablePasteRules: false,
+    parseOptions: { preserveWhitespace: true },
+    editorProps: {
+      attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': label },
+      transformPastedText: keepEmptyLines,
+      transformPastedHTML: flattenTables,
+    },
   }));
   const unreported = useRef(false);
 

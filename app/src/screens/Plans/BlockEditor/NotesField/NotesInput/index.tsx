@@ -16,8 +16,17 @@ import {
 } from '@10play/tentap-editor';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
-import { linkOptions, notesCss, notesHeight } from './setup';
+import { linkOptions, pasteScript, withoutRules, withSpacesKept } from './asTyped';
+import { notesCss, notesHeight } from './setup';
 import type { NotesInputProps } from './types';
+
+const formats = [
+  BoldBridge,
+  ItalicBridge,
+  BulletListBridge,
+  OrderedListBridge,
+  LinkBridge.configureExtension(linkOptions),
+];
 
 /**
  * tentap injects these names too, but Android may run the page first. The page then expects every
@@ -27,7 +36,7 @@ function pageWith(bridges: { name: string }[]): string {
   const names = JSON.stringify(bridges.map(({ name }) => name));
   return editorHtml.replace(
     '<head>',
-    `<head><script>whiteListBridgeExtensions = ${names}</script>`,
+    () => `<head><script>whiteListBridgeExtensions = ${names};${pasteScript}</script>`,
   );
 }
 
@@ -43,17 +52,13 @@ export function NotesInput({
   const [setup] = useState(() => {
     const bridgeExtensions = [
       CoreBridge.configureCSS(notesCss),
-      BoldBridge,
-      ItalicBridge,
-      BulletListBridge,
-      OrderedListBridge,
+      ...formats.map((format) => format.extendExtension(withoutRules)),
       HardBreakBridge,
       HistoryBridge,
-      LinkBridge.configureExtension(linkOptions),
       PlaceholderBridge.configureExtension({ placeholder }),
     ];
     return {
-      initialContent: initialHtml,
+      initialContent: withSpacesKept(initialHtml),
       bridgeExtensions,
       customSource: pageWith(bridgeExtensions),
     };

@@ -1,12 +1,5 @@
 import { colors, hues, sizes, spacing, textStyles } from '@/theme';
 
-/** Without `target` and `rel`, which the server drops and which would count towards the limit. */
-export const linkOptions = {
-  openOnClick: false,
-  defaultProtocol: 'https',
-  HTMLAttributes: { target: null, rel: null },
-};
-
 export const notesHeight = {
   least: sizes.field * 2,
   phone: sizes.field * 3,
