@@ -68,4 +68,9 @@ test('the bank is searched as you type, and scrolls on past its first page', asy
     await page.mouse.wheel(0, 3000);
     expect(await planCard(page, 'Överkropp').isVisible()).toBe(true);
   }).toPass();
+
+  await search.fill('ride');
+  await expect(planCard(page, 'Ride 39')).toBeInViewport();
+  await search.fill('puls 100');
+  await expect(cards).toHaveText([/100% puls/]);
 });

@@ -133,6 +133,43 @@ for (const kind of ['mouse', 'touch'] as const) {
     await savePlan(page);
     expect((await plansOf(coach))[0]!.blocks.map(({ title }) => title)).toEqual(order);
   });
+
+  test(`a press by ${kind} on a handle moves no block, nor does a scroll after it`, async ({
+    gym,
+    openAs,
+  }) => {
+    const coach = await gym.addCoach();
+    const { id, blocks } = await addPlan(coach, { blocks: numbered(20) });
+    const titles = blocks.map(({ title }) => title);
+    const page = await openAs(coach, `plan/${id}`, { hasTouch: kind === 'touch' });
+    const pointer = await pointerOf(page, kind);
+    async function scrolledTo(number: number, block: ScrollLogicalPosition = 'center') {
+      await field(page, `Title of block ${number}`).evaluate(
+        (title, block) => title.scrollIntoView({ block }),
+        block,
+      );
+      await page.waitForTimeout(200);
+      return handleOf(page, number);
+    }
+
+    for (const [number, heldMs, place] of [
+      [4, 200],
+      [7, 0],
+      [9, 50],
+      [12, 500, 'end'],
+    ] as const) {
+      await pointer.down(await scrolledTo(number, place));
+      if (heldMs) await page.waitForTimeout(heldMs);
+      await pointer.up();
+      await slide(page, kind, { x: 8, y: 500 }, 300);
+      // Nothing tells that no move is coming, so wait for as long as a row takes to fall.
+      await page.waitForTimeout(600);
+      expect(await blockTitles(page), `after a press of ${heldMs} ms`).toEqual(titles);
+    }
+
+    await slide(page, kind, await scrolledTo(9), (await handleOf(page, 10)).y);
+    await expect.poll(() => blockTitles(page)).toEqual(titles.toSpliced(8, 2, 'Part 10', 'Part 9'));
+  });
 }
 
 test('a finger beside the handles scrolls, and moves no block', async ({ gym, openAs }) => {
@@ -257,6 +294,27 @@ test('30 blocks of 5,000 characters are edited and saved, and a 31st is refused 
   await savePlan(page);
 
   await expect.poll(async () => (await plansOf(coach))[0]!.blocks).toEqual([...blocks, blocks[28]]);
+});
+
+test("a new plan's draft outlives a reload, and leaves the next new plan blank", async ({
+  gym,
+  openAs,
+}) => {
+  const page = await openAs(await gym.addCoach(), 'plan');
+  page.on('dialog', (dialog) => dialog.accept());
+  await field(page, 'Title').pressSequentially('Half a plan');
+  await field(page, 'Minutes of block 1').clear();
+  await page.keyboard.type('2.5');
+  await expect(page.getByRole('alert')).toHaveText('Minutes: Use whole minutes, such as 3');
+
+  await page.reload();
+  await expect(field(page, 'Minutes of block 1')).toHaveValue('2.5');
+  await page.goto('plans');
+  await button(page, 'New plan').click();
+  await expect(field(page, 'Title')).toHaveValue('');
+  await button(page, 'Back').click();
+  await planCard(page, 'Half a plan').click();
+  await expect(field(page, 'Title')).toHaveValue('Half a plan');
 });
 
 test('a draft survives the app being closed, until it is discarded', async ({ gym, openAs }) => {

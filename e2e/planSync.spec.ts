@@ -132,3 +132,79 @@ test('an edit made offline shows on my coming session at once', async ({ gym, op
   await expect(page.getByText('Waiting to sync')).toBeHidden();
   await expect(page.getByRole('heading', { name: 'Last-minute idea' })).toBeVisible();
 });
+
+test('a session keeps the offline edit that it started with, and not the one made after', async ({
+  gym,
+  openAs,
+  server,
+}) => {
+  const coach = await gym.addCoach();
+  const [session, plan] = [
+    await gym.addSession({ coach }),
+    await addPlan(coach, { updatedAt: hoursFromNow(-48) }),
+  ];
+  await coach.api(`PUT /sessions/${session.id}/plan`, { planId: plan.id });
+  await server.sql(
+    `update sessions set starts_at = now() - interval '1 hour', ends_at = now(), local_date = current_date
+     where id = $1`,
+    [session.id],
+  );
+  const page = await openAs(coach, `sessions/${session.id}`, installed);
+  const heading = (name: string) => page.getByRole('heading', { name });
+  await expect(heading('Warm-up')).toBeVisible();
+
+  await inAirplaneMode(page, async () => {
+    for (const [hours, title] of [
+      [-2, 'As it was led'],
+      [0, 'For next week'],
+    ] as const) {
+      await page.clock.setSystemTime(hoursFromNow(hours));
+      await page.goto(`plan/${plan.id}`);
+      await field(page, 'Title of block 1').fill(title);
+      await savePlan(page);
+    }
+    await page.goto(`sessions/${session.id}`);
+    await expect(heading('As it was led')).toBeVisible();
+  });
+
+  await expect.poll(async () => (await plansOf(coach))[0]!.blocks[0]!.title).toBe('For next week');
+  await expect(page.getByText('Waiting to sync')).toBeHidden();
+  await expect(heading('As it was led')).toBeVisible();
+  expect(await plansOf(coach)).toHaveLength(1);
+});
+
+test('offline, a session shows an attachment and a deletion, and a newer choice wins', async ({
+  gym,
+  openAs,
+}) => {
+  const coach = await gym.addCoach();
+  const session = await gym.addSession({ coach });
+  const attach = async (title: string) =>
+    coach.api(`PUT /sessions/${session.id}/plan`, { planId: (await addPlan(coach, { title })).id });
+  await attach('First');
+  const page = await openAs(coach, `sessions/${session.id}`, installed);
+  await expect(page.getByRole('heading', { name: 'Warm-up' })).toBeVisible();
+
+  await inAirplaneMode(page, async () => {
+    await button(page, 'Replace plan').click();
+    await button(page, 'New plan').click();
+    await field(page, 'Title').fill('Basement ride');
+    await field(page, 'Title of block 1').fill('Dark climb');
+    await savePlan(page, 'Save and attach');
+    await expect(page.getByRole('main')).toContainText(
+      /Basement ride.*Waiting to sync.*Dark climb/,
+    );
+    await attach('Chosen later');
+  });
+  await expect(page.getByText('has been given another plan')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Chosen later' })).toBeVisible();
+  await button(page, 'Edit plan').click();
+  await expect(field(page, 'Title')).toHaveValue('Chosen later');
+
+  await inAirplaneMode(page, async () => {
+    await button(page, 'Delete plan').click();
+    await button(page, 'Delete').click();
+    await expect(page.getByRole('main')).toContainText('No plan attached');
+  });
+  await expect.poll(() => titlesOf(coach)).toEqual(['Basement ride', 'First']);
+});

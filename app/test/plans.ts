@@ -29,6 +29,7 @@ export function servePlans(server: ReturnType<typeof fakeServer>, ...initial: Pl
     return { ...plans.get(id), conflictCopyId: null };
   }
   server.on('GET /plans', () => [...plans.values()]);
+  server.on('GET /plans/:id/substitutes', () => []);
   server.on('PUT /plans/:id', accept);
   server.on('DELETE /plans/:id', ({ params: { id }, query }) => {
     if (!plans.has(id)) return refuse('not_found');

@@ -9,6 +9,14 @@ export const blockSchema = z.object({
 });
 export type Block = z.infer<typeof blockSchema>;
 
+/** A duration, so that it is right on a device whose clock is wrong. */
+export const waitedMs = z.coerce
+  .number<number>()
+  .int()
+  .min(0)
+  .optional()
+  .describe('How many milliseconds ago the coach made this change, if it waited on a device');
+
 /** What a list needs to show a plan: its title and the bar of its blocks. */
 export const planSummarySchema = z
   .object({ title: z.string(), format: z.string(), blockMinutes: z.array(z.int()) })

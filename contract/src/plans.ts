@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { CallTable } from './callSpec';
 import { deviceInstant, id, instant, line } from './fields';
 import { limits } from './limits';
-import { blockSchema, planSummarySchema } from './planContent';
+import { blockSchema, planSummarySchema, waitedMs } from './planContent';
 
 const blocksSchema = z.preprocess(
   // One too many is enough to refuse, so a huge list is not checked block by block.
@@ -57,11 +57,14 @@ export type BankEntry = z.infer<typeof bankEntrySchema>;
 
 const bankSearchSchema = z.object({
   concept: id.or(z.literal('')).optional(),
-  q: line(0, limits.planTitle).optional().describe('Part of the title, in any case'),
+  q: line(0, limits.planTitle).optional().describe('Words of the title, in any order and case'),
   before: instant.optional().describe("For the next page: the last entry's updatedAt"),
   beforeId: id.optional().describe("For the next page: the last entry's id"),
 });
 export type BankSearch = z.infer<typeof bankSearchSchema>;
+
+const substituteSchema = z.object({ coachId: id, sessions: z.int() });
+export type Substitute = z.infer<typeof substituteSchema>;
 
 export const planCalls = {
   'GET /plans': {
@@ -79,6 +82,7 @@ export const planCalls = {
       'Save a plan; a new id creates one. Of two conflicting edits the newest wins, and the ' +
       'other is kept as a private copy. Safe to repeat',
     access: 'member',
+    query: z.object({ waitedMs }),
     body: planEditSchema,
     answer: savedPlanSchema,
   },
@@ -89,7 +93,13 @@ export const planCalls = {
       baseUpdatedAt: deviceInstant
         .optional()
         .describe('The updatedAt of the version to delete. A plan edited since then is kept'),
+      waitedMs,
     }),
+  },
+  'GET /plans/:id/substitutes': {
+    summary: 'The colleagues who lead coming sessions with my plan, and how many each',
+    access: 'member',
+    answer: z.array(substituteSchema),
   },
   'POST /plans/:id/copy': {
     summary: 'Take a private copy of a shared plan',

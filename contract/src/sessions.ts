@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { CallTable } from './callSpec';
 import { id, instant, localDate } from './fields';
 import { limits } from './limits';
-import { attachedPlanSchema, planSummarySchema } from './planContent';
+import { attachedPlanSchema, planSummarySchema, waitedMs } from './planContent';
 
 export const sessionSchema = z
   .object({
@@ -83,8 +83,11 @@ export const sessionCalls = {
   'PUT /sessions/:id/plan': {
     summary: 'Attach one of my plans to a session that I lead, or to my following ones too',
     access: 'member',
+    query: z.object({ waitedMs }),
     body: z.object({ planId: id.nullable(), scope: scopeSchema }),
-    answer: sessionDetailSchema,
+    answer: sessionDetailSchema.extend({
+      keptDates: z.array(localDate).describe('The following weeks that keep a plan of their own'),
+    }),
   },
   'GET /me/upcoming': {
     summary: 'My sessions of the next 14 days with their plans, for reading offline',

@@ -20,7 +20,9 @@ export type StackParams = {
   CloseDays: { gymId?: string } | undefined;
   ImportTimetable: { gymId?: string } | undefined;
   MyPlans: undefined;
-  PlanEditor: { id?: string; conceptId?: string; sessionId?: string; scope?: Scope } | undefined;
+  PlanEditor:
+    | { id?: string; draftId?: string; conceptId?: string; sessionId?: string; scope?: Scope }
+    | undefined;
   BankPlan: { id: string };
   Channel: { id: string };
   Inbox: undefined;

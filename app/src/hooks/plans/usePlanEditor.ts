@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { type Action, useAction } from '@/hooks/forms/useAction';
 import { confirmDiscard, useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import type { RouteProps } from '@/navigation/types';
 import { newId } from '@/services/ids';
 import { confirm, toast } from '@/store/feedback';
 import {
@@ -11,15 +14,18 @@ import {
   type OwnPlan,
   queueDeletion,
   queueEdit,
+  substitutesWith,
   syncChange,
 } from '@/store/plans';
 import { blankDraft, draftOf, fieldsOf, firstInvalidBlock } from '@/store/plans/draft';
 import { Editing, hasUnsaved } from '@/store/plans/editing';
-import { newPlanDraftId } from '@/store/plans/keptDrafts';
+import { findDraft, unnamedDraftId } from '@/store/plans/keptDrafts';
 
 interface Options {
   /** Nothing for a new plan. */
   id?: string;
+  /** The draft of a new plan to go on with. */
+  draftId?: string;
   plans: OwnPlan[] | undefined;
   /** What a new plan starts with. */
   conceptId: string | null;
@@ -41,26 +47,36 @@ export interface PlanEditor {
   discard: () => Promise<void>;
 }
 
-export function usePlanEditor({ id, plans, conceptId, attachTo, onInvalid }: Options): PlanEditor {
+export function usePlanEditor({
+  id,
+  draftId,
+  plans,
+  conceptId,
+  attachTo,
+  onInvalid,
+}: Options): PlanEditor {
   const { t } = useTranslation();
-  const [planId, setPlanId] = useState(() => id ?? newId());
+  const { personName } = useDirectory();
+  const navigation = useNavigation<RouteProps<'PlanEditor'>['navigation']>();
+  const [keptId] = useState(() => id ?? (draftId && findDraft(draftId) ? draftId : newId()));
+  const [planId, setPlanId] = useState(() => (keptId === unnamedDraftId ? newId() : keptId));
   const plan = plans?.find((own) => own.id === planId);
   const [editing] = useState(
-    () =>
-      new Editing(
-        id ?? newPlanDraftId,
-        plan ? draftOf(plan) : blankDraft(conceptId),
-        plan?.updatedAt,
-      ),
+    () => new Editing(keptId, plan ? draftOf(plan) : blankDraft(conceptId), plan?.updatedAt),
   );
   const dropDraft = (): void => editing.discard(plan?.updatedAt);
-  const leave = useLeaveGuard(useStore(editing.store, hasUnsaved), askToDropDraft);
+  const unsaved = useStore(editing.store, hasUnsaved);
+  const leave = useLeaveGuard(unsaved, askToDropDraft);
   const gone = plan ? plan.sync === 'deletedElsewhere' : planId === id && plans !== undefined;
 
   useEffect(() => editing.keepOnDevice(), [editing]);
   useEffect(() => {
     if (plan) editing.follow(draftOf(plan), plan.updatedAt);
   }, [editing, plan]);
+  // The address names a new plan's draft, so that a reload comes back to it.
+  useEffect(() => {
+    if (!id && unsaved) navigation.setParams({ draftId: keptId });
+  }, [navigation, id, unsaved, keptId]);
 
   async function askToDropDraft(): Promise<boolean> {
     const agreed = await confirmDiscard();
@@ -75,14 +91,16 @@ export function usePlanEditor({ id, plans, conceptId, attachTo, onInvalid }: Opt
       editing.markSaveTried();
       return onInvalid(firstInvalidBlock(draft));
     }
-    const settled = plan && !gone && !plan.fromConflict && plan.sync !== 'refused';
+    // Another browser tab may have queued the plan's deletion.
+    const asNew = gone || plan?.sync === 'deleting';
+    const settled = plan && !asNew && !plan.fromConflict && plan.sync !== 'refused';
     if (settled && !hasUnsaved(editing.state)) return leave();
 
-    const targetId = gone ? newId() : planId;
+    const targetId = asNew ? newId() : planId;
     const edit = {
       ...fields,
       updatedAt: new Date().toISOString(),
-      baseUpdatedAt: gone ? undefined : baseUpdatedAt,
+      baseUpdatedAt: asNew ? undefined : baseUpdatedAt,
     };
     const change = await queueEdit(targetId, edit, attachTo);
     if (!change) return toast.error(t('plans.sync.deviceFull'));
@@ -98,9 +116,12 @@ export function usePlanEditor({ id, plans, conceptId, attachTo, onInvalid }: Opt
   }
 
   async function removePlan(): Promise<void> {
+    const losses = (await substitutesWith(planId)).map(({ coachId, sessions }) =>
+      t('plans.editor.substituteLoses', { name: personName(coachId), count: sessions }),
+    );
     const question = {
       title: t('plans.editor.deleteQuestion'),
-      text: t('plans.editor.deleteText'),
+      text: [...losses, t('plans.editor.deleteText')].join('\n\n'),
       confirmLabel: t('common.delete'),
       danger: true,
     };

@@ -24,6 +24,8 @@ export const plans = {
     later: 'changes sync later',
     conflict: 'The plan was also changed on another device. Both versions are in My plans.',
     notAttached: 'The plan is saved, but not attached',
+    chosenSince: 'The session has been given another plan or concept since.',
+    staysPrivate: 'The plan was made private on another device, and stays so.',
     deviceFull: 'There is no space left on this device. Free some up and try again.',
   },
   bank: {
@@ -53,7 +55,11 @@ export const plans = {
     delete: 'Delete plan',
     deleteQuestion: 'Delete this plan?',
     deleteText:
-      'It is removed from your upcoming sessions and from the session bank. Past sessions keep their content.',
+      'It is removed from all upcoming sessions, including those that others have taken over, and from the session bank. Past sessions keep their content.',
+    substituteLoses_one:
+      '{{name}} leads an upcoming session with this plan, and will lose it and be told.',
+    substituteLoses_other:
+      '{{name}} leads {{count}} upcoming sessions with this plan, and will lose it and be told.',
     deleted: 'Plan deleted',
     deletedOnDevice: 'Deleted on this device. It syncs as soon as it can.',
     discard: 'Discard changes',
@@ -73,6 +79,7 @@ export const plans = {
     titlePlaceholder: 'Block title',
     minutes: 'Minutes of block {{number}}',
     unit: 'min',
+    wholeMinutes: 'Use whole minutes, such as 3',
     more: 'Notes and options for block {{number}}',
     moveUp: 'Move up',
     moveDown: 'Move down',
@@ -110,6 +117,9 @@ export const plans = {
     shorter: '{{count}} min shorter',
     longer: '{{count}} min longer',
     following: 'Use it in the following weeks too',
+    followingDetail: 'Weeks with a plan of their own keep it',
+    kept_one: '1 later week keeps its own plan.',
+    kept_other: '{{count}} later weeks keep their own plans.',
     readable: 'All coaches at {{gym}} can read an attached plan.',
     attach: 'Attach plan',
     attached: 'Plan attached',

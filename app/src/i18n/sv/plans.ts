@@ -27,6 +27,8 @@ export const plans: typeof english = {
     conflict:
       'Passupplägget ändrades även på en annan enhet. Båda versionerna finns i Mina passupplägg.',
     notAttached: 'Passupplägget är sparat men kunde inte läggas på passet',
+    chosenSince: 'Passet har fått ett annat passupplägg eller koncept sedan dess.',
+    staysPrivate: 'Passupplägget gjordes privat på en annan enhet och förblir det.',
     deviceFull: 'Det finns inget utrymme kvar på enheten. Frigör plats och försök igen.',
   },
   bank: {
@@ -56,7 +58,11 @@ export const plans: typeof english = {
     delete: 'Radera passupplägg',
     deleteQuestion: 'Radera passupplägget?',
     deleteText:
-      'Det tas bort från dina kommande pass och från passbanken. Genomförda pass behåller sitt innehåll.',
+      'Det tas bort från alla kommande pass, även de som andra har tagit över, och från passbanken. Genomförda pass behåller sitt innehåll.',
+    substituteLoses_one:
+      '{{name}} leder ett kommande pass med det här upplägget, och blir av med det och får besked.',
+    substituteLoses_other:
+      '{{name}} leder {{count}} kommande pass med det här upplägget, och blir av med det och får besked.',
     deleted: 'Passupplägget är raderat',
     deletedOnDevice: 'Raderat på enheten. Det synkas så snart det går.',
     discard: 'Släng ändringarna',
@@ -77,6 +83,7 @@ export const plans: typeof english = {
     titlePlaceholder: 'Delens titel',
     minutes: 'Minuter för del {{number}}',
     unit: 'min',
+    wholeMinutes: 'Ange hela minuter, till exempel 3',
     more: 'Anteckningar och val för del {{number}}',
     moveUp: 'Flytta upp',
     moveDown: 'Flytta ner',
@@ -114,6 +121,9 @@ export const plans: typeof english = {
     shorter: '{{count}} min kortare',
     longer: '{{count}} min längre',
     following: 'Använd även följande veckor',
+    followingDetail: 'Veckor med eget upplägg behåller det',
+    kept_one: '1 senare vecka behåller sitt eget upplägg.',
+    kept_other: '{{count}} senare veckor behåller sina egna upplägg.',
     readable: 'Alla instruktörer på {{gym}} kan läsa passupplägget du väljer.',
     attach: 'Använd på passet',
     attached: 'Passupplägget ligger nu på passet',

@@ -6,6 +6,7 @@ import { Blank, listContent, Loading, Notice } from '@/components/common';
 import { Loaded } from '@/components/features/frame';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { useBankSearch } from '@/hooks/plans/useBankSearch';
+import { useScrollReset } from '@/hooks/plans/useScrollReset';
 import { isFiltering } from '@/store/plans/filter';
 import { PlanCard } from './PlanCard';
 import { type FilterProps, NoPlanMatches } from './PlanFilters';
@@ -14,6 +15,7 @@ export function BankList({ filter, onFilter }: FilterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, loadMore } = useBankSearch(filter);
+  const list = useScrollReset(filter);
   const pull = usePullToRefresh(query.refresh);
 
   const blank = isFiltering(filter) ? (
@@ -41,6 +43,7 @@ export function BankList({ filter, onFilter }: FilterProps): ReactElement {
     <Loaded query={query} spinner>
       {({ items, more }) => (
         <FlatList
+          ref={list}
           data={items}
           contentContainerStyle={listContent}
           keyboardShouldPersistTaps="handled"

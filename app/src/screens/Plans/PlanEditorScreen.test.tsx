@@ -1,15 +1,20 @@
 import 'react-native-gesture-handler/jestSetup';
+import { randomUUID } from 'node:crypto';
 import type { Plan } from '@inhopp/contract/plans';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { ConfirmHost } from '@/components/features/frame/ConfirmHost';
 import { timing } from '@/config/timing';
 import { kept } from '@/services/userStorage';
+import { draftOf } from '@/store/plans/draft';
+import { keepDraft } from '@/store/plans/keptDrafts';
 import { fakeServer, refuse, settle } from '../../../test/fakeServer';
 import { renderOnPhone } from '../../../test/phone';
 import { aPlan, servePlans } from '../../../test/plans';
+import { hugo } from '../../../test/records';
+import { pasteScript, withoutRules } from './BlockEditor/NotesField/NotesInput/asTyped';
 import { OwnPlansScreen } from './OwnPlansScreen';
 import { PlanEditorScreen } from './PlanEditorScreen';
 
@@ -92,6 +97,10 @@ test('notes are written in one web view at a time, which knows only the allowed 
   const [, injected] = /whiteListBridgeExtensions = (.*?\])/.exec(setup)!;
   const [pageStart] = screen.getByLabelText('Notes').props.source.html.split('</script>');
   expect(pageStart).toContain(injected.replaceAll("'", '"'));
+  const bridges = JSON.parse(/ConfigMap = '(.*?)';/.exec(setup)![1]);
+  for (const format of ['bold', 'italic', 'bulletList', 'orderedList', 'link'])
+    expect(bridges[format].extendConfig).toEqual(withoutRules);
+  expect(pageStart).toContain(pasteScript);
   await writeNotes('<p></p>');
 
   await press('Notes and options for block 2');
@@ -116,7 +125,6 @@ test('a drag reorders the blocks, and the total follows the minutes', async () =
   await openEditor();
   fireEvent(screen.UNSAFE_getByType(DraggableFlatList), 'dragEnd', { from: 0, to: 1 });
   type('Minutes of block 1', '20');
-  type('Minutes of block 1', '20,');
   expect(screen.getByLabelText('Total: 30 min')).toBeTruthy();
   await press('Save plan');
 
@@ -124,6 +132,48 @@ test('a drag reorders the blocks, and the total follows the minutes', async () =
     { title: 'Climbs', minutes: 20 },
     { title: 'Warm-up' },
   ]);
+});
+
+test.each(['2.5', '3,5', '3:20', '1e1'])(
+  '%s minutes stay as typed, and are refused',
+  async (typed) => {
+    await openEditor();
+    type('Minutes of block 1', typed);
+    expect(screen.getByText('Minutes: Use whole minutes, such as 3')).toBeTruthy();
+    await press('Save plan');
+
+    expect(screen.getByLabelText('Minutes of block 1')).toHaveDisplayValue(typed);
+    expect(sent()).toEqual([]);
+  },
+);
+
+test.each([
+  ['of this release', randomUUID()],
+  ['of the first release', 'new'],
+])('a left-over draft %s waits in the list while another plan is written', async (_, id) => {
+  const draft = { ...draftOf(plan), title: 'Left over' };
+  await act(() => keepDraft({ id, draft }));
+  await openEditor('New plan');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  type('Title', 'Fresh');
+  type('Title of block 1', 'Warm-up');
+  await press('Save plan');
+
+  await press(/Left over/);
+  await press('Save plan');
+  expect(sent()).toMatchObject([
+    { body: { title: 'Fresh' } },
+    { body: { title: 'Left over' }, params: { id: expect.stringMatching(/^[\da-f-]{36}$/) } },
+  ]);
+  expect(kept.keys('')).toEqual([]);
+});
+
+test('deleting names the substitute who would lose the plan', async () => {
+  server.on('GET /plans/:id/substitutes', () => [{ coachId: hugo.id, sessions: 2 }]);
+  await openEditor();
+  await press('Delete plan');
+  expect(screen.getByText(new RegExp(`^${hugo.name} leads 2 upcoming sessions`))).toBeTruthy();
+  await press('Cancel');
 });
 
 test('a plan that is changed back, saved or closed, queues nothing', async () => {

@@ -14,12 +14,13 @@ import type { SortableHandle } from './SortableList/DragList';
 
 type FormProps = NonNullable<StackParams['PlanEditor']> & { plans: OwnPlan[] | undefined };
 
-function PlanForm({ id, conceptId, sessionId, scope, plans }: FormProps): ReactElement {
+function PlanForm({ id, draftId, conceptId, sessionId, scope, plans }: FormProps): ReactElement {
   const { t } = useTranslation();
   const [myConcept = null, ...myOthers] = useMe().conceptIds;
   const list = useRef<SortableHandle>(null);
   const editor = usePlanEditor({
     id,
+    draftId,
     plans,
     conceptId: conceptId ?? (myOthers.length ? null : myConcept),
     attachTo: sessionId ? { sessionId, scope } : undefined,
@@ -71,7 +72,10 @@ export function PlanEditorScreen({
   const plans = useOwnPlans();
   // Once open, the form stays, also if its plan is deleted on another device.
   const [opened, setOpened] = useState(false);
-  if (!opened && (!id || findDraft(id) || plans.data?.some((plan) => plan.id === id)))
+  if (
+    !opened &&
+    (!id || findDraft(id) || plans.data?.some((plan) => plan.id === id && plan.sync !== 'deleting'))
+  )
     setOpened(true);
   if (opened) return <PlanForm key={id} {...params} plans={plans.data} />;
 

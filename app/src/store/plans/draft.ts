@@ -3,13 +3,14 @@ import { type Block, blockSchema } from '@inhopp/contract/planContent';
 import { type PlanFields, planFieldsSchema } from '@inhopp/contract/plans';
 import isEqual from 'fast-deep-equal';
 import type { ZodType } from 'zod';
+import { t } from '@/i18n';
 import { newId } from '@/services/ids';
 import { explainIssues } from '../failures';
 
 export interface DraftBlock extends Omit<Block, 'minutes'> {
   /** Follows the block as it moves. It is never sent. */
   id: string;
-  /** Digits, as typed. */
+  /** As typed. */
   minutes: string;
 }
 
@@ -48,9 +49,11 @@ export const draftOf = ({ title, conceptId, format, shared, blocks }: PlanFields
   blocks: blocks.map((block) => ({ ...block, id: newId(), minutes: String(block.minutes) })),
 });
 
+const isWhole = (typed: string): boolean => /^\d*$/.test(typed.trim());
+
 const blockOf = ({ title, minutes, notesHtml }: DraftBlock): Block => ({
   title,
-  minutes: Number(minutes),
+  minutes: isWhole(minutes) ? Number(minutes) : NaN,
   notesHtml,
 });
 
@@ -73,8 +76,10 @@ function errorsOf(schema: ZodType, values: object, saveTried: boolean): Errors {
 export const detailErrors = (details: DraftDetails, saveTried: boolean): Errors =>
   errorsOf(detailsSchema, details, saveTried);
 
-export const blockErrors = (block: DraftBlock, saveTried: boolean): Errors =>
-  errorsOf(blockSchema, blockOf(block), saveTried);
+export const blockErrors = (block: DraftBlock, saveTried: boolean): Errors => ({
+  ...errorsOf(blockSchema, blockOf(block), saveTried),
+  ...(!isWhole(block.minutes) && { minutes: t('plans.block.wholeMinutes') }),
+});
 
 /** The position of the first invalid block, or -1 if the details above the blocks come first. */
 export function firstInvalidBlock(draft: Draft): number {

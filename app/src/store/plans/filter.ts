@@ -13,6 +13,9 @@ export function passesFilter(
   plan: { title: string; conceptId: string | null },
   { conceptId, text }: PlanFilter,
 ): boolean {
-  const part = text.normalize().trim().toLowerCase();
-  return (!conceptId || plan.conceptId === conceptId) && plan.title.toLowerCase().includes(part);
+  const title = plan.title.toLowerCase();
+  const words = text.normalize().toLowerCase().split(/\s+/);
+  return (
+    (!conceptId || plan.conceptId === conceptId) && words.every((word) => title.includes(word))
+  );
 }

@@ -1,4 +1,5 @@
-export { type Attachment, attachPlan } from './attach';
-export { type OwnPlan, useOwnPlans, useUnsyncedPlanCount, useWaitingEdit } from './own';
-export { discardRefusedChanges, queueDeletion, queueEdit } from './queue';
+export { attachPlan } from './attach';
+export { substitutesWith, usePlanSummary, useSessionPlan } from './onSession';
+export { type OwnPlan, useOwnPlans, useUnsyncedPlanCount } from './own';
+export { type Attachment, discardRefusedChanges, queueDeletion, queueEdit } from './queue';
 export { syncChange } from './sync';

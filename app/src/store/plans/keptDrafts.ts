@@ -3,13 +3,15 @@ import type { Draft } from './draft';
 
 /** What was typed and neither saved nor discarded. */
 export interface KeptDraft {
-  /** The plan's, or `newPlanDraftId`. */
+  /** The plan's. */
   id: string;
   draft: Draft;
+  /** Undefined for a plan that has never been saved. */
   baseUpdatedAt?: string;
 }
 
-export const newPlanDraftId = 'new';
+/** The first release kept one draft for all new plans, under this id. */
+export const unnamedDraftId = 'new';
 
 export const {
   useItems: useKeptDrafts,

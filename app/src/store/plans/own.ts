@@ -51,10 +51,3 @@ export function useUnsyncedPlanCount(): number {
   const drafts = useKeptDrafts();
   return new Set([...changes.map(({ planId }) => planId), ...drafts.map(({ id }) => id)]).size;
 }
-
-/** My latest edit of a plan, while it waits to sync. */
-export const useWaitingEdit = (planId: string | null): PlanFields | undefined =>
-  useQueue(
-    (changes) =>
-      changes.findLast((change) => change.planId === planId && !change.refusal)?.edit ?? undefined,
-  );

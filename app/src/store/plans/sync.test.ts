@@ -302,7 +302,7 @@ describe('attaching on save', () => {
   const session = aSession();
 
   test('it follows the plan once that has synced, through later edits', async () => {
-    server.on('PUT /sessions/:id/plan', () => ({ ...session, plan: null }));
+    server.on('PUT /sessions/:id/plan', () => ({ ...session, plan: null, keptDates: [] }));
     goOffline();
     await save('First', plan.id, { sessionId: session.id, scope: 'following' });
     await save('Second');

@@ -8,8 +8,16 @@ import { onForeground } from '@/services/foreground';
 import { createSignal, stopAll } from '@/utils/signal';
 import { explain } from '../failures';
 import { toast } from '../feedback';
-import { type Attachment, attachPlan } from './attach';
-import { changesTo, dropChange, putChange, type QueuedChange, queuedChanges } from './queue';
+import { sendAttachment } from './attach';
+import {
+  type Attachment,
+  changesTo,
+  dropChange,
+  putChange,
+  type QueuedChange,
+  queuedChanges,
+  timeOfChange,
+} from './queue';
 import { dropPlan, putPlan, savedPlans } from './saved';
 
 /** After `warned` (saved, with a warning) and `refused`, the user has been told already. */
@@ -32,10 +40,21 @@ const isQueued = ({ id, planId }: QueuedChange): boolean =>
 const isFinal = ({ retryable, status }: RequestError): boolean =>
   !retryable && status !== 401 && status !== 429;
 
-async function attachSaved(planId: string, attachment: Attachment): Promise<SyncOutcome> {
+const msSince = (time: string): number => Math.max(0, Date.now() - Date.parse(time));
+
+async function attachSaved(
+  planId: string,
+  target: Attachment,
+  chosenAt: string,
+): Promise<SyncOutcome> {
   try {
-    await attachPlan(planId, attachment);
-    return 'synced';
+    const attached = await sendAttachment(planId, target, msSince(chosenAt));
+    if (attached.planId !== planId)
+      toast.error(t('plans.sync.chosenSince'), { title: t('plans.sync.notAttached') });
+    else if (attached.keptText)
+      toast.success(attached.keptText, { title: t('plans.picker.attached') });
+    else return 'synced';
+    return 'warned';
   } catch (error) {
     if (!isFinal(asRequestError(error))) throw error;
     toast.error(explain(error), { title: t('plans.sync.notAttached') });
@@ -45,18 +64,25 @@ async function attachSaved(planId: string, attachment: Attachment): Promise<Sync
 
 async function sendEdit(change: QueuedChange, edit: PlanEdit): Promise<SyncOutcome> {
   const { planId, attachTo } = change;
-  const { conflictCopyId, ...plan } = await plansApi.save(planId, edit);
+  const { conflictCopyId, ...plan } = await plansApi.save(planId, edit, msSince(edit.updatedAt));
   if (!isQueued(change)) return 'synced';
   putPlan(plan);
-  const outcome = attachTo ? await attachSaved(planId, attachTo) : 'synced';
-  if (!conflictCopyId) return outcome;
-  savedPlans.invalidate();
-  toast.info(t('plans.sync.conflict'), { title: edit.title });
+  const outcome = attachTo
+    ? await attachSaved(planId, attachTo, attachTo.chosenAt ?? edit.updatedAt)
+    : 'synced';
+  const warnings = [
+    conflictCopyId && t('plans.sync.conflict'),
+    edit.shared && !plan.shared && t('plans.sync.staysPrivate'),
+  ].filter(Boolean);
+  if (warnings.length === 0) return outcome;
+  if (conflictCopyId) savedPlans.invalidate();
+  toast.info(warnings.join(' '), { title: edit.title });
   return 'warned';
 }
 
-async function sendDeletion({ planId, deletes }: QueuedChange): Promise<SyncOutcome> {
-  await plansApi.remove(planId, deletes).catch((error: unknown) => {
+async function sendDeletion(change: QueuedChange): Promise<SyncOutcome> {
+  const { planId, deletes } = change;
+  await plansApi.remove(planId, deletes, msSince(timeOfChange(change))).catch((error: unknown) => {
     // The plan never reached the server.
     if (asRequestError(error).code !== 'not_found') throw error;
   });

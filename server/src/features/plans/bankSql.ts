@@ -1,11 +1,17 @@
 import { limits } from '@inhopp/contract/limits';
 import type { BankEntry, BankSearch } from '@inhopp/contract/plans';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { sql, type Sql } from '../../platform/database/sql';
 
 export const searchable = (title: string): string => title.toLowerCase();
 
 const containing = (text: string): string => `%${searchable(text).replace(/[\\%_]/g, '\\$&')}%`;
+
+// One condition a word, because `like all` cannot use the trigram index.
+const hasEveryWord = (words: string): Sql =>
+  words
+    .split(' ')
+    .reduce((all, word) => sql`${all} and search_title like ${containing(word)}`, sql``);
 
 export function searchBank(
   db: Queries,
@@ -20,7 +26,7 @@ export function searchBank(
       select id from plans
       where shared and chain_id = ${chainId}
         ${concept ? sql`and concept_id = ${concept}` : sql``}
-        ${q ? sql`and search_title like ${containing(q)}` : sql``}
+        ${q ? hasEveryWord(q) : sql``}
         ${before ? sql`and (updated_at, id) < (${before}, ${beforeId ?? null})` : sql``}
       order by updated_at desc, id desc
       limit ${limits.bankPage}

@@ -170,3 +170,31 @@ test('a deletion spares an edit that its device has not seen', async () => {
   await maja.delete(version(sentAt));
   expect(await titlesOf(maja)).toEqual([]);
 });
+
+test('an offline "stop sharing" holds after a newer change of concept elsewhere', async () => {
+  const offline = editOf(plan, { shared: false, updatedAt: hoursFromNow(-1) });
+  const elsewhere = await editPlan(maja, plan, { conceptId: chain.yoga.id });
+
+  expect(await maja.put(`/plans/${plan.id}`, offline)).toMatchObject({
+    shared: false,
+    conceptId: chain.yoga.id,
+  });
+  expect(await maja.get('/bank')).toEqual([]);
+  expect(await editPlan(maja, elsewhere, { title: 'Unaware' })).toMatchObject({
+    shared: false,
+    conflictCopyId: null,
+  });
+});
+
+test('offline edits do not share a plan that was made private, but one who has seen that can', async () => {
+  await editPlan(maja, plan, { shared: false, updatedAt: hoursFromNow(-1) });
+  const first = editOf(plan, { title: 'First', updatedAt: hoursFromNow(-0.5) });
+  const second = editOf(first, { title: 'Second', updatedAt: hoursFromNow(-0.25) });
+
+  expect(await maja.put(`/plans/${plan.id}`, first)).toMatchObject({ shared: false });
+  const seen = await maja.put(`/plans/${plan.id}`, second);
+  expect(seen).toMatchObject({ title: 'Second', shared: false });
+  expect(await maja.get('/bank')).toEqual([]);
+
+  expect(await editPlan(maja, seen, { shared: true })).toMatchObject({ shared: true });
+});

@@ -1,4 +1,4 @@
-import type { Plan, PlanFields, SavedPlan } from '@inhopp/contract/plans';
+import type { Plan, PlanFields, SavedPlan, Substitute } from '@inhopp/contract/plans';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
@@ -11,6 +11,9 @@ export type Owner = Pick<Member, 'id' | 'chainId'>;
 export interface PlanRow extends Plan {
   contentId: string;
   sentUpdatedAt: string;
+  sentShared: boolean;
+  /** When its content was written, by the server's clock. */
+  editedAt: string;
 }
 
 const planColumns = sql`
@@ -37,51 +40,64 @@ export function findReadablePlan(
 /** Whoever owns it. */
 export function findPlanRow(db: Queries, id: string): Promise<PlanRow | undefined> {
   return db.optional(sql`
-    select ${planColumns}, p.content_id, p.sent_updated_at from ${withContent} where p.id = ${id}`);
+    select ${planColumns}, p.content_id, p.sent_updated_at, p.sent_shared,
+      coalesce(c.edited_at, p.updated_at) as edited_at
+    from ${withContent} where p.id = ${id}`);
+}
+
+export function substitutesWith(db: Queries, { id, ownerId }: Plan): Promise<Substitute[]> {
+  return db.all(sql`
+    select coach_id, count(*)::int as sessions from sessions
+    where plan_id = ${id} and coach_id <> ${ownerId} and not cancelled and starts_at > now()
+    group by coach_id order by min(starts_at)`);
 }
 
 export async function addContent(
   tx: Transaction,
   ownerId: string,
   { title, format, blocks }: PlanFields,
+  editedAt: string,
 ): Promise<string> {
   const minutes = blocks.map((block) => block.minutes);
   const total = minutes.reduce((sum, length) => sum + length, 0);
   const { id } = await tx.one<{ id: string }>(sql`
-    insert into plan_contents (owner_id, title, format, blocks, block_minutes, total_minutes)
-    values (${ownerId}, ${title}, ${format}, ${jsonb(blocks)}, ${minutes}, ${total})
+    insert into plan_contents
+      (owner_id, title, format, blocks, block_minutes, total_minutes, edited_at)
+    values (${ownerId}, ${title}, ${format}, ${jsonb(blocks)}, ${minutes}, ${total}, ${editedAt})
     returning id`);
   return id;
 }
 
-/** For a plan's former content. It is kept while a past session still shows it. */
-export async function deleteContentIfUnused(tx: Transaction, id: string): Promise<void> {
+/** For a plan's former contents. Each is kept while a plan or a past session still shows it. */
+export async function deleteUnusedContents(tx: Transaction, ids: string[]): Promise<void> {
   await tx.run(sql`
     delete from plan_contents c
-    where id = ${id} and not exists (select from sessions where plan_content_id = c.id)`);
+    where id = any(${ids})
+      and not exists (select from plans where content_id = c.id)
+      and not exists (select from sessions where plan_content_id = c.id)`);
 }
 
 /** Adds or replaces the owner's row. Returns nothing where the id is someone else's. */
 export function putPlanRow(
   tx: Transaction,
   owner: Owner,
-  row: Omit<PlanRow, 'ownerId' | 'totalMinutes'>,
+  row: Omit<PlanRow, 'ownerId' | 'totalMinutes' | 'editedAt'>,
 ): Promise<Plan | undefined> {
   return tx.optional(sql`
     with p as (
       insert into plans (
         id, chain_id, owner_id, concept_id, content_id, shared, copied_from_id, from_conflict,
-        search_title, updated_at, sent_updated_at
+        search_title, updated_at, sent_updated_at, sent_shared
       ) values (
         ${row.id}, ${owner.chainId}, ${owner.id}, ${row.conceptId}, ${row.contentId}, ${row.shared},
         ${row.copiedFromId}, ${row.fromConflict}, ${searchable(row.title)}, ${row.updatedAt},
-        ${row.sentUpdatedAt}
+        ${row.sentUpdatedAt}, ${row.sentShared}
       )
       on conflict (id) do update set
         concept_id = excluded.concept_id, content_id = excluded.content_id,
         shared = excluded.shared, from_conflict = excluded.from_conflict,
         search_title = excluded.search_title, updated_at = excluded.updated_at,
-        sent_updated_at = excluded.sent_updated_at
+        sent_updated_at = excluded.sent_updated_at, sent_shared = excluded.sent_shared
       where plans.owner_id = excluded.owner_id
       returning *
     )

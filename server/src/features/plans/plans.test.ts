@@ -129,6 +129,8 @@ describe('the session bank', () => {
     expect(await search({ q: 'över' })).toEqual(['Överkropp']);
     expect(await search({ q: ' O\u0308VERK ' })).toEqual(['Överkropp']);
     expect(await search({ q: '%' })).toEqual(['100% puls']);
+    expect(await search({ q: 'puls 100' })).toEqual(['100% puls']);
+    expect(await search({ q: 'puls kväll' })).toEqual([]);
     expect(await search({ q: '_' })).toEqual(['a_b']);
     expect(await search({ q: '\\' })).toEqual(['upp\\ner']);
     expect(await search({ q: 'KVÄLL', concept: chain.yoga.id })).toEqual(['Kvällsflow']);

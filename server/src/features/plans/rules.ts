@@ -11,12 +11,21 @@ import { found, parseInput, Problem } from '../../platform/problem';
 import { digest } from '../../platform/secrets';
 import { lockChain } from '../directory/chainLock';
 import { requireConcepts } from '../directory/concepts';
-import { isCurrentVersion, resolveEdit, nextUpdatedAt, sameContent, timeOfEdit } from './conflicts';
+import {
+  believableTime,
+  isCurrentVersion,
+  justAfter,
+  nextUpdatedAt,
+  resolveEdit,
+  sameContent,
+  timeBefore,
+  timeOfEdit,
+} from './conflicts';
 import { sanitiseNotes } from './notes';
 import {
   addContent,
   replaceWithTombstone,
-  deleteContentIfUnused,
+  deleteUnusedContents,
   findTombstone,
   findEdit,
   findPlanRow,
@@ -27,13 +36,22 @@ import {
   type PlanRow,
 } from './planSql';
 
-/** Points the plan's future sessions at new content, or with null detaches them. */
+export interface PlanChange {
+  planId: string;
+  /** Null for a deletion. */
+  contentId: string | null;
+  /** When the owner made it, by the server's clock. */
+  madeAt: string;
+  /** The plan already has a newer edit, which its coming sessions keep. */
+  superseded?: boolean;
+}
+
+/** Brings the plan's sessions in line with the change. Returns the contents that they left. */
 export type FollowPlanChange = (
   tx: Transaction,
   actor: Owner,
-  planId: string,
-  contentId: string | null,
-) => Promise<unknown>;
+  change: PlanChange,
+) => Promise<string[]>;
 
 interface Write {
   tx: Transaction;
@@ -44,17 +62,27 @@ interface WriteWithSessions extends Write {
   followPlanChange: FollowPlanChange;
 }
 
-type Version = PlanFields & Pick<PlanRow, 'id' | 'copiedFromId' | 'updatedAt'>;
-type StoreOptions = Partial<Pick<PlanRow, 'contentId' | 'sentUpdatedAt' | 'fromConflict'>>;
+type Version = PlanFields & Pick<PlanRow, 'id' | 'copiedFromId' | 'updatedAt' | 'contentId'>;
+type StoreOptions = Partial<Pick<PlanRow, 'sentUpdatedAt' | 'sentShared' | 'fromConflict'>>;
+
+interface TimedEdit extends PlanEdit {
+  /** `updatedAt`, or now if that is in the future. It decides conflicts. */
+  orderedAt: string;
+  /** By the server's clock. It decides which started sessions get the edit. */
+  madeAt: string;
+}
 
 /** Stores the version and sends it to the owner's devices. */
 async function store(
   { tx, caller }: Write,
   version: Version,
-  { contentId, sentUpdatedAt = version.updatedAt, fromConflict = false }: StoreOptions = {},
+  {
+    sentUpdatedAt = version.updatedAt,
+    sentShared = version.shared,
+    fromConflict = false,
+  }: StoreOptions = {},
 ): Promise<Plan> {
-  contentId ??= await addContent(tx, caller.id, version);
-  const row = { ...version, contentId, sentUpdatedAt, fromConflict };
+  const row = { ...version, sentUpdatedAt, sentShared, fromConflict };
   const plan = found(await putPlanRow(tx, caller, row));
   tx.publish({ userIds: [caller.id] }, { type: 'plan_changed', plan });
   return plan;
@@ -81,62 +109,67 @@ export function sanitiseEdit(edit: PlanEdit): PlanEdit {
   return { ...edit, ...parseInput(planFieldsSchema, { ...edit, blocks }) };
 }
 
-async function replace(
-  write: WriteWithSessions,
+function replace(
+  write: Write,
   stored: PlanRow,
-  edit: PlanEdit,
-  editedAt: string,
+  edit: TimedEdit,
+  { contentId, shared }: Pick<Version, 'contentId' | 'shared'>,
 ): Promise<Plan> {
-  const { tx, caller, followPlanChange } = write;
   const { id, copiedFromId } = stored;
-  const rewritten = !sameContent(stored, edit);
-  const contentId = rewritten ? await addContent(tx, caller.id, edit) : stored.contentId;
-  const plan = await store(
+  // Versions are identified by time. One that is not what the device sent gets a time of its own.
+  const orderedAt = shared === edit.shared ? edit.orderedAt : justAfter(edit.orderedAt);
+  return store(
     write,
-    { ...edit, id, copiedFromId, updatedAt: nextUpdatedAt(stored, editedAt) },
-    // Versions are identified by time, so the new one must not reuse the old one's.
-    {
-      contentId,
-      sentUpdatedAt: isCurrentVersion(stored, edit.updatedAt) ? undefined : edit.updatedAt,
-    },
+    { ...edit, id, copiedFromId, contentId, shared, updatedAt: nextUpdatedAt(stored, orderedAt) },
+    isCurrentVersion(stored, edit.updatedAt)
+      ? {}
+      : { sentUpdatedAt: edit.updatedAt, sentShared: edit.shared },
   );
-  if (rewritten) {
-    await followPlanChange(tx, caller, id, contentId);
-    await deleteContentIfUnused(tx, stored.contentId);
-  }
-  return plan;
 }
+
+/** Devices that hold the version before this one can still build on it without a conflict. */
+const unshare = (write: Write, stored: PlanRow): Promise<Plan> =>
+  store(
+    write,
+    { ...stored, shared: false, updatedAt: justAfter(stored.updatedAt) },
+    { sentUpdatedAt: stored.updatedAt, sentShared: true, fromConflict: stored.fromConflict },
+  );
 
 async function reconcile(
   write: WriteWithSessions,
   stored: PlanRow,
-  edit: PlanEdit,
-  editedAt: string,
+  edit: TimedEdit,
 ): Promise<SavedPlan> {
-  const { editWins, conflict } = resolveEdit(stored, edit, editedAt);
-  const plan = editWins
-    ? await replace(write, stored, edit, editedAt)
-    : found(await findReadablePlan(write.tx, write.caller, stored.id));
-  if (!conflict) return { ...plan, conflictCopyId: null };
+  const { tx, caller, followPlanChange } = write;
+  const { madeAt, orderedAt } = edit;
+  const { editWins, conflict, shared } = resolveEdit(stored, edit, orderedAt);
+  const rewritten = !sameContent(stored, edit);
+  const contentId = rewritten ? await addContent(tx, caller.id, edit, madeAt) : stored.contentId;
 
-  const loser = editWins ? stored : { ...edit, updatedAt: editedAt };
-  const copy = await store(
-    write,
-    { ...loser, id: randomUUID(), copiedFromId: stored.id, shared: false },
-    { fromConflict: true },
-  );
-  return { ...plan, conflictCopyId: copy.id };
+  let plan: Plan;
+  if (editWins) plan = await replace(write, stored, edit, { contentId, shared });
+  else if (stored.shared && !shared) plan = await unshare(write, stored);
+  else plan = found(await findReadablePlan(tx, caller, stored.id));
+
+  const loser = editWins ? stored : { ...edit, contentId, updatedAt: orderedAt };
+  const copy = { ...loser, id: randomUUID(), copiedFromId: stored.id, shared: false };
+  if (conflict) await store(write, copy, { fromConflict: true });
+
+  const left = await followPlanChange(tx, caller, {
+    planId: plan.id,
+    contentId,
+    madeAt,
+    superseded: !editWins,
+  });
+  await deleteUnusedContents(tx, [stored.contentId, ...left]);
+  return { ...plan, conflictCopyId: conflict ? copy.id : null };
 }
 
-async function create(
-  write: Write,
-  id: string,
-  edit: PlanEdit,
-  editedAt: string,
-): Promise<SavedPlan> {
+async function create(write: Write, id: string, edit: TimedEdit): Promise<SavedPlan> {
+  const contentId = await addContent(write.tx, write.caller.id, edit, edit.madeAt);
   const plan = await store(
     write,
-    { ...edit, id, copiedFromId: null, updatedAt: editedAt },
+    { ...edit, id, contentId, copiedFromId: null, updatedAt: edit.orderedAt },
     { sentUpdatedAt: edit.updatedAt },
   );
   return { ...plan, conflictCopyId: null };
@@ -146,9 +179,10 @@ export async function savePlan(
   write: WriteWithSessions,
   id: string,
   edit: PlanEdit,
+  waitedMs?: number,
 ): Promise<SavedPlan> {
   const { tx, caller } = write;
-  const editedAt = timeOfEdit(edit, await lockChain(tx, caller.chainId));
+  const now = await lockChain(tx, caller.chainId);
   const stored = await ownPlan(write, id);
   if (stored === 'deleted') throw new Problem('plan_deleted');
 
@@ -157,9 +191,11 @@ export async function savePlan(
   if (repeated) return { ...found(await findReadablePlan(tx, caller, id)), ...repeated };
 
   await requireConcepts(tx, caller.chainId, [edit.conceptId]);
-  const saved = stored
-    ? await reconcile(write, stored, edit, editedAt)
-    : await create(write, id, edit, editedAt);
+  const orderedAt = timeOfEdit(edit, now);
+  const claimed = waitedMs === undefined ? orderedAt : timeBefore(now, waitedMs);
+  const madeAt = stored ? believableTime(claimed, now, stored, edit.baseUpdatedAt) : claimed;
+  const timed = { ...edit, orderedAt, madeAt };
+  const saved = stored ? await reconcile(write, stored, timed) : await create(write, id, timed);
   await recordEdit(tx, saved, hash);
   return saved;
 }
@@ -167,16 +203,17 @@ export async function savePlan(
 export async function deletePlan(
   write: WriteWithSessions,
   id: string,
-  baseUpdatedAt?: string,
+  { baseUpdatedAt, waitedMs }: { baseUpdatedAt?: string; waitedMs?: number },
 ): Promise<void> {
   const { tx, caller, followPlanChange } = write;
-  await lockChain(tx, caller.chainId);
+  const now = await lockChain(tx, caller.chainId);
   const stored = found(await ownPlan(write, id));
   if (stored === 'deleted') return;
   if (baseUpdatedAt && !isCurrentVersion(stored, baseUpdatedAt)) throw new Problem('plan_edited');
-  await followPlanChange(tx, caller, id, null);
+  const madeAt = believableTime(timeBefore(now, waitedMs), now, stored, now);
+  const left = await followPlanChange(tx, caller, { planId: id, contentId: null, madeAt });
   await replaceWithTombstone(tx, id);
-  await deleteContentIfUnused(tx, stored.contentId);
+  await deleteUnusedContents(tx, [stored.contentId, ...left]);
   tx.publish({ userIds: [caller.id] }, { type: 'plan_deleted', id });
 }
 
@@ -187,6 +224,7 @@ export async function copyPlan(write: Write, id: string): Promise<Plan> {
   return store(write, {
     ...original,
     id: randomUUID(),
+    contentId: await addContent(write.tx, write.caller.id, original, updatedAt),
     copiedFromId: id,
     shared: false,
     updatedAt,

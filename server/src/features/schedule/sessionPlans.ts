@@ -1,82 +1,132 @@
 import type { ParsedBodyOf } from '@inhopp/contract/calls';
+import { partition } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { sql, type Sql } from '../../platform/database/sql';
-import { found } from '../../platform/problem';
+import { found, Problem } from '../../platform/problem';
+import { timeBefore } from '../plans/conflicts';
+import type { PlanChange } from '../plans/rules';
 import { changeSchedule, type Actor, type ScheduleChange } from './change';
 import { edited, saveEdits, type Edit } from './save';
-import { notStarted, sessionsInScope, sessionsWhere, type StoredSession } from './storedSessions';
-import { requireOwnUpcoming } from './swaps';
+import { idsOf, sessionsWhere, type StoredSession } from './storedSessions';
 
 type Attachment = Pick<StoredSession, 'planId' | 'planContentId'>;
+type Choice = ParsedBodyOf<'PUT /sessions/:id/plan'> & { waitedMs?: number };
 
 const attachmentColumns = sql`id as plan_id, content_id as plan_content_id`;
 const noPlan: Attachment = { planId: null, planContentId: null };
 
+/** Returns the sessions for which no later choice has been made. */
+async function recordChoice(
+  tx: Transaction,
+  sessions: StoredSession[],
+  chosenAt: string,
+): Promise<StoredSession[]> {
+  const ids = await tx.column<string>(sql`
+    update sessions set plan_chosen_at = ${chosenAt}
+    where id = any(${idsOf(sessions)}) and (plan_chosen_at is null or plan_chosen_at <= ${chosenAt})
+    returning id`);
+  return sessions.filter(({ id }) => ids.includes(id));
+}
+
+/** Returns the dates of the following weeks that keep a plan of their own. */
 export async function attachPlan(
   change: ScheduleChange,
   caller: Member,
   session: StoredSession,
-  { planId, scope }: ParsedBodyOf<'PUT /sessions/:id/plan'>,
-): Promise<void> {
-  const { tx } = change;
-  requireOwnUpcoming(change, session);
+  { planId, scope, waitedMs }: Choice,
+): Promise<string[]> {
+  const { tx, now } = change;
+  const chosenAt = timeBefore(now, waitedMs);
+  if (session.coachId !== caller.id) throw new Problem('not_your_session');
+  if (session.cancelled) throw new Problem('session_cancelled');
+  if (session.start <= chosenAt) throw new Problem('already_started');
   const ownPlan = sql`
     select ${attachmentColumns} from plans where id = ${planId} and owner_id = ${caller.id}`;
   const attachment = planId ? found(await tx.optional<Attachment>(ownPlan)) : noPlan;
-  const inScope = await sessionsInScope(tx, caller, session, scope);
-  const own = inScope.filter(({ coachId, cancelled }) => coachId === caller.id && !cancelled);
+
+  const myLaterWeeks = sql`
+    s.series_id = ${session.seriesId} and s.starts_at > ${session.start}
+    and s.coach_id = ${caller.id} and not s.cancelled`;
+  // A week with the plan that is being replaced has none of its own.
+  const [following, kept] = partition(
+    scope === 'following' ? await sessionsWhere(tx, myLaterWeeks) : [],
+    (week) => [null, session.planId, planId].includes(week.planId),
+  );
+  const chosen = await recordChoice(tx, [session, ...following], chosenAt);
   await saveEdits(
     change,
-    own.map((each) => edited(each, attachment)),
+    chosen.map((each) => edited(each, attachment)),
   );
+  return kept.map(({ date }) => date);
 }
 
+/** Returns the sessions as they were. */
 async function reattach(
   change: ScheduleChange,
   condition: Sql,
   attachment: Partial<Attachment>,
-): Promise<void> {
+): Promise<StoredSession[]> {
   const sessions = await sessionsWhere(change.tx, condition);
   await saveEdits(
     change,
     sessions.map((session) => edited(session, attachment)),
   );
+  return sessions;
 }
 
-/** Coming sessions follow a plan's edit or deletion. Those that have started keep their content. */
+/**
+ * Coming sessions follow a plan's edit or deletion. One that has started keeps the plan as its coach
+ * had it then, which includes the changes that were waiting on that coach's device.
+ */
 export function followPlanChange(
   tx: Transaction,
   actor: Actor,
-  planId: string,
-  planContentId: string | null,
-): Promise<void> {
+  { planId, contentId, madeAt, superseded = false }: PlanChange,
+): Promise<string[]> {
   return changeSchedule(tx, actor, async (change) => {
     const withPlan = sql`s.plan_id = ${planId}`;
-    await reattach(
+    const follows = sql`case
+      when s.starts_at > ${change.now} then ${!superseded}
+      else s.coach_id = ${actor.id} and s.starts_at > ${madeAt} and not exists (
+        select from plan_contents c where c.id = s.plan_content_id and c.edited_at > ${madeAt})
+    end`;
+    const before = await reattach(
       change,
-      sql`${withPlan} and ${notStarted}`,
-      planContentId ? { planContentId } : noPlan,
+      sql`${withPlan} and s.plan_content_id is distinct from ${contentId} and ${follows}`,
+      contentId ? { planContentId: contentId } : noPlan,
     );
-    if (!planContentId) await reattach(change, withPlan, { planId: null });
+    if (!contentId) await reattach(change, withPlan, { planId: null });
+    return before.flatMap(({ planContentId }) => planContentId ?? []);
   });
 }
 
-/** A session that is postponed after its start gives up its snapshot, and follows its plan again. */
+/**
+ * A session that is postponed after its start gives up its snapshot, and follows its plan again.
+ * A coming one whose concept changes keeps its plan only if that is for the new concept.
+ */
 export async function resumePlans({ tx, now }: ScheduleChange, edits: Edit[]): Promise<void> {
-  const postponed = edits
-    .filter(({ before, after }) => before.start <= now && after.start > now)
-    .map(({ after }) => after);
-  if (postponed.length === 0) return;
-  const plans = await tx.all<Attachment>(sql`
-    select ${attachmentColumns} from plans where id = any(${postponed.map(({ planId }) => planId)})`);
-  for (const session of postponed) {
-    Object.assign(session, plans.find(({ planId }) => planId === session.planId) ?? noPlan);
+  const changesConcept = ({ before, after }: Edit): boolean => before.conceptId !== after.conceptId;
+  const affected = edits.filter(
+    (edit) => edit.after.start > now && (edit.before.start <= now || changesConcept(edit)),
+  );
+  if (affected.length === 0) return;
+  const plans = await tx.all<Attachment & { conceptId: string }>(sql`
+    select ${attachmentColumns}, concept_id from plans
+    where id = any(${affected.map(({ after }) => after.planId)})`);
+  for (const edit of affected) {
+    const { after } = edit;
+    const plan = plans.find(({ planId }) => planId === after.planId);
+    const fits = plan && (!changesConcept(edit) || plan.conceptId === after.conceptId);
+    Object.assign(after, fits ? { planContentId: plan.planContentId } : noPlan);
   }
+  // A choice that still waits on a device was made for the old concept.
+  const changed = affected.filter(changesConcept).map(({ after }) => after);
+  await recordChoice(tx, changed, now);
 }
 
 /** A deleted account's plans go from past sessions too. */
-export function detachPlansOf(change: ScheduleChange, ownerId: string): Promise<void> {
+export async function detachPlansOf(change: ScheduleChange, ownerId: string): Promise<void> {
   const contents = sql`array(select id from plan_contents where owner_id = ${ownerId})`;
-  return reattach(change, sql`s.plan_content_id = any(${contents})`, noPlan);
+  await reattach(change, sql`s.plan_content_id = any(${contents})`, noPlan);
 }

@@ -5,6 +5,7 @@ import { BlockBar, Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/c
 import { StatusPill } from '@/components/features/schedule/StatusPill';
 import { useOpenSession } from '@/hooks/navigation/useOpenSession';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
+import { usePlanSummary } from '@/store/plans';
 import { dotted } from '@/utils/dotted';
 import { isCancelled } from '@/utils/sessionRules';
 import { Countdown } from './Countdown';
@@ -14,7 +15,8 @@ export function AgendaCard({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const open = useOpenSession();
   const { concept, hours, place } = useSessionWords()(session);
-  const { planSummary: plan, swap } = session;
+  const plan = usePlanSummary(session);
+  const { swap } = session;
   const cancelled = isCancelled(session);
 
   return (

@@ -58,9 +58,7 @@ export const BlockHeading = memo(function BlockHeading({
         unit={t('plans.block.unit')}
         invalid={badMinutes}
         value={block.minutes}
-        onChangeText={(minutes) =>
-          /^\d{0,3}$/.test(minutes) && editing.setBlock(block.id, { minutes })
-        }
+        onChangeText={(minutes) => editing.setBlock(block.id, { minutes })}
       />
     </Row>
   );

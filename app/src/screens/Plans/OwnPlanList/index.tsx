@@ -6,12 +6,12 @@ import { Blank, Fab, listContentWithFab } from '@/components/common';
 import { Loaded } from '@/components/features/frame';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { useDraftsInView } from '@/hooks/plans/useDraftsInView';
+import { useScrollReset } from '@/hooks/plans/useScrollReset';
 import { useOwnPlans } from '@/store/plans';
 import { isFiltering, passesFilter } from '@/store/plans/filter';
-import { newPlanDraftId } from '@/store/plans/keptDrafts';
 import { PlanCard } from '../PlanCard';
 import { type FilterProps, NoPlanMatches } from '../PlanFilters';
-import { rowsOf } from './rows';
+import { type PlanRow, rowsOf } from './rows';
 
 export function NewPlanButton({ conceptId }: { conceptId: string | null }): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +30,7 @@ export function OwnPlanList({ filter, onFilter }: FilterProps): ReactElement {
   const navigation = useNavigation();
   const query = useOwnPlans();
   const drafts = useDraftsInView();
+  const list = useScrollReset(filter);
   const pull = usePullToRefresh(query.refresh);
 
   const blank = isFiltering(filter) ? (
@@ -37,13 +38,14 @@ export function OwnPlanList({ filter, onFilter }: FilterProps): ReactElement {
   ) : (
     <Blank icon="plan" hue="orange" title={t('plans.none.title')} text={t('plans.none.text')} />
   );
-  const open = (id: string): void =>
-    navigation.navigate('PlanEditor', id === newPlanDraftId ? undefined : { id });
+  const open = ({ id, isNew }: PlanRow): void =>
+    navigation.navigate('PlanEditor', isNew ? { draftId: id } : { id });
 
   return (
     <Loaded query={query} spinner>
       {(plans) => (
         <FlatList
+          ref={list}
           data={rowsOf(plans, drafts).filter((row) => passesFilter(row, filter))}
           contentContainerStyle={listContentWithFab}
           keyboardShouldPersistTaps="handled"
@@ -53,7 +55,7 @@ export function OwnPlanList({ filter, onFilter }: FilterProps): ReactElement {
             <PlanCard
               {...item}
               byline={t(item.shared ? 'plans.shared' : 'plans.private')}
-              onPress={item.states.includes('deleting') ? undefined : () => open(item.id)}
+              onPress={item.states.includes('deleting') ? undefined : () => open(item)}
             />
           )}
         />

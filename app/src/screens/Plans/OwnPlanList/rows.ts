@@ -3,8 +3,10 @@ import type { KeptDraft } from '@/store/plans/keptDrafts';
 import { minutesOf } from '@/utils/blocks';
 import type { PlanState } from '../PlanCard';
 
-interface PlanRow {
+export interface PlanRow {
   id: string;
+  /** The draft of a plan that has never been saved. */
+  isNew?: boolean;
   title: string;
   conceptId: string | null;
   shared: boolean;
@@ -17,9 +19,10 @@ interface PlanRow {
 export function rowsOf(plans: OwnPlan[], drafts: KeptDraft[]): PlanRow[] {
   const draftRows = drafts
     .filter((draft) => !plans.some(({ id }) => id === draft.id))
-    .map(({ id, draft }): PlanRow => ({
+    .map(({ id, draft, baseUpdatedAt }): PlanRow => ({
       ...draft,
       id,
+      isNew: !baseUpdatedAt,
       shared: false,
       blockMinutes: minutesOf(draft.blocks),
       states: ['draft'],

@@ -19,9 +19,8 @@ import { PlanBlocks } from '@/components/features/plans/PlanBlocks';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useNow } from '@/hooks/time/useNow';
 import type { QueryResult } from '@/store/loader';
-import { useWaitingEdit } from '@/store/plans';
+import { useSessionPlan } from '@/store/plans';
 import { useMe } from '@/store/signIn';
-import { minutesOf } from '@/utils/blocks';
 import { dotted } from '@/utils/dotted';
 import { isCancelled, isMineToChange } from '@/utils/sessionRules';
 import { PlanLink } from './PlanLink';
@@ -58,14 +57,13 @@ function NoPlan({ onAttach }: { onAttach?: () => void }): ReactElement {
 }
 
 /** The plan with each block's clock time. The session's coach can attach or replace it. */
-export function SessionPlan({ session, plan }: Props): ReactElement {
+export function SessionPlan({ session, plan: fetched }: Props): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const { gym, personName } = useDirectory();
   const [picking, setPicking] = useState(false);
   const pick = isMineToChange(session, me, useNow()) ? () => setPicking(true) : undefined;
-  const edit = useWaitingEdit(pick ? session.planId : null);
-  const summary = edit ? { ...edit, blockMinutes: minutesOf(edit.blocks) } : session.planSummary;
+  const { planId, summary, plan, waiting } = useSessionPlan(session, fetched);
   const ownerId = plan.data?.ownerId ?? me.id;
   const author = ownerId !== me.id && t('session.planBy', { name: personName(ownerId) });
 
@@ -92,9 +90,9 @@ export function SessionPlan({ session, plan }: Props): ReactElement {
                 )
               }
             />
-            <Caption>{dotted(summary.format, author, !!edit && t('plans.state.waiting'))}</Caption>
+            <Caption>{dotted(summary.format, author, waiting && t('plans.state.waiting'))}</Caption>
           </Stack>
-          <Loaded query={{ ...plan, data: edit ?? plan.data }} cards={1}>
+          <Loaded query={plan} cards={1}>
             {(attached) =>
               attached && (
                 <PlanBlocks
@@ -110,7 +108,9 @@ export function SessionPlan({ session, plan }: Props): ReactElement {
       ) : (
         !isCancelled(session) && <NoPlan onAttach={pick} />
       )}
-      {picking && <PlanPickerSheet session={session} onClose={() => setPicking(false)} />}
+      {picking && (
+        <PlanPickerSheet session={session} attachedId={planId} onClose={() => setPicking(false)} />
+      )}
     </>
   );
 }

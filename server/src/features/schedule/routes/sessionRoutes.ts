@@ -33,7 +33,10 @@ export const sessionRoutes: Route[] = [
   ),
   route('GET /me/upcoming', ({ db, caller }) => upcomingDetails(db, caller)),
   writeRoute('PUT /sessions/:id/plan', async (call) => {
-    await onSession(call, (change, session) => attachPlan(change, call.caller, session, call.body));
-    return sessionDetail(call.tx, call.caller, call.params.id);
+    const { tx, caller, params, body, query } = call;
+    const keptDates = await onSession(call, (change, session) =>
+      attachPlan(change, caller, session, { ...body, ...query }),
+    );
+    return { ...(await sessionDetail(tx, caller, params.id)), keptDates };
   }),
 ];

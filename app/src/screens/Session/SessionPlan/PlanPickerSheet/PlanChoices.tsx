@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Caption, SearchField, Text } from '@/components/common';
+import { useScrollReset } from '@/hooks/plans/useScrollReset';
 import type { OwnPlan } from '@/store/plans';
 import { passesFilter } from '@/store/plans/filter';
 import { spacing } from '@/theme';
@@ -24,7 +25,9 @@ export const needsSearch = (plans: OwnPlan[] = []): boolean => plans.length >= s
 export function PlanChoices({ session, plans, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const found = plans.filter((plan) => passesFilter(plan, { conceptId: null, text }));
+  const filter = { conceptId: null, text };
+  const list = useScrollReset(filter);
+  const found = plans.filter((plan) => passesFilter(plan, filter));
   const fitting = found.filter(({ conceptId }) => conceptId === session.conceptId);
   const others = found.filter(({ conceptId }) => conceptId !== session.conceptId);
 
@@ -34,6 +37,7 @@ export function PlanChoices({ session, plans, value, onChange }: Props): ReactEl
         <SearchField label={t('plans.search')} value={text} onChangeText={setText} />
       )}
       <FlatList
+        ref={list}
         role="radiogroup"
         aria-label={t('titles.MyPlans')}
         data={[...fitting, ...others]}

@@ -14,24 +14,31 @@ import { needsSearch, PlanChoices } from './PlanChoices';
 
 interface Props {
   session: Session;
+  /** The plan that the session shows, which may wait to sync. */
+  attachedId: string | null;
   onClose: () => void;
 }
 
 /** Attaches, replaces or removes the plan of a session that I lead. */
-export function PlanPickerSheet({ session, onClose }: Props): ReactElement {
+export function PlanPickerSheet({ session, attachedId, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const gym = useDirectory().gym(session.gymId);
-  const plans = useOwnPlans();
-  const [planId, setPlanId] = useState(session.planId);
+  const query = useOwnPlans();
+  const plans = {
+    ...query,
+    data: query.data?.filter(({ sync }) => sync !== 'deleting' && sync !== 'deletedElsewhere'),
+  };
+  const [planId, setPlanId] = useState(attachedId);
   const [following, setFollowing] = useState(false);
   const hasNone = plans.data?.length === 0;
   const target: Attachment = { sessionId: session.id, scope: following ? 'following' : 'one' };
 
   const attach = useAction(
     async (id: string | null) => {
-      await attachPlan(id, target);
-      toast.success(t(id ? 'plans.picker.attached' : 'plans.picker.removed'));
+      const { keptText } = await attachPlan(id, target);
+      const done = t(id ? 'plans.picker.attached' : 'plans.picker.removed');
+      toast.success(keptText ?? done, { title: keptText && done });
       onClose();
     },
     { inline: true },
@@ -46,7 +53,7 @@ export function PlanPickerSheet({ session, onClose }: Props): ReactElement {
     <Sheet
       icon="plan"
       hue="orange"
-      title={t(session.planSummary ? 'plans.picker.replaceTitle' : 'plans.picker.attachTitle')}
+      title={t(attachedId ? 'plans.picker.replaceTitle' : 'plans.picker.attachTitle')}
       scroll={false}
       tall={needsSearch(plans.data)}
       onClose={onClose}
@@ -55,6 +62,7 @@ export function PlanPickerSheet({ session, onClose }: Props): ReactElement {
           {!!session.seriesId && (
             <ToggleRow
               title={t('plans.picker.following')}
+              detail={following ? t('plans.picker.followingDetail') : undefined}
               value={following}
               onChange={setFollowing}
             />
@@ -73,7 +81,7 @@ export function PlanPickerSheet({ session, onClose }: Props): ReactElement {
           )}
           <Row wrap justify="center" gap="none" style={styles.links}>
             {!hasNone && <TextLink icon="add" label={t('plans.newPlan')} onPress={writeNewPlan} />}
-            {!!session.planSummary && (
+            {!!attachedId && (
               <TextLink
                 hue="red"
                 label={t('plans.picker.remove')}
