@@ -15,7 +15,11 @@ export const plansApi = {
   save: (id: string, body: PlanEdit, waitedMs: number): Promise<SavedPlan> =>
     request('PUT /plans/:id', { params: { id }, query: { waitedMs }, body, once: true }),
   remove: (id: string, baseUpdatedAt: string | undefined, waitedMs: number): Promise<void> =>
-    request('DELETE /plans/:id', { params: { id }, query: { baseUpdatedAt, waitedMs }, once: true }),
+    request('DELETE /plans/:id', {
+      params: { id },
+      query: { baseUpdatedAt, waitedMs },
+      once: true,
+    }),
   substitutes: (id: string): Promise<Substitute[]> =>
     request('GET /plans/:id/substitutes', { params: { id } }),
   copy: (id: string, idempotencyKey: string): Promise<Plan> =>

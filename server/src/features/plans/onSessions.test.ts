@@ -90,7 +90,7 @@ test("a session whose concept changes keeps its plan only if that is the new con
   ).toMatchObject({ planId: null });
 });
 
-test('the owner can see who else leads from a plan', async () => {
+test('the owner can see who else leads from a plan, and they are told when it is deleted', async () => {
   const { anna, bo, addSession } = await makeTeam(server);
   const plan = await addPlan(anna, { shared: true });
   const taken = await addSession({ coachId: anna.id, date: inDays(3) });
@@ -102,4 +102,11 @@ test('the owner can see who else leads from a plan', async () => {
 
   expect(await anna.get(path)).toEqual([{ coachId: bo.id, sessions: 1 }]);
   expect(await bo.refusal('GET', path)).toMatchObject({ status: 404 });
+
+  await anna.delete(`/plans/${plan.id}`);
+  expect((await bo.get('/notifications'))[0]).toMatchObject({
+    kind: 'plan_removed',
+    sessionIds: [taken.id],
+  });
+  expect(await inbox(anna)).not.toContain('plan_removed');
 });

@@ -61,13 +61,16 @@ export async function attachPlan(
   return kept.map(({ date }) => date);
 }
 
-/** Returns the sessions as they were. */
+/** Tells any other coach who loses the plan. Returns the sessions as they were. */
 async function reattach(
   change: ScheduleChange,
   condition: Sql,
   attachment: Partial<Attachment>,
 ): Promise<StoredSession[]> {
   const sessions = await sessionsWhere(change.tx, condition);
+  for (const session of sessions)
+    if (attachment === noPlan && session.start > change.now && !session.cancelled)
+      change.outbox.tell([session.coachId], 'plan_removed', session);
   await saveEdits(
     change,
     sessions.map((session) => edited(session, attachment)),
