@@ -18,6 +18,7 @@ export const spinning: Concept = {
   chatChannelId: randomUUID(),
   color: 'blue',
   icon: 'riding',
+  retired: false,
 };
 
 const aUser = (fields: Partial<User> = {}): User => ({
@@ -28,6 +29,7 @@ const aUser = (fields: Partial<User> = {}): User => ({
   chainId,
   role: 'coach',
   gymIds: [gym.id],
+  adminGymIds: [],
   conceptIds: [spinning.id],
   active: true,
   createdAt: '2027-01-01T00:00:00.000Z',

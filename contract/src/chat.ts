@@ -77,7 +77,7 @@ export const chatCalls = {
     answer: z.array(messageSchema),
   },
   'DELETE /messages/:id': {
-    summary: 'Erase my message, or as an admin any message in my channels',
+    summary: 'Erase my message, or as an admin any in a concept or a gym that I run',
     access: 'member',
     answer: messageSchema,
   },

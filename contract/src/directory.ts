@@ -10,8 +10,9 @@ export const userSchema = z
     name: z.string(),
     language: z.enum(languages),
     chainId: id,
-    role: z.enum(roles),
+    role: z.enum(roles).describe('`admin` for whoever runs any gym'),
     gymIds: z.array(id),
+    adminGymIds: z.array(id).describe('Those of their gyms that they run'),
     conceptIds: z.array(id),
     active: z.boolean(),
     createdAt: instant,
@@ -35,6 +36,7 @@ export const conceptSchema = z
     chatChannelId: id,
     color: z.enum(conceptColors),
     icon: z.enum(conceptIcons),
+    retired: z.boolean().describe('It gets no new sessions. All that it has stays'),
   })
   .meta({ id: 'Concept' });
 export type Concept = z.infer<typeof conceptSchema>;
@@ -42,8 +44,11 @@ export type Concept = z.infer<typeof conceptSchema>;
 const personSchema = z.object({ id, name: z.string() }).meta({ id: 'Person' });
 export type Person = z.infer<typeof personSchema>;
 
+const chainSchema = z.object({ id, name: z.string() });
+export type Chain = z.infer<typeof chainSchema>;
+
 const directorySchema = z.object({
-  chain: z.object({ id, name: z.string() }),
+  chain: chainSchema,
   gyms: z.array(gymSchema),
   concepts: z.array(conceptSchema),
   people: z.array(personSchema).describe('An id that is not here belongs to a former coach'),
@@ -62,5 +67,10 @@ export type DirectoryEvent =
   | { type: 'me_changed'; user: User }
   | { type: 'person_changed'; person: Person }
   | { type: 'person_removed'; id: string }
+  /** To admins: fetch `GET /admin/coaches` again. */
+  | { type: 'coaches_stale' }
+  | { type: 'chain_changed'; chain: Chain }
   | { type: 'gym_changed'; gym: Gym }
-  | { type: 'concept_changed'; concept: Concept };
+  | { type: 'gym_removed'; id: string }
+  | { type: 'concept_changed'; concept: Concept }
+  | { type: 'concept_removed'; id: string };

@@ -42,7 +42,7 @@ export const problems = {
   own_account: [403, 'Change your own password and two-step verification under Account'],
   last_admin: [409, 'Name another admin for {gym} first'],
   email_taken: [409, 'That email belongs to another account'],
-  invite_used: [409, 'The invite has been used, so its email can no longer be changed'],
+  invite_used: [409, 'The invite has been used: they have signed in. Nothing was changed'],
   name_taken: [409, 'The name {name} is already in use'],
 
   // Schedule

@@ -2,28 +2,50 @@ import { z } from 'zod';
 import type { CallTable } from './callSpec';
 import { conceptColors, conceptIcons, languages, roles } from './choices';
 import { conceptSchema, gymSchema, userSchema } from './directory';
-import { email, ids, line, name, secret, timezone } from './fields';
+import { email, ids, instant, line, name, secret, timezone } from './fields';
 import { limits } from './limits';
+
+const coachSchema = userSchema
+  .extend({
+    passwordExpiresAt: instant.nullable().describe('When a temporary password stops working'),
+    lockedUntil: instant.nullable().describe('Set while failed sign-ins lock the account'),
+  })
+  .meta({ id: 'Coach' });
+export type Coach = z.infer<typeof coachSchema>;
+
+const membershipSchema = z.object({ gymIds: ids, adminGymIds: ids, conceptIds: ids });
+export type Membership = z.infer<typeof membershipSchema>;
 
 export const inviteSchema = z.object({
   name,
   email,
   gymIds: ids.min(1),
   conceptIds: ids.default([]),
-  role: z.enum(roles).default('coach'),
+  role: z.enum(roles).default('coach').describe('An admin runs all the gyms of the invite'),
+  adminGymIds: ids.optional().describe('In place of `role`: which of `gymIds` they run'),
   language: z.enum(languages).optional().describe("Without it, the caller's own"),
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
 const coachEditSchema = z
   .object({
+    name,
     active: z.boolean(),
-    role: z.enum(roles),
+    role: z.enum(roles).describe('At all their gyms. `adminGymIds` goes before it'),
     conceptIds: ids,
     gymIds: ids.describe("Only the caller's own gyms are added or removed"),
+    adminGymIds: ids.describe("Which of their gyms they run. Only the caller's own gyms change"),
+    add: membershipSchema.partial().describe('Changes the lists without replacing them'),
+    remove: membershipSchema.partial(),
   })
   .partial();
 export type CoachEdit = z.infer<typeof coachEditSchema>;
+
+const passwordRenewalSchema = z.object({
+  resend: z.boolean().optional().describe('Refuse with `invite_used` if they have signed in'),
+  email: email.optional().describe('Resends to this address, which becomes theirs'),
+});
+export type PasswordRenewal = z.infer<typeof passwordRenewalSchema>;
 
 const passwordDeliverySchema = z.object({
   user: userSchema,
@@ -63,10 +85,10 @@ export const staffCalls = {
   'GET /admin/coaches': {
     summary: "The members of the caller's gyms, and those of the chain who have no gym",
     access: 'admin',
-    answer: z.array(userSchema),
+    answer: z.array(coachSchema),
   },
   'POST /admin/coaches': {
-    summary: 'Invite a coach. A colleague from the same chain only gains the gyms and concepts',
+    summary: 'Invite a coach. A colleague from the same chain only gains gyms, rights and concepts',
     access: 'admin',
     body: inviteSchema,
     answer: passwordDeliverySchema,
@@ -78,6 +100,10 @@ export const staffCalls = {
     body: coachEditSchema,
     answer: userSchema,
   },
+  'DELETE /admin/coaches/:id': {
+    summary: "Withdraw an unused invite from the caller's gyms. With no other gym, it is erased",
+    access: 'admin',
+  },
   'POST /admin/coaches/:id/workload': {
     summary: 'How many sessions would lose this coach if they left these gyms. Writes nothing',
     access: 'admin',
@@ -87,9 +113,7 @@ export const staffCalls = {
   'POST /admin/coaches/:id/temporary-password': {
     summary: 'Resend an invite, or replace a forgotten password. Signs the coach out',
     access: 'admin',
-    body: z.object({
-      email: email.optional().describe('Corrects the address of someone who has never signed in'),
-    }),
+    body: passwordRenewalSchema,
     answer: passwordDeliverySchema,
   },
   'DELETE /admin/coaches/:id/2fa': {

@@ -28,6 +28,7 @@ export type SwapRequest = z.infer<typeof swapSchema>;
 /** A swap request as its chat message shows it. */
 export const swapCardSchema = swapSchema.extend({
   session: sessionSchema.pick({ gymId: true, conceptId: true, room: true, start: true, end: true }),
+  note: z.string().describe("Empty for those outside the session's gym"),
   plan: planSummarySchema.nullable().describe("While open, and to the gym's members only"),
 });
 export type SwapCard = z.infer<typeof swapCardSchema>;

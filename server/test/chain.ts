@@ -40,13 +40,14 @@ export async function makeChain(server: Pick<TestServer, 'db' | 'client'>) {
       role = 'coach',
       language = 'en',
       gymIds = [gym.id],
+      adminGymIds = role === 'admin' ? gymIds : [],
       conceptIds = [spinning.id],
     } = traits;
     const email = traits.email ?? `${randomUUID()}@example.com`;
     const { token, user } = await server.db.transaction(async (tx) => {
       const [id] = await tx.column<string>(sql`
-        insert into users (chain_id, email, name, language, role, gym_ids, concept_ids, password_hash)
-        values (${chainId}, ${email}, ${name}, ${language}, ${role}, ${gymIds}, ${conceptIds}, ${passwordHash})
+        insert into users (chain_id, email, name, language, admin_gym_ids, gym_ids, concept_ids, password_hash)
+        values (${chainId}, ${email}, ${name}, ${language}, ${adminGymIds}, ${gymIds}, ${conceptIds}, ${passwordHash})
         returning id`);
       return startSignIn(tx, id);
     });

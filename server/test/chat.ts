@@ -67,7 +67,7 @@ export function changeMember(server: TestServer, id: string, change: Partial<Use
     const user = { ...(await findUser(tx, id))!, ...change };
     await tx.run(sql`
       update users set gym_ids = ${user.gymIds}, concept_ids = ${user.conceptIds},
-        role = ${user.role}, active = ${user.active}
+        admin_gym_ids = ${user.role === 'admin' ? user.gymIds : []}, active = ${user.active}
       where id = ${id}`);
     await rescopeSockets(tx, sql`u.id = ${id}`);
   });

@@ -24,7 +24,7 @@ import { stackRoutes, tabPaths } from './routes';
 const server = fakeServer();
 const channel = echoSocket(server);
 
-const admin = { ...maja, role: 'admin' };
+const admin = { ...maja, role: 'admin', adminGymIds: maja.gymIds };
 const plan = aPlan({ shared: true });
 const planSummary = { title: plan.title, blockMinutes: [10, 35] };
 const mine = aSession({ planId: plan.id, planSummary });

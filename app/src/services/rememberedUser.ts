@@ -17,7 +17,9 @@ export function rememberUser(user: User): void {
 export async function recallUser(): Promise<User | undefined> {
   try {
     const record = JSON.parse((await AsyncStorage.getItem(key)) ?? '{}');
-    return record.tokenEnding === tokenEnding() ? record.user : undefined;
+    if (record.tokenEnding !== tokenEnding()) return undefined;
+    // The first release stored no `adminGymIds`: its admins ran all their gyms.
+    return { adminGymIds: record.user.role === 'admin' ? record.user.gymIds : [], ...record.user };
   } catch {
     return undefined;
   }

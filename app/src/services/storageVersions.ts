@@ -13,7 +13,9 @@ const dropCached =
  * Each takes the stored values to the next version. Unsynced work is converted and never dropped.
  * A migration must be safe to repeat, since the app may be closed before the version is written.
  */
-const migrations = [dropCached('openings', 'myRequests', 'attention', 'distantSession', 'notices')];
+const migrations = [
+  dropCached('coaches', 'openings', 'myRequests', 'attention', 'distantSession', 'notices'),
+];
 
 export const storageVersion = migrations.length + 1;
 

@@ -14,10 +14,11 @@ export const timeZones = defineResource({
 
 function join({ id }: Gym): void {
   const me = currentUser();
-  if (me && !me.gymIds.includes(id)) putMe({ ...me, gymIds: [...me.gymIds, id] });
+  if (me && !me.gymIds.includes(id))
+    putMe({ ...me, gymIds: [...me.gymIds, id], adminGymIds: [...me.adminGymIds, id] });
 }
 
-/** Without `before`, adds a gym, of which I become a member. */
+/** Without `before`, adds a gym, of which I become the admin. */
 export async function saveGym(
   before: Gym | undefined,
   input: GymInput,

@@ -1,6 +1,7 @@
 import type { SignedIn } from '@inhopp/contract/auth';
 import type { BodyOf } from '@inhopp/contract/calls';
 import type { User } from '@inhopp/contract/directory';
+import { runsGym } from '@inhopp/contract/rights';
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { create } from 'zustand';
@@ -45,10 +46,14 @@ export function useMe(): User {
   return user;
 }
 
+/** Whether I run any gym. */
 export const useIsAdmin = (): boolean => useSignIn(({ me }) => me?.role === 'admin');
 
-const accessOf = ({ role, gymIds, conceptIds }: User): string =>
-  [role, ...gymIds, ...conceptIds].sort().join();
+export const useRunsGym = (gymId: string): boolean =>
+  useSignIn(({ me }) => !!me && runsGym(me, gymId));
+
+const accessOf = ({ gymIds, adminGymIds, conceptIds }: User): string =>
+  [...gymIds, ...adminGymIds, ...conceptIds].sort().join();
 
 function showUser(user: User): void {
   rememberUser(user);

@@ -6,7 +6,10 @@ import { Problem } from './problem';
 import { digest } from './secrets';
 
 /** Who is acting, and all that they may reach. */
-export type Member = Pick<User, 'id' | 'chainId' | 'role' | 'gymIds' | 'conceptIds'>;
+export type Member = Pick<
+  User,
+  'id' | 'chainId' | 'role' | 'gymIds' | 'adminGymIds' | 'conceptIds'
+>;
 
 export interface Caller extends Member {
   signInId: string;
@@ -21,7 +24,7 @@ export const signInIdleLimit = sql`interval '90 days'`;
 
 const foreignKeyViolation = '23503';
 
-export const memberColumns = sql`u.id, u.chain_id, u.role, u.gym_ids, u.concept_ids`;
+export const memberColumns = sql`u.id, u.chain_id, u.role, u.gym_ids, u.admin_gym_ids, u.concept_ids`;
 
 export async function authenticate(db: Queries, authorization = ''): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
@@ -54,6 +57,12 @@ export async function explainFailure(
     (signedIn) => (signedIn ? error : new Problem('signed_out')),
     () => error,
   );
+}
+
+/** The member as an admin's call sees them: a gym where they only teach is out of reach. */
+export function asAdmin<M extends Member>(member: M): M {
+  if (member.role !== 'admin') throw new Problem('admin_only');
+  return { ...member, gymIds: member.adminGymIds };
 }
 
 /** A gym outside the caller's own does not exist, as far as they can tell. */

@@ -1,4 +1,5 @@
 import type { Concept, Directory, Gym, User } from '@inhopp/contract/directory';
+import { runsGym } from '@inhopp/contract/rights';
 import { t } from '@/i18n';
 import { directory } from '@/store/directory';
 import { useHeld } from '@/store/loader';
@@ -17,6 +18,9 @@ export interface Names {
   concept: (id: string | null) => Concept;
   gyms: Gym[];
   myGyms: Gym[];
+  /** Those of my gyms that I run. */
+  adminGyms: Gym[];
+  /** Without the retired ones. */
   concepts: Concept[];
   /** The time zone of my first gym, for what belongs to no one gym. */
   homeZone: string;
@@ -47,10 +51,12 @@ function namesOf(held: Directory | undefined, me: User): Names {
         chatChannelId: '',
         color: 'blue',
         icon: 'star',
+        retired: false,
       },
     gyms,
     myGyms,
-    concepts: sortedByName(held?.concepts ?? []),
+    adminGyms: gyms.filter(({ id }) => runsGym(me, id)),
+    concepts: sortedByName(held?.concepts ?? []).filter(({ retired }) => !retired),
     homeZone,
   };
 }

@@ -46,7 +46,7 @@ export const refusals = {
   other_gyms_too: 'Only an admin of all this person’s gyms can do this',
   own_account: 'Change your own password and two-step verification under Account',
   email_taken: 'That email belongs to another account',
-  invite_used: 'The invite has been used, so its email can no longer be changed',
+  invite_used: 'The invite has been used: they have signed in. Nothing was changed',
   name_taken: 'The name {{name}} is already in use',
   last_admin: 'Name another admin for {{gym}} first',
 

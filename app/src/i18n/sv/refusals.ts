@@ -44,7 +44,7 @@ export const refusals: typeof english = {
   other_gyms_too: 'Bara den som är admin på alla personens gym kan göra det här',
   own_account: 'Ditt eget lösenord och din tvåstegsverifiering ändrar du under Konto',
   email_taken: 'Den e-postadressen hör till ett annat konto',
-  invite_used: 'Inbjudan är redan använd, så adressen går inte längre att ändra',
+  invite_used: 'Inbjudan är redan använd: personen har loggat in. Inget har ändrats',
   name_taken: 'Namnet {{name}} används redan',
   last_admin: 'Utse en annan admin för {{gym}} först',
 

@@ -20,12 +20,12 @@ import { useAction } from '@/hooks/forms/useAction';
 import { useForm } from '@/hooks/forms/useForm';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { useInitialValues } from '@/hooks/forms/useInitialValues';
+import { useAdminGym } from '@/hooks/planning/usePlanningGym';
 import { useToday } from '@/hooks/time/useNow';
 import type { RouteProps } from '@/navigation/types';
 import { deleteEvent, events, saveEvent } from '@/store/events';
 import { confirm, toast } from '@/store/feedback';
 import { useResource } from '@/store/loader';
-import { useMe } from '@/store/signIn';
 import { blankDraft, draftOf, lasting, startingOn } from './eventDraft';
 
 function EventForm({ id, initial }: { id?: string; initial: EventInput }): ReactElement {
@@ -78,6 +78,7 @@ function EventForm({ id, initial }: { id?: string; initial: EventInput }): React
       <Card>
         <TextField {...form.field('title')} label={t('events.title')} limit={limits.eventTitle} />
         <GymPicker
+          admin
           asField
           value={values.gymId}
           error={errors.gymId}
@@ -143,10 +144,9 @@ function EventForm({ id, initial }: { id?: string; initial: EventInput }): React
 }
 
 export function EventFormScreen({ route: { params } }: RouteProps<'EventForm'>): ReactElement {
-  const { gymIds } = useMe();
   const { gym, ready } = useDirectory();
   const query = useResource(events);
-  const gymId = gymIds.find((id) => id === params?.gymId) ?? gymIds[0] ?? '';
+  const gymId = useAdminGym(params?.gymId) ?? '';
   const today = useToday(gymId);
 
   if (!params?.id) return <EventForm initial={blankDraft(gymId, today)} />;

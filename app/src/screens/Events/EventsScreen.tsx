@@ -1,3 +1,4 @@
+import { runsGym } from '@inhopp/contract/rights';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow, Fab } from '@/components/common';
@@ -5,16 +6,17 @@ import { Loaded, Page } from '@/components/features/frame';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useUpcomingEvents } from '@/hooks/planning/useEvents';
 import type { RouteProps } from '@/navigation/types';
-import { useIsAdmin } from '@/store/signIn';
+import { useMe } from '@/store/signIn';
 import { EventCard } from './EventCard';
 
 export function EventsScreen({ navigation }: RouteProps<'Events'>): ReactElement {
   const { t } = useTranslation();
-  const isAdmin = useIsAdmin();
+  const me = useMe();
   const { myGyms } = useDirectory();
   const query = useUpcomingEvents();
   const [chosenGymId, chooseGym] = useState<string | null>(null);
   const gymId = myGyms.find(({ id }) => id === chosenGymId)?.id;
+  const isAdmin = gymId ? runsGym(me, gymId) : me.role === 'admin';
   const data = query.data?.filter((event) => !gymId || event.gymId === gymId);
 
   return (
@@ -57,7 +59,9 @@ export function EventsScreen({ navigation }: RouteProps<'Events'>): ReactElement
               key={event.id}
               event={event}
               onEdit={
-                isAdmin ? () => navigation.navigate('EventForm', { id: event.id }) : undefined
+                runsGym(me, event.gymId)
+                  ? () => navigation.navigate('EventForm', { id: event.id })
+                  : undefined
               }
             />
           ))

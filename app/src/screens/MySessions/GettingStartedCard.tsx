@@ -30,7 +30,7 @@ export function GettingStartedCard(): ReactElement | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const me = useMe();
-  const { ready, myGyms, concepts } = useDirectory();
+  const { ready, adminGyms, concepts } = useDirectory();
   const { data } = useResource(firstSteps, me.role === 'admin' ? undefined : null);
   if (!ready || !data || (data.hasCoaches && data.hasSessions)) return null;
 
@@ -41,7 +41,7 @@ export function GettingStartedCard(): ReactElement | null {
       </Text>
       <Caption>{t('setup.nextHint')}</Caption>
       <Stack gap="none">
-        {myGyms.length === 1 && !data.hasCoaches && (
+        {adminGyms.length === 1 && !data.hasCoaches && (
           <Step name="gyms" icon="gym" hue="yellow" onPress={() => navigate('Gyms')} />
         )}
         {concepts.length === 0 && (

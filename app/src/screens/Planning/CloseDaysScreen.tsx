@@ -4,14 +4,14 @@ import { Card, CardTitle, DateField } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
 import { useClosureForm } from '@/hooks/planning/useClosureForm';
-import { usePlanningGym } from '@/hooks/planning/usePlanningGym';
+import { useAdminGym } from '@/hooks/planning/usePlanningGym';
 import { useToday } from '@/hooks/time/useNow';
 import type { RouteProps } from '@/navigation/types';
 import { ClosurePreview } from './ClosurePreview';
 
 export function CloseDaysScreen({ route }: RouteProps<'CloseDays'>): ReactElement {
   const { t } = useTranslation();
-  const form = useClosureForm(usePlanningGym(route.params?.gymId) ?? '');
+  const form = useClosureForm(useAdminGym(route.params?.gymId) ?? '');
   const { closure, set, preview } = form;
   const { gymId, from, to } = closure;
   const today = useToday(gymId);
@@ -35,7 +35,7 @@ export function CloseDaysScreen({ route }: RouteProps<'CloseDays'>): ReactElemen
           title={t('closeDays.when')}
           detail={t('closeDays.whenHint')}
         />
-        <GymPicker asField value={gymId} onChange={form.setGym} />
+        <GymPicker admin asField value={gymId} onChange={form.setGym} />
         <DateField
           label={t('closeDays.from')}
           value={from}

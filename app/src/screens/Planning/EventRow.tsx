@@ -16,7 +16,7 @@ import {
 } from '@/components/common';
 import { EventFacts } from '@/components/features/events/EventFacts';
 import { useEventWords } from '@/components/features/events/useEventWords';
-import { useIsAdmin } from '@/store/signIn';
+import { useRunsGym } from '@/store/signIn';
 import { hues, radii, sizes } from '@/theme';
 import { dotted } from '@/utils/dotted';
 
@@ -30,7 +30,7 @@ interface Props {
 export function EventRow({ event, compact }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
+  const isAdmin = useRunsGym(event.gymId);
   const [open, setOpen] = useState(false);
   const { briefly } = useEventWords(event);
   const summary = dotted(briefly, event.place);

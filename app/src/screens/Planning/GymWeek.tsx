@@ -9,7 +9,7 @@ import { Bell } from '@/components/features/inbox/Bell';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import { usePlanningWeek } from '@/hooks/planning/usePlanningWeek';
 import { useToday } from '@/hooks/time/useNow';
-import { useIsAdmin } from '@/store/signIn';
+import { useRunsGym } from '@/store/signIn';
 import type { PlannedDay, WeekFilter } from '@/utils/planningWeek';
 import { BoardHeader } from './BoardHeader';
 import { EmptyWeek } from './EmptyWeek';
@@ -38,7 +38,7 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const wide = useWideLayout();
-  const isAdmin = useIsAdmin();
+  const isAdmin = useRunsGym(gymId);
   const today = useToday(gymId);
   const day = date ?? today;
   const [filter, setFilter] = useState<WeekFilter>('all');

@@ -57,7 +57,12 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
   );
 
   const gymPicker = (
-    <GymPicker asField={narrow} value={values.gymId} onChange={(gymId) => form.set({ gymId })} />
+    <GymPicker
+      admin
+      asField={narrow}
+      value={values.gymId}
+      onChange={(gymId) => form.set({ gymId })}
+    />
   );
   const fields = (
     <>

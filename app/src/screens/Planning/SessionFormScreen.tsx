@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Loaded, Page } from '@/components/features/frame';
 import { useDirectory } from '@/hooks/common/useDirectory';
-import { usePlanningGym } from '@/hooks/planning/usePlanningGym';
+import { useAdminGym } from '@/hooks/planning/usePlanningGym';
 import type { RouteProps } from '@/navigation/types';
 import { directory } from '@/store/directory';
 import { useResource } from '@/store/loader';
@@ -12,7 +12,7 @@ import { SessionEditor } from './SessionEditor';
 export function SessionFormScreen({ route: { params } }: RouteProps<'SessionForm'>): ReactElement {
   const names = useResource(directory);
   const { concepts, gym, ready } = useDirectory();
-  const gymId = usePlanningGym(params?.gymId) ?? '';
+  const gymId = useAdminGym(params?.gymId) ?? '';
   const edited = useSession(params?.id);
   const [openedAt] = useState(Date.now);
   const session = edited.data;

@@ -19,7 +19,12 @@ import {
 const server = fakeServer();
 const schedule = fakeSchedule(server);
 const solna = { ...gym, id: randomUUID(), name: 'Solna' };
-const admin = { ...maja, role: 'admin', gymIds: [gym.id, solna.id] };
+const admin = {
+  ...maja,
+  role: 'admin',
+  gymIds: [gym.id, solna.id],
+  adminGymIds: [gym.id, solna.id],
+};
 const bodiesOf = (call) => server.calls(call).map(({ body }) => body);
 const fitting = (...coaches) => ({ count: 1, roomInUseDates: [], coaches });
 

@@ -16,7 +16,7 @@ interface Props {
 /** Where a coach works, what they teach, and whether they are an admin. */
 export function AccessFields({ form: { values, set, errors } }: Props): ReactElement {
   const { t } = useTranslation();
-  const { myGyms } = useDirectory();
+  const { adminGyms } = useDirectory();
   const otherGyms = useOtherGyms(values.gymIds);
 
   return (
@@ -27,7 +27,7 @@ export function AccessFields({ form: { values, set, errors } }: Props): ReactEle
           showLabel
           wrap
           label={t('gyms.gyms')}
-          options={myGyms.map(({ id, name }) => ({ value: id, label: name, icon: 'pin' }))}
+          options={adminGyms.map(({ id, name }) => ({ value: id, label: name, icon: 'pin' }))}
           value={values.gymIds}
           error={errors.gymIds && t('coaches.chooseGym')}
           onChange={(gymIds) => set({ gymIds })}

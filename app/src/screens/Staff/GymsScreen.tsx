@@ -15,8 +15,8 @@ type OpenSheet = { kind: 'gym'; gym?: Gym } | { kind: 'concept'; concept?: Conce
 export function GymsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useResource(directory);
-  const { gyms, myGyms, concepts } = useDirectory();
-  const otherGyms = gyms.filter((gym) => !myGyms.includes(gym));
+  const { gyms, adminGyms, concepts } = useDirectory();
+  const otherGyms = gyms.filter((gym) => !adminGyms.includes(gym));
   const [sheet, open] = useState<OpenSheet>();
   const close = (): void => open(undefined);
 
@@ -36,7 +36,7 @@ export function GymsScreen(): ReactElement {
               }
             />
             <ListCard animated>
-              {myGyms.map((gym) => (
+              {adminGyms.map((gym) => (
                 <ListRow
                   key={gym.id}
                   icon="gym"

@@ -17,7 +17,7 @@ import { HandoverSheet } from './HandoverSheet';
 
 export function InviteCoach(): ReactElement {
   const { t } = useTranslation();
-  const { gymIds, language } = useMe();
+  const { adminGymIds, language } = useMe();
   const nameField = useRef<TextInput>(null);
   const emailField = useRef<TextInput>(null);
   const [handover, setHandover] = useState<PasswordDelivery>();
@@ -26,7 +26,7 @@ export function InviteCoach(): ReactElement {
     email: '',
     language,
     role: 'coach',
-    gymIds: gymIds.length === 1 ? gymIds : [],
+    gymIds: adminGymIds.length === 1 ? adminGymIds : [],
     conceptIds: [],
   };
   const form = useForm({

@@ -3,6 +3,6 @@ import { useDirectory } from '@/hooks/common/useDirectory';
 
 /** A coach's gyms that I do not run. If there are any, I cannot change their account. */
 export function useOtherGyms(gymIds: string[]): Gym[] {
-  const { gyms, myGyms } = useDirectory();
-  return gyms.filter((gym) => gymIds.includes(gym.id) && !myGyms.includes(gym));
+  const { gyms, adminGyms } = useDirectory();
+  return gyms.filter((gym) => gymIds.includes(gym.id) && !adminGyms.includes(gym));
 }

@@ -26,16 +26,16 @@ const expectedColumns = [
 
 export function FileStep({ gymId, fileName, onChangeGym, onPickFile }: Props): ReactElement {
   const { t } = useTranslation();
-  const { myGyms } = useDirectory();
+  const { adminGyms } = useDirectory();
   const canDrop = useWideLayout() && Platform.OS === 'web';
   const sample = useAction(shareSampleTimetable);
   const formats = t('timetable.file.formats', { megabytes: limits.timetableBytes / 1024 / 1024 });
 
   return (
     <>
-      {myGyms.length > 1 && (
+      {adminGyms.length > 1 && (
         <Card gap="xs">
-          <GymPicker asField value={gymId} onChange={onChangeGym} />
+          <GymPicker admin asField value={gymId} onChange={onChangeGym} />
           <Caption>{t('timetable.file.gymHint')}</Caption>
         </Card>
       )}

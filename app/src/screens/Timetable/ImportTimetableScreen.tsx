@@ -4,7 +4,7 @@ import { Button, Stack, Text } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { useOpenPlanning } from '@/hooks/navigation/useOpenPlanning';
-import { usePlanningGym } from '@/hooks/planning/usePlanningGym';
+import { useAdminGym } from '@/hooks/planning/usePlanningGym';
 import { useTimetableImport } from '@/hooks/planning/useTimetableImport';
 import type { RouteProps } from '@/navigation/types';
 import type { ImportStep } from '@/utils/importSteps';
@@ -35,7 +35,7 @@ export function ImportTimetableScreen({
 }: RouteProps<'ImportTimetable'>): ReactElement {
   const { t } = useTranslation();
   const openPlanning = useOpenPlanning();
-  const gymId = usePlanningGym(route.params?.gymId) ?? '';
+  const gymId = useAdminGym(route.params?.gymId) ?? '';
   const flow = useTimetableImport(gymId);
   const { step, file, preview, choices, result } = flow;
   useLeaveGuard(step !== 'file' && !result);

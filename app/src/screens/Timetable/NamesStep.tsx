@@ -23,13 +23,18 @@ const kinds = [
 
 export function NamesStep({ preview, choices, onChoose }: StepProps): ReactElement {
   const { t } = useTranslation();
-  const { myGyms, concepts, gym } = useDirectory();
+  const { adminGyms, concepts, gym } = useDirectory();
   const staff = sortedByName(useResource(coaches).data ?? []);
   const picks = new Map(choices.names?.map((choice) => [nameKey(choice), choice]));
 
   function candidates({ kind, gymId }: NameChoice): Options {
     if (kind === 'gym') {
-      return myGyms.map(({ id, name }) => ({ value: id, label: name, icon: 'gym', hue: 'teal' }));
+      return adminGyms.map(({ id, name }) => ({
+        value: id,
+        label: name,
+        icon: 'gym',
+        hue: 'teal',
+      }));
     }
     if (kind === 'concept') {
       return concepts.map(({ id, name, icon, color }) => ({
@@ -70,7 +75,7 @@ export function NamesStep({ preview, choices, onChoose }: StepProps): ReactEleme
                   name={name.name}
                   detail={dotted(
                     t('timetable.rows', { count: name.rows }),
-                    myGyms.length > 1 && name.gymId && gym(name.gymId).name,
+                    adminGyms.length > 1 && name.gymId && gym(name.gymId).name,
                   )}
                   options={[none, ...candidates(name)]}
                   value={picks.get(nameKey(name))?.id ?? null}

@@ -33,14 +33,14 @@ function RowIcon({ row }: Pick<Props, 'row'>): ReactElement {
 export function PreviewRow({ row, place }: Props): ReactElement {
   const { t } = useTranslation();
   const words = useDateWords();
-  const { concept, gym, myGyms, personName } = useDirectory();
+  const { concept, gym, adminGyms, personName } = useDirectory();
   const { date, weekday, gymId, conceptId, coachId, sessions, existing } = row;
 
   const day = date
     ? `${words.weekday(date)} ${words.fullDate(date)}`
     : weekday && words.longWeekday(addDays(aSunday, weekday));
   const times = [row.startTime, row.endTime].filter(Boolean).join('–');
-  const gymName = gymId ? myGyms.length > 1 && gym(gymId).name : row.gym;
+  const gymName = gymId ? adminGyms.length > 1 && gym(gymId).name : row.gym;
 
   return (
     <Row align="start" style={styles.row}>

@@ -1,5 +1,6 @@
 import type { Message, ReadState } from '@inhopp/contract/chat';
 import type { User } from '@inhopp/contract/directory';
+import { moderatesChannel } from '@inhopp/contract/rights';
 import { minutesBetween } from '@/utils/days';
 import type { Outgoing } from './outbox';
 
@@ -16,8 +17,10 @@ export function continuesRun(line: ChatLine, previous: ChatLine | undefined): bo
   return minutesBetween(previous.createdAt, line.createdAt) < runMinutes;
 }
 
-export function mayDelete(me: User, { senderId, erased, swap }: Message): boolean {
-  return !erased && swap?.status !== 'open' && (senderId === me.id || me.role === 'admin');
+export function mayDelete(me: User, { senderId, channelId, erased, swap }: Message): boolean {
+  return (
+    !erased && swap?.status !== 'open' && (senderId === me.id || moderatesChannel(me, channelId))
+  );
 }
 
 /** Undefined if there is none, or if it may be older than the loaded messages. */

@@ -142,7 +142,11 @@ test.each([
   ['a return to the foreground', returnToApp],
   [
     'a change of my role',
-    () => server.emit({ type: 'me_changed', user: { ...maja, role: 'admin' } }),
+    () =>
+      server.emit({
+        type: 'me_changed',
+        user: { ...maja, role: 'admin', adminGymIds: maja.gymIds },
+      }),
   ],
 ])('%s fetches what is on screen and nothing else', async (_, happen) => {
   const { result } = await showStudio();

@@ -3,13 +3,14 @@ import type { Caller } from '../../platform/callers';
 import type { Database } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { eraseStoredAnswers } from '../../platform/http/idempotency';
+import { Problem } from '../../platform/problem';
 import { deleteAttempts } from '../auth/lock';
 import { confirmPassword } from '../auth/passwords';
 import { endSignIns } from '../auth/signIns';
 import { eraseMessagesOf } from '../chat/erase';
 import { lockChain } from '../directory/chainLock';
 import { countFutureSessions, forgetCoach } from '../schedule/people';
-import { gymLeftWithoutAdmin, requireAnotherAdmin } from '../staff/lastAdmin';
+import { gymLeftWithoutAdmin } from '../staff/lastAdmin';
 import { ownProfile } from './profile';
 
 export async function previewDeletion(db: Database, caller: Caller): Promise<DeletionPreview> {
@@ -26,7 +27,8 @@ export async function deleteAccount(db: Database, caller: Caller, password: stri
   await db.transaction(async (tx) => {
     await lockChain(tx, chainId);
     const user = await lockUser(tx);
-    await requireAnotherAdmin(tx, user);
+    const gym = await gymLeftWithoutAdmin(tx, user);
+    if (gym) throw new Problem('last_admin', { gym });
     await forgetCoach(tx, user);
     await eraseMessagesOf(tx, chainId, id);
     await endSignIns(tx, id);

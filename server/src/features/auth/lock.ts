@@ -5,6 +5,7 @@ import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { digest } from '../../platform/secrets';
+import { publishToAdmins } from '../directory/users';
 
 const maxFailures = 5;
 const lockTime = sql`interval '15 minutes'`;
@@ -13,6 +14,21 @@ const inProgress = sql`
   case when t.tried_at > now() - interval '1 minute' then t.checking else 0 end`;
 const firstWaitMs = 20;
 const longestWaitMs = 500;
+
+/** For `users u`: when their lock ends, or null. The hash is spelled as `digest` spells it. */
+export const lockedUntil = sql`(
+  select locked_until from sign_in_tries
+  where locked_until > now()
+    and email_hash = translate(encode(sha256(convert_to(u.email, 'UTF8')), 'base64'), '+/=', '-_')
+)`;
+
+function publishLock(db: Database, email: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const locked = await tx.optional<{ chainId: string; gymIds: string[] }>(sql`
+      select chain_id, gym_ids from users u where email = ${email} and ${lockedUntil} is not null`);
+    if (locked) publishToAdmins(tx, locked);
+  });
+}
 
 async function refuseIfLocked(db: Queries, emailHash: string): Promise<void> {
   const lock = await db.optional<{ minutes: number }>(sql`
@@ -63,6 +79,7 @@ export async function withAttemptLimit<T>(
   });
   await finishAttempt(db, emailHash, result === null);
   if (result !== null) return result;
+  await publishLock(db, email);
   await refuseIfLocked(db, emailHash);
   throw new Problem(ifWrong);
 }

@@ -3,7 +3,7 @@ import type { User } from '@inhopp/contract/directory';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { digest, newToken } from '../../platform/secrets';
-import { userColumns } from '../directory/users';
+import { publishToAdmins, userColumns } from '../directory/users';
 import { clearFailures } from './lock';
 
 export async function startSignIn(tx: Transaction, userId: string): Promise<SignedIn> {
@@ -12,6 +12,7 @@ export async function startSignIn(tx: Transaction, userId: string): Promise<Sign
     with sign_in as (insert into sign_ins (token_hash, user_id) values (${digest(token)}, ${userId}))
     update users u set has_signed_in = true where u.id = ${userId} returning ${userColumns}`);
   await clearFailures(tx, user.email);
+  if (user.passwordIsTemporary) publishToAdmins(tx, user);
   return { token, user };
 }
 

@@ -1,4 +1,5 @@
 import type { Message } from '@inhopp/contract/chat';
+import { moderatesChannel } from '@inhopp/contract/rights';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
@@ -32,7 +33,7 @@ export async function eraseMessage(tx: Transaction, caller: Member, id: string):
   const message = await tx.one<Message>(
     sql`select ${messageColumns} from messages m where m.id = ${id}`,
   );
-  if (message.senderId !== caller.id && caller.role !== 'admin') {
+  if (message.senderId !== caller.id && !moderatesChannel(caller, channel.id)) {
     throw new Problem('not_your_message');
   }
   if (message.swap?.status === 'open') throw new Problem('card_still_open');

@@ -11,14 +11,14 @@ export const messageColumns = sql`
     select json_build_object('width', width, 'height', height) from images where id = m.image_id
   ) as image_size`;
 
-function withoutPlan(message: Message): Message {
-  return { ...message, swap: message.swap && { ...message.swap, plan: null } };
+function forOtherGyms(message: Message): Message {
+  return { ...message, swap: message.swap && { ...message.swap, plan: null, note: '' } };
 }
 
-/** A concept's channel spans the chain, but a plan is for the session's gym alone. */
+/** A concept's channel spans the chain, but a card's plan and note are for the session's gym alone. */
 export function asSeenBy({ gymIds }: Member, message: Message): Message {
   const { swap } = message;
-  return swap && !gymIds.includes(swap.session.gymId) ? withoutPlan(message) : message;
+  return swap && !gymIds.includes(swap.session.gymId) ? forOtherGyms(message) : message;
 }
 
 export function publishMessage(
@@ -27,8 +27,8 @@ export function publishMessage(
   type: 'message' | 'swap_card_updated',
   message: Message,
 ): void {
-  if (!message.swap?.plan) return tx.publish(audience, { type, ...message });
+  if (!message.swap) return tx.publish(audience, { type, ...message });
   const { gymId } = message.swap.session;
   tx.publish({ ...audience, gymId }, { type, ...message });
-  tx.publish({ ...audience, outsideGymId: gymId }, { type, ...withoutPlan(message) });
+  tx.publish({ ...audience, outsideGymId: gymId }, { type, ...forOtherGyms(message) });
 }

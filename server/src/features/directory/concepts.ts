@@ -8,7 +8,7 @@ import { checkQuota } from '../../platform/quota';
 import { rescopeSockets } from '../../platform/socket/scope';
 
 /** A Concept, from `concepts`. */
-export const conceptColumns = sql`id, chain_id, name, color, icon, id as chat_channel_id`;
+export const conceptColumns = sql`id, chain_id, name, color, icon, retired, id as chat_channel_id`;
 
 type NewConcept = Pick<Concept, 'name'> & Partial<Pick<Concept, 'color' | 'icon'>>;
 

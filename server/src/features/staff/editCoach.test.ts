@@ -82,7 +82,7 @@ describe('who an admin reaches', () => {
   });
 });
 
-describe('the last admin of a gym with other active members', () => {
+describe('the last admin of a gym', () => {
   const stepsDown = [{ active: false }, { role: 'coach' }, { gymIds: [] }];
 
   test.each(stepsDown)('must name another before %j', async (edit) => {
@@ -95,6 +95,10 @@ describe('the last admin of a gym with other active members', () => {
     });
 
     await admin.patch(at(hugo), { role: 'admin' });
+    // Nobody else belongs to this one, and it must not be left without an admin either.
+    expect((await admin.refusal('PATCH', at(admin), edit)).gym).toBe('Solna');
+
+    await admin.patch(at(hugo), { role: 'admin', gymIds: admin.gymIds });
     expect(await admin.patch(at(admin), edit)).toMatchObject(edit);
   });
 

@@ -1,22 +1,37 @@
 import type { User } from '@inhopp/contract/directory';
-import type { CoachEdit } from '@inhopp/contract/staff';
+import { managesAccount, runsGym } from '@inhopp/contract/rights';
+import type { CoachEdit, Membership } from '@inhopp/contract/staff';
+import { difference, intersection, union } from 'es-toolkit';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
-import { rescopeSockets } from '../../platform/socket/scope';
 import { endSignIns } from '../auth/signIns';
 import { requireConcepts } from '../directory/concepts';
-import { publishUser, userColumns } from '../directory/users';
-import { followCoachChange } from '../schedule/people';
-import { findCoach, lockAsAdmin, requireAllGyms } from './permissions';
+import { publishPerson } from '../directory/users';
 import { requireAnotherAdmin } from './lastAdmin';
+import { saveMembership } from './members';
+import { findCoach, lockAsAdmin, requireAllGyms } from './permissions';
 
-/** The coach keeps every gym that is not the admin's, whether `wanted` lists it or not. */
-function gymsAfterEdit(admin: Member, coach: User, wanted = coach.gymIds): string[] {
-  const kept = coach.gymIds.filter((id) => wanted.includes(id) || !admin.gymIds.includes(id));
-  const added = wanted.filter((id) => !coach.gymIds.includes(id));
+/** Every gym that is not the admin's stays, whether `wanted` lists it or not. */
+function withOwnGymsChanged(admin: Member, held: string[], wanted: string[]): string[] {
+  const added = difference(wanted, held);
   for (const gymId of added) requireGym(admin, gymId);
-  return [...kept, ...added];
+  return [...held.filter((id) => wanted.includes(id) || !runsGym(admin, id)), ...added];
+}
+
+function membershipAfter(admin: Member, coach: User, edit: CoachEdit): Membership {
+  const wanted = (list: keyof Membership, unedited = coach[list]): string[] =>
+    difference(union(edit[list] ?? unedited, edit.add?.[list] ?? []), edit.remove?.[list] ?? []);
+
+  const gymIds = withOwnGymsChanged(admin, coach.gymIds, wanted('gymIds'));
+  const byRole =
+    edit.role && managesAccount(admin, coach) ? { admin: gymIds, coach: [] }[edit.role] : undefined;
+  const adminGymIds = withOwnGymsChanged(admin, coach.adminGymIds, wanted('adminGymIds', byRole));
+  return {
+    gymIds,
+    adminGymIds: intersection(adminGymIds, gymIds),
+    conceptIds: wanted('conceptIds'),
+  };
 }
 
 export async function editCoach(
@@ -27,21 +42,19 @@ export async function editCoach(
 ): Promise<User> {
   const admin = await lockAsAdmin(tx, caller);
   const before = await findCoach(tx, admin, coachId);
-  const { active = before.active, role = before.role, conceptIds = before.conceptIds } = edit;
-  const gymIds = gymsAfterEdit(admin, before, edit.gymIds);
-  const gymsLeft = before.gymIds.filter((id) => !active || !gymIds.includes(id));
+  const { name, active = before.active, role = before.role } = edit;
+  const after = membershipAfter(admin, before, edit);
 
   if (active !== before.active || role !== before.role) requireAllGyms(admin, before);
-  await requireConcepts(tx, admin.chainId, conceptIds);
-  await requireAnotherAdmin(tx, before, role === 'admin' ? gymsLeft : before.gymIds);
+  await requireConcepts(tx, admin.chainId, after.conceptIds);
+  const givenUp = difference(before.adminGymIds, active ? after.adminGymIds : []);
+  await requireAnotherAdmin(tx, before, givenUp);
 
-  const coach = await tx.one<User>(sql`
-    update users u
-    set active = ${active}, role = ${role}, gym_ids = ${gymIds}, concept_ids = ${conceptIds}
-    where u.id = ${coachId} returning ${userColumns}`);
-  await rescopeSockets(tx, sql`u.id = ${coachId}`);
-  publishUser(tx, coach);
-  await followCoachChange(tx, admin, before, coach);
+  if (name) {
+    await tx.run(sql`update users set name = ${name} where id = ${coachId}`);
+    publishPerson(tx, { ...before, name });
+  }
+  const coach = await saveMembership(tx, admin, before, { ...after, active });
   // Sign-ins outlive deactivation so that devices can say why they stopped. They must not revive.
   if (active && !before.active) await endSignIns(tx, coachId);
   return coach;

@@ -1,4 +1,4 @@
-import type { Gym } from '@inhopp/contract/directory';
+import type { Gym, User } from '@inhopp/contract/directory';
 import type { GymInput } from '@inhopp/contract/staff';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
@@ -7,15 +7,20 @@ import { found } from '../../platform/problem';
 import { addGym, gymsOf } from '../directory/gyms';
 import { keepEventTimes } from '../events/events';
 import { keepLocalTimes } from '../schedule/timezone';
-import { lockAsAdmin } from './permissions';
+import { findCoach, lockAsAdmin } from './permissions';
 import { extendMembership } from './members';
 import { requireFreeName } from './names';
+
+async function becomeAdminOf(tx: Transaction, admin: Member, gymId: string): Promise<User> {
+  const added = { gymIds: [gymId], adminGymIds: [gymId], conceptIds: [] };
+  return extendMembership(tx, admin, await findCoach(tx, admin, admin.id), added);
+}
 
 export async function createGym(tx: Transaction, caller: Member, input: GymInput): Promise<Gym> {
   const admin = await lockAsAdmin(tx, caller);
   requireFreeName(await gymsOf(tx, admin.chainId), input.name);
   const gym = await addGym(tx, { chainId: admin.chainId, ...input });
-  await extendMembership(tx, admin, { gymIds: [gym.id], conceptIds: [] });
+  await becomeAdminOf(tx, admin, gym.id);
   return gym;
 }
 

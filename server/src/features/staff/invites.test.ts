@@ -29,10 +29,9 @@ test('without mail, the admin sees the temporary password once, and it signs the
   });
   await socket.waitFor('person_changed', ({ person }) => person.name === 'Hugo Ek');
   expect((await signIn(invite.user.email, invite.temporaryPassword)).status).toBe(200);
-  expect(await chain.admin.get('/admin/coaches')).toContainEqual({
-    ...invite.user,
-    hasSignedIn: true,
-  });
+  expect(await chain.admin.get('/admin/coaches')).toContainEqual(
+    expect.objectContaining({ ...invite.user, hasSignedIn: true }),
+  );
 });
 
 test('a repeated invite makes one account, and its stored answer holds no password', async () => {
@@ -66,8 +65,9 @@ test('inviting a colleague from the same chain adds the gym and leaves the accou
   expect(invite).toEqual({ delivery: 'unchanged', user: await omar.get('/me') });
   expect(invite.user).toMatchObject({
     name: 'Omar Haddad',
-    role: 'coach',
+    role: 'admin',
     gymIds: [chain.otherGym.id, chain.gym.id],
+    adminGymIds: [chain.gym.id],
     conceptIds: [chain.yoga.id, chain.spinning.id],
   });
   expect((await signIn(omar.email, password)).status).toBe(200);

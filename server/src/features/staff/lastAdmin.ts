@@ -1,22 +1,18 @@
 import type { User } from '@inhopp/contract/directory';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { sql, type Sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 
-/** The name of a gym that, without `user`, would have active members and nobody to run it. */
-export async function gymLeftWithoutAdmin(
-  db: Queries,
-  user: User,
-  gymIds = user.gymIds,
-): Promise<string | undefined> {
-  if (user.role !== 'admin' || !user.active) return undefined;
+/** The name of the largest gym that only `user` runs, among the `gyms g` that meet the condition. */
+async function gymRunOnlyBy(db: Queries, user: User, which: Sql): Promise<string | undefined> {
+  if (!user.active) return undefined;
   const [gym] = await db.column<string>(sql`
     select g.name from gyms g
-    join users u on u.chain_id = g.chain_id and g.id = any(u.gym_ids)
-    where g.id = any(${gymIds}) and u.active and u.id <> ${user.id}
-    group by g.id having not bool_or(u.role = 'admin')
-    order by g.name limit 1`);
+    where g.id = any(${user.adminGymIds}) and ${which} and not exists (
+      select from users u where u.chain_id = g.chain_id and u.id <> ${user.id} and runs_gym(u, g.id))
+    order by (select count(*) from users where active and gym_ids @> array[g.id]) desc, g.name
+    limit 1`);
   return gym;
 }
 
@@ -24,8 +20,22 @@ export async function gymLeftWithoutAdmin(
 export async function requireAnotherAdmin(
   tx: Transaction,
   user: User,
-  gymIds = user.gymIds,
+  gymIds: string[],
 ): Promise<void> {
-  const gym = await gymLeftWithoutAdmin(tx, user, gymIds);
+  const gym = await gymRunOnlyBy(tx, user, sql`g.id = any(${gymIds})`);
   if (gym) throw new Problem('last_admin', { gym });
+}
+
+/**
+ * The name of a gym that needs another admin before `user` deletes their account. One who is alone
+ * in a gym may go, if the chain has an admin left to take it over, or nobody left at all.
+ */
+export function gymLeftWithoutAdmin(db: Queries, user: User): Promise<string | undefined> {
+  return gymRunOnlyBy(
+    db,
+    user,
+    sql`(
+      select bool_or(g.id = any(u.gym_ids)) or not bool_or(u.role = 'admin')
+      from users u where u.chain_id = g.chain_id and u.active and u.id <> ${user.id})`,
+  );
 }

@@ -1,5 +1,6 @@
 import type { User } from '@inhopp/contract/directory';
-import type { PasswordDelivery } from '@inhopp/contract/staff';
+import { mayResendInvite } from '@inhopp/contract/rights';
+import type { PasswordDelivery, PasswordRenewal } from '@inhopp/contract/staff';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { Problem } from '../../platform/problem';
@@ -13,28 +14,33 @@ import { findCoach, lockAsAdmin, requireAllGyms } from './permissions';
 import { sendPassword } from './invites';
 import { correctEmail } from './members';
 
-/** Not the caller: on their own account, these would be a way round the password check. */
-async function findLockedOutCoach(tx: Transaction, caller: Member, id: string): Promise<User> {
-  if (id === caller.id) throw new Problem('own_account');
-  const admin = await lockAsAdmin(tx, caller);
-  const coach = await findCoach(tx, admin, id);
-  requireAllGyms(admin, coach);
-  return coach;
+/** On the caller's own account, these calls would be a way round the password check. */
+function refuseOwnAccount(caller: Member, coachId: string): void {
+  if (coachId === caller.id) throw new Problem('own_account');
 }
 
 export async function renewPassword(
   services: Services,
   caller: Member,
   coachId: string,
-  email?: string,
+  { resend, email }: PasswordRenewal,
 ): Promise<PasswordDelivery> {
+  refuseOwnAccount(caller, coachId);
   const { password, hash } = await makeTemporaryPassword();
-  const coach = await services.db.transaction(async (tx) => {
-    const before = await findLockedOutCoach(tx, caller, coachId);
-    if (email && email !== before.email) await correctEmail(tx, coachId, email);
+  const renewed = await services.db.transaction(async (tx) => {
+    const admin = await lockAsAdmin(tx, caller);
+    const coach = await findCoach(tx, admin, coachId);
+    // Sent from a screen that still said Invited, it would destroy the password that they chose.
+    if ((resend || email) && coach.hasSignedIn) throw new Problem('invite_used');
+
+    const isNewAddress = email && email !== coach.email;
+    if (coach.hasSignedIn || isNewAddress || !mayResendInvite(admin, coach)) {
+      requireAllGyms(admin, coach);
+    }
+    if (isNewAddress) await correctEmail(tx, coachId, email);
     return setTemporaryPassword(tx, coachId, hash);
   });
-  return sendPassword(services, coach, password);
+  return sendPassword(services, renewed, password);
 }
 
 export async function removeTwoStep(
@@ -42,8 +48,11 @@ export async function removeTwoStep(
   caller: Member,
   coachId: string,
 ): Promise<User> {
+  refuseOwnAccount(caller, coachId);
   const before = await services.db.transaction(async (tx) => {
-    const coach = await findLockedOutCoach(tx, caller, coachId);
+    const admin = await lockAsAdmin(tx, caller);
+    const coach = await findCoach(tx, admin, coachId);
+    requireAllGyms(admin, coach);
     if (coach.twoStep) {
       await turnOffTwoStep(tx, coachId);
       await notify(tx, [

@@ -5,11 +5,12 @@ import { limitAddress } from '../auth/addressLimit';
 import { checkSetupCode } from '../auth/setupCodes';
 import { makeTemporaryPassword } from '../auth/temporaryPassword';
 import { countFutureSessions } from '../schedule/people';
-import { findCoach, listStaff } from './permissions';
+import { listCoaches } from './coachList';
 import { createConcept, editConcept } from './concepts';
 import { editCoach } from './editCoach';
 import { createGym, editGym } from './gyms';
-import { sendPassword, inviteCoach } from './invites';
+import { inviteCoach, removeInvite, sendPassword } from './invites';
+import { findCoach } from './permissions';
 import { removeTwoStep, renewPassword } from './recovery';
 import { firstSteps, setUpChain } from './setup';
 
@@ -26,7 +27,7 @@ export const staff: Feature = {
 
     route('GET /admin/first-steps', ({ db, caller }) => firstSteps(db, caller)),
 
-    route('GET /admin/coaches', ({ db, caller }) => listStaff(db, caller)),
+    route('GET /admin/coaches', (context) => listCoaches(context, context.caller)),
 
     route('POST /admin/coaches', async (context) => {
       const { db, caller, body } = context;
@@ -48,6 +49,10 @@ export const staff: Feature = {
       editCoach(tx, caller, params.id, body),
     ),
 
+    writeRoute('DELETE /admin/coaches/:id', ({ tx, caller, params }) =>
+      removeInvite(tx, caller, params.id),
+    ),
+
     route('POST /admin/coaches/:id/workload', async ({ db, caller, params, body }) => {
       const coach = await findCoach(db, caller, params.id);
       for (const gymId of body.gymIds) requireGym(caller, gymId);
@@ -55,7 +60,7 @@ export const staff: Feature = {
     }),
 
     route('POST /admin/coaches/:id/temporary-password', (context) =>
-      renewPassword(context, context.caller, context.params.id, context.body.email),
+      renewPassword(context, context.caller, context.params.id, context.body),
     ),
 
     route('DELETE /admin/coaches/:id/2fa', (context) =>

@@ -36,8 +36,8 @@ export async function setUpChain(
       email: setup.email,
       name: setup.name,
       language: setup.language,
-      role: 'admin',
       gymIds: [gym.id],
+      adminGymIds: [gym.id],
       conceptIds: [],
       passwordHash,
     });

@@ -11,9 +11,9 @@ import type { CallSpec } from '@inhopp/contract/callSpec';
 import { id } from '@inhopp/contract/fields';
 import type { Request, Response } from 'express';
 import { recordAppUrl } from '../appUrl';
-import { authenticate, explainFailure, type Caller } from '../callers';
+import { asAdmin, authenticate, explainFailure, type Caller } from '../callers';
 import type { Transaction } from '../database/database';
-import { found, parseInput, Problem } from '../problem';
+import { found, parseInput } from '../problem';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import { bodyReader } from './body';
@@ -69,9 +69,9 @@ export function route<K extends CallKey>(
 
   async function run(services: Services, request: Request, response: Response): Promise<unknown> {
     const { db } = services;
-    const caller =
+    const member =
       spec.access === 'public' ? undefined : await authenticate(db, request.headers.authorization);
-    if (spec.access === 'admin' && caller?.role !== 'admin') throw new Problem('admin_only');
+    const caller = member && spec.access === 'admin' ? asAdmin(member) : member;
     // A browser names its page only on calls other than GET, and the app makes one as it opens.
     if (caller?.role === 'admin' && isWrite) await recordAppUrl(db, caller, request);
 

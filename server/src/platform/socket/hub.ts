@@ -23,10 +23,14 @@ function write({ socket }: Peer, json: string | Buffer): void {
 
 export const send = (peer: Peer, event: ServerEvent): void => write(peer, JSON.stringify(event));
 
-function isIn(to: Audience, { gymIds, channelIds }: Scope): boolean {
+function isIn(to: Audience, { gymIds, adminGymIds, channelIds }: Scope): boolean {
   if ('userIds' in to) return true;
   if (to.gymId && !gymIds.includes(to.gymId)) return false;
   if (to.outsideGymId && gymIds.includes(to.outsideGymId)) return false;
+  const { adminsOf } = to;
+  if (adminsOf && !adminGymIds.some((id) => adminsOf.length === 0 || adminsOf.includes(id))) {
+    return false;
+  }
   return !to.channelId || channelIds.includes(to.channelId);
 }
 

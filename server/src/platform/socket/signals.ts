@@ -12,6 +12,8 @@ export type Audience =
       gymId?: string;
       outsideGymId?: string;
       channelId?: string;
+      /** Those who run any of these gyms or, if the list is empty, any gym at all. */
+      adminsOf?: string[];
     };
 
 export type Signal =

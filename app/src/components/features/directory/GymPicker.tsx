@@ -9,17 +9,19 @@ interface Props {
   onChange: (gymId: string) => void;
   /** A form's field in place of a header's chip. It is left out for someone with one gym. */
   asField?: boolean;
+  /** Offers only the gyms that I run. */
+  admin?: boolean;
   error?: string | null;
 }
 
 /** Chooses among my gyms. */
-export function GymPicker({ asField, error, ...choice }: Props): ReactElement | null {
+export function GymPicker({ asField, admin, error, ...choice }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { myGyms } = useDirectory();
+  const { myGyms, adminGyms } = useDirectory();
   const [open, setOpen] = useState(false);
   const icon = useNarrowLayout() ? undefined : 'pin';
   const label = t('gyms.gym');
-  const options = myGyms.map(({ id, name }) => ({ value: id, label: name }));
+  const options = (admin ? adminGyms : myGyms).map(({ id, name }) => ({ value: id, label: name }));
   const chosen = options.find(({ value }) => value === choice.value)?.label;
 
   if (options.length < 2)

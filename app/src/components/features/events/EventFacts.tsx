@@ -1,6 +1,7 @@
 import type { GymEvent } from '@inhopp/contract/events';
 import type { ReactElement } from 'react';
-import { Fact, Stack, Text } from '@/components/common';
+import { Fact, Stack } from '@/components/common';
+import { LinkedText } from '@/components/common/LinkedText';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useEventWords } from './useEventWords';
 
@@ -13,11 +14,7 @@ export function EventFacts({ event }: { event: GymEvent }): ReactElement {
     <Stack gap="sm">
       <Fact icon="calendar" hue="pink" size="sm" text={when} more={hours} />
       <Fact icon="pin" hue="orange" size="sm" text={gym.name} more={event.place} />
-      {!!event.description && (
-        <Text tone="muted" selectable>
-          {event.description}
-        </Text>
-      )}
+      <LinkedText tone="muted" selectable text={event.description} />
     </Stack>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption, Icon, Row, Stack, TextLink } from '@/components/common';
+import { LinkedText } from '@/components/common/LinkedText';
 import { useOnline } from '@/hooks/common/useOnline';
 import { deliver, dropOutgoing, type Outgoing } from '@/store/chat/outbox';
 import { explain } from '@/store/failures';
 import { confirm } from '@/store/feedback';
 import { UploadingImage } from './ChatImage';
-import { LinkedText } from './LinkedText';
 import { styles } from './styles';
 
 export function OutgoingBubble({ message }: { message: Outgoing }): ReactElement {
@@ -31,7 +31,7 @@ export function OutgoingBubble({ message }: { message: Outgoing }): ReactElement
           {picture && (
             <UploadingImage picture={picture} progress={failure ? undefined : progress} />
           )}
-          <LinkedText text={text} mine />
+          <LinkedText text={text} tone="inverse" />
         </View>
         <View
           {...(!failure && { accessible: true, role: 'img', 'aria-label': t('chat.sending') })}

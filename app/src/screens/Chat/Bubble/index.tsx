@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Avatar, Caption, Icon, Text } from '@/components/common';
+import { LinkedText } from '@/components/common/LinkedText';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { mayDelete } from '@/store/chat/rules';
 import { useMe } from '@/store/signIn';
 import { personHue } from '@/theme';
 import { Thumbnail } from './ChatImage';
-import { LinkedText } from './LinkedText';
 import { styles } from './styles';
 
 interface Props {
@@ -70,7 +70,7 @@ export function Bubble({ message, startsRun, onOptions, onOpenImage }: Props): R
         {erased ? (
           <Text tone="muted">{t('chat.erased')}</Text>
         ) : (
-          <LinkedText text={text} mine={mine} />
+          <LinkedText text={text} tone={mine ? 'inverse' : 'default'} />
         )}
       </Pressable>
       <View style={styles.aside}>

@@ -36,5 +36,4 @@ export const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   failure: { paddingTop: spacing.xs },
-  link: { textDecorationLine: 'underline' },
 });

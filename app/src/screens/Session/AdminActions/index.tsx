@@ -6,14 +6,14 @@ import { useAction } from '@/hooks/forms/useAction';
 import { useNow } from '@/hooks/time/useNow';
 import { toast } from '@/store/feedback';
 import { restoreSession } from '@/store/planning';
-import { useIsAdmin } from '@/store/signIn';
+import { useRunsGym } from '@/store/signIn';
 import { hasStarted, isCancelled } from '@/utils/sessionRules';
 import { ActionBar } from './ActionBar';
 
 /** What an admin can do with a session. */
 export function AdminActions({ session }: { session: Session }): ReactElement | null {
   const { t } = useTranslation();
-  const isAdmin = useIsAdmin();
+  const isAdmin = useRunsGym(session.gymId);
   const started = hasStarted(session, useNow());
   const restore = useAction(async () => {
     await restoreSession(session.id);

@@ -31,7 +31,7 @@ beforeEach(async () => {
   system.reset();
   server.on('POST /devices', () => undefined);
   server.on('DELETE /devices', () => undefined);
-  await server.signIn({ ...maja, role: 'admin' });
+  await server.signIn({ ...maja, role: 'admin', adminGymIds: maja.gymIds });
 });
 
 describe('permission', () => {
