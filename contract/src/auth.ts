@@ -37,7 +37,14 @@ export const authCalls = {
   'GET /about': {
     summary: 'What an app needs to know about this server before sign-in',
     access: 'public',
-    answer: z.object({ product: z.literal('inhopp'), mail: z.boolean() }),
+    answer: z.object({
+      product: z.literal('inhopp'),
+      mail: z.boolean(),
+      webPushKey: z
+        .string()
+        .nullable()
+        .describe('For `pushManager.subscribe`. Null where Web Push is off'),
+    }),
   },
   'POST /setup': {
     summary: 'Create a chain, its first gym and its first admin with a one-time code',

@@ -53,6 +53,7 @@ export const limits = {
 
   inboxPage: 50,
   inboxDays: 90,
+  testNoticesPerHour: 10,
 
   timetableBytes: 5 * 1024 * 1024,
   timetableUnpackedBytes: 30 * 1024 * 1024,

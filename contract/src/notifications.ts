@@ -75,15 +75,52 @@ export type NoticeItem = z.infer<typeof noticeItemSchema>;
 const switchesSchema = z.object({ chat: z.boolean(), swaps: z.boolean(), assigned: z.boolean() });
 export type PushSwitches = z.infer<typeof switchesSchema>;
 
-const prefsSchema = switchesSchema.extend({ userId: id }).meta({ id: 'NotificationPrefs' });
+const choicesSchema = switchesSchema.extend({
+  email: z.boolean().describe('Whether what no push has brought to me is mailed'),
+});
+export type PrefsChange = Partial<z.infer<typeof choicesSchema>>;
+
+const prefsSchema = choicesSchema.extend({ userId: id }).meta({ id: 'NotificationPrefs' });
 export type NotificationPrefs = z.infer<typeof prefsSchema>;
 
-const deviceSchema = z.object({
-  // APNs takes the token as part of a path, so nothing else may be in it.
-  token: z.string().regex(/^[\w:-]{1,1024}$/, 'Not a device token'),
-  platform: z.enum(['ios', 'android']),
-});
+// APNs takes the token as part of a path, so nothing else may be in it.
+const phoneToken = /^[\w:-]{1,1024}$/;
+const webEndpoint = /^https:\/\/[!-~]{1,2040}$/;
+
+const deviceSchema = z
+  .object({
+    token: z.string().describe("A phone's token, or the endpoint of a browser's subscription"),
+    platform: z.enum(['ios', 'android', 'web']),
+    keys: z
+      .object({
+        p256dh: z.string().regex(/^[\w-]{87}=?$/, 'Not a public key'),
+        auth: z.string().regex(/^[\w-]{22}(==)?$/, 'Not a 16-byte secret'),
+      })
+      .optional()
+      .describe("For `web`: the subscription's keys, in base64url"),
+  })
+  .refine(({ token, platform }) => (platform === 'web' ? webEndpoint : phoneToken).test(token), {
+    path: ['token'],
+    error: 'Not a device token or an https endpoint',
+  })
+  .refine(({ platform, keys }) => platform !== 'web' || keys, {
+    path: ['keys'],
+    error: 'A browser must send its keys',
+  });
 export type Device = z.infer<typeof deviceSchema>;
+
+const reachSchema = z.enum(['push', 'email', 'none']);
+export type Reach = z.infer<typeof reachSchema>;
+
+const myReachSchema = z.object({
+  reach: reachSchema.describe('Also `none` while both `swaps` and `assigned` are off'),
+  devices: z.int().describe('How many devices can be pushed to'),
+  thisDevice: z.boolean().describe("Whether this sign-in's is one of them"),
+  email: z
+    .enum(['on', 'off', 'failing', 'unavailable'])
+    .describe('`failing`: the last mail was not accepted. `unavailable`: the server sends no mail'),
+});
+export type MyReach = z.infer<typeof myReachSchema>;
 
 export const notificationCalls = {
   'GET /notifications': {
@@ -115,19 +152,30 @@ export const notificationCalls = {
   'PATCH /me/notification-prefs': {
     summary: 'Choose what is pushed to me. The inbox gets everything regardless',
     access: 'member',
-    body: switchesSchema.partial(),
+    body: choicesSchema.partial(),
     answer: prefsSchema,
   },
+  'GET /me/reach': {
+    summary: 'How news reaches me while the app is closed',
+    access: 'member',
+    answer: myReachSchema,
+  },
+  'POST /me/reach/test': {
+    summary: 'Push a test to my devices, or mail it if none accepts it',
+    access: 'member',
+    answer: z.object({ sentBy: reachSchema }),
+  },
   'POST /devices': {
-    summary: "Push to this phone for as long as this sign-in lasts, and no longer anyone else's",
+    summary: "Push to this device for as long as this sign-in lasts, and no longer anyone else's",
     access: 'member',
     body: deviceSchema,
   },
-  'DELETE /devices': { summary: "Stop pushing to this sign-in's phone", access: 'member' },
+  'DELETE /devices': { summary: "Stop pushing to this sign-in's device", access: 'member' },
 } as const satisfies CallTable;
 
 /** What a tap on a push opens. */
-export type PushSubject = { channelId: string } | { notice: InboxNotice };
+export type PushSubject =
+  { channelId: string; position?: number } | { notice: InboxNotice } | { test: true };
 
 /** What a banner shows, in the app or on the lock screen. Its id is its notification's or message's. */
 export interface Push {
@@ -135,6 +183,17 @@ export interface Push {
   title: string;
   body: string;
   subject: PushSubject;
+}
+
+/** A push to a closed app. This is the JSON that a browser's service worker gets. */
+export interface DevicePush extends Push {
+  userId: string;
+  /** A push replaces an earlier one with the same tag. */
+  tag: string;
+  /** Unread notifications and messages together, for the app's icon. */
+  unread: number;
+  /** The path that a press opens. */
+  url: string;
 }
 
 export type NotificationEvent =

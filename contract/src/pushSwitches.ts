@@ -36,5 +36,8 @@ export const isWanted = (notice: InboxNotice, switches: PushSwitches | null): bo
 /** Android lists these in its own settings. The app makes them, and each push names one. */
 export const androidChannels = ['chat', 'swaps', 'assigned', 'account'] as const;
 
-export const androidChannelOf = (subject: PushSubject): (typeof androidChannels)[number] =>
-  'channelId' in subject ? 'chat' : (switchOf[subject.notice.kind] ?? 'account');
+export function androidChannelOf(subject: PushSubject): (typeof androidChannels)[number] {
+  if ('notice' in subject) return switchOf[subject.notice.kind] ?? 'account';
+  // A test is meant to show whether a request would be seen.
+  return 'test' in subject ? 'swaps' : 'chat';
+}

@@ -10,7 +10,8 @@ import { createApp } from './platform/http/createApp';
 import { startWorker } from './platform/jobs/worker';
 import { createLog } from './platform/log';
 import { createMailer } from './platform/mail';
-import { createPushSenders } from './platform/push/senders';
+import { createPhoneSenders } from './platform/push/senders';
+import { createWebPushSender } from './platform/push/webPush';
 import type { Services } from './platform/services';
 import type { FrameHandlers } from './platform/socket/frames';
 import { serveSockets } from './platform/socket/serveSockets';
@@ -56,8 +57,9 @@ export async function startServer(
   logTo?: DestinationStream,
 ): Promise<RunningServer> {
   const log = createLog(settings.LOG_LEVEL, logTo);
-  const pushSenders = createPushSenders(settings);
+  const phoneSenders = createPhoneSenders(settings);
   const { db, bus, stop: closeDatabase } = await openDatabase(settings, log);
+  const pushSenders = { ...phoneSenders, web: await createWebPushSender(db, settings) };
   const http = createServer({ keepAliveTimeout });
   const url = await listen(http, settings).catch(async (error: unknown) => {
     await closeDatabase();

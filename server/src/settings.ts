@@ -51,6 +51,19 @@ const settingsSchema = z.object({
     .optional(),
   FCM_URL: address(/^https?:\/\//, 'https://fcm.googleapis.com').optional(),
   FCM_KEY_FILE: z.string().optional(),
+  WEB_PUSH_HOSTS: z
+    .string()
+    .transform((value) =>
+      value
+        .toLowerCase()
+        .trim()
+        .split(/\s*,\s*/),
+    )
+    .refine(
+      (hosts) => hosts.every((host) => /^(\*\.)?[a-z\d][a-z\d.-]*$/.test(host)),
+      'must be host names with commas between them, or none',
+    )
+    .optional(),
   TRUST_PROXY: z
     .string()
     .transform((value) => (/^\d+$/.test(value) ? Number(value) : value))

@@ -43,12 +43,16 @@ export async function say(sender: TestMember, channel: { id: string }, text: str
 export const waitingJobs = (server: Pick<TestServer, 'db'>) =>
   server.db.column<any>(sql`select data from pgboss.job`);
 
+/** The seconds that each queued job was told to wait. */
+export const jobDelays = (server: Pick<TestServer, 'db'>) =>
+  server.db.column(sql`select extract(epoch from start_after - created_on)::int from pgboss.job`);
+
 /** Waits until no push is still to come, bringing retries forward to save time. */
 export const jobsDone = (server: Pick<TestServer, 'db'>) =>
   expect
     .poll(async () => {
       const due = await server.db.run(
-        sql`update pgboss.job set start_after = now() where state = 'retry'`,
+        sql`update pgboss.job set start_after = now() where state = 'retry' or start_after > now()`,
       );
       if (due > 0) server.db.queue.emit('added');
       return waitingJobs(server);

@@ -12,11 +12,12 @@ import { jwtVerify } from 'jose';
 import { afterAll, beforeAll, expect } from 'vitest';
 
 type Request = http.IncomingMessage | http2.Http2ServerRequest;
-type Answer = [status: number, body?: object];
-type Mishap = 'dead token' | 'bad token' | 'too many' | 'down' | 'expired sign-in';
+type Answer = [status: number, body?: object, headers?: http.OutgoingHttpHeaders];
+type Mishap =
+  'dead token' | 'bad token' | 'too many' | 'down' | 'back in two minutes' | 'expired sign-in';
 type Behaviour = Mishap | 'no answer' | 'hang up';
 
-const apnsAnswers: Record<Mishap, Answer> = {
+const apnsAnswers: Partial<Record<Mishap, Answer>> = {
   'dead token': [410, { reason: 'Unregistered', timestamp: 1 }],
   'bad token': [400, { reason: 'BadDeviceToken' }],
   'too many': [429, { reason: 'TooManyRequests' }],
@@ -33,6 +34,7 @@ const fcmAnswers: Record<Mishap, Answer> = {
   'bad token': fcmError(400, 'INVALID_ARGUMENT'),
   'too many': fcmError(429, 'QUOTA_EXCEEDED'),
   down: fcmError(503, 'UNAVAILABLE'),
+  'back in two minutes': [503, {}, { 'retry-after': '120' }],
   'expired sign-in': [401, { error: { code: 401, status: 'UNAUTHENTICATED' } }],
 };
 
@@ -61,6 +63,7 @@ class PushServices {
   private readonly googleKey = generateKeyPairSync('rsa', { modulusLength: 2048 });
   private readonly servers: Server[] = [];
   private readonly sockets: Socket[] = [];
+  private readonly trusted = new WeakSet<http2.Http2Session>();
   private folder = '';
 
   addPhone() {
@@ -72,7 +75,10 @@ class PushServices {
   async start() {
     this.folder = await mkdtemp(join(tmpdir(), 'inhopp-push-'));
     this.env = {
-      APNS_URL: await this.serve(http2.createServer(), (request, body) => this.apns(request, body)),
+      APNS_URL: await this.serve(
+        http2.createServer({ settings: { maxConcurrentStreams: 1 } }),
+        (request, body) => this.apns(request, body),
+      ),
       APNS_KEY_FILE: join(this.folder, 'apns.p8'),
       APNS_KEY_ID: 'KEY1234567',
       APNS_TEAM_ID: 'TEAM123456',
@@ -115,19 +121,24 @@ class PushServices {
         this.faults.push(fault);
         return [400];
       });
-      if (answer) response.writeHead(answer[0]).end(JSON.stringify(answer[1]));
+      if (answer) response.writeHead(answer[0], answer[2]).end(JSON.stringify(answer[1]));
     });
     await once(server.listen(0, '127.0.0.1'), 'listening');
     return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   }
 
-  private async apns({ url, headers }: Request, body: string) {
+  private async apns({ url, headers, stream }: http2.Http2ServerRequest, body: string) {
     const jwt = headers.authorization!.replace(/^bearer /i, '');
     const signed = await jwtVerify(jwt, this.appleKey.publicKey, {
       issuer: this.env.APNS_TEAM_ID,
       maxTokenAge: '1h',
     });
     assert.equal(signed.protectedHeader.kid, this.env.APNS_KEY_ID);
+    // A new connection has one stream, until a request has shown a valid token.
+    if (stream.session && !this.trusted.has(stream.session)) {
+      this.trusted.add(stream.session);
+      stream.session.settings({ maxConcurrentStreams: 1000 });
+    }
     assert.equal(headers['apns-topic'], this.env.APNS_TOPIC);
     assert.equal(headers['apns-push-type'], 'alert');
     assert(Buffer.byteLength(body) <= 4096, 'PayloadTooLarge');
@@ -171,7 +182,7 @@ class PushServices {
     token: string,
     payload: object,
     shown: any,
-    answers: Record<Mishap, Answer>,
+    answers: Partial<Record<Mishap, Answer>>,
   ): Promise<Answer | undefined> {
     const phone = this.phones.get(token)!;
     phone.tries += 1;

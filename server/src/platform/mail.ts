@@ -7,6 +7,7 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  headers?: Record<string, string>;
 }
 
 export interface Mailer {
@@ -30,7 +31,7 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mai
   return {
     async send(mail) {
       // The header keeps out-of-office replies away.
-      const headers = { 'Auto-Submitted': 'auto-generated' };
+      const headers = { 'Auto-Submitted': 'auto-generated', ...mail.headers };
       // The transport's own time-outs are for one step each, and a slow server can use them all.
       await withTimeout(() => transport.sendMail({ ...mail, from, headers }), timeoutMs);
     },

@@ -40,6 +40,7 @@ export function useOpenSubject(): (subject: PushSubject) => void {
 
   return (subject) => {
     if ('channelId' in subject) return navigation.navigate('Channel', { id: subject.channelId });
+    if ('test' in subject) return navigation.navigate('NotificationSettings');
     markNoticeRead(subject.notice);
     openNotice(subject.notice);
   };

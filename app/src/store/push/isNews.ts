@@ -8,6 +8,7 @@ export function isNews(
 ): boolean {
   const openChannel = screen?.name === 'Channel' && screen.params?.id;
   if ('channelId' in subject) return subject.channelId !== openChannel;
+  if ('test' in subject) return true;
   const { kind, actorId, session } = subject.notice;
   // A swap's card stands in its concept's channel, which has the concept's id.
   if (kind === 'tagged' && session?.conceptId === openChannel) return false;

@@ -196,7 +196,11 @@ test('a server without mail says so, and refuses to mail codes', async () => {
   const { email } = await addCoach();
   const about = await server.client().get('/about');
 
-  expect(about).toEqual({ product: 'inhopp', mail: false });
+  expect(about).toEqual({
+    product: 'inhopp',
+    mail: false,
+    webPushKey: expect.stringMatching(/^[\w-]{87}$/),
+  });
   expect(await forgot(email)).toMatchObject({ status: 409, code: 'mail_not_set_up' });
   expect(await mailCode('any')).toMatchObject({ status: 409, code: 'mail_not_set_up' });
 });

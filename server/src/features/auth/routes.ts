@@ -15,9 +15,10 @@ const limitedRoute: typeof route = (key, handler) =>
 
 export const auth: Feature = {
   routes: [
-    route('GET /about', async ({ mailer }) => ({
+    route('GET /about', async ({ mailer, pushSenders }) => ({
       product: 'inhopp' as const,
       mail: mailer !== null,
+      webPushKey: pushSenders.web?.publicKey ?? null,
     })),
     limitedRoute('POST /auth/login', ({ db, body }) => logIn(db, body)),
     limitedRoute('POST /auth/verify', ({ db, body }) =>

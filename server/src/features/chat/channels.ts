@@ -2,29 +2,11 @@ import type { Channel, ChatEvent, Message, ReadState } from '@inhopp/contract/ch
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { prepared, sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
+import { channelsWithReadState } from '../directory/readState';
 import { hasMember } from './membership';
 import { asSeenBy, messageColumns } from './messageRecord';
-
-/**
- * The user's `channels c`, each with a ReadState as `state`. Positions have no gaps, so the unread
- * count is a subtraction: only the user's own and the erased messages are counted one by one.
- */
-const channelsWithReadState = (userId: string): Sql => sql`
-  users u
-  join channels c on u.id = ${userId} and is_member(u, c)
-  left join channel_reads r on r.user_id = u.id and r.channel_id = c.id
-  cross join lateral (select coalesce(r.position, 0) as position) seen
-  cross join lateral (
-    select seen.position as read_position, c.last_position, c.last_seq as seq,
-      c.last_position - seen.position
-      - (select count(*) from messages
-         where channel_id = c.id and position > seen.position and erased)
-      - (select count(*) from messages
-         where channel_id = c.id and position > seen.position and not erased and sender_id = u.id)
-      as unread
-  ) state`;
 
 export async function channelsOf(db: Queries, caller: Member): Promise<Channel[]> {
   const rows = await db.all<Message & { channel: Omit<Channel, 'lastMessage'> }>(prepared`

@@ -7,11 +7,13 @@ import { sql, type Sql } from '../../platform/database/sql';
 // More than a lock screen shows, and under the services' 4,096 bytes even if every one is escaped.
 const maxCharacters = 400;
 
-export type MessageDetails = Record<'id' | 'channelId' | 'channel' | 'sender' | 'text', string>;
+export type MessageDetails = Record<'id' | 'channelId' | 'channel' | 'sender' | 'text', string> & {
+  position: number;
+};
 
 /** Selects the MessageDetails of one message. */
 export const messageDetails = (messageId: string): Sql => sql`
-  select m.id, m.channel_id, s.name as sender,
+  select m.id, m.channel_id, m.position, s.name as sender,
     coalesce(
       (select name from gyms where id = m.channel_id),
       (select name from concepts where id = m.channel_id)) as channel,
@@ -28,7 +30,7 @@ export const recipients = (messageId: string): Sql => sql`
 export const pushOfMessage = (message: MessageDetails & { language: Language }): Push => ({
   id: message.id,
   ...wordMessage(message, message.language),
-  subject: { channelId: message.channelId },
+  subject: { channelId: message.channelId, position: message.position },
 });
 
 export async function unreadMessagePush(

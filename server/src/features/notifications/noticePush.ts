@@ -4,7 +4,7 @@ import type { InboxNotice, Push, PushSwitches } from '@inhopp/contract/notificat
 import { isWanted } from '@inhopp/contract/pushSwitches';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
-import { phoneSignIns } from './devices';
+import { deviceSignIns } from './devices';
 import { noticeJson } from './inbox';
 
 /** A notice with all that it takes to push it. */
@@ -18,7 +18,7 @@ export interface NoticeDetails extends NoticeNames {
 
 /** Selects the NoticeDetails for each of those rows of `notifications`. */
 export const noticeDetails = (notifications: Sql): Sql => sql`
-  select ${noticeJson} as notice, n.user_id, u.language, array(${phoneSignIns}) as sign_in_ids,
+  select ${noticeJson} as notice, n.user_id, u.language, array(${deviceSignIns}) as sign_in_ids,
     (select to_json(p) from notification_prefs p where p.user_id = u.id) as switches,
     (select name from users where id = n.actor_id) as actor,
     (select name from concepts where id = (n.session ->> 'conceptId')::uuid) as concept,

@@ -2,7 +2,7 @@ import type { Transaction } from '../../platform/database/database';
 import { prepared, sql } from '../../platform/database/sql';
 import { job } from '../../platform/jobs/worker';
 import { noticeDetails, pushOfNotice, type NoticeDetails } from './noticePush';
-import { pushToPhone } from './phoneJobs';
+import { pushToDevice } from './pushJobs';
 import { insertNotices, replaceEarlier, type NewNotice } from './storeNotices';
 
 /** Puts the notices in their inboxes and, once the transaction commits, pushes the wanted ones. */
@@ -18,7 +18,7 @@ export async function notify(tx: Transaction, notices: NewNotice[]): Promise<voi
     if (!push) continue;
     tx.publish(to, { type: 'push', push });
     for (const signInId of row.signInIds) {
-      tx.jobs.push(job(pushToPhone, { signInId, noticeId: push.id }));
+      tx.jobs.push(job(pushToDevice, { signInId, noticeId: push.id }));
     }
   }
 }

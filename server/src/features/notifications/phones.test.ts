@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { makeChain, type TestMember } from '../../../test/chain';
-import { jobsDone, noticeFor, say, tell, waitingJobs } from '../../../test/notices';
+import { jobDelays, jobsDone, noticeFor, say, tell, waitingJobs } from '../../../test/notices';
 import { usePushServices, type StandInPhone } from '../../../test/pushServices';
 import { useServer } from '../../../test/server';
 import { sql } from '../../platform/database/sql';
@@ -46,9 +46,10 @@ test('APNs gets the payload that expo-notifications reads', async () => {
       aps: {
         alert: { title: 'Södermalm', body: 'Astrid Admin: Hej' },
         sound: 'default',
+        badge: 1,
         'thread-id': chain.gym.id,
       },
-      body: { channelId: chain.gym.id },
+      body: { channelId: chain.gym.id, position: 1 },
     },
   ]);
 });
@@ -67,13 +68,41 @@ test('FCM gets the payload that expo-notifications reads, and one sign-in serves
       data: {
         title: 'Södermalm',
         message: 'Astrid Admin: Hej',
-        body: `{"channelId":"${chain.gym.id}"}`,
+        body: `{"channelId":"${chain.gym.id}","position":1}`,
         channelId: 'chat',
         tag: id,
+        badge: '1',
       },
     },
   ]);
   expect(services.accessTokens).toHaveLength(1);
+});
+
+test('60 pushes on a new connection to APNs, which allows it one stream, need no retry', async () => {
+  const { maja, phone, assign } = await setUp('ios');
+  await server.stop();
+  await server.start();
+  const logged = server.logs.length;
+
+  await assign(...Array(60).fill(maja));
+  await jobsDone(server);
+
+  expect(phone.shown).toHaveLength(60);
+  expect(server.logs.slice(logged).filter((line) => line.includes('A job failed'))).toEqual([]);
+});
+
+test.each([
+  ['too many', 60],
+  ['back in two minutes', 120],
+] as const)('after "%s" from FCM, the next try waits %i seconds', async (mishap, seconds) => {
+  const { maja, phone, assign } = await setUp('android');
+  phone.upcoming.push(mishap);
+
+  await assign(maja);
+
+  await expect.poll(() => jobDelays(server)).toEqual([seconds]);
+  await jobsDone(server);
+  expect(phone).toMatchObject({ tries: 2, shown: { length: 1 } });
 });
 
 describe.each(['ios', 'android'])('on %s', (platform) => {
@@ -113,7 +142,8 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     }
 
     await say(chain.admin, chain.gym, 'Hej');
-    await expect.poll(() => waitingJobs(server)).toEqual([]);
+    await expect.poll(() => phones.slice(2).map(({ tries }) => tries)).toEqual([2, 2]);
+    await jobsDone(server);
 
     expect(phones.map(({ tries }) => tries)).toEqual([1, 2, 2, 2]);
     expect(phones.map(({ shown }) => shown.length)).toEqual([1, 1, 1, 1]);

@@ -25,7 +25,7 @@ async function watchBanners(chain: TestChain, member: TestMember) {
 test('everything is on at first, and a change leaves the other switches alone', async () => {
   const { admin } = await makeChain(server);
   const otherDevice = await admin.socket();
-  const allOn = { userId: admin.id, chat: true, swaps: true, assigned: true };
+  const allOn = { userId: admin.id, chat: true, swaps: true, assigned: true, email: true };
   expect(await admin.get('/me/notification-prefs')).toEqual(allOn);
 
   await Promise.all([
@@ -122,7 +122,7 @@ test("a message's banner goes to its channel's members, and not to its sender", 
     id,
     title: 'Spinning',
     body: 'Maja Lind: New bikes on {day}!',
-    subject: { channelId: chain.spinning.id },
+    subject: { channelId: chain.spinning.id, position: 1 },
   };
   expect(await Promise.all(watches.map((banners) => banners()))).toEqual([
     [push],

@@ -1,27 +1,28 @@
-import type { NotificationPrefs, PushSwitches } from '@inhopp/contract/notifications';
+import type { NotificationPrefs, PrefsChange } from '@inhopp/contract/notifications';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
 
 export async function readPrefs(db: Queries, userId: string): Promise<NotificationPrefs> {
   const stored = await db.optional<NotificationPrefs>(sql`
-    select user_id, chat, swaps, assigned from notification_prefs where user_id = ${userId}`);
-  return stored ?? { userId, chat: true, swaps: true, assigned: true };
+    select user_id, chat, swaps, assigned, email from notification_prefs where user_id = ${userId}`);
+  return stored ?? { userId, chat: true, swaps: true, assigned: true, email: true };
 }
 
 export async function changePrefs(
   tx: Transaction,
   userId: string,
-  { chat, swaps, assigned }: Partial<PushSwitches>,
+  { chat, swaps, assigned, email }: PrefsChange,
 ): Promise<NotificationPrefs> {
   const prefs = await tx.one<NotificationPrefs>(sql`
-    insert into notification_prefs as p (user_id, chat, swaps, assigned)
-    values (${userId}, ${chat ?? true}, ${swaps ?? true}, ${assigned ?? true})
+    insert into notification_prefs as p (user_id, chat, swaps, assigned, email)
+    values (${userId}, ${chat ?? true}, ${swaps ?? true}, ${assigned ?? true}, ${email ?? true})
     on conflict (user_id) do update set
       chat = coalesce(${chat}, p.chat),
       swaps = coalesce(${swaps}, p.swaps),
-      assigned = coalesce(${assigned}, p.assigned)
-    returning user_id, chat, swaps, assigned`);
+      assigned = coalesce(${assigned}, p.assigned),
+      email = coalesce(${email}, p.email)
+    returning user_id, chat, swaps, assigned, email`);
   tx.publish({ userIds: [userId] }, { type: 'notification_prefs_changed', prefs });
   return prefs;
 }

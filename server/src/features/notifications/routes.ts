@@ -2,8 +2,10 @@ import type { Feature } from '../../platform/feature';
 import { route, writeRoute } from '../../platform/http/route';
 import { registerDevice, unregisterDevice } from './devices';
 import { countUnread, dropOldNotices, markRead, readInbox, readNotice } from './inbox';
-import { pushToChannel, pushToPhone } from './phoneJobs';
 import { changePrefs, readPrefs } from './prefs';
+import { pushToChannel, pushToDevice } from './pushJobs';
+import { ownReach } from './reach';
+import { sendTest } from './sendTest';
 
 export const notifications: Feature = {
   routes: [
@@ -19,11 +21,13 @@ export const notifications: Feature = {
     writeRoute('PATCH /me/notification-prefs', ({ tx, caller, body }) =>
       changePrefs(tx, caller.id, body),
     ),
-    writeRoute('POST /devices', ({ tx, caller, body }) =>
-      registerDevice(tx, caller.signInId, body),
-    ),
+    route('GET /me/reach', (context) => ownReach(context, context.caller)),
+    route('POST /me/reach/test', async (context) => ({
+      sentBy: await sendTest(context, context.caller),
+    })),
+    writeRoute('POST /devices', (context) => registerDevice(context, context.body)),
     route('DELETE /devices', ({ db, caller }) => unregisterDevice(db, caller.signInId)),
   ],
-  jobs: [pushToChannel, pushToPhone],
+  jobs: [pushToChannel, pushToDevice],
   chores: [{ name: 'drop old notifications', everySeconds: 3600, run: dropOldNotices }],
 };

@@ -7,6 +7,8 @@ import type { Logger } from 'pino';
 export interface Job {
   kind: string;
   data: object;
+  /** It does not run sooner than this. */
+  afterSeconds?: number;
 }
 
 export interface ClaimedJob extends Job {
@@ -61,7 +63,12 @@ export class JobQueue extends EventEmitter<{ added: [] }> {
   }
 
   async add(client: pg.PoolClient, jobs: Job[]): Promise<void> {
-    const rows = jobs.map((data) => ({ name, data, ...retryPolicy }));
+    const rows = jobs.map(({ afterSeconds = 0, ...data }) => ({
+      name,
+      data,
+      startAfter: String(afterSeconds),
+      ...retryPolicy,
+    }));
     await this.boss.insert(rows, { db: asBossDb(client) });
   }
 

@@ -2,7 +2,7 @@ import assert from 'node:assert';
 import { createPrivateKey } from 'node:crypto';
 import net from 'node:net';
 import tls from 'node:tls';
-import type { Push } from '@inhopp/contract/notifications';
+import type { Device, DevicePush } from '@inhopp/contract/notifications';
 import { Notification, Provider } from '@parse/node-apn';
 import { readKeyFile, refuseOrRetry, ttlSeconds, type Outcome, type PushSender } from './sender';
 
@@ -39,19 +39,20 @@ export function createApnsSender(
     // The job queue retries, and its own time-out comes first.
     connectionRetryLimit: 0,
     requestTimeout: 60_000,
-    // Passed on to http2.connect.
+    // Passed on to http2.connect. Apple allows one stream until it has accepted a request.
+    peerMaxConcurrentStreams: 1,
     createConnection: () => (socket = openSocket(url)),
   };
   const provider = new Provider(options);
 
-  async function send(token: string, push: Push, signal: AbortSignal): Promise<Outcome> {
-    const { id, title, body, subject } = push;
+  async function send({ token }: Device, push: DevicePush, signal: AbortSignal): Promise<Outcome> {
+    const { tag, title, body, subject, unread } = push;
     const notification = new Notification({
       topic: APNS_TOPIC,
       pushType: 'alert',
       expiry: Math.floor(Date.now() / 1000) + ttlSeconds,
-      // A retry after a lost answer replaces the first copy.
-      collapseId: id,
+      collapseId: tag,
+      badge: unread,
       alert: { title, body },
       sound: 'default',
       threadId: 'channelId' in subject ? subject.channelId : 'inbox',

@@ -1,9 +1,16 @@
 import { createPrivateKey } from 'node:crypto';
 import { androidChannelOf } from '@inhopp/contract/pushSwitches';
-import type { Push } from '@inhopp/contract/notifications';
+import type { Device, DevicePush } from '@inhopp/contract/notifications';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
-import { readKeyFile, refuseOrRetry, ttlSeconds, type Outcome, type PushSender } from './sender';
+import {
+  readKeyFile,
+  refuseOrRetry,
+  retryAfter,
+  ttlSeconds,
+  type Outcome,
+  type PushSender,
+} from './sender';
 
 export const fcmSettings = ['FCM_URL', 'FCM_KEY_FILE'] as const;
 
@@ -11,6 +18,9 @@ const scope = 'https://www.googleapis.com/auth/firebase.messaging';
 
 // Google accepts an access token for an hour.
 const renewMs = 50 * 60 * 1000;
+
+// Google asks for at least a minute's wait after a quota error.
+const quotaWaitSeconds = 60;
 
 const accountSchema = z.object({
   project_id: z.string(),
@@ -42,7 +52,7 @@ async function fetchAccessToken(account: Account, signal: AbortSignal): Promise<
 }
 
 // A data message in the fields that expo-notifications draws, also when the app is closed.
-const payload = (token: string, { id, title, body, subject }: Push): object => ({
+const payload = (token: string, { tag, title, body, subject, unread }: DevicePush): object => ({
   message: {
     token,
     android: { priority: 'high', ttl: `${ttlSeconds}s` },
@@ -51,8 +61,8 @@ const payload = (token: string, { id, title, body, subject }: Push): object => (
       message: body,
       body: JSON.stringify(subject),
       channelId: androidChannelOf(subject),
-      // A retry after a lost answer replaces the first copy.
-      tag: id,
+      tag,
+      badge: String(unread),
     },
   },
 });
@@ -70,7 +80,7 @@ export function createFcmSender(
   let accessToken: Promise<string>;
   let renewAt = 0;
 
-  async function send(token: string, push: Push, signal: AbortSignal): Promise<Outcome> {
+  async function send({ token }: Device, push: DevicePush, signal: AbortSignal): Promise<Outcome> {
     if (Date.now() >= renewAt) {
       renewAt = Date.now() + renewMs;
       accessToken = fetchAccessToken(account, signal);
@@ -85,7 +95,8 @@ export function createFcmSender(
     const answer = await response.text();
     if (response.ok) return 'sent';
     if (answer.includes('"UNREGISTERED"')) return 'dead token';
-    if (response.status !== 401) return refuseOrRetry('FCM', response.status, answer);
+    const wait = Math.max(retryAfter(response), response.status === 429 ? quotaWaitSeconds : 0);
+    if (response.status !== 401) return refuseOrRetry('FCM', response.status, answer, wait);
     renewAt = 0;
     throw new Error('FCM wants a new access token');
   }

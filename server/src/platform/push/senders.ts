@@ -1,12 +1,14 @@
-import type { Device } from '@inhopp/contract/notifications';
 import type { Settings } from '../../settings';
 import { StartupError } from '../startupError';
 import { apnsSettings, createApnsSender } from './apns';
 import { createFcmSender, fcmSettings } from './fcm';
 import type { PushSender } from './sender';
+import type { WebPushSender } from './webPush';
 
 /** Null for a platform whose keys the operator has not set. */
-export type PushSenders = Record<Device['platform'], PushSender | null>;
+type PhoneSenders = Record<'ios' | 'android', PushSender | null>;
+
+export type PushSenders = PhoneSenders & { web: WebPushSender | null };
 
 function allOrNone<Name extends keyof Settings>(
   settings: Settings,
@@ -20,7 +22,7 @@ function allOrNone<Name extends keyof Settings>(
 }
 
 /** Checks the keys, and contacts nobody. */
-export function createPushSenders(settings: Settings): PushSenders {
+export function createPhoneSenders(settings: Settings): PhoneSenders {
   const apns = allOrNone(settings, apnsSettings);
   const fcm = allOrNone(settings, fcmSettings);
   return { ios: apns && createApnsSender(apns), android: fcm && createFcmSender(fcm) };

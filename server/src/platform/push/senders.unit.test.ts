@@ -2,14 +2,14 @@ import { expect, test } from 'vitest';
 import { usePushServices } from '../../../test/pushServices';
 import { readSettings } from '../../settings';
 import { StartupError } from '../startupError';
-import { createPushSenders } from './senders';
+import { createPhoneSenders } from './senders';
 
 const services = usePushServices();
 const sendersWith = (changes: object) =>
-  createPushSenders(readSettings({ ...services.env, ...changes }));
+  createPhoneSenders(readSettings({ ...services.env, ...changes }));
 
 test('each platform is set up on its own', () => {
-  expect(createPushSenders(readSettings({}))).toEqual({ ios: null, android: null });
+  expect(createPhoneSenders(readSettings({}))).toEqual({ ios: null, android: null });
   expect(sendersWith({ FCM_URL: '', FCM_KEY_FILE: '' })).toEqual({
     ios: expect.anything(),
     android: null,

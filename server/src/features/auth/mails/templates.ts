@@ -1,6 +1,6 @@
 import type { User } from '@inhopp/contract/directory';
 import type { Mail } from '../../../platform/mail';
-import { composeMail, type Recipient } from './layout';
+import { composeMail, type Recipient } from '../../../platform/mailLayout';
 import { wording } from './wording';
 
 /** An invite, for someone who has never signed in. */

@@ -4,8 +4,6 @@ import { limits } from '@inhopp/contract/limits';
 const { temporaryPasswordDays: days, codeMinutes: minutes } = limits;
 
 const en = {
-  greeting: (name: string): string => `Hi ${name},`,
-  signature: 'Inhopp · Every class has a coach.',
   code: 'Code',
   codeLasts: `The code works once, for ${minutes} minutes.`,
   invite: {
@@ -47,8 +45,6 @@ const en = {
 };
 
 const sv: typeof en = {
-  greeting: (name) => `Hej ${name}!`,
-  signature: 'Inhopp · Varje pass har en instruktör.',
   code: 'Kod',
   codeLasts: `Koden kan användas en gång och gäller i ${minutes} minuter.`,
   invite: {

@@ -1,6 +1,5 @@
 import type { User } from '@inhopp/contract/directory';
-import type { Mail } from '../../../platform/mail';
-import { wording } from './wording';
+import type { Mail } from './mail';
 
 export type Recipient = Pick<User, 'name' | 'email' | 'language'>;
 
@@ -13,6 +12,14 @@ interface MailContent {
   button?: { label: string; url: string };
   notes: string[];
 }
+
+const wording = {
+  en: { greeting: (name: string) => `Hi ${name},`, signature: 'Inhopp · Every class has a coach.' },
+  sv: {
+    greeting: (name: string) => `Hej ${name}!`,
+    signature: 'Inhopp · Varje pass har en instruktör.',
+  },
+};
 
 const escape = (text: string): string =>
   text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);

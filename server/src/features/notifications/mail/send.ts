@@ -1,0 +1,24 @@
+import { sql } from '../../../platform/database/sql';
+import type { Mail } from '../../../platform/mail';
+import type { Services } from '../../../platform/services';
+
+/** Whether the SMTP server accepted the mail. The answer is kept, as part of that user's reach. */
+export async function sendToUser(
+  { db, mailer, log }: Services,
+  userId: string,
+  mail: Mail,
+): Promise<boolean> {
+  if (!mailer) return false;
+  let failedAddress: string | null = null;
+  try {
+    await mailer.send(mail);
+  } catch (err) {
+    log.warn({ err }, 'A notification could not be mailed');
+    failedAddress = mail.to.address;
+  }
+  await db.run(sql`
+    insert into mail_recipients (user_id, failed_address)
+    select id, ${failedAddress} from users where id = ${userId} for key share
+    on conflict (user_id) do update set failed_address = excluded.failed_address`);
+  return !failedAddress;
+}
