@@ -3,8 +3,9 @@ import type { CallTable } from './callSpec';
 import { messageSchema } from './chat';
 import { languages } from './choices';
 import { conceptSchema, gymSchema, userSchema } from './directory';
-import { instant, name, newPassword, secret } from './fields';
+import { id, instant, name, newPassword, secret } from './fields';
 import { notificationCalls } from './notifications';
+import { attachedPlanSchema } from './planContent';
 import { planSchema } from './plans';
 import { sessionsSchema } from './sessions';
 import { swapSchema, timeAwaySchema } from './swaps';
@@ -26,10 +27,20 @@ const ownDataSchema = z.object({
   exportedAt: instant,
   profile: userSchema,
   plans: z.array(planSchema),
+  sessionPlans: z
+    .array(
+      attachedPlanSchema
+        .pick({ title: true, format: true, blocks: true })
+        .extend({ sessionIds: z.array(id) }),
+    )
+    .describe('My plans as sessions hold them, also those since edited or deleted'),
   sessions: sessionsSchema.describe('Those that I have led or will lead'),
   swapRequests: z.array(swapSchema),
   timeAway: z.array(timeAwaySchema),
   messages: z.array(messageSchema),
+  images: z.array(z.object({ id, dataUri: z.string().describe('A JPEG in base64') })),
+  readPositions: z.array(z.object({ channelId: id, position: z.int() })),
+  notifications: notificationCalls['GET /notifications'].answer,
   notificationPrefs: notificationCalls['GET /me/notification-prefs'].answer,
   devices: z.array(z.object({ platform: z.string(), updatedAt: instant })),
   gyms: z.array(gymSchema).describe('The names behind the ids above'),

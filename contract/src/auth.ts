@@ -20,7 +20,9 @@ export const setupSchema = z.object({
   concepts: list(line(1, limits.conceptName), 100).default([]),
 });
 
-export const credentialsSchema = z.object({ email, password: secret });
+const language = z.enum(languages).optional().describe("Becomes the account's at a first sign-in");
+
+export const credentialsSchema = z.object({ email, password: secret, language });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
 export const resetRequestSchema = z.object({ email });
@@ -30,6 +32,7 @@ export const passwordResetSchema = z.object({
   code: secret,
   newPassword,
   twoStepCode: secret.optional().describe('An authenticator or recovery code'),
+  language,
 });
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
 

@@ -20,6 +20,9 @@ export const timing = {
   draftWrite: 400,
   /** The pause in typing after which a search is sent. */
   debounce: 200,
+  doubleTap: 500,
+  /** While a channel is scrolled, how often the server is told what has been seen. */
+  readReport: 300,
   toast: 4_000,
   longToast: 7_000,
   pushBanner: 5_000,

@@ -12,6 +12,18 @@ export async function shareTextFile(name: string, mimeType: string, text: string
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
+/** Downloads straight to a file, which may be larger than the app's memory, and shares it. */
+export async function shareDownload(
+  name: string,
+  mimeType: string,
+  { url, headers }: { url: string; headers: Record<string, string> },
+): Promise<void> {
+  const file = new File(sharedFolder(), name);
+  sharedFolder().create({ idempotent: true });
+  await File.downloadFileAsync(url, file, { headers, idempotent: true });
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
 export async function eraseSharedFiles(): Promise<void> {
   const folder = sharedFolder();
   if (folder.exists) folder.delete();

@@ -1,10 +1,11 @@
 import type { Deletion, PasswordChange, Profile } from '@inhopp/contract/account';
 import type { Language } from '@inhopp/contract/choices';
 import type { User } from '@inhopp/contract/directory';
-import { asRequestError } from '@/api/requestError';
+import { asRequestError, RequestError } from '@/api/requestError';
 import { accountApi } from '@/api/services/account';
 import { showLanguage, t } from '@/i18n';
-import { shareTextFile } from '@/services/shareFile';
+import { checkServer } from '@/services/connectivity';
+import { shareDownload } from '@/services/shareFile';
 import { toast } from './feedback';
 import { defineResource } from './loader';
 import { currentUser, putMe, signOut } from './signIn';
@@ -53,9 +54,11 @@ export async function turnOffTwoStep(password: string): Promise<void> {
 }
 
 export async function shareOwnData(): Promise<void> {
-  const data = await accountApi.ownData();
-  const name = `inhopp-${data.exportedAt.slice(0, 10)}.json`;
-  await shareTextFile(name, 'application/json', JSON.stringify(data, null, 2));
+  const name = `inhopp-${new Date().toISOString().slice(0, 10)}.json`;
+  await shareDownload(name, 'application/json', accountApi.ownDataLink()).catch(() => {
+    checkServer();
+    throw new RequestError('not_saved');
+  });
 }
 
 export const deletionPreview = defineResource({

@@ -1,5 +1,6 @@
 import type { SignedIn } from '@inhopp/contract/auth';
 import type { BodyOf } from '@inhopp/contract/calls';
+import type { Language } from '@inhopp/contract/choices';
 import type { User } from '@inhopp/contract/directory';
 import { runsGym } from '@inhopp/contract/rights';
 import isEqual from 'fast-deep-equal';
@@ -27,6 +28,8 @@ interface SignInState {
   identifying?: boolean;
   /** The password was right and a two-step code is next. It is a secret, so no URL holds it. */
   challenge?: string;
+  /** What the user switched to before signing in. */
+  chosenLanguage?: Language;
   /** Why the server ended the last sign-in. */
   endedBecause?: 'deactivated' | 'signed_out';
 }
@@ -117,11 +120,19 @@ export async function completeSignIn({ token, user }: SignedIn): Promise<void> {
   await enter(user);
 }
 
+export function chooseLanguage(language: Language): void {
+  showLanguage(language);
+  useSignIn.setState({ chosenLanguage: language });
+}
+
 export async function signIn(
   credentials: BodyOf<'POST /auth/login'>,
 ): Promise<'signedIn' | 'codeRequired'> {
   useSignIn.setState({ endedBecause: undefined });
-  const answer = await signInApi.login(credentials);
+  const answer = await signInApi.login({
+    ...credentials,
+    language: useSignIn.getState().chosenLanguage,
+  });
   if ('challenge' in answer) {
     useSignIn.setState({ challenge: answer.challenge });
     return 'codeRequired';

@@ -2,7 +2,7 @@ import type { PasswordReset } from '@inhopp/contract/auth';
 import { signInCodesApi } from '@/api/services/signInCodes';
 import { createUserStore } from './lifecycle';
 import { defineResource } from './loader';
-import { completeSignIn } from './signIn';
+import { completeSignIn, useSignIn } from './signIn';
 
 /** Shared by the screens before sign-in. As a route's param it would end up in the address bar. */
 export const useTypedEmail = createUserStore(() => ({ email: '' }));
@@ -21,7 +21,10 @@ export async function signInWithCode(challenge: string, code: string): Promise<v
 }
 
 export async function resetPassword(reset: PasswordReset): Promise<'signedIn' | 'codeRequired'> {
-  const answer = await signInCodesApi.reset(reset);
+  const answer = await signInCodesApi.reset({
+    ...reset,
+    language: useSignIn.getState().chosenLanguage,
+  });
   if ('codeRequired' in answer) return 'codeRequired';
   await completeSignIn(answer);
   return 'signedIn';

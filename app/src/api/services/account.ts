@@ -1,12 +1,13 @@
 import type {
   Deletion,
   DeletionPreview,
-  OwnData,
   PasswordChange,
   Profile,
   TwoStepSetup,
 } from '@inhopp/contract/account';
 import type { User } from '@inhopp/contract/directory';
+import { serverAddress } from '@/services/serverAddress';
+import { currentToken } from '@/services/token';
 import { request } from '../client';
 
 export const accountApi = {
@@ -22,7 +23,11 @@ export const accountApi = {
   turnOffTwoStep: (password: string): Promise<void> =>
     request('DELETE /me/2fa', { body: { password } }),
 
-  ownData: (): Promise<OwnData> => request('GET /me/export'),
+  /** With its images it is too large for the client, so the platform downloads it. */
+  ownDataLink: (): { url: string; headers: Record<string, string> } => ({
+    url: `${serverAddress()}/me/export`,
+    headers: { Authorization: `Bearer ${currentToken()}` },
+  }),
   previewDeletion: (): Promise<DeletionPreview> => request('GET /me/deletion'),
   delete: (body: Deletion): Promise<void> => request('DELETE /me', { body }),
 };

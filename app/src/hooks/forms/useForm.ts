@@ -51,7 +51,7 @@ export function useForm<Values extends object, Checked>({
   onSubmit,
   fieldOf,
   worksOffline,
-}: FormOptions<Values, Checked>): Form<Values> {
+}: FormOptions<Values, Checked>): Form<Values> & { check: () => Checked | undefined } {
   const [saved, setSaved] = useState(initial);
   const [values, setValues] = useState(initial);
   const [issues, setIssues] = useState<FieldIssue[]>([]);
@@ -69,10 +69,15 @@ export function useForm<Values extends object, Checked>({
     clear();
   }
 
-  async function submit(): Promise<boolean> {
+  function check(): Checked | undefined {
     const checked = schema.safeParse(values);
     setIssues(checked.success ? [] : fieldIssues(checked.error));
-    const done = checked.success && (await run(checked.data));
+    return checked.data;
+  }
+
+  async function submit(): Promise<boolean> {
+    const checked = check();
+    const done = checked !== undefined && (await run(checked));
     // Does not undo a reset made by `onSubmit`.
     if (done) setSaved((held) => (held === saved ? values : held));
     return done;
@@ -91,6 +96,7 @@ export function useForm<Values extends object, Checked>({
     failure,
     dirty: !isEqual(values, saved),
     busy,
+    check,
     submit,
     reset(next) {
       setSaved({ ...next });

@@ -9,7 +9,7 @@ export const account = {
   off: 'Off',
   yourData: 'Your data',
   download: 'Download my data',
-  downloadHolds: 'Profile, plans, sessions and messages',
+  downloadHolds: 'Profile, plans, sessions, messages and images',
   notCopied: 'Could not copy. Select the text and copy it yourself',
   password: {
     chooseOwn: 'Choose your own password',

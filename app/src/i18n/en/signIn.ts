@@ -12,6 +12,7 @@ export const signIn = {
     mailed: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
     digits: '6-digit code',
     recovery: 'Recovery code',
+    recoveryText: 'Enter one of the recovery codes that you saved. Each works once.',
     useRecovery: 'Use a recovery code',
     useDigits: 'Use a 6-digit code',
     submit: 'Verify',
@@ -24,7 +25,7 @@ export const signIn = {
     haveCode: 'I already have a code',
     sent: 'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
     code: 'Code from the email',
-    twoStepToo: 'You have two-step verification on, so enter your authenticator app’s code too.',
+    twoStepToo: 'You have two-step verification on, so one more code is needed.',
     submit: 'Save and sign in',
     withoutMail: {
       title: 'Ask your gym admin',

@@ -11,7 +11,7 @@ export const account: typeof english = {
   off: 'Av',
   yourData: 'Dina uppgifter',
   download: 'Ladda ner mina uppgifter',
-  downloadHolds: 'Profil, passupplägg, pass och meddelanden',
+  downloadHolds: 'Profil, passupplägg, pass, meddelanden och bilder',
   notCopied: 'Det gick inte att kopiera. Markera texten och kopiera den själv',
   password: {
     chooseOwn: 'Välj ett eget lösenord',

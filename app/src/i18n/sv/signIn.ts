@@ -14,6 +14,7 @@ export const signIn: typeof english = {
     mailed: 'Vi har skickat en kod till {{email}}. Den gäller i {{minutes}} minuter.',
     digits: 'Sexsiffrig kod',
     recovery: 'Reservkod',
+    recoveryText: 'Ange en av reservkoderna som du har sparat. Varje kod fungerar en gång.',
     useRecovery: 'Använd en reservkod',
     useDigits: 'Använd en sexsiffrig kod',
     submit: 'Verifiera',
@@ -26,7 +27,7 @@ export const signIn: typeof english = {
     haveCode: 'Jag har redan en kod',
     sent: 'Om {{email}} har ett konto är en kod på väg. Den gäller i {{minutes}} minuter.',
     code: 'Koden i mejlet',
-    twoStepToo: 'Du har tvåstegsverifiering på, så ange även koden från din autentiseringsapp.',
+    twoStepToo: 'Du har tvåstegsverifiering på, så det behövs en kod till.',
     submit: 'Spara och logga in',
     withoutMail: {
       title: 'Fråga gymmets admin',

@@ -6,6 +6,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { reportServer } from '@/services/connectivity';
+import { currentToken } from '@/services/token';
 import { useFeedback } from '@/store/feedback';
 import { currentUser, signIn, signOut, useSignIn } from '@/store/signIn';
 import { fakeServer, refuse, settle } from '../../../test/fakeServer';
@@ -46,12 +47,21 @@ async function type(label, text) {
 
 test('my data goes to the share sheet as a JSON file, which sign-out erases', async () => {
   const data = { exportedAt: '2027-01-12T09:00:00.000Z', profile: maja };
-  server.on('GET /me/export', () => data);
+  const download = jest
+    .spyOn(File, 'downloadFileAsync')
+    .mockImplementation(async (_, file: File) => {
+      await file.write(JSON.stringify(data));
+      return file;
+    });
   await server.signIn();
   await open('Account', AccountScreen);
 
   await press(/Download my data/);
 
+  expect(download).toHaveBeenCalledWith('https://inhopp.test/me/export', expect.anything(), {
+    headers: { Authorization: `Bearer ${currentToken()}` },
+    idempotent: true,
+  });
   const [[uri, options]] = jest.mocked(shareAsync).mock.calls;
   expect(uri).toMatch(/inhopp-2027-01-12\.json$/);
   expect(options).toMatchObject({ mimeType: 'application/json' });
@@ -162,6 +172,16 @@ describe('on a server without mail', () => {
     expect(screen.queryByText('Every class has a coach.')).toBeNull();
     expect(screen.getByLabelText('6-digit code')).toHaveProp('autoComplete', 'one-time-code');
     expect(screen.queryByText('Email me a code')).toBeNull();
+  });
+
+  test('the recovery-code step does not speak of the authenticator', async () => {
+    await openSignedOut('SignInCode', SignInCodeScreen);
+    expect(screen.getByText(/authenticator/)).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByText('Use a recovery code'));
+
+    expect(screen.queryByText(/authenticator/)).toBeNull();
+    expect(screen.getByText(/recovery codes that you saved/)).toBeOnTheScreen();
   });
 
   test('a code is sent with its sixth digit, and a late one leads back to sign-in', async () => {

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Stack, Text, TextLink } from '@/components/common';
 import { useForm } from '@/hooks/forms/useForm';
+import { useJustShown } from '@/hooks/forms/useJustShown';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { useBackButton } from '@/hooks/navigation/useBackButton';
 import { useLanguage } from '@/hooks/time/useDateWords';
@@ -26,6 +27,7 @@ export function SetupSteps({ code }: { code: string }): ReactElement {
   const language = useLanguage();
   const [position, setPosition] = useState(0);
   const step = steps[position] ?? 'gym';
+  const justShown = useJustShown(step);
   const goOn = async (): Promise<void> => setPosition(position + 1);
   const stepBack = position > 0 ? () => setPosition(position - 1) : undefined;
   useBackButton(stepBack);
@@ -72,6 +74,7 @@ export function SetupSteps({ code }: { code: string }): ReactElement {
       <Button
         label={t(step === 'admin' ? 'setup.finish' : 'common.continue')}
         busy={admin.busy}
+        paused={justShown && position > 0}
         onPress={{ gym: gym.submit, concepts: goOn, admin: admin.submit }[step]}
       />
       {stepBack && (

@@ -1,7 +1,7 @@
 import { limits } from '@inhopp/contract/limits';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BrandBackdrop, Button, Notice, Text } from '@/components/common';
+import { BrandBackdrop, Button, Notice } from '@/components/common';
 import { TwoStepCodeField } from '@/components/features/account/CodeField';
 import { LanguageSwitch } from '@/components/features/frame';
 import { useCodeForm } from '@/hooks/account/useCodeForm';
@@ -36,12 +36,14 @@ function CodeForm({ challenge }: { challenge: string }): ReactElement {
 
   return (
     <>
-      <Text tone="muted" aria-live="polite">
-        {mailed
-          ? t('signIn.code.mailed', { email, minutes: limits.codeMinutes })
-          : t('signIn.code.text')}
-      </Text>
-      <TwoStepCodeField {...code.field} />
+      <TwoStepCodeField
+        {...code.field}
+        prompt={
+          mailed
+            ? t('signIn.code.mailed', { email, minutes: limits.codeMinutes })
+            : t('signIn.code.text')
+        }
+      />
       <Button label={t('signIn.code.submit')} busy={code.busy} onPress={code.submit} />
       {sendsMail && (
         <Button

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Notice, Stack } from '@/components/common';
 import { OnlineButton } from '@/components/features/frame';
+import { useJustShown } from '@/hooks/forms/useJustShown';
 import type { TimetableImport } from '@/hooks/planning/useTimetableImport';
 import { openQuestion } from '@/utils/importSteps';
 
@@ -9,6 +10,7 @@ import { openQuestion } from '@/utils/importSteps';
 export function ImportFooter({ flow }: { flow: TimetableImport }): ReactElement {
   const { t } = useTranslation();
   const { step, preview, choices, busy, error } = flow;
+  const justShown = useJustShown(step);
   const count = preview?.totals.sessions ?? 0;
   const needsFile = !preview || (step === 'review' && count === 0);
   const question = needsFile ? undefined : openQuestion(step, preview, choices);
@@ -21,6 +23,7 @@ export function ImportFooter({ flow }: { flow: TimetableImport }): ReactElement 
       <OnlineButton
         label={needsFile ? t(`timetable.file.${preview ? 'another' : 'choose'}`) : onward}
         busy={busy}
+        paused={justShown && !needsFile}
         disabled={!!question}
         onPress={needsFile ? flow.pickFile : flow.proceed}
       />

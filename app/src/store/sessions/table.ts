@@ -87,13 +87,10 @@ function commit(
   }
 }
 
-export function mergeSessions(sessions: Session[]): void {
-  const held = heldSessions();
-  commit(
-    sessions.filter(({ id, revision }) => revision >= (held.get(id)?.revision ?? revision)),
-    [],
-  );
-}
+const isNewest = ({ id, revision }: Session): boolean =>
+  revision >= (heldSessions().get(id)?.revision ?? revision);
+
+export const mergeSessions = (sessions: Session[]): void => commit(sessions.filter(isNewest), []);
 
 export const removeSessions = (ids: string[]): void => commit([], ids);
 
@@ -112,7 +109,12 @@ function stillCurrent(answer: Session[], asked: SessionsById): Session[] {
 
 /** For a list in order of start. It can span years, so only its first days are stored. */
 export const mergeList = (answer: Session[], asked: SessionsById): void =>
-  commit(stillCurrent(answer, asked), [], {}, answer[capacity.storedOpenings]?.date);
+  commit(
+    stillCurrent(answer, asked).filter(isNewest),
+    [],
+    {},
+    answer[capacity.storedOpenings]?.date,
+  );
 
 /** With a selection, the sessions that the answer lacks are removed. */
 export function mergeAnswer(answer: Session[], asked: SessionsById, selection?: Selection): void {

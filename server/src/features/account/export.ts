@@ -1,26 +1,61 @@
+import { pipeline } from 'node:stream/promises';
 import type { OwnData } from '@inhopp/contract/account';
+import type { Response } from 'express';
 import type { Caller } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
+import { sql } from '../../platform/database/sql';
+import { JsonText } from '../../platform/http/jsonText';
 import { exportMessages } from '../chat/erase';
+import { exportImages } from '../chat/images';
 import { conceptsOf } from '../directory/concepts';
 import { gymsOf } from '../directory/gyms';
 import { exportDevices } from '../notifications/devices';
+import { noticeJson } from '../notifications/inbox';
 import { readPrefs } from '../notifications/prefs';
 import { plansOf } from '../plans/planSql';
 import { exportSchedule } from '../schedule/people';
 import { ownProfile } from './profile';
 
-export async function exportOwnData(db: Queries, caller: Caller): Promise<OwnData> {
+async function ownRecords(db: Queries, caller: Caller): Promise<Omit<OwnData, 'images'>> {
   const { id, chainId } = caller;
   return {
     exportedAt: new Date().toISOString(),
     profile: await ownProfile(db, caller),
     plans: await plansOf(db, id),
+    sessionPlans: await db.all(sql`
+      select c.title, c.format, c.blocks, json_agg(s.id order by s.starts_at) as session_ids
+      from plan_contents c join sessions s on s.plan_content_id = c.id
+      where c.owner_id = ${id} group by c.id order by min(s.starts_at)`),
     ...(await exportSchedule(db, id)),
     messages: await exportMessages(db, id),
+    readPositions: await db.all(
+      sql`select channel_id, position from channel_reads where user_id = ${id}`,
+    ),
+    notifications: await db.column(
+      sql`select ${noticeJson} from notifications n where n.user_id = ${id} order by n.position`,
+    ),
     notificationPrefs: await readPrefs(db, id),
     devices: await exportDevices(db, id),
     gyms: await gymsOf(db, chainId),
     concepts: await conceptsOf(db, chainId),
   };
+}
+
+/** Sends all that deleting the account would erase. Images are streamed, as there may be many. */
+export async function exportOwnData(
+  db: Queries,
+  caller: Caller,
+  response: Response,
+): Promise<JsonText> {
+  const records = JSON.stringify(await ownRecords(db, caller), null, 2);
+  await pipeline(async function* () {
+    yield records.replace(/\n}$/, ',\n  "images": [');
+    let separator = '';
+    for await (const image of exportImages(db, caller.id)) {
+      yield `${separator}\n    ${JSON.stringify(image)}`;
+      separator = ',';
+    }
+    yield '\n  ]\n}\n';
+  }, response.type('json'));
+  return new JsonText('');
 }

@@ -107,6 +107,32 @@ test("the export holds what is mine, and neither a secret nor a colleague's writ
   }
 });
 
+test('the export holds my images, my inbox, and the notes that only a past session keeps', async () => {
+  const { chain, maja, hugo, imageId } = await busyCoach();
+  const unposted = await uploadImage(maja);
+  await uploadImage(hugo);
+  const blocks = [{ title: 'Climb', minutes: 5, notesHtml: '<p>Out of the saddle</p>' }];
+  const plan = await addPlan(maja, { title: 'Last week', blocks });
+  const { id } = await chain.addSession({ coachId: maja.id, date: inDays(2) });
+  await maja.put(`/sessions/${id}/plan`, { planId: plan.id });
+  await server.db.run(sql`
+    update sessions set local_date = local_date - 9,
+      starts_at = starts_at - interval '9 days', ends_at = ends_at - interval '9 days'
+    where id = ${id}`);
+  await maja.delete(`/plans/${plan.id}`);
+
+  const data = await maja.get('/me/export');
+
+  const picture = (await maja.get(`/uploads/${imageId}`)).toString('base64');
+  expect(data.images).toMatchObject([
+    { id: imageId, dataUri: `data:image/jpeg;base64,${picture}` },
+    { id: unposted },
+  ]);
+  expect(data.sessionPlans[0]).toMatchObject({ title: 'Last week', blocks, sessionIds: [id] });
+  expect(data.notifications).not.toEqual([]);
+  expect(data.notifications).toEqual((await maja.get('/notifications')).reverse());
+});
+
 describe('deleting my account', () => {
   test.each([
     [{ confirmation: 'delete' }, 400],

@@ -41,7 +41,7 @@ export const account: Feature = {
       await withPassword(call, (tx, user) => turnOffTwoStep(tx, user.id));
     }),
 
-    route('GET /me/export', ({ db, caller }) => exportOwnData(db, caller)),
+    route('GET /me/export', ({ db, caller, response }) => exportOwnData(db, caller, response)),
     route('GET /me/deletion', ({ db, caller }) => previewDeletion(db, caller)),
     route('DELETE /me', ({ db, caller, body }) => deleteAccount(db, caller, body.password)),
   ],

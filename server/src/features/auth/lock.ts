@@ -12,6 +12,9 @@ const lockTime = sql`interval '15 minutes'`;
 // Attempts being checked now. After a minute they no longer count: their server must have crashed.
 const inProgress = sql`
   case when t.tried_at > now() - interval '1 minute' then t.checking else 0 end`;
+// An hour without an attempt forgets the failures. Guessing that slowly gains nothing over the lock.
+const recentFailures = sql`
+  case when t.tried_at > now() - interval '1 hour' then t.failures else 0 end`;
 const firstWaitMs = 20;
 const longestWaitMs = 500;
 
@@ -42,8 +45,10 @@ async function beginAttempt(db: Queries, emailHash: string): Promise<void> {
   for (let waitMs = firstWaitMs; ; waitMs = Math.min(waitMs * 2, longestWaitMs)) {
     const taken = await db.run(sql`
       insert into sign_in_tries as t (email_hash) values (${emailHash})
-      on conflict (email_hash) do update set checking = ${inProgress} + 1, tried_at = now()
-      where (t.locked_until > now()) is not true and t.failures + ${inProgress} < ${maxFailures}`);
+      on conflict (email_hash) do update
+      set failures = ${recentFailures}, checking = ${inProgress} + 1, tried_at = now()
+      where (t.locked_until > now()) is not true
+        and ${recentFailures} + ${inProgress} < ${maxFailures}`);
     if (taken) return;
     await refuseIfLocked(db, emailHash);
     await sleep(waitMs * (0.5 + Math.random()));

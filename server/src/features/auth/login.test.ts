@@ -121,13 +121,13 @@ describe('the lock', () => {
     expect(await logIn(email)).toMatchObject({ status: 200 });
   });
 
-  test('counts afresh after a completed sign-in, but not after a wait', async () => {
+  test('counts afresh after a completed sign-in, but not after a short wait', async () => {
     const { email } = await addCoach();
     await inTurn(4, () => guess(email));
     await logIn(email);
     expect(statuses(await inTurn(4, () => guess(email)))).toEqual([401, 401, 401, 401]);
 
-    await letTimePass(email, '29 days');
+    await letTimePass(email, '30 minutes');
     await dropExpiredCodes(server);
 
     expect(await guess(email)).toMatchObject({ status: 423 });
@@ -150,6 +150,16 @@ describe('the lock', () => {
     await inTurn(4, () => guess(email));
 
     expect(statuses(await atOnce(20, () => logIn(email)))).toEqual(Array(20).fill(200));
+  });
+
+  test('forgets failures after an hour, and not sooner', async () => {
+    const { email } = await addCoach();
+    await inTurn(4, () => guess(email));
+    await letTimePass(email, '61 minutes');
+    expect(statuses(await inTurn(4, () => guess(email)))).toEqual(Array(4).fill(401));
+
+    await letTimePass(email, '59 minutes');
+    expect(await guess(email)).toMatchObject({ status: 423 });
   });
 
   test('frees the tries that a stopped server was checking', async () => {

@@ -14,7 +14,12 @@ import { endSignIns } from './signIns';
 export interface StoredPassword {
   userId: string;
   passwordHash: string;
+  isTemporary?: boolean;
 }
+
+/** A StoredPassword, from `users`. */
+export const passwordColumns = sql`
+  id as user_id, password_hash, temporary_password_until is not null as is_temporary`;
 
 export const temporaryPasswordUntil = sql`
   now() + make_interval(days => ${limits.temporaryPasswordDays})`;
@@ -32,7 +37,9 @@ export async function hashNewPassword(password: string): Promise<string> {
 
 /** Takes equally long without an account, so that timing does not reveal which emails have one. */
 export async function isRightPassword(password: string, stored?: StoredPassword): Promise<boolean> {
-  if (stored) return verify(stored.passwordHash, password.normalize());
+  // A temporary password has no spaces, but picks some up when it is copied from a mail.
+  const typed = stored?.isTemporary ? password.replace(/[\s\p{Cf}]/gu, '') : password;
+  if (stored) return verify(stored.passwordHash, typed.normalize());
   await hashPassword(password);
   return false;
 }
@@ -58,7 +65,7 @@ export async function confirmPassword(
 ): Promise<(tx: Transaction) => Promise<User>> {
   await limitPasswordChecks(db, caller.signInId);
   const stored = await db.optional<StoredPassword>(sql`
-    select id as user_id, password_hash from users where id = ${caller.id}`);
+    select ${passwordColumns} from users where id = ${caller.id}`);
   if (!stored) throw new Problem('signed_out');
   if (!(await isRightPassword(password, stored))) throw new Problem('wrong_password');
   return async (tx) => {

@@ -43,7 +43,7 @@ export async function mailResetCode(services: Services, email: string): Promise<
 /** Returns its refusals, since throwing one would roll back the count of failures. */
 async function redeem(
   tx: Transaction,
-  { email, code, twoStepCode }: PasswordReset,
+  { email, code, twoStepCode, language }: PasswordReset,
   passwordHash: string,
 ): Promise<ResetAnswer | Problem> {
   const user = await tx.optional<User>(sql`
@@ -65,7 +65,7 @@ async function redeem(
     if (!(await consumeTwoStepCode(tx, user.id, twoStepCode))) return fail('wrong_code');
   }
   await replacePassword(tx, { userId: user.id, passwordHash });
-  return startSignIn(tx, user.id);
+  return startSignIn(tx, user.id, language);
 }
 
 export async function resetPassword(db: Database, reset: PasswordReset): Promise<ResetAnswer> {

@@ -6,11 +6,19 @@ import { digest, newToken } from '../../platform/secrets';
 import { publishToAdmins, userColumns } from '../directory/users';
 import { clearFailures } from './lock';
 
-export async function startSignIn(tx: Transaction, userId: string): Promise<SignedIn> {
+/** At a first sign-in, the language that the user has chosen replaces the one that their admin did. */
+export async function startSignIn(
+  tx: Transaction,
+  userId: string,
+  language?: User['language'],
+): Promise<SignedIn> {
   const token = newToken();
   const user = await tx.one<User>(sql`
     with sign_in as (insert into sign_ins (token_hash, user_id) values (${digest(token)}, ${userId}))
-    update users u set has_signed_in = true where u.id = ${userId} returning ${userColumns}`);
+    update users u set
+      has_signed_in = true,
+      language = case when u.has_signed_in then u.language else coalesce(${language}, u.language) end
+    where u.id = ${userId} returning ${userColumns}`);
   await clearFailures(tx, user.email);
   if (user.passwordIsTemporary) publishToAdmins(tx, user);
   return { token, user };

@@ -1,3 +1,4 @@
+import type { OwnData } from '@inhopp/contract/account';
 import type { AnswerOf } from '@inhopp/contract/calls';
 import type { ImageVariant } from '@inhopp/contract/chat';
 import type { Transaction } from '../../platform/database/database';
@@ -44,6 +45,20 @@ export async function readImage(
     where i.id = ${id}
       and case when c.id is null then i.owner_id = ${userId} else ${hasMember(userId)} end`);
   return found(bytes);
+}
+
+/** A user's images, oldest first, with one in memory at a time. */
+export async function* exportImages(
+  db: Queries,
+  ownerId: string,
+): AsyncGenerator<OwnData['images'][number]> {
+  const ids = await db.column<string>(
+    sql`select id from images where owner_id = ${ownerId} order by created_at`,
+  );
+  for (const id of ids) {
+    const [picture] = await db.column<Buffer>(sql`select picture from images where id = ${id}`);
+    if (picture) yield { id, dataUri: `data:image/jpeg;base64,${picture.toString('base64')}` };
+  }
 }
 
 export async function dropUnpostedImages({ db }: Pick<Services, 'db'>): Promise<void> {

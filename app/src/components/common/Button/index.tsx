@@ -12,6 +12,8 @@ interface Props {
   icon?: GlyphName;
   busy?: boolean;
   disabled?: boolean;
+  /** Ignores presses without looking disabled. */
+  paused?: boolean;
   /** A fuller name, where several buttons share a label. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -25,6 +27,7 @@ export function Button({
   icon,
   busy,
   disabled,
+  paused,
   style,
   ...rest
 }: Props): ReactElement {
@@ -35,7 +38,7 @@ export function Button({
       {...rest}
       role="button"
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || paused}
       onPress={() => onPress()}
       style={[styles.button, style]}
     >

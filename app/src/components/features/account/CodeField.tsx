@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Stack, TextField, TextLink } from '@/components/common';
+import { Stack, Text, TextField, TextLink } from '@/components/common';
 import { spacing, textStyles } from '@/theme';
 
 interface Props extends Partial<ComponentProps<typeof TextField>> {
@@ -28,7 +28,7 @@ export function CodeField({ letters, ...field }: Props): ReactElement {
 }
 
 /** Asks for the authenticator's code, and offers a recovery code in its place. */
-export function TwoStepCodeField(field: Props): ReactElement {
+export function TwoStepCodeField({ prompt, ...field }: Props & { prompt: string }): ReactElement {
   const { t } = useTranslation();
   const [recovering, setRecovering] = useState(false);
   const label = t(recovering ? 'signIn.code.recovery' : 'signIn.code.digits');
@@ -40,6 +40,9 @@ export function TwoStepCodeField(field: Props): ReactElement {
 
   return (
     <Stack gap="none">
+      <Text tone="muted" aria-live="polite" style={styles.prompt}>
+        {recovering ? t('signIn.code.recoveryText') : prompt}
+      </Text>
       {/* A new field, because an open keyboard does not change its type. */}
       <CodeField key={label} label={label} letters={recovering} autoFocus {...field} />
       <TextLink
@@ -53,5 +56,6 @@ export function TwoStepCodeField(field: Props): ReactElement {
 
 const styles = StyleSheet.create({
   code: { ...textStyles.codeInput, textAlign: 'center' },
+  prompt: { marginBottom: spacing.md },
   toggle: { alignSelf: 'center', marginBottom: -spacing.sm },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/common';
-import { currentLanguage, showLanguage } from '@/i18n';
+import { currentLanguage } from '@/i18n';
+import { chooseLanguage } from '@/store/signIn';
 
 /** For the screens before sign-in, where there is no account to hold a language. */
 export function LanguageSwitch(): ReactElement {
@@ -12,7 +13,7 @@ export function LanguageSwitch(): ReactElement {
       white
       icon="globe"
       label={t('signIn.otherLanguage')}
-      onPress={() => showLanguage(currentLanguage() === 'sv' ? 'en' : 'sv')}
+      onPress={() => chooseLanguage(currentLanguage() === 'sv' ? 'en' : 'sv')}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { TwoStepSetup } from '@inhopp/contract/account';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, type TextInput } from 'react-native';
+import { Linking, type ScrollView, type TextInput } from 'react-native';
 import { Button, Card, CardTitle, Text } from '@/components/common';
 import { CodeField } from '@/components/features/account/CodeField';
 import { CopyRow } from '@/components/features/account/CopyRow';
@@ -23,6 +23,7 @@ export function AuthenticatorStep({
   onRestart,
 }: Props): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'twoStep.setup' });
+  const scroller = useRef<ScrollView>(null);
   const codeField = useRef<TextInput>(null);
   const code = useCodeForm(async (typed) => onConfirmed(await confirmTwoStep(typed)));
   const openAuthenticator = (): Promise<void> =>
@@ -34,6 +35,13 @@ export function AuthenticatorStep({
     code.submit();
   }
 
+  // The error is the last thing on the page, so it appears behind the footer.
+  useEffect(() => {
+    if (!code.failure) return undefined;
+    const frame = requestAnimationFrame(() => scroller.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frame);
+  }, [code.failure]);
+
   const footer =
     code.failure?.code === 'two_step_setup_expired' ? (
       <Button label={t('restart')} onPress={onRestart} />
@@ -42,7 +50,7 @@ export function AuthenticatorStep({
     );
 
   return (
-    <Page footer={footer}>
+    <Page footer={footer} scrollRef={scroller}>
       <Card animated>
         <CardTitle size="sm" text={1} title={t('add')} />
         <Text tone="muted">{t('addHow')}</Text>

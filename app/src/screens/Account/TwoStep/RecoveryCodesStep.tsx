@@ -5,6 +5,7 @@ import { Button, Card, Notice, Row, Text } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { useCopy } from '@/hooks/common/useCopy';
 import { useAction } from '@/hooks/forms/useAction';
+import { useJustShown } from '@/hooks/forms/useJustShown';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { shareTextFile } from '@/services/shareFile';
 import { confirm } from '@/store/feedback';
@@ -19,6 +20,7 @@ interface Props {
 export function RecoveryCodesStep({ codes, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const copy = useCopy();
+  const justShown = useJustShown();
   const asText = [t('twoStep.codes.fileHeading'), '', ...codes, ''].join('\n');
   const save = useAction(() => shareTextFile(t('twoStep.codes.fileName'), 'text/plain', asText), {
     worksOffline: true,
@@ -34,7 +36,7 @@ export function RecoveryCodesStep({ codes, onDone }: Props): ReactElement {
   );
 
   return (
-    <Page footer={<Button label={t('twoStep.codes.saved')} onPress={onDone} />}>
+    <Page footer={<Button label={t('twoStep.codes.saved')} paused={justShown} onPress={onDone} />}>
       <Notice kind="success" text={t('twoStep.on.title')} />
       <Card gap="md" animated>
         <Explainer

@@ -18,19 +18,19 @@ export function EmailStep({ onSent }: { onSent: (email: string) => void }): Reac
     },
   });
 
+  /** For a code that was mailed before the app was last closed. */
+  function enterCode(): void {
+    const checked = form.check();
+    if (checked) onSent(checked.email);
+  }
+
   return (
     <>
       <Text tone="muted">{t('signIn.reset.text')}</Text>
       <EmailField {...form.field('email')} returnKeyType="send" onSubmitEditing={form.submit} />
       <Notice kind="error" text={form.error} />
       <Button label={t('signIn.code.mailMe')} busy={form.busy} onPress={form.submit} />
-      {form.failure?.code === 'too_many_requests' && (
-        <Button
-          variant="secondary"
-          label={t('signIn.reset.haveCode')}
-          onPress={() => onSent(form.values.email)}
-        />
-      )}
+      <Button variant="secondary" label={t('signIn.reset.haveCode')} onPress={enterCode} />
     </>
   );
 }

@@ -57,7 +57,11 @@ export function NewPasswordStep({ email }: { email: string }): ReactElement {
       {form.values.twoStepCode !== undefined && (
         <>
           <Notice icon="shield" text={t('signIn.reset.twoStepToo')} />
-          <TwoStepCodeField {...form.field('twoStepCode')} onSubmitEditing={form.submit} />
+          <TwoStepCodeField
+            {...form.field('twoStepCode')}
+            prompt={t('signIn.code.text')}
+            onSubmitEditing={form.submit}
+          />
         </>
       )}
       <Notice kind="error" text={form.error} />
