@@ -22,7 +22,8 @@ async function keepUpToDate(workers) {
   const watchDownload = () => registration.installing?.addEventListener('statechange', takeOver);
   registration.addEventListener('updatefound', watchDownload);
   watchDownload();
-  takeOver();
+  // Chromium puts off a takeover that is asked for while the page is still fetching its files.
+  setTimeout(takeOver, 3_000);
 
   // On a home screen the app may stay open for weeks.
   document.addEventListener('visibilitychange', () => {
