@@ -69,7 +69,7 @@ export async function openWithPush(screen = 'Tabs', gateway?: PushGateway) {
         <Screen name="Tabs" component={Bell} />
         <Screen name="Inbox" component={InboxScreen} />
         <Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-        {['Session', 'Channel', 'Openings', 'Attention', 'Account'].map((name) => (
+        {['Session', 'Channel', 'Openings', 'Notice', 'Account'].map((name) => (
           <Screen key={name} name={name} component={Elsewhere} />
         ))}
       </Navigator>

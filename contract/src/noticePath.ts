@@ -4,10 +4,18 @@ import type { InboxNotice, NoticeKind } from './notifications';
 /** These ask the reader to take a session. */
 export const askKinds: NoticeKind[] = ['tagged', 'coach_needed', 'swap_reminder'];
 
+type Target =
+  { page: 'server' | 'account' | 'openings' } | { page: 'sessions' | 'notifications'; id: string };
+
+export function noticeTarget({ id, kind, session, count }: InboxNotice): Target {
+  if (kind === 'backup_failed') return { page: 'server' };
+  if (!session) return { page: 'account' };
+  if (count <= 1 && kind !== 'removed') return { page: 'sessions', id: session.id };
+  return askKinds.includes(kind) ? { page: 'openings' } : { page: 'notifications', id };
+}
+
 /** A path under /app/. */
-export function noticePath({ id, kind, session, count }: InboxNotice): string {
-  if (kind === 'backup_failed') return 'server';
-  if (!session) return 'account';
-  if (count <= 1 && kind !== 'removed') return `sessions/${session.id}`;
-  return askKinds.includes(kind) ? 'openings' : `notifications/${id}`;
+export function noticePath(notice: InboxNotice): string {
+  const target = noticeTarget(notice);
+  return 'id' in target ? `${target.page}/${target.id}` : target.page;
 }

@@ -214,6 +214,18 @@ function describeSession(
 
 const isAccountKind = (kind: NoticeKind): kind is AccountKind => kind in en.withoutSession;
 
+type Part = InboxNotice['parts'][number];
+
+const ownParts = ({ parts }: InboxNotice): Part[] =>
+  parts.filter(({ kind }) => calendarKinds.includes(kind));
+
+/** What the title says. Several kinds of news of one's own sessions read "changed 5 of yours". */
+export function headlineOf(notice: InboxNotice): Part {
+  const own = ownParts(notice);
+  if (own.length < 2) return notice.parts[0] ?? notice;
+  return { kind: 'moved', count: own.reduce((sum, { count }) => sum + count, 0) };
+}
+
 export function wordNotice(
   notice: InboxNotice,
   names: NoticeNames,
@@ -224,27 +236,25 @@ export function wordNotice(
   const actor = names.actor ?? phrases.formerCoach;
   const say = ([one, many]: Forms, count: number): string =>
     fill(count > 1 ? many : one, { count, actor });
-  const titleOf = ({ kind, count }: InboxNotice['parts'][number]): string => {
+  const titleOf = ({ kind, count }: Part): string => {
     if (isAccountKind(kind)) return phrases.withoutSession[kind].title;
     const isOwnTake = kind === 'assigned' && notice.actorId === reader.id;
     return say(phrases.titles[isOwnTake ? 'took' : kind], count);
   };
 
-  // Several kinds of change to one's own sessions share the title "changed 5 of your sessions".
-  const own = notice.parts.filter(({ kind }) => calendarKinds.includes(kind));
-  const ownCount = own.reduce((sum, { count }) => sum + count, 0);
-  const [headline = notice, ...others] =
-    own.length > 1 ? [{ kind: 'moved' as const, count: ownCount }, ...notice.parts] : notice.parts;
+  const headline = headlineOf(notice);
   const session = describeSession(notice, names, phrases);
-  const first = headline.count > 1 ? fill(phrases.firstSession, { session }) : session;
-  const rest = others.map((part) => {
+  const own = ownParts(notice);
+  const phraseOf = (part: Part): string => {
     const forms = phrases.parts[part.kind];
     return forms ? say(forms, part.count) : titleOf(part);
-  });
-  return {
-    title: titleOf(headline),
-    body: (own.length > 1 ? [...rest, first] : [first, ...rest]).join('. '),
   };
+  const sentences = [
+    ...(own.length > 1 ? own.map(phraseOf) : []),
+    headline.count > 1 ? fill(phrases.firstSession, { session }) : session,
+    ...notice.parts.slice(own.length || 1).map(phraseOf),
+  ];
+  return { title: titleOf(headline), body: sentences.join('. ') };
 }
 
 /** A message with no text is a photo. */

@@ -36,6 +36,23 @@ test("a summary counts the sessions, and names the first by the gym's clock", ()
   });
 });
 
+test('several kinds of news about my sessions share a title, and each is counted', () => {
+  const parts = [
+    { kind: 'unassigned', count: 1 },
+    { kind: 'moved', count: 4 },
+    { kind: 'coach_needed', count: 2 },
+  ];
+  expect(word({ kind: 'unassigned', count: 7, parts })).toEqual({
+    title: 'Erik Berg ändrade 5 av dina pass',
+    body: '1 är inte längre ditt. 4 är flyttade eller ändrade. Det första: Yoga · tis 6 juli 00:30 · Solna. 2 pass saknar instruktör',
+  });
+});
+
+test('a moved session says what it was, with the day only if that changed', () => {
+  expect(word({ previousStart: '2027-07-06T05:00:00.000Z' }).body).toMatch(/\(tidigare 07:00\)$/);
+  expect(word({ previousStart: '2027-07-05T05:00:00.000Z' }).body).toMatch(/mån 5 juli 07:00\)$/);
+});
+
 test('my own take does not speak of me as someone else', () => {
   expect(word({ actorId: 'maja' }).title).toBe('Passet är ditt');
 });

@@ -29,6 +29,8 @@ export const switchOf: Record<InboxNotice['kind'], keyof PushSwitches | null> = 
 /** A notice alerts unless every kind of news in it is switched off. Without switches, all are on. */
 export const isWanted = (notice: InboxNotice, switches: PushSwitches | null): boolean =>
   [notice, ...notice.parts].some(({ kind }) => {
+    // It is news of a swap, but it also makes the reader coach again.
+    if (kind === 'take_undone' && switches?.assigned) return true;
     const name = switchOf[kind];
     return !name || switches?.[name] !== false;
   });

@@ -27,6 +27,31 @@ export async function demoCast(server: TestServer): Promise<Cast> {
   const [event] = await admin.api<{ id: string }[]>('GET /events');
   const [invited] = await server.sql('select id from users where email = $1', [emailOf('Wilma')]);
 
+  // After the demo's term, a series of Hugo's moves an hour, and one week then clashes.
+  const hugos = {
+    gymId: mine.gymId,
+    conceptId: mine.conceptId,
+    room: mine.room,
+    coachId: coach('Hugo').id,
+  };
+  const [later, earlier] = [
+    { startTime: '18:00', endTime: '19:00' },
+    { startTime: '17:00', endTime: '18:00' },
+  ];
+  const [first] = await admin.api<Session[]>('POST /sessions', {
+    ...hugos,
+    ...later,
+    date: day(98),
+    repeatUntil: day(126),
+  });
+  await admin.api('POST /sessions', { ...hugos, ...earlier, date: day(112) });
+  await admin.api(`PATCH /sessions/${first.id}`, {
+    ...earlier,
+    scope: 'following',
+    leaveClashesUnstaffed: true,
+  });
+  const [notice] = await coach('Hugo').api<{ id: string }[]>('GET /notifications');
+
   return {
     viewers: {
       admin,
@@ -44,6 +69,7 @@ export async function demoCast(server: TestServer): Promise<Cast> {
       cancelled: sessions.find(({ status }) => status === 'cancelled')!.id,
       channel: idOf('Spinning'),
       event: event.id,
+      notice: notice.id,
       coach: coach('Hugo').id,
       invited: invited.id,
       setupCode: await server.setupCode(),
@@ -59,7 +85,14 @@ export async function emptyCast(server: TestServer): Promise<Cast> {
 
   return {
     viewers: { admin: gym.admin, coach },
-    ids: { mine: removed, plan: removed, event: removed, channel: gym.id, coach: coach.id },
+    ids: {
+      mine: removed,
+      plan: removed,
+      event: removed,
+      notice: removed,
+      channel: gym.id,
+      coach: coach.id,
+    },
   };
 }
 

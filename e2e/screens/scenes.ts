@@ -123,6 +123,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
   },
   More: { admin: ['admin', 'more'] },
   Inbox: { list: ['admin', 'inbox'] },
+  Notice: { list: ['coach', 'notifications/:notice'] },
   NotificationSettings: { switches: ['coach', 'notification-settings'] },
   Events: { list: ['admin', 'events'] },
   EventForm: {

@@ -35,6 +35,8 @@ export async function inbox(member: TestMember) {
   return notices.map(({ kind, count }) => (count > 1 ? `${kind} ×${count}` : kind)).reverse();
 }
 
+export const lastNotice = async (member: TestMember) => (await member.get('/notifications'))[0];
+
 export async function cardsIn(member: TestMember, concept: { chatChannelId: string }) {
   const messages: any[] = await member.get(`/channels/${concept.chatChannelId}/messages`);
   return messages.flatMap(({ swap }) => swap ?? []);

@@ -55,6 +55,10 @@ const answers = {
   'GET /me/swaps': [],
   'GET /me/time-away': [{ id: randomUUID(), from: '2027-02-01', to: '2027-02-07', openSwaps: 0 }],
   'GET /notifications': [aNotice()],
+  'GET /notifications/:id/sessions': {
+    notice: aNotice({ kind: 'moved' }),
+    items: [{ id: mine.id, kind: 'moved', was: { ...mine, room: 'Attic' }, session: mine }],
+  },
   'GET /notifications/unread': { unread: 1 },
   'GET /plans/:id': plan,
   'GET /sessions': sessions,
@@ -103,6 +107,7 @@ const visits = {
   BankPlan: { params: { id: plan.id }, shows: 'Easy spin' },
   Channel: { params: { id: channelId }, shows: 'Take it', sheets: [/^2 /] },
   Inbox: { shows: /Hugo Ek assigned you/ },
+  Notice: { params: { id: randomUUID() }, shows: 'Was Attic' },
   NotificationSettings: { shows: 'Chat messages' },
   Events: { shows: 'Kick-off' },
   Account: { shows: /Download my data/ },

@@ -28,6 +28,7 @@ export const stackRoutes: Record<keyof StackParams, [path: string, audience: Aud
     BankPlan: ['bank/:id', 'member'],
     Channel: ['chat/:id', 'member'],
     Inbox: ['inbox', 'member'],
+    Notice: ['notifications/:id', 'member'],
     NotificationSettings: ['notification-settings', 'member'],
     Events: ['events', 'member'],
     Account: ['account', 'member'],

@@ -26,6 +26,7 @@ export type StackParams = {
   BankPlan: { id: string };
   Channel: { id: string };
   Inbox: undefined;
+  Notice: { id: string };
   NotificationSettings: undefined;
   Events: undefined;
   EventForm: { id?: string; gymId?: string } | undefined;

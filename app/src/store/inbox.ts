@@ -1,7 +1,8 @@
 import { limits } from '@inhopp/contract/limits';
-import type { InboxNotice } from '@inhopp/contract/notifications';
+import type { InboxNotice, NoticeItem } from '@inhopp/contract/notifications';
 import { notificationsApi } from '@/api/services/notifications';
 import { definePages, defineResource } from './loader';
+import { heldSessions, mergeList } from './sessions/table';
 
 /** Newest first. */
 export const inbox = definePages<InboxNotice>({
@@ -13,6 +14,27 @@ export const inbox = definePages<InboxNotice>({
 export const unreadNotices = defineResource({
   name: 'unreadNotices',
   load: notificationsApi.unread,
+});
+
+export interface NoticeSessions {
+  notice: InboxNotice;
+  /** A session that is `gone` has been deleted, or is at a gym that is not mine. */
+  rows: (Omit<NoticeItem, 'session'> & { gone: boolean })[];
+}
+
+/** Keyed by the notice's id. */
+export const noticeSessions = defineResource({
+  name: 'noticeSessions',
+  async load(id: string): Promise<NoticeSessions> {
+    const asked = heldSessions();
+    const { notice, items } = await notificationsApi.sessions(id);
+    mergeList(
+      items.flatMap(({ session }) => session ?? []),
+      asked,
+    );
+    const known = items.filter(({ session, was }) => session ?? was);
+    return { notice, rows: known.map(({ session, ...row }) => ({ ...row, gone: !session })) };
+  },
 });
 
 export function showAsRead(ids: string[]): void {

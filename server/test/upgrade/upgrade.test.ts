@@ -71,6 +71,15 @@ test('all that was stored is there after the last migration', async () => {
   expect(String(await anna.get(`/uploads/${id('image')}`))).toBe('picture');
 });
 
+test('an ended swap gains its reason, and a summary lists the one session that it named', async () => {
+  const bo = server.client((await logIn('bo@example.com')).token);
+  expect((await bo.get('/me/export')).swapRequests).toMatchObject([{ reason: 'cancelled' }]);
+  expect(await bo.get(`/notifications/${id('summary')}/sessions`)).toMatchObject({
+    notice: { count: 3, sessionIds: [id('calledOff')], parts: [{ kind: 'cancelled', count: 3 }] },
+    items: [{ session: { status: 'cancelled' } }],
+  });
+});
+
 test('a stored password and authenticator still sign in', async () => {
   const { challenge } = await logIn('anna@example.com');
   const code = authenticatorCode('JBSWY3DPEHPK3PXP', 0);

@@ -10,6 +10,8 @@ import { request } from '../client';
 export const notificationsApi = {
   page: (before?: string): Promise<InboxNotice[]> =>
     request('GET /notifications', { query: { before } }),
+  sessions: (id: string): Promise<AnswerOf<'GET /notifications/:id/sessions'>> =>
+    request('GET /notifications/:id/sessions', { params: { id } }),
   unread: (): Promise<AnswerOf<'GET /notifications/unread'>> =>
     request('GET /notifications/unread'),
   markRead: (id: string, andOlder: boolean): Promise<void> =>

@@ -1,40 +1,29 @@
+import { noticeTarget } from '@inhopp/contract/noticePath';
 import type { InboxNotice, PushSubject } from '@inhopp/contract/notifications';
 import { useNavigation } from '@react-navigation/native';
-import { useDirectory } from '@/hooks/common/useDirectory';
 import { markNoticeRead } from '@/store/inbox';
-import { useIsAdmin } from '@/store/signIn';
-import { dayIn } from '@/utils/days';
-import { useOpenPlanning } from './useOpenPlanning';
+import { useMe } from '@/store/signIn';
 
 /** Opens what a push or an inbox entry is about. A summary of several sessions opens their list. */
 export function useOpenSubject(): (subject: PushSubject) => void {
   const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
-  const { gym } = useDirectory();
-  const openPlanning = useOpenPlanning();
+  const { gymIds } = useMe();
 
-  function openNotice({ kind, session, count }: InboxNotice): void {
-    if (!session) return navigation.navigate('Account');
-    if (count <= 1) return navigation.navigate('Session', { id: session.id });
-    const { gymId } = session;
-    const date = dayIn(session.start, gym(gymId).timezone);
+  function openNotice(notice: InboxNotice): void {
+    // At a gym that I have left, only the notice can still say what the session was.
+    if (notice.session && !gymIds.includes(notice.session.gymId))
+      return navigation.navigate('Notice', { id: notice.id });
 
-    switch (kind) {
-      case 'tagged':
-      case 'coach_needed':
-      case 'swap_reminder':
+    const target = noticeTarget(notice);
+    switch (target.page) {
+      case 'sessions':
+        return navigation.navigate('Session', { id: target.id });
+      case 'notifications':
+        return navigation.navigate('Notice', { id: target.id });
+      case 'openings':
         return navigation.navigate('Openings');
-      case 'uncovered':
-      case 'coach_left':
-        return isAdmin ? navigation.navigate('Attention') : openPlanning({ gymId, date });
-      case 'swap_expired':
-        return openPlanning({ gymId, date });
       default:
-        return navigation.navigate(
-          'Tabs',
-          { screen: 'MySessions', params: { date } },
-          { pop: true },
-        );
+        return navigation.navigate('Account');
     }
   }
 

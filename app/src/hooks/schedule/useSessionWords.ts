@@ -5,6 +5,8 @@ import { useDateWords } from '@/hooks/time/useDateWords';
 import { useNow } from '@/hooks/time/useNow';
 import { dotted } from '@/utils/dotted';
 
+type Described = Pick<Session, 'gymId' | 'conceptId' | 'room' | 'start' | 'end'>;
+
 interface SessionWords {
   concept: Concept;
   gymName: string;
@@ -20,7 +22,7 @@ interface SessionWords {
 }
 
 /** How a session is spoken of, in the user's language and its gym's time zone. */
-export function useSessionWords(): (session: Session) => SessionWords {
+export function useSessionWords(): (session: Described) => SessionWords {
   const words = useDateWords();
   const directory = useDirectory();
   const now = useNow();

@@ -10,7 +10,7 @@ export const manage = {
   bothTold: '{{name}} and {{other}} will be told.',
   replacesAll:
     'This replaces whoever leads these sessions now, including anyone who has stepped in. Each coach is told once.',
-  swapEnds: 'The swap request is withdrawn.',
+  swapEnds: 'The swap request ends.',
 
   takeOff: 'Take coach off',
   takeOffQuestion: 'Can’t {{name}} make it?',

@@ -5,7 +5,7 @@ export const swap = {
   canTake_other: '{{count}} coaches can take it',
   nobody: 'Nobody can take it right now',
   nobodyHint:
-    'Send the request anyway: the admins are alerted at once, and whoever becomes free can take it.',
+    'Send the request anyway: the admins are alerted at once, and whoever becomes free is asked.',
   showAll: 'Show all {{count}}',
   away: 'Away',
   atGymUntil: 'At the gym until {{time}}',
@@ -27,7 +27,7 @@ export const swap = {
   quoted: '“{{note}}”',
   waiting: 'Waiting for someone to step in',
   wanted: '{{name}} needs someone to step in',
-  asked_zero: 'Nobody was free to ask, so the admins have been alerted.',
+  asked_zero: 'Nobody is free to ask, so the admins have been alerted.',
   asked_one: '{{count}} coach was asked',
   asked_other: '{{count}} coaches were asked',
   withdraw: 'Withdraw',

@@ -16,6 +16,7 @@ export const titles = {
   BankPlan: 'Shared plan',
   Channel: 'Chat',
   Inbox: 'Notifications',
+  Notice: 'Sessions concerned',
   NotificationSettings: 'Notification settings',
   Events: 'Events',
   EventForm: 'Event',

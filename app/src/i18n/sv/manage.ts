@@ -12,7 +12,7 @@ export const manage: typeof english = {
   bothTold: '{{name}} och {{other}} får en notis.',
   replacesAll:
     'Ersätter alla som leder passen nu, även vikarier. Varje instruktör får en enda notis.',
-  swapEnds: 'Vikarieförfrågan dras tillbaka.',
+  swapEnds: 'Vikarieförfrågan avslutas.',
 
   takeOff: 'Ta bort instruktör',
   takeOffQuestion: 'Har {{name}} fått förhinder?',

@@ -29,7 +29,7 @@ export const swap: typeof english = {
   quoted: '”{{note}}”',
   waiting: 'Väntar på vikarie',
   wanted: '{{name}} söker vikarie',
-  asked_zero: 'Det fanns ingen att fråga, så gymmets admin har fått besked.',
+  asked_zero: 'Det finns ingen att fråga, så gymmets admin har fått besked.',
   asked_one: '{{count}} instruktör är tillfrågad',
   asked_other: '{{count}} instruktörer är tillfrågade',
   withdraw: 'Dra tillbaka',

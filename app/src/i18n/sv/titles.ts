@@ -18,6 +18,7 @@ export const titles: typeof english = {
   BankPlan: 'Delat passupplägg',
   Channel: 'Chatt',
   Inbox: 'Notiser',
+  Notice: 'Berörda pass',
   NotificationSettings: 'Notisinställningar',
   Events: 'Evenemang',
   EventForm: 'Evenemang',

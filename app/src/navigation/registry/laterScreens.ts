@@ -8,6 +8,7 @@ export { ChatScreen as Chat } from '@/screens/Chat/ChatScreen';
 export { EventFormScreen as EventForm } from '@/screens/Events/EventFormScreen';
 export { EventsScreen as Events } from '@/screens/Events/EventsScreen';
 export { InboxScreen as Inbox } from '@/screens/Inbox/InboxScreen';
+export { NoticeScreen as Notice } from '@/screens/Inbox/NoticeScreen';
 export { NotificationSettingsScreen as NotificationSettings } from '@/screens/Inbox/NotificationSettingsScreen';
 export { MoreScreen as More } from '@/screens/More/MoreScreen';
 export { OpeningsScreen as Openings } from '@/screens/Openings/OpeningsScreen';

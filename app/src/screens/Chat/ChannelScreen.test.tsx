@@ -49,7 +49,7 @@ async function press(name) {
   await settle();
 }
 
-function postCard() {
+function postCard(fields = {}) {
   const session = aSession({ coachId: hugo.id });
   const swap = {
     id: 'swap',
@@ -60,6 +60,7 @@ function postCard() {
     note: '',
     session,
     plan: null,
+    ...fields,
   };
   return channel.post({ text: '', swap });
 }
@@ -98,6 +99,18 @@ test('what was unread gets a line, and what arrives while I read further up stay
   scrollTo(0);
   await settle();
   expect(channel.summary().unread).toBe(0);
+});
+
+test.each([
+  ['taken', 'assigned', 'An admin gave it to Maja Lind'],
+  ['withdrawn', 'unassigned', 'Hugo Ek no longer leads the session'],
+  ['withdrawn', 'cancelled', 'The session was cancelled'],
+  ['withdrawn', 'admin_withdrew', 'An admin ended the request. Hugo Ek keeps the session'],
+  ['withdrawn', null, 'The request was withdrawn'],
+])('a card that is %s for the reason %s says so', async (status, reason, text) => {
+  postCard({ status, reason, takenBy: maja.id });
+  await openChannel();
+  expect(screen.getByText(text)).toBeVisible();
 });
 
 test('a web address opens, and other kinds of address stay text', async () => {

@@ -1,15 +1,14 @@
-import { wordNotice } from '@inhopp/contract/noticeWording';
 import type { InboxNotice } from '@inhopp/contract/notifications';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Caption, Card, IconCircle, Row, Stack, Text } from '@/components/common';
-import { noticeLooks } from '@/components/features/inbox/looks';
+import { lookOf } from '@/components/features/inbox/looks';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useOpenSubject } from '@/hooks/navigation/useOpenSubject';
-import { useDateWords, useLanguage } from '@/hooks/time/useDateWords';
-import { useMe } from '@/store/signIn';
+import { useDateWords } from '@/hooks/time/useDateWords';
 import { hues, radii, spacing } from '@/theme';
+import { useNoticeWords } from './useNoticeWords';
 
 export const NoticeCard = memo(function NoticeCard({
   notice,
@@ -17,22 +16,16 @@ export const NoticeCard = memo(function NoticeCard({
   notice: InboxNotice;
 }): ReactElement {
   const { t } = useTranslation();
-  const { personName, concept, gym, homeZone } = useDirectory();
-  const reader = { id: useMe().id, language: useLanguage() };
+  const { homeZone } = useDirectory();
   const words = useDateWords();
   const open = useOpenSubject();
-  const { kind, actorId, session, read, createdAt } = notice;
-  const names = {
-    actor: personName(actorId),
-    concept: session && concept(session.conceptId).name,
-    gym: session && gym(session.gymId),
-  };
-  const { title, body } = wordNotice(notice, names, reader);
+  const { read, createdAt } = notice;
+  const { title, body } = useNoticeWords()(notice);
 
   return (
     <Card compact onPress={() => open({ notice })}>
       <Row>
-        <IconCircle {...noticeLooks[kind]} />
+        <IconCircle {...lookOf(notice)} />
         <Stack gap="none" grow>
           <Row gap="sm">
             <Text variant={read ? 'medium' : 'strong'} grow>

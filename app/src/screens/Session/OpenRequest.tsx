@@ -5,7 +5,7 @@ import { Caption, Card, IconCircle, Row, Stack, Text } from '@/components/common
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useResource } from '@/store/loader';
 import { useMe } from '@/store/signIn';
-import { candidates, openSwap } from '@/store/swaps';
+import { openSwap } from '@/store/swaps';
 import { CandidateList } from './CandidateList';
 
 interface Props {
@@ -21,7 +21,6 @@ export function OpenRequest({ session, swap }: Props): ReactElement {
   const { data } = useResource(openSwap, session.id);
   // What is cached may be an earlier request for the same session.
   const request = data?.id === swap.id ? data : undefined;
-  const away = useResource(candidates, session.id).data?.filter((each) => each.away) ?? [];
 
   return (
     <Card animated tint="orange">
@@ -38,10 +37,7 @@ export function OpenRequest({ session, swap }: Props): ReactElement {
       {!!request?.taggedUserIds.length && (
         <Card padding="list">
           <CandidateList
-            candidates={request.taggedUserIds.map((userId) => ({
-              userId,
-              away: away.some((each) => each.userId === userId),
-            }))}
+            candidates={request.taggedUserIds.map((userId) => ({ userId }))}
             zone={gym(session.gymId).timezone}
           />
         </Card>

@@ -68,7 +68,6 @@ test.each([
     'swaps',
     [
       'swap_taken',
-      'take_undone',
       'request_moved',
       'tagged',
       'coach_needed',

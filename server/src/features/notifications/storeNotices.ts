@@ -48,7 +48,11 @@ export async function removeNotices(tx: Transaction, condition: Sql): Promise<vo
 }
 
 /** Within each group, the latest news of a session makes the earlier news of it obsolete. */
-const replaceable: NoticeKind[][] = [['tagged', 'coach_needed', 'request_moved'], ['uncovered']];
+const replaceable: NoticeKind[][] = [
+  ['tagged', 'coach_needed', 'request_moved'],
+  ['uncovered'],
+  ['take_undone'],
+];
 
 /**
  * Removes the earlier notices that these make obsolete, and returns those that should be added.

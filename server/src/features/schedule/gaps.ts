@@ -99,8 +99,9 @@ function justExcused(edits: Difference[], gap: StoredSession): (string | null)[]
 function ask({ outbox }: Change, gap: StoredSession, userIds: string[], edit?: Difference): void {
   const was = edit && !isNewGap(edit) ? edit.before : undefined;
   const unasked = edit ? userIds : difference(userIds, gap.askedIds);
-  if (gap.swapId) outbox.tell(unasked, 'tagged', gap, { was, actorId: gap.coachId });
-  else outbox.tell(unasked, 'coach_needed', gap, { was });
+  const details = { was, alsoToActor: !edit };
+  if (gap.swapId) outbox.tell(unasked, 'tagged', gap, { ...details, actorId: gap.coachId });
+  else outbox.tell(unasked, 'coach_needed', gap, details);
 
   if (edit && was?.gymId === gap.gymId && isMoved(edit))
     outbox.tell(difference(gap.askedIds, userIds), 'request_moved', gap, { was });

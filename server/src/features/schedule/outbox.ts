@@ -13,6 +13,8 @@ type Subject = NonNullable<InboxNotice['session']>;
 interface Details extends Pick<NoticeItem, 'was'> {
   /** Whom the notice names, where that is not the one who acted. */
   actorId?: string | null;
+  /** It is a side effect, which the one who acted cannot know of. */
+  alsoToActor?: boolean;
 }
 
 interface News extends Details {
@@ -21,7 +23,7 @@ interface News extends Details {
 }
 
 // Other news would only tell the actor what they just did.
-const alsoToTheActor: NoticeKind[] = ['assigned', 'coach_left', 'uncovered'];
+const toldToActor: NoticeKind[] = ['assigned', 'coach_left', 'uncovered'];
 
 const byStart = (a: News, b: News): number =>
   Date.parse(a.session.start) - Date.parse(b.session.start);
@@ -58,8 +60,9 @@ export class Outbox {
 
   tell(userIds: (string | null)[], kind: NoticeKind, session: Subject, details?: Details): void {
     const news = { kind, session, actorId: this.actorId, ...details };
+    const { alsoToActor = toldToActor.includes(kind) } = news;
     for (const userId of userIds) {
-      if (!userId || (userId === this.actorId && !alsoToTheActor.includes(kind))) continue;
+      if (!userId || (userId === this.actorId && !alsoToActor)) continue;
       const earlier = this.newsByUser.get(userId);
       if (earlier) earlier.push(news);
       else this.newsByUser.set(userId, [news]);

@@ -1,3 +1,4 @@
+import { headlineOf } from '@inhopp/contract/noticeWording';
 import type { InboxNotice, PushSwitches } from '@inhopp/contract/notifications';
 import type { GlyphName } from '@/components/common';
 import type { Hue } from '@/theme';
@@ -13,7 +14,7 @@ export const topicLooks: Record<keyof PushSwitches, Look> = {
   assigned: { icon: 'sessions-fill', hue: 'blue' },
 };
 
-export const noticeLooks: Record<InboxNotice['kind'], Look> = {
+const noticeLooks: Record<InboxNotice['kind'], Look> = {
   assigned: topicLooks.assigned,
   unassigned: { icon: 'user-remove', hue: 'purple' },
   moved: { icon: 'clock', hue: 'teal' },
@@ -36,3 +37,5 @@ export const noticeLooks: Record<InboxNotice['kind'], Look> = {
   coach_left: { icon: 'user-remove', hue: 'red' },
   two_step_off: { icon: 'lock', hue: 'yellow' },
 };
+
+export const lookOf = (notice: InboxNotice): Look => noticeLooks[headlineOf(notice).kind];

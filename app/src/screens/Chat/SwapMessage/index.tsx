@@ -31,6 +31,10 @@ import { Ask } from './Ask';
 const outcomes = {
   taken: { kind: 'success', icon: 'check-circle' },
   withdrawn: { kind: 'neutral', icon: 'undo' },
+  admin_withdrew: { kind: 'neutral', icon: 'undo' },
+  assigned: { kind: 'success', icon: 'user-check' },
+  unassigned: { kind: 'neutral', icon: 'user-remove' },
+  cancelled: { kind: 'neutral', icon: 'calendar-close' },
   expired: { kind: 'neutral', icon: 'hourglass' },
 } as const;
 
@@ -92,8 +96,11 @@ export function SwapMessage({ message, swap, onOptions }: Props): ReactElement {
           </>
         ) : (
           <Notice
-            {...outcomes[status]}
-            title={t(`chat.swap.${status}`, { name: names.personName(swap.takenBy) })}
+            {...outcomes[swap.reason ?? status]}
+            title={t(`chat.swap.${swap.reason ?? status}`, {
+              name: names.personName(swap.takenBy),
+              requester: names.personName(swap.requesterId),
+            })}
           />
         )}
       </Card>

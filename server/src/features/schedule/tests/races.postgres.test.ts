@@ -4,6 +4,8 @@ import { inDays, makeChain } from '../../../../test/chain';
 import { ask, gymSessions, makeTeam, refusedTake, reread } from '../../../../test/schedule';
 import { useServer } from '../../../../test/server';
 import { sql } from '../../../platform/database/sql';
+import { isAway, isFree, isQualified } from '../eligibility';
+import { uncovered } from '../storedSessions';
 
 const server = useServer();
 
@@ -46,7 +48,11 @@ const step = fc.record({
     'ask',
     'ask',
     'ask',
+    'takeAndUndo',
     'withdraw',
+    'goAway',
+    'changeConcepts',
+    'changeRoom',
     'move',
     'cancel',
     'restore',
@@ -69,9 +75,46 @@ const brokenRules = sql`
     where status <> 'cancelled' and (status = 'unstaffed') <> (coach_id is null)
   union select 'inactive coach' from sessions s join users u on u.id = s.coach_id
     where not u.active and s.starts_at > now()
-  union select 'stale card' from messages m join swaps w on w.message_id = m.id where m.swap ->> 'status' <> w.status`;
+  union select 'stale card' from messages m join swaps w on w.message_id = m.id where m.swap ->> 'status' <> w.status
+    or m.swap -> 'taggedUserIds' <> to_jsonb(w.tagged_user_ids)
+  union select 'tags at odds with who was asked' from sessions s join swaps w on w.id = s.swap_id
+    where w.tagged_user_ids <> s.asked_ids
+  union select 'tagged but unable' from sessions s join users u on u.id = any(s.asked_ids)
+    where ${uncovered} and not (${isQualified} and ${isFree} and not ${isAway})
+  union select 'nobody to ask, and no alert' from sessions s
+    where ${uncovered} and s.asked_ids = '{}' and s.series_id is not null and not s.nobody_left`;
 
-test('no mix of simultaneous actions breaks a rule, and events keep a client exact', async () => {
+const gives = ['assigned', 'restored', 'take_undone'];
+const takesAway = ['unassigned', 'cancelled', 'removed', 'excused', 'swap_taken', 'swap_expired'];
+
+/** Each coach's inbox adds up to their calendar, and names every session of theirs that changed. */
+async function expectAllTold(coaches: any[], before: any[], after: any[], seen: Set<string>) {
+  const active = await server.db.column<string>(
+    sql`select id from users where active and id = any(${coaches.map(({ id }) => id)})`,
+  );
+  const notices = await server.db.all<any>(
+    sql`select id, user_id, items from notifications where user_id = any(${active}) order by position`,
+  );
+  for (const coachId of active) {
+    const believed = new Set<string>();
+    const justNamed = new Set<string>();
+    for (const notice of notices.filter(({ userId }) => userId === coachId)) {
+      for (const { id, kind } of notice.items) {
+        if (gives.includes(kind)) believed.add(id);
+        if (takesAway.includes(kind)) believed.delete(id);
+        if (!seen.has(notice.id) && [...gives, 'moved'].includes(kind)) justNamed.add(id);
+      }
+      seen.add(notice.id);
+    }
+    const own = after.filter((each) => each.coachId === coachId && each.status !== 'cancelled');
+    expect(believed).toEqual(new Set(own.map(({ id }) => id)));
+    const facts = ({ id, start, end, room }) => [id, start, end, room].join();
+    const changed = own.filter((each) => !before.map(facts).includes(facts(each)));
+    expect(changed.filter(({ id }) => !justNamed.has(id))).toEqual([]);
+  }
+}
+
+test('no mix of simultaneous actions breaks a rule or goes untold, and events keep a client exact', async () => {
   const succeeded = new Set<string>();
   await fc.assert(
     fc.asyncProperty(
@@ -91,12 +134,14 @@ test('no mix of simultaneous actions breaks a rule, and events keep a client exa
         }
         const socket = await admin.socket();
         const initial = await gymSessions(chain);
+        const seen = new Set<string>();
+        await expectAllTold(coaches, [], initial, seen);
 
         for (const round of rounds) {
           const current = await gymSessions(chain);
           await Promise.all(
             round.map(async ({ action, session, coach, hour, scope }) => {
-              const { id } = initial[session];
+              const { id, date } = initial[session];
               const path = `/sessions/${id}`;
               const who = coaches[coach];
               const leader =
@@ -105,6 +150,14 @@ test('no mix of simultaneous actions breaks a rule, and events keep a client exa
                 assign: () => admin.send('PATCH', path, { coachId: who.id, scope }),
                 unassign: () => admin.send('PATCH', path, { coachId: null }),
                 take: () => who.send('POST', `${path}/take`),
+                takeAndUndo: () =>
+                  who.send('POST', `${path}/take`).then(() => who.send('DELETE', `${path}/take`)),
+                goAway: () => who.send('POST', '/me/time-away', { from: date, to: date }),
+                changeConcepts: () =>
+                  admin.send('PATCH', `/admin/coaches/${who.id}`, {
+                    conceptIds: scope === 'one' ? [] : [chain.spinning.id],
+                  }),
+                changeRoom: () => admin.send('PATCH', path, { room: `Hall ${hour}`, scope }),
                 ask: () => leader.send('POST', `${path}/swap`),
                 withdraw: () => leader.send('DELETE', `${path}/swap`),
                 move: () =>
@@ -112,6 +165,7 @@ test('no mix of simultaneous actions breaks a rule, and events keep a client exa
                     startTime: `${hour}:00`,
                     endTime: `${hour + 1}:30`,
                     scope,
+                    leaveClashesUnstaffed: coach > 1,
                   }),
                 cancel: () => admin.send('POST', `${path}/cancel`),
                 restore: () => admin.send('POST', `${path}/restore`),
@@ -123,6 +177,7 @@ test('no mix of simultaneous actions breaks a rule, and events keep a client exa
             }),
           );
           expect(await server.db.column(brokenRules)).toEqual([]);
+          await expectAllTold(coaches, current, await gymSessions(chain), seen);
         }
 
         const byId = (sessions: any[]) => new Map(sessions.map((session) => [session.id, session]));
@@ -137,5 +192,5 @@ test('no mix of simultaneous actions breaks a rule, and events keep a client exa
     ),
     { seed: 2027, numRuns: 20 },
   );
-  expect(succeeded.size).toBe(9);
+  expect(succeeded.size).toBe(13);
 });

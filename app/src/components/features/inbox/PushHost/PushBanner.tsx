@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card, IconButton, IconCircle, Row, Stack, Text } from '@/components/common';
 import { timing } from '@/config/timing';
 import { layout, shadows, sizes, spacing } from '@/theme';
-import { noticeLooks, topicLooks } from '../looks';
+import { lookOf, topicLooks } from '../looks';
 
 interface Props {
   push: Push;
@@ -22,7 +22,7 @@ export function PushBanner({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const look = 'notice' in subject ? noticeLooks[subject.notice.kind] : topicLooks.chat;
+  const look = 'notice' in subject ? lookOf(subject.notice) : topicLooks.chat;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);

@@ -159,8 +159,6 @@ describe('the banner', () => {
 });
 
 describe('a tap', () => {
-  const date = '2027-01-12';
-
   test('that starts the app opens its session once, and marks the notice as read', async () => {
     const notice = aNotice();
     system.launchedBy = { notification: fromSystem(aPush({ notice })) };
@@ -180,12 +178,13 @@ describe('a tap', () => {
 
   test.each([
     [{ kind: 'tagged', count: 3 }, { name: 'Openings' }],
-    [{ kind: 'uncovered', count: 3 }, { name: 'Attention' }],
-    [{ kind: 'assigned', count: 3 }, { params: { screen: 'MySessions', params: { date } } }],
+    [{ kind: 'uncovered', count: 3 }, { name: 'Notice' }],
     [
-      { kind: 'swap_expired', count: 3 },
-      { params: { screen: 'Planning', params: { gymId: gym.id, date } } },
+      { kind: 'assigned', count: 3, id: 'three' },
+      { name: 'Notice', params: { id: 'three' } },
     ],
+    [{ kind: 'removed' }, { name: 'Notice' }],
+    [{ session: { ...aNotice().session!, gymId: 'a gym that I have left' } }, { name: 'Notice' }],
     [{ kind: 'two_step_off', session: null }, { name: 'Account' }],
   ] as const)('on %j opens the fitting screen', async (fields, route) => {
     const navigation = await openWithPush();
