@@ -3,7 +3,7 @@ import type { CallTable } from './callSpec';
 import { messageSchema } from './chat';
 import { languages } from './choices';
 import { conceptSchema, gymSchema, userSchema } from './directory';
-import { id, instant, name, newPassword, secret } from './fields';
+import { email, id, instant, name, newPassword, secret } from './fields';
 import { notificationCalls } from './notifications';
 import { attachedPlanSchema } from './planContent';
 import { planSchema } from './plans';
@@ -17,6 +17,11 @@ export const passwordChangeSchema = z.object({ currentPassword: secret, newPassw
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
 export const passwordProofSchema = z.object({ password: secret });
+
+export const emailChangeSchema = passwordProofSchema.extend({ email });
+export type EmailChange = z.infer<typeof emailChangeSchema>;
+
+export const emailCodeSchema = z.object({ code: secret });
 
 const twoStepSetupSchema = z.object({ secret: z.string(), uri: z.string() });
 export type TwoStepSetup = z.infer<typeof twoStepSetupSchema>;
@@ -70,6 +75,18 @@ export const accountCalls = {
     summary: 'Change the password and end every other sign-in',
     access: 'member',
     body: passwordChangeSchema,
+  },
+  'POST /me/email': {
+    summary: 'Change my email. Where mail is set up, it waits for a code sent to the new address',
+    access: 'member',
+    body: emailChangeSchema,
+    answer: z.object({ codeRequired: z.boolean(), user: userSchema }),
+  },
+  'POST /me/email/confirm': {
+    summary: 'Finish changing my email with the mailed code',
+    access: 'member',
+    body: emailCodeSchema,
+    answer: userSchema,
   },
   'POST /me/2fa': {
     summary: 'Start setting up two-step verification. It stays off until confirmed',

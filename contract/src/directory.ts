@@ -44,7 +44,7 @@ export type Concept = z.infer<typeof conceptSchema>;
 const personSchema = z.object({ id, name: z.string() }).meta({ id: 'Person' });
 export type Person = z.infer<typeof personSchema>;
 
-const chainSchema = z.object({ id, name: z.string() });
+export const chainSchema = z.object({ id, name: z.string() });
 export type Chain = z.infer<typeof chainSchema>;
 
 const directorySchema = z.object({

@@ -16,6 +16,9 @@ const gymEventSchema = z
   .meta({ id: 'Event' });
 export type GymEvent = z.infer<typeof gymEventSchema>;
 
+const place = line(0, limits.eventPlace);
+const description = text(0, limits.eventDescription);
+
 export const eventInputSchema = z.object({
   gymId: id,
   title: line(1, limits.eventTitle),
@@ -23,10 +26,19 @@ export const eventInputSchema = z.object({
   startTime: localTime,
   endDate: localDate.optional().describe('Without it, the event ends on the day that it starts'),
   endTime: localTime,
-  place: line(0, limits.eventPlace).default(''),
-  description: text(0, limits.eventDescription).default(''),
+  place: place.default(''),
+  description: description.default(''),
 });
 export type EventInput = z.infer<typeof eventInputSchema>;
+
+const eventEditSchema = eventInputSchema
+  .extend({
+    endDate: localDate.nullable().describe('Null for one day. Left out, it moves with `date`'),
+    place,
+    description,
+  })
+  .partial();
+export type EventEdit = z.infer<typeof eventEditSchema>;
 
 export const eventCalls = {
   'GET /events': {
@@ -46,6 +58,12 @@ export const eventCalls = {
     summary: 'Replace an event',
     access: 'admin',
     body: eventInputSchema,
+    answer: gymEventSchema,
+  },
+  'PATCH /events/:id': {
+    summary: 'Change only the given fields of an event',
+    access: 'admin',
+    body: eventEditSchema,
     answer: gymEventSchema,
   },
   'DELETE /events/:id': { summary: 'Delete an event', access: 'admin' },

@@ -5,10 +5,11 @@ import type { InboxNotice, NoticeKind } from './notifications';
 export const askKinds: NoticeKind[] = ['tagged', 'coach_needed', 'swap_reminder'];
 
 type Target =
-  { page: 'server' | 'account' | 'openings' } | { page: 'sessions' | 'notifications'; id: string };
+  { page: 'server' | 'account' | 'openings' } | { page: 'sessions' | 'notifications' | 'coach'; id: string };
 
-export function noticeTarget({ id, kind, session, count }: InboxNotice): Target {
+export function noticeTarget({ id, kind, session, count, removal }: InboxNotice): Target {
   if (kind === 'backup_failed') return { page: 'server' };
+  if (removal && kind === 'coach_lost_concepts') return { page: 'coach', id: removal.coachId };
   if (!session) return { page: 'account' };
   if (count <= 1 && kind !== 'removed') return { page: 'sessions', id: session.id };
   return askKinds.includes(kind) ? { page: 'openings' } : { page: 'notifications', id };

@@ -7,7 +7,10 @@ export type Wording = Pick<Push, 'title' | 'body'>;
 /** The names behind a notice's ids. Each is null where there is no id, or nobody behind it. */
 export interface NoticeNames {
   actor: string | null;
+  /** The session's, or those of a removal. */
   concept: string | null;
+  /** The one whose concepts were removed. */
+  coach?: string | null;
   gym: { name: string; timezone: string } | null;
 }
 
@@ -26,7 +29,7 @@ export const calendarKinds: NoticeKind[] = [
   'swap_taken',
 ];
 
-type AccountKind = 'two_step_off' | 'backup_failed';
+type AccountKind = 'concepts_lost' | 'coach_lost_concepts' | 'two_step_off' | 'backup_failed';
 type SessionKind = Exclude<NoticeKind, AccountKind>;
 type Forms = [one: string, many: string];
 
@@ -51,6 +54,14 @@ const en: Phrases = {
   movedSession: '{session} (was {before})',
   withoutSession: {
     backup_failed: { title: 'The backup failed', body: 'Open Server status to see what to do.' },
+    concepts_lost: {
+      title: '{actor} removed {concept} from your concepts',
+      body: 'This applies at all your gyms. The sessions that you already have stay yours.',
+    },
+    coach_lost_concepts: {
+      title: '{coach} no longer has {concept}',
+      body: '{actor} made the change, which applies at your gym too.',
+    },
     two_step_off: {
       title: 'Two-step verification is off',
       body: 'An admin turned it off for you. You can turn it on again under Account.',
@@ -116,6 +127,14 @@ const sv: Phrases = {
     backup_failed: {
       title: 'Säkerhetskopieringen misslyckades',
       body: 'Öppna Serverstatus för att se vad du kan göra.',
+    },
+    concepts_lost: {
+      title: '{actor} tog bort din behörighet i {concept}',
+      body: 'Det gäller på alla dina gym. Pass som du redan har är fortfarande dina.',
+    },
+    coach_lost_concepts: {
+      title: '{coach} har inte längre behörighet i {concept}',
+      body: '{actor} gjorde ändringen, som gäller även på ditt gym.',
     },
     two_step_off: {
       title: 'Tvåstegsverifieringen är avstängd',
@@ -232,8 +251,16 @@ export function wordNotice(
   reader: { id: string; language: Language },
 ): Wording {
   const phrases = phrasesIn[reader.language];
-  if (isAccountKind(notice.kind)) return phrases.withoutSession[notice.kind];
   const actor = names.actor ?? phrases.formerCoach;
+  if (isAccountKind(notice.kind)) {
+    const { title, body } = phrases.withoutSession[notice.kind];
+    const values = {
+      actor,
+      coach: names.coach ?? phrases.formerCoach,
+      concept: names.concept ?? '',
+    };
+    return { title: fill(title, values), body: fill(body, values) };
+  }
   const say = ([one, many]: Forms, count: number): string =>
     fill(count > 1 ? many : one, { count, actor });
   const titleOf = ({ kind, count }: Part): string => {

@@ -30,6 +30,8 @@ export const noticeKinds = [
   'swap_reminder',
   'request_moved',
   // With no session
+  'concepts_lost',
+  'coach_lost_concepts',
   'two_step_off',
   'backup_failed',
 ] as const;
@@ -53,6 +55,10 @@ const noticeSchema = z
       .array(z.object({ kind, count: z.int() }))
       .describe('How many sessions each kind of news concerns, most urgent first'),
     previousStart: instant.nullable().describe('Where its only session started before a move'),
+    removal: z
+      .object({ coachId: id, conceptIds: z.array(id) })
+      .nullish()
+      .describe('Whose concepts were removed, and which'),
     read: z.boolean(),
     createdAt: instant,
   })

@@ -33,6 +33,8 @@ export const problems = {
   two_step_already_on: [409, 'Two-step verification is already on'],
   two_step_not_on: [409, 'Two-step verification is not on'],
   two_step_setup_expired: [409, 'The set-up has expired. Start it again'],
+  email_unchanged: [400, 'That is your email already'],
+  wrong_email_code: [403, 'That code is wrong or no longer valid. Check it, or ask for a new one'],
   mail_not_set_up: [409, 'Your gym does not send email from Inhopp. Ask your gym admin for help'],
   mail_failed: [424, 'The email could not be sent. Try again shortly'],
 
@@ -43,6 +45,19 @@ export const problems = {
   last_admin: [409, 'Name another admin for {gym} first'],
   email_taken: [409, 'That email belongs to another account'],
   invite_used: [409, 'The invite has been used: they have signed in. Nothing was changed'],
+  gym_in_use: [
+    409,
+    'Only a gym with no sessions, events, messages or other members can be deleted',
+  ],
+  only_gym: [
+    409,
+    'This is the only gym that you run. Rename it, or add another before you delete it',
+  ],
+  concept_in_use: [
+    409,
+    'A concept with sessions, plans or messages cannot be deleted. Retire it instead',
+  ],
+  concept_retired: [409, '{name} is retired. Bring it back under Gyms and concepts first'],
   name_taken: [409, 'The name {name} is already in use'],
 
   // Schedule

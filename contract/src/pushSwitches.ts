@@ -22,6 +22,8 @@ export const switchOf: Record<InboxNotice['kind'], keyof PushSwitches | null> = 
   uncovered: 'swaps',
   swap_expired: 'swaps',
   coach_left: 'swaps',
+  concepts_lost: 'assigned',
+  coach_lost_concepts: 'swaps',
   two_step_off: null,
   backup_failed: null,
 };

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { CallTable } from './callSpec';
 import { conceptColors, conceptIcons, languages, roles } from './choices';
-import { conceptSchema, gymSchema, userSchema } from './directory';
-import { email, ids, instant, line, name, secret, timezone } from './fields';
+import { chainSchema, conceptSchema, gymSchema, userSchema } from './directory';
+import { email, id, ids, instant, line, name, secret, timezone } from './fields';
 import { limits } from './limits';
 
 const coachSchema = userSchema
@@ -56,6 +56,15 @@ const passwordDeliverySchema = z.object({
 });
 export type PasswordDelivery = z.infer<typeof passwordDeliverySchema>;
 
+export const chainInputSchema = z.object({ name });
+
+const chainUsageSchema = z.object({
+  unusedGymIds: z.array(id).describe("Among the caller's own"),
+  unusedConceptIds: z.array(id),
+  gymIdsWithoutAdmin: z.array(id),
+});
+export type ChainUsage = z.infer<typeof chainUsageSchema>;
+
 export const gymInputSchema = z.object({ name, timezone });
 export type GymInput = z.infer<typeof gymInputSchema>;
 
@@ -65,6 +74,9 @@ export const conceptInputSchema = z.object({
   icon: z.enum(conceptIcons).optional(),
 });
 export type ConceptInput = z.infer<typeof conceptInputSchema>;
+
+const conceptEditSchema = conceptInputSchema.extend({ retired: z.boolean() }).partial();
+export type ConceptEdit = z.infer<typeof conceptEditSchema>;
 
 export const staffCalls = {
   'POST /setup/check': {
@@ -121,8 +133,19 @@ export const staffCalls = {
     access: 'admin',
     answer: userSchema,
   },
+  'PATCH /admin/chain': {
+    summary: 'Rename the chain',
+    access: 'admin',
+    body: chainInputSchema,
+    answer: chainSchema,
+  },
+  'GET /admin/chain/usage': {
+    summary: 'The gyms and concepts that nothing uses, and the gyms that nobody runs',
+    access: 'admin',
+    answer: chainUsageSchema,
+  },
   'POST /admin/gyms': {
-    summary: 'Add a gym to the chain, and join it',
+    summary: 'Add a gym to the chain, and become its admin',
     access: 'admin',
     body: gymInputSchema,
     answer: gymSchema,
@@ -134,6 +157,15 @@ export const staffCalls = {
     body: gymInputSchema.partial(),
     answer: gymSchema,
   },
+  'DELETE /admin/gyms/:id': {
+    summary: 'Delete a gym that has no sessions, events, messages or other members',
+    access: 'admin',
+  },
+  'POST /admin/gyms/:id/take-over': {
+    summary: 'Become the admin of a gym that has none, as after its last one deleted their account',
+    access: 'admin',
+    answer: userSchema,
+  },
   'POST /admin/concepts': {
     summary: 'Add a concept to the chain, with its chat channel',
     access: 'admin',
@@ -142,9 +174,13 @@ export const staffCalls = {
     idempotent: true,
   },
   'PATCH /admin/concepts/:id': {
-    summary: 'Change the name, colour or icon of a concept',
+    summary: 'Change the name, colour or icon of a concept, retire it or bring it back',
     access: 'admin',
-    body: conceptInputSchema.partial(),
+    body: conceptEditSchema,
     answer: conceptSchema,
+  },
+  'DELETE /admin/concepts/:id': {
+    summary: 'Delete a concept that has no sessions, plans or messages',
+    access: 'admin',
   },
 } as const satisfies CallTable;

@@ -34,6 +34,7 @@ export async function furnishChain(server: TestServer) {
     ...planInput(coach),
     coachId: coach.id,
     gymIds: [gym.id],
+    adminGymIds: [gym.id],
     conceptIds: [spinning.id],
     from: inDays(1),
     to: inDays(9),

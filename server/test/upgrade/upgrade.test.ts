@@ -52,7 +52,7 @@ test('stored/ has rows for every table, so that the next migration meets some', 
 
 test('all that was stored is there after the last migration', async () => {
   expect(await anna.get('/me/export')).toMatchObject({
-    profile: { name: 'Anna Alm', role: 'admin', gymIds: [id('gym')] },
+    profile: { name: 'Anna Alm', role: 'admin', gymIds: [id('gym')], adminGymIds: [id('gym')] },
     gyms: [{ name: 'Södermalm' }],
     concepts: [{ name: 'Spinning' }],
     plans: [{ title: 'Backar', blocks: [{ title: 'Uppför' }] }],
@@ -78,6 +78,11 @@ test('an ended swap gains its reason, and a summary lists the one session that i
     notice: { count: 3, sessionIds: [id('calledOff')], parts: [{ kind: 'cancelled', count: 3 }] },
     items: [{ session: { status: 'cancelled' } }],
   });
+});
+
+test('a coach stays a coach, and a chain whose only admin had left every gym keeps that admin', async () => {
+  expect((await logIn('bo@example.com')).user).toMatchObject({ role: 'coach', adminGymIds: [] });
+  expect((await logIn('cia@example.com')).user.adminGymIds).toEqual([id('loneGym')]);
 });
 
 test('a stored password and authenticator still sign in', async () => {

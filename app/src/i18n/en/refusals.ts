@@ -38,6 +38,8 @@ export const refusals = {
   two_step_already_on: 'Two-step verification is already on',
   two_step_not_on: 'Two-step verification is not on',
   two_step_setup_expired: 'The set-up has expired. Start it again',
+  email_unchanged: 'That is your email already',
+  wrong_email_code: 'That code is wrong or no longer valid. Check it, or ask for a new one',
   mail_not_set_up: 'Your gym does not send email from Inhopp. Ask your gym admin for help',
   mail_failed: 'The email could not be sent. Try again shortly',
 
@@ -47,6 +49,10 @@ export const refusals = {
   own_account: 'Change your own password and two-step verification under Account',
   email_taken: 'That email belongs to another account',
   invite_used: 'The invite has been used: they have signed in. Nothing was changed',
+  gym_in_use: 'Only a gym with no sessions, events, messages or other members can be deleted',
+  only_gym: 'This is the only gym that you run. Rename it, or add another before you delete it',
+  concept_in_use: 'A concept with sessions, plans or messages cannot be deleted. Retire it instead',
+  concept_retired: '{{name}} is retired. Bring it back under Gyms and concepts first',
   name_taken: 'The name {{name}} is already in use',
   last_admin: 'Name another admin for {{gym}} first',
 

@@ -36,6 +36,8 @@ export const refusals: typeof english = {
   two_step_already_on: 'Tvåstegsverifiering är redan på',
   two_step_not_on: 'Tvåstegsverifiering är inte på',
   two_step_setup_expired: 'Det tog för lång tid. Börja om från början',
+  email_unchanged: 'Det är redan din e-postadress',
+  wrong_email_code: 'Koden är fel eller gäller inte längre. Kontrollera den eller be om en ny',
   mail_not_set_up: 'Ditt gym skickar inte mejl från Inhopp. Be gymmets admin om hjälp',
   mail_failed: 'Mejlet gick inte att skicka. Försök igen om en stund',
 
@@ -45,6 +47,12 @@ export const refusals: typeof english = {
   own_account: 'Ditt eget lösenord och din tvåstegsverifiering ändrar du under Konto',
   email_taken: 'Den e-postadressen hör till ett annat konto',
   invite_used: 'Inbjudan är redan använd: personen har loggat in. Inget har ändrats',
+  gym_in_use: 'Bara ett gym utan pass, evenemang, meddelanden och andra medlemmar kan raderas',
+  only_gym:
+    'Det här är det enda gym du sköter. Byt namn på det, eller lägg till ett annat innan du raderar det',
+  concept_in_use:
+    'Ett koncept med pass, passupplägg eller meddelanden kan inte raderas. Arkivera det i stället',
+  concept_retired: '{{name}} är arkiverat. Ta först tillbaka det under Gym och koncept',
   name_taken: 'Namnet {{name}} används redan',
   last_admin: 'Utse en annan admin för {{gym}} först',
 

@@ -11,6 +11,7 @@ import {
   turnOffTwoStep,
 } from '../auth/twoStep';
 import { deleteAccount, previewDeletion } from './deletion';
+import { changeEmail, confirmEmail } from './email';
 import { exportOwnData } from './export';
 import { changePassword, changeProfile, ownProfile } from './profile';
 
@@ -27,6 +28,8 @@ export const account: Feature = {
     route('GET /me', ({ db, caller }) => ownProfile(db, caller)),
     writeRoute('PATCH /me', ({ tx, caller, body }) => changeProfile(tx, caller, body)),
     route('POST /me/password', ({ db, caller, body }) => changePassword(db, caller, body)),
+    route('POST /me/email', (call) => changeEmail(call, call.caller, call.body)),
+    route('POST /me/email/confirm', (call) => confirmEmail(call, call.caller, call.body.code)),
 
     route('POST /me/2fa', (call) =>
       withPassword(call, (tx, user) => startTwoStep(tx, user, call.caller.signInId)),

@@ -1,5 +1,6 @@
 import { suggestLook } from '@inhopp/contract/conceptLooks';
 import type { Concept } from '@inhopp/contract/directory';
+import { uniq } from 'es-toolkit';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { jsonb, sql } from '../../platform/database/sql';
@@ -21,6 +22,15 @@ export async function requireConcepts(db: Queries, chainId: string, ids: string[
     sql`select from concepts where chain_id = ${chainId} and id = any(${ids})`,
   );
   if (known < ids.length) throw new Problem('not_found');
+}
+
+export async function refuseRetired(db: Queries, sessions: { conceptId: string }[]): Promise<void> {
+  if (sessions.length === 0) return;
+  const ids = uniq(sessions.map(({ conceptId }) => conceptId));
+  const [name] = await db.column<string>(
+    sql`select name from concepts where id = any(${ids}) and retired`,
+  );
+  if (name) throw new Problem('concept_retired', { name });
 }
 
 /** Adds the concepts, each with its chat channel, and a look that suits its name if given none. */

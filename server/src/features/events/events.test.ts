@@ -111,3 +111,24 @@ test('an event moved to another gym leaves the first, without telling it where i
   await socket.waitFor('event_removed');
   expect(socket.received('event_changed')).toMatchObject([{ event: { gymId: chain.gym.id } }]);
 });
+
+test('an edit changes only its own fields, and a move keeps the length', async () => {
+  const chain = await makeChain(server);
+  const days = { date: '2090-01-09', endDate: '2090-01-10', place: 'Loungen', description: 'Mat' };
+  const posted = await chain.admin.post('/events', kickOff(chain, days));
+  const edit = (fields: object) => chain.admin.patch(`/events/${posted.id}`, fields);
+
+  await edit({ date: '2090-01-16' });
+
+  expect(await edit({ title: 'Fest' })).toEqual({
+    ...posted,
+    title: 'Fest',
+    start: '2090-01-16T17:00:00.000Z',
+    end: '2090-01-17T19:00:00.000Z',
+  });
+  expect(await edit({ endDate: null, place: '' })).toMatchObject({
+    end: '2090-01-16T19:00:00.000Z',
+    place: '',
+  });
+  await expect(edit({ startTime: '21:00' })).rejects.toThrow('end_before_start');
+});

@@ -1,11 +1,13 @@
+import { addDays, daysBetween } from '@inhopp/contract/days';
 import type { Gym } from '@inhopp/contract/directory';
-import type { EventInput, GymEvent } from '@inhopp/contract/events';
+import type { EventEdit, EventInput, GymEvent } from '@inhopp/contract/events';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { jsonb, sql, type Sql } from '../../platform/database/sql';
 import { toInstant, toWallClock } from '../../platform/localTime';
 import { found, Problem } from '../../platform/problem';
+import { lockChain } from '../directory/chainLock';
 
 /** A GymEvent, from `events e`. */
 const eventColumns = sql`
@@ -30,8 +32,10 @@ async function periodOf(
 ): Promise<Pick<GymEvent, 'start' | 'end'>> {
   requireGym(caller, gymId);
   // The lock keeps the time zone from changing before the event is stored.
-  const { timezone, now } = await tx.one<{ timezone: string; now: string }>(sql`
-    select timezone, now() from gyms where id = ${gymId} for share`);
+  const { timezone, now } = found(
+    await tx.optional<{ timezone: string; now: string }>(sql`
+      select timezone, now() from gyms where id = ${gymId} for share`),
+  );
   const start = toInstant({ date, time: startTime }, timezone);
   const end = toInstant({ date: endDate, time: endTime }, timezone);
   if (end <= start) throw new Problem('end_before_start');
@@ -53,18 +57,32 @@ export async function postEvent(
   return announce(tx, caller.chainId, event);
 }
 
-export async function replaceEvent(
+/** An event of several days keeps its length when only its first day is given. */
+function withEdit(event: GymEvent, timezone: string, edit: EventEdit): EventInput {
+  const start = toWallClock(event.start, timezone);
+  const end = toWallClock(event.end, timezone);
+  const { date = start.date, endDate = addDays(date, daysBetween(start.date, end.date)) } = edit;
+  const times = { startTime: start.time, endTime: end.time };
+  return { ...event, ...times, ...edit, date, endDate: endDate ?? date };
+}
+
+export async function editEvent(
   tx: Transaction,
   caller: Member,
   id: string,
-  input: EventInput,
+  edit: EventEdit,
 ): Promise<GymEvent> {
   const { chainId, gymIds } = caller;
+  await lockChain(tx, chainId);
+  const stored = found(
+    await tx.optional<GymEvent & { timezone: string }>(sql`
+      select ${eventColumns}, g.timezone from events e join gyms g on g.id = e.gym_id
+      where e.id = ${id} and e.gym_id = any(${gymIds}) for update of e`),
+  );
+  const input = withEdit(stored, stored.timezone, edit);
   const { start, end } = await periodOf(tx, caller, input);
-  const [formerGymId] = await tx.column<string>(sql`
-    select gym_id from events where id = ${id} and gym_id = any(${gymIds}) for update`);
-  if (found(formerGymId) !== input.gymId) {
-    const leftBehind = { chainId, gymId: formerGymId, outsideGymId: input.gymId };
+  if (stored.gymId !== input.gymId) {
+    const leftBehind = { chainId, gymId: stored.gymId, outsideGymId: input.gymId };
     tx.publish(leftBehind, { type: 'event_removed', id });
   }
   const event = await tx.one<GymEvent>(sql`

@@ -1,7 +1,7 @@
 import { requireGym } from '../../platform/callers';
 import type { Feature } from '../../platform/feature';
 import { route, writeRoute } from '../../platform/http/route';
-import { deleteEvent, postEvent, replaceEvent, upcomingEvents } from './events';
+import { deleteEvent, editEvent, postEvent, upcomingEvents } from './events';
 
 export const events: Feature = {
   routes: [
@@ -13,7 +13,11 @@ export const events: Feature = {
     writeRoute('POST /events', ({ tx, caller, body }) => postEvent(tx, caller, body)),
 
     writeRoute('PUT /events/:id', ({ tx, caller, params, body }) =>
-      replaceEvent(tx, caller, params.id, body),
+      editEvent(tx, caller, params.id, { endDate: null, ...body }),
+    ),
+
+    writeRoute('PATCH /events/:id', ({ tx, caller, params, body }) =>
+      editEvent(tx, caller, params.id, body),
     ),
 
     writeRoute('DELETE /events/:id', ({ tx, caller, params }) =>

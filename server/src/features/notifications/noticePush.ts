@@ -21,7 +21,11 @@ export const noticeDetails = (notifications: Sql): Sql => sql`
   select ${noticeJson} as notice, n.user_id, u.language, array(${deviceSignIns}) as sign_in_ids,
     (select to_json(p) from notification_prefs p where p.user_id = u.id) as switches,
     (select name from users where id = n.actor_id) as actor,
-    (select name from concepts where id = (n.session ->> 'conceptId')::uuid) as concept,
+    (select name from users where id = (n.removal ->> 'coachId')::uuid) as coach,
+    coalesce(
+      (select name from concepts where id = (n.session ->> 'conceptId')::uuid),
+      (select string_agg(name, ', ' order by name) from concepts
+       where chain_id = u.chain_id and n.removal -> 'conceptIds' ? id::text)) as concept,
     (select to_json(g) from gyms g where id = (n.session ->> 'gymId')::uuid) as gym
   from ${notifications} n join users u on u.id = n.user_id and u.active`;
 

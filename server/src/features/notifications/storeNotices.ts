@@ -3,7 +3,10 @@ import { pick, uniq } from 'es-toolkit';
 import type { Transaction } from '../../platform/database/database';
 import { jsonb, sql, type Sql } from '../../platform/database/sql';
 
-export interface NewNotice extends Pick<InboxNotice, 'kind' | 'actorId' | 'session' | 'count'> {
+export interface NewNotice extends Pick<
+  InboxNotice,
+  'kind' | 'actorId' | 'session' | 'count' | 'removal'
+> {
   userId: string;
   /** Soonest first. By default `session` alone. */
   items?: Omit<NoticeItem, 'session'>[];
@@ -15,6 +18,7 @@ function toRow({ session, ...notice }: NewNotice): Required<NewNotice> & { sessi
   const { items = session ? [{ id: session.id, kind }] : [] } = notice;
   return {
     parts: session ? [{ kind, count }] : [],
+    removal: null,
     ...notice,
     items,
     sessionIds: items.map(({ id }) => id),
@@ -26,10 +30,11 @@ function toRow({ session, ...notice }: NewNotice): Required<NewNotice> & { sessi
 /** A `with` query that stores the notices of active users, and leaves their rows in `added`. */
 export const insertNotices = (notices: NewNotice[]): Sql => sql`
   added as (
-    insert into notifications (user_id, kind, actor_id, session, count, session_ids, items, parts)
+    insert into notifications (
+      user_id, kind, actor_id, session, count, session_ids, items, parts, removal)
     select * from jsonb_to_recordset(${jsonb(notices.map(toRow))}) as given (
       "userId" uuid, kind text, "actorId" uuid, session jsonb, count integer, "sessionIds" uuid[],
-      items jsonb, parts jsonb)
+      items jsonb, parts jsonb, removal jsonb)
     where (select active from users where id = given."userId")
     returning *
   )`;

@@ -1,5 +1,6 @@
 import type { Session } from '@inhopp/contract/sessions';
 import { Problem } from '../../platform/problem';
+import { refuseRetired } from '../directory/concepts';
 import type { ScheduleChange } from './change';
 import { isGap, isNewGap, type Cause } from './differences';
 import { hourMs } from './localTime';
@@ -88,6 +89,7 @@ async function alertAdmins(change: ScheduleChange, { after }: Edit): Promise<voi
 }
 
 export async function saveNew(change: ScheduleChange, drafts: SessionDraft[]): Promise<Session[]> {
+  await refuseRetired(change.tx, drafts);
   const sessions = await insertSessions(change.tx, drafts, change.actor.id);
   change.differences.added.push(...sessions.filter(({ status }) => status !== 'cancelled'));
   return change.announce(sessions);
@@ -99,6 +101,11 @@ export async function saveEdits(
   edits: Edit[],
   cause?: Cause,
 ): Promise<Session[]> {
+  const withNewConcept = edits.filter(({ before, after }) => before.conceptId !== after.conceptId);
+  await refuseRetired(
+    change.tx,
+    withNewConcept.map(({ after }) => after),
+  );
   if (edits.length === 0) return [];
   await endSwaps(change, edits, cause);
   for (const edit of edits) {

@@ -1,12 +1,21 @@
-import type { Concept } from '@inhopp/contract/directory';
-import type { ConceptInput } from '@inhopp/contract/staff';
+import type { Concept, User } from '@inhopp/contract/directory';
+import type { ConceptEdit, ConceptInput } from '@inhopp/contract/staff';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
-import { found } from '../../platform/problem';
+import { found, Problem } from '../../platform/problem';
+import { lockChannels } from '../chat/channelLock';
+import { deleteChannel, hasMessages } from '../chat/deleteChannel';
 import { addConcepts, conceptColumns, conceptsOf } from '../directory/concepts';
+import { publishUser, userColumns } from '../directory/users';
 import { lockAsAdmin } from './permissions';
 import { requireFreeName } from './names';
+
+/** A condition on `concepts c`. */
+export const isUnusedConcept = sql`not (
+  ${hasMessages(sql`c.id`)}
+  or exists (select from plans where concept_id = c.id)
+  or exists (select from sessions where concept_id = c.id))`;
 
 export async function createConcept(
   tx: Transaction,
@@ -23,15 +32,34 @@ export async function editConcept(
   tx: Transaction,
   caller: Member,
   conceptId: string,
-  edit: Partial<ConceptInput>,
+  edit: ConceptEdit,
 ): Promise<Concept> {
   const { chainId } = await lockAsAdmin(tx, caller);
   const concepts = await conceptsOf(tx, chainId);
-  const { name, color, icon } = { ...found(concepts.find(({ id }) => id === conceptId)), ...edit };
+  const before = found(concepts.find(({ id }) => id === conceptId));
+  const { name, color, icon, retired } = { ...before, ...edit };
   requireFreeName(concepts, name, conceptId);
   const concept = await tx.one<Concept>(sql`
-    update concepts set name = ${name}, color = ${color}, icon = ${icon}
+    update concepts set name = ${name}, color = ${color}, icon = ${icon}, retired = ${retired}
     where id = ${conceptId} returning ${conceptColumns}`);
   tx.publish({ chainId }, { type: 'concept_changed', concept });
   return concept;
+}
+
+export async function deleteConcept(tx: Transaction, caller: Member, id: string): Promise<void> {
+  const { chainId } = await lockAsAdmin(tx, caller);
+  const [channel] = await lockChannels(tx, sql`c.concept_id = ${id} and c.chain_id = ${chainId}`);
+  found(channel);
+  const isUnused = await tx.run(
+    sql`select from concepts c where id = ${id} and ${isUnusedConcept}`,
+  );
+  if (!isUnused) throw new Problem('concept_in_use');
+
+  const coaches = await tx.all<User>(sql`
+    update users u set concept_ids = array_remove(concept_ids, ${id})
+    where chain_id = ${chainId} and ${id} = any(concept_ids) returning ${userColumns}`);
+  for (const coach of coaches) publishUser(tx, coach);
+  await deleteChannel(tx, id);
+  await tx.run(sql`delete from concepts where id = ${id}`);
+  tx.publish({ chainId }, { type: 'concept_removed', id });
 }

@@ -8,6 +8,7 @@ import { sql } from '../../platform/database/sql';
 import { endSignIns } from '../auth/signIns';
 import { requireConcepts } from '../directory/concepts';
 import { publishPerson } from '../directory/users';
+import { notify } from '../notifications/notify';
 import { requireAnotherAdmin } from './lastAdmin';
 import { saveMembership } from './members';
 import { findCoach, lockAsAdmin, requireAllGyms } from './permissions';
@@ -34,6 +35,34 @@ function membershipAfter(admin: Member, coach: User, edit: CoachEdit): Membershi
   };
 }
 
+/** Concepts apply at all of a coach's gyms, so the admins of the other gyms are told too. */
+async function tellOfLostConcepts(
+  tx: Transaction,
+  admin: Member,
+  coach: User,
+  conceptIds: string[],
+): Promise<void> {
+  if (conceptIds.length === 0 || !coach.active) return;
+  // The change is made at no one gym, so with several, each counts as another.
+  const otherGymIds =
+    coach.gymIds.length > 1 ? coach.gymIds : difference(coach.gymIds, admin.gymIds);
+  const otherAdmins = await tx.column<string>(sql`
+    select id from users
+    where chain_id = ${admin.chainId} and admin_gym_ids && ${otherGymIds}`);
+  const told = difference(union([coach.id], otherAdmins), [admin.id]);
+  await notify(
+    tx,
+    told.map((userId) => ({
+      userId,
+      kind: userId === coach.id ? 'concepts_lost' : 'coach_lost_concepts',
+      actorId: admin.id,
+      removal: { coachId: coach.id, conceptIds },
+      session: null,
+      count: 1,
+    })),
+  );
+}
+
 export async function editCoach(
   tx: Transaction,
   caller: Member,
@@ -55,6 +84,7 @@ export async function editCoach(
     publishPerson(tx, { ...before, name });
   }
   const coach = await saveMembership(tx, admin, before, { ...after, active });
+  await tellOfLostConcepts(tx, admin, coach, difference(before.conceptIds, coach.conceptIds));
   // Sign-ins outlive deactivation so that devices can say why they stopped. They must not revive.
   if (active && !before.active) await endSignIns(tx, coachId);
   return coach;

@@ -1,15 +1,29 @@
 import type { Gym, User } from '@inhopp/contract/directory';
+import { runsGym } from '@inhopp/contract/rights';
 import type { GymInput } from '@inhopp/contract/staff';
+import { without } from 'es-toolkit';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
-import { found } from '../../platform/problem';
+import { sql, type Sql } from '../../platform/database/sql';
+import { found, Problem } from '../../platform/problem';
+import { lockChannels } from '../chat/channelLock';
+import { deleteChannel, hasMessages } from '../chat/deleteChannel';
 import { addGym, gymsOf } from '../directory/gyms';
 import { keepEventTimes } from '../events/events';
 import { keepLocalTimes } from '../schedule/timezone';
 import { findCoach, lockAsAdmin } from './permissions';
-import { extendMembership } from './members';
+import { extendMembership, saveMembership } from './members';
 import { requireFreeName } from './names';
+
+/** Conditions on `gyms g`. */
+export const hasNoAdmin = sql`
+  not exists (select from users u where u.chain_id = g.chain_id and runs_gym(u, g.id))`;
+
+export const isUnusedGym = (admin: Member): Sql => sql`not (
+  exists (select from users where gym_ids @> array[g.id] and id <> ${admin.id})
+  or exists (select from sessions where gym_id = g.id)
+  or exists (select from events where gym_id = g.id)
+  or ${hasMessages(sql`g.id`)})`;
 
 async function becomeAdminOf(tx: Transaction, admin: Member, gymId: string): Promise<User> {
   const added = { gymIds: [gymId], adminGymIds: [gymId], conceptIds: [] };
@@ -46,4 +60,27 @@ export async function editGym(
     await keepEventTimes(tx, before, gym.timezone);
   }
   return gym;
+}
+
+export async function takeOverGym(tx: Transaction, caller: Member, gymId: string): Promise<User> {
+  const admin = await lockAsAdmin(tx, caller);
+  const isFree = await tx.run(sql`
+    select from gyms g where g.id = ${gymId} and g.chain_id = ${admin.chainId} and ${hasNoAdmin}`);
+  if (!isFree && !runsGym(admin, gymId)) throw new Problem('not_found');
+  return becomeAdminOf(tx, admin, gymId);
+}
+
+export async function deleteGym(tx: Transaction, caller: Member, id: string): Promise<void> {
+  const admin = await lockAsAdmin(tx, caller);
+  requireGym(admin, id);
+  const user = await findCoach(tx, admin, admin.id);
+  await lockChannels(tx, sql`c.id = ${id}`);
+  const isUnused = await tx.run(sql`select from gyms g where id = ${id} and ${isUnusedGym(admin)}`);
+  if (!isUnused) throw new Problem('gym_in_use');
+  if (admin.adminGymIds.length === 1) throw new Problem('only_gym');
+
+  await saveMembership(tx, admin, user, { gymIds: without(user.gymIds, id) });
+  await deleteChannel(tx, id);
+  await tx.run(sql`delete from gyms where id = ${id}`);
+  tx.publish({ chainId: admin.chainId }, { type: 'gym_removed', id });
 }

@@ -30,12 +30,6 @@ export async function addMember(tx: Transaction, member: NewMember): Promise<Use
   return user;
 }
 
-/** For a mistyped invite. Once someone has signed in, the address is theirs. */
-export async function correctEmail(tx: Transaction, userId: string, email: string): Promise<void> {
-  if (await tx.run(sql`select from users where email = ${email}`)) throw new Problem('email_taken');
-  await tx.run(sql`update users set email = ${email} where id = ${userId}`);
-}
-
 /** The one way to change what a user belongs to. Call it with the chain locked. */
 export async function saveMembership(
   tx: Transaction,

@@ -10,9 +10,9 @@ import { trySending } from '../auth/mails/send';
 import { makeTemporaryPassword, setTemporaryPassword } from '../auth/temporaryPassword';
 import { turnOffTwoStep } from '../auth/twoStep';
 import { notify } from '../notifications/notify';
+import { replaceEmail } from './emails';
 import { findCoach, lockAsAdmin, requireAllGyms } from './permissions';
 import { sendPassword } from './invites';
-import { correctEmail } from './members';
 
 /** On the caller's own account, these calls would be a way round the password check. */
 function refuseOwnAccount(caller: Member, coachId: string): void {
@@ -37,7 +37,7 @@ export async function renewPassword(
     if (coach.hasSignedIn || isNewAddress || !mayResendInvite(admin, coach)) {
       requireAllGyms(admin, coach);
     }
-    if (isNewAddress) await correctEmail(tx, coachId, email);
+    if (isNewAddress) await replaceEmail(tx, coach, email);
     return setTemporaryPassword(tx, coachId, hash);
   });
   return sendPassword(services, renewed, password);

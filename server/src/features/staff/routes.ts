@@ -5,10 +5,11 @@ import { limitAddress } from '../auth/addressLimit';
 import { checkSetupCode } from '../auth/setupCodes';
 import { makeTemporaryPassword } from '../auth/temporaryPassword';
 import { countFutureSessions } from '../schedule/people';
+import { chainUsage, renameChain } from './chain';
 import { listCoaches } from './coachList';
-import { createConcept, editConcept } from './concepts';
+import { createConcept, deleteConcept, editConcept } from './concepts';
 import { editCoach } from './editCoach';
-import { createGym, editGym } from './gyms';
+import { createGym, deleteGym, editGym, takeOverGym } from './gyms';
 import { inviteCoach, removeInvite, sendPassword } from './invites';
 import { findCoach } from './permissions';
 import { removeTwoStep, renewPassword } from './recovery';
@@ -67,16 +68,32 @@ export const staff: Feature = {
       removeTwoStep(context, context.caller, context.params.id),
     ),
 
+    writeRoute('PATCH /admin/chain', ({ tx, caller, body }) => renameChain(tx, caller, body.name)),
+
+    route('GET /admin/chain/usage', ({ db, caller }) => chainUsage(db, caller)),
+
     writeRoute('POST /admin/gyms', ({ tx, caller, body }) => createGym(tx, caller, body)),
 
     writeRoute('PATCH /admin/gyms/:id', ({ tx, caller, params, body }) =>
       editGym(tx, caller, params.id, body),
     ),
 
+    writeRoute('DELETE /admin/gyms/:id', ({ tx, caller, params }) =>
+      deleteGym(tx, caller, params.id),
+    ),
+
+    writeRoute('POST /admin/gyms/:id/take-over', ({ tx, caller, params }) =>
+      takeOverGym(tx, caller, params.id),
+    ),
+
     writeRoute('POST /admin/concepts', ({ tx, caller, body }) => createConcept(tx, caller, body)),
 
     writeRoute('PATCH /admin/concepts/:id', ({ tx, caller, params, body }) =>
       editConcept(tx, caller, params.id, body),
+    ),
+
+    writeRoute('DELETE /admin/concepts/:id', ({ tx, caller, params }) =>
+      deleteConcept(tx, caller, params.id),
     ),
   ],
 };

@@ -13,3 +13,10 @@ values (:calledOff, 'asked', :bo), (:calledOff, 'cancelled', :anna);
 insert into notifications (id, user_id, kind, actor_id, session, count)
 values (:summary, :bo, 'cancelled', :anna, jsonb_build_object(
   'id', :calledOff, 'gymId', :gym, 'conceptId', :spinning, 'start', '2089-01-10T17:00:00.000Z'), 3);
+
+-- A chain whose only admin has left its gym.
+insert into chains (id, name) values (:loneChain, 'Nova');
+insert into gyms (id, chain_id, name, timezone) values (:loneGym, :loneChain, 'Lund', 'Europe/Stockholm');
+insert into channels (id, chain_id, gym_id) values (:loneGym, :loneChain, :loneGym);
+insert into users (email, name, role, chain_id, language, password_hash)
+select 'cia@example.com', 'Cia Dahl', 'admin', :loneChain, 'sv', password_hash from users where id = :bo;

@@ -35,6 +35,8 @@ const noticeLooks: Record<InboxNotice['kind'], Look> = {
   uncovered: { icon: 'warning', hue: 'red' },
   swap_expired: { icon: 'hourglass', hue: 'red' },
   coach_left: { icon: 'user-remove', hue: 'red' },
+  concepts_lost: { icon: 'user-remove', hue: 'purple' },
+  coach_lost_concepts: { icon: 'user-remove', hue: 'purple' },
   two_step_off: { icon: 'lock', hue: 'yellow' },
 };
 

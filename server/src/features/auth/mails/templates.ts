@@ -22,7 +22,11 @@ export function temporaryPasswordMail(
   });
 }
 
-export function codeMail(to: Recipient, kind: 'signInCode' | 'resetCode', code: string): Mail {
+export function codeMail(
+  to: Recipient,
+  kind: 'signInCode' | 'resetCode' | 'emailCode',
+  code: string,
+): Mail {
   const words = wording[to.language];
   const { subject, intro, notYou } = words[kind];
   return composeMail(to, {
@@ -31,6 +35,12 @@ export function codeMail(to: Recipient, kind: 'signInCode' | 'resetCode', code: 
     facts: [{ label: words.code, value: code, large: true }],
     notes: [words.codeLasts, notYou],
   });
+}
+
+/** To the old address. */
+export function emailChangedMail(to: Recipient, newEmail: string): Mail {
+  const { intro, ...content } = wording[to.language].emailChanged;
+  return composeMail(to, { ...content, intro: intro(newEmail) });
 }
 
 export const twoStepOffMail = (to: Recipient): Mail =>

@@ -33,6 +33,16 @@ const en = {
     intro: 'Enter this in the app to choose a new password.',
     notYou: 'If you did not ask for this, ignore this email. Your password stays as it is.',
   },
+  emailCode: {
+    subject: 'Confirm your new email for Inhopp',
+    intro: 'Enter this in the app to start signing in with this address.',
+    notYou: 'If you did not ask for this, ignore this email. Nothing changes.',
+  },
+  emailChanged: {
+    subject: 'Your Inhopp email was changed',
+    intro: (email: string): string => `You now sign in to Inhopp with ${email}.`,
+    notes: ['Not you? Then someone else knows your password. Talk to your gym admin at once.'],
+  },
   twoStepOff: {
     subject: 'Two-step verification was turned off',
     intro:
@@ -74,6 +84,18 @@ const sv: typeof en = {
     subject: 'Återställ ditt lösenord till Inhopp',
     intro: 'Ange den här koden i appen för att välja ett nytt lösenord.',
     notYou: 'Har du inte bett om det här kan du bortse från mejlet. Ditt lösenord ändras inte.',
+  },
+  emailCode: {
+    subject: 'Bekräfta din nya e-postadress i Inhopp',
+    intro: 'Ange den här koden i appen för att börja logga in med den här adressen.',
+    notYou: 'Har du inte bett om det här kan du bortse från mejlet. Inget ändras.',
+  },
+  emailChanged: {
+    subject: 'Din e-postadress i Inhopp har ändrats',
+    intro: (email) => `Nu loggar du in i Inhopp med ${email}.`,
+    notes: [
+      'Var det inte du? Då känner någon annan till ditt lösenord. Prata genast med gymmets admin.',
+    ],
   },
   twoStepOff: {
     subject: 'Tvåstegsverifieringen har stängts av',
