@@ -110,12 +110,11 @@ test('the last admin changes their own concepts, but steps down only after namin
   const page = await openAs(gym.admin, `coach/${gym.admin.id}`);
 
   await page.getByRole('checkbox', { name: 'Yoga' }).click();
-  await page.getByRole('switch', { name: 'Admin' }).click();
-  await press(page, 'Save');
-  await confirm(page, 'Step down');
-  await expect(page.getByText(`Name another admin for ${gym.name} first`)).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Admin' })).toBeDisabled();
+  await expect(page.getByText('Name another before you step down')).toBeVisible();
 
   await gym.admin.api(`PATCH /admin/coaches/${hugo.id}`, { role: 'admin' });
+  await page.getByRole('switch', { name: 'Admin' }).click();
   await press(page, 'Save');
   await confirm(page, 'Step down');
 
@@ -137,7 +136,7 @@ test('an admin of one gym removes a shared coach from it, but cannot touch their
   await press(page, 'Hugo Ek');
 
   await expect(page.getByText('Hugo Ek also belongs to Solna')).toBeVisible();
-  await expect(page.getByRole('switch', { name: 'Admin' })).toBeDisabled();
+  await expect(page.getByRole('switch')).toHaveText([new RegExp(`Admin at ${gym.name}`)]);
   await expect(page.getByRole('button', { name: 'Deactivate' })).toBeDisabled();
   await page.getByRole('checkbox', { name: gym.name }).click();
   await press(page, 'Save');

@@ -49,3 +49,27 @@ test('an event leaves an open screen when it ends', async ({ gym, openAs }) => {
 
   await expect(page.getByText('No upcoming events')).toBeVisible();
 });
+
+test("saving an event keeps a colleague's new date, and a link in it can be pressed", async ({
+  gym,
+  openAs,
+}) => {
+  const times = { date: inDays(2), startTime: '18:00', endTime: '20:00' };
+  const { id } = await gym.admin.api('POST /events', {
+    gymId: gym.id,
+    title: 'Kick-off',
+    ...times,
+  });
+  const page = await openAs(gym.admin, 'events');
+  await page.getByRole('button', { name: 'Edit Kick-off' }).click();
+
+  await page.getByLabel('Description').fill('Sign up at https://example.com/kick-off.');
+  const moved = await gym.admin.api(`PATCH /events/${id}`, { date: inDays(9) });
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('link', { name: 'example.com' })).toHaveAttribute(
+    'href',
+    'https://example.com/kick-off',
+  );
+  expect(await gym.admin.api('GET /events')).toMatchObject([{ start: moved.start }]);
+});

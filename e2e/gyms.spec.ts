@@ -48,3 +48,35 @@ test('a concept gets a look that suits its name, and can be given another', asyn
     expect.objectContaining({ name: 'Salsa', color: 'orange', icon: 'fire' }),
   );
 });
+
+test('an admin renames the chain, deletes what is unused and retires what is used', async ({
+  gym,
+  openAs,
+}) => {
+  await gym.admin.api('POST /admin/gyms', { name: 'Kista', timezone: gym.timezone });
+  await gym.addSession();
+  const page = await openAs(gym.admin, 'gyms');
+  const press = (name: string | RegExp) => page.getByRole('button', { name }).click();
+
+  await press('Your chain');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Puls Nord');
+  await press('Save');
+  await press('Kista');
+  await press('Delete gym');
+  await press(/^Delete$/);
+  await expect(page.getByText('Kista deleted')).toBeVisible();
+  await press('Yoga');
+  await press('Delete concept');
+  await press(/^Delete$/);
+  await press('Spinning');
+  await press('Retire concept');
+
+  await expect(page.getByRole('heading', { name: 'Retired concepts' })).toBeVisible();
+  const { chain, gyms } = await gym.admin.api('GET /directory');
+  expect([chain.name, gyms.length]).toEqual(['Puls Nord', 1]);
+  await page.goto('/app/planning');
+  await press('Add session');
+  await expect(page.getByRole('radio', { name: /Spinning|Yoga|Strength/ })).toHaveText([
+    /Strength/,
+  ]);
+});

@@ -21,8 +21,6 @@ export const passwordProofSchema = z.object({ password: secret });
 export const emailChangeSchema = passwordProofSchema.extend({ email });
 export type EmailChange = z.infer<typeof emailChangeSchema>;
 
-export const emailCodeSchema = z.object({ code: secret });
-
 const twoStepSetupSchema = z.object({ secret: z.string(), uri: z.string() });
 export type TwoStepSetup = z.infer<typeof twoStepSetupSchema>;
 
@@ -85,7 +83,7 @@ export const accountCalls = {
   'POST /me/email/confirm': {
     summary: 'Finish changing my email with the mailed code',
     access: 'member',
-    body: emailCodeSchema,
+    body: z.object({ code: secret }),
     answer: userSchema,
   },
   'POST /me/2fa': {

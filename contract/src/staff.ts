@@ -13,7 +13,7 @@ const coachSchema = userSchema
   .meta({ id: 'Coach' });
 export type Coach = z.infer<typeof coachSchema>;
 
-const membershipSchema = z.object({ gymIds: ids, adminGymIds: ids, conceptIds: ids });
+export const membershipSchema = z.object({ gymIds: ids, adminGymIds: ids, conceptIds: ids });
 export type Membership = z.infer<typeof membershipSchema>;
 
 export const inviteSchema = z.object({
@@ -56,7 +56,7 @@ const passwordDeliverySchema = z.object({
 });
 export type PasswordDelivery = z.infer<typeof passwordDeliverySchema>;
 
-export const chainInputSchema = z.object({ name });
+export const renamingSchema = z.object({ name });
 
 const chainUsageSchema = z.object({
   unusedGymIds: z.array(id).describe("Among the caller's own"),
@@ -136,7 +136,7 @@ export const staffCalls = {
   'PATCH /admin/chain': {
     summary: 'Rename the chain',
     access: 'admin',
-    body: chainInputSchema,
+    body: renamingSchema,
     answer: chainSchema,
   },
   'GET /admin/chain/usage': {

@@ -133,6 +133,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
   },
   Account: {
     profile: ['coach', 'account'],
+    email: ['coach', 'account', tap('account.email.action')],
     signOut: ['coach', 'account', tap('account.signOut.action')],
   },
   ChangePassword: { form: ['coach', 'account/password'] },
@@ -158,6 +159,8 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     edit: ['admin', 'coach/:coach'],
     invite: ['admin', 'coach'],
     deactivate: ['admin', 'coach/:coach', tap('coaches.deactivate.action')],
+    rename: ['admin', 'coach/:coach', tap('coaches.rename')],
+    removeInvite: ['admin', 'coach/:invited', tap('coaches.removeInvite.action')],
     resend: ['admin', 'coach/:invited', tap('coaches.resend.action')],
     handover: [
       'admin',
@@ -168,6 +171,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
   },
   Gyms: {
     list: ['admin', 'gyms'],
+    chain: ['admin', 'gyms', tap(/Your chain|Din kedja/)],
     gym: ['admin', 'gyms', tap(/^Vasastan/)],
     zones: ['admin', 'gyms', tap('gyms.addGym'), tap('gyms.timezone')],
     concept: ['admin', 'gyms', tap(/^Yoga/)],

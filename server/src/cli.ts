@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { description, version } from '../../package.json';
 import { backUp, moveToPostgres, restore } from './commands/backup';
+import { makeAdmin } from './commands/makeAdmin';
 import { printTemporaryPassword } from './commands/resetPassword';
 import { serve } from './commands/serve';
 import { printSetupLink } from './commands/setupLink';
@@ -34,6 +35,11 @@ program
   .action((email: string, options: { twoStepOff: boolean }) =>
     printTemporaryPassword(settings(), email, options),
   );
+
+program
+  .command('make-admin <email>')
+  .description("make someone the admin of their chain's gyms that have none")
+  .action((email: string) => makeAdmin(settings(), email));
 
 program
   .command('sign-out-all')

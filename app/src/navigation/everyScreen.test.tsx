@@ -44,6 +44,7 @@ const coverOf = (session) => ({ session, candidates: [aCandidate(hugo)] });
 const answers = {
   'GET /about': { product: 'inhopp', mail: true },
   'GET /admin/attention': [gap, swap].map(coverOf),
+  'GET /admin/chain/usage': { unusedGymIds: [], unusedConceptIds: [], gymIdsWithoutAdmin: [] },
   'GET /admin/coaches': [admin, hugo],
   'GET /admin/first-steps': { hasCoaches: true, hasSessions: false },
   'GET /admin/gyms/:id/rooms': ['Studio 1'],
@@ -110,7 +111,7 @@ const visits = {
   Notice: { params: { id: randomUUID() }, shows: 'Was Attic' },
   NotificationSettings: { shows: 'Chat messages' },
   Events: { shows: 'Kick-off' },
-  Account: { shows: /Download my data/ },
+  Account: { shows: /Download my data/, sheets: ['Change email'] },
   ChangePassword: { shows: 'New password' },
   TwoStep: { shows: /authenticator/ },
   DeleteAccount: { shows: /DELETE/ },
@@ -121,8 +122,8 @@ const visits = {
   ImportTimetable: { shows: /CSV/ },
   EventForm: { params: { id: event.id }, shows: /15 January/ },
   Coaches: { shows: 'Hugo Ek' },
-  Coach: { params: { id: hugo.id }, shows: hugo.email },
-  Gyms: { shows: 'Södermalm', sheets: [/Södermalm/, /Spinning/] },
+  Coach: { params: { id: hugo.id }, shows: hugo.email, sheets: ['Correct the name'] },
+  Gyms: { shows: 'Södermalm', sheets: [/Puls/, /Södermalm/, /Spinning/] },
 };
 
 beforeEach(() => {

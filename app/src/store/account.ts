@@ -1,4 +1,4 @@
-import type { Deletion, PasswordChange, Profile } from '@inhopp/contract/account';
+import type { Deletion, EmailChange, PasswordChange, Profile } from '@inhopp/contract/account';
 import type { Language } from '@inhopp/contract/choices';
 import type { User } from '@inhopp/contract/directory';
 import { asRequestError, RequestError } from '@/api/requestError';
@@ -33,6 +33,16 @@ export async function changeLanguage(language: Language): Promise<void> {
 export async function changePassword(change: PasswordChange): Promise<void> {
   await accountApi.changePassword(change);
   patchMe({ passwordIsTemporary: false });
+}
+
+export async function changeEmail(change: EmailChange): Promise<'changed' | 'codeRequired'> {
+  const { codeRequired, user } = await accountApi.changeEmail(change);
+  putMe(user);
+  return codeRequired ? 'codeRequired' : 'changed';
+}
+
+export async function confirmEmail(code: string): Promise<void> {
+  putMe(await accountApi.confirmEmail(code));
 }
 
 export const { startTwoStep } = accountApi;

@@ -1,7 +1,7 @@
 import type { User } from '@inhopp/contract/directory';
-import type { CoachEdit, PasswordDelivery, Invite } from '@inhopp/contract/staff';
+import type { CoachEdit, Invite, PasswordDelivery, PasswordRenewal } from '@inhopp/contract/staff';
 import { coachesApi } from '@/api/services/coaches';
-import { withItem, withoutId } from '@/utils/lists';
+import { withoutId } from '@/utils/lists';
 import { putPerson } from './directory';
 import { defineResource } from './loader';
 import { putMe } from './signIn';
@@ -16,7 +16,9 @@ export function statusOf({ active, hasSignedIn }: User): (typeof coachStatuses)[
 }
 
 function putCoach(coach: User): void {
-  coaches.patch((held) => withItem(held, coach));
+  coaches.patch((held) => held.map((row) => (row.id === coach.id ? { ...row, ...coach } : row)));
+  // The list says more than a write's answer does, and whether the coach is still mine to list.
+  coaches.invalidate();
   putPerson(coach);
   putMe(coach);
 }
@@ -29,19 +31,24 @@ function withCoachStored(handover: PasswordDelivery): PasswordDelivery {
 export const inviteCoach = (invite: Invite, idempotencyKey: string): Promise<PasswordDelivery> =>
   coachesApi.invite(invite, idempotencyKey).then(withCoachStored);
 
-export const renewPassword = (id: string, email?: string): Promise<PasswordDelivery> =>
-  coachesApi.renewPassword(id, email).then(withCoachStored);
+export const renewPassword = (
+  id: string,
+  renewal: PasswordRenewal = {},
+): Promise<PasswordDelivery> => coachesApi.renewPassword(id, renewal).then(withCoachStored);
 
 export const removeTwoStep = (id: string): Promise<void> =>
   coachesApi.removeTwoStep(id).then(putCoach);
 
 export async function editCoach(id: string, edit: CoachEdit): Promise<void> {
   putCoach(await coachesApi.edit(id, edit));
-  // Someone who has left all my gyms is no longer mine to list.
-  if (edit.gymIds) coaches.invalidate();
 }
 
 export const countFutureSessions = async (id: string, gymIds: string[]): Promise<number> =>
   (await coachesApi.workload(id, gymIds)).futureSessions;
 
 export const dropCoach = (id: string): void => coaches.patch((held) => withoutId(held, id));
+
+export async function removeInvite(id: string): Promise<void> {
+  await coachesApi.removeInvite(id);
+  dropCoach(id);
+}

@@ -1,4 +1,4 @@
-import type { EventInput, GymEvent } from '@inhopp/contract/events';
+import type { EventEdit, EventInput, GymEvent } from '@inhopp/contract/events';
 import { eventsApi } from '@/api/services/events';
 import { withItem, withoutId } from '@/utils/lists';
 import { defineResource } from './loader';
@@ -9,14 +9,11 @@ export const events = defineResource({ name: 'events', load: eventsApi.upcoming 
 export const putEvent = (event: GymEvent): void => events.patch((held) => withItem(held, event));
 export const dropEvent = (id: string): void => events.patch((held) => withoutId(held, id));
 
-/** Without an id, posts a new one. */
-export async function saveEvent(
-  id: string | undefined,
-  input: EventInput,
-  idempotencyKey: string,
-): Promise<void> {
-  putEvent(await (id ? eventsApi.replace(id, input) : eventsApi.post(input, idempotencyKey)));
-}
+export const postEvent = (input: EventInput, idempotencyKey: string): Promise<void> =>
+  eventsApi.post(input, idempotencyKey).then(putEvent);
+
+export const editEvent = (id: string, edit: EventEdit): Promise<void> =>
+  eventsApi.edit(id, edit).then(putEvent);
 
 export async function deleteEvent(id: string): Promise<void> {
   await eventsApi.remove(id);

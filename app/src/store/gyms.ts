@@ -2,7 +2,7 @@ import type { Concept, Gym } from '@inhopp/contract/directory';
 import type { ConceptInput, GymInput } from '@inhopp/contract/staff';
 import { gymsApi } from '@/api/services/gyms';
 import { changedFields } from '@/utils/changedFields';
-import { putConcept, putGym } from './directory';
+import { dropConcept, dropGym, putChain, putConcept, putGym } from './directory';
 import { defineResource } from './loader';
 import { currentUser, putMe } from './signIn';
 
@@ -11,6 +11,15 @@ export const timeZones = defineResource({
   load: gymsApi.timeZones,
   stored: false,
 });
+
+export const chainUsage = defineResource({
+  name: 'chainUsage',
+  load: gymsApi.usage,
+  stored: false,
+});
+
+export const renameChain = (name: string): Promise<void> =>
+  gymsApi.renameChain(name).then(putChain);
 
 function join({ id }: Gym): void {
   const me = currentUser();
@@ -31,6 +40,13 @@ export async function saveGym(
   if (!before) join(gym);
 }
 
+export const takeOverGym = (id: string): Promise<void> => gymsApi.takeOver(id).then(putMe);
+
+export async function deleteGym(id: string): Promise<void> {
+  await gymsApi.remove(id);
+  dropGym(id);
+}
+
 /** Without `before`, adds a concept. */
 export async function saveConcept(
   before: Concept | undefined,
@@ -41,4 +57,12 @@ export async function saveConcept(
     ? gymsApi.editConcept(before.id, changedFields(before, input))
     : gymsApi.addConcept(input, idempotencyKey));
   putConcept(concept);
+}
+
+export const setRetired = (id: string, retired: boolean): Promise<void> =>
+  gymsApi.editConcept(id, { retired }).then(putConcept);
+
+export async function deleteConcept(id: string): Promise<void> {
+  await gymsApi.removeConcept(id);
+  dropConcept(id);
 }

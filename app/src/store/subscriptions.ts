@@ -12,7 +12,16 @@ import { channelList, channelMembers, countMessage, putUnread } from './chat/cha
 import { catchUp, putMessage } from './chat/messages';
 import { dropOutgoing, failRefused, resendWaiting, stopSending } from './chat/outbox';
 import { coaches, dropCoach } from './coaches';
-import { directory, dropPerson, putConcept, putGym, putPerson } from './directory';
+import {
+  directory,
+  dropConcept,
+  dropGym,
+  dropPerson,
+  putChain,
+  putConcept,
+  putGym,
+  putPerson,
+} from './directory';
 import { dropEvent, putEvent } from './events';
 import { answerQuestion, dismissToast } from './feedback';
 import { dropNotices, inbox, putNotice, showAsRead } from './inbox';
@@ -50,11 +59,14 @@ export function subscribeStores(): void {
 
   // Gyms, concepts and people
   whileSignedIn(() => directory.watch());
+  onServerEvent('chain_changed', ({ chain }) => putChain(chain));
   onServerEvent('gym_changed', ({ gym }) => putGym(gym));
+  onServerEvent('gym_removed', ({ id }) => dropGym(id));
   onServerEvent('concept_changed', ({ concept }) => putConcept(concept));
+  onServerEvent('concept_removed', ({ id }) => dropConcept(id));
+  onServerEvent('coaches_stale', () => coaches.invalidate());
   onServerEvent('person_changed', ({ person }) => {
     putPerson(person);
-    coaches.invalidate();
     channelMembers.invalidate();
     firstSteps.invalidate(() => !firstSteps.peek()?.hasCoaches);
   });
@@ -102,7 +114,12 @@ export function subscribeStores(): void {
       dropOutgoing(message.id);
       putMessage(message);
     });
-  for (const type of ['channel_stale', 'gym_changed', 'concept_changed'] as const)
+  for (const type of [
+    'channel_stale',
+    'gym_changed',
+    'concept_changed',
+    'concept_removed',
+  ] as const)
     onServerEvent(type, () => channelList.invalidate());
   onServerEvent('channel_stale', ({ channelId }) => catchUp(channelId));
   onServerEvent('unread', putUnread);

@@ -1,6 +1,7 @@
 import type {
   Deletion,
   DeletionPreview,
+  EmailChange,
   PasswordChange,
   Profile,
   TwoStepSetup,
@@ -13,6 +14,10 @@ import { request } from '../client';
 export const accountApi = {
   changeProfile: (body: Profile): Promise<User> => request('PATCH /me', { body }),
   changePassword: (body: PasswordChange): Promise<void> => request('POST /me/password', { body }),
+  changeEmail: (body: EmailChange): Promise<{ codeRequired: boolean; user: User }> =>
+    request('POST /me/email', { body }),
+  confirmEmail: (code: string): Promise<User> =>
+    request('POST /me/email/confirm', { body: { code } }),
 
   startTwoStep: (password: string): Promise<TwoStepSetup> =>
     request('POST /me/2fa', { body: { password } }),

@@ -1,17 +1,25 @@
 import type { User } from '@inhopp/contract/directory';
-import type { CoachEdit, PasswordDelivery, Invite } from '@inhopp/contract/staff';
+import type {
+  Coach,
+  CoachEdit,
+  Invite,
+  PasswordDelivery,
+  PasswordRenewal,
+} from '@inhopp/contract/staff';
 import { request } from '../client';
 
 export const coachesApi = {
-  list: (): Promise<User[]> => request('GET /admin/coaches'),
+  list: (): Promise<Coach[]> => request('GET /admin/coaches'),
   invite: (body: Invite, idempotencyKey: string): Promise<PasswordDelivery> =>
     request('POST /admin/coaches', { body, idempotencyKey }),
   edit: (id: string, body: CoachEdit): Promise<User> =>
     request('PATCH /admin/coaches/:id', { params: { id }, body }),
+  removeInvite: (id: string): Promise<void> =>
+    request('DELETE /admin/coaches/:id', { params: { id } }),
   workload: (id: string, gymIds: string[]): Promise<{ futureSessions: number }> =>
     request('POST /admin/coaches/:id/workload', { params: { id }, body: { gymIds }, once: true }),
-  renewPassword: (id: string, email?: string): Promise<PasswordDelivery> =>
-    request('POST /admin/coaches/:id/temporary-password', { params: { id }, body: { email } }),
+  renewPassword: (id: string, body: PasswordRenewal): Promise<PasswordDelivery> =>
+    request('POST /admin/coaches/:id/temporary-password', { params: { id }, body }),
   removeTwoStep: (id: string): Promise<User> =>
     request('DELETE /admin/coaches/:id/2fa', { params: { id } }),
 };

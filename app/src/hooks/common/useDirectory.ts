@@ -22,6 +22,7 @@ export interface Names {
   adminGyms: Gym[];
   /** Without the retired ones. */
   concepts: Concept[];
+  retiredConcepts: Concept[];
   /** The time zone of my first gym, for what belongs to no one gym. */
   homeZone: string;
 }
@@ -33,6 +34,7 @@ function namesOf(held: Directory | undefined, me: User): Names {
   const people = byId([...(held?.people ?? []), me]);
   const gyms = sortedByName(held?.gyms ?? []);
   const gymsById = byId(gyms);
+  const concepts = sortedByName(held?.concepts ?? []);
   const conceptsById = byId(held?.concepts);
   const myGyms = gyms.filter(({ id }) => me.gymIds.includes(id));
   const homeZone = myGyms[0]?.timezone ?? deviceTimeZone();
@@ -56,7 +58,8 @@ function namesOf(held: Directory | undefined, me: User): Names {
     gyms,
     myGyms,
     adminGyms: gyms.filter(({ id }) => runsGym(me, id)),
-    concepts: sortedByName(held?.concepts ?? []).filter(({ retired }) => !retired),
+    concepts: concepts.filter(({ retired }) => !retired),
+    retiredConcepts: concepts.filter(({ retired }) => retired),
     homeZone,
   };
 }

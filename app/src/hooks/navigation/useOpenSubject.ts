@@ -7,7 +7,7 @@ import { useMe } from '@/store/signIn';
 /** Opens what a push or an inbox entry is about. A summary of several sessions opens their list. */
 export function useOpenSubject(): (subject: PushSubject) => void {
   const navigation = useNavigation();
-  const { gymIds } = useMe();
+  const { gymIds, role } = useMe();
 
   function openNotice(notice: InboxNotice): void {
     // At a gym that I have left, only the notice can still say what the session was.
@@ -20,6 +20,8 @@ export function useOpenSubject(): (subject: PushSubject) => void {
         return navigation.navigate('Session', { id: target.id });
       case 'notifications':
         return navigation.navigate('Notice', { id: target.id });
+      case 'coach':
+        return role === 'admin' ? navigation.navigate('Coach', { id: target.id }) : undefined;
       case 'openings':
         return navigation.navigate('Openings');
       default:

@@ -23,6 +23,16 @@ export const account = {
     save: 'Save password',
     changed: 'Password changed',
   },
+  email: {
+    action: 'Change email',
+    current: 'Now {{email}}',
+    new: 'New email',
+    submit: 'Use this email',
+    sent: 'Enter the code that was sent to {{email}}. It works for {{minutes}} minutes.',
+    startOver: 'No code? Check the address and resend',
+    confirm: 'Confirm',
+    changed: 'You now sign in with {{email}}',
+  },
   signOut: {
     action: 'Sign out',
     question: 'Sign out?',

@@ -8,11 +8,43 @@ export const coaches = {
   language: 'Language',
   languages: { sv: 'Svenska', en: 'English' },
   chooseGym: 'Choose at least one gym',
-  conceptsHint: 'The coach can take sessions, and gets swap requests, in these concepts.',
+  conceptsHint:
+    'The coach can take sessions, and gets swap requests, in these concepts at all their gyms.',
+  adminAt: 'Admin at {{gym}}',
+  soleAdmin: 'Its only admin. Name another before you step down or leave',
   adminHint: 'Plans the schedule and manages coaches',
   deactivatedNote: '{{name}} cannot sign in until the account is reactivated.',
-  otherGyms:
-    '{{name}} also belongs to {{gyms}}. Only an admin of all their gyms can change their role, password or account.',
+  otherGyms: {
+    invited: '{{name}} is also invited to {{gyms}}.',
+    active:
+      '{{name}} also belongs to {{gyms}}, so only an admin of all their gyms can deactivate them or reset their sign-in. If they leave, untick your gym below. If they cannot sign in, they use “Forgot your password?” or ask whoever runs the server.',
+    deactivated:
+      '{{name}} also belongs to {{gyms}}. To reactivate them, ask an admin of all their gyms, or have them removed from the others first.',
+  },
+  trouble: {
+    locked: {
+      mark: 'Locked',
+      text: 'Five sign-ins failed. The lock lifts by itself within 15 minutes, or at once with a new temporary password.',
+    },
+    inviteExpired: { mark: 'Invite expired', text: 'Resend it, or remove it if it is not needed.' },
+    passwordExpired: {
+      mark: 'Password expired',
+      text: 'They never chose a password of their own, and need a new temporary one to sign in again.',
+    },
+  },
+  rename: 'Correct the name',
+  removeInvite: {
+    action: 'Remove invite',
+    title: 'Remove the invite to {{name}}?',
+    text: 'The temporary password stops working, and the name and email are erased.',
+    shared: 'The invite from their other gym stands.',
+    done: 'Invite removed',
+  },
+  loseConcepts: {
+    title: 'Remove {{concepts}} at every gym?',
+    text: 'Concepts apply at all of a coach’s gyms: {{gyms}}. {{name}} and the other admins there are told. Sessions that they already have stay theirs.',
+    own: 'Concepts apply at all your gyms: {{gyms}}. The other admins there are told. Sessions that you already have stay yours.',
+  },
   handover: {
     mailed: {
       title: 'Email sent',
@@ -28,7 +60,7 @@ export const coaches = {
     },
     unchanged: {
       title: 'Already has an account',
-      text: '{{name}} now belongs to the gyms that you chose, and keeps the same password and role.',
+      text: '{{name}} now belongs to the gyms that you chose, with the rights that you chose there, and keeps the same name and password.',
     },
   },
   notSignedIn:
@@ -42,6 +74,9 @@ export const coaches = {
     text: '{{name}} gets a new temporary password, and the earlier one stops working.',
     correct: 'Mistyped? Correct it here',
     detail: 'Or correct the email address',
+    shared:
+      'The address is {{email}}. Another gym has invited it too, so if it is wrong, remove your invite and send a new one.',
+    adminElsewhere: 'Invited as an admin of another gym. Ask an admin there to resend it',
     confirm: 'Resend',
   },
   newPassword: {
@@ -67,7 +102,7 @@ export const coaches = {
   sessionsFreed_one: '1 upcoming session will need a new coach.',
   sessionsFreed_other: '{{count}} upcoming sessions will need a new coach.',
   stepDown: {
-    title: 'Stop being an admin?',
+    title: 'Stop being an admin at {{gyms}}?',
     text: 'Only another admin can make you one again.',
     confirm: 'Step down',
   },

@@ -18,6 +18,35 @@ export const gyms = {
     'A concept is a kind of class. It has its own chat channel, and decides who can take a session.',
   noConceptsToChoose: 'There are no concepts yet. An admin adds them under Gyms and concepts.',
   added: '{{name}} added',
+  chain: 'Your chain',
+  renameChain: 'Rename the chain',
+  deletion: {
+    title: 'Delete {{name}}?',
+    done: '{{name}} deleted',
+    gym: { action: 'Delete gym', text: 'It has no sessions, events, messages or other members.' },
+    concept: {
+      action: 'Delete concept',
+      text: 'No session, plan or message uses it. It goes from every gym in the chain, and from the coaches who have it.',
+    },
+  },
+  retired: 'Retired concepts',
+  retire: {
+    action: 'Retire concept',
+    detail: 'No gym can add sessions in it. Its sessions, plans and chat stay',
+    done: '{{name}} is retired',
+  },
+  bringBack: {
+    action: 'Bring back',
+    detail: 'Every gym can add sessions in it again',
+    done: '{{name}} is back',
+  },
+  takeOver: {
+    detail: 'Has no admin. You can take it over',
+    title: 'Take over {{name}}?',
+    text: 'You join the gym and become its admin.',
+    confirm: 'Take over',
+    done: 'You now run {{name}}',
+  },
   color: 'Colour',
   icon: 'Icon',
   colors: {

@@ -25,6 +25,16 @@ export const account: typeof english = {
     save: 'Spara lösenord',
     changed: 'Ditt lösenord är ändrat',
   },
+  email: {
+    action: 'Byt e-postadress',
+    current: 'Nu {{email}}',
+    new: 'Ny e-postadress',
+    submit: 'Använd adressen',
+    sent: 'Ange koden som skickades till {{email}}. Den gäller i {{minutes}} minuter.',
+    startOver: 'Ingen kod? Kolla adressen och skicka igen',
+    confirm: 'Bekräfta',
+    changed: 'Nu loggar du in med {{email}}',
+  },
   signOut: {
     action: 'Logga ut',
     question: 'Logga ut?',

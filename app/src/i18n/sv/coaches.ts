@@ -10,11 +10,46 @@ export const coaches: typeof english = {
   language: 'Språk',
   languages: { sv: 'Svenska', en: 'English' },
   chooseGym: 'Välj minst ett gym',
-  conceptsHint: 'Instruktören kan ta pass och får vikarieförfrågningar i de här koncepten.',
+  conceptsHint:
+    'Instruktören kan ta pass och får vikarieförfrågningar i de här koncepten på alla sina gym.',
+  adminAt: 'Admin på {{gym}}',
+  soleAdmin: 'Gymmets enda admin. Utse en till innan du lämnar rollen eller gymmet',
   adminHint: 'Lägger schemat och hanterar instruktörer',
   deactivatedNote: '{{name}} kan inte logga in förrän kontot aktiveras igen.',
-  otherGyms:
-    '{{name}} hör också till {{gyms}}. Bara den som är admin på alla personens gym kan ändra roll, lösenord eller konto.',
+  otherGyms: {
+    invited: '{{name}} är också inbjuden till {{gyms}}.',
+    active:
+      '{{name}} hör också till {{gyms}}, så bara den som är admin på alla personens gym kan inaktivera kontot eller återställa inloggningen. Slutar personen hos dig avmarkerar du ditt gym nedan. Den som inte kan logga in väljer ”Glömt lösenordet?” eller frågar den som sköter servern.',
+    deactivated:
+      '{{name}} hör också till {{gyms}}. Be den som är admin på alla personens gym att aktivera kontot, eller be de andra gymmen att först ta bort personen.',
+  },
+  trouble: {
+    locked: {
+      mark: 'Låst',
+      text: 'Fem inloggningar misslyckades. Låset släpper av sig självt inom 15 minuter, eller direkt med ett nytt tillfälligt lösenord.',
+    },
+    inviteExpired: {
+      mark: 'Inbjudan har gått ut',
+      text: 'Skicka den igen, eller ta bort den om den inte behövs.',
+    },
+    passwordExpired: {
+      mark: 'Lösenordet har gått ut',
+      text: 'Personen valde aldrig ett eget lösenord och behöver ett nytt tillfälligt för att logga in igen.',
+    },
+  },
+  rename: 'Rätta namnet',
+  removeInvite: {
+    action: 'Ta bort inbjudan',
+    title: 'Ta bort inbjudan till {{name}}?',
+    text: 'Det tillfälliga lösenordet slutar gälla, och namnet och e-postadressen raderas.',
+    shared: 'Inbjudan från det andra gymmet gäller fortfarande.',
+    done: 'Inbjudan är borttagen',
+  },
+  loseConcepts: {
+    title: 'Ta bort {{concepts}} på alla gym?',
+    text: 'Behörigheter gäller på alla instruktörens gym: {{gyms}}. {{name}} och övriga admins där får besked. Pass som personen redan har påverkas inte.',
+    own: 'Behörigheter gäller på alla dina gym: {{gyms}}. Övriga admins där får besked. Pass som du redan har påverkas inte.',
+  },
   handover: {
     mailed: {
       title: 'Mejlet är skickat',
@@ -30,7 +65,7 @@ export const coaches: typeof english = {
     },
     unchanged: {
       title: 'Har redan ett konto',
-      text: '{{name}} hör nu till de gym du valde och behåller sitt lösenord och sin roll.',
+      text: '{{name}} hör nu till de gym du valde, med den roll du valde där, och behåller sitt namn och lösenord.',
     },
   },
   notSignedIn:
@@ -44,6 +79,9 @@ export const coaches: typeof english = {
     text: '{{name}} får ett nytt tillfälligt lösenord och det förra slutar gälla.',
     correct: 'Blev adressen fel? Rätta den här',
     detail: 'Eller rätta e-postadressen',
+    shared:
+      'Adressen är {{email}}. Ett annat gym har också bjudit in den, så om den är fel tar du bort din inbjudan och skickar en ny.',
+    adminElsewhere: 'Inbjuden som admin på ett annat gym. Be en admin där att skicka den igen',
     confirm: 'Skicka igen',
   },
   newPassword: {
@@ -69,7 +107,7 @@ export const coaches: typeof english = {
   sessionsFreed_one: '1 kommande pass behöver en ny instruktör.',
   sessionsFreed_other: '{{count}} kommande pass behöver en ny instruktör.',
   stepDown: {
-    title: 'Sluta vara admin?',
+    title: 'Sluta vara admin på {{gyms}}?',
     text: 'Bara en annan admin kan ge dig rollen igen.',
     confirm: 'Lämna rollen',
   },

@@ -21,6 +21,38 @@ export const gyms: typeof english = {
     'Ett koncept är en typ av pass. Det har en egen chattkanal och avgör vem som kan ta ett pass.',
   noConceptsToChoose: 'Det finns inga koncept än. En admin lägger till dem under Gym och koncept.',
   added: '{{name}} har lagts till',
+  chain: 'Din kedja',
+  renameChain: 'Byt namn på kedjan',
+  deletion: {
+    title: 'Radera {{name}}?',
+    done: '{{name}} har raderats',
+    gym: {
+      action: 'Radera gymmet',
+      text: 'Det har inga pass, evenemang, meddelanden eller andra medlemmar.',
+    },
+    concept: {
+      action: 'Radera konceptet',
+      text: 'Inga pass, passupplägg eller meddelanden använder det. Det försvinner från alla gym i kedjan och från instruktörerna som har det.',
+    },
+  },
+  retired: 'Arkiverade koncept',
+  retire: {
+    action: 'Arkivera konceptet',
+    detail: 'Inget gym kan lägga till nya pass. Pass, passupplägg och chatt finns kvar',
+    done: '{{name}} är arkiverat',
+  },
+  bringBack: {
+    action: 'Ta tillbaka',
+    detail: 'Alla gym kan lägga till pass i konceptet igen',
+    done: '{{name}} är tillbaka',
+  },
+  takeOver: {
+    detail: 'Saknar admin. Du kan ta över det',
+    title: 'Ta över {{name}}?',
+    text: 'Du går med i gymmet och blir dess admin.',
+    confirm: 'Ta över',
+    done: 'Nu sköter du {{name}}',
+  },
   color: 'Färg',
   icon: 'Ikon',
   colors: {

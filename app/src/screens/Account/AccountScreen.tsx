@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -19,6 +19,7 @@ import { useAction } from '@/hooks/forms/useAction';
 import type { RouteProps } from '@/navigation/types';
 import { shareOwnData } from '@/store/account';
 import { useMe } from '@/store/signIn';
+import { ChangeEmailSheet } from './ChangeEmailSheet';
 import { LanguageChoice } from './LanguageChoice';
 import { NameForm } from './NameForm';
 import { SignOutRow } from './SignOutRow';
@@ -27,6 +28,7 @@ export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactEleme
   const { t } = useTranslation();
   const me = useMe();
   const { myGyms } = useDirectory();
+  const [changingEmail, setChangingEmail] = useState(false);
   const download = useAction(shareOwnData);
 
   return (
@@ -56,6 +58,12 @@ export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactEleme
           title={t('titles.ChangePassword')}
           trailing={me.passwordIsTemporary && <Pill hue="yellow" label={t('account.temporary')} />}
           onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <OnlineRow
+          icon="mail"
+          hue="blue"
+          title={t('account.email.action')}
+          onPress={() => setChangingEmail(true)}
         />
         <OnlineRow
           icon="shield"
@@ -92,6 +100,7 @@ export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactEleme
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </ListCard>
+      {changingEmail && <ChangeEmailSheet onClose={() => setChangingEmail(false)} />}
     </Page>
   );
 }

@@ -23,10 +23,10 @@ import { useInitialValues } from '@/hooks/forms/useInitialValues';
 import { useAdminGym } from '@/hooks/planning/usePlanningGym';
 import { useToday } from '@/hooks/time/useNow';
 import type { RouteProps } from '@/navigation/types';
-import { deleteEvent, events, saveEvent } from '@/store/events';
+import { deleteEvent, editEvent, events, postEvent } from '@/store/events';
 import { confirm, toast } from '@/store/feedback';
 import { useResource } from '@/store/loader';
-import { blankDraft, draftOf, lasting, startingOn } from './eventDraft';
+import { blankDraft, draftOf, editOf, lasting, startingOn } from './eventDraft';
 
 function EventForm({ id, initial }: { id?: string; initial: EventInput }): ReactElement {
   const { t } = useTranslation();
@@ -35,13 +35,13 @@ function EventForm({ id, initial }: { id?: string; initial: EventInput }): React
     initial,
     fieldOf: { end_before_start: 'endTime', range_in_past: 'date', time_does_not_exist: 'date' },
     async onSubmit(input, idempotencyKey): Promise<void> {
-      await saveEvent(id, input, idempotencyKey);
+      await (id ? editEvent(id, editOf(before, input)) : postEvent(input, idempotencyKey));
       toast.success(t(id ? 'events.saved' : 'events.posted'));
       leave();
     },
   });
   const { values, set, errors } = form;
-  useInitialValues(form, initial);
+  const before = useInitialValues(form, initial);
   const leave = useLeaveGuard(form.dirty);
   const removal = useAction(async (eventId: string) => {
     await deleteEvent(eventId);

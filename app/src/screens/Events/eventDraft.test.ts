@@ -1,5 +1,5 @@
 import { daysOfEvent } from '@/utils/eventDays';
-import { draftOf, startingOn } from './eventDraft';
+import { draftOf, editOf, startingOn } from './eventDraft';
 
 const zone = 'Europe/Stockholm';
 const party = {
@@ -27,4 +27,11 @@ test('the last day follows the first, unless the first is emptied', () => {
 
   expect(startingOn('2027-01-31', draft)).toEqual({ date: '2027-01-31', endDate: '2027-02-01' });
   expect(startingOn('', draft)).toEqual({ date: '' });
+});
+
+test('an edit holds only what was changed, a return to one day included', () => {
+  const draft = draftOf(party, zone);
+
+  expect(editOf(draft, { ...draft, title: 'Fest' })).toEqual({ title: 'Fest' });
+  expect(editOf(draft, { ...draft, endDate: undefined })).toEqual({ endDate: null });
 });

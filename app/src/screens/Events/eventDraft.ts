@@ -1,5 +1,6 @@
 import { addDays, daysBetween } from '@inhopp/contract/days';
-import type { EventInput, GymEvent } from '@inhopp/contract/events';
+import type { EventEdit, EventInput, GymEvent } from '@inhopp/contract/events';
+import { changedFields } from '@/utils/changedFields';
 import { dayIn, isDay, timeIn } from '@/utils/days';
 
 export const blankDraft = (gymId: string, today: string): EventInput => ({
@@ -22,6 +23,12 @@ export function draftOf({ id: _, start, end, ...fields }: GymEvent, zone: string
     endDate: endDate === date ? undefined : endDate,
     endTime: timeIn(end, zone),
   };
+}
+
+export function editOf(before: EventInput, after: EventInput): EventEdit {
+  // JSON drops undefined, so going back to one day is sent as null.
+  const sendable = (draft: EventInput): EventEdit => ({ ...draft, endDate: draft.endDate ?? null });
+  return changedFields(sendable(before), sendable(after));
 }
 
 /** An event of several days keeps its length when its first day moves. */

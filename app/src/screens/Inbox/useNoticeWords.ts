@@ -10,10 +10,12 @@ export function useNoticeWords(): (notice: InboxNotice) => Wording {
   const reader = { id: useMe().id, language: useLanguage() };
 
   return (notice) => {
-    const { actorId, session } = notice;
+    const { actorId, session, removal } = notice;
+    const conceptIds = session ? [session.conceptId] : (removal?.conceptIds ?? []);
     const names = {
       actor: personName(actorId),
-      concept: session && concept(session.conceptId).name,
+      coach: removal && personName(removal.coachId),
+      concept: conceptIds.map((id) => concept(id).name).join(', '),
       gym: session && gym(session.gymId),
     };
     return wordNotice(notice, names, reader);

@@ -106,6 +106,7 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
         opening={day}
         today={today}
         filtered={filter !== 'all'}
+        hasFab={isAdmin}
         onRefresh={days.refresh}
       />
     );

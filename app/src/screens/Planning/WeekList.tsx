@@ -5,7 +5,6 @@ import { Caption, listContent, listContentWithFab, Stack, TextLink } from '@/com
 import { DayTitle } from '@/components/features/schedule/DayTitle';
 import { SessionRow } from '@/components/features/schedule/SessionRow';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
-import { useIsAdmin } from '@/store/signIn';
 import { spacing } from '@/theme';
 import { type DayItem, foldsBefore, isSession, type PlannedDay } from '@/utils/planningWeek';
 import { EventRow } from './EventRow';
@@ -17,6 +16,7 @@ interface Props {
   today: string;
   /** A filtered list shows all that its filter counts, and no empty days. */
   filtered: boolean;
+  hasFab: boolean;
   onRefresh: () => Promise<void>;
 }
 
@@ -32,9 +32,15 @@ const rowsPerBatch = 4;
 const screensDrawn = 5;
 
 /** The week on a phone. */
-export function WeekList({ days, opening, today, filtered, onRefresh }: Props): ReactElement {
+export function WeekList({
+  days,
+  opening,
+  today,
+  filtered,
+  hasFab,
+  onRefresh,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const hasFab = useIsAdmin();
   const pull = usePullToRefresh(onRefresh);
   const [unfolded, setUnfolded] = useState(false);
   const folded = !filtered && !unfolded && foldsBefore(days, opening);

@@ -1,19 +1,30 @@
 import type { User } from '@inhopp/contract/directory';
-import type { ReactElement } from 'react';
+import { managesAccount, mayResendInvite } from '@inhopp/contract/rights';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/common';
 import { OnlineRow } from '@/components/features/frame/OnlineRow';
 import { useAction } from '@/hooks/forms/useAction';
-import { countFutureSessions, editCoach, removeTwoStep } from '@/store/coaches';
+import { countFutureSessions, editCoach, removeInvite, removeTwoStep } from '@/store/coaches';
 import { confirm, toast } from '@/store/feedback';
+import { useMe } from '@/store/signIn';
+import { RenameSheet } from './RenameSheet';
 import { useNewPassword } from './useNewPassword';
-import { useOtherGyms } from './useOtherGyms';
+
+interface Props {
+  coach: User;
+  onRemoved: () => void;
+}
 
 /** What an admin can do to a colleague's whole account. Each takes effect at once. */
-export function AccountActions({ coach }: { coach: User }): ReactElement {
+export function AccountActions({ coach, onRemoved }: Props): ReactElement {
   const { t } = useTranslation();
-  const { id, name, active } = coach;
-  const row = { disabled: useOtherGyms(coach.gymIds).length > 0, chevron: false };
+  const { id, name, active, hasSignedIn } = coach;
+  const me = useMe();
+  const isShared = !managesAccount(me, coach);
+  const mayResend = mayResendInvite(me, coach);
+  const [renaming, setRenaming] = useState(false);
+  const row = { disabled: isShared, chevron: false };
   const newPassword = useNewPassword();
 
   const twoStepOff = useAction(async () => {
@@ -46,16 +57,54 @@ export function AccountActions({ coach }: { coach: User }): ReactElement {
     toast.success(t('coaches.reactivate.done', { name }));
   });
 
+  const removal = useAction(async () => {
+    const count = await countFutureSessions(id, me.adminGymIds);
+    const outcome = t(isShared ? 'coaches.removeInvite.shared' : 'coaches.removeInvite.text');
+    const confirmed = await confirm({
+      title: t('coaches.removeInvite.title', { name }),
+      text: `${outcome} ${t('coaches.sessionsFreed', { count })}`,
+      confirmLabel: t('common.remove'),
+      danger: true,
+    });
+    if (!confirmed) return;
+    await removeInvite(id);
+    toast.success(t('coaches.removeInvite.done'));
+    onRemoved();
+  });
+
   return (
     <>
       <ListCard>
-        {active && (
+        <OnlineRow
+          icon="edit"
+          hue="grey"
+          title={t('coaches.rename')}
+          chevron={false}
+          onPress={() => setRenaming(true)}
+        />
+        {active && !hasSignedIn && (
+          <OnlineRow
+            icon="mail"
+            hue="blue"
+            title={t('coaches.resend.action')}
+            detail={
+              !mayResend
+                ? t('coaches.resend.adminElsewhere')
+                : isShared
+                  ? undefined
+                  : t('coaches.resend.detail')
+            }
+            chevron={false}
+            disabled={!mayResend}
+            onPress={() => newPassword.ask(coach)}
+          />
+        )}
+        {active && hasSignedIn && (
           <OnlineRow
             {...row}
             icon="key"
             hue="blue"
-            title={t(coach.hasSignedIn ? 'coaches.newPassword.action' : 'coaches.resend.action')}
-            detail={coach.hasSignedIn ? undefined : t('coaches.resend.detail')}
+            title={t('coaches.newPassword.action')}
             onPress={() => newPassword.ask(coach)}
           />
         )}
@@ -69,7 +118,7 @@ export function AccountActions({ coach }: { coach: User }): ReactElement {
             onPress={twoStepOff.run}
           />
         )}
-        {active ? (
+        {active && hasSignedIn && (
           <OnlineRow
             {...row}
             icon="user-remove"
@@ -79,7 +128,8 @@ export function AccountActions({ coach }: { coach: User }): ReactElement {
             busy={deactivation.busy}
             onPress={deactivation.run}
           />
-        ) : (
+        )}
+        {!active && (
           <OnlineRow
             {...row}
             icon="user-check"
@@ -89,7 +139,28 @@ export function AccountActions({ coach }: { coach: User }): ReactElement {
             onPress={reactivation.run}
           />
         )}
+        {!hasSignedIn && (
+          <OnlineRow
+            icon="delete"
+            hue="red"
+            tone="red"
+            title={t('coaches.removeInvite.action')}
+            chevron={false}
+            busy={removal.busy}
+            onPress={removal.run}
+          />
+        )}
       </ListCard>
+      {renaming && (
+        <RenameSheet
+          icon="edit"
+          hue="blue"
+          title={t('coaches.rename')}
+          name={name}
+          onSave={(corrected) => editCoach(id, { name: corrected })}
+          onClose={() => setRenaming(false)}
+        />
+      )}
       {newPassword.sheet}
     </>
   );

@@ -1,4 +1,5 @@
-import type { User } from '@inhopp/contract/directory';
+import { mayResendInvite, runsGym } from '@inhopp/contract/rights';
+import type { Coach } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Caption, Card, Icon, Pill, Row, Stack, Text, TextLink } from '@/components/common';
@@ -7,9 +8,10 @@ import { useOnline } from '@/hooks/common/useOnline';
 import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { statusOf } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
+import { useSignInTrouble } from './useSignInTrouble';
 
 interface Props {
-  coach: User;
+  coach: Coach;
   onPress: () => void;
   onResend: () => void;
 }
@@ -18,9 +20,12 @@ export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const narrow = useNarrowLayout();
-  const isMe = useMe().id === coach.id;
+  const me = useMe();
+  const isMe = me.id === coach.id;
+  const isAdminHere = coach.adminGymIds.some((id) => runsGym(me, id));
+  const trouble = useSignInTrouble(coach);
   const concepts = useDirectory().concepts.filter(({ id }) => coach.conceptIds.includes(id));
-  const resend = statusOf(coach) === 'invited' && (
+  const resend = statusOf(coach) === 'invited' && mayResendInvite(me, coach) && (
     <TextLink
       label={t('coaches.resend.confirm')}
       aria-label={`${t('coaches.resend.confirm')}: ${coach.name}`}
@@ -36,8 +41,9 @@ export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
         <Stack gap="xxs" grow>
           <Row gap="xs" wrap>
             <Text variant="strong">{coach.name}</Text>
-            {coach.role === 'admin' && <Pill hue="purple" label={t('frame.admin')} />}
+            {isAdminHere && <Pill hue="purple" label={t('frame.admin')} />}
             {isMe && <Pill solid hue="blue" label={t('common.you')} />}
+            {trouble && <Pill hue="red" label={t(`coaches.trouble.${trouble}.mark`)} />}
           </Row>
           <Caption numberOfLines={1}>{coach.email}</Caption>
           {coach.active && concepts.length > 0 && (

@@ -1,15 +1,19 @@
-import type { User } from '@inhopp/contract/directory';
+import type { Coach } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Caption, Card, Notice, Pill, Row, Stack, Text } from '@/components/common';
 import { statusOf } from '@/store/coaches';
+import { useMe } from '@/store/signIn';
 import { useOtherGyms } from './useOtherGyms';
+import { useSignInTrouble } from './useSignInTrouble';
 
 const statusHues = { invited: 'yellow', active: 'green', deactivated: 'grey' } as const;
 
-export function CoachProfile({ coach }: { coach: User }): ReactElement {
+export function CoachProfile({ coach }: { coach: Coach }): ReactElement {
   const { t } = useTranslation();
   const { id, name, email } = coach;
+  const isMe = useMe().id === id;
+  const trouble = useSignInTrouble(coach);
   const status = statusOf(coach);
   const gyms = useOtherGyms(coach.gymIds)
     .map((gym) => gym.name)
@@ -30,7 +34,14 @@ export function CoachProfile({ coach }: { coach: User }): ReactElement {
         </Stack>
       </Row>
       {!coach.active && <Notice kind="neutral" text={t('coaches.deactivatedNote', { name })} />}
-      {!!gyms && <Notice text={t('coaches.otherGyms', { name, gyms })} />}
+      {trouble && (
+        <Notice
+          kind="warning"
+          title={t(`coaches.trouble.${trouble}.mark`)}
+          text={t(`coaches.trouble.${trouble}.text`)}
+        />
+      )}
+      {!!gyms && !isMe && <Notice text={t(`coaches.otherGyms.${status}`, { name, gyms })} />}
     </Card>
   );
 }

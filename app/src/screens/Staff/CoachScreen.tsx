@@ -12,7 +12,7 @@ export function CoachScreen({ route: { params } }: RouteProps<'Coach'>): ReactEl
   if (!params?.id) return <InviteCoach />;
   return (
     <WithRecord id={params.id} from={query}>
-      {(coach) => <EditCoach coach={coach} />}
+      {(coach) => <EditCoach coach={coach} team={query.data ?? []} />}
     </WithRecord>
   );
 }

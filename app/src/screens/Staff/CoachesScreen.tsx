@@ -1,4 +1,4 @@
-import type { User } from '@inhopp/contract/directory';
+import type { Coach } from '@inhopp/contract/staff';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -18,7 +18,7 @@ interface Heading {
   count: number;
 }
 
-function isFound(coach: User, search: string, names: Names): boolean {
+function isFound(coach: Coach, search: string, names: Names): boolean {
   const memberships = [...coach.gymIds.map(names.gym), ...coach.conceptIds.map(names.concept)];
   const text = [coach.name, coach.email, ...memberships.map(({ name }) => name)]
     .join(' ')
@@ -29,7 +29,7 @@ function isFound(coach: User, search: string, names: Names): boolean {
     .every((word) => text.includes(word));
 }
 
-const underHeadings = (found: User[]): (Heading | User)[] =>
+const underHeadings = (found: Coach[]): (Heading | Coach)[] =>
   coachStatuses.flatMap((status) => {
     const group = sortedByName(found.filter((coach) => statusOf(coach) === status));
     return group.length > 0 ? [{ id: status, count: group.length }, ...group] : [];

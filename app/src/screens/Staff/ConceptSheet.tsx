@@ -6,11 +6,12 @@ import { conceptInputSchema, type ConceptInput } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/common';
+import { FormSheet } from '@/components/features/frame/FormSheet';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useForm } from '@/hooks/forms/useForm';
 import { toast } from '@/store/feedback';
 import { saveConcept } from '@/store/gyms';
-import { FormSheet } from './FormSheet';
+import { ConceptRemoval } from './Removal';
 import { SwatchPicker } from './SwatchPicker';
 
 interface Props {
@@ -69,6 +70,7 @@ export function ConceptSheet({ concept, onClose }: Props): ReactElement {
         value={look.icon}
         onChange={(icon) => form.set({ icon })}
       />
+      {concept && <ConceptRemoval concept={concept} onDone={onClose} />}
     </FormSheet>
   );
 }

@@ -1,5 +1,11 @@
-import type { User } from '@inhopp/contract/directory';
-import { inviteSchema } from '@inhopp/contract/staff';
+import { runsGym } from '@inhopp/contract/rights';
+import {
+  type Coach,
+  inviteSchema,
+  type Membership,
+  membershipSchema,
+} from '@inhopp/contract/staff';
+import { difference } from 'es-toolkit/array/difference';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/features/frame';
@@ -7,56 +13,79 @@ import { Submit } from '@/components/features/frame/Submit';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useAction } from '@/hooks/forms/useAction';
 import { useForm } from '@/hooks/forms/useForm';
-import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { useInitialValues } from '@/hooks/forms/useInitialValues';
+import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { countFutureSessions, editCoach } from '@/store/coaches';
 import { confirm, toast } from '@/store/feedback';
 import { useMe } from '@/store/signIn';
-import { changedFields } from '@/utils/changedFields';
-import { AccessFields, type Access } from './AccessFields';
+import { AccessFields } from './AccessFields';
 import { AccountActions } from './AccountActions';
 import { CoachProfile } from './CoachProfile';
 
-const accessSchema = inviteSchema.pick({ gymIds: true, conceptIds: true, role: true });
+const accessSchema = membershipSchema.extend({ gymIds: inviteSchema.shape.gymIds });
 
-export function EditCoach({ coach }: { coach: User }): ReactElement {
+const onlyIn = (one: Membership, other: Membership): Membership => ({
+  gymIds: difference(one.gymIds, other.gymIds),
+  adminGymIds: difference(one.adminGymIds, other.adminGymIds),
+  conceptIds: difference(one.conceptIds, other.conceptIds),
+});
+
+const namesOf = (records: { name: string }[]): string => records.map(({ name }) => name).join(', ');
+
+export function EditCoach({ coach, team }: { coach: Coach; team: Coach[] }): ReactElement {
   const { t } = useTranslation();
-  const { gym } = useDirectory();
-  const { id, name, gymIds, conceptIds, role } = coach;
+  const { gym, concept } = useDirectory();
+  const { id, name, gymIds, adminGymIds, conceptIds } = coach;
   const isMe = useMe().id === id;
-  const stored: Access = { gymIds, conceptIds, role };
+  const stored: Membership = { gymIds, adminGymIds, conceptIds };
   const form = useForm({
     schema: accessSchema,
     initial: stored,
-    async onSubmit(access): Promise<void> {
-      await editCoach(id, changedFields(before, access));
+    async onSubmit(after): Promise<void> {
+      // A whole list would undo what another admin has added since the form was opened.
+      await editCoach(id, { add: onlyIn(after, before), remove: onlyIn(before, after) });
       toast.success(t('common.saved'));
       leave();
     },
   });
   const before = useInitialValues(form, stored);
   const leave = useLeaveGuard(form.dirty);
+  const removed = onlyIn(before, form.values);
+  const soleAdminOf = adminGymIds.filter(
+    (gymId) => !team.some((other) => other.id !== id && other.active && runsGym(other, gymId)),
+  );
 
   async function confirmGymsLeft(): Promise<boolean> {
-    const kept = form.values.gymIds;
-    const left = gymIds.filter((gymId) => !kept.includes(gymId));
     // With no gym kept, the form refuses by itself.
-    if (left.length === 0 || kept.length === 0) return true;
+    if (removed.gymIds.length === 0 || form.values.gymIds.length === 0) return true;
     return confirm({
-      title: t('coaches.leaveGyms', {
-        name,
-        gyms: left.map((gymId) => gym(gymId).name).join(', '),
+      title: t('coaches.leaveGyms', { name, gyms: namesOf(removed.gymIds.map(gym)) }),
+      text: t('coaches.sessionsFreed', { count: await countFutureSessions(id, removed.gymIds) }),
+      confirmLabel: t('common.remove'),
+      danger: true,
+    });
+  }
+
+  async function confirmConceptsLost(): Promise<boolean> {
+    const gymsKept = difference(gymIds, removed.gymIds);
+    if (removed.conceptIds.length === 0 || gymIds.length < 2 || gymsKept.length === 0) return true;
+    return confirm({
+      title: t('coaches.loseConcepts.title', {
+        concepts: namesOf(removed.conceptIds.map(concept)),
       }),
-      text: t('coaches.sessionsFreed', { count: await countFutureSessions(id, left) }),
+      text: t(isMe ? 'coaches.loseConcepts.own' : 'coaches.loseConcepts.text', {
+        name,
+        gyms: namesOf(gymsKept.map(gym)),
+      }),
       confirmLabel: t('common.remove'),
       danger: true,
     });
   }
 
   async function confirmSteppingDown(): Promise<boolean> {
-    if (!isMe || form.values.role === 'admin') return true;
+    if (!isMe || removed.adminGymIds.length === 0) return true;
     return confirm({
-      title: t('coaches.stepDown.title'),
+      title: t('coaches.stepDown.title', { gyms: namesOf(removed.adminGymIds.map(gym)) }),
       text: t('coaches.stepDown.text'),
       confirmLabel: t('coaches.stepDown.confirm'),
       danger: true,
@@ -64,7 +93,9 @@ export function EditCoach({ coach }: { coach: User }): ReactElement {
   }
 
   const save = useAction(async () => {
-    if ((await confirmGymsLeft()) && (await confirmSteppingDown())) await form.submit();
+    for (const ask of [confirmGymsLeft, confirmConceptsLost, confirmSteppingDown])
+      if (!(await ask())) return;
+    await form.submit();
   });
 
   return (
@@ -78,8 +109,8 @@ export function EditCoach({ coach }: { coach: User }): ReactElement {
       }
     >
       <CoachProfile coach={coach} />
-      <AccessFields form={form} />
-      {!isMe && <AccountActions coach={coach} />}
+      <AccessFields form={form} soleAdminOf={soleAdminOf} />
+      {!isMe && <AccountActions coach={coach} onRemoved={() => leave()} />}
     </Page>
   );
 }

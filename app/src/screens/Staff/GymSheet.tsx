@@ -4,12 +4,13 @@ import { gymInputSchema } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, TextField } from '@/components/common';
+import { FormSheet } from '@/components/features/frame/FormSheet';
 import { TimeZoneField } from '@/components/features/staff/TimeZoneField';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useForm } from '@/hooks/forms/useForm';
 import { toast } from '@/store/feedback';
 import { saveGym } from '@/store/gyms';
-import { FormSheet } from './FormSheet';
+import { GymRemoval } from './Removal';
 
 /** Edits a gym or, without one, adds one. */
 export function GymSheet({ gym, onClose }: { gym?: Gym; onClose: () => void }): ReactElement {
@@ -51,6 +52,7 @@ export function GymSheet({ gym, onClose }: { gym?: Gym; onClose: () => void }): 
         onChange={(zone) => form.set({ timezone: zone })}
       />
       {gym && timezone !== gym.timezone && <Notice text={t('gyms.timezoneChange')} />}
+      {gym && <GymRemoval gym={gym} onDone={onClose} />}
     </FormSheet>
   );
 }

@@ -1,6 +1,11 @@
 import { languages } from '@inhopp/contract/choices';
 import { limits } from '@inhopp/contract/limits';
-import { inviteSchema, type PasswordDelivery, type Invite } from '@inhopp/contract/staff';
+import {
+  inviteSchema,
+  type Invite,
+  type Membership,
+  type PasswordDelivery,
+} from '@inhopp/contract/staff';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -21,12 +26,12 @@ export function InviteCoach(): ReactElement {
   const nameField = useRef<TextInput>(null);
   const emailField = useRef<TextInput>(null);
   const [handover, setHandover] = useState<PasswordDelivery>();
-  const initial: Invite = {
+  const initial: Omit<Invite, 'role'> & Membership = {
     name: '',
     email: '',
     language,
-    role: 'coach',
     gymIds: adminGymIds.length === 1 ? adminGymIds : [],
+    adminGymIds: [],
     conceptIds: [],
   };
   const form = useForm({

@@ -1,12 +1,15 @@
 import type { User } from '@inhopp/contract/directory';
+import { managesAccount } from '@inhopp/contract/rights';
 import { type PasswordDelivery, inviteSchema } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '@/components/common';
+import { Notice, Text } from '@/components/common';
+import { FormSheet } from '@/components/features/frame/FormSheet';
 import { EmailField } from '@/components/features/account/EmailField';
 import { useForm } from '@/hooks/forms/useForm';
 import { renewPassword } from '@/store/coaches';
-import { FormSheet } from './FormSheet';
+import { useMe } from '@/store/signIn';
+import { changedFields } from '@/utils/changedFields';
 
 interface Props {
   coach: User;
@@ -19,11 +22,15 @@ const addressSchema = inviteSchema.pick({ email: true });
 /** Sends an invite again, to a corrected address if the first was mistyped. */
 export function ResendSheet({ coach, onSent, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const mayCorrect = managesAccount(useMe(), coach);
   const form = useForm({
     schema: addressSchema,
     initial: { email: coach.email },
-    fieldOf: { email_taken: 'email', invite_used: 'email' },
-    onSubmit: async ({ email }) => onSent(await renewPassword(coach.id, email)),
+    fieldOf: { email_taken: 'email' },
+    async onSubmit(address) {
+      const correction = changedFields<{ email: string }>(coach, address);
+      onSent(await renewPassword(coach.id, { resend: true, ...correction }));
+    },
   });
 
   return (
@@ -36,13 +43,17 @@ export function ResendSheet({ coach, onSent, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <Text>{t('coaches.resend.text', { name: coach.name })}</Text>
-      <EmailField
-        {...form.field('email')}
-        hint={t('coaches.resend.correct')}
-        autoComplete="off"
-        returnKeyType="send"
-        onSubmitEditing={form.submit}
-      />
+      {mayCorrect ? (
+        <EmailField
+          {...form.field('email')}
+          hint={t('coaches.resend.correct')}
+          autoComplete="off"
+          returnKeyType="send"
+          onSubmitEditing={form.submit}
+        />
+      ) : (
+        <Notice text={t('coaches.resend.shared', { email: coach.email })} />
+      )}
     </FormSheet>
   );
 }

@@ -17,8 +17,14 @@ type Props = { showLabel?: boolean; wrap?: boolean; hint?: string; error?: strin
 
 export function ConceptChips(props: Props): ReactElement {
   const { t } = useTranslation();
-  const { concepts, ready } = useDirectory();
-  const options = concepts.map(({ id, name, icon }) => ({ value: id, label: name, icon }));
+  const { concepts, retiredConcepts, ready } = useDirectory();
+  // A retired concept is shown only where it is chosen already.
+  const retired = retiredConcepts.filter(({ id }) => [props.value].flat().includes(id));
+  const options = [...concepts, ...retired].map(({ id, name, icon }) => ({
+    value: id,
+    label: name,
+    icon,
+  }));
   const label = t(props.multiple ? 'gyms.concepts' : 'gyms.concept');
 
   if (props.withAll) {

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Sheet } from '@/components/common';
-import { Submit } from '@/components/features/frame/Submit';
 import type { Form } from '@/hooks/forms/useForm';
 import { confirmDiscard } from '@/hooks/forms/useLeaveGuard';
+import { Submit } from './Submit';
 
 interface Props<Values> extends ComponentProps<typeof Sheet> {
   form: Form<Values>;
