@@ -5,7 +5,8 @@ import type { InboxNotice, NoticeKind } from './notifications';
 export const askKinds: NoticeKind[] = ['tagged', 'coach_needed', 'swap_reminder'];
 
 type Target =
-  { page: 'server' | 'account' | 'openings' } | { page: 'sessions' | 'notifications' | 'coach'; id: string };
+  | { page: 'server' | 'account' | 'openings' }
+  | { page: 'sessions' | 'notifications' | 'coach'; id: string };
 
 export function noticeTarget({ id, kind, session, count, removal }: InboxNotice): Target {
   if (kind === 'backup_failed') return { page: 'server' };
