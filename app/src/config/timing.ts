@@ -23,10 +23,16 @@ export const timing = {
   doubleTap: 500,
   /** While a channel is scrolled, how often the server is told what has been seen. */
   readReport: 300,
+  /** A press this soon after a button appeared or moved was aimed at something else. */
+  aim: 600,
+  positionCheck: 100,
   toast: 4_000,
   longToast: 7_000,
   pushBanner: 5_000,
   /** Lets the first screen draw and fetch before more code is loaded. */
   beforePreload: 400,
   clockTick: 5_000,
+  countdownTick: 250,
+  /** How long the lead view marks a change of block. */
+  blockChange: 3_000,
 } as const;

@@ -4,6 +4,7 @@ import { asRequestError } from '@/api/requestError';
 import { swapsApi } from '@/api/services/swaps';
 import { defineResource } from './loader';
 import { invalidateOpenings, myRequests } from './openings';
+import { rememberTake } from './recentTakes';
 import { putSessions, refreshSession } from './sessions';
 
 // Each of these is keyed by a session's id.
@@ -31,7 +32,16 @@ async function catchingUpIfRefused<Answer>(id: string, call: Promise<Answer>): P
 /** With a swap's id, only that request can be taken, and never a later one. */
 export async function takeSession(id: string, swapId?: string): Promise<Session> {
   const session = await catchingUpIfRefused(id, swapsApi.take(id, swapId));
+  rememberTake(session);
   putSessions([session]);
+  return session;
+}
+
+export async function undoTake(id: string, key: string): Promise<Session> {
+  const session = await catchingUpIfRefused(id, swapsApi.undoTake(id, key));
+  putSessions([session]);
+  // My time is free again, for whatever else it overlapped.
+  invalidateOpenings();
   return session;
 }
 

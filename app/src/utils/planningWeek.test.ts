@@ -1,5 +1,5 @@
 import { aSession } from '../../test/records';
-import { countMatching, foldsBefore, plannedDays, slotOf } from './planningWeek';
+import { countMatching, foldsBefore, passesFilter, plannedDays, slotOf } from './planningWeek';
 
 const week = { from: '2027-01-11', to: '2027-01-17' };
 const staffed = aSession({ start: '2027-01-12T06:00:00.000Z' });
@@ -8,7 +8,12 @@ const cancelled = aSession({ status: 'cancelled', date: '2027-01-17' });
 const sessions = [staffed, gap, cancelled];
 const lunch = { id: 'lunch', start: '2027-01-12T11:00:00.000Z' };
 const entriesWith = (filter) =>
-  plannedDays(week, sessions, { '2027-01-12': [lunch] }, filter).map(({ entries }) => entries);
+  plannedDays(
+    week,
+    sessions.filter((session) => passesFilter(session, filter)),
+    { '2027-01-12': [lunch] },
+    filter,
+  ).map(({ entries }) => entries);
 
 test('events stand among the sessions by their start, unless a filter is on', () => {
   expect(entriesWith('all')).toEqual([[], [staffed, lunch, gap], [], [], [], [], [cancelled]]);

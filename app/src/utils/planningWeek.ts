@@ -15,23 +15,23 @@ export interface PlannedDay {
 
 export const isSession = (entry: DayItem): entry is Session => 'status' in entry;
 
-const matching = (sessions: Session[], filter: WeekFilter): Session[] =>
-  sessions.filter(({ status }) => filter === 'all' || status === filter);
+export const passesFilter = ({ status }: Session, filter: WeekFilter): boolean =>
+  filter === 'all' || status === filter;
 
 /** Cancelled sessions are shown, but not counted. */
 export const countMatching = (sessions: Session[], filter: WeekFilter): number =>
-  matching(sessions, filter).filter((session) => !isCancelled(session)).length;
+  sessions.filter((session) => passesFilter(session, filter) && !isCancelled(session)).length;
 
+/** The sessions are those that the filter shows. A filter also hides the events. */
 export function plannedDays(
   range: DateRange,
   sessions: Session[],
   eventsByDay: Partial<Record<string, GymEvent[]>>,
   filter: WeekFilter,
 ): PlannedDay[] {
-  const shown = matching(sessions, filter);
   return daysOf(range).map((day) => {
     const events = (filter === 'all' && eventsByDay[day]) || [];
-    const entries = [...events, ...shown.filter(({ date }) => date === day)];
+    const entries = [...events, ...sessions.filter(({ date }) => date === day)];
     return { day, entries: entries.sort((a, b) => Date.parse(a.start) - Date.parse(b.start)) };
   });
 }

@@ -5,6 +5,8 @@ import { request } from '../client';
 export const swapsApi = {
   take: (id: string, swapId?: string): Promise<Session> =>
     request('POST /sessions/:id/take', { params: { id }, body: { swapId } }),
+  undoTake: (id: string, idempotencyKey: string): Promise<Session> =>
+    request('DELETE /sessions/:id/take', { params: { id }, idempotencyKey }),
   ask: (id: string, body: SwapAsk, idempotencyKey: string): Promise<SwapRequest> =>
     request('POST /sessions/:id/swap', { params: { id }, body, idempotencyKey }),
   withdraw: (id: string, idempotencyKey: string): Promise<SwapRequest> =>

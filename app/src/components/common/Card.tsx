@@ -39,6 +39,7 @@ interface Props {
   /** Fades and rises in. */
   animated?: boolean;
   style?: StyleProp<ViewStyle>;
+  onLayout?: ViewProps['onLayout'];
   children: ReactNode;
 }
 
@@ -57,6 +58,7 @@ export function Card({
   gap = 'list',
   animated,
   style,
+  onLayout,
   children,
   ...name
 }: Props): ReactElement {
@@ -73,6 +75,7 @@ export function Card({
 
   return (
     <Frame
+      onLayout={onLayout}
       style={[
         styles.card,
         tint ? tintedIn(tint) : styles.white,

@@ -6,6 +6,7 @@ import { useGymPrefetch, useGymSessions } from '@/store/sessions';
 import { weekOf } from '@/utils/days';
 import { type PlannedDay, plannedDays, type WeekFilter } from '@/utils/planningWeek';
 import { useEventsByDay } from './useEvents';
+import { useSteadyFilter } from './useSteadyFilter';
 
 interface PlanningWeek {
   /** Whatever the filter. */
@@ -20,6 +21,7 @@ export function usePlanningWeek(gymId: string, day: string, filter: WeekFilter):
   const query = useGymSessions(gymId, week);
   const events = useEventsByDay(gymId, week);
   const sessions = query.data;
+  const shown = useSteadyFilter(sessions, filter, `${gymId} ${week.from}`);
 
   // The neighbours are fetched once this week shows, so that changing week waits for nothing.
   const shownDay = useDeferredValue(day);
@@ -27,9 +29,9 @@ export function usePlanningWeek(gymId: string, day: string, filter: WeekFilter):
   useGymPrefetch(sessions && gymId, weekOf(addDays(shownDay, -7)));
 
   const data = useMemo(() => {
-    const days = sessions && plannedDays(week, sessions, events, filter);
+    const days = shown && plannedDays(week, shown, events, filter);
     return days?.every(({ entries }) => entries.length === 0) ? [] : days;
-  }, [week, sessions, events, filter]);
+  }, [week, shown, events, filter]);
 
   return { sessions: sessions ?? [], days: { ...query, data } };
 }

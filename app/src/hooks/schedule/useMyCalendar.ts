@@ -7,6 +7,7 @@ import { useHeldSession, useMySessions } from '@/store/sessions';
 import { monthPageOf } from '@/utils/calendarPages';
 import { isWithin, weekOf } from '@/utils/days';
 import { byStart, nextToLead } from '@/utils/sessionRules';
+import { useOvernightSessions } from './useOvernightSessions';
 
 export interface DayAgenda {
   sessions: Session[];
@@ -27,6 +28,7 @@ export function useMyCalendar(day: string, today: string): MyCalendar {
   const comingRange = { from: week.from, to: addDays(week.to, comingDays) };
   const page = useMySessions(monthPageOf(day));
   const coming = useMySessions(comingRange);
+  const overnight = useOvernightSessions(today);
 
   const near = nextToLead([...(page.data ?? []), ...(coming.data ?? [])].sort(byStart), day, now);
   const distant = useResource(distantSession, coming.data && !near ? undefined : null);
@@ -38,7 +40,10 @@ export function useMyCalendar(day: string, today: string): MyCalendar {
     thisWeek: coming.data?.filter(({ date }) => isWithin(date, week)),
     agenda: {
       data: known && {
-        sessions: known.filter(({ date }) => date === day),
+        sessions: [
+          ...(day === today ? overnight : []),
+          ...known.filter(({ date }) => date === day),
+        ],
         next: near ?? (distant.data === null ? null : far),
       },
       error: page.error,

@@ -5,4 +5,9 @@ export const take = {
   named: 'Take {{concept}}, {{when}}',
   thanks: 'Thanks for stepping in!',
   yours: '{{concept}} {{when}} is yours.',
+  mine: 'It’s yours',
+  taken: 'Taken',
+  undo: 'Undo',
+  undoNamed: 'Undo taking {{concept}}, {{when}}',
+  undone: 'You no longer lead {{concept}} {{when}}.',
 };

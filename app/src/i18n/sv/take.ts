@@ -7,4 +7,9 @@ export const take: typeof english = {
   named: 'Ta {{concept}}, {{when}}',
   thanks: 'Tack för inhoppet!',
   yours: '{{concept}} {{when}} är ditt.',
+  mine: 'Ditt pass',
+  taken: 'Taget',
+  undo: 'Ångra',
+  undoNamed: 'Ångra att du tog {{concept}}, {{when}}',
+  undone: 'Du leder inte längre {{concept}} {{when}}.',
 };

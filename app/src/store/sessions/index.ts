@@ -9,9 +9,7 @@ export { holdSessions, putSessions } from './sync';
 
 function useSelection(selection: Selection | null): QueryResult<Session[]> {
   const query = useResource(selections, selection);
-  const sessions = useSessionTable(
-    useShallow(({ byId }) => (selection ? sessionsIn(byId, selection) : [])),
-  );
+  const sessions = useHeldSessions(selection);
   const fetched = useSessionTable((table) => selection !== null && isFetched(table, selection));
   // My next sessions are always held, so they show at once in a month that was never opened.
   const known = fetched || (!selection?.gymId && sessions.length > 0);
@@ -30,6 +28,10 @@ export const useGymSessions = (
 
 export const useGymPrefetch = (gymId: string | undefined, { from, to }: DateRange): void =>
   usePrefetch(selections, gymId ? { gymId, from, to } : null);
+
+/** Those that are held, by start. It fetches nothing. */
+export const useHeldSessions = (selection: Selection | null): Session[] =>
+  useSessionTable(useShallow(({ byId }) => (selection ? sessionsIn(byId, selection) : [])));
 
 /** The newest copy that is held. It fetches nothing. */
 export const useHeldSession = (id: string | undefined): Session | undefined =>

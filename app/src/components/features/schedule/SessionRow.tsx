@@ -1,5 +1,5 @@
 import type { Session } from '@inhopp/contract/sessions';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
@@ -8,6 +8,7 @@ import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useOpenSession } from '@/hooks/navigation/useOpenSession';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import { useNow } from '@/hooks/time/useNow';
+import { useCanUndoTake } from '@/store/recentTakes';
 import { useMe } from '@/store/signIn';
 import { sizes } from '@/theme';
 import { timeIn } from '@/utils/days';
@@ -15,6 +16,7 @@ import { dotted } from '@/utils/dotted';
 import { canTake, isCancelled } from '@/utils/sessionRules';
 import { StatusPill } from './StatusPill';
 import { TakeButton } from './TakeButton';
+import { UndoButton } from './UndoButton';
 
 interface Props {
   session: Session;
@@ -49,17 +51,39 @@ export const SessionRow = memo(function SessionRow({
 
   const details = showGym && me.gymIds.length > 1 ? [coach, place] : [dotted(coach, session.room)];
 
-  const control = !withoutTake && canTake(session, me, now) && (
+  const takeable = !withoutTake && canTake(session, me, now);
+  const undoable = useCanUndoTake(session.id);
+  const [wasTakeable, setWasTakeable] = useState(takeable);
+  if (takeable && !wasTakeable) setWasTakeable(true);
+  const justTaken = staffed && (undoable || (wasTakeable && !mine));
+  // A row that loses its Take keeps its height, so that the rows below stay where they are.
+  const [minHeight, setMinHeight] = useState<number>();
+
+  const named = { concept: concept.name, when };
+  const control = takeable ? (
     <TakeButton
       compact
       sessionId={session.id}
+      start={session.start}
       swapId={session.swap?.id}
-      aria-label={t('take.named', { concept: concept.name, when })}
+      aria-label={t('take.named', named)}
     />
+  ) : (
+    undoable && (
+      <UndoButton compact sessionId={session.id} aria-label={t('take.undoNamed', named)} />
+    )
   );
 
   return (
-    <Card compact onPress={() => open(session)} action={control} footer={footer}>
+    <Card
+      compact
+      tint={undoable ? 'green' : undefined}
+      onPress={() => open(session)}
+      action={control}
+      footer={footer}
+      onLayout={takeable ? ({ nativeEvent }) => setMinHeight(nativeEvent.layout.height) : undefined}
+      style={!takeable && minHeight !== undefined && { minHeight }}
+    >
       <Row>
         <Stack gap="none" style={styles.times}>
           <Text variant="strong" tone={cancelled ? 'muted' : 'default'}>
@@ -69,7 +93,10 @@ export const SessionRow = memo(function SessionRow({
         </Stack>
         {!narrow && <IconCircle icon={concept.icon} hue={cancelled ? 'grey' : concept.color} />}
         <Row gap="xs" wrap grow>
-          <Stack gap="none" style={control || marks ? styles.textsAbove : styles.textsBeside}>
+          <Stack
+            gap="none"
+            style={control || marks || justTaken ? styles.textsAbove : styles.textsBeside}
+          >
             <Text
               variant="strong"
               tone={cancelled ? 'muted' : 'default'}
@@ -84,7 +111,10 @@ export const SessionRow = memo(function SessionRow({
             ))}
           </Stack>
           <StatusPill status={status} />
-          {staffed && mine && <Pill solid hue="blue" label={t('common.you')} />}
+          {justTaken && (
+            <Pill solid={mine} hue="green" label={t(mine ? 'take.mine' : 'take.taken')} />
+          )}
+          {staffed && mine && !justTaken && <Pill solid hue="blue" label={t('common.you')} />}
           {marks}
         </Row>
         {staffed && !mine && !narrow && coachId && (

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { OnlineButton } from '@/components/features/frame';
+import { SteadyButton } from '@/components/features/frame/SteadyButton';
 import { useAction } from '@/hooks/forms/useAction';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import { toast } from '@/store/feedback';
 import { takeSession } from '@/store/swaps';
-import { sizes } from '@/theme';
 
 interface Props {
   sessionId: string;
+  /** As shown beside the button. */
+  start: string;
   /** Takes this swap request only, and never a later one. */
   swapId?: string;
   compact?: boolean;
@@ -21,6 +21,7 @@ interface Props {
 
 export function TakeButton({
   sessionId,
+  start,
   swapId,
   compact,
   onSettled,
@@ -36,18 +37,13 @@ export function TakeButton({
   });
 
   return (
-    <OnlineButton
+    <SteadyButton
       {...name}
+      subject={[sessionId, swapId, start].join()}
       label={compact ? t('take.short') : t(swapId ? 'take.swap' : 'take.session')}
       compact={compact}
       busy={busy}
       onPress={run}
-      style={compact && styles.inRow}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // "Needs connection" wraps under the button and leaves the row its width.
-  inRow: { maxWidth: 2 * sizes.chip },
-});

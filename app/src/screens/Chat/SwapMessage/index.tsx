@@ -16,11 +16,13 @@ import {
   Text,
 } from '@/components/common';
 import { TakeButton } from '@/components/features/schedule/TakeButton';
+import { UndoButton } from '@/components/features/schedule/UndoButton';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { useToday } from '@/hooks/time/useNow';
 import { catchUp } from '@/store/chat/messages';
 import { mayDelete } from '@/store/chat/rules';
+import { useCanUndoTake } from '@/store/recentTakes';
 import { useMe } from '@/store/signIn';
 import { spacing } from '@/theme';
 import { dayIn } from '@/utils/days';
@@ -58,6 +60,10 @@ export function SwapMessage({ message, swap, onOptions }: Props): ReactElement {
   const hours = words.timeSpan(session, timezone);
   const obstacle = whyNotEligible({ ...session, coachId: swap.requesterId }, me);
   const deletable = mayDelete(me, message);
+  const undoable = useCanUndoTake(
+    status === 'taken' && swap.takenBy === me.id ? sessionId : undefined,
+  );
+  const refresh = (): void => void catchUp(message.channelId);
   const openSession = (): void => navigation.navigate('Session', { id: sessionId });
 
   return (
@@ -66,13 +72,15 @@ export function SwapMessage({ message, swap, onOptions }: Props): ReactElement {
         gap="sm"
         onPress={me.gymIds.includes(session.gymId) ? openSession : undefined}
         footer={
-          status === 'open' &&
-          !obstacle && (
+          status === 'open' && !obstacle ? (
             <TakeButton
               sessionId={sessionId}
+              start={session.start}
               swapId={swap.id}
-              onSettled={() => catchUp(message.channelId)}
+              onSettled={refresh}
             />
+          ) : (
+            undoable && <UndoButton sessionId={sessionId} onSettled={refresh} />
           )
         }
       >

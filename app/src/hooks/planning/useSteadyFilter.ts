@@ -1,0 +1,31 @@
+import type { Session } from '@inhopp/contract/sessions';
+import { useMemo, useState } from 'react';
+import { useScreenFocused } from '@/hooks/navigation/useScreenFocused';
+import { passesFilter, type WeekFilter } from '@/utils/planningWeek';
+
+/**
+ * The sessions that pass the filter, or have done so while this view has been on screen. If one
+ * vanished as it was taken, the Take button of the next would slide in under the thumb.
+ */
+export function useSteadyFilter(
+  sessions: Session[] | undefined,
+  filter: WeekFilter,
+  week: string,
+): Session[] | undefined {
+  const view = [week, filter, useScreenFocused()].join();
+  const [seen, setSeen] = useState({ view, ids: new Set<string>() });
+
+  const shown = useMemo(
+    () =>
+      sessions?.filter(
+        (session) =>
+          passesFilter(session, filter) || (seen.view === view && seen.ids.has(session.id)),
+      ),
+    [sessions, filter, seen, view],
+  );
+
+  const ids = filter === 'all' ? [] : (shown ?? []).map(({ id }) => id);
+  const stale = seen.view !== view && seen.ids.size > 0;
+  if (stale || ids.some((id) => !seen.ids.has(id))) setSeen({ view, ids: new Set(ids) });
+  return shown;
+}
