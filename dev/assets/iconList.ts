@@ -110,6 +110,16 @@ export const iconList = {
   key: 'key-2-fill',
   shield: 'shield-check-fill',
 
+  // Leading
+  play: 'play-fill',
+  pause: 'pause-fill',
+  'skip-back': 'skip-back-fill',
+  'skip-forward': 'skip-forward-fill',
+  restart: 'restart-line',
+  mute: 'volume-mute-line',
+  vibrate: 'volume-vibrate-line',
+  sound: 'volume-up-line',
+
   // Notes
   bold: 'bold',
   italic: 'italic',

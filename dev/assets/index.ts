@@ -1,6 +1,7 @@
+import { writeChime } from './chime';
 import { writeFonts } from './fonts';
 import { writeGlyphs } from './glyphs';
 import { writeImages } from './images';
 
-await Promise.all([writeFonts(), writeGlyphs(), writeImages()]);
-console.log('Wrote the fonts, icons and images in app/.');
+await Promise.all([writeFonts(), writeGlyphs(), writeImages(), writeChime()]);
+console.log('Wrote the fonts, icons, images and sound in app/.');

@@ -15,6 +15,7 @@ import { ToastHost } from '@/components/features/frame/ToastHost';
 import { timing } from '@/config/timing';
 import { useLastKnown } from '@/hooks/common/useLastKnown';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
+import { useFeedback } from '@/store/feedback';
 import { useResource } from '@/store/loader';
 import { serverAddress } from '@/store/server';
 import { currentUser, identification, useSignIn } from '@/store/signIn';
@@ -69,6 +70,7 @@ function Screens(): ReactElement {
   const signedIn = audience !== 'signedOut';
   const lastUserId = useLastKnown(useSignIn(({ me }) => me?.id));
   const wide = useWideLayout();
+  const fullScreen = useFeedback((state) => state.fullScreen);
 
   useEffect(() => {
     const link = navigationRef.isReady() && takeWaitingLink(routeNamesOf(audience));
@@ -103,7 +105,7 @@ function Screens(): ReactElement {
           },
         }) => (
           <View style={styles.besideRail}>
-            {wide && first?.name === 'Tabs' && (
+            {wide && !fullScreen && first?.name === 'Tabs' && (
               <SideRail activeTab={getFocusedRouteNameFromRoute(first)} />
             )}
             <View style={styles.fill}>{children}</View>

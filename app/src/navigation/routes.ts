@@ -23,6 +23,8 @@ export const stackRoutes: Record<keyof StackParams, [path: string, audience: Aud
     Session: ['sessions/:id', 'member'],
     Openings: ['openings', 'member'],
     TimeAway: ['time-away', 'member'],
+    Lead: ['sessions/:id/lead', 'member'],
+    Rehearse: ['rehearse/:id', 'member'],
     MyPlans: ['plans', 'member'],
     PlanEditor: ['plan/:id?', 'member'],
     BankPlan: ['bank/:id', 'member'],

@@ -19,6 +19,8 @@ export type StackParams = {
   Attention: undefined;
   CloseDays: { gymId?: string } | undefined;
   ImportTimetable: { gymId?: string } | undefined;
+  Lead: { id: string };
+  Rehearse: { id: string };
   MyPlans: undefined;
   PlanEditor:
     | { id?: string; draftId?: string; conceptId?: string; sessionId?: string; scope?: Scope }

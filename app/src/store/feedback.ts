@@ -21,20 +21,33 @@ interface Question {
   danger?: boolean;
 }
 
-export const useFeedback = create<{ toast?: ShownToast; question?: Question }>(() => ({}));
+interface Feedback {
+  toast?: ShownToast;
+  question?: Question;
+  /** A view has the whole screen, and nothing may cover it. */
+  fullScreen?: boolean;
+}
+
+export const useFeedback = create<Feedback>(() => ({}));
 
 let toastsShown = 0;
 let toastTimer: ReturnType<typeof setTimeout> | undefined;
+let showHeldToast: (() => void) | undefined;
 let settleQuestion: ((confirmed: boolean) => void) | undefined;
 
 export function dismissToast(): void {
   clearTimeout(toastTimer);
+  showHeldToast = undefined;
   useFeedback.setState({ toast: undefined });
 }
 
 const toastOf =
   (kind: ShownToast['kind']) =>
   (text: string, extras: ToastExtras = {}): void => {
+    if (useFeedback.getState().fullScreen) {
+      showHeldToast = () => toastOf(kind)(text, extras);
+      return;
+    }
     clearTimeout(toastTimer);
     toastTimer = setTimeout(
       dismissToast,
@@ -49,6 +62,16 @@ export const toast = {
   error: toastOf('error'),
   info: toastOf('info'),
 };
+
+/** Holds toasts back until the returned function is called, which shows the last of them. */
+export function enterFullScreen(): () => void {
+  dismissToast();
+  useFeedback.setState({ fullScreen: true });
+  return () => {
+    useFeedback.setState({ fullScreen: false });
+    showHeldToast?.();
+  };
+}
 
 export function answerQuestion(confirmed: boolean): void {
   useFeedback.setState({ question: undefined });

@@ -1,4 +1,4 @@
-import { colors, hues } from './colors';
+import { blockHue, colors, darkColors, hues } from './colors';
 
 // WCAG 2's relative luminance and contrast ratio.
 function luminance(hex) {
@@ -22,6 +22,8 @@ test('every text colour is readable on its ground', () => {
       [edge, tint],
       [colors.muted, tint],
     ]),
+    ...[0, 1, 2, 3, 4, 5, 6].map((block) => [hues[blockHue(block)].bright, darkColors.surface]),
+    [darkColors.muted, darkColors.surface],
     [colors.mainText, hues.green.bright],
     [hues.blue.bright, colors.text],
   ];

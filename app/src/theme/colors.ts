@@ -30,6 +30,14 @@ export const colors = {
   glow: 'rgba(255, 255, 255, 0.14)',
 } as const;
 
+/** The lead view's, which is read from the floor of a dim studio. */
+export const darkColors = {
+  page: '#161A25',
+  surface: '#292D39',
+  control: '#363B48',
+  muted: '#B4BCCC',
+} as const;
+
 export const gradients = {
   brand: {
     colors: ['#0A66C2', hues.blue.fill, '#1AAFD8', hues.green.bright],

@@ -1,4 +1,4 @@
-export { blockHue, colors, gradients, hues, personHue, type Hue } from './colors';
+export { blockHue, colors, darkColors, gradients, hues, personHue, type Hue } from './colors';
 export { layout, radii, shadows, sizes, spacing, type Scale, type Space } from './metrics';
 export { motion } from './motion';
 export { fontFiles, fonts, italicFontFiles, textStyles, type TextVariant } from './typography';

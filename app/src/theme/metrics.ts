@@ -32,6 +32,7 @@ export const sizes = {
   header: 60,
   thumbnail: 240,
   qrCode: 208,
+  leadControl: { skip: 68, play: 92 },
   toggle: { width: 48, height: 28, thumb: 22 },
   icon: { xs: 14, sm: 16, md: 20, lg: 24, xl: 36 },
   circle: { xs: 24, sm: 32, md: 38, lg: 58, xl: 80 },

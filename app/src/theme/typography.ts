@@ -42,6 +42,8 @@ export const textStyles = {
   display: { fontFamily: fonts.heading, fontSize: 27, lineHeight: 33 },
   title: { fontFamily: fonts.heading, fontSize: 22, lineHeight: 27 },
   heading: { fontFamily: fonts.heading, fontSize: 18, lineHeight: 22 },
+  large: { fontFamily: fonts.regular, fontSize: 28, lineHeight: 36 },
+  subtitle: { fontFamily: fonts.regular, fontSize: 22, lineHeight: 28 },
   initials: { fontFamily: fonts.heading, fontSize: 14, lineHeight: 18 },
   lead: { fontFamily: fonts.medium, fontSize: 17, lineHeight: 23 },
   input: { fontFamily: fonts.regular, fontSize: 16 },

@@ -11,6 +11,7 @@ export { fields } from './fields';
 export { frame } from './frame';
 export { gyms } from './gyms';
 export { inbox } from './inbox';
+export { lead } from './lead';
 export { manage } from './manage';
 export { mySessions } from './mySessions';
 export { openings } from './openings';

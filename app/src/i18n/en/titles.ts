@@ -14,6 +14,8 @@ export const titles = {
   MyPlans: 'My plans',
   PlanEditor: 'Edit plan',
   BankPlan: 'Shared plan',
+  Lead: 'Lead',
+  Rehearse: 'Rehearse',
   Channel: 'Chat',
   Inbox: 'Notifications',
   Notice: 'Sessions concerned',

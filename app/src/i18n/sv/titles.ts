@@ -16,6 +16,8 @@ export const titles: typeof english = {
   MyPlans: 'Mina passupplägg',
   PlanEditor: 'Redigera passupplägg',
   BankPlan: 'Delat passupplägg',
+  Lead: 'Kör passet',
+  Rehearse: 'Provkör',
   Channel: 'Chatt',
   Inbox: 'Notiser',
   Notice: 'Berörda pass',

@@ -10,6 +10,8 @@ export { EventsScreen as Events } from '@/screens/Events/EventsScreen';
 export { InboxScreen as Inbox } from '@/screens/Inbox/InboxScreen';
 export { NoticeScreen as Notice } from '@/screens/Inbox/NoticeScreen';
 export { NotificationSettingsScreen as NotificationSettings } from '@/screens/Inbox/NotificationSettingsScreen';
+export { LeadScreen as Lead } from '@/screens/Lead/LeadScreen';
+export { RehearseScreen as Rehearse } from '@/screens/Lead/RehearseScreen';
 export { MoreScreen as More } from '@/screens/More/MoreScreen';
 export { OpeningsScreen as Openings } from '@/screens/Openings/OpeningsScreen';
 export { AttentionScreen as Attention } from '@/screens/Planning/AttentionScreen';

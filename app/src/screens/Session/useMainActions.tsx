@@ -1,12 +1,13 @@
 import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
+import { LeadButton } from '@/components/features/schedule/LeadButton';
 import { TakeButton } from '@/components/features/schedule/TakeButton';
 import { UndoButton } from '@/components/features/schedule/UndoButton';
 import { WithdrawButton } from '@/components/features/schedule/WithdrawButton';
 import { useNow } from '@/hooks/time/useNow';
 import { useCanUndoTake } from '@/store/recentTakes';
 import { useMe } from '@/store/signIn';
-import { canTake, isMineToChange } from '@/utils/sessionRules';
+import { canTake, isMineToChange, isTimeToLead } from '@/utils/sessionRules';
 import { RequestSwapButton } from './RequestSwapButton';
 
 /** The buttons at the foot of a session, if it has any for me. */
@@ -19,12 +20,14 @@ export function useMainActions(session: Session | undefined): ReactElement | und
     return <TakeButton sessionId={session.id} start={session.start} swapId={session.swap?.id} />;
 
   const changeable = isMineToChange(session, me, now);
-  if (!changeable) return undefined;
+  const leadable = isTimeToLead(session, me, now);
+  if (!changeable && !leadable) return undefined;
   const SwapButton = session.swap ? WithdrawButton : RequestSwapButton;
 
   // Undo stands where Take stood, and ignores the second tap of a double tap.
   return (
     <>
+      {leadable && <LeadButton session={session} />}
       {changeable && <SwapButton session={session} />}
       {changeable && undoable && <UndoButton sessionId={session.id} />}
     </>

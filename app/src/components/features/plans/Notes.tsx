@@ -38,13 +38,18 @@ interface Props {
   html: string;
   /** The time at which the block begins. */
   lead?: string;
+  /** White, and to be read at a distance. A link is then plain text, which no stray touch opens. */
+  large?: boolean;
 }
 
 /** A block's notes, to read. */
-export const Notes = memo(function Notes({ html, lead }: Props): ReactElement | null {
+export const Notes = memo(function Notes({ html, lead, large }: Props): ReactElement | null {
   const [italicsLoaded] = useFonts(italicFontFiles);
   const paragraphs = lead ? ledBy(lead, readNotes(html)) : readNotes(html);
   if (!paragraphs.length) return null;
+  const look = large
+    ? ({ variant: 'large', tone: 'inverse' } as const)
+    : ({ tone: 'muted' } as const);
 
   // A phone keeps the font that text was first drawn in.
   return (
@@ -57,12 +62,12 @@ export const Notes = memo(function Notes({ html, lead }: Props): ReactElement | 
           style={[indentedBy(depth), afterBlankLine && styles.apart]}
         >
           {depth > 0 && (
-            <Text tone="muted" style={styles.marker}>
+            <Text {...look} style={styles.marker}>
               {marker}
             </Text>
           )}
-          <Text tone="muted" grow>
-            {runs.map(drawRun)}
+          <Text {...look} grow>
+            {runs.map((run, at) => drawRun(large ? { ...run, link: undefined } : run, at))}
           </Text>
         </Row>
       ))}
@@ -75,5 +80,5 @@ const styles = StyleSheet.create({
   boldItalic: { fontFamily: fonts.boldItalic },
   link: { color: hues.blue.fill, textDecorationLine: 'underline' },
   apart: { marginTop: spacing.sm },
-  marker: { minWidth: spacing.md, paddingRight: spacing.xs },
+  marker: { flexShrink: 0, minWidth: spacing.md, paddingRight: spacing.xs },
 });

@@ -2,12 +2,15 @@ import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlockBar, Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
+import { LeadButton } from '@/components/features/schedule/LeadButton';
 import { StatusPill } from '@/components/features/schedule/StatusPill';
 import { useOpenSession } from '@/hooks/navigation/useOpenSession';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import { usePlanSummary } from '@/store/plans';
+import { useNow } from '@/hooks/time/useNow';
+import { useMe } from '@/store/signIn';
 import { dotted } from '@/utils/dotted';
-import { isCancelled } from '@/utils/sessionRules';
+import { isCancelled, isTimeToLead } from '@/utils/sessionRules';
 import { Countdown } from './Countdown';
 
 /** One of my own sessions, with its plan. */
@@ -18,9 +21,15 @@ export function AgendaCard({ session }: { session: Session }): ReactElement {
   const plan = usePlanSummary(session);
   const { swap } = session;
   const cancelled = isCancelled(session);
+  const leadable = isTimeToLead(session, useMe(), useNow());
 
   return (
-    <Card animated gap="sm" onPress={() => open(session)}>
+    <Card
+      animated
+      gap="sm"
+      onPress={() => open(session)}
+      footer={leadable && <LeadButton session={session} />}
+    >
       <Row>
         <IconCircle icon={concept.icon} hue={cancelled ? 'grey' : concept.color} />
         <Stack gap="none" grow>

@@ -1,0 +1,83 @@
+import type { Block } from '@inhopp/contract/planContent';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, type TextStyle } from 'react-native';
+import { Row, Stack, Text, TextLink } from '@/components/common';
+import type { PlanClock } from '@/hooks/lead/usePlanClock';
+import { colors, darkColors, hues } from '@/theme';
+import { countdownText, minuteMs } from '@/utils/stopwatch';
+
+interface Props {
+  /** None once the plan is finished. */
+  block: Block | undefined;
+  clock: PlanClock;
+  color: string;
+  /** The room to fill. */
+  width: number;
+  height: number;
+}
+
+/** The width of an average character in the heading font, as a share of its size. */
+const characterWidth = 0.56;
+const smallestTitle = 22;
+
+const sized = (fontSize: number): TextStyle => ({ fontSize, lineHeight: fontSize * 1.15 });
+
+/** The block's title and the time left of it, as large as the screen allows. */
+export function Countdown({ block, clock, color, width, height }: Props): ReactElement {
+  const { t } = useTranslation();
+  const title = block?.title ?? t('lead.finished');
+  const paused = clock.state === 'paused';
+  const fitting = (characters: number): number => width / (characters * characterWidth);
+  // Sized for the block's whole length, so that the digits do not grow as it runs out.
+  const digits = Math.max(5, countdownText((block?.minutes ?? 0) * minuteMs).length);
+  const longestWord = Math.max(...title.split(' ').map((word) => word.length));
+  const titleSize = Math.min(height * 0.22, fitting(longestWord), fitting(title.length / 1.6));
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <Stack gap="none" style={styles.countdown}>
+      <Text
+        heading={1}
+        aria-live="polite"
+        variant="brand"
+        color={color}
+        numberOfLines={2}
+        allowFontScaling={false}
+        style={sized(Math.max(smallestTitle, titleSize))}
+      >
+        {title}
+      </Text>
+      <Text
+        role="timer"
+        variant="brand"
+        color={paused ? darkColors.muted : colors.inverse}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[styles.digits, sized(Math.min(height * 0.66, fitting(digits)))]}
+      >
+        {countdownText(clock.leftOfBlock)}
+      </Text>
+      {paused && (
+        <Row justify="between">
+          <Text variant="subtitle" bold color={hues.yellow.bright}>
+            {t('lead.paused')}
+          </Text>
+          <TextLink
+            icon="restart"
+            label={t('lead.startOver')}
+            color={darkColors.muted}
+            onPress={clock.reset}
+          />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Where room runs out, the title gives way before the digits do.
+  countdown: { flexShrink: 1 },
+  digits: { flexShrink: 0 },
+});
