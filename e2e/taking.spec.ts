@@ -68,7 +68,7 @@ test('after 17–18, a session at 17:59 is refused and one at 18:00 is marked an
   await expectAccessible(page);
 
   await press(page, /^Take Spinning, .* 18:00/);
-  await expect(row('Studio 1')).toContainText(/You$/);
+  await expect(row('Studio 1')).toContainText(/It’s yours$/);
   await expect(row('Studio 2')).toContainText('No longer open to you');
   await expect(page.getByRole('button', { name: /^Take/ })).toHaveCount(0);
 });

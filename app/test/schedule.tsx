@@ -3,6 +3,7 @@ import type { Candidate, Opening, SwapRequest } from '@inhopp/contract/swaps';
 import { beforeEach } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { timing } from '@/config/timing';
 import { Navigation } from '@/navigation';
 import { openScreen } from '@/navigation/ref';
 import { type fakeServer, refuse, settle } from './fakeServer';
@@ -92,6 +93,12 @@ export async function openApp(...destination: Parameters<typeof openScreen> | []
   await settle();
   if (destination.length) await act(async () => openScreen(...destination));
   await settle();
+}
+
+/** Take and Undo answer only once they have stood still for a moment. */
+export async function aimAndTap(name: string | RegExp) {
+  await settle(timing.aim);
+  await tap(name);
 }
 
 export async function tap(name: string | RegExp, role = 'button') {

@@ -19,6 +19,9 @@ jest.mock('react-native-webview', () => ({
   default: 'WebView',
 }));
 
+// The presets' View lacks this method of a real one. Everything stands still unless a test moves it.
+jest.requireActual<any>('react-native').View.prototype.getBoundingClientRect = () => ({ top: 0 });
+
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes: Uint8Array) =>
     jest.requireActual<any>('node:crypto').randomFillSync(bytes),

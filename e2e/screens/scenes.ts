@@ -106,6 +106,11 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     mine: ['admin', 'bank?view=mine'],
     noMatch: ['coach', 'bank', type('plans.search', 'Water polo')],
   },
+  Lead: {
+    ready: ['admin', 'sessions/:mine/lead'],
+    paused: ['admin', 'sessions/:mine/lead', tap('lead.next')],
+  },
+  Rehearse: { ready: ['coach', 'rehearse/:plan'] },
   BankPlan: { plan: ['coach', 'bank/:plan'] },
   MyPlans: { list: ['admin', 'plans'] },
   PlanEditor: {

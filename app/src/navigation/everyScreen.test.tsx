@@ -103,6 +103,8 @@ const visits = {
   },
   Openings: { shows: /Studio 2/ },
   TimeAway: { shows: /1–7 February/ },
+  Lead: { params: { id: mine.id }, shows: 'Easy spin' },
+  Rehearse: { params: { id: plan.id }, shows: 'Easy spin' },
   MyPlans: { shows: 'Hill intervals' },
   PlanEditor: { params: { id: plan.id }, shows: 'Easy spin' },
   BankPlan: { params: { id: plan.id }, shows: 'Easy spin' },

@@ -1,3 +1,4 @@
+import type { Session } from '@inhopp/contract/sessions';
 import { kept } from '@/services/userStorage';
 import { minuteMs, type Stopwatch } from '@/utils/stopwatch';
 import { createKeptList } from './keptList';
@@ -14,8 +15,11 @@ const stopwatches = createKeptList<Stopwatch & { id: string }>('stopwatch:');
 const isForgotten = ({ pressedAt }: Stopwatch, now: number): boolean =>
   now - pressedAt > forgottenAfter;
 
+/** A session that is moved starts afresh. */
+export const stopwatchIdOf = ({ id, start }: Session): string => `${id}:${start}`;
+
 /** Undefined until the first press. */
-export const useStopwatch = (id: string, now: number): Stopwatch | undefined =>
+export const useStopwatch = (id: string | undefined, now: number): Stopwatch | undefined =>
   stopwatches.useItems((all) => all.find((each) => each.id === id && !isForgotten(each, now)));
 
 export function setStopwatch(id: string, elapsed: number, running: boolean): void {

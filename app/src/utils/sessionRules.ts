@@ -44,14 +44,6 @@ export const isMyRequest = ({ coachId, swap }: Session, me: Viewer): boolean =>
 export const isMineToChange = (session: Session, me: Viewer, now: number): boolean =>
   session.coachId === me.id && !isCancelled(session) && !hasStarted(session, now);
 
-const leadsFromMinutes = 30;
-
-/** From half an hour before my session until it ends. */
-export const isTimeToLead = (session: Session, me: Viewer, now: number): boolean =>
-  session.coachId === me.id &&
-  isStillToLead(session, now) &&
-  minutesBetween(now, session.start) <= leadsFromMinutes;
-
 export function workloadOf(sessions: Session[]): { count: number; minutes: number } {
   const held = sessions.filter((session) => !isCancelled(session));
   return {

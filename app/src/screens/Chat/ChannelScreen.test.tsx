@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, Linking } from 'react-native';
+import { timing } from '@/config/timing';
 import { useOutbox } from '@/store/chat/outbox';
 import { channelId, echoSocket } from '../../../test/echoSocket';
 import { fakeServer, settle } from '../../../test/fakeServer';
@@ -163,6 +164,7 @@ test('a card takes its own swap, and then names who took it', async () => {
   await openChannel();
   expect(screen.getByLabelText('Swap request')).toHaveTextContent(/Today, 18:00–18:45/);
 
+  await settle(timing.aim);
   await press(/^Take/);
 
   expect(server.calls('POST /sessions/:id/take')).toMatchObject([{ body: { swapId: 'swap' } }]);

@@ -2,15 +2,13 @@ import type { Block } from '@inhopp/contract/planContent';
 import type { Session } from '@inhopp/contract/sessions';
 import { type ReactElement, useState } from 'react';
 import { Loaded, Page } from '@/components/features/frame';
+import { useTimeToLead } from '@/hooks/lead/useTimeToLead';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
-import { useNow } from '@/hooks/time/useNow';
 import type { RouteProps } from '@/navigation/types';
-import { useStopwatch } from '@/store/lead';
+import { stopwatchIdOf } from '@/store/lead';
 import { useSessionPlan } from '@/store/plans';
 import { useSession } from '@/store/sessions';
-import { useMe } from '@/store/signIn';
 import { minutesBetween } from '@/utils/days';
-import { isTimeToLead } from '@/utils/sessionRules';
 import { LeadView } from './LeadView';
 
 interface Props {
@@ -19,13 +17,10 @@ interface Props {
 }
 
 function SessionLead({ session, attached }: Props): ReactElement {
-  const me = useMe();
-  const now = useNow();
   const { concept, zone } = useSessionWords()(session);
   const { plan } = useSessionPlan(session, attached);
   // Decided once, so that neither a rehearsal nor a class that overruns turns into the other.
-  const begun = !!useStopwatch(session.id, now);
-  const [live] = useState(begun || isTimeToLead(session, me, now));
+  const [live] = useState(useTimeToLead(session));
 
   if (plan.data === undefined)
     return (
@@ -40,7 +35,7 @@ function SessionLead({ session, attached }: Props): ReactElement {
   ];
   return (
     <LeadView
-      id={live ? session.id : `rehearsal:${session.id}`}
+      id={live ? stopwatchIdOf(session) : `rehearsal:${session.id}`}
       blocks={blocks}
       zone={zone}
       scheduledStart={live ? Date.parse(session.start) : undefined}

@@ -102,6 +102,7 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
       <WeekList
         // Another view starts from its top.
         key={`${gymId} ${day} ${filter}`}
+        gymId={gymId}
         days={planned}
         opening={day}
         today={today}

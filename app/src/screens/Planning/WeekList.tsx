@@ -5,11 +5,13 @@ import { Caption, listContent, listContentWithFab, Stack, TextLink } from '@/com
 import { DayTitle } from '@/components/features/schedule/DayTitle';
 import { SessionRow } from '@/components/features/schedule/SessionRow';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useOvernightSessions } from '@/hooks/schedule/useOvernightSessions';
 import { spacing } from '@/theme';
 import { type DayItem, foldsBefore, isSession, type PlannedDay } from '@/utils/planningWeek';
 import { EventRow } from './EventRow';
 
 interface Props {
+  gymId: string;
   days: PlannedDay[];
   /** The list starts here. Earlier days are one tap away. */
   opening: string;
@@ -33,6 +35,7 @@ const screensDrawn = 5;
 
 /** The week on a phone. */
 export function WeekList({
+  gymId,
   days,
   opening,
   today,
@@ -44,7 +47,15 @@ export function WeekList({
   const pull = usePullToRefresh(onRefresh);
   const [unfolded, setUnfolded] = useState(false);
   const folded = !filtered && !unfolded && foldsBefore(days, opening);
+  const overnight = useOvernightSessions(today, gymId);
+  // A class that is still going on stands under Today whenever its own day is out of view.
+  const carriedOver = !filtered && (folded || days[0]?.day === today) ? overnight : [];
   const rows = days
+    .map((planned) =>
+      planned.day === today
+        ? { ...planned, entries: [...carriedOver, ...planned.entries] }
+        : planned,
+    )
     .filter(({ day, entries }) =>
       entries.length > 0 ? !folded || day >= opening : !filtered && day >= opening,
     )

@@ -5,6 +5,7 @@ import { fakeServer, refuse, settle } from '../../../test/fakeServer';
 import { aSession, hugo, maja } from '../../../test/records';
 import {
   aCandidate,
+  aimAndTap,
   fakeSchedule,
   openApp,
   requestOf,
@@ -30,8 +31,8 @@ describe('taking', () => {
     const session = await open(upForSwap({ coachId: hugo.id }));
     expect(screen.getByText('Hugo Ek needs someone to step in')).toBeTruthy();
 
-    await tap('Take it');
-    await tap('Take it');
+    await aimAndTap('Take it');
+    await aimAndTap('Take it');
     await answer(takenBy(maja, session));
 
     const bodies = server.calls('POST /sessions/:id/take').map(({ body }) => body);
@@ -45,7 +46,7 @@ describe('taking', () => {
     const session = await open(unstaffed());
     schedule.sessions = [takenBy(hugo, session)];
 
-    await tap('Take session');
+    await aimAndTap('Take session');
 
     expect(screen.getByText('Already taken by Hugo Ek')).toBeTruthy();
     expect(screen.getByText('Hugo Ek')).toBeTruthy();
@@ -72,7 +73,7 @@ describe('taking', () => {
   test('Take is disabled once the server is gone', async () => {
     await open(unstaffed());
     server.state = 'down';
-    await tap('Take session');
+    await aimAndTap('Take session');
 
     expect(screen.getByRole('button', { name: 'Take session' })).toBeDisabled();
     expect(screen.getAllByText('Needs connection')).not.toHaveLength(0);

@@ -4,23 +4,24 @@ import { LeadButton } from '@/components/features/schedule/LeadButton';
 import { TakeButton } from '@/components/features/schedule/TakeButton';
 import { UndoButton } from '@/components/features/schedule/UndoButton';
 import { WithdrawButton } from '@/components/features/schedule/WithdrawButton';
+import { useTimeToLead } from '@/hooks/lead/useTimeToLead';
 import { useNow } from '@/hooks/time/useNow';
 import { useCanUndoTake } from '@/store/recentTakes';
 import { useMe } from '@/store/signIn';
-import { canTake, isMineToChange, isTimeToLead } from '@/utils/sessionRules';
+import { canTake, isMineToChange } from '@/utils/sessionRules';
 import { RequestSwapButton } from './RequestSwapButton';
 
 /** The buttons at the foot of a session, if it has any for me. */
 export function useMainActions(session: Session | undefined): ReactElement | undefined {
   const me = useMe();
   const now = useNow();
+  const leadable = useTimeToLead(session);
   const undoable = useCanUndoTake(session?.id);
   if (!session) return undefined;
   if (canTake(session, me, now))
     return <TakeButton sessionId={session.id} start={session.start} swapId={session.swap?.id} />;
 
   const changeable = isMineToChange(session, me, now);
-  const leadable = isTimeToLead(session, me, now);
   if (!changeable && !leadable) return undefined;
   const SwapButton = session.swap ? WithdrawButton : RequestSwapButton;
 

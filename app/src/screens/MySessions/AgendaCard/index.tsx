@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { BlockBar, Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
 import { LeadButton } from '@/components/features/schedule/LeadButton';
 import { StatusPill } from '@/components/features/schedule/StatusPill';
+import { useTimeToLead } from '@/hooks/lead/useTimeToLead';
 import { useOpenSession } from '@/hooks/navigation/useOpenSession';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import { usePlanSummary } from '@/store/plans';
-import { useNow } from '@/hooks/time/useNow';
-import { useMe } from '@/store/signIn';
 import { dotted } from '@/utils/dotted';
-import { isCancelled, isTimeToLead } from '@/utils/sessionRules';
+import { isCancelled } from '@/utils/sessionRules';
 import { Countdown } from './Countdown';
 
 /** One of my own sessions, with its plan. */
@@ -21,7 +20,7 @@ export function AgendaCard({ session }: { session: Session }): ReactElement {
   const plan = usePlanSummary(session);
   const { swap } = session;
   const cancelled = isCancelled(session);
-  const leadable = isTimeToLead(session, useMe(), useNow());
+  const leadable = useTimeToLead(session);
 
   return (
     <Card
