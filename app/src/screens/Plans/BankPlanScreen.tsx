@@ -1,7 +1,17 @@
 import type { Plan } from '@inhopp/contract/plans';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, ListRow, Pill, SectionTitle, Text } from '@/components/common';
+import {
+  Avatar,
+  Button,
+  Card,
+  ListRow,
+  Pill,
+  SectionTitle,
+  Text,
+  TextLink,
+} from '@/components/common';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
 import { PlanBlocks } from '@/components/features/plans/PlanBlocks';
 import { useDirectory } from '@/hooks/common/useDirectory';
@@ -15,6 +25,7 @@ import { useMe } from '@/store/signIn';
 
 function SharedPlan({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const names = useDirectory();
   const updatedText = useUpdatedText();
   const concept = names.concept(plan.conceptId);
@@ -41,6 +52,13 @@ function SharedPlan({ plan }: { plan: Plan }): ReactElement {
       <SectionTitle
         title={t('plans.bank.blocks')}
         badge={<Pill hue="blue" label={t('common.minutes', { count: plan.totalMinutes })} />}
+        action={
+          <TextLink
+            icon="play"
+            label={t('lead.rehearse')}
+            onPress={() => navigation.navigate('Rehearse', { id: plan.id })}
+          />
+        }
       />
       <PlanBlocks blocks={plan.blocks} />
     </>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank, Button, IconButton } from '@/components/common';
@@ -16,6 +17,7 @@ type FormProps = NonNullable<StackParams['PlanEditor']> & { plans: OwnPlan[] | u
 
 function PlanForm({ id, draftId, conceptId, sessionId, scope, plans }: FormProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [myConcept = null, ...myOthers] = useMe().conceptIds;
   const list = useRef<SortableHandle>(null);
   const editor = usePlanEditor({
@@ -38,12 +40,20 @@ function PlanForm({ id, draftId, conceptId, sessionId, scope, plans }: FormProps
         !!id &&
         plan &&
         !savesAsNew && (
-          <IconButton
-            hue="red"
-            icon="delete"
-            label={t('plans.editor.delete')}
-            onPress={remove.run}
-          />
+          <>
+            <IconButton
+              hue="green"
+              icon="play"
+              label={t('lead.rehearse')}
+              onPress={() => navigation.navigate('Rehearse', { id })}
+            />
+            <IconButton
+              hue="red"
+              icon="delete"
+              label={t('plans.editor.delete')}
+              onPress={remove.run}
+            />
+          </>
         )
       }
       footer={

@@ -1,11 +1,13 @@
 import type { PushSubject } from '@inhopp/contract/notifications';
+import { useFeedback } from '../feedback';
 import { currentUser } from '../signIn';
 
-/** False for what the user did themselves, or can see on the screen that is open. */
+/** False for what the user did themselves or can see on the open screen, and during a class. */
 export function isNews(
   subject: PushSubject,
   screen?: { name: string; params?: { id?: string } },
 ): boolean {
+  if (useFeedback.getState().fullScreen) return false;
   const openChannel = screen?.name === 'Channel' && screen.params?.id;
   if ('channelId' in subject) return subject.channelId !== openChannel;
   if ('test' in subject) return true;

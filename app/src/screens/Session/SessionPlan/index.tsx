@@ -23,7 +23,7 @@ import { useSessionPlan } from '@/store/plans';
 import { useMe } from '@/store/signIn';
 import { dotted } from '@/utils/dotted';
 import { isCancelled, isMineToChange } from '@/utils/sessionRules';
-import { PlanLink } from './PlanLink';
+import { PlanLinks } from './PlanLinks';
 import { PlanPickerSheet } from './PlanPickerSheet';
 
 interface Props {
@@ -103,7 +103,7 @@ export function SessionPlan({ session, plan: fetched }: Props): ReactElement {
               )
             }
           </Loaded>
-          {plan.data && <PlanLink plan={plan.data} editable={!!pick} />}
+          {plan.data && <PlanLinks session={session} plan={plan.data} editable={!!pick} />}
         </>
       ) : (
         !isCancelled(session) && <NoPlan onAttach={pick} />
