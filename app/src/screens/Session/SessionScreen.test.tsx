@@ -32,7 +32,7 @@ describe('taking', () => {
     expect(screen.getByText('Hugo Ek needs someone to step in')).toBeTruthy();
 
     await aimAndTap('Take it');
-    await aimAndTap('Take it');
+    await tap('Take it');
     await answer(takenBy(maja, session));
 
     const bodies = server.calls('POST /sessions/:id/take').map(({ body }) => body);
