@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import type { Locator } from '@playwright/test';
-import {
-  linkOptions,
-  pasteScript,
-  withoutRules,
-  withSpacesKept,
-} from '../app/src/screens/Plans/BlockEditor/NotesField/NotesInput/asTyped';
+import type * as AsTyped from '../app/src/screens/Plans/BlockEditor/NotesField/NotesInput/asTyped';
 import { expect, test } from './support';
 import { addPlan, block, field, openBlock, plansOf, savePlan } from './support/plans';
+
+// The app's package is CommonJS.
+const { linkOptions, pasteScript, withoutRules, withSpacesKept }: typeof AsTyped = createRequire(
+  import.meta.url,
+)('../app/src/screens/Plans/BlockEditor/NotesField/NotesInput/asTyped');
 
 const stored = '<p>Squat\t3  ×  10</p>';
 const typed = ['3 * 10 squats, 4 * 8 lunges', '+ 5 kg', '- 5 kg', '1. _slow_ **fast** vila.se now'];
