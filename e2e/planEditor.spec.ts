@@ -161,7 +161,7 @@ for (const kind of ['mouse', 'touch'] as const) {
       await pointer.down(await scrolledTo(number, place));
       if (heldMs) await page.waitForTimeout(heldMs);
       await pointer.up();
-      await slide(page, kind, { x: 8, y: 500 }, 300);
+      await slide(page, kind, { x: 200, y: 500 }, 300);
       // Nothing tells that no move is coming, so wait for as long as a row takes to fall.
       await page.waitForTimeout(600);
       expect(await blockTitles(page), `after a press of ${heldMs} ms`).toEqual(titles);

@@ -198,7 +198,7 @@ test('offline, a session shows an attachment and a deletion, and a newer choice 
   });
   await expect(page.getByText('has been given another plan')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Chosen later' })).toBeVisible();
-  await button(page, 'Edit plan').click();
+  await button(page, 'Edit the plan').click();
   await expect(field(page, 'Title')).toHaveValue('Chosen later');
 
   await inAirplaneMode(page, async () => {

@@ -57,9 +57,9 @@ export const plans = {
     deleteText:
       'It is removed from all upcoming sessions, including those that others have taken over, and from the session bank. Past sessions keep their content.',
     substituteLoses_one:
-      '{{name}} leads an upcoming session with this plan, and will lose it and be told.',
+      '{{name}} leads an upcoming session with this plan, and will be told that it is gone.',
     substituteLoses_other:
-      '{{name}} leads {{count}} upcoming sessions with this plan, and will lose it and be told.',
+      '{{name}} leads {{count}} upcoming sessions with this plan, and will be told that it is gone.',
     deleted: 'Plan deleted',
     deletedOnDevice: 'Deleted on this device. It syncs as soon as it can.',
     discard: 'Discard changes',

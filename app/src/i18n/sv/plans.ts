@@ -60,9 +60,9 @@ export const plans: typeof english = {
     deleteText:
       'Det tas bort från alla kommande pass, även de som andra har tagit över, och från passbanken. Genomförda pass behåller sitt innehåll.',
     substituteLoses_one:
-      '{{name}} leder ett kommande pass med det här upplägget, och blir av med det och får besked.',
+      '{{name}} leder ett kommande pass med det här upplägget och får besked om att det är borta.',
     substituteLoses_other:
-      '{{name}} leder {{count}} kommande pass med det här upplägget, och blir av med det och får besked.',
+      '{{name}} leder {{count}} kommande pass med det här upplägget och får besked om att det är borta.',
     deleted: 'Passupplägget är raderat',
     deletedOnDevice: 'Raderat på enheten. Det synkas så snart det går.',
     discard: 'Släng ändringarna',

@@ -62,7 +62,7 @@ export function PlanPickerSheet({ session, attachedId, onClose }: Props): ReactE
           {!!session.seriesId && (
             <ToggleRow
               title={t('plans.picker.following')}
-              detail={following ? t('plans.picker.followingDetail') : undefined}
+              detail={t('plans.picker.followingDetail')}
               value={following}
               onChange={setFollowing}
             />
