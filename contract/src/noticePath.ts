@@ -12,7 +12,9 @@ export function noticeTarget({ id, kind, session, count, removal }: InboxNotice)
   if (kind === 'backup_failed') return { page: 'server' };
   if (removal && kind === 'coach_lost_concepts') return { page: 'coach', id: removal.coachId };
   if (!session) return { page: 'account' };
-  if (count <= 1 && kind !== 'removed') return { page: 'sessions', id: session.id };
+  // The session may be deleted, or now at a gym that is not the reader's.
+  const mayBeGone = kind === 'removed' || kind === 'unassigned';
+  if (count <= 1 && !mayBeGone) return { page: 'sessions', id: session.id };
   return askKinds.includes(kind) ? { page: 'openings' } : { page: 'notifications', id };
 }
 

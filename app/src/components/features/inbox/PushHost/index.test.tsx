@@ -184,6 +184,7 @@ describe('a tap', () => {
       { name: 'Notice', params: { id: 'three' } },
     ],
     [{ kind: 'removed' }, { name: 'Notice' }],
+    [{ kind: 'unassigned' }, { name: 'Notice' }],
     [{ session: { ...aNotice().session!, gymId: 'a gym that I have left' } }, { name: 'Notice' }],
     [{ kind: 'two_step_off', session: null }, { name: 'Account' }],
   ] as const)('on %j opens the fitting screen', async (fields, route) => {
