@@ -117,10 +117,7 @@ test('nothing on the board overflows at 1,000 px in Swedish', async ({ gym, open
   });
 });
 
-test('closing days shows what goes and who is told, and a session can be restored', async ({
-  gym,
-  openAs,
-}) => {
+test('closing days shows what goes and who is told, and can be undone', async ({ gym, openAs }) => {
   const anna = await gym.addCoach();
   for (const weekday of [2, 3, 4]) await gym.addSession({ coach: anna, date: nextWeek(weekday) });
   const statuses = async () => (await sessionsAt(gym)).map(({ status }) => status);
@@ -130,7 +127,7 @@ test('closing days shows what goes and who is told, and a session can be restore
   await press(page, /^Close days/);
   await fillIn(page, { 'First day': nextWeek(2), 'Last day': nextWeek(1) });
   await expect(page.getByText('The last day must not be before the first')).toBeVisible();
-  await fillIn(page, { 'Last day': nextWeek(3) });
+  await fillIn(page, { 'Last day': nextWeek(3), 'Reason (optional)': 'New floor' });
   await expect(page.getByText('2 sessions will be cancelled')).toBeVisible();
   await expect(mainOf(page)).toContainText(/1 coach will be told.*Anna Berg/);
   await expectAccessible(page);
@@ -143,8 +140,24 @@ test('closing days shows what goes and who is told, and a session can be restore
 
   await rowOf(page, 'Cancelled').first().click();
   await press(page, 'Restore session');
+  await expect(page.getByRole('dialog')).toContainText('The gym is closed that day');
+  await page.getByRole('switch', { name: 'With Anna Berg', checked: true }).click();
+  await press(page, 'Restore 1 session');
   await expect(page.getByRole('button', { name: 'Assign coach' })).toBeVisible();
   expect(await statuses()).toEqual(['unstaffed', 'cancelled', 'staffed']);
+
+  const coach = await openAs(anna, `planning?date=${nextWeek(2)}`);
+  await expect(coach.getByText('New floor')).toHaveCount(2);
+  await press(page, 'Back');
+  await page
+    .getByRole('button', { name: /^Closed, New floor/ })
+    .last()
+    .click();
+  await expect(page.getByRole('dialog')).toContainText('1 session comes back');
+  await expectAccessible(page);
+  await press(page, 'Reopen the day');
+  await expect(coach.getByText('New floor')).toHaveCount(1);
+  expect(await statuses()).toEqual(['unstaffed', 'staffed', 'staffed']);
 });
 
 test('the next gym is offered the days that were just closed', async ({ gym, openAs }) => {

@@ -1,3 +1,4 @@
+import type { Availability } from '@inhopp/contract/planning';
 import type { CoachFit } from '@/utils/coachFit';
 
 export const aFit = ({ id }: { id: string }, fields: Partial<CoachFit> = {}): CoachFit => ({
@@ -8,4 +9,15 @@ export const aFit = ({ id }: { id: string }, fields: Partial<CoachFit> = {}): Co
   takenOffDates: [],
   tightDates: [],
   ...fields,
+});
+
+export const anAvailability = (...coaches: CoachFit[]): Availability => ({
+  count: 1,
+  roomInUseDates: [],
+  closedDates: [],
+  skippedDates: [],
+  restoredDates: [],
+  exceptions: [],
+  regular: null,
+  coaches,
 });

@@ -19,6 +19,7 @@ export const limits = {
   swapNote: 500,
   undoSeconds: 60,
   withdrawalsPerDay: 10,
+  cancelReason: 100,
   repeatDays: 366,
   rangeDays: 400,
   sessionsPerSave: 20_000,

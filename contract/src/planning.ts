@@ -24,12 +24,46 @@ export const newSessionSchema = slotSchema.extend({
 });
 export type NewSession = z.infer<typeof newSessionSchema>;
 
-const sessionEditSchema = newSessionSchema.partial().extend({ scope: scopeSchema });
+const sessionEditSchema = newSessionSchema.partial().extend({
+  scope: scopeSchema,
+  includeExceptions: z
+    .boolean()
+    .optional()
+    .describe('Without it, a week that differs from its series keeps its difference'),
+});
 export type SessionEdit = z.infer<typeof sessionEditSchema>;
+
+const weekValuesSchema = z.object({
+  gymId: id,
+  conceptId: id,
+  room: z.string(),
+  date: localDate,
+  startTime: localTime,
+  endTime: localTime.describe('On the next day, unless it is after the start'),
+  coachId: id.nullable(),
+});
+/** What a week of a series has, or would have if it were regular. */
+export type WeekValues = z.infer<typeof weekValuesSchema>;
+
+const exceptionSchema = weekValuesSchema.extend({
+  id,
+  differences: z.array(z.enum(['gym', 'concept', 'room', 'day', 'time', 'coach'])),
+});
+export type SeriesException = z.infer<typeof exceptionSchema>;
+export type Aspect = SeriesException['differences'][number];
 
 const availabilitySchema = z.object({
   count: z.int().describe('How many sessions the save would make or change'),
   roomInUseDates: z.array(localDate),
+  closedDates: z.array(localDate).describe('A single session would be held on a closed day'),
+  skippedDates: z.array(localDate).describe('Closed days, on which the series would be cancelled'),
+  restoredDates: z.array(localDate).describe('Weeks that would leave a closed day, and come back'),
+  exceptions: z.array(exceptionSchema).describe('Weeks that differ in what the edit changes'),
+  regular: weekValuesSchema
+    .nullable()
+    .describe(
+      "The series' values after the edit: for its first new week, or else its first in scope",
+    ),
   coaches: z.array(
     z.object({
       userId: id,
@@ -52,9 +86,20 @@ export type Availability = z.infer<typeof availabilitySchema>;
 const closureSchema = dateRangeSchema.extend({ gymId: id });
 export type Closure = z.infer<typeof closureSchema>;
 
+const reason = line(0, limits.cancelReason).default('').describe("Shown to the gym's members");
+const withCoach = z.boolean().describe('With the former coach, where they are still free');
+
+const closedDaySchema = z.object({ date: localDate, reason: z.string() });
+export type ClosedDay = z.infer<typeof closedDaySchema>;
+
+const restorableSchema = sessionSchema
+  .pick({ id: true, date: true, coachId: true })
+  .extend({ coachIsFree: z.boolean() });
+export type Restorable = z.infer<typeof restorableSchema>;
+
 export const planningCalls = {
   'POST /sessions': {
-    summary: 'Add a session, or a weekly series',
+    summary: 'Add a session, or a weekly series, whose weeks on closed days are added as cancelled',
     access: 'admin',
     body: newSessionSchema,
     answer: sessionsSchema,
@@ -62,8 +107,8 @@ export const planningCalls = {
   },
   'PATCH /sessions/:id': {
     summary:
-      'Change only the given fields. A new date shifts following sessions by as many days; ' +
-      'repeatUntil adds weeks after the last session of the series',
+      'Change only the given fields. A new date moves the following sessions along; ' +
+      'repeatUntil adds regular weeks after the last of the series',
     access: 'admin',
     body: sessionEditSchema,
     answer: sessionsSchema,
@@ -72,14 +117,31 @@ export const planningCalls = {
   'POST /sessions/:id/cancel': {
     summary: 'Cancel a session, or it and the following ones that have not started',
     access: 'admin',
-    body: z.object({ scope: scopeSchema }),
+    body: z.object({ scope: scopeSchema, reason }),
     answer: sessionsSchema,
     idempotent: true,
   },
-  'POST /sessions/:id/restore': {
-    summary: 'Bring back a cancelled future session, as unstaffed',
+  'GET /sessions/:id/restore/preview': {
+    summary: 'The sessions that restoring would bring back, and whether their coaches are free',
     access: 'admin',
+    query: z.object({ scope: scopeSchema }),
+    answer: z.array(restorableSchema),
+  },
+  'POST /sessions/:id/restore': {
+    summary:
+      'Bring back a cancelled session, or it and the following ones that have not started and ' +
+      'are not on closed days. Answers with that session',
+    access: 'admin',
+    body: z.object({ scope: scopeSchema, withCoach: withCoach.default(false) }),
     answer: sessionSchema,
+    idempotent: true,
+  },
+  'DELETE /sessions/:id': {
+    summary: 'Delete a session that has not started, or it and the following ones, for good',
+    access: 'admin',
+    body: z.object({ scope: scopeSchema }),
+    answer: z.object({ ids: z.array(id) }),
+    idempotent: true,
   },
   'POST /admin/availability': {
     summary: "How each of the gym's coaches fits sessions about to be added. Writes nothing",
@@ -90,7 +152,7 @@ export const planningCalls = {
   'POST /sessions/:id/availability': {
     summary: "How each of the gym's coaches fits a session after an edit. Writes nothing",
     access: 'admin',
-    body: sessionEditSchema.omit({ coachId: true }),
+    body: sessionEditSchema,
     answer: availabilitySchema,
   },
   'GET /admin/gyms/:id/rooms': {
@@ -105,10 +167,28 @@ export const planningCalls = {
     answer: sessionsSchema,
   },
   'POST /admin/closures': {
-    summary: "Cancel a gym's sessions on these days, except those that have started",
+    summary: 'Close a gym on these days, and cancel its sessions that have not started',
     access: 'admin',
-    body: closureSchema,
+    body: closureSchema.extend({ reason }),
     answer: sessionsSchema,
     idempotent: true,
+  },
+  'GET /admin/closures/reopening': {
+    summary: 'The sessions that reopening these days would bring back',
+    access: 'admin',
+    query: closureSchema,
+    answer: z.array(restorableSchema),
+  },
+  'DELETE /admin/closures': {
+    summary: 'Reopen these days, and bring back the coming sessions that closing them cancelled',
+    access: 'admin',
+    body: closureSchema.extend({ withCoach: withCoach.default(true) }),
+    answer: sessionsSchema,
+    idempotent: true,
+  },
+  'GET /gyms/:id/closed-days': {
+    summary: 'The days on which a gym is closed, in order',
+    access: 'member',
+    answer: z.array(closedDaySchema),
   },
 } as const satisfies CallTable;

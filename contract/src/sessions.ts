@@ -16,6 +16,8 @@ export const sessionSchema = z
     coachId: id.nullable(),
     planId: id.nullable(),
     status: z.enum(['unstaffed', 'staffed', 'swap_requested', 'cancelled']),
+    cancelReason: z.string().optional(),
+    gymClosed: z.boolean().optional().describe('Cancelled only because its day is closed'),
     createdBy: id,
     seriesId: id.nullable(),
     swap: z
@@ -99,7 +101,8 @@ export const sessionCalls = {
 /** Sent to a gym's members. */
 export type SessionEvent =
   | { type: 'sessions_changed'; sessions: Session[] }
-  /** They moved to a gym that the reader does not belong to. */
+  /** They were deleted, or moved to a gym that the reader does not belong to. */
   | { type: 'sessions_left'; ids: string[] }
+  | { type: 'closed_days_changed'; gymId: string }
   /** Too many changed to send: fetch again what is shown. */
   | { type: 'schedule_stale'; gymId: string };

@@ -93,7 +93,7 @@ export const swapCalls = {
     idempotent: true,
   },
   'DELETE /sessions/:id/swap': {
-    summary: 'Withdraw my swap request',
+    summary: "Withdraw my swap request or, as the gym's admin, a coach's",
     access: 'member',
     answer: swapSchema,
     idempotent: true,

@@ -24,6 +24,8 @@ export type ColumnRole = (typeof columnRoles)[number];
 export const dateOrders = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof dateOrders)[number];
 
+export const rowWarnings = ['closed', 'roomInUse', 'unqualified', 'away', 'tight'] as const;
+
 const position = z.int().min(0);
 const role = z.enum(columnRoles).nullable().describe('Null for a column that is not used');
 
@@ -86,6 +88,12 @@ const rowSchema = z.object({
   sessions: z.int().describe('How many sessions the row adds'),
   existing: z.int().describe('How many of its sessions the schedule already has'),
   clashes: z.array(localDate).describe('The days on which the coach leads another session'),
+  warnings: z.array(
+    z.object({
+      code: z.enum(rowWarnings),
+      dates: z.array(localDate),
+    }),
+  ),
 });
 export type TimetableRow = z.infer<typeof rowSchema>;
 
@@ -103,6 +111,7 @@ const totalsSchema = z.object({
   existing: z.int(),
   unstaffed: z.int().describe('With those that clash'),
   clashes: z.int(),
+  closed: z.int().describe('Those on closed days, which are added as cancelled'),
   past: z.int(),
   newConcepts: z.array(z.string()),
   span: dateRangeSchema.extend({ gymId: id }).nullable().describe('With the gym of the first'),

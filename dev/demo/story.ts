@@ -73,7 +73,15 @@ export async function playLastDays(
   await unstaff(session('Östermalm', 'Dance', 4));
   await unstaff(session('Södermalm', 'HIIT', 1));
   await unstaff(session('Södermalm', 'Strength', 9));
-  await admin.api(`POST /sessions/${session('Södermalm', 'Dance', 5).id}/cancel`, {});
+  await admin.api(`POST /sessions/${session('Södermalm', 'Dance', 5).id}/cancel`, {
+    reason: 'The sound system is being repaired',
+  });
+  await admin.api('POST /admin/closures', {
+    gymId: idOf('Södermalm'),
+    from: day(30),
+    to: day(31),
+    reason: 'New floors',
+  });
   await askForSwap(session('Södermalm', 'Yoga', 2), 'I have a dentist appointment.');
   await minutesPass(70);
   await say(

@@ -24,6 +24,11 @@ export async function demoCast(server: TestServer): Promise<Cast> {
   const spinning = sessions.filter(({ conceptId }) => conceptId === idOf('Spinning'));
   const mine = spinning.findLast(({ coachId, planId }) => coachId === admin.id && planId)!;
   const swapped = spinning.find(({ status }) => status === 'swap_requested')!;
+  const later = await admin.api<Session[]>(
+    `GET /sessions?gymId=${mine.gymId}&from=${day(15)}&to=${day(21)}`,
+  );
+  const { id: exceptionId } = later.find(({ seriesId }) => seriesId === mine.seriesId)!;
+  await admin.api(`PATCH /sessions/${exceptionId}`, { room: 'Terrace' });
   const [event] = await admin.api<{ id: string }[]>('GET /events');
   const [invited] = await server.sql('select id from users where email = $1', [emailOf('Wilma')]);
 
@@ -62,6 +67,7 @@ export async function demoCast(server: TestServer): Promise<Cast> {
     },
     ids: {
       mine: mine.id,
+      gym: mine.gymId,
       plan: mine.planId!,
       swapped: swapped.id,
       swapDay: swapped.date,

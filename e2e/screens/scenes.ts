@@ -51,6 +51,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     coach: ['coach', `planning?date=${inDays(1)}`],
     gaps: ['coach', `planning?date=${inDays(1)}`, tap('session.status.unstaffed')],
     gyms: ['admin', 'planning', tap('gyms.gym')],
+    closed: ['admin', `planning?gymId=:gym&date=${inDays(30)}`],
     tools: ['admin', 'planning', tap('planning.tools.title')],
     event: ['coach', `planning?date=${inDays(2)}`, tap('events.event')],
   },
@@ -67,6 +68,8 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     takeOff: ['admin', 'sessions/:swapped', tap('manage.takeOff')],
     cancel: ['admin', 'sessions/:swapped', tap('manage.cancel')],
     cancelled: ['admin', 'sessions/:cancelled'],
+    restore: ['admin', 'sessions/:cancelled', tap('manage.restore')],
+    delete: ['admin', 'sessions/:cancelled', tap('manage.delete')],
   },
   SessionForm: {
     add: ['admin', 'session-form'],
@@ -79,6 +82,13 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
       tap('sessionForm.repeat'),
     ],
     edit: ['admin', 'session-form/:mine'],
+    exceptions: [
+      'admin',
+      'session-form/:mine',
+      tap('sessionForm.scope.following'),
+      type('sessionForm.room', 'Roof'),
+    ],
+    extend: ['admin', 'session-form/:mine', tap('sessionForm.extend')],
     day: ['admin', 'session-form', tap('common.pickDay')],
     discard: ['admin', 'session-form', type('sessionForm.room', 'Roof'), tap('common.back')],
   },
@@ -87,6 +97,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     form: ['admin', 'close-days'],
     preview: ['admin', 'close-days', ...period('closeDays')],
     confirm: ['admin', 'close-days', ...period('closeDays'), tap('closeDays.closeSeveral')],
+    reopen: ['admin', 'close-days?gymId=:gym', tap('closeDays.reopenNamed')],
   },
   TimeAway: {
     form: ['admin', 'time-away'],

@@ -5,7 +5,7 @@ import { signOut, useSignIn } from '@/store/signIn';
 import { channelId, echoSocket } from '../../test/echoSocket';
 import { fakeServer } from '../../test/fakeServer';
 import { nativeFaults } from '../../test/nativeTree';
-import { aFit } from '../../test/planning';
+import { aFit, anAvailability } from '../../test/planning';
 import { aPlan, servePlans } from '../../test/plans';
 import { aNotice } from '../../test/push';
 import { aSession, gym, hugo, maja } from '../../test/records';
@@ -49,6 +49,7 @@ const answers = {
   'GET /admin/first-steps': { hasCoaches: true, hasSessions: false },
   'GET /admin/gyms/:id/rooms': ['Studio 1'],
   'GET /bank': [{ ...plan, ...planSummary, ownerName: maja.name }],
+  'GET /gyms/:id/closed-days': [{ date: '2027-01-16', reason: '' }],
   'GET /events': [event],
   'GET /me/deletion': { futureSessions: 0, lastAdminOf: null },
   'GET /me/notification-prefs': { chat: true, swaps: true, assigned: false },
@@ -67,18 +68,14 @@ const answers = {
   'GET /sessions/:id/candidates': [aCandidate(hugo)],
   'GET /sessions/:id/history': [],
   'GET /setup/timezones': ['Europe/Stockholm'],
-  'POST /sessions/:id/availability': {
-    count: 1,
-    roomInUseDates: [],
-    coaches: [aFit(hugo)],
-  },
+  'POST /sessions/:id/availability': anAvailability(aFit(hugo)),
   'POST /setup/check': undefined,
 };
 
 /** Each screen: a text that shows that its data is drawn, and the buttons that open its sheets. */
 const visits = {
   MySessions: { shows: /Hill intervals/ },
-  Planning: { shows: /Studio 2/, sheets: [/Kick-off/, 'Planning tools'] },
+  Planning: { shows: /Studio 2/, sheets: [/Kick-off/, /^Closed/, 'Planning tools'] },
   Bank: { shows: 'Hill intervals' },
   Chat: { shows: /Hugo Ek:/ },
   More: { shows: 'Maja Lind' },

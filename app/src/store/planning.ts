@@ -1,10 +1,10 @@
-import type { Closure, NewSession, SessionEdit } from '@inhopp/contract/planning';
+import type { NewSession, SessionEdit } from '@inhopp/contract/planning';
 import type { Scope, Session } from '@inhopp/contract/sessions';
-import { planningApi } from '@/api/services/planning';
+import { type Cancelling, planningApi, type Restoring } from '@/api/services/planning';
 import { cache } from '@/services/userStorage';
 import { createUserStore } from './lifecycle';
 import { defineResource } from './loader';
-import { putSessions } from './sessions';
+import { dropSessions, invalidateGym, putSessions } from './sessions/sync';
 
 export type { Proposal } from '@/api/services/planning';
 
@@ -35,10 +35,10 @@ export const availability = defineResource({
 /** By gym, most used first. */
 export const rooms = defineResource({ name: 'rooms', load: planningApi.rooms });
 
-export const closurePreview = defineResource({
-  name: 'closurePreview',
+export const restorable = defineResource({
+  name: 'restorable',
   stored: false,
-  load: planningApi.previewClosure,
+  load: planningApi.previewRestoring,
 });
 
 function show(sessions: Session[]): Session[] {
@@ -55,23 +55,19 @@ export async function addSessions(input: NewSession, key: string): Promise<Sessi
 export const editSessions = (id: string, edit: SessionEdit, key: string): Promise<Session[]> =>
   planningApi.edit(id, edit, key).then(show);
 
-export const cancelSessions = (id: string, scope: Scope, key: string): Promise<Session[]> =>
-  planningApi.cancel(id, scope, key).then(show);
+export const cancelSessions = (id: string, how: Cancelling, key: string): Promise<Session[]> =>
+  planningApi.cancel(id, how, key).then(show);
 
-const lastClosure = createUserStore<Closure>(() => ({ gymId: '', from: '', to: '' }));
-
-/** A holiday usually closes every gym, so the next gym is offered the days just closed. */
-export function likelyClosure(gymId: string): Closure {
-  const last = lastClosure.getState();
-  return last.gymId === gymId ? { gymId, from: '', to: '' } : { ...last, gymId };
+export async function restoreSessions(id: string, how: Restoring, key: string): Promise<void> {
+  const session = await planningApi.restore(id, how, key);
+  putSessions([session]);
+  // The answer does not carry the following ones, and the socket that would may be down.
+  if (how.scope === 'following') invalidateGym(session.gymId);
 }
 
-export async function closeDays(closure: Closure, key: string): Promise<Session[]> {
-  const cancelled = show(await planningApi.close(closure, key));
-  lastClosure.setState(closure);
-  return cancelled;
-}
-
-export async function restoreSession(id: string): Promise<void> {
-  show([await planningApi.restore(id)]);
+/** Returns how many were deleted. */
+export async function deleteSessions(id: string, scope: Scope, key: string): Promise<number> {
+  const { ids } = await planningApi.remove(id, scope, key);
+  dropSessions(ids);
+  return ids.length;
 }

@@ -11,6 +11,7 @@ import { attention } from './attention';
 import { channelList, channelMembers, countMessage, putUnread } from './chat/channels';
 import { catchUp, putMessage } from './chat/messages';
 import { dropOutgoing, failRefused, resendWaiting, stopSending } from './chat/outbox';
+import { closurePreview, invalidateClosedDays } from './closedDays';
 import { coaches, dropCoach } from './coaches';
 import {
   directory,
@@ -28,7 +29,7 @@ import { dropNotices, inbox, putNotice, showAsRead } from './inbox';
 import { onAccessChange, onUserChange, whileSignedIn } from './lifecycle';
 import { updateDistantSession } from './myCalendar';
 import { openings, updateOpenings } from './openings';
-import { availability, closurePreview, defaultsKey } from './planning';
+import { availability, defaultsKey, restorable } from './planning';
 import { dropPlan, isPlanKey, mirrorPlansOnDevice, putPlan, savedPlans } from './plans/saved';
 import { keepPlansSynced } from './plans/sync';
 import { pushPrefs } from './push/prefs';
@@ -81,6 +82,7 @@ export function subscribeStores(): void {
   onServerEvent('ready', sessions.prefetchSessions);
   onServerEvent('sessions_changed', (event) => sessions.receiveSessions(event.sessions));
   onServerEvent('sessions_left', ({ ids }) => sessions.dropSessions(ids));
+  onServerEvent('closed_days_changed', ({ gymId }) => invalidateClosedDays(gymId));
   onServerEvent('schedule_stale', ({ gymId }) => sessions.invalidateGym(gymId));
   onAccessChange(() => keepOnlyGyms(currentUser()?.gymIds ?? []));
   sessions.onScheduleChange((changed) => {
@@ -91,6 +93,7 @@ export function subscribeStores(): void {
     availability.invalidate();
     awayPreview.invalidate();
     closurePreview.invalidate();
+    restorable.invalidate();
     firstSteps.invalidate(() => !firstSteps.peek()?.hasSessions);
   });
   // A session that passes from me to another frees its time, which only the notification tells.

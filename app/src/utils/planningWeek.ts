@@ -1,4 +1,5 @@
 import type { GymEvent } from '@inhopp/contract/events';
+import type { ClosedDay } from '@inhopp/contract/planning';
 import type { DateRange, Session } from '@inhopp/contract/sessions';
 import { daysOf } from './days';
 import { isCancelled } from './sessionRules';
@@ -7,11 +8,17 @@ export type WeekFilter = 'all' | 'unstaffed' | 'swap_requested';
 
 export type DayItem = Session | GymEvent;
 
+export type ClosedAt = ClosedDay & { gymId: string };
+
 export interface PlannedDay {
   day: string;
+  closed?: ClosedAt;
   /** In order of start. */
   entries: DayItem[];
 }
+
+export const isBlank = ({ entries, closed }: PlannedDay): boolean =>
+  entries.length === 0 && !closed;
 
 export const isSession = (entry: DayItem): entry is Session => 'status' in entry;
 
@@ -35,6 +42,12 @@ export function plannedDays(
     return { day, entries: entries.sort((a, b) => Date.parse(a.start) - Date.parse(b.start)) };
   });
 }
+
+export const withClosures = (days: PlannedDay[], closures: ClosedAt[]): PlannedDay[] =>
+  days.map((planned) => ({
+    ...planned,
+    closed: closures.find(({ date }) => date === planned.day),
+  }));
 
 /** Tells a day's entries apart, and is the same for a repeating session from week to week. */
 export function slotOf(entry: DayItem, entries: DayItem[]): string {

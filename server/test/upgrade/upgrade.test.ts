@@ -100,3 +100,20 @@ test('a swap that was open can be taken, and the chat goes on', async () => {
   expect(await inbox(anna)).toEqual(['assigned', 'swap_taken']);
   expect(await say(await bo.socket(), spinning, 'Tack')).toMatchObject({ position: 3, seq: 4 });
 });
+
+test('a stored series has its most common values as its regular ones', async () => {
+  expect(await anna.patch(`/sessions/${id('week1')}`, { repeatUntil: '2090-04-10' })).toMatchObject(
+    [
+      {
+        start: '2090-04-04T16:00:00.000Z',
+        room: 'Sal 2',
+        coachId: id('bo'),
+        seriesId: id('series'),
+      },
+    ],
+  );
+  const toThursday = { date: '2090-03-16', scope: 'following' };
+  expect(await anna.patch(`/sessions/${id('week1')}`, toThursday)).toMatchObject(
+    ['03-16', '03-23', '03-30', '04-06'].map((day) => ({ date: `2090-${day}` })),
+  );
+});

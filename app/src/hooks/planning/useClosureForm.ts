@@ -1,4 +1,4 @@
-import { type Closure, planningCalls } from '@inhopp/contract/planning';
+import { planningCalls } from '@inhopp/contract/planning';
 import type { Session } from '@inhopp/contract/sessions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,17 +10,17 @@ import { useDateWords } from '@/hooks/time/useDateWords';
 import { explain } from '@/store/failures';
 import { confirm, toast } from '@/store/feedback';
 import { type QueryResult, useResource } from '@/store/loader';
-import { closeDays, closurePreview, likelyClosure } from '@/store/planning';
+import { closeDays, type Closing, closurePreview, likelyClosure } from '@/store/closedDays';
 
 interface ClosureForm {
-  closure: Closure;
-  set: (changes: Partial<Closure>) => void;
+  closure: Closing;
+  set: (changes: Partial<Closing>) => void;
   setGym: (gymId: string) => void;
   /** Undefined until the days make a period. */
   preview: QueryResult<Session[]> | undefined;
   periodError: string | undefined;
   busy: boolean;
-  /** Asks, and then cancels what the preview shows. */
+  /** Asks, and then closes the days and cancels what the preview shows. */
   submit: () => Promise<void>;
 }
 
@@ -30,15 +30,16 @@ export function useClosureForm(gymId: string): ClosureForm {
   const { gym } = useDirectory();
   const openPlanning = useOpenPlanning();
   const [closure, setClosure] = useState(() => likelyClosure(gymId));
-  const { data: filledIn = null } = planningCalls['POST /admin/closures'].body.safeParse(closure);
+  const { data: filledIn = null } =
+    planningCalls['GET /admin/closures/preview'].query.safeParse(closure);
   const preview = useResource(closurePreview, filledIn);
   const periodError = preview.error?.status === 400 ? explain(preview.error) : undefined;
   const count = preview.data?.length ?? 0;
   const leave = useLeaveGuard(count > 0);
 
-  const { run, busy } = useAction(async (input: Closure, key) => {
+  const { run, busy } = useAction(async (input: Closing, key) => {
     const cancelled = await closeDays(input, key);
-    toast.success(t('manage.cancelled', { count: cancelled.length }));
+    toast.success(t('closeDays.closed', { count: cancelled.length }));
     leave(() => openPlanning({ gymId: input.gymId, date: input.from }));
   });
 
@@ -55,8 +56,8 @@ export function useClosureForm(gymId: string): ClosureForm {
           gym: gym(closure.gymId).name,
           days: words.daySpan(closure),
         }),
-        text: t('manage.restorable'),
-        confirmLabel: t('manage.cancelCounted', { count }),
+        text: t('closeDays.reversible'),
+        confirmLabel: count ? t('manage.cancelCounted', { count }) : t('closeDays.confirm'),
         cancelLabel: t('closeDays.stayOpen'),
         danger: true,
       });

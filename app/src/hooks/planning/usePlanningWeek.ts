@@ -1,10 +1,17 @@
 import { addDays } from '@inhopp/contract/days';
 import type { Session } from '@inhopp/contract/sessions';
 import { useDeferredValue, useMemo } from 'react';
-import type { QueryResult } from '@/store/loader';
+import { closedDays } from '@/store/closedDays';
+import { type QueryResult, useResource } from '@/store/loader';
 import { useGymPrefetch, useGymSessions } from '@/store/sessions';
 import { weekOf } from '@/utils/days';
-import { type PlannedDay, plannedDays, type WeekFilter } from '@/utils/planningWeek';
+import {
+  isBlank,
+  type PlannedDay,
+  plannedDays,
+  type WeekFilter,
+  withClosures,
+} from '@/utils/planningWeek';
 import { useEventsByDay } from './useEvents';
 import { useSteadyFilter } from './useSteadyFilter';
 
@@ -20,6 +27,7 @@ export function usePlanningWeek(gymId: string, day: string, filter: WeekFilter):
   const week = useMemo(() => weekOf(day), [day]);
   const query = useGymSessions(gymId, week);
   const events = useEventsByDay(gymId, week);
+  const closed = useResource(closedDays, gymId).data;
   const sessions = query.data;
   const shown = useSteadyFilter(sessions, filter, `${gymId} ${week.from}`);
 
@@ -29,9 +37,10 @@ export function usePlanningWeek(gymId: string, day: string, filter: WeekFilter):
   useGymPrefetch(sessions && gymId, weekOf(addDays(shownDay, -7)));
 
   const data = useMemo(() => {
-    const days = shown && plannedDays(week, shown, events, filter);
-    return days?.every(({ entries }) => entries.length === 0) ? [] : days;
-  }, [week, shown, events, filter]);
+    const closures = (filter === 'all' && closed?.map((each) => ({ ...each, gymId }))) || [];
+    const days = shown && withClosures(plannedDays(week, shown, events, filter), closures);
+    return days?.every(isBlank) ? [] : days;
+  }, [gymId, week, shown, events, closed, filter]);
 
   return { sessions: sessions ?? [], days: { ...query, data } };
 }

@@ -1,5 +1,5 @@
-import { type NewSession, newSessionSchema } from '@inhopp/contract/planning';
-import type { Scope } from '@inhopp/contract/sessions';
+import { type NewSession, newSessionSchema, type SessionEdit } from '@inhopp/contract/planning';
+import type { Scope, Session } from '@inhopp/contract/sessions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Action, useAction } from '@/hooks/forms/useAction';
@@ -11,11 +11,17 @@ import { toast } from '@/store/feedback';
 import { addSessions, editSessions, type Proposal } from '@/store/planning';
 import { changedFields } from '@/utils/changedFields';
 import type { SessionDraft } from '@/utils/sessionDraft';
+import { isCancelled } from '@/utils/sessionRules';
 import { type AvailabilityQuery, useAvailability } from './useAvailability';
 
 export interface SessionForm extends Form<SessionDraft> {
-  /** What the admin has changed, which is all that an edit sends. */
-  changes: Partial<SessionDraft>;
+  /** Whom the form shows as chosen. New weeks have the series' regular coach until another is. */
+  coachId: string | null;
+  /** Whether every session of the save gets that coach. */
+  hasOneCoach: boolean;
+  chooseCoach: (coachId: string | null) => void;
+  includeExceptions: boolean;
+  setIncludeExceptions: (included: boolean) => void;
   scope: Scope;
   setScope: (scope: Scope) => void;
   availability: AvailabilityQuery;
@@ -23,21 +29,36 @@ export interface SessionForm extends Form<SessionDraft> {
   saveAroundClashes: Action<SessionDraft>;
 }
 
+const countStanding = (sessions: Session[]): number =>
+  sessions.filter((session) => !isCancelled(session)).length;
+
 /** Adds sessions or, given an id, edits that one. */
 export function useSessionForm(initial: SessionDraft, id?: string): SessionForm {
   const { t } = useTranslation();
   const openPlanning = useOpenPlanning();
   const [scope, setScope] = useState<Scope>('one');
+  const [includeExceptions, setIncludeExceptions] = useState(false);
+  const [coachChosen, setCoachChosen] = useState(false);
+
+  /** Only what the admin has changed. This week's coach is a change for other weeks, once chosen. */
+  function editOf(input: NewSession): SessionEdit {
+    const edit = { ...changedFields<NewSession>(start, input), scope };
+    if (!reachesOtherWeeks) return edit;
+    return {
+      ...edit,
+      ...(coachChosen && { coachId: input.coachId }),
+      ...(includeExceptions && { includeExceptions }),
+    };
+  }
 
   async function save(input: NewSession, key: string): Promise<void> {
     if (id) {
-      const edit = { ...changedFields<NewSession>(start, input), scope };
-      const { length: count } = await editSessions(id, edit, key);
-      toast.success(t('sessionForm.saved', { count }));
+      const saved = await editSessions(id, editOf(input), key);
+      toast.success(t('sessionForm.saved', { count: countStanding(saved) || saved.length }));
       leave();
     } else {
-      const { length: count } = await addSessions(input, key);
-      toast.success(t('sessionForm.added', { count }));
+      const added = await addSessions(input, key);
+      toast.success(t('sessionForm.added', { count: countStanding(added) }));
       leave(() => openPlanning(input));
     }
   }
@@ -56,6 +77,8 @@ export function useSessionForm(initial: SessionDraft, id?: string): SessionForm 
     },
   });
   const start = useInitialValues(form, initial);
+  const extending = !!form.values.repeatUntil;
+  const reachesOtherWeeks = extending || scope === 'following';
   const leave = useLeaveGuard(form.dirty);
   const saveAroundClashes = useAction((draft: SessionDraft, key) =>
     save({ ...draft, leaveClashesUnstaffed: true }, key),
@@ -64,8 +87,10 @@ export function useSessionForm(initial: SessionDraft, id?: string): SessionForm 
   function proposal(): Proposal | null {
     if (!newSessionSchema.safeParse(form.values).success) return null;
     const { coachId, ...slot } = form.values;
-    return id ? { id, edit: { ...changedFields(start, slot), scope } } : { slot };
+    return id ? { id, edit: editOf(reachesOtherWeeks ? form.values : slot) } : { slot };
   }
+  const availability = useAvailability(proposal());
+  const regular = extending && !coachChosen && availability.data?.regular;
 
   const errors = { ...form.errors };
   for (const name of ['date', 'startTime', 'endTime', 'repeatUntil'] as const) {
@@ -75,14 +100,22 @@ export function useSessionForm(initial: SessionDraft, id?: string): SessionForm 
   return {
     ...form,
     errors,
-    changes: changedFields(start, form.values),
+    dirty: form.dirty || (reachesOtherWeeks && coachChosen),
+    coachId: (regular || form.values).coachId,
+    hasOneCoach: scope === 'one' || coachChosen,
+    chooseCoach(coachId) {
+      setCoachChosen(true);
+      form.set({ coachId });
+    },
+    includeExceptions,
+    setIncludeExceptions,
     scope,
     setScope(chosen) {
       setScope(chosen);
       // Clears an error that concerned the previous dates.
       form.set({});
     },
-    availability: useAvailability(proposal()),
+    availability,
     saveAroundClashes,
   };
 }

@@ -8,8 +8,9 @@ export const manage = {
   assigned_other: '{{name}} now leads {{count}} more sessions',
   told: '{{name}} will be told.',
   bothTold: '{{name}} and {{other}} will be told.',
-  replacesAll:
-    'This replaces whoever leads these sessions now, including anyone who has stepped in. Each coach is told once.',
+  eachTold: 'Each coach is told once.',
+  withdrawEffect: '{{name}} then leads {{concept}} {{when}} after all, and is told so.',
+  withdrawn: 'Request withdrawn. {{name}} keeps the session',
   swapEnds: 'The swap request ends.',
 
   takeOff: 'Take coach off',
@@ -30,10 +31,12 @@ export const manage = {
   cancel: 'Cancel session',
   cancelQuestion: 'Cancel the session?',
   cancelEffect: {
-    one: 'It stays in the schedule, marked as cancelled.',
+    one: 'It stays in the schedule, marked as cancelled, and can be restored.',
     following:
       'The rest of the series is cancelled. Each coach is told once, and open swap requests are withdrawn.',
   },
+  reason: 'Reason',
+  reasonHint: 'Shown to everyone at the gym',
   cancelCounted_one: 'Cancel {{count}} session',
   cancelCounted_other: 'Cancel {{count}} sessions',
   cancelSeveral: 'Cancel the sessions',
@@ -42,8 +45,34 @@ export const manage = {
   cancelled_one: 'Session cancelled',
   cancelled_other: '{{count}} sessions cancelled',
 
-  restorable:
-    'A cancelled session can be restored until it starts, but comes back without its coach.',
+  delete: 'Delete session',
+  deleteInstead: 'Added by mistake? Delete it',
+  deleteQuestion: 'Delete the session?',
+  deleteEffect: {
+    one: 'It leaves the schedule, with its history.',
+    following:
+      'This session and the rest of its series leave the schedule, with their history and swap requests. Each coach is told once.',
+  },
+  deleteIsFinal: 'This cannot be undone.',
+  deleteConfirm: { one: 'Delete this session', following: 'Delete these sessions' },
+  deleted_one: 'Session deleted',
+  deleted_other: '{{count}} sessions deleted',
+
   restore: 'Restore session',
-  restored: 'The session is back, and needs a coach',
+  restoreQuestion: 'Restore the session?',
+  comesBack_zero: 'There are no sessions to bring back.',
+  comesBack_one: '{{count}} session comes back.',
+  comesBack_other: '{{count}} sessions come back.',
+  withCoach: 'With {{name}}',
+  withCoaches: 'With the same coaches',
+  withCoachHint: 'As before the cancellation',
+  notFree: '{{name}} is no longer free on {{dates}}.',
+  backUnstaffed_one: '{{count}} session will be marked “Needs coach”.',
+  backUnstaffed_other: '{{count}} sessions will be marked “Needs coach”.',
+  restoreOnClosedDay: 'The gym is closed that day. This session will be held all the same.',
+  closedDaysStay: 'Sessions on closed days stay cancelled.',
+  restoreCounted_one: 'Restore {{count}} session',
+  restoreCounted_other: 'Restore {{count}} sessions',
+  restored_one: 'The session is back',
+  restored_other: '{{count}} sessions are back',
 };

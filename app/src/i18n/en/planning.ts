@@ -23,6 +23,6 @@ export const planning = {
     title: 'Planning tools',
     Attention: 'Upcoming gaps, and who is free',
     ImportTimetable: 'A whole term from a spreadsheet',
-    CloseDays: 'Cancel all sessions over a holiday',
+    CloseDays: 'Close over a holiday, or reopen',
   },
 };

@@ -6,6 +6,7 @@ export const session = {
   finished: 'Finished',
   endsNextDay: 'ends next day',
   isCancelled: 'This session is cancelled and will not be held.',
+  gymClosed: 'The gym is closed that day, so this session is cancelled.',
   isInProgress: 'This session has started, and ends at {{time}}.',
   isFinished: 'This session has ended.',
   lacksConcept:

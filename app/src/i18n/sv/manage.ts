@@ -10,8 +10,9 @@ export const manage: typeof english = {
   assigned_other: '{{name}} leder nu {{count}} pass till',
   told: '{{name}} får en notis.',
   bothTold: '{{name}} och {{other}} får en notis.',
-  replacesAll:
-    'Ersätter alla som leder passen nu, även vikarier. Varje instruktör får en enda notis.',
+  eachTold: 'Varje instruktör får en enda notis.',
+  withdrawEffect: '{{name}} leder då {{concept}} {{when}} som planerat, och får en notis.',
+  withdrawn: 'Förfrågan är tillbakadragen. {{name}} behåller passet',
   swapEnds: 'Vikarieförfrågan avslutas.',
 
   takeOff: 'Ta bort instruktör',
@@ -32,10 +33,12 @@ export const manage: typeof english = {
   cancel: 'Ställ in passet',
   cancelQuestion: 'Ställa in passet?',
   cancelEffect: {
-    one: 'Det ligger kvar i schemat, märkt som inställt.',
+    one: 'Det ligger kvar i schemat, märkt som inställt, och kan återställas.',
     following:
       'Resten av serien ställs in. Varje instruktör får en enda notis, och öppna vikarieförfrågningar dras tillbaka.',
   },
+  reason: 'Orsak',
+  reasonHint: 'Visas för alla på gymmet',
   cancelCounted_one: 'Ställ in {{count}} pass',
   cancelCounted_other: 'Ställ in {{count}} pass',
   cancelSeveral: 'Ställ in passen',
@@ -44,8 +47,34 @@ export const manage: typeof english = {
   cancelled_one: 'Passet är inställt',
   cancelled_other: '{{count}} pass är inställda',
 
-  restorable:
-    'Ett inställt pass kan återställas fram till start, men kommer då tillbaka utan instruktör.',
+  delete: 'Radera passet',
+  deleteInstead: 'Inlagt av misstag? Radera det',
+  deleteQuestion: 'Radera passet?',
+  deleteEffect: {
+    one: 'Passet och dess historik försvinner ur schemat.',
+    following:
+      'Detta pass och resten av serien försvinner ur schemat, med historik och vikarieförfrågningar. Varje instruktör får en enda notis.',
+  },
+  deleteIsFinal: 'Det går inte att ångra.',
+  deleteConfirm: { one: 'Radera detta pass', following: 'Radera passen' },
+  deleted_one: 'Passet är raderat',
+  deleted_other: '{{count}} pass är raderade',
+
   restore: 'Återställ passet',
-  restored: 'Passet är återställt och saknar instruktör',
+  restoreQuestion: 'Återställa passet?',
+  comesBack_zero: 'Det finns inga pass att återställa.',
+  comesBack_one: '{{count}} pass kommer tillbaka.',
+  comesBack_other: '{{count}} pass kommer tillbaka.',
+  withCoach: 'Med {{name}}',
+  withCoaches: 'Med samma instruktörer',
+  withCoachHint: 'Som innan det ställdes in',
+  notFree: '{{name}} kan inte längre {{dates}}.',
+  backUnstaffed_one: '{{count}} pass märks ”Instruktör saknas”.',
+  backUnstaffed_other: '{{count}} pass märks ”Instruktör saknas”.',
+  restoreOnClosedDay: 'Gymmet är stängt den dagen. Det här passet blir ändå av.',
+  closedDaysStay: 'Pass på stängda dagar förblir inställda.',
+  restoreCounted_one: 'Återställ {{count}} pass',
+  restoreCounted_other: 'Återställ {{count}} pass',
+  restored_one: 'Passet är återställt',
+  restored_other: '{{count}} pass är återställda',
 };

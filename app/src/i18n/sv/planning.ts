@@ -25,6 +25,6 @@ export const planning: typeof english = {
     title: 'Planeringsverktyg',
     Attention: 'Kommande luckor och vem som kan hoppa in',
     ImportTimetable: 'En hel termin från ett kalkylark',
-    CloseDays: 'Ställ in alla pass över en helg eller ett lov',
+    CloseDays: 'Håll stängt över en helg, eller öppna igen',
   },
 };

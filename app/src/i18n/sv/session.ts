@@ -8,6 +8,7 @@ export const session: typeof english = {
   finished: 'Avslutat',
   endsNextDay: 'slutar nästa dag',
   isCancelled: 'Passet är inställt och blir inte av.',
+  gymClosed: 'Gymmet är stängt den dagen, så passet är inställt.',
   isInProgress: 'Passet har börjat och slutar {{time}}.',
   isFinished: 'Passet är avslutat.',
   lacksConcept: 'Bara instruktörer i {{concept}} kan ta passet. En admin kan ge dig konceptet.',

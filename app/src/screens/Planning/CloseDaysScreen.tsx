@@ -1,19 +1,21 @@
+import { limits } from '@inhopp/contract/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, CardTitle, DateField } from '@/components/common';
+import { Card, CardTitle, DateField, TextField } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
 import { useClosureForm } from '@/hooks/planning/useClosureForm';
 import { useAdminGym } from '@/hooks/planning/usePlanningGym';
 import { useToday } from '@/hooks/time/useNow';
 import type { RouteProps } from '@/navigation/types';
+import { ClosedPeriods } from './ClosedPeriods';
 import { ClosurePreview } from './ClosurePreview';
 
 export function CloseDaysScreen({ route }: RouteProps<'CloseDays'>): ReactElement {
   const { t } = useTranslation();
   const form = useClosureForm(useAdminGym(route.params?.gymId) ?? '');
   const { closure, set, preview } = form;
-  const { gymId, from, to } = closure;
+  const { gymId, from, to, reason } = closure;
   const today = useToday(gymId);
 
   return (
@@ -22,7 +24,7 @@ export function CloseDaysScreen({ route }: RouteProps<'CloseDays'>): ReactElemen
         <OnlineButton
           variant="danger"
           label={t(from && from === to ? 'closeDays.closeOne' : 'closeDays.closeSeveral')}
-          disabled={!preview?.data?.length}
+          disabled={!preview?.data || reason.length > limits.cancelReason}
           busy={form.busy}
           onPress={form.submit}
         />
@@ -50,6 +52,14 @@ export function CloseDaysScreen({ route }: RouteProps<'CloseDays'>): ReactElemen
           error={form.periodError}
           onChange={(day) => set({ to: day })}
         />
+        <TextField
+          label={t('common.optional', { label: t('manage.reason') })}
+          placeholder={t('manage.reasonHint')}
+          limit={limits.cancelReason}
+          returnKeyType="done"
+          value={reason}
+          onChangeText={(text) => set({ reason: text })}
+        />
       </Card>
       {preview && (
         <Loaded
@@ -60,6 +70,7 @@ export function CloseDaysScreen({ route }: RouteProps<'CloseDays'>): ReactElemen
           {(sessions) => <ClosurePreview sessions={sessions} />}
         </Loaded>
       )}
+      <ClosedPeriods gymId={gymId} today={today} />
     </Page>
   );
 }

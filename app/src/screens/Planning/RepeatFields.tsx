@@ -5,6 +5,8 @@ import type { SessionForm } from '@/hooks/planning/useSessionForm';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { usePlanningDefaults } from '@/store/planning';
 import { repeatRange, suggestedEnd, weeklyCount } from '@/utils/sessionDraft';
+import { ClosedDaysNotice } from './ClosedDaysNotice';
+import { RegularNotice } from './RegularNotice';
 
 interface Props {
   form: SessionForm;
@@ -12,7 +14,8 @@ interface Props {
   extending: boolean;
 }
 
-export function RepeatFields({ form: { values, errors, set }, extending }: Props): ReactElement {
+export function RepeatFields({ form, extending }: Props): ReactElement {
+  const { values, errors, set, availability } = form;
   const { t } = useTranslation();
   const words = useDateWords();
   const termEnd = usePlanningDefaults((habits) => habits.termEnd);
@@ -43,6 +46,10 @@ export function RepeatFields({ form: { values, errors, set }, extending }: Props
           error={errors.repeatUntil}
           onChange={(day) => set({ repeatUntil: day })}
         />
+      )}
+      {!!repeatUntil && <ClosedDaysNotice checks={availability.current} />}
+      {!!repeatUntil && extending && form.scope === 'one' && (
+        <RegularNotice regular={availability.current?.regular} text={t('sessionForm.newWeeks')} />
       )}
     </Card>
   );

@@ -1,17 +1,19 @@
 import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Card, Field, Notice, Row, Stack } from '@/components/common';
+import { Card, Field, Row, Stack } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
 import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
 import { CoachNotice } from '@/components/features/planning/CoachNotice';
 import { CoachPicker } from '@/components/features/planning/CoachPicker';
+import { ExceptionChoice } from '@/components/features/planning/ExceptionChoice';
 import { ScopeChoice } from '@/components/features/planning/ScopeChoice';
 import { useNarrowLayout, useWideLayout } from '@/hooks/layout/useWideLayout';
 import { useSessionForm } from '@/hooks/planning/useSessionForm';
 import { isRefusal } from '@/store/failures';
 import { type SessionDraft, weeklyCount } from '@/utils/sessionDraft';
+import { RegularNotice } from './RegularNotice';
 import { RepeatFields } from './RepeatFields';
 import { SlotFields } from './SlotFields';
 
@@ -26,20 +28,22 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
   const wide = useWideLayout();
   const narrow = useNarrowLayout();
   const form = useSessionForm(initial, session?.id);
-  const { values, changes, scope, availability, saveAroundClashes } = form;
-  // Unless a coach is chosen, each of the following sessions keeps its own.
-  const replacesAll = scope === 'following' && 'coachId' in changes;
-  const hasOneCoach = scope === 'one' || replacesAll;
+  const { values, coachId, scope, availability, saveAroundClashes } = form;
+  const skipped = availability.current?.skippedDates.length ?? 0;
 
   const footer = (
     <>
       <CoachNotice
         subject={values}
-        fit={hasOneCoach ? availability.fitOf(values.coachId) : undefined}
+        fit={form.hasOneCoach ? availability.fitOf(coachId) : undefined}
         failure={form.failure}
         onLeaveUnstaffed={() => saveAroundClashes.run(values)}
       />
-      <Caption>{replacesAll && !form.failure && t('manage.replacesAll')}</Caption>
+      <ExceptionChoice
+        exceptions={availability.current?.exceptions}
+        value={form.includeExceptions}
+        onChange={form.setIncludeExceptions}
+      />
       <Submit
         form={{
           ...form,
@@ -50,7 +54,7 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
         label={
           session
             ? t('sessionForm.save', { count: availability.current?.count ?? 1 })
-            : t('sessionForm.add', { count: weeklyCount(values) })
+            : t('sessionForm.add', { count: Math.max(1, weeklyCount(values) - skipped) })
         }
       />
     </>
@@ -81,8 +85,8 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
           folded
           subject={values}
           availability={availability}
-          value={values.coachId}
-          onChange={(coachId) => form.set({ coachId })}
+          value={coachId}
+          onChange={form.chooseCoach}
         />
       </Field>
     </Card>
@@ -97,7 +101,12 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
       footer={footer}
     >
       {session && <ScopeChoice session={session} value={scope} onChange={form.setScope} />}
-      {scope === 'following' && <Notice icon="repeat" text={t('sessionForm.followingHint')} />}
+      {scope === 'following' && (
+        <RegularNotice
+          regular={availability.current?.regular}
+          text={t('sessionForm.followingHint')}
+        />
+      )}
       <Parts align={wide ? 'start' : undefined}>
         <Stack grow={wide}>{fields}</Stack>
         <Stack grow={wide}>{coach}</Stack>

@@ -7,7 +7,14 @@ import { SessionRow } from '@/components/features/schedule/SessionRow';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { useOvernightSessions } from '@/hooks/schedule/useOvernightSessions';
 import { spacing } from '@/theme';
-import { type DayItem, foldsBefore, isSession, type PlannedDay } from '@/utils/planningWeek';
+import {
+  type DayItem,
+  foldsBefore,
+  isBlank,
+  isSession,
+  type PlannedDay,
+} from '@/utils/planningWeek';
+import { ClosedCard } from './ClosedCard';
 import { EventRow } from './EventRow';
 
 interface Props {
@@ -26,6 +33,7 @@ interface Props {
 interface WeekRow {
   day: string;
   empty?: boolean;
+  closed?: PlannedDay['closed'];
   entry?: DayItem;
 }
 
@@ -56,20 +64,23 @@ export function WeekList({
         ? { ...planned, entries: [...carriedOver, ...planned.entries] }
         : planned,
     )
-    .filter(({ day, entries }) =>
-      entries.length > 0 ? !folded || day >= opening : !filtered && day >= opening,
+    .filter((planned) =>
+      isBlank(planned) ? !filtered && planned.day >= opening : !folded || planned.day >= opening,
     )
-    .flatMap(({ day, entries }): WeekRow[] => [
-      { day, empty: entries.length === 0 },
+    .flatMap(({ day, entries, closed }): WeekRow[] => [
+      { day, closed, empty: entries.length === 0 && !closed },
       ...entries.map((entry) => ({ day, entry })),
     ]);
 
-  function renderItem({ item: { day, empty, entry } }: ListRenderItemInfo<WeekRow>): ReactElement {
+  function renderItem({
+    item: { day, empty, closed, entry },
+  }: ListRenderItemInfo<WeekRow>): ReactElement {
     if (entry)
       return isSession(entry) ? <SessionRow session={entry} /> : <EventRow event={entry} />;
     return (
-      <Stack gap="none">
+      <Stack gap={closed ? 'list' : 'none'}>
         <DayTitle day={day} today={today} />
+        {closed && <ClosedCard closed={closed} />}
         {empty && <Caption>{t('planning.freeDay')}</Caption>}
       </Stack>
     );

@@ -4,7 +4,8 @@ import { timing } from '@/config/timing';
 import { reportServer } from '@/services/connectivity';
 import { putMe } from '@/store/signIn';
 import { fakeServer, refuse, settle } from '../../../test/fakeServer';
-import { aFit } from '../../../test/planning';
+import { nativeFaults } from '../../../test/nativeTree';
+import { aFit, anAvailability } from '../../../test/planning';
 import { aSession, chainDirectory, gym, hugo, maja } from '../../../test/records';
 import {
   aCandidate,
@@ -26,7 +27,6 @@ const admin = {
   adminGymIds: [gym.id, solna.id],
 };
 const bodiesOf = (call) => server.calls(call).map(({ body }) => body);
-const fitting = (...coaches) => ({ count: 1, roomInUseDates: [], coaches });
 
 beforeEach(async () => {
   server.on('GET /me', () => admin);
@@ -39,8 +39,8 @@ beforeEach(async () => {
         date <= query.to,
     ),
   );
-  server.on('POST /admin/availability', () => fitting(aFit(maja), aFit(hugo)));
-  server.on('POST /sessions/:id/availability', () => fitting(aFit(maja), aFit(hugo)));
+  server.on('POST /admin/availability', () => anAvailability(aFit(maja), aFit(hugo)));
+  server.on('POST /sessions/:id/availability', () => anAvailability(aFit(maja), aFit(hugo)));
   await act(async () => putMe(admin));
   await settle();
 });
@@ -100,7 +100,10 @@ describe('the form', () => {
   test('warns before saving, and saves all the same', async () => {
     const dates = ['2027-01-12'];
     const fit = aFit(hugo, { qualified: false, awayDates: dates, tightDates: dates });
-    server.on('POST /admin/availability', () => ({ ...fitting(fit), roomInUseDates: dates }));
+    server.on('POST /admin/availability', () => ({
+      ...anAvailability(fit),
+      roomInUseDates: dates,
+    }));
     server.on('POST /sessions', () => (schedule.sessions = [aSession({ coachId: hugo.id })]));
     await openApp('SessionForm');
 
@@ -126,6 +129,64 @@ describe('the form', () => {
     const keys = server.calls('POST /sessions').map(({ headers }) => headers['Idempotency-Key']);
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
+});
+
+test('closed days are listed as periods, and reopen with their coaches', async () => {
+  const days = {
+    '01-11': 'Past',
+    '03-26': 'Easter',
+    '03-27': 'Easter',
+    '03-28': 'Floor',
+    '03-30': 'Floor',
+  };
+  server.on('GET /gyms/:id/closed-days', () =>
+    Object.entries(days).map(([day, reason]) => ({ date: `2027-${day}`, reason })),
+  );
+  server.on('GET /admin/closures/reopening', () => [
+    { id: randomUUID(), date: '2027-03-26', coachId: hugo.id, coachIsFree: false },
+  ]);
+  server.on('DELETE /admin/closures', () => []);
+  await openApp('CloseDays', { gymId: gym.id });
+  expect(screen.getAllByRole('button', { name: /^Reopen / })).toHaveLength(3);
+
+  await tap('Reopen 26–27 March');
+  expect(screen.getByText(/Hugo Ek is no longer free on Fri 26 Mar/)).toBeTruthy();
+  expect(nativeFaults()).toEqual([]);
+  await tap('Reopen the days');
+
+  expect(bodiesOf('DELETE /admin/closures')).toEqual([
+    { gymId: gym.id, from: '2027-03-26', to: '2027-03-27', withCoach: true },
+  ]);
+});
+
+test('a cancelled session says why, and can be restored after it has passed', async () => {
+  const session = aSession({ ...on('2027-01-11'), coachId: hugo.id });
+  schedule.sessions = [{ ...session, status: 'cancelled', cancelReason: 'Power cut' }];
+  server.on('GET /sessions/:id/restore/preview', () => [{ ...session, coachIsFree: true }]);
+  server.on('POST /sessions/:id/restore', () => takenBy(hugo, session));
+  await openApp('Session', { id: session.id });
+  expect(screen.getByText('Power cut')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Delete session' })).toBeNull();
+
+  await tap('Restore session');
+  expect(nativeFaults()).toEqual([]);
+  await tap('Restore 1 session');
+
+  expect(bodiesOf('POST /sessions/:id/restore')).toEqual([{ scope: 'one', withCoach: true }]);
+});
+
+test("taking a substitute off cannot reach the regular coach's weeks", async () => {
+  schedule.sessions = [aSession({ coachId: hugo.id, seriesId: randomUUID() })];
+  server.on('POST /sessions/:id/availability', () => ({
+    ...anAvailability(),
+    regular: { coachId: maja.id },
+  }));
+  await openApp('Session', { id: schedule.sessions[0].id });
+
+  await tap('Take coach off');
+
+  expect(screen.getByRole('button', { name: 'Take Hugo Ek off' })).toBeEnabled();
+  expect(screen.queryByRole('radio', { name: 'This and following' })).toBeNull();
 });
 
 test('an assigned session leaves Needs attention before the list is fetched again', async () => {

@@ -2,9 +2,10 @@ import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Card, IconCircle, Row, Stack, Text } from '@/components/common';
+import { WithdrawButton } from '@/components/features/schedule/WithdrawButton';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useResource } from '@/store/loader';
-import { useMe } from '@/store/signIn';
+import { useMe, useRunsGym } from '@/store/signIn';
 import { openSwap } from '@/store/swaps';
 import { CandidateList } from './CandidateList';
 
@@ -18,6 +19,7 @@ export function OpenRequest({ session, swap }: Props): ReactElement {
   const { t } = useTranslation();
   const { gym, personName } = useDirectory();
   const mine = useMe().id === session.coachId;
+  const isAdmin = useRunsGym(session.gymId);
   const { data } = useResource(openSwap, session.id);
   // What is cached may be an earlier request for the same session.
   const request = data?.id === swap.id ? data : undefined;
@@ -44,6 +46,7 @@ export function OpenRequest({ session, swap }: Props): ReactElement {
       )}
       <Caption>{mine && t('swap.promise')}</Caption>
       <Caption>{!mine && request?.includePlan === false && t('swap.withoutPlan')}</Caption>
+      {isAdmin && !mine && <WithdrawButton session={session} />}
     </Card>
   );
 }

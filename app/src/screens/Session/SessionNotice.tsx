@@ -14,7 +14,14 @@ export function SessionNotice({ session }: { session: Session }): ReactElement |
   const { zone } = useSessionWords()(session);
 
   if (isCancelled(session))
-    return <Notice kind="neutral" icon="calendar-close" text={t('session.isCancelled')} />;
+    return (
+      <Notice
+        kind="neutral"
+        icon="calendar-close"
+        title={session.cancelReason}
+        text={t(session.gymClosed ? 'session.gymClosed' : 'session.isCancelled')}
+      />
+    );
   if (hasEnded(session, now))
     return <Notice kind="neutral" icon="check-circle" text={t('session.isFinished')} />;
   if (hasStarted(session, now))

@@ -12,6 +12,7 @@ interface Props {
 const counted = [
   { name: 'unstaffed', icon: 'user-remove', hue: 'red' },
   { name: 'existing', icon: 'check', hue: 'grey' },
+  { name: 'closed', icon: 'lock', hue: 'purple' },
   { name: 'past', icon: 'history', hue: 'yellow' },
 ] as const;
 

@@ -1,9 +1,11 @@
 import { addDays } from '@inhopp/contract/days';
+import { limits } from '@inhopp/contract/limits';
 import type { TimetableRow } from '@inhopp/contract/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Caption, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
+import { useDayList } from '@/components/features/planning/useDayList';
 import { StatusPill } from '@/components/features/schedule/StatusPill';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
@@ -33,6 +35,7 @@ function RowIcon({ row }: Pick<Props, 'row'>): ReactElement {
 export function PreviewRow({ row, place }: Props): ReactElement {
   const { t } = useTranslation();
   const words = useDateWords();
+  const dayList = useDayList();
   const { concept, gym, adminGyms, personName } = useDirectory();
   const { date, weekday, gymId, conceptId, coachId, sessions, existing } = row;
 
@@ -41,6 +44,14 @@ export function PreviewRow({ row, place }: Props): ReactElement {
     : weekday && words.longWeekday(addDays(aSunday, weekday));
   const times = [row.startTime, row.endTime].filter(Boolean).join('–');
   const gymName = gymId ? adminGyms.length > 1 && gym(gymId).name : row.gym;
+
+  function sentenceOf({ code, dates: days }: TimetableRow['warnings'][number]): string {
+    const dates = dayList(days);
+    if (code === 'closed') return t('sessionForm.skippedDates', { dates, count: days.length });
+    if (code === 'roomInUse') return t('sessionForm.roomInUse', { dates });
+    const what = code === 'tight' ? words.duration(limits.travelMinutes) : concept(conceptId).name;
+    return t(`coachFit.sentence.${code}`, { name: personName(coachId), what, dates });
+  }
 
   return (
     <Row align="start" style={styles.row}>
@@ -76,6 +87,11 @@ export function PreviewRow({ row, place }: Props): ReactElement {
             })}
           </Text>
         )}
+        {row.warnings.map((warning) => (
+          <Text key={warning.code} tone="yellow">
+            {sentenceOf(warning)}
+          </Text>
+        ))}
       </Stack>
     </Row>
   );

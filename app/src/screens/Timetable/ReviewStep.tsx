@@ -14,13 +14,19 @@ interface Props extends StepProps {
 const views = [
   { value: 'problems', hue: 'red' },
   { value: 'clashes', hue: 'yellow' },
+  { value: 'warnings', hue: 'orange' },
   { value: 'all', hue: 'blue' },
 ] as const;
 
 export function ReviewStep({ preview, choices, onChoose, onPickFile }: Props): ReactElement {
   const { t } = useTranslation();
   const { rows, notes, sheets, totals } = preview;
-  const lists = { problems: rows.filter(hasProblem), clashes: rows.filter(hasClash), all: rows };
+  const lists = {
+    problems: rows.filter(hasProblem),
+    clashes: rows.filter(hasClash),
+    warnings: rows.filter(({ warnings }) => warnings.length > 0),
+    all: rows,
+  };
   const options = views
     .map(({ value, hue }) => ({
       value,
@@ -46,7 +52,7 @@ export function ReviewStep({ preview, choices, onChoose, onPickFile }: Props): R
           action={{ label: t('timetable.review.corrected'), onPress: onPickFile }}
         />
       )}
-      {totals.sessions > 0 && options.length > 1 && (
+      {totals.sessions > 0 && faulty + totals.clashes > 0 && (
         <ListCard>
           {faulty > 0 && (
             <ToggleRow

@@ -46,6 +46,21 @@ export async function eraseMessage(tx: Transaction, caller: Member, id: string):
   return erased;
 }
 
+/** Erases the cards of requests whose sessions are deleted. The caller holds the chain's lock. */
+export async function eraseSwapCards(tx: Transaction, swapIds: string[]): Promise<void> {
+  const isCard = sql`m.swap_id = any(${swapIds})`;
+  const channels = await lockChannels(
+    tx,
+    sql`c.id in (select m.channel_id from messages m where ${isCard})`,
+  );
+  const erased = await tx.all<Message>(
+    sql`with ${erasing(isCard)} select ${messageColumns} from written m order by m.seq`,
+  );
+  for (const card of erased) {
+    publishMessage(tx, found(channels.find(({ id }) => id === card.channelId)), 'message', card);
+  }
+}
+
 /**
  * Erases what a user wrote and uploaded. Their swap cards stay, as part of the schedule's record.
  * The caller holds the chain's lock.

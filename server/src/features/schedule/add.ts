@@ -6,9 +6,11 @@ import type { Queries } from '../../platform/database/queries';
 import { requireConcepts } from '../directory/concepts';
 import type { ScheduleChange } from './change';
 import { requireActiveCoaches, resolveClashes } from './clashes';
+import { cancelOnClosedDays } from './closedDays';
 import { toPeriod, weeklyDates } from './localTime';
 import { timezoneOf } from './members';
 import { saveNew } from './save';
+import { addRegularValues } from './series';
 import type { SessionDraft } from './storedSessions';
 
 /** The session, or the weekly series, that an admin's form describes. */
@@ -22,7 +24,7 @@ export async function draftSessions(
   await requireConcepts(db, caller.chainId, [conceptId]);
   const dates = weeklyDates(input.date, repeatUntil ?? input.date);
   const seriesId = dates.length > 1 ? randomUUID() : null;
-  return dates.map((date) => ({
+  const drafts = dates.map((date) => ({
     id: randomUUID(),
     gymId,
     conceptId,
@@ -31,6 +33,9 @@ export async function draftSessions(
     seriesId,
     ...toPeriod({ ...input, date }, timezone),
   }));
+  // A single session may be held on a closed day.
+  if (seriesId) await cancelOnClosedDays(db, drafts);
+  return drafts;
 }
 
 /** Adds all the drafts or none. Their gyms and concepts must be checked already. */
@@ -41,6 +46,7 @@ export async function addSessions(
 ): Promise<Session[]> {
   if (drafts.length === 0) return [];
   await requireActiveCoaches(change.tx, drafts);
+  await addRegularValues(change.tx, change.actor.chainId, drafts);
   await resolveClashes(change.tx, drafts, leaveClashesUnstaffed);
   for (const draft of drafts.filter(({ coachId }) => coachId)) {
     change.record(draft, 'assigned', { coachId: draft.coachId });

@@ -1,71 +1,94 @@
-import { limits } from '@inhopp/contract/limits';
-import type { Availability } from '@inhopp/contract/planning';
+import type { Availability, SessionEdit } from '@inhopp/contract/planning';
+import { groupBy, uniq } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
-import { hasConcept, isAway, isNear, leadsNear, takenOff, worksAtGym } from './eligibility';
-import { draftRows, type SessionDraft } from './storedSessions';
+import { sql } from '../../platform/database/sql';
+import { Problem } from '../../platform/problem';
+import { findUser } from '../directory/users';
+import { checkSessions, type CoachCheck, type SessionCheck } from './checks';
+import { dropUnavailableCoaches } from './clashes';
+import { isNoticeable, isRestored } from './edit';
+import { draftEdit } from './editDraft';
+import { idsOf, type SessionDraft } from './storedSessions';
 
-// Leaves out the sessions being edited, so that none clashes with its own old time.
-const others = (condition: Sql): Sql =>
-  sql`sessions o where ${condition} and o.id not in (select id from draft)`;
+function fitOf(userId: string, checks: CoachCheck[]): Availability['coaches'][number] {
+  const datesWhen = (flag: 'away' | 'takenOff' | 'tight'): string[] =>
+    checks.filter((check) => check[flag]).map(({ date }) => date);
+  return {
+    userId,
+    qualified: !checks.some(({ unqualified }) => unqualified),
+    clashes: checks.flatMap(({ date, clash }) => (clash ? { date, ...clash } : [])),
+    awayDates: datesWhen('away'),
+    takenOffDates: datesWhen('takenOff'),
+    tightDates: datesWhen('tight'),
+  };
+}
 
-const forEveryDraft = (condition: Sql): Sql => sql`(select bool_and(${condition}) from draft s)`;
+const datesOf = (checks: SessionCheck[]): string[] =>
+  uniq(checks.map(({ session }) => session.date)).sort();
 
-const datesWhere = (condition: Sql): Sql => sql`(
-  select coalesce(json_agg(s.local_date order by s.starts_at), '[]') from draft s where ${condition})`;
-
-async function roomInUseDates(db: Queries, drafts: SessionDraft[]): Promise<string[]> {
-  const parallel = await db.all<{ date: string; room: string; otherRoom: string }>(sql`
-    with draft as ${draftRows(drafts)}
-    select s.local_date as date, s.room, other.room as other_room
-    from draft s, lateral (
-      select o.room from ${others(sql`
-        o.gym_id = s.gym_id and o.local_date between s.local_date - 1 and s.local_date + 1
-        and ${isNear(0)}`)} offset 0
-    ) other
-    where s.room <> '' order by s.starts_at`);
-  // Compared here, as the database may not know that Å and å are one letter.
-  const taken = parallel.filter(
-    ({ room, otherRoom }) => room.toLowerCase() === otherRoom.toLowerCase(),
+function summarise(checks: SessionCheck[]): Availability {
+  const held = checks.filter(({ session }) => !session.cancelled);
+  const heldIds = new Set(held.map(({ session }) => session.id));
+  const byCoach = groupBy(
+    checks.flatMap(({ coaches }) => coaches),
+    ({ userId }) => userId,
   );
-  return [...new Set(taken.map(({ date }) => date))];
+  return {
+    count: held.length,
+    roomInUseDates: datesOf(held.filter(({ roomInUse }) => roomInUse)),
+    closedDates: datesOf(held.filter(({ closed }) => closed)),
+    skippedDates: datesOf(checks.filter(({ session }) => session.gymClosed)),
+    restoredDates: [],
+    exceptions: [],
+    regular: null,
+    coaches: Object.entries(byCoach)
+      // Only those who work at the gym of every session.
+      .filter(([, fits]) => fits.length === checks.length)
+      .map(([userId, fits]) =>
+        fitOf(
+          userId,
+          fits.filter(({ sessionId }) => heldIds.has(sessionId)),
+        ),
+      ),
+  };
 }
 
-function coachFits(
-  db: Queries,
-  caller: Member,
-  drafts: SessionDraft[],
-): Promise<Availability['coaches']> {
-  const rushed = sql`${leadsNear(limits.travelMinutes)} and not (${isNear(0)}) and o.gym_id <> s.gym_id`;
-  return db.all(sql`
-    with draft as ${draftRows(drafts)},
-      taken_off as materialized (select s.id, t.coach_id from draft s, lateral ${takenOff} t)
-    select u.id as user_id, ${forEveryDraft(hasConcept)} as qualified,
-      (
-        select coalesce(json_agg(clash order by s.starts_at), '[]') from draft s, lateral (
-          select s.local_date as date, iso(o.starts_at) as start,
-            case when o.gym_id = any(${caller.gymIds}) then o.concept_id end as "conceptId"
-          from ${others(leadsNear(0))} order by o.starts_at limit 1
-        ) clash
-      ) as clashes,
-      ${datesWhere(isAway)} as away_dates,
-      ${datesWhere(sql`s.id in (select id from taken_off where coach_id = u.id)`)} as taken_off_dates,
-      ${datesWhere(sql`exists (select from ${others(rushed)} offset 0)`)} as tight_dates
-    from users u
-    where u.chain_id = ${caller.chainId} and ${forEveryDraft(worksAtGym)}`);
-}
-
-/** What an admin should know before saving these sessions. */
+/** What an admin should know before adding these sessions. */
 export async function availabilityFor(
   db: Queries,
   caller: Member,
   drafts: SessionDraft[],
 ): Promise<Availability> {
+  return summarise(await checkSessions(db, caller, drafts, 'all'));
+}
+
+/** What an admin should know before saving an edit. */
+export async function availabilityAfter(
+  db: Queries,
+  caller: Member,
+  id: string,
+  input: SessionEdit,
+): Promise<Availability> {
+  const { edits, additions, exceptions, regular } = await draftEdit(db, caller, id, input);
+  const { coachId } = input;
+  if (coachId && (await findUser(db, coachId))?.chainId !== caller.chainId) {
+    throw new Problem('coach_unavailable', { coachId });
+  }
+  // Unless they change, these are not part of the save: exceptions, and the week that is extended from.
+  const bystanders = new Set(idsOf(exceptions));
+  if (input.scope === 'one' && additions.length > 0 && edits[0]?.before.seriesId)
+    bystanders.add(id);
+  for (const { after } of edits.filter(isNoticeable)) bystanders.delete(after.id);
+
+  if (regular) await dropUnavailableCoaches(db, [regular]);
+  const drafts = [...edits.map(({ after }) => after), ...additions];
+  const checks = await checkSessions(db, caller, drafts, 'all');
   return {
-    count: drafts.length,
-    roomInUseDates: await roomInUseDates(db, drafts),
-    coaches: await coachFits(db, caller, drafts),
+    ...summarise(checks.filter(({ session }) => !bystanders.has(session.id))),
+    restoredDates: edits.filter(isRestored).map(({ after }) => after.date),
+    exceptions,
+    regular,
   };
 }
 

@@ -1,42 +1,25 @@
-import type { Closure } from '@inhopp/contract/planning';
 import type { Session } from '@inhopp/contract/sessions';
-import { requireGym, type Member } from '../../platform/callers';
-import { sql, type Sql } from '../../platform/database/sql';
 import type { ScheduleChange } from './change';
-import { checkRange } from './localTime';
-import { sessionRecord } from './records';
-import { edited, requireUpcoming, saveEdit, saveEdits } from './save';
-import { notStarted, type StoredSession } from './storedSessions';
+import { edited, saveEdits } from './save';
+import { idsOf, type Cancellation, type StoredSession } from './storedSessions';
 
-/** A cancelled session keeps its coach, whose calendar then shows what became of it. */
-export function cancelSessions(
+/**
+ * Returns those that were standing. A cancelled session keeps its coach, whose calendar then shows
+ * what became of it. One on a closed day takes the new cancellation too, so that reopening the day
+ * does not bring back a week of a series that has been ended.
+ */
+export async function cancelSessions(
   change: ScheduleChange,
   sessions: StoredSession[],
+  cancellation: Cancellation,
 ): Promise<Session[]> {
   const standing = sessions.filter(({ cancelled }) => !cancelled);
+  const onClosedDays = sessions.filter(({ gymClosed }) => gymClosed);
   for (const session of standing) change.record(session, 'cancelled');
-  return saveEdits(
+  const saved = await saveEdits(
     change,
-    standing.map((session) => edited(session, { cancelled: true })),
+    [...standing, ...onClosedDays].map((session) => edited(session, cancellation)),
   );
-}
-
-export async function restoreSession(
-  change: ScheduleChange,
-  session: StoredSession,
-): Promise<Session> {
-  if (!session.cancelled) return sessionRecord(change.tx, session.id);
-  const edit = edited(session, { cancelled: false, coachId: null });
-  requireUpcoming(change, edit.after);
-  change.record(session, 'restored');
-  return saveEdit(change, edit);
-}
-
-/** The sessions that closing those days cancels. */
-export function closedBy(caller: Member, { gymId, from, to }: Closure): Sql {
-  requireGym(caller, gymId);
-  checkRange({ from, to });
-  return sql`
-    s.gym_id = ${gymId} and s.local_date between ${from} and ${to}
-    and not s.cancelled and ${notStarted}`;
+  const ids = new Set(idsOf(standing));
+  return saved.filter(({ id }) => ids.has(id));
 }

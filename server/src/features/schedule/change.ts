@@ -81,10 +81,6 @@ export class ScheduleChange {
     });
   }
 
-  changedSessions(): Session[] {
-    return [...this.sessions.values()];
-  }
-
   async adminsOf(gymId: string): Promise<string[]> {
     this.admins ??= await activeAdmins(this.tx, this.actor.chainId);
     return this.admins.filter(({ gymIds }) => gymIds.includes(gymId)).map(({ id }) => id);
@@ -126,7 +122,7 @@ export class ScheduleChange {
   }
 
   private publishSessions(): void {
-    const changed = this.changedSessions();
+    const changed = [...this.sessions.values()];
     for (const gymId of new Set(changed.map((session) => session.gymId))) {
       const sessions = changed.filter((session) => session.gymId === gymId);
       this.tx.publish(

@@ -10,7 +10,7 @@ import { draftRows, idsOf, type SessionDraft } from './storedSessions';
  * Of two that clash with each other, the earlier stands.
  */
 export async function findClashes(db: Queries, sessions: SessionDraft[]): Promise<Set<string>> {
-  const staffed = sessions.filter(({ coachId }) => coachId);
+  const staffed = sessions.filter(({ coachId, cancelled }) => coachId && !cancelled);
   if (staffed.length === 0) return new Set();
   const clashes = new Set(
     await db.column<string>(sql`
@@ -44,13 +44,22 @@ export async function resolveClashes(
   for (const session of clashing) session.coachId = null;
 }
 
+type Staffing = Pick<SessionDraft, 'coachId' | 'gymId'>;
+
+async function withUnavailableCoach(db: Queries, sessions: Staffing[]): Promise<Staffing[]> {
+  const coachIds = [...new Set(sessions.flatMap(({ coachId }) => coachId ?? []))];
+  if (coachIds.length === 0) return [];
+  const gymsOf = new Map((await activeAmong(db, coachIds)).map(({ id, gymIds }) => [id, gymIds]));
+  return sessions.filter(({ coachId, gymId }) => coachId && !gymsOf.get(coachId)?.includes(gymId));
+}
+
 /** An admin may assign any active member of the gym, and nobody else. */
 export async function requireActiveCoaches(db: Queries, sessions: SessionDraft[]): Promise<void> {
-  const coachIds = [...new Set(sessions.flatMap(({ coachId }) => coachId ?? []))];
-  if (coachIds.length === 0) return;
-  const gymsOf = new Map((await activeAmong(db, coachIds)).map(({ id, gymIds }) => [id, gymIds]));
-  const refused = sessions.find(
-    ({ coachId, gymId }) => coachId && !gymsOf.get(coachId)?.includes(gymId),
-  );
+  const [refused] = await withUnavailableCoach(db, sessions);
   if (refused) throw new Problem('coach_unavailable', { coachId: refused.coachId });
+}
+
+/** For coaches whom the admin did not choose, and who may have left the gym since. */
+export async function dropUnavailableCoaches(db: Queries, sessions: Staffing[]): Promise<void> {
+  for (const session of await withUnavailableCoach(db, sessions)) session.coachId = null;
 }

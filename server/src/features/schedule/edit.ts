@@ -1,24 +1,59 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { SessionEdit } from '@inhopp/contract/planning';
 import type { Session } from '@inhopp/contract/sessions';
+import { isEqual } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import { addSessions } from './add';
 import type { ScheduleChange } from './change';
-import { requireActiveCoaches, resolveClashes } from './clashes';
+import { dropUnavailableCoaches, requireActiveCoaches, resolveClashes } from './clashes';
 import { isMoved } from './differences';
 import { draftEdit } from './editDraft';
+import { withFreeCoach } from './restore';
 import { saveEdits, standingAfter, type Edit } from './save';
+import { replaceRegularValues } from './series';
 import { resumePlans } from './sessionPlans';
+
+export const isRestored = ({ before, after }: Edit): boolean =>
+  before.cancelled && !after.cancelled;
+
+/** A week that stays put while its series moves only gets a new regular date, which nobody sees. */
+export const isNoticeable = ({ before, after }: Edit): boolean =>
+  !isEqual(before, { ...after, regularDate: before.regularDate });
 
 function recordEdit(change: ScheduleChange, edit: Edit): void {
   const { before, after } = edit;
   if (isMoved(edit)) change.record(after, 'moved', { previousStart: before.start });
   if (after.room !== before.room || after.conceptId !== before.conceptId)
     change.record(after, 'changed');
+  if (after.cancelled !== before.cancelled)
+    change.record(after, after.cancelled ? 'cancelled' : 'restored');
   if (after.coachId === before.coachId) return;
   change.record(after, after.coachId ? 'assigned' : 'unassigned', {
     coachId: after.coachId ?? before.coachId,
   });
+}
+
+/** A coach who cannot lead a standing session stops the save. A cancelled one just loses them. */
+async function settleCoaches(
+  { tx, now }: ScheduleChange,
+  edits: Edit[],
+  leaveClashesUnstaffed?: boolean,
+): Promise<void> {
+  const sessions = edits.map(({ after }) => after);
+  const returning = standingAfter(edits.filter(isRestored));
+  const alongside = sessions.filter((session) => !returning.includes(session));
+  const free = await withFreeCoach(tx, returning, alongside);
+  for (const session of returning) if (!free.has(session.id)) session.coachId = null;
+
+  // A past session may keep a coach who has left since.
+  const checked = edits.filter(
+    ({ before, after }) => after.coachId !== before.coachId || after.start > now,
+  );
+  await requireActiveCoaches(tx, standingAfter(checked));
+  await dropUnavailableCoaches(
+    tx,
+    checked.map(({ after }) => after).filter(({ cancelled }) => cancelled),
+  );
+  await resolveClashes(tx, sessions, leaveClashesUnstaffed);
 }
 
 export async function editSessions(
@@ -27,19 +62,15 @@ export async function editSessions(
   id: string,
   input: SessionEdit,
 ): Promise<Session[]> {
-  const { tx, now } = change;
-  const draft = await draftEdit(tx, caller, id, input);
-  // A past session may keep a coach who has left since.
-  const needingCoach = draft.edits.filter(
-    ({ before, after }) => after.coachId !== before.coachId || after.start > now,
-  );
-  await requireActiveCoaches(tx, standingAfter(needingCoach));
-  await resolveClashes(tx, standingAfter(draft.edits), input.leaveClashesUnstaffed);
+  const draft = await draftEdit(change.tx, caller, id, input);
+  await settleCoaches(change, draft.edits, input.leaveClashesUnstaffed);
 
-  const edits = draft.edits.filter(({ before, after }) => !isDeepStrictEqual(before, after));
+  const edits = draft.edits.filter(({ before, after }) => !isEqual(before, after));
+  const noticeable = new Set(edits.filter(isNoticeable).map(({ after }) => after.id));
   for (const edit of edits) recordEdit(change, edit);
   await resumePlans(change, edits);
-  await saveEdits(change, edits);
-  await addSessions(change, draft.additions, input.leaveClashesUnstaffed);
-  return change.changedSessions();
+  const saved = await saveEdits(change, edits);
+  if (draft.series) await replaceRegularValues(change.tx, draft.series);
+  const added = await addSessions(change, draft.additions, input.leaveClashesUnstaffed);
+  return [...saved.filter((session) => noticeable.has(session.id)), ...added];
 }

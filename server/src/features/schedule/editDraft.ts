@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, daysBetween } from '@inhopp/contract/days';
-import type { SessionEdit } from '@inhopp/contract/planning';
+import { limits } from '@inhopp/contract/limits';
+import type { SeriesException, SessionEdit, WeekValues } from '@inhopp/contract/planning';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { found, Problem } from '../../platform/problem';
+import { Problem } from '../../platform/problem';
 import { requireConcepts } from '../directory/concepts';
-import { gymsOf } from '../directory/gyms';
-import { toPeriod, toSlot, weeklyDates } from './localTime';
-import { timezoneOf } from './members';
+import { dropUnavailableCoaches } from './clashes';
+import { cancelOnClosedDays, followClosedDays } from './closedDays';
+import { checkRange } from './localTime';
 import { edited, type Edit } from './save';
+import { gymClocks, isOvernight, lastWeekOf, regularValues, type GymClocks } from './series';
+import { differIn, SeriesEdit, type EditedWeek, type Week } from './seriesEdit';
 import {
-  lastDateOfSeries,
   requireSession,
   sessionsInScope,
   type SessionDraft,
@@ -19,63 +21,66 @@ import {
 
 export interface EditDraft {
   edits: Edit[];
+  exceptions: SeriesException[];
+  /** The series' new regular values, if the edit reaches the following weeks. */
+  series?: { seriesId: string; from: string; weeks: WeekValues[] };
   /** The weeks that `repeatUntil` adds. */
   additions: SessionDraft[];
+  regular: WeekValues | null;
 }
 
-function withFields(before: StoredSession, input: SessionEdit): Edit {
-  const {
-    gymId = before.gymId,
-    conceptId = before.conceptId,
-    room = before.room,
-    coachId = before.coachId,
-  } = input;
-  if (!before.cancelled) return edited(before, { gymId, conceptId, room, coachId });
-  // A cancelled session follows its series, to be right if it is restored, but gets no new coach.
-  return edited(before, {
+interface WeekEdit {
+  session: StoredSession;
+  was: Week;
+  becomes: EditedWeek;
+}
+
+function toEdit(clocks: GymClocks, { session, was, becomes: { own, regular } }: WeekEdit): Edit {
+  const { gymId, conceptId, room, coachId } = own;
+  const moves = (['gym', 'day', 'time'] as const).some((aspect) => differIn(aspect, was.own, own));
+  return edited(session, {
     gymId,
     conceptId,
     room,
-    coachId: gymId === before.gymId ? before.coachId : null,
+    coachId,
+    regularDate: session.seriesId && regular.date !== own.date ? regular.date : null,
+    ...(moves && clocks.periodOf(own)),
   });
 }
 
-/** Each session keeps whichever of its own day, start and end the admin did not change. */
-async function retime(
-  db: Queries,
-  caller: Member,
-  edits: Edit[],
-  input: SessionEdit,
-  days: number,
-): Promise<void> {
-  const gyms = await gymsOf(db, caller.chainId);
-  const zone = ({ gymId }: StoredSession): string =>
-    found(gyms.find(({ id }) => id === gymId)).timezone;
-  for (const { before, after } of edits) {
-    const slot = toSlot(before, zone(before));
-    const { startTime = slot.startTime, endTime = slot.endTime } = input;
-    const endsNextDay = input.endsNextDay ?? (slot.endsNextDay && endTime <= startTime);
-    const date = addDays(slot.date, days);
-    Object.assign(after, toPeriod({ date, startTime, endTime, endsNextDay }, zone(after)));
-  }
+/** The day with the weekday of `like` that is nearest to `day`. */
+function nearestWeekday(day: string, like: string): string {
+  const days = daysBetween(day, like);
+  return addDays(day, days - 7 * Math.round(days / 7));
 }
 
-/** Copies of the session for each week after `lastDate`, which make it a series if it was none. */
-function furtherWeeks(
-  session: StoredSession,
-  lastDate: string,
+/** A regular week for each one after `last`, up to and including `until`. */
+function weeksAfter(
+  clocks: GymClocks,
+  last: WeekValues,
   until: string,
-  timezone: string,
+  seriesId: string,
 ): SessionDraft[] {
-  // Half a week's margin, so that a last session moved within its week is not doubled.
-  const dates = weeklyDates(session.date, until).filter((date) => daysBetween(lastDate, date) > 3);
-  if (dates.length > 0) session.seriesId ??= randomUUID();
-  const slot = toSlot(session, timezone);
-  return dates.map((date) => ({
-    ...session,
+  const { gymId, conceptId, room, coachId } = last;
+  const length = Math.floor(daysBetween(last.date, until) / 7);
+  if (length > 0) checkRange({ from: last.date, to: until }, limits.repeatDays);
+  return Array.from({ length }, (_, week) => ({
     id: randomUUID(),
-    ...toPeriod({ ...slot, date }, timezone),
+    gymId,
+    conceptId,
+    room,
+    coachId,
+    seriesId,
+    ...clocks.periodOf({ ...last, date: addDays(last.date, 7 * (week + 1)) }),
   }));
+}
+
+function seriesChange({ seriesId }: StoredSession, weeks: WeekEdit[]): EditDraft['series'] {
+  const [from] = weeks
+    .flatMap(({ was, becomes }) => [was.regular.date, becomes.regular.date])
+    .sort();
+  if (!seriesId || !from) return undefined;
+  return { seriesId, from, weeks: weeks.map(({ becomes }) => becomes.regular) };
 }
 
 /** What an admin's edit would make of the sessions. Writes nothing. */
@@ -85,25 +90,62 @@ export async function draftEdit(
   id: string,
   input: SessionEdit,
 ): Promise<EditDraft> {
-  const session = await requireSession(db, caller, id);
-  if (session.cancelled) throw new Problem('session_cancelled');
+  const anchor = await requireSession(db, caller, id);
+  if (anchor.cancelled && !anchor.gymClosed) throw new Problem('session_cancelled');
   if (input.gymId) requireGym(caller, input.gymId);
   if (input.conceptId) await requireConcepts(db, caller.chainId, [input.conceptId]);
 
-  const edits = (await sessionsInScope(db, caller, session, input.scope)).map((before) =>
-    withFields(before, input),
-  );
-  const days = daysBetween(session.date, input.date ?? session.date);
-  const { gymId, date, startTime, endTime, endsNextDay } = input;
-  if ((gymId ?? date ?? startTime ?? endTime ?? endsNextDay) !== undefined) {
-    await retime(db, caller, edits, input, days);
+  const clocks = await gymClocks(db, caller.chainId);
+  const regularOf = await regularValues(db, clocks, anchor.seriesId);
+  const weekOf = (session: StoredSession): Week => ({
+    own: clocks.valuesOf(session),
+    regular: regularOf(session),
+  });
+  const anchorWeek = weekOf(anchor);
+  const edit = new SeriesEdit(input, anchorWeek);
+  const { wanted } = edit;
+  // Refuses an end before the start, unless the session is meant to end on the next day.
+  clocks.periodOf(wanted, input.endsNextDay ?? [anchorWeek.own, wanted].every(isOvernight));
+
+  const weeks = (await sessionsInScope(db, caller, anchor, input.scope)).map((session) => {
+    const was = weekOf(session);
+    return { session, was, becomes: edit.applyTo(was, session.id === id) };
+  });
+  const edits = weeks.map((week) => toEdit(clocks, week));
+  const series = input.scope === 'following' ? seriesChange(anchor, weeks) : undefined;
+  await followClosedDays(db, edits, !!series);
+
+  /** The series' last week with the edit's changes, which new weeks continue from. */
+  async function lastRegular(): Promise<WeekValues> {
+    if (!anchor.seriesId) return wanted;
+    const was = regularOf(await lastWeekOf(db, anchor.seriesId));
+    const last = edit.newRegular(was);
+    requireGym(caller, last.gymId);
+    return series ? last : { ...last, date: nearestWeekday(was.date, last.date) };
   }
 
-  const model = edits.find(({ after }) => !after.cancelled)?.after;
-  if (!input.repeatUntil || !model) return { edits, additions: [] };
-  const lastMovesToo = input.scope === 'following' || !session.seriesId;
-  const lastDate = addDays(await lastDateOfSeries(db, session), lastMovesToo ? days : 0);
-  const timezone = await timezoneOf(db, caller, model.gymId);
-  const after = lastDate > model.date ? lastDate : model.date;
-  return { edits, additions: furtherWeeks(model, after, input.repeatUntil, timezone) };
+  let additions: SessionDraft[] = [];
+  if (input.repeatUntil) {
+    checkRange({ from: wanted.date, to: input.repeatUntil }, limits.repeatDays);
+    const seriesId = anchor.seriesId ?? randomUUID();
+    additions = weeksAfter(clocks, await lastRegular(), input.repeatUntil, seriesId);
+    if (additions.length > 0) for (const { after } of edits) after.seriesId = seriesId;
+    if (!input.coachId) await dropUnavailableCoaches(db, additions);
+    await cancelOnClosedDays(db, additions);
+  }
+
+  const regular = additions[0] ? clocks.valuesOf(additions[0]) : weeks[0]?.becomes.regular;
+  return {
+    edits,
+    exceptions: weeks
+      .map(({ session, was, becomes }) => ({
+        ...was.own,
+        id: session.id,
+        differences: becomes.differences,
+      }))
+      .filter(({ differences }) => differences.length > 0),
+    series,
+    additions,
+    regular: ((anchor.seriesId || additions[0]) && regular) || null,
+  };
 }

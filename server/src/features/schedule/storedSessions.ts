@@ -4,17 +4,29 @@ import type { Queries } from '../../platform/database/queries';
 import { jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 
+export interface Cancellation {
+  cancelled: boolean;
+  cancelReason: string;
+  /** Cancelled only because its day is closed. */
+  gymClosed: boolean;
+}
+
 /** A session that is about to be added. */
-export interface SessionDraft extends Pick<
-  Session,
-  'id' | 'gymId' | 'conceptId' | 'room' | 'date' | 'start' | 'end' | 'coachId' | 'seriesId'
-> {
+export interface SessionDraft
+  extends
+    Pick<
+      Session,
+      'id' | 'gymId' | 'conceptId' | 'room' | 'date' | 'start' | 'end' | 'coachId' | 'seriesId'
+    >,
+    Partial<Cancellation> {
   importKey?: string;
 }
 
 /** The columns that the rules read and write. The rest of a Session follows from them. */
-export interface StoredSession extends Omit<SessionDraft, 'importKey'> {
-  cancelled: boolean;
+export interface StoredSession
+  extends Omit<SessionDraft, 'importKey' | keyof Cancellation>, Cancellation {
+  /** The day that its series gives it, if it has been moved to another. */
+  regularDate: string | null;
   swapId: string | null;
   planId: string | null;
   planContentId: string | null;
@@ -35,7 +47,8 @@ export const inChain = (chainId: string): Sql =>
 export function sessionsWhere(db: Queries, condition: Sql): Promise<StoredSession[]> {
   return db.all(prepared`
     select s.id, s.gym_id, s.concept_id, s.room, s.local_date as date, s.starts_at as start,
-      s.ends_at as end, s.coach_id, s.series_id, s.cancelled, s.swap_id, s.plan_id,
+      s.ends_at as end, s.coach_id, s.series_id, s.regular_date,
+      s.cancelled, s.cancel_reason, s.gym_closed, s.swap_id, s.plan_id,
       s.plan_content_id, s.asked_ids, s.nobody_left, s.admins_alerted
     from sessions s where ${condition} order by s.starts_at, s.id`);
 }
@@ -71,12 +84,6 @@ export async function sessionsInScope(
   );
 }
 
-export async function lastDateOfSeries(db: Queries, session: StoredSession): Promise<string> {
-  const [last] = await db.column<string | null>(sql`
-    select max(local_date) from sessions where series_id = ${session.seriesId}`);
-  return last ?? session.date;
-}
-
 /**
  * Drafts as a table with the columns of `sessions`. It has no statistics, so the planner would join
  * it to every session. `offset 0` in a subquery keeps that to one index lookup for each draft.
@@ -84,10 +91,12 @@ export async function lastDateOfSeries(db: Queries, session: StoredSession): Pro
 export const draftRows = (drafts: SessionDraft[]): Sql => sql`(
   select id, "gymId" as gym_id, "conceptId" as concept_id, room, date as local_date,
     start as starts_at, "end" as ends_at, "coachId" as coach_id, "seriesId" as series_id,
-    "importKey" as import_key
+    "importKey" as import_key, cancelled is true as cancelled,
+    coalesce("cancelReason", '') as cancel_reason, "gymClosed" is true as gym_closed
   from jsonb_to_recordset(${jsonb(drafts)}) as draft (
     id uuid, "gymId" uuid, "conceptId" uuid, room text, date date, start timestamptz,
-    "end" timestamptz, "coachId" uuid, "seriesId" uuid, "importKey" text))`;
+    "end" timestamptz, "coachId" uuid, "seriesId" uuid, "importKey" text, cancelled boolean,
+    "cancelReason" text, "gymClosed" boolean))`;
 
 /** Stores them by gym and time, so that a week's rows lie together on the disk. */
 export function insertSessions(
@@ -97,7 +106,7 @@ export function insertSessions(
 ): Promise<Session[]> {
   return db.column(sql`
     insert into sessions (id, gym_id, concept_id, room, local_date, starts_at, ends_at, coach_id,
-      series_id, import_key, created_by)
+      series_id, import_key, cancelled, cancel_reason, gym_closed, created_by)
     select draft.*, ${createdBy} from ${draftRows(drafts)} draft order by gym_id, starts_at
     returning record`);
 }
@@ -108,11 +117,13 @@ export function updateSessions(db: Queries, sessions: StoredSession[]): Promise<
       update sessions s set gym_id = n."gymId", concept_id = n."conceptId", room = n.room,
         local_date = n.date, starts_at = n.start, ends_at = n.end, coach_id = n."coachId",
         series_id = n."seriesId", cancelled = n.cancelled, swap_id = n."swapId",
+        regular_date = n."regularDate", cancel_reason = n."cancelReason", gym_closed = n."gymClosed",
         plan_id = n."planId", plan_content_id = n."planContentId",
         asked_ids = n."askedIds", nobody_left = n."nobodyLeft", admins_alerted = n."adminsAlerted"
       from jsonb_to_recordset(${jsonb(sessions)}) as n (
         id uuid, "gymId" uuid, "conceptId" uuid, room text, date date, start timestamptz,
         "end" timestamptz, "coachId" uuid, "seriesId" uuid, cancelled boolean, "swapId" uuid,
+        "regularDate" date, "cancelReason" text, "gymClosed" boolean,
         "planId" uuid, "planContentId" uuid, "askedIds" uuid[], "nobodyLeft" boolean,
         "adminsAlerted" boolean)
       where s.id = n.id and s.id = any(${idsOf(sessions)})

@@ -56,7 +56,9 @@ export async function withdrawSwap(
   session: StoredSession,
 ): Promise<SwapRequest> {
   if (!session.swapId) throw new Problem('swap_ended');
-  requireOwnUpcoming(change, session);
+  const allowed = [session.coachId, ...(await change.adminsOf(session.gymId))];
+  if (!allowed.includes(change.actor.id)) throw new Problem('not_your_session');
+  requireUpcoming(change, session);
   await withdrawSwaps(change, [session]);
   return found(await findSwap(change.tx, session.swapId));
 }

@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import type { ImportChoices, ImportTotals, TimetablePreview } from '@inhopp/contract/timetable';
+import {
+  rowWarnings,
+  type ImportChoices,
+  type ImportTotals,
+  type TimetablePreview,
+} from '@inhopp/contract/timetable';
 import { uniqBy } from 'es-toolkit';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
+import { found } from '../../platform/problem';
+import { checkSessions } from '../schedule/checks';
 import { findClashes } from '../schedule/clashes';
+import { cancelOnClosedDays } from '../schedule/closedDays';
 import type { SessionDraft } from '../schedule/storedSessions';
 import { compareWithSchedule } from './existingSessions';
 import { knownNames, matchNames, directoryOf } from './names';
@@ -88,8 +96,9 @@ function totalsOf(rows: ReadRow[], additions: Addition[], clashes: number): Impo
   return {
     sessions: sessions.length,
     existing: rows.reduce((sum, { existing }) => sum + existing, 0),
-    unstaffed: sessions.filter(({ coachId }) => !coachId).length + clashes,
+    unstaffed: sessions.filter(({ coachId, cancelled }) => !coachId && !cancelled).length + clashes,
     clashes,
+    closed: sessions.filter(({ cancelled }) => cancelled).length,
     past: sessions.filter(({ start }) => start <= now).length,
     newConcepts,
     span: first && last ? { from: first.date, to: last.date, gymId: first.gymId } : null,
@@ -111,10 +120,9 @@ export async function draftImport(
     await occurrencesOf(rows, directory.myGyms, choices.term),
   );
 
-  const clashes = await findClashes(
-    db,
-    additions.map(({ session }) => session),
-  );
+  const drafts = additions.map(({ session }) => session);
+  await cancelOnClosedDays(db, drafts);
+  const clashes = await findClashes(db, drafts);
   for (const { session, row } of additions) {
     if (clashes.has(session.id)) row.clashes.push(session.date);
   }
@@ -126,4 +134,29 @@ export async function draftImport(
     totals: totalsOf(rows, additions, clashes.size),
   };
   return { preview, additions };
+}
+
+/** The draft, with the warnings that the form would give for each row. */
+export async function previewImport(
+  db: Queries,
+  caller: Member,
+  upload: Upload,
+): Promise<TimetablePreview> {
+  const { preview, additions } = await draftImport(db, caller, upload);
+  const rowOf = new Map(additions.map(({ session, row }) => [session, row]));
+  const checks = await checkSessions(db, caller, [...rowOf.keys()], 'own');
+  for (const { session, coaches, ...place } of checks) {
+    // The preview's copy of the row shares this list.
+    const { conceptId, warnings } = found(rowOf.get(session));
+    // Nobody has a concept that is yet to be created, and the admin has been told so.
+    const flags = { ...place, ...coaches[0], ...(!conceptId && { unqualified: false }) };
+    for (const code of flags.closed
+      ? (['closed'] as const)
+      : rowWarnings.filter((each) => flags[each])) {
+      const warning = warnings.find((each) => each.code === code);
+      if (warning) warning.dates.push(session.date);
+      else warnings.push({ code, dates: [session.date] });
+    }
+  }
+  return preview;
 }

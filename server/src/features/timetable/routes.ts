@@ -3,7 +3,7 @@ import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { rateLimit } from '../../platform/rateLimit';
 import { changeSchedule } from '../schedule/change';
-import { draftImport, readUpload } from './draft';
+import { previewImport, readUpload } from './draft';
 import { sampleFile } from './sample';
 import { saveImport } from './save';
 import { analyseAfterImport } from './timetableSql';
@@ -17,7 +17,7 @@ export const timetable: Feature = {
     route('POST /admin/timetable/preview', async ({ db, caller, file, body }) => {
       await limitUploads(db, caller.id);
       const upload = await readUpload(db, caller, file, body);
-      return (await draftImport(db, caller, upload)).preview;
+      return previewImport(db, caller, upload);
     }),
 
     route('POST /admin/timetable', async ({ db, caller, file, body, transact }) => {

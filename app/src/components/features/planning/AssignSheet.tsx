@@ -12,6 +12,7 @@ import { toast } from '@/store/feedback';
 import { editSessions } from '@/store/planning';
 import { CoachNotice } from './CoachNotice';
 import { CoachPicker } from './CoachPicker';
+import { ExceptionChoice } from './ExceptionChoice';
 import { ScopeChoice } from './ScopeChoice';
 import { SessionSheet, type SessionSheetProps } from './SessionSheet';
 import { useWhoIsTold } from './useWhoIsTold';
@@ -24,6 +25,7 @@ interface Props extends SessionSheetProps {
 interface Choice {
   coachId: string | null;
   scope: Scope;
+  includeExceptions?: boolean;
 }
 
 export function AssignSheet({ session, suggestedId, onClose }: Props): ReactElement {
@@ -35,7 +37,10 @@ export function AssignSheet({ session, suggestedId, onClose }: Props): ReactElem
   const replaced = scope === 'one' ? session.coachId : null;
   const coachId = choice.coachId === replaced ? null : choice.coachId;
   const name = personName(coachId);
-  const availability = useAvailability({ id: session.id, edit: { scope } });
+  const availability = useAvailability({
+    id: session.id,
+    edit: scope === 'following' && coachId ? choice : { scope },
+  });
   const told = useWhoIsTold(session, coachId);
   const { run, clear, busy, error, failure } = useAction(assign, { inline: true });
 
@@ -70,8 +75,15 @@ export function AssignSheet({ session, suggestedId, onClose }: Props): ReactElem
             onLeaveUnstaffed={scope === 'following' ? assignWhereFree : undefined}
           />
           {!!error && !isRefusal(failure, 'overlap') && <Notice kind="error" text={error} />}
+          {scope === 'following' && (
+            <ExceptionChoice
+              exceptions={availability.current?.exceptions}
+              value={!!choice.includeExceptions}
+              onChange={(includeExceptions) => choose({ includeExceptions })}
+            />
+          )}
           {!!coachId && !error && (
-            <Caption>{scope === 'one' ? told : t('manage.replacesAll')}</Caption>
+            <Caption>{scope === 'one' ? told : t('manage.eachTold')}</Caption>
           )}
           <OnlineButton
             label={coachId ? t('manage.assign', { name }) : t('manage.chooseCoach')}

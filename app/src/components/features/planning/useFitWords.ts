@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { type CoachFit, type Objection, verdictOn } from '@/utils/coachFit';
-import { noWrap } from '@/utils/dotted';
+import { useDayList } from './useDayList';
 
 /** What a coach is being chosen for. */
 export type Subject = Pick<Session, 'gymId' | 'conceptId'>;
@@ -18,19 +18,11 @@ interface FitWords {
   sentence: (fit: CoachFit, objection: Objection) => string;
 }
 
-const maxDatesNamed = 10;
-
 export function useFitWords({ gymId, conceptId }: Subject): FitWords {
   const { t } = useTranslation();
   const words = useDateWords();
+  const dates = useDayList();
   const { concept, gym, personName } = useDirectory();
-
-  function dates(days: string[]): string {
-    const spell = days.length === 1 ? words.shortDay : words.dayAndMonth;
-    const named = days.slice(0, maxDatesNamed).map(spell).map(noWrap).join(', ');
-    const more = days.length - maxDatesNamed;
-    return more > 0 ? t('coachFit.andMore', { named, more }) : named;
-  }
 
   function facts(fit: CoachFit, objection: Objection): { days: string[]; what: string } {
     if (objection === 'away') return { days: fit.awayDates, what: '' };

@@ -7,6 +7,7 @@ import { useDebounced } from '@/hooks/common/useDebounced';
 import type { SessionForm } from '@/hooks/planning/useSessionForm';
 import { useNow } from '@/hooks/time/useNow';
 import { couldEndNextDay, endingAt, startingAt, startsInPast } from '@/utils/sessionDraft';
+import { ClosedDaysNotice } from '../ClosedDaysNotice';
 import { RoomField } from './RoomField';
 
 /** What, when and where. */
@@ -35,6 +36,7 @@ export function SlotFields({
         error={errors.date}
         onChange={(date) => set({ date })}
       />
+      {!values.repeatUntil && <ClosedDaysNotice checks={form.availability.current} />}
       <Row align="start">
         <TimeField
           grow

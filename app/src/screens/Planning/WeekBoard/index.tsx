@@ -7,6 +7,7 @@ import { useDateWords } from '@/hooks/time/useDateWords';
 import { layout } from '@/theme';
 import { capitalised } from '@/utils/dateWords';
 import { isSession, type PlannedDay, slotOf } from '@/utils/planningWeek';
+import { ClosedCard } from '../ClosedCard';
 import { EventRow } from '../EventRow';
 import { BoardCard } from './BoardCard';
 import { styles } from './styles';
@@ -42,7 +43,7 @@ export function WeekBoard({ days, today, onAdd }: Props): ReactElement {
         </Row>
       </View>
       <Row gap={gap} align="start">
-        {days.map(({ day, entries }, weekday) => (
+        {days.map(({ day, entries, closed }, weekday) => (
           <Stack
             key={weekday}
             role="group"
@@ -50,6 +51,7 @@ export function WeekBoard({ days, today, onAdd }: Props): ReactElement {
             gap={gap}
             style={styles.column}
           >
+            {closed && <ClosedCard key={day} closed={closed} compact />}
             {entries.map((entry) =>
               isSession(entry) ? (
                 <BoardCard key={slotOf(entry, entries)} session={entry} roomy={roomy} />

@@ -1,14 +1,16 @@
 import { requireGym } from '../../../platform/callers';
 import { route, writeRoute, type Route } from '../../../platform/http/route';
 import { addSessions, draftSessions } from '../add';
-import { availabilityFor, roomsAt } from '../availability';
-import { cancelSessions, closedBy, restoreSession } from '../cancel';
+import { availabilityAfter, availabilityFor, roomsAt } from '../availability';
+import { cancelSessions } from '../cancel';
 import { changeSchedule } from '../change';
+import { closedDaysAt } from '../closedDays';
+import { closeDays, closedBy, reopenDays, reopenedBy } from '../closures';
 import { editSessions } from '../edit';
-import { draftEdit } from '../editDraft';
 import { sessionList } from '../records';
-import { standingAfter } from '../save';
-import { sessionsInScope, sessionsWhere } from '../storedSessions';
+import { deleteSessions } from '../remove';
+import { previewRestoring, restorableInScope, restoreInScope } from '../restore';
+import { requireSession, sessionsInScope, sessionsWhere } from '../storedSessions';
 import { onSession } from './onSession';
 
 export const planningRoutes: Route[] = [
@@ -22,18 +24,37 @@ export const planningRoutes: Route[] = [
   ),
   writeRoute('POST /sessions/:id/cancel', (call) =>
     onSession(call, async (change, session) =>
-      cancelSessions(change, await sessionsInScope(call.tx, call.caller, session, call.body.scope)),
+      cancelSessions(
+        change,
+        await sessionsInScope(call.tx, call.caller, session, call.body.scope),
+        {
+          cancelled: true,
+          cancelReason: call.body.reason,
+          gymClosed: false,
+        },
+      ),
     ),
   ),
-  writeRoute('POST /sessions/:id/restore', (call) => onSession(call, restoreSession)),
+  route('GET /sessions/:id/restore/preview', async ({ db, caller, params, query }) => {
+    const session = await requireSession(db, caller, params.id);
+    const { restorable } = await restorableInScope(db, caller, session, query.scope);
+    return previewRestoring(db, restorable);
+  }),
+  writeRoute('POST /sessions/:id/restore', (call) =>
+    onSession(call, (change, session) => restoreInScope(change, call.caller, session, call.body)),
+  ),
+  writeRoute('DELETE /sessions/:id', (call) =>
+    onSession(call, async (change, session) =>
+      deleteSessions(change, await sessionsInScope(call.tx, call.caller, session, call.body.scope)),
+    ),
+  ),
 
   route('POST /admin/availability', async ({ db, caller, body }) =>
     availabilityFor(db, caller, await draftSessions(db, caller, body)),
   ),
-  route('POST /sessions/:id/availability', async ({ db, caller, params, body }) => {
-    const { edits, additions } = await draftEdit(db, caller, params.id, body);
-    return availabilityFor(db, caller, [...standingAfter(edits), ...additions]);
-  }),
+  route('POST /sessions/:id/availability', ({ db, caller, params, body }) =>
+    availabilityAfter(db, caller, params.id, body),
+  ),
   route('GET /admin/gyms/:id/rooms', ({ db, caller, params }) => {
     requireGym(caller, params.id);
     return roomsAt(db, params.id);
@@ -43,8 +64,16 @@ export const planningRoutes: Route[] = [
     sessionList(db, closedBy(caller, query)),
   ),
   writeRoute('POST /admin/closures', ({ tx, caller, body }) =>
-    changeSchedule(tx, caller, async (change) =>
-      cancelSessions(change, await sessionsWhere(tx, closedBy(caller, body))),
-    ),
+    changeSchedule(tx, caller, (change) => closeDays(change, caller, body)),
   ),
+  route('GET /admin/closures/reopening', async ({ db, caller, query }) =>
+    previewRestoring(db, await sessionsWhere(db, reopenedBy(caller, query))),
+  ),
+  writeRoute('DELETE /admin/closures', ({ tx, caller, body }) =>
+    changeSchedule(tx, caller, (change) => reopenDays(change, caller, body)),
+  ),
+  route('GET /gyms/:id/closed-days', ({ db, caller, params }) => {
+    requireGym(caller, params.id);
+    return closedDaysAt(db, params.id);
+  }),
 ];

@@ -223,7 +223,7 @@ describe('cancelling', () => {
     expect(await reread(admin, elsewhere)).toMatchObject({ status: 'unstaffed' });
   });
 
-  test('a cancelled session follows its series, and is restored unstaffed unless it is past', async () => {
+  test('a cancelled session follows its series, and is restored unstaffed by default', async () => {
     const { series, edit, refusedEdit, admin, bo } = await withSeries({ date: inDays(-3) });
     const restore = (index: number) => admin.send('POST', `/sessions/${series[index].id}/restore`);
     for (const index of [0, 2]) await admin.post(`/sessions/${series[index].id}/cancel`);
@@ -234,7 +234,7 @@ describe('cancelling', () => {
 
     expect(restored).toMatchObject({ status: 'unstaffed', coachId: null, room: 'Hall' });
     expect((await restore(2)).body).toEqual(restored);
-    expect((await restore(0)).body.code).toBe('already_started');
+    expect((await restore(0)).body.status).toBe('unstaffed');
   });
 });
 

@@ -34,7 +34,7 @@ test('a statement planned while the schedule is tiny does not scan it after an i
 });
 
 test('a session whose record is as long as can be fits in the index that holds it', async () => {
-  const { anna, addSession } = await makeTeam(server);
+  const { admin, anna, addSession } = await makeTeam(server);
   // JSON spells each of these in six bytes.
   const longest = (length) =>
     Array.from({ length }, (_, at) => String.fromCharCode(14 + ((at ** 3 % 127) % 18))).join('');
@@ -53,4 +53,8 @@ test('a session whose record is as long as can be fits in the index that holds i
     status: 'swap_requested',
     planSummary: { title: plan.title, format: plan.format },
   });
+  const reason = longest(limits.cancelReason);
+  expect(await admin.post(`/sessions/${session.id}/cancel`, { reason })).toMatchObject([
+    { cancelReason: reason },
+  ]);
 });

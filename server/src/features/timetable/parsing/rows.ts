@@ -138,5 +138,6 @@ export function readRows(
     sessions: 0,
     existing: 0,
     clashes: [],
+    warnings: [],
   }));
 }

@@ -178,6 +178,51 @@ test('a problem or a clash saves nothing, until the admin says what to do', asyn
   expect(await team.conceptNames()).toEqual(['Core', 'Spinning', 'Yoga']);
 });
 
+test("each row gets the form's warnings, also for what another row books", async () => {
+  const team = await makeImporter();
+  const { admin, anna, bo, gym, otherGym } = team;
+  const { date } = await team.addSession({ room: 'Övre salen' });
+  await anna.post('/me/time-away', { from: date, to: date });
+  await admin.patch(`/admin/coaches/${bo.id}`, { gymIds: [gym.id, otherGym.id] });
+  const expected = {
+    '18:30-19:30;Spinning;övre salen;Anna Alm': ['roomInUse', 'away'],
+    '07:00-08:00;Spinning;Pool;Dina Dahl': ['roomInUse', 'unqualified'],
+    '07:30-08:30;Spinning;Pool;': ['roomInUse'],
+    '08:30-09:30;Spinning;Pool;Bo Berg': ['tight'],
+    [`09:45-10:30;Spinning;Pool;Bo Berg;${otherGym.name}`]: ['tight'],
+    '12:00-13:00;Core;Pool;Cia Cederberg': [],
+  };
+
+  const { rows } = await team.preview(Object.keys(expected).map((line) => `${date};${line}`));
+
+  expect(rows.map(({ warnings }: any) => warnings)).toEqual(
+    Object.values(expected).map((codes) => codes.map((code) => ({ code, dates: [date] }))),
+  );
+});
+
+test('what falls on a closed day is added as cancelled, and the series knows its values', async () => {
+  const team = await makeImporter();
+  const { admin, anna, gym } = team;
+  await admin.post('/admin/closures', { gymId: gym.id, from: inDays(1), to: inDays(7) });
+  const lines = ['Mon;18-19;Spinning;;Anna Alm', `${inDays(1)};07-08;Yoga`];
+  const { rows } = await team.preview(lines);
+  expect(rows[1].warnings).toEqual([{ code: 'closed', dates: [inDays(1)] }]);
+
+  expect(await team.save(lines)).toMatchObject({ sessions: 4, closed: 2, unstaffed: 0 });
+
+  const sessions = await gymSessions(team);
+  expect(sessions.map(({ status }) => status)).toEqual([
+    'cancelled',
+    'cancelled',
+    'staffed',
+    'staffed',
+  ]);
+  await admin.patch(`/sessions/${sessions[3].id}`, { coachId: null });
+  expect(
+    await admin.patch(`/sessions/${sessions[3].id}`, { repeatUntil: inDays(28) }),
+  ).toMatchObject([{ coachId: anna.id }]);
+});
+
 test('what is past a limit is refused by name', async () => {
   const { refusal } = await makeImporter();
   const many = Array.from({ length: 400 }, (_, number) => `Mon;18-19;Class ${number}`);

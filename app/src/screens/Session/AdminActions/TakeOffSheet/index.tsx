@@ -1,15 +1,18 @@
+import type { SessionEdit } from '@inhopp/contract/planning';
 import type { Scope } from '@inhopp/contract/sessions';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '@/components/common';
 import { OnlineButton } from '@/components/features/frame';
+import { ExceptionChoice } from '@/components/features/planning/ExceptionChoice';
 import { ScopeChoice } from '@/components/features/planning/ScopeChoice';
 import { SessionSheet, type SessionSheetProps } from '@/components/features/planning/SessionSheet';
 import { useWhoIsTold } from '@/components/features/planning/useWhoIsTold';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useAction } from '@/hooks/forms/useAction';
 import { toast } from '@/store/feedback';
-import { editSessions } from '@/store/planning';
+import { useResource } from '@/store/loader';
+import { availability, editSessions } from '@/store/planning';
 import { WhoIsAsked } from './WhoIsAsked';
 
 /** The sick call: the session loses its coach, and those who could take it are told. */
@@ -18,10 +21,19 @@ export function TakeOffSheet({ session, onClose }: SessionSheetProps): ReactElem
   const name = useDirectory().personName(session.coachId);
   const told = useWhoIsTold(session);
   const [scope, setScope] = useState<Scope>('one');
+  const [includeExceptions, setIncludeExceptions] = useState(false);
+  const { data: series } = useResource(
+    availability,
+    session.seriesId ? { id: session.id, edit: { coachId: null, scope: 'following' } } : null,
+  );
+  // The following weeks are not a substitute's to be taken off.
+  const regularId = series?.regular?.coachId;
+  const isSubstitute = !!regularId && regularId !== session.coachId;
+  if (isSubstitute && scope !== 'one') setScope('one');
   const { run, busy, error } = useAction(takeOff, { inline: true });
 
-  async function takeOff(chosen: Scope, key: string): Promise<void> {
-    const { length: count } = await editSessions(session.id, { coachId: null, scope: chosen }, key);
+  async function takeOff(edit: SessionEdit, key: string): Promise<void> {
+    const { length: count } = await editSessions(session.id, edit, key);
     toast.success(t('manage.takenOff', { count }));
     onClose();
   }
@@ -40,16 +52,26 @@ export function TakeOffSheet({ session, onClose }: SessionSheetProps): ReactElem
             variant="danger"
             label={t('manage.takeOffNamed', { name })}
             busy={busy}
-            onPress={() => run(scope)}
+            onPress={() =>
+              run({ coachId: null, scope, ...(includeExceptions && { includeExceptions }) })
+            }
           />
         </>
       }
     >
-      <ScopeChoice session={session} value={scope} onChange={setScope} />
+      {!isSubstitute && <ScopeChoice session={session} value={scope} onChange={setScope} />}
       <Text>
         {t(`manage.takeOffEffect.${scope}`)} {told}
       </Text>
-      {scope === 'one' && <WhoIsAsked session={session} />}
+      {scope === 'one' ? (
+        <WhoIsAsked session={session} />
+      ) : (
+        <ExceptionChoice
+          exceptions={series?.exceptions}
+          value={includeExceptions}
+          onChange={setIncludeExceptions}
+        />
+      )}
     </SessionSheet>
   );
 }

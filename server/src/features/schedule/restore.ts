@@ -1,0 +1,92 @@
+import type { Restorable } from '@inhopp/contract/planning';
+import type { Scope, Session } from '@inhopp/contract/sessions';
+import { partition } from 'es-toolkit';
+import type { Member } from '../../platform/callers';
+import type { Queries } from '../../platform/database/queries';
+import { sql } from '../../platform/database/sql';
+import type { ScheduleChange } from './change';
+import { findClashes } from './clashes';
+import { closuresOf, notCancelled } from './closedDays';
+import { isAway, worksAtGym } from './eligibility';
+import { sessionRecord } from './records';
+import { edited, saveEdits, type Edit } from './save';
+import { draftRows, notStarted, sessionsInScope, type StoredSession } from './storedSessions';
+
+/**
+ * The ids of those returning sessions whose coach can lead them again: still at the gym, not away,
+ * and leading nothing else. For a past session only the last counts. `alongside` are saved with them.
+ */
+export async function withFreeCoach(
+  db: Queries,
+  returning: StoredSession[],
+  alongside: StoredSession[] = [],
+): Promise<Set<string>> {
+  if (returning.length === 0) return new Set();
+  const free = new Set(
+    await db.column<string>(sql`
+      select s.id from ${draftRows(returning)} s left join users u on u.id = s.coach_id
+      where s.coach_id is not null and (not ${notStarted} or (${worksAtGym} and not ${isAway}))`),
+  );
+  const present = returning
+    .filter(({ id }) => free.has(id))
+    .map((session) => ({ ...session, ...notCancelled }));
+  for (const id of await findClashes(db, [...alongside, ...present])) free.delete(id);
+  return free;
+}
+
+export async function previewRestoring(
+  db: Queries,
+  sessions: StoredSession[],
+): Promise<Restorable[]> {
+  const free = await withFreeCoach(db, sessions);
+  return sessions.map(({ id, date, coachId }) => ({
+    id,
+    date,
+    coachId,
+    coachIsFree: free.has(id),
+  }));
+}
+
+export async function restoreSessions(
+  change: ScheduleChange,
+  cancelled: StoredSession[],
+  withCoach: boolean,
+): Promise<Session[]> {
+  const free = await withFreeCoach(change.tx, withCoach ? cancelled : []);
+  for (const session of cancelled) change.record(session, 'restored');
+  return saveEdits(
+    change,
+    cancelled.map((session) =>
+      edited(session, { ...notCancelled, coachId: free.has(session.id) ? session.coachId : null }),
+    ),
+  );
+}
+
+/** The cancelled sessions in scope. A series' weeks on closed days wait for those to reopen. */
+export async function restorableInScope(
+  db: Queries,
+  caller: Member,
+  session: StoredSession,
+  scope: Scope,
+): Promise<{ restorable: StoredSession[]; waiting: Edit[] }> {
+  const inScope = await sessionsInScope(db, caller, session, scope);
+  const cancelled = inScope.filter((each) => each.cancelled);
+  const closureOf = await closuresOf(
+    db,
+    scope === 'following' && session.seriesId ? cancelled : [],
+  );
+  const [restorable, closed] = partition(cancelled, (week) => !closureOf(week));
+  return { restorable, waiting: closed.map((week) => edited(week, closureOf(week))) };
+}
+
+export async function restoreInScope(
+  change: ScheduleChange,
+  caller: Member,
+  session: StoredSession,
+  { scope, withCoach }: { scope: Scope; withCoach: boolean },
+): Promise<Session> {
+  const { restorable, waiting } = await restorableInScope(change.tx, caller, session, scope);
+  await saveEdits(change, waiting);
+  const restored = await restoreSessions(change, restorable, withCoach);
+  return restored.find(({ id }) => id === session.id) ?? sessionRecord(change.tx, session.id);
+}
