@@ -4,6 +4,7 @@ const named = (suffix: string): string => `{server,contract}/**/*.${suffix}.ts`;
 
 export default defineConfig({
   test: {
+    globalSetup: ['dev/vitestCertificate.ts'],
     testTimeout: 120_000,
     hookTimeout: 180_000,
     teardownTimeout: 30_000,
@@ -24,7 +25,7 @@ export default defineConfig({
           name: 'postgres',
           include: [named('test')],
           exclude: [...defaultExclude, named('{unit,embedded}.test')],
-          globalSetup: 'dev/vitestPostgres.ts',
+          globalSetup: ['dev/vitestPostgres.ts'],
         },
       },
     ],

@@ -10,6 +10,8 @@ export interface CaughtMail {
   subject: string;
   text: string;
   html: string;
+  /** Each header's whole line, by its name in lower case. */
+  headers: Record<string, string>;
 }
 
 export interface MailSink {
@@ -38,8 +40,9 @@ export async function startMailSink(port = 0): Promise<MailSink> {
       done(address.endsWith('.invalid') ? new Error('No such mailbox') : undefined),
     onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address.toLowerCase());
-      simpleParser(stream).then(({ from, subject = '', text = '', html }) => {
-        const mail = { to, from: from?.text ?? '', subject, text, html: html || '' };
+      simpleParser(stream).then(({ from, subject = '', text = '', html, headerLines }) => {
+        const headers = Object.fromEntries(headerLines.map(({ key, line }) => [key, line]));
+        const mail = { to, from: from?.text ?? '', subject, text, html: html || '', headers };
         messages.push(mail);
         arrivals.emit('mail', mail);
         done();

@@ -115,7 +115,7 @@ const deviceSchema = z
   });
 export type Device = z.infer<typeof deviceSchema>;
 
-const reachSchema = z.enum(['push', 'email', 'none']);
+export const reachSchema = z.enum(['push', 'email', 'none']);
 export type Reach = z.infer<typeof reachSchema>;
 
 const myReachSchema = z.object({
@@ -170,6 +170,15 @@ export const notificationCalls = {
     summary: 'Push a test to my devices, or mail it if none accepts it',
     access: 'member',
     answer: z.object({ sentBy: reachSchema }),
+  },
+  'POST /unsubscribe': {
+    summary: "Switch `email` off with the token in a mail's List-Unsubscribe header (RFC 8058)",
+    access: 'public',
+    query: z.object({ token: z.string().regex(/^[\w-]{1,64}$/, 'Not a token') }),
+  },
+  'GET /unsubscribe': {
+    summary: 'Redirects to Notification settings, and changes nothing',
+    access: 'public',
   },
   'POST /devices': {
     summary: "Push to this device for as long as this sign-in lasts, and no longer anyone else's",

@@ -29,7 +29,10 @@ export const switchOf: Record<InboxNotice['kind'], keyof PushSwitches | null> = 
 };
 
 /** A notice alerts unless every kind of news in it is switched off. Without switches, all are on. */
-export const isWanted = (notice: InboxNotice, switches: PushSwitches | null): boolean =>
+export const isWanted = (
+  notice: Pick<InboxNotice, 'kind' | 'parts'>,
+  switches: PushSwitches | null,
+): boolean =>
   [notice, ...notice.parts].some(({ kind }) => {
     // It is news of a swap, but it also makes the reader coach again.
     if (kind === 'take_undone' && switches?.assigned) return true;

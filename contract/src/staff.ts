@@ -4,11 +4,13 @@ import { conceptColors, conceptIcons, languages, roles } from './choices';
 import { chainSchema, conceptSchema, gymSchema, userSchema } from './directory';
 import { email, id, ids, instant, line, name, secret, timezone } from './fields';
 import { limits } from './limits';
+import { reachSchema } from './notifications';
 
 const coachSchema = userSchema
   .extend({
     passwordExpiresAt: instant.nullable().describe('When a temporary password stops working'),
     lockedUntil: instant.nullable().describe('Set while failed sign-ins lock the account'),
+    reach: reachSchema.describe('How news of sessions gets to them while the app is closed'),
   })
   .meta({ id: 'Coach' });
 export type Coach = z.infer<typeof coachSchema>;

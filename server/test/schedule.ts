@@ -49,13 +49,30 @@ export function slotIn(hours: number) {
   return { date: start.toPlainDate().toString(), startTime: `${hour}:00`, endTime: `${hour}:30` };
 }
 
-/** Shifts sessions and their swaps back in time, until the first starts in so many hours. */
+/** Moves the sessions' gyms to a time zone in which it is now that hour of the day. */
+export async function setHourAtGym(
+  server: Pick<TestServer, 'db'>,
+  sessions: Known[],
+  hour: number,
+) {
+  const hoursWest = ((new Date().getUTCHours() - hour + 36) % 24) - 12;
+  await server.db.run(sql`
+    update gyms set timezone = ${`Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`}
+    where id in (select gym_id from sessions where id = any(${sessions.map(({ id }) => id)}))`);
+}
+
+/**
+ * Shifts sessions and their swaps back in time, until the first starts in so many hours. Reminders
+ * depend on the time of day, so the gym of a coming session gets the hour `hourAtGym`.
+ */
 export async function placeInTime(
   server: Pick<TestServer, 'db'>,
   sessions: Known[],
   hours: number,
+  hourAtGym = 12,
 ) {
   const ids = sessions.map(({ id }) => id);
+  if (hours > 0) await setHourAtGym(server, sessions, hourAtGym);
   await server.db.run(sql`
     with shift as (
       select make_interval(secs => extract(epoch from min(starts_at) - now()) - ${hours * 3600}) as by

@@ -3,14 +3,26 @@ import type { Mail } from './mail';
 
 export type Recipient = Pick<User, 'name' | 'email' | 'language'>;
 
+interface Link {
+  label: string;
+  url: string;
+}
+
+export interface MailSection {
+  heading: string;
+  links: Link[];
+}
+
 /** A mail's content, all of it plain text. */
 interface MailContent {
   subject: string;
   intro: string;
   /** What the reader is to type. */
   facts?: { label: string; value: string; large?: boolean }[];
-  button?: { label: string; url: string };
+  sections?: MailSection[];
+  button?: Link;
   notes: string[];
+  footLink?: Link;
 }
 
 const wording = {
@@ -38,6 +50,10 @@ const styles = {
   label: 'color:#0859A0;font-size:13px;font-weight:700',
   value: 'margin-bottom:12px;font-weight:700',
   largeValue: 'margin-bottom:12px;font:700 24px/1.4 ui-monospace,Menlo,Consolas,monospace',
+  sectionHeading: 'margin:20px 0 8px;font-size:16px',
+  row: 'display:block;margin:0 0 8px;padding:12px 16px;background:#E2F3FE;border-radius:16px;color:#0859A0;font-weight:700',
+  sections: 'margin:0 0 20px',
+  footLink: 'display:block;margin:0 0 12px;color:#0859A0;font-size:14px',
   button:
     'display:block;margin:0 0 20px;padding:14px;background:#5BCB14;border-bottom:4px solid #46A10B;border-radius:16px;color:#123D04;font-weight:800;text-align:center;text-decoration:none;text-transform:uppercase',
   note: 'margin:0 0 12px;color:#5F687A;font-size:14px',
@@ -47,8 +63,17 @@ const styles = {
 const element = (tag: string, style: keyof typeof styles, text: string): string =>
   `<${tag} style="${styles[style]}">${escape(text)}</${tag}>`;
 
+const anchor = (style: keyof typeof styles, { label, url }: Link): string =>
+  `<a href="${escape(url)}" style="${styles[style]}">${escape(label)}</a>`;
+
+const linkText = ({ label, url }: Link): string => `${label}: ${url}`;
+
 function asHtml({ name, language }: Recipient, mail: MailContent): string {
-  const { subject, intro, facts, button, notes } = mail;
+  const { subject, intro, facts, sections, button, notes, footLink } = mail;
+  const sectionLines = sections?.flatMap(({ heading, links }) => [
+    heading === subject ? '' : element('h2', 'sectionHeading', heading),
+    ...links.map((link) => anchor('row', link)),
+  ]);
   const factLines = facts?.flatMap(({ label, value, large }) => [
     element('div', 'label', label),
     element('div', large ? 'largeValue' : 'value', value),
@@ -58,9 +83,10 @@ function asHtml({ name, language }: Recipient, mail: MailContent): string {
     element('p', 'paragraph', wording[language].greeting(name)),
     element('p', 'paragraph', intro),
     factLines && `<div style="${styles.facts}">${factLines.join('\n')}</div>`,
-    button &&
-      `<a href="${escape(button.url)}" style="${styles.button}">${escape(button.label)}</a>`,
+    sectionLines && `<div style="${styles.sections}">${sectionLines.join('\n')}</div>`,
+    button && anchor('button', button),
     ...notes.map((note) => element('p', 'note', note)),
+    footLink && anchor('footLink', footLink),
   ];
   const table = 'table role="presentation" width="100%" cellspacing="0" cellpadding="0"';
   return `<!doctype html>
@@ -84,14 +110,16 @@ function asHtml({ name, language }: Recipient, mail: MailContent): string {
 
 function asText(
   { name, language }: Recipient,
-  { intro, facts, button, notes }: MailContent,
+  { intro, facts, sections = [], button, notes, footLink }: MailContent,
 ): string {
   const paragraphs = [
     wording[language].greeting(name),
     intro,
     facts?.map(({ label, value }) => `${label}: ${value}`).join('\n'),
-    button && `${button.label}: ${button.url}`,
+    ...sections.map(({ heading, links }) => [heading, ...links.map(linkText)].join('\n')),
+    button && linkText(button),
     ...notes,
+    footLink && linkText(footLink),
     wording[language].signature,
   ];
   return paragraphs.filter(Boolean).join('\n\n');

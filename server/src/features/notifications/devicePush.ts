@@ -1,5 +1,5 @@
 import { askKinds, noticePath } from '@inhopp/contract/noticePath';
-import type { Push, PushSubject } from '@inhopp/contract/notifications';
+import type { NoticeKind, Push, PushSubject } from '@inhopp/contract/notifications';
 import type { Outcome } from '../../platform/push/sender';
 import type { Services } from '../../platform/services';
 import { dropDeadToken, setFailing, type StoredDevice } from './devices';
@@ -13,10 +13,13 @@ function shortened(subject: PushSubject): PushSubject {
   return { notice: { ...notice, sessionIds: notice.sessionIds.slice(0, maxSessionIds) } };
 }
 
+/** Of these, only the latest about a session is worth a place on the lock screen. */
+const replacing: NoticeKind[] = [...askKinds, 'request_moved', 'swap_taken', 'take_undone'];
+
 /** A retry after a lost answer replaces its first copy, and a repeated ask the earlier one. */
 function tagOf({ id, subject }: Push): string {
   const notice = 'notice' in subject ? subject.notice : undefined;
-  return notice?.session && askKinds.includes(notice.kind)
+  return notice?.session && replacing.includes(notice.kind)
     ? `${notice.session.id}:${notice.count}`
     : id;
 }

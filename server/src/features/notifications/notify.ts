@@ -1,15 +1,23 @@
 import type { Transaction } from '../../platform/database/database';
 import { prepared, sql } from '../../platform/database/sql';
 import { job } from '../../platform/jobs/worker';
+import { queueForMail } from './mail/pending';
 import { noticeDetails, pushOfNotice, type NoticeDetails } from './noticePush';
 import { pushToDevice } from './pushJobs';
 import { insertNotices, replaceEarlier, type NewNotice } from './storeNotices';
 
-/** Puts the notices in their inboxes and, once the transaction commits, pushes the wanted ones. */
-export async function notify(tx: Transaction, notices: NewNotice[]): Promise<void> {
+/**
+ * Puts the notices in their inboxes and hands them to every route: the socket, each device's push
+ * service, and mail, which leaves out the user who caused them. Nothing leaves before the commit.
+ */
+export async function notify(
+  tx: Transaction,
+  notices: NewNotice[],
+  causedBy?: string | null,
+): Promise<void> {
   if (notices.length === 0) return;
   const rows = await tx.all<NoticeDetails>(prepared`
-    with ${insertNotices(await replaceEarlier(tx, notices))}
+    with ${insertNotices(await replaceEarlier(tx, notices))}, ${queueForMail(causedBy)}
     ${noticeDetails(sql`added`)} order by n.position`);
   for (const row of rows) {
     const to = { userIds: [row.userId] };

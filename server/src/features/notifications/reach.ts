@@ -10,13 +10,13 @@ import { deviceSignIns } from './devices';
 type Senders = Pick<Services, 'pushSenders' | 'mailer'>;
 
 /** The sign-ins whose device this server can push to, and whose last push did not fail. */
-const workingDevices = ({ pushSenders }: Senders): Sql => sql`
+export const workingDevices = ({ pushSenders }: Senders): Sql => sql`
   ${deviceSignIns} and not d.failing and d.platform = any(${Object.keys(pickBy(pushSenders, Boolean))})`;
 
 const hasChosen = (choice: Sql): Sql =>
   sql`exists (select from notification_prefs p where p.user_id = u.id and ${choice})`;
 
-const emailState = ({ mailer }: Senders): Sql => sql`case
+export const emailState = ({ mailer }: Senders): Sql => sql`case
   when ${!mailer} then 'unavailable'
   when ${hasChosen(sql`not p.email`)} then 'off'
   when exists (select from mail_recipients r where r.user_id = u.id and r.failed_address = u.email)
@@ -24,7 +24,7 @@ const emailState = ({ mailer }: Senders): Sql => sql`case
   else 'on' end`;
 
 /** How news of sessions gets to them while the app is closed. */
-const reachOf = (senders: Senders): Sql => sql`case
+export const reachOf = (senders: Senders): Sql => sql`case
   when not u.active or ${hasChosen(sql`not p.swaps and not p.assigned`)} then 'none'
   when exists (${workingDevices(senders)}) then 'push'
   when ${emailState(senders)} = 'on' then 'email'

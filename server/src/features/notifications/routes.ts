@@ -2,6 +2,8 @@ import type { Feature } from '../../platform/feature';
 import { route, writeRoute } from '../../platform/http/route';
 import { registerDevice, unregisterDevice } from './devices';
 import { countUnread, dropOldNotices, markRead, readInbox, readNotice } from './inbox';
+import { mailChore } from './mail/chore';
+import { unsubscribe } from './mail/unsubscribe';
 import { changePrefs, readPrefs } from './prefs';
 import { pushToChannel, pushToDevice } from './pushJobs';
 import { ownReach } from './reach';
@@ -25,9 +27,14 @@ export const notifications: Feature = {
     route('POST /me/reach/test', async (context) => ({
       sentBy: await sendTest(context, context.caller),
     })),
+    writeRoute('POST /unsubscribe', ({ tx, query }) => unsubscribe(tx, query.token)),
+    // Mail scanners open every link, so only the POST may change anything.
+    route('GET /unsubscribe', async ({ response }) =>
+      response.redirect('/app/notification-settings'),
+    ),
     writeRoute('POST /devices', (context) => registerDevice(context, context.body)),
     route('DELETE /devices', ({ db, caller }) => unregisterDevice(db, caller.signInId)),
   ],
   jobs: [pushToChannel, pushToDevice],
-  chores: [{ name: 'drop old notifications', everySeconds: 3600, run: dropOldNotices }],
+  chores: [mailChore, { name: 'drop old notifications', everySeconds: 3600, run: dropOldNotices }],
 };

@@ -99,7 +99,7 @@ export class ScheduleChange {
     // The cards go out first, since coaches race to take them.
     this.publishDepartures();
     this.publishSessions();
-    await notify(tx, this.outbox.notices());
+    await notify(tx, this.outbox.notices(), actor.id);
   }
 
   /** Tells a gym's members of the sessions that are deleted, or moved to a gym that is not theirs. */

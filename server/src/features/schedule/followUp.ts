@@ -3,7 +3,8 @@ import type { Database } from '../../platform/database/database';
 import { sql, type Sql } from '../../platform/database/sql';
 import { changeSchedule, type ScheduleChange } from './change';
 import { coachesToAsk } from './eligibility';
-import { alertHours, edited, reminderHours, saveEdits } from './save';
+import { isNightAtGym, maxHoursEarly, reminderTime } from './quietHours';
+import { alertAdmins, alertHours, edited, reminderHours, saveEdits } from './save';
 import {
   inChain,
   notStarted,
@@ -18,17 +19,22 @@ const hasOpenSwap = (condition: Sql): Sql => sql`
 const startsWithin = (hours: number): Sql =>
   sql`${notStarted} and s.starts_at <= now() + make_interval(hours => ${hours})`;
 
+// The first condition follows from the second, and lets the search use an index.
+const isTimeFor = (hours: number): Sql =>
+  sql`${startsWithin(hours + maxHoursEarly)} and ${reminderTime(hours)} <= now()`;
+
 const untoldSince = (hours: number): Sql =>
-  sql`(${startsWithin(hours)} and w.told_at < s.starts_at - make_interval(hours => ${hours}))`;
+  sql`(${isTimeFor(hours)} and w.told_at < ${reminderTime(hours)})`;
 
 const [firstReminderHours, lastReminderHours] = reminderHours;
 
 const expiryDue = sql`s.status = 'swap_requested' and s.starts_at <= now()`;
-const alertDue = sql`${uncovered} and not s.admins_alerted and ${startsWithin(alertHours)}`;
-const reminderDue = sql`${startsWithin(firstReminderHours)} and ${hasOpenSwap(
+const alertDue = sql`${uncovered} and not s.admins_alerted and ${isTimeFor(alertHours)}`;
+// A reminder that a stopped server missed in the evening waits for the morning.
+const reminderDue = sql`not ${isNightAtGym(sql`now()`)} and ${hasOpenSwap(
   sql`(${untoldSince(firstReminderHours)} or ${untoldSince(lastReminderHours)})`,
 )}`;
-const followUpDue = sql`${uncovered} and ${startsWithin(firstReminderHours)} and (${alertDue} or ${reminderDue})`;
+const followUpDue = sql`${uncovered} and ${startsWithin(firstReminderHours + maxHoursEarly)} and (${alertDue} or ${reminderDue})`;
 
 function dueIn({ tx, actor }: ScheduleChange, due: Sql): Promise<StoredSession[]> {
   return sessionsWhere(tx, sql`${inChain(actor.chainId)} and ${due}`);
@@ -55,11 +61,9 @@ async function remindAndAlert(change: ScheduleChange): Promise<void> {
   await tx.run(
     sql`update swaps set told_at = now() where id = any(${sessions.map(({ swapId }) => swapId)})`,
   );
-  // Saving an uncovered session that is this close is what alerts its admins.
-  await saveEdits(
-    change,
-    (await dueIn(change, alertDue)).map((session) => edited(session)),
-  );
+  const edits = (await dueIn(change, alertDue)).map((session) => edited(session));
+  for (const { after } of edits) await alertAdmins(change, after);
+  await saveEdits(change, edits);
 }
 
 /** What is due is read again under the lock, so of several servers only one acts on it. */

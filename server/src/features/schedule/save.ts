@@ -80,12 +80,15 @@ function resetGap(edit: Edit, cause?: Cause): void {
   if (after.gymId !== before.gymId) after.adminsAlerted = after.nobodyLeft = false;
 }
 
+export async function alertAdmins(change: ScheduleChange, gap: StoredSession): Promise<void> {
+  gap.adminsAlerted = true;
+  change.outbox.tell(await change.adminsOf(gap.gymId), 'uncovered', gap);
+}
+
 /** Admins hear once of each gap in the next day. */
-async function alertAdmins(change: ScheduleChange, { after }: Edit): Promise<void> {
-  const hoursLeft = hoursUntil(change, after);
-  if (!isGap(after) || after.adminsAlerted || hoursLeft <= 0 || hoursLeft > alertHours) return;
-  after.adminsAlerted = true;
-  change.outbox.tell(await change.adminsOf(after.gymId), 'uncovered', after);
+function needsAlert(change: ScheduleChange, session: StoredSession): boolean {
+  const hoursLeft = hoursUntil(change, session);
+  return isGap(session) && !session.adminsAlerted && hoursLeft > 0 && hoursLeft <= alertHours;
 }
 
 export async function saveNew(change: ScheduleChange, drafts: SessionDraft[]): Promise<Session[]> {
@@ -110,7 +113,7 @@ export async function saveEdits(
   await endSwaps(change, edits, cause);
   for (const edit of edits) {
     resetGap(edit, cause);
-    await alertAdmins(change, edit);
+    if (needsAlert(change, edit.after)) await alertAdmins(change, edit.after);
     change.edited({ ...edit, cause });
   }
   return change.announce(

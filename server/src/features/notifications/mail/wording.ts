@@ -1,6 +1,10 @@
 import type { Language } from '@inhopp/contract/choices';
 
 const en = {
+  subjectOfMany: (first: string, others: number): string => `${first} (and ${others} more)`,
+  intro: 'This is waiting for you in Inhopp.',
+  more: (count: number): string => `And ${count} more`,
+  why: 'You get this email because you had not seen this in the app. You can turn these emails off, or turn on notifications on your phone.',
   settings: 'Notification settings',
   test: {
     title: 'A test from Inhopp',
@@ -9,7 +13,11 @@ const en = {
 };
 
 const sv: typeof en = {
-  settings: 'Aviseringar',
+  subjectOfMany: (first, others) => `${first} (och ${others} till)`,
+  intro: 'Det här väntar på dig i Inhopp.',
+  more: (count) => `Och ${count} till`,
+  why: 'Du får mejlet eftersom du inte hade sett det här i appen. Du kan stänga av mejlen, eller slå på notiser i mobilen.',
+  settings: 'Notisinställningar',
   test: {
     title: 'Ett test från Inhopp',
     body: 'Det fungerar. Så här når förfrågningar och ändringar dig.',

@@ -1,0 +1,86 @@
+import type { Concept, Gym, User } from '@inhopp/contract/directory';
+import { noticePath } from '@inhopp/contract/noticePath';
+import { wordNotice, type Wording } from '@inhopp/contract/noticeWording';
+import type { InboxNotice, NoticeKind } from '@inhopp/contract/notifications';
+import { groupBy, sortBy } from 'es-toolkit';
+import type { Mail } from '../../../platform/mail';
+import { composeMail, type MailSection } from '../../../platform/mailLayout';
+import type { Fact } from './stillTrue';
+import { wording } from './wording';
+
+interface MailContext {
+  user: User;
+  gyms: Gym[];
+  concepts: Concept[];
+  /** The origin of the app. */
+  url: string;
+  unsubscribeToken: string;
+}
+
+// Gmail cuts a mail off at about 100 kB.
+const maxLinksPerSection = 200;
+
+/** The reader knows these sessions by the time that they had, wherever they went afterwards. */
+const leftTheCalendar: NoticeKind[] = ['unassigned', 'cancelled', 'removed', 'excused'];
+
+/** The fact as a notice of its own, so that it gets the inbox's words and link. */
+function asNotice({ notice, kind, item }: Fact): InboxNotice {
+  if (!item) return notice;
+  const { id, was, session: now } = item;
+  const shown = leftTheCalendar.includes(kind) ? (was ?? now) : (now ?? was);
+  return {
+    ...notice,
+    kind,
+    count: 1,
+    parts: [],
+    session: shown ? { ...shown, id } : null,
+    previousStart: was && was.start !== shown?.start ? was.start : null,
+  };
+}
+
+/** A notice has one actor, but each request in it has its own requester. */
+const actorOf = ({ kind, item, actor }: Fact): string | null =>
+  kind === 'tagged' ? (item?.coach ?? null) : actor;
+
+function sectionOf(facts: Fact[], { user, gyms, concepts, url }: MailContext): MailSection {
+  const word = (notice: InboxNotice, actor: string | null): Wording => {
+    const gym = gyms.find(({ id }) => id === notice.session?.gymId) ?? null;
+    const concept = concepts.find(({ id }) => id === notice.session?.conceptId)?.name ?? null;
+    return wordNotice(notice, { actor, gym, concept }, user);
+  };
+  const [first] = facts as [Fact];
+  const notices = sortBy(facts.map(asNotice), [({ session }) => session?.start]);
+  const links = notices.slice(0, maxLinksPerSection).map((notice) => ({
+    label: word(notice, first.actor).body,
+    url: `${url}/app/${noticePath(notice)}`,
+  }));
+  const leftOut = notices.length - links.length;
+  if (leftOut > 0)
+    links.push({ label: wording[user.language].more(leftOut), url: `${url}/app/inbox` });
+  return {
+    heading: word({ ...asNotice(first), count: facts.length }, actorOf(first)).title,
+    links,
+  };
+}
+
+export function composeNoticeMail(facts: Fact[], context: MailContext): Mail {
+  const { user, url, unsubscribeToken } = context;
+  const words = wording[user.language];
+  const groups = groupBy(facts, (fact) => `${fact.kind} ${actorOf(fact)}`);
+  const sections = Object.values(groups).map((group) => sectionOf(group, context));
+  const [first = '', ...others] = sections.map(({ heading }) => heading);
+  const mail = composeMail(user, {
+    subject: others.length > 0 ? words.subjectOfMany(first, others.length) : first,
+    intro: words.intro,
+    sections,
+    notes: [words.why],
+    footLink: { label: words.settings, url: `${url}/app/notification-settings` },
+  });
+  const headers = {
+    'List-Unsubscribe': `<${url}/unsubscribe?token=${unsubscribeToken}>`,
+    'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+  };
+  // A lock screen shows little more than the subject.
+  const onlySession = facts.length === 1 && facts[0]?.item && sections[0]?.links[0]?.label;
+  return { ...mail, headers, subject: onlySession ? `${first}: ${onlySession}` : mail.subject };
+}
