@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { type GlyphName, Icon, Row, Tappable } from '@/components/common';
+import { type GlyphName, Icon, Row, Tappable, Text, TextLink } from '@/components/common';
 import type { PlanClock } from '@/hooks/lead/usePlanClock';
 import { colors, darkColors, hues, radii, sizes } from '@/theme';
 
@@ -28,6 +28,23 @@ export function RoundButton({
         color={press.disabled ? colors.control : ink}
       />
     </Tappable>
+  );
+}
+
+export function Paused({ onStartOver }: { onStartOver: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row justify="between">
+      <Text variant="subtitle" bold color={hues.yellow.bright}>
+        {t('lead.paused')}
+      </Text>
+      <TextLink
+        icon="restart"
+        label={t('lead.startOver')}
+        color={darkColors.muted}
+        onPress={onStartOver}
+      />
+    </Row>
   );
 }
 

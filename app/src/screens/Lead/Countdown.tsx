@@ -1,10 +1,10 @@
 import type { Block } from '@inhopp/contract/planContent';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, type TextStyle } from 'react-native';
-import { Row, Stack, Text, TextLink } from '@/components/common';
+import { AccessibilityInfo, type TextStyle } from 'react-native';
+import { Stack, Text } from '@/components/common';
 import type { PlanClock } from '@/hooks/lead/usePlanClock';
-import { colors, darkColors, hues } from '@/theme';
+import { colors, darkColors } from '@/theme';
 import { countdownText, minuteMs } from '@/utils/stopwatch';
 
 interface Props {
@@ -20,6 +20,7 @@ interface Props {
 /** The width of an average character in the heading font, as a share of its size. */
 const characterWidth = 0.56;
 const smallestTitle = 22;
+const twoLinesFrom = 140;
 
 const sized = (fontSize: number): TextStyle => ({ fontSize, lineHeight: fontSize * 1.15 });
 
@@ -37,13 +38,13 @@ export function Countdown({ block, clock, color, width, height }: Props): ReactE
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
-    <Stack gap="none" style={styles.countdown}>
+    <Stack gap="none">
       <Text
         heading={1}
         aria-live="polite"
         variant="brand"
         color={color}
-        numberOfLines={2}
+        numberOfLines={height < twoLinesFrom ? 1 : 2}
         allowFontScaling={false}
         style={sized(Math.max(smallestTitle, titleSize))}
       >
@@ -55,29 +56,10 @@ export function Countdown({ block, clock, color, width, height }: Props): ReactE
         color={paused ? darkColors.muted : colors.inverse}
         numberOfLines={1}
         allowFontScaling={false}
-        style={[styles.digits, sized(Math.min(height * 0.66, fitting(digits)))]}
+        style={sized(Math.min(height * 0.62, fitting(digits)))}
       >
         {countdownText(clock.leftOfBlock)}
       </Text>
-      {paused && (
-        <Row justify="between">
-          <Text variant="subtitle" bold color={hues.yellow.bright}>
-            {t('lead.paused')}
-          </Text>
-          <TextLink
-            icon="restart"
-            label={t('lead.startOver')}
-            color={darkColors.muted}
-            onPress={clock.reset}
-          />
-        </Row>
-      )}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  // Where room runs out, the title gives way before the digits do.
-  countdown: { flexShrink: 1 },
-  digits: { flexShrink: 0 },
-});

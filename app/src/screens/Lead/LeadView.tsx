@@ -15,7 +15,7 @@ import { blockHue, darkColors, hues, spacing } from '@/theme';
 import { minutesOf } from '@/utils/blocks';
 import { timeIn } from '@/utils/days';
 import { dotted } from '@/utils/dotted';
-import { Controls, RoundButton } from './Controls';
+import { Controls, Paused, RoundButton } from './Controls';
 import { Countdown } from './Countdown';
 import { Progress } from './Progress';
 import { UpNext } from './UpNext';
@@ -55,7 +55,7 @@ export function LeadView({ id, blocks, zone, scheduledStart }: Props): ReactElem
       clock={clock}
       color={bright}
       width={sideways ? (innerWidth - spacing.lg) / 2 : innerWidth}
-      height={(height - top - bottom) * (sideways ? 0.42 : 0.26)}
+      height={(height - top - bottom) * (sideways ? 0.42 : 0.28)}
     />
   );
   const notes = (
@@ -69,6 +69,7 @@ export function LeadView({ id, blocks, zone, scheduledStart }: Props): ReactElem
       {block && <Notes large html={block.notesHtml} />}
     </ScrollView>
   );
+  const paused = clock.state === 'paused' && <Paused onStartOver={clock.reset} />;
   const upNext = !finished && <UpNext block={blocks[index + 1]} index={index + 1} />;
   const controls = <Controls clock={clock} onPress={signals.allowSound} />;
 
@@ -120,6 +121,7 @@ export function LeadView({ id, blocks, zone, scheduledStart }: Props): ReactElem
               {controls}
             </Stack>
             <Stack grow>
+              {paused}
               {notes}
               {upNext}
             </Stack>
@@ -127,6 +129,7 @@ export function LeadView({ id, blocks, zone, scheduledStart }: Props): ReactElem
         ) : (
           <>
             {countdown}
+            {paused}
             {notes}
             {upNext}
             {controls}

@@ -62,7 +62,7 @@ export const Notes = memo(function Notes({ html, lead, large }: Props): ReactEle
           style={[indentedBy(depth), afterBlankLine && styles.apart]}
         >
           {depth > 0 && (
-            <Text {...look} style={styles.marker}>
+            <Text {...look} style={[styles.marker, large && styles.largeMarker]}>
               {marker}
             </Text>
           )}
@@ -81,4 +81,5 @@ const styles = StyleSheet.create({
   link: { color: hues.blue.fill, textDecorationLine: 'underline' },
   apart: { marginTop: spacing.sm },
   marker: { flexShrink: 0, minWidth: spacing.md, paddingRight: spacing.xs },
+  largeMarker: { paddingRight: spacing.list },
 });
