@@ -15,6 +15,7 @@ const FEATURES = {
   plans: BASICS,
   chat: BASICS,
   events: BASICS,
+  status: BASICS,
   auth: BASICS,
   notifications: ['directory'],
   directory: [],

@@ -1,5 +1,5 @@
 const REAL_SETTINGS =
-  /^(DATABASE_URL|DATA_DIR|SMTP_URL|MAIL_FROM|PG[A-Z_]+|(APNS|FCM|WEB_PUSH)_\w+)$/;
+  /^(DATABASE_URL|DATA_DIR|SMTP_URL|MAIL_FROM|PG[A-Z_]+|(APNS|FCM|WEB_PUSH|BACKUP)_\w+)$/;
 
 /** This process's environment without the settings that lead to a real gym's data, mail or push. */
 export function cleanEnvironment(settings: NodeJS.ProcessEnv = {}): NodeJS.ProcessEnv {

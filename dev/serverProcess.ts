@@ -29,8 +29,11 @@ function localEnvironment(settings: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
 export async function startServerProcess(
   settings: NodeJS.ProcessEnv,
   inhopp = INHOPP.built,
+  /** A command that sets something up and then becomes the server. */
+  wrapper: string[] = [],
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, inhopp, { env: localEnvironment(settings) });
+  const [program = '', ...args] = [...wrapper, process.execPath, ...inhopp];
+  const child = spawn(program, args, { env: localEnvironment(settings) });
   const abandon = (): boolean => child.kill('SIGKILL');
   process.once('exit', abandon);
   const closed = once(child, 'close').finally(() => process.off('exit', abandon));

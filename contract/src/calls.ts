@@ -10,6 +10,7 @@ import { planningCalls } from './planning';
 import { planCalls } from './plans';
 import { sessionCalls } from './sessions';
 import { staffCalls } from './staff';
+import { statusCalls } from './status';
 import { swapCalls } from './swaps';
 import { timetableCalls } from './timetable';
 
@@ -25,6 +26,7 @@ export const calls = {
   ...planningCalls,
   ...sessionCalls,
   ...staffCalls,
+  ...statusCalls,
   ...swapCalls,
   ...timetableCalls,
 } as const satisfies CallTable;

@@ -10,14 +10,19 @@ const storable = z
 /** Text that may span several lines. */
 export const text = (min: number, max: number): z.ZodString => storable.trim().min(min).max(max);
 
-/** Normalising can take quadratic time, and never shortens a text to less than a quarter. */
-const normalizeUpTo = (max: number, value: string): string =>
-  value.length > max * 4 ? value : value.normalize();
+const visible = /[^\s\p{Default_Ignorable_Code_Point}\p{Cf}\p{Cc}\p{M}\u2800]/u;
 
-/** Text on one line: line breaks and runs of spaces become one space. */
+function toOneLine(value: string, max: number): string {
+  const joined = value.replace(/\s+/g, ' ').trim();
+  // Normalising can take quadratic time, and never shortens a text to less than a quarter.
+  if (joined.length > max * 4) return joined;
+  return visible.test(joined) ? joined.normalize() : '';
+}
+
+/** Text on one line: line breaks and runs of spaces become one space. Invisible text is empty. */
 export const line = (min: number, max: number): z.ZodString =>
   storable
-    .overwrite((value) => normalizeUpTo(max, value.replace(/\s+/g, ' ').trim()))
+    .overwrite((value) => toOneLine(value, max))
     .min(min)
     .max(max);
 
@@ -26,19 +31,19 @@ export function list<Item extends z.ZodType>(
   item: Item,
   max: number,
   refine: (array: z.ZodArray<Item>) => z.ZodArray<Item> = (array) => array,
+  tooMany?: string,
 ): z.ZodType<z.output<Item>[], z.input<Item>[]> {
   return z.preprocess(
     (items: z.input<Item>[]) => (Array.isArray(items) ? items.slice(0, max + 1) : items),
-    refine(z.array(item).max(max)),
+    refine(z.array(item).max(max, tooMany)),
   );
 }
 
 export const id = z.guid().toLowerCase();
 
-export const ids = z
-  .array(id)
-  .max(limits.memberships)
-  .overwrite((list) => [...new Set(list)]);
+export const ids = list(id, limits.memberships, (array) =>
+  array.overwrite((all) => [...new Set(all)]),
+);
 
 const inThisCentury = (iso: string): boolean => iso.startsWith('20');
 const outsideCentury = 'The year must be from 2000 to 2099';

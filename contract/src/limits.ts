@@ -13,7 +13,9 @@ export const limits = {
   gyms: 500,
   concepts: 500,
   staff: 20_000,
-  passwordMailsPerHour: 1_000,
+  newPasswordsPerHour: 1_000,
+  testMailsPerHour: 30,
+  exportsPerHour: 30,
 
   room: 60,
   swapNote: 500,
@@ -60,6 +62,7 @@ export const limits = {
   timetableUnpackedBytes: 30 * 1024 * 1024,
   timetableSheets: 60,
   timetableColumns: 60,
+  timetableName: 1_000,
   timetableNewConcepts: 100,
   timetablesPerMinute: 300,
 
@@ -71,7 +74,9 @@ export const limits = {
   callsAtOnce: 16,
   uploadsAtOnce: 4,
   callsWaiting: 1_000,
-  writesPerHour: 20_000,
+  writesPerHour: 10_000,
+  adminWritesPerHour: 100_000,
+  writeBytes: 10_000,
 } as const;
 
 /** The limits on what can be stored. Past one, a call is refused with `limit_reached`. */

@@ -5,11 +5,11 @@ import type { InboxNotice, NoticeKind } from './notifications';
 export const askKinds: NoticeKind[] = ['tagged', 'coach_needed', 'swap_reminder'];
 
 type Target =
-  | { page: 'server' | 'account' | 'openings' }
+  | { page: 'server-status' | 'account' | 'openings' }
   | { page: 'sessions' | 'notifications' | 'coach'; id: string };
 
 export function noticeTarget({ id, kind, session, count, removal }: InboxNotice): Target {
-  if (kind === 'backup_failed') return { page: 'server' };
+  if (kind === 'backup_failed') return { page: 'server-status' };
   if (removal && kind === 'coach_lost_concepts') return { page: 'coach', id: removal.coachId };
   if (!session) return { page: 'account' };
   // The session may be deleted, or now at a gym that is not the reader's.

@@ -1,17 +1,14 @@
 import { z } from 'zod';
 import type { CallTable } from './callSpec';
-import { deviceInstant, id, instant, line } from './fields';
+import { deviceInstant, id, instant, line, list } from './fields';
 import { limits } from './limits';
 import { blockSchema, planSummarySchema, waitedMs } from './planContent';
 
-const blocksSchema = z.preprocess(
-  // One too many is enough to refuse, so a huge list is not checked block by block.
-  (blocks: z.input<typeof blockSchema>[]) =>
-    Array.isArray(blocks) ? blocks.slice(0, limits.blocks + 1) : blocks,
-  z
-    .array(blockSchema)
-    .min(1, 'A plan needs at least 1 block')
-    .max(limits.blocks, `A plan can have at most ${limits.blocks} blocks`),
+const blocksSchema = list(
+  blockSchema,
+  limits.blocks,
+  (blocks) => blocks.min(1, 'A plan needs at least 1 block'),
+  `A plan can have at most ${limits.blocks} blocks`,
 );
 
 /** What a coach fills in. */

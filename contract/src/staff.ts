@@ -21,7 +21,7 @@ export type Membership = z.infer<typeof membershipSchema>;
 export const inviteSchema = z.object({
   name,
   email,
-  gymIds: ids.min(1),
+  gymIds: ids.check(z.minLength(1)),
   conceptIds: ids.default([]),
   role: z.enum(roles).default('coach').describe('An admin runs all the gyms of the invite'),
   adminGymIds: ids.optional().describe('In place of `role`: which of `gymIds` they run'),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CallTable } from './callSpec';
 import { languages } from './choices';
-import { id, localDate, localTime } from './fields';
+import { id, list, localDate, localTime } from './fields';
 import { limits } from './limits';
 import { rowProblems, type RowProblemCode } from './rowProblems';
 import { dateRangeSchema } from './sessions';
@@ -31,7 +31,7 @@ const role = z.enum(columnRoles).nullable().describe('Null for a column that is 
 
 const nameChoiceSchema = z.object({
   kind: z.enum(['gym', 'concept', 'coach']),
-  name: z.string().describe('As the file has it'),
+  name: z.string().max(limits.timetableName).describe('As the file has it'),
   gymId: id.nullable().describe('A coach is picked for each gym'),
   id: id.nullable().describe("Null creates the concept, or leaves the coach's sessions unstaffed"),
 });
@@ -39,11 +39,16 @@ export type NameChoice = z.infer<typeof nameChoiceSchema>;
 
 const choicesSchema = z
   .object({
-    sheets: z.array(position).describe('By default, every sheet that holds a timetable'),
-    columns: z.array(z.object({ sheet: position, index: position, role })),
+    sheets: list(position, limits.timetableSheets).describe(
+      'By default, every sheet that holds a timetable',
+    ),
+    columns: list(
+      z.object({ sheet: position, index: position, role }),
+      limits.timetableSheets * limits.timetableColumns,
+    ),
     dateOrder: z.enum(dateOrders),
     term: dateRangeSchema.describe('The days over which rows with only a weekday repeat'),
-    names: z.array(nameChoiceSchema),
+    names: list(nameChoiceSchema, limits.sessionsPerSave),
     skipProblems: z.boolean(),
     leaveClashesUnstaffed: z.boolean(),
   })

@@ -192,6 +192,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     zones: ['admin', 'gyms', tap('gyms.addGym'), tap('gyms.timezone')],
     concept: ['admin', 'gyms', tap(/^Yoga/)],
   },
+  ServerStatus: { report: ['admin', 'server-status'] },
   ImportTimetable: {
     file: ['admin', 'import'],
     columns: ['admin', 'import', timetable],

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { DestinationStream } from 'pino';
 import { features } from './features';
 import { startChores } from './platform/chores';
+import { Backups } from './platform/database/backups';
 import type { Database } from './platform/database/database';
 import { openDatabase } from './platform/database/open';
 import { createApp } from './platform/http/createApp';
@@ -68,6 +69,7 @@ export async function startServer(
   const publicUrl = settings.PUBLIC_URL ?? url;
   const services: Services = {
     db,
+    backups: Backups.of(settings),
     log,
     settings,
     publicUrl,

@@ -23,6 +23,7 @@ function expressTrusts(proxies: string | number): boolean {
 }
 
 const badPort = 'must be a number from 0 to 65535';
+const badCount = 'must be a number of backups, or 0 for none';
 const appleId = z.string().regex(/^[A-Z\d]{10}$/, 'must be 10 capital letters and digits');
 
 const settingsSchema = z.object({
@@ -35,6 +36,11 @@ const settingsSchema = z.object({
     .string()
     .default(() => envPaths('inhopp', { suffix: '' }).data)
     .transform((folder) => resolve(folder)),
+  BACKUP_DIR: z
+    .string()
+    .transform((folder) => resolve(folder))
+    .optional(),
+  BACKUP_KEEP: z.coerce.number(badCount).int(badCount).min(0, badCount).default(7),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:password@host/inhopp')

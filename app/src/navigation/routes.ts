@@ -46,6 +46,7 @@ export const stackRoutes: Record<keyof StackParams, [path: string, audience: Aud
     Coaches: ['coaches', 'admin'],
     Coach: ['coach/:id?', 'admin'],
     Gyms: ['gyms', 'admin'],
+    ServerStatus: ['server-status', 'admin'],
   };
 
 export const isTab = (name: string): name is TabName => name in tabPaths;

@@ -39,6 +39,7 @@ export type StackParams = {
   Coaches: undefined;
   Coach: { id?: string } | undefined;
   Gyms: undefined;
+  ServerStatus: undefined;
 
   SignIn: undefined;
   SignInCode: undefined;

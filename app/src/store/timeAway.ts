@@ -1,6 +1,6 @@
 import type { BodyOf } from '@inhopp/contract/calls';
 import { timeAwayApi } from '@/api/services/timeAway';
-import { withItem, withoutId } from '@/utils/lists';
+import { withoutId } from '@/utils/lists';
 import { defineResource } from './loader';
 import { invalidateOpenings } from './openings';
 
@@ -16,7 +16,11 @@ export const awayPreview = defineResource({
 
 export async function goAway(input: BodyOf<'POST /me/time-away'>, key: string): Promise<void> {
   const period = await timeAwayApi.add(input, key);
-  timeAway.patch((held) => withItem(held, period).sort((a, b) => a.from.localeCompare(b.from)));
+  // The server has merged it with those that it overlaps.
+  const isApart = ({ from, to }: typeof period): boolean => to < period.from || from > period.to;
+  timeAway.patch((held) =>
+    [...held.filter(isApart), period].sort((a, b) => a.from.localeCompare(b.from)),
+  );
   invalidateOpenings();
 }
 

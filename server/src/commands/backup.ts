@@ -1,11 +1,9 @@
-import { rm } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
-import lockfile from 'proper-lockfile';
+import { resolve } from 'node:path';
 import { hasChain } from '../features/auth/setupCodes';
 import type { Database } from '../platform/database/database';
 import { startEmbeddedDatabase } from '../platform/database/embedded';
-import { copyDataFolder } from '../platform/database/embedded/snapshot';
-import { readBackup, writeBackup } from '../platform/database/transfer/backupFile';
+import { dumpSnapshot } from '../platform/database/embedded/snapshot';
+import { backupName, readBackup, writeBackup } from '../platform/database/transfer/backupFile';
 import { dumpDatabase } from '../platform/database/transfer/dump';
 import type { BackupRecord } from '../platform/database/transfer/records';
 import { loadDatabase } from '../platform/database/transfer/load';
@@ -47,38 +45,14 @@ async function fillEmptyDatabase(
 /** A backup taken just before an upgrade must not itself upgrade the database. */
 const AS_IT_IS = { upToMigration: 1 };
 
-/** Reads from a copy, so that a running server waits only while the files are copied. */
-async function backUpEmbedded(settings: Settings, path: string): Promise<void> {
-  const copy = join(settings.DATA_DIR, 'backup-in-progress');
-  let unlock: (() => Promise<void>) | undefined;
-  async function makeCopy(db: Database): Promise<void> {
+export async function backUp(settings: Settings, file = backupName()): Promise<void> {
+  const path = resolve(file);
+  async function save(db: Database, close: () => Promise<void>): Promise<void> {
     await requireGym(db, settings);
-    unlock = await lockfile.lock(copy, { realpath: false }).catch(() => {
-      throw new StartupError('Another backup is under way.');
-    });
-    await copyDataFolder(db.pool, settings.DATA_DIR, copy);
-  }
-  try {
-    await withDatabase(settings, makeCopy, AS_IT_IS);
-    await backUpInPlace({ ...settings, DATA_DIR: copy }, path);
-  } finally {
-    if (unlock) await rm(copy, { recursive: true, force: true });
-    await unlock?.();
-  }
-}
-
-async function backUpInPlace(settings: Settings, path: string): Promise<void> {
-  async function save(db: Database): Promise<void> {
-    await requireGym(db, settings);
-    await writeBackup(path, dumpDatabase(db.pool));
+    const { pool, folder } = db;
+    await writeBackup(path, folder ? dumpSnapshot(pool, folder, close) : dumpDatabase(pool));
   }
   await withDatabase(settings, save, AS_IT_IS);
-}
-
-export async function backUp(settings: Settings, file?: string): Promise<void> {
-  const moment = new Date().toISOString().replace(/:|\.\d+/g, '');
-  const path = resolve(file ?? `inhopp-${moment}.backup`);
-  await (settings.DATABASE_URL ? backUpInPlace : backUpEmbedded)(settings, path);
   console.log(`Saved ${path}`);
 }
 

@@ -11,17 +11,17 @@ interface Options {
 
 /**
  * Opens the database for a command, whether or not the server runs. A server on the embedded
- * database waits meanwhile, so ask the operator nothing inside `work`.
+ * database waits until `work` ends or calls `close`.
  */
 export async function withDatabase<T>(
   settings: Settings,
-  work: (db: Database) => Promise<T>,
+  work: (db: Database, close: () => Promise<void>) => Promise<T>,
   { openEmbedded = connectOrStartEmbedded, upToMigration }: Options = {},
 ): Promise<T> {
   const log = createLog(settings.LOG_LEVEL, process.stderr);
   const { db, stop } = await openDatabase(settings, log, openEmbedded, upToMigration);
   try {
-    return await work(db);
+    return await work(db, stop);
   } finally {
     await stop();
   }

@@ -10,6 +10,7 @@ import { plans } from './plans/routes';
 import { schedule } from './schedule/routes';
 import { followPlanChange } from './schedule/sessionPlans';
 import { staff } from './staff/routes';
+import { status } from './status/routes';
 import { timetable } from './timetable/routes';
 
 export const features: Feature[] = [
@@ -22,6 +23,7 @@ export const features: Feature[] = [
   plans(followPlanChange),
   schedule,
   staff,
+  status,
   timetable,
   platformFeature,
 ];

@@ -6,7 +6,7 @@ import type { Services } from './services';
 export interface Chore {
   name: string;
   everySeconds: number;
-  run(services: Services): Promise<void>;
+  run(services: Services, stopping: AbortSignal): Promise<void>;
 }
 
 /** Returns the function that stops them, once those under way have finished. */
@@ -15,7 +15,9 @@ export function startChores(chores: Chore[], services: Services): () => Promise<
   const { signal } = stopping;
   const loops = chores.map(async ({ name, everySeconds, run }) => {
     while (!signal.aborted) {
-      await run(services).catch((error: unknown) => reportProblem(services.log, error, name));
+      await run(services, signal).catch((error: unknown) =>
+        reportProblem(services.log, error, name),
+      );
       await sleep(everySeconds * 1000, undefined, { signal }).catch(() => undefined);
     }
   });

@@ -1,7 +1,11 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 import { Problem } from './problem';
 
-export function createLog(level: string, destination?: DestinationStream): Logger {
+/** A log file on a full disk must not crash the server. */
+const standardOutput = (): DestinationStream =>
+  pino.destination({ sync: true, maxLength: 1024 * 1024 }).on('error', () => {});
+
+export function createLog(level: string, destination = standardOutput()): Logger {
   // A database error's other fields can quote the row that it refused.
   const err = ({ name, message, stack, code }: NodeJS.ErrnoException): object => ({
     name,

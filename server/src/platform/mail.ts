@@ -1,6 +1,8 @@
+import type { MailTest } from '@inhopp/contract/status';
 import { withTimeout } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings';
+import { isLoopback } from './loopback';
 
 export interface Mail {
   to: { name: string; address: string };
@@ -13,27 +15,57 @@ export interface Mail {
 export interface Mailer {
   /** Resolves once the SMTP server has accepted the mail. Never call it inside a transaction. */
   send(mail: Mail): Promise<void>;
+  /** Whether the last mail failed for a reason other than its recipient. */
+  failing: boolean;
 }
 
 // Under the app's 15 seconds, so that an admin hears of a failure instead of a time-out.
 const timeoutMs = 10_000;
+
+/** Requires TLS for a login or another machine, unless the address has its own say on TLS. */
+export function withTlsDefault(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  const isChosen = [...url.searchParams].some(
+    ([name, value]) =>
+      name === 'requireTLS' || (/^(ignore|opportunistic)TLS$/.test(name) && value === 'true'),
+  );
+  if (isChosen || (isLoopback(url.hostname) && !url.username)) return smtpUrl;
+  url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
+
+/** By nodemailer's error codes. A bad certificate is a socket error with no system call. */
+export function whyNotSent(error: unknown): Exclude<MailTest['outcome'], 'sent'> {
+  const { code, syscall } = error as NodeJS.ErrnoException;
+  if (code === 'ETLS' || (code === 'ESOCKET' && !syscall)) return 'no_tls';
+  if (code === 'EAUTH') return 'wrong_login';
+  return code === 'EENVELOPE' || code === 'EMESSAGE' ? 'refused' : 'unreachable';
+}
 
 export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer | null {
   if (!SMTP_URL) return null;
   const from =
     MAIL_FROM ?? `Inhopp <no-reply@${new URL(PUBLIC_URL ?? 'http://localhost').hostname}>`;
   const transport = createTransport({
-    url: SMTP_URL,
+    url: withTlsDefault(SMTP_URL),
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,
     socketTimeout: timeoutMs,
   });
-  return {
+  const mailer: Mailer = {
+    failing: false,
     async send(mail) {
       // The header keeps out-of-office replies away.
       const headers = { 'Auto-Submitted': 'auto-generated', ...mail.headers };
-      // The transport's own time-outs are for one step each, and a slow server can use them all.
-      await withTimeout(() => transport.sendMail({ ...mail, from, headers }), timeoutMs);
+      try {
+        // The transport's own time-outs are for one step each, and a slow server can use them all.
+        await withTimeout(() => transport.sendMail({ ...mail, from, headers }), timeoutMs);
+        mailer.failing = false;
+      } catch (error) {
+        mailer.failing = (error as { command?: string }).command !== 'RCPT TO';
+        throw error;
+      }
     },
   };
+  return mailer;
 }

@@ -1,5 +1,6 @@
 import { signInIdleLimit } from './callers';
 import { sql } from './database/sql';
+import { refuseIfFull } from './disk';
 import type { Feature } from './feature';
 import { outcomeOf, randomKeyOf } from './http/idempotency';
 import { route } from './http/route';
@@ -19,6 +20,7 @@ async function dropExpired({ db }: Services): Promise<void> {
 export const platformFeature: Feature = {
   routes: [
     route('GET /health', async ({ db }) => {
+      if (db.folder) refuseIfFull(db.folder);
       await db.run(sql`select 1`);
     }),
     route('GET /auth/outcome', ({ db, request }) => {

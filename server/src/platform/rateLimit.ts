@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from './database/database';
 import { rethrowOutage } from './database/queries';
 import { Problem } from './problem';
@@ -7,6 +7,11 @@ import { digest } from './secrets';
 
 /** Counts one use by `who`, and refuses with 429 past the limit. Call it outside transactions. */
 export type RateLimit = (db: Database, who: string) => Promise<void>;
+
+function refuse(refusal: unknown): never {
+  if (!(refusal instanceof RateLimiterRes)) rethrowOutage(refusal);
+  throw new Problem('too_many_requests', { seconds: Math.ceil(refusal.msBeforeNext / 1000) });
+}
 
 /** A limit of so many uses in so many seconds, counted across all servers. */
 export function rateLimit(name: string, uses: number, seconds: number): RateLimit {
@@ -24,11 +29,15 @@ export function rateLimit(name: string, uses: number, seconds: number): RateLimi
       }),
   );
   return async (db, who) => {
-    await limiterOn(db)
-      .consume(digest(who))
-      .catch((refusal: unknown) => {
-        if (!(refusal instanceof RateLimiterRes)) rethrowOutage(refusal);
-        throw new Problem('too_many_requests', { seconds: Math.ceil(refusal.msBeforeNext / 1000) });
-      });
+    await limiterOn(db).consume(digest(who)).catch(refuse);
   };
+}
+
+/** The same, counted by this server alone, which costs no query. */
+export function localRateLimit(
+  uses: number,
+  seconds: number,
+): (who: string, count: number) => Promise<unknown> {
+  const limiter = new RateLimiterMemory({ points: uses, duration: seconds });
+  return (who, count) => limiter.consume(who, count).catch(refuse);
 }

@@ -21,8 +21,8 @@ export function useProcesses() {
     expect(lines.filter((line) => line.includes('went wrong on the server'))).toEqual([]);
   });
 
-  return async (settings: NodeJS.ProcessEnv) => {
-    const server = await startServerProcess(settings, [join(folder, 'cli.js')]);
+  return async (settings: NodeJS.ProcessEnv, wrapper?: string[]) => {
+    const server = await startServerProcess(settings, [join(folder, 'cli.js')], wrapper);
     started.push(server);
     return server;
   };

@@ -3,7 +3,7 @@ import { readdir, readFile, rm } from 'node:fs/promises';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { withDatabase } from '../../src/commands/withDatabase';
 import type { Database } from '../../src/platform/database/database';
-import { migrate } from '../../src/platform/database/open';
+import { migrate } from '../../src/platform/database/migrations';
 import { listTables } from '../../src/platform/database/transfer/catalogue';
 import { createLog } from '../../src/platform/log';
 import { readSettings } from '../../src/settings';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { hues, radii, spacing } from '@/theme';
+import { Announcement } from './Announcement';
 import { Icon, type GlyphName } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -20,20 +21,30 @@ interface Props {
   title?: string;
   text?: string | null;
   action?: { label: string; onPress: () => void; disabled?: boolean };
+  /** Screen readers say it as it appears. An error always is. */
+  live?: boolean;
 }
 
 /** Without a title or a text it takes no room. */
-export function Notice({ kind = 'info', icon, title, text, action }: Props): ReactElement | null {
+export function Notice({
+  kind = 'info',
+  icon,
+  title,
+  text,
+  action,
+  live = kind === 'error',
+}: Props): ReactElement | null {
   if (!title && !text) return null;
   const { tint, edge } = hues[noticeKinds[kind].hue];
 
   return (
     <Row
-      {...(kind === 'error' && { role: 'alert', 'aria-live': 'assertive' })}
+      role={live ? 'alert' : undefined}
       gap="sm"
       align="start"
       style={[styles.notice, { backgroundColor: tint }]}
     >
+      {live && <Announcement text={[title, text].filter(Boolean).join('. ')} />}
       <Icon name={icon ?? noticeKinds[kind].icon} color={edge} />
       <Stack gap="xxs" grow>
         {!!title && (

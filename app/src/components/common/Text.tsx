@@ -1,6 +1,7 @@
-import { createContext, use, type ReactElement } from 'react';
+import { Children, createContext, use, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { colors, fonts, hues, textStyles, type Hue, type TextVariant } from '@/theme';
+import { Announcement } from './Announcement';
 
 export type Tone = 'default' | 'muted' | 'inverse' | Hue;
 
@@ -20,6 +21,8 @@ interface Props extends TextProps {
   grow?: boolean;
   /** Makes the text a heading of this level for screen readers. */
   heading?: 1 | 2 | 3;
+  /** What a phone says for an alert or a live text, if not the text itself. */
+  announcement?: string;
 }
 
 const InsideText = createContext(false);
@@ -33,6 +36,7 @@ export function Text({
   align,
   grow,
   heading,
+  announcement,
   style,
   children,
   ...rest
@@ -40,7 +44,7 @@ export function Text({
   const nested = use(InsideText);
   const ink = color ?? (tone && toneColor(tone));
 
-  return (
+  const text = (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
@@ -56,6 +60,16 @@ export function Text({
     >
       {typeof children === 'string' ? children : <InsideText value>{children}</InsideText>}
     </NativeText>
+  );
+  const isAlert = rest.role === 'alert';
+  if (!isAlert && (rest['aria-live'] ?? 'off') === 'off') return text;
+
+  const words = Children.toArray(children).filter((child) => typeof child !== 'object');
+  return (
+    <>
+      {text}
+      <Announcement text={announcement ?? words.join('')} changesOnly={!isAlert} />
+    </>
   );
 }
 

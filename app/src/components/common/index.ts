@@ -1,3 +1,4 @@
+export { Announcement } from './Announcement';
 export { Avatar } from './Avatar';
 export { Blank } from './Blank';
 export { BlockBar } from './BlockBar';

@@ -18,6 +18,7 @@ export { openings } from './openings';
 export { planning } from './planning';
 export { plans } from './plans';
 export { refusals } from './refusals';
+export { serverStatus } from './serverStatus';
 export { session } from './session';
 export { sessionForm } from './sessionForm';
 export { setup } from './setup';

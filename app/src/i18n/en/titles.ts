@@ -29,6 +29,7 @@ export const titles = {
   Coaches: 'Coaches',
   Coach: 'Coach',
   Gyms: 'Gyms and concepts',
+  ServerStatus: 'Server status',
   SignIn: 'Sign in',
   SignInCode: 'Enter your code',
   ForgotPassword: 'Forgotten password',

@@ -31,6 +31,7 @@ export const titles: typeof english = {
   Coaches: 'Instruktörer',
   Coach: 'Instruktör',
   Gyms: 'Gym och koncept',
+  ServerStatus: 'Serverstatus',
   SignIn: 'Logga in',
   SignInCode: 'Ange din kod',
   ForgotPassword: 'Glömt lösenord',

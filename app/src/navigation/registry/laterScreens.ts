@@ -22,6 +22,7 @@ export { BankPlanScreen as BankPlan } from '@/screens/Plans/BankPlanScreen';
 export { BankScreen as Bank } from '@/screens/Plans/BankScreen';
 export { OwnPlansScreen as MyPlans } from '@/screens/Plans/OwnPlansScreen';
 export { PlanEditorScreen as PlanEditor } from '@/screens/Plans/PlanEditorScreen';
+export { ServerStatusScreen as ServerStatus } from '@/screens/ServerStatus/ServerStatusScreen';
 export { SessionScreen as Session } from '@/screens/Session/SessionScreen';
 export { SetupScreen as Setup } from '@/screens/Setup/SetupScreen';
 export { ForgotPasswordScreen as ForgotPassword } from '@/screens/SignIn/ForgotPassword';

@@ -29,4 +29,5 @@ export const adminRows: MoreRow[] = [
   { screen: 'Coaches', icon: 'team', hue: 'green' },
   { screen: 'Gyms', icon: 'gym', hue: 'teal' },
   { screen: 'ImportTimetable', icon: 'upload', hue: 'purple' },
+  { screen: 'ServerStatus', icon: 'server', hue: 'blue' },
 ];

@@ -58,11 +58,11 @@ export function SetupSteps({ code }: { code: string }): ReactElement {
 
   return (
     <>
-      <Stack gap="xxs" aria-live="polite">
+      <Stack gap="xxs">
         <Text variant="label" tone="blue">
           {t('setup.step', { number: position + 1, total: steps.length })}
         </Text>
-        <Text variant="title" heading={2}>
+        <Text variant="title" heading={2} aria-live="polite">
           {t(`setup.${step}.title`)}
         </Text>
         <Text tone="muted">{t(`setup.${step}.text`)}</Text>

@@ -1,8 +1,10 @@
+import { limits } from '@inhopp/contract/limits';
 import type { User } from '@inhopp/contract/directory';
 import type { Caller } from '../../platform/callers';
 import type { Database, Transaction } from '../../platform/database/database';
 import type { Feature } from '../../platform/feature';
 import { route, writeRoute } from '../../platform/http/route';
+import { rateLimit } from '../../platform/rateLimit';
 import { confirmPassword } from '../auth/passwords';
 import {
   confirmTwoStep,
@@ -22,6 +24,8 @@ async function withPassword<T>(
   const lockUser = await confirmPassword(db, caller, body.password);
   return db.transaction(async (tx) => work(tx, await lockUser(tx)));
 }
+
+const limitExports = rateLimit('exports', limits.exportsPerHour, 3600);
 
 export const account: Feature = {
   routes: [
@@ -44,7 +48,10 @@ export const account: Feature = {
       await withPassword(call, (tx, user) => turnOffTwoStep(tx, user.id));
     }),
 
-    route('GET /me/export', ({ db, caller, response }) => exportOwnData(db, caller, response)),
+    route('GET /me/export', async ({ db, caller, response }) => {
+      await limitExports(db, caller.id);
+      return exportOwnData(db, caller, response);
+    }),
     route('GET /me/deletion', ({ db, caller }) => previewDeletion(db, caller)),
     route('DELETE /me', ({ db, caller, body }) => deleteAccount(db, caller, body.password)),
   ],

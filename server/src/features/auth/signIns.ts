@@ -1,5 +1,6 @@
 import type { SignedIn } from '@inhopp/contract/auth';
 import type { User } from '@inhopp/contract/directory';
+import { limits } from '@inhopp/contract/limits';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { digest, newToken } from '../../platform/secrets';
@@ -21,7 +22,18 @@ export async function startSignIn(
     where u.id = ${userId} returning ${userColumns}`);
   await clearFailures(tx, user.email);
   if (user.passwordIsTemporary) publishToAdmins(tx, user);
+  await endSurplusSignIns(tx, userId);
   return { token, user };
+}
+
+/** Past the limit, the sign-ins that have been unused for longest end. */
+async function endSurplusSignIns(tx: Transaction, userId: string): Promise<void> {
+  const signInIds = await tx.column<string>(sql`
+    delete from sign_ins where id in (
+      select id from sign_ins where user_id = ${userId}
+      order by used_at desc offset ${limits.signIns})
+    returning id`);
+  if (signInIds.length > 0) tx.signals.push({ kind: 'signedOut', userId, signInIds });
 }
 
 /** Ends a user's sign-ins, all of them unless narrowed, and closes their sockets. */

@@ -1,6 +1,7 @@
 import { limits } from '@inhopp/contract/limits';
 import type { Feature } from '../../platform/feature';
 import { route, writeRoute } from '../../platform/http/route';
+import { limitWrites } from '../../platform/http/userLimits';
 import { rateLimit } from '../../platform/rateLimit';
 import { channelsOf, markRead, unreadEvent } from './channels';
 import { encodeImage } from './encodeImage';
@@ -12,6 +13,7 @@ import { postMessage } from './post';
 
 const limitMessages = rateLimit('messages', limits.messagesPerMinute, 60);
 const limitUploads = rateLimit('uploads', limits.imagesPerMinute, 60);
+const limitDailyUploads = rateLimit('daily-uploads', limits.imagesPerDay, 86_400);
 
 export const chat: Feature = {
   routes: [
@@ -32,6 +34,7 @@ export const chat: Feature = {
 
     route('POST /uploads', async ({ db, caller, file, transact }) => {
       await limitUploads(db, caller.id);
+      await limitDailyUploads(db, caller.id);
       const image = await encodeImage(file);
       return transact((tx) => storeImage(tx, caller.id, image));
     }),
@@ -47,6 +50,7 @@ export const chat: Feature = {
     },
 
     async message({ db, caller, frame, reply }) {
+      await limitWrites(caller);
       await limitMessages(db, caller.id);
       const { message, isRepeat } = await db.transaction((tx) => postMessage(tx, caller, frame));
       if (isRepeat) reply({ type: 'message', ...message });

@@ -7,6 +7,7 @@ import type { Queries } from '../../platform/database/queries';
 import { jsonb, sql, type Sql } from '../../platform/database/sql';
 import { toInstant, toWallClock } from '../../platform/localTime';
 import { found, Problem } from '../../platform/problem';
+import { checkRowQuota } from '../../platform/quota';
 import { lockChain } from '../directory/chainLock';
 
 /** A GymEvent, from `events e`. */
@@ -54,6 +55,11 @@ export async function postEvent(
     insert into events as e (gym_id, title, starts_at, ends_at, place, description)
     values (${input.gymId}, ${input.title}, ${start}, ${end}, ${input.place}, ${input.description})
     returning ${eventColumns}`);
+  await checkRowQuota(
+    tx,
+    'events',
+    sql`from events where gym_id = ${event.gymId} and ends_at > now()`,
+  );
   return announce(tx, caller.chainId, event);
 }
 

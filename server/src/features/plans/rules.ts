@@ -35,6 +35,7 @@ import {
   type Owner,
   type PlanRow,
 } from './planSql';
+import { checkPlanQuota } from './quota';
 
 export interface PlanChange {
   planId: string;
@@ -83,6 +84,7 @@ async function store(
   }: StoreOptions = {},
 ): Promise<Plan> {
   const row = { ...version, sentUpdatedAt, sentShared, fromConflict };
+  await checkPlanQuota(tx, caller.id, row);
   const plan = found(await putPlanRow(tx, caller, row));
   tx.publish({ userIds: [caller.id] }, { type: 'plan_changed', plan });
   return plan;

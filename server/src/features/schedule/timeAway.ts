@@ -12,6 +12,7 @@ import { isAway, isQualified } from './eligibility';
 import { checkRange } from './localTime';
 import { ledByOn } from './records';
 import { notStarted, sessionsWhere } from './storedSessions';
+import { storeTimeAway } from './storeTimeAway';
 import { openSwaps, withdrawSwaps } from './swaps';
 
 export function timeAwayWhere(db: Queries, condition: Sql): Promise<TimeAway[]> {
@@ -63,9 +64,7 @@ export async function addTimeAway(
   const toSwap = missed.filter(({ id, swapId }) => !swapId && !kept.has(id));
   await openSwaps(change, toSwap, { note: '', includePlan: input.includePlan });
 
-  const { id } = await tx.one<{ id: string }>(sql`
-    insert into time_away (user_id, first_day, last_day)
-    values (${caller.id}, ${input.from}, ${input.to}) returning id`);
+  const { id } = await storeTimeAway(tx, caller.id, input);
   const [timeAway] = await timeAwayWhere(tx, sql`a.id = ${id}`);
   return found(timeAway);
 }

@@ -5,6 +5,7 @@ import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { sql, type Sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
+import { checkRowQuota } from '../../platform/quota';
 import { rescopeSockets } from '../../platform/socket/scope';
 import { publishPerson, publishToAdmins, publishUser, userColumns } from '../directory/users';
 import { followCoachChange } from '../schedule/people';
@@ -25,6 +26,7 @@ export async function addMember(tx: Transaction, member: NewMember): Promise<Use
       ${member.gymIds}, ${member.conceptIds}, ${member.passwordHash}, ${member.passwordUntil}
     ) on conflict (email) do nothing returning ${userColumns}`);
   if (!user) throw new Problem('email_taken');
+  await checkRowQuota(tx, 'staff', sql`from users where chain_id = ${user.chainId}`);
   publishPerson(tx, user);
   publishToAdmins(tx, user);
   return user;

@@ -1,6 +1,8 @@
+import { limits } from '@inhopp/contract/limits';
 import { requireGym } from '../../platform/callers';
 import type { Feature } from '../../platform/feature';
 import { route, writeRoute } from '../../platform/http/route';
+import { rateLimit } from '../../platform/rateLimit';
 import { limitAddress } from '../auth/addressLimit';
 import { checkSetupCode } from '../auth/setupCodes';
 import { makeTemporaryPassword } from '../auth/temporaryPassword';
@@ -14,6 +16,8 @@ import { inviteCoach, removeInvite, sendPassword } from './invites';
 import { findCoach } from './permissions';
 import { removeTwoStep, renewPassword } from './recovery';
 import { firstSteps, setUpChain } from './setup';
+
+const limitNewPasswords = rateLimit('new-passwords', limits.newPasswordsPerHour, 3600);
 
 export const staff: Feature = {
   routes: [
@@ -32,6 +36,7 @@ export const staff: Feature = {
 
     route('POST /admin/coaches', async (context) => {
       const { db, caller, body } = context;
+      await limitNewPasswords(db, caller.id);
       const { password, hash } = await makeTemporaryPassword();
       // A repeat of the call skips the work, so it must not hand over this unused password.
       let isNew = false;
@@ -60,9 +65,10 @@ export const staff: Feature = {
       return { futureSessions: await countFutureSessions(db, coach.id, body.gymIds) };
     }),
 
-    route('POST /admin/coaches/:id/temporary-password', (context) =>
-      renewPassword(context, context.caller, context.params.id, context.body),
-    ),
+    route('POST /admin/coaches/:id/temporary-password', async (context) => {
+      await limitNewPasswords(context.db, context.caller.id);
+      return renewPassword(context, context.caller, context.params.id, context.body);
+    }),
 
     route('DELETE /admin/coaches/:id/2fa', (context) =>
       removeTwoStep(context, context.caller, context.params.id),

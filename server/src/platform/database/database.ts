@@ -1,5 +1,6 @@
 import type { ServerEvent } from '@inhopp/contract/socket';
 import type pg from 'pg';
+import { refuseIfFull } from '../disk';
 import type { Job, JobQueue } from '../jobs/queue';
 import type { Audience, Signal } from '../socket/signals';
 import type { Bus } from './bus';
@@ -21,12 +22,15 @@ export class Database extends Queries {
     readonly pool: pg.Pool,
     private readonly bus: Bus,
     readonly queue: JobQueue,
+    /** Where the embedded database keeps its files. */
+    readonly folder?: string,
   ) {
     super(pool);
   }
 
   /** Inside `work`, use only `tx`: the embedded database has no second connection to give. */
   async transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+    if (this.folder) refuseIfFull(this.folder);
     const client = await this.pool.connect().catch(rethrowOutage);
     let broken = false;
     try {

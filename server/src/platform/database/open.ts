@@ -1,14 +1,14 @@
-import { join } from 'node:path';
-import { runner } from 'node-pg-migrate';
+import { once } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../../settings';
 import { JobQueue } from '../jobs/queue';
-import { packageRoot } from '../paths';
 import { StartupError } from '../startupError';
+import { Backups } from './backups';
 import { Bus } from './bus';
 import { Database } from './database';
 import { startEmbeddedDatabase } from './embedded';
+import { migrate } from './migrations';
 import { SharedBus } from './sharedBus';
 
 interface Connection {
@@ -64,26 +64,6 @@ function withLocalBus(embedded: Omit<Connection, 'bus'>): Connection {
   return { ...embedded, bus };
 }
 
-export async function migrate(pool: pg.Pool, log: Logger, upTo: number): Promise<void> {
-  const dbClient = await pool.connect();
-  try {
-    await runner({
-      dbClient,
-      dir: join(packageRoot, 'server', 'migrations'),
-      direction: 'up',
-      // With `timestamp`, the count is the number in a file's name.
-      timestamp: true,
-      count: upTo,
-      migrationsTable: 'migrations',
-      singleTransaction: true,
-      advisoryLockMode: 'wait',
-      log: (line) => log.trace(line),
-    });
-  } finally {
-    dbClient.release();
-  }
-}
-
 /** Connects to PostgreSQL, or starts the embedded database, and brings it up to date. */
 export async function openDatabase(
   settings: Settings,
@@ -93,14 +73,17 @@ export async function openDatabase(
 ): Promise<OpenDatabase> {
   const { pool, bus, stop }: Connection = settings.DATABASE_URL
     ? await connectToPostgres(settings.DATABASE_URL, log)
-    : withLocalBus(await openEmbedded(settings.DATA_DIR));
+    : withLocalBus(await openEmbedded(settings.DATA_DIR, { log }));
   const queue = new JobQueue(pool, log);
   try {
-    await migrate(pool, log, upToMigration);
+    await migrate(pool, log, upToMigration, Backups.of(settings));
     await queue.open();
   } catch (error) {
     await stop();
+    if (error instanceof StartupError) throw error;
     throw new StartupError(`Cannot bring the database up to date: ${(error as Error).message}`);
   }
-  return { db: new Database(pool, bus, queue), bus, stop: () => queue.close().then(stop) };
+  const folder = settings.DATABASE_URL ? undefined : settings.DATA_DIR;
+  const db = new Database(pool, bus, queue, folder);
+  return { db, bus, stop: once(() => queue.close().then(stop)) };
 }

@@ -6,6 +6,8 @@ import { Problem } from '../problem';
 
 type BodyReader = (request: Request, response: Response) => Promise<void>;
 
+const stalledMs = 30_000;
+
 /** Reads a call's JSON or multipart body into `request.body` and `request.file`. */
 export function bodyReader({ uploadBytes }: CallSpec): BodyReader {
   const bytes = uploadBytes ?? limits.bodyBytes;
@@ -26,7 +28,14 @@ export function bodyReader({ uploadBytes }: CallSpec): BodyReader {
 
   return (request, response) =>
     new Promise((resolve, reject) => {
+      // A body that stalls or was given up must not keep its place among the user's calls.
+      const giveUp = (): void => reject(refusal({}));
+      if (request.readableEnded) return resolve();
+      if (request.destroyed) return giveUp();
+      response.once('close', giveUp);
+      request.setTimeout(stalledMs);
       parser(request, response, (error?: unknown) => {
+        request.setTimeout(0);
         if (error || (uploadBytes && !request.file)) reject(refusal(error ?? {}));
         else resolve();
       });

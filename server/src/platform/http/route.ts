@@ -20,6 +20,7 @@ import { bodyReader } from './body';
 import { randomKeyOf, runIdempotently } from './idempotency';
 import { toJsonText, type JsonText } from './jsonText';
 import { withReceipt } from './receipts';
+import { withinUserLimits } from './userLimits';
 
 export interface CallContext<K extends CallKey> extends Services {
   caller: Calls[K]['access'] extends 'public' ? undefined : Caller;
@@ -74,7 +75,17 @@ export function route<K extends CallKey>(
     const caller = member && spec.access === 'admin' ? asAdmin(member) : member;
     // A browser names its page only on calls other than GET, and the app makes one as it opens.
     if (caller?.role === 'admin' && isWrite) await recordAppUrl(db, caller, request);
+    const work = (): Promise<unknown> => runAs(caller, services, request, response);
+    return caller ? withinUserLimits(caller, spec, request, work) : work();
+  }
 
+  async function runAs(
+    caller: Caller | undefined,
+    services: Services,
+    request: Request,
+    response: Response,
+  ): Promise<unknown> {
+    const { db } = services;
     const params: Record<string, string> = {};
     for (const [name, value] of Object.entries(request.params)) {
       params[name] = found(id.safeParse(value).data);

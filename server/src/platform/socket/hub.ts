@@ -50,6 +50,10 @@ export class Hub {
     }
   }
 
+  socketsOf(userId: string): number {
+    return this.groups.get(userId)?.size ?? 0;
+  }
+
   deliver(signals: Signal[]): void {
     for (const signal of signals) {
       if (signal.kind === 'event') this.broadcast(signal.to, signal.event);

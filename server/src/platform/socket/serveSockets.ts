@@ -51,6 +51,9 @@ export function serveSockets(
     const holder = await redeemTicket(services.db, new URLSearchParams(query).get('token') ?? '');
     if (!holder) throw new Problem('signed_out');
     if (!bus.listening) throw new Problem('unavailable');
+    if (hub.socketsOf(holder.userId) >= limits.sockets) {
+      throw new Problem('too_many_requests', { seconds: heartbeatMs / 1000 });
+    }
     sockets.handleUpgrade(request, stream, head, (socket) => open(socket, holder));
   }
 

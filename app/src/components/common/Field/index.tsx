@@ -69,7 +69,7 @@ export function Field({
             key={error ? 'error' : 'hint'}
             id={noteId}
             role={error ? 'alert' : undefined}
-            aria-live={error ? 'assertive' : undefined}
+            announcement={`${label}: ${error}`}
             variant="caption"
             tone={error ? 'red' : 'muted'}
             grow

@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { Blank, Stack } from '@/components/common';
+import { Announcement, Blank, Stack } from '@/components/common';
 import { t } from '@/i18n';
 import { clearUnusedCache } from '@/store/lifecycle';
 
@@ -27,6 +27,7 @@ export class CrashGuard extends Component<Props, { crashed: boolean }> {
     if (!this.state.crashed) return this.props.children;
     return (
       <Stack role="alert" grow justify="center">
+        <Announcement text={t('frame.crash.title')} />
         <Blank
           icon="error"
           hue="red"

@@ -62,8 +62,8 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
             label={t(`mySessions.${view}.previous`)}
             onPress={() => turn(-1)}
           />
-          <Stack gap="none" align="center" aria-live="polite" style={styles.pageName}>
-            <Text variant="heading" heading={2}>
+          <Stack gap="none" align="center" style={styles.pageName}>
+            <Text variant="heading" heading={2} aria-live="polite">
               {view === 'week' ? words.week(day) : words.month(day)}
             </Text>
             <Caption>{view === 'week' ? words.month(day) : day.slice(0, 4)}</Caption>

@@ -226,15 +226,14 @@ describe('time away', () => {
     const away = await anna.post('/me/time-away', { ...range, keepSessionIds: [series[1].id] });
     const overlapping = await anna.post('/me/time-away', { from: inDays(27), to: inDays(29) });
 
-    expect(await anna.get('/me/time-away')).toEqual([
-      { id: away.id, ...range, openSwaps: 3 },
-      overlapping,
-    ]);
+    expect(await anna.get('/me/time-away')).toEqual([overlapping]);
+    expect(overlapping).toEqual({ id: away.id, from: range.from, to: inDays(29), openSwaps: 3 });
     expect(await inbox(bo)).toEqual(['tagged ×3']);
     await take(bo, series[0]);
     expect(await bo.refusal('DELETE', `/me/time-away/${away.id}`)).toMatchObject({ status: 404 });
-    await anna.delete(`/me/time-away/${away.id}`);
-    await anna.delete(`/me/time-away/${overlapping.id}`, { withdrawSwaps: false });
+    await anna.delete(`/me/time-away/${away.id}`, { withdrawSwaps: false });
+    const shorter = await anna.post('/me/time-away', { from: inDays(20), to: inDays(22) });
+    await anna.delete(`/me/time-away/${shorter.id}`);
     expect(await anna.get('/me/swaps')).toMatchObject([{ id: series[3].id }]);
     expect(await reread(anna, series[0])).toMatchObject({ coachId: bo.id });
     expect(await anna.get('/me/time-away')).toEqual([]);

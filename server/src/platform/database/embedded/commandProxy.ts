@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream/promises';
 import type pg from 'pg';
@@ -32,6 +33,7 @@ export async function startCommandProxy(
   pool: pg.Pool,
   addresses: SocketAddresses,
 ): Promise<() => Promise<void>> {
+  await rm(addresses.proxy, { force: true });
   const proxy = createServer((command) => {
     const disconnect = (): Socket => command.destroy();
     command.on('error', disconnect);

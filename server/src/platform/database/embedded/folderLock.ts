@@ -19,7 +19,7 @@ export async function lockFolder(
   });
   try {
     if (await isListening(addresses.lock)) return null;
-    await Promise.all(Object.values(addresses).map((address) => rm(address, { force: true })));
+    await Promise.all([addresses.lock, addresses.engine].map((path) => rm(path, { force: true })));
     const lock = createServer((probe) => probe.destroy()).listen(addresses.lock);
     await once(lock, 'listening');
     return lock;

@@ -113,6 +113,16 @@ describe('a running database', () => {
     process.kill(enginesOf(process.pid)[0], 'SIGKILL');
     await expect.poll(() => value('select body from notes where id = 4'), patience).toBe('kept');
   });
+
+  it('is still lent to commands, and refused to servers, once its engine has been killed', async () => {
+    process.kill(enginesOf(process.pid)[0], 'SIGKILL');
+    await expect(startEmbeddedDatabase(dataDir)).rejects.toThrow('in use by another Inhopp');
+    await expect.poll(() => value('select 1'), patience).toBe(1);
+
+    const command = await connectOrStartEmbedded(dataDir);
+    expect(await value('select 2', command.pool)).toBe(2);
+    await command.stop();
+  });
 });
 
 it('dies with a killed parent, and opens again with what that wrote', async () => {
@@ -139,8 +149,8 @@ it('dies with a killed parent, and opens again with what that wrote', async () =
 });
 
 it('syncs a commit to the disk before answering', async () => {
-  fs.mkdirSync(dataDir, { recursive: true });
-  const store = await openStore(join(dataDir, 'database'));
+  await (await startEmbeddedDatabase(dataDir)).stop();
+  const store = await openStore(join(dataDir, 'database'), expect.unreachable);
   onTestFinished(() => store.close());
   const fsync = vi.spyOn(fs, 'fsyncSync');
   onTestFinished(() => fsync.mockRestore());

@@ -1,11 +1,13 @@
 import { resolve } from 'node:path';
 import type pg from 'pg';
+import type { Logger } from 'pino';
 import { StartupError } from '../../startupError';
 import { startCommandProxy } from './commandProxy';
+import { scheduleMaintenance } from './maintenance';
+import type { EngineOptions } from './messages';
 import { createSinglePool } from './singlePool';
 import { isListening, prepareSockets, type Sockets } from './sockets';
-import { superviseEngine } from './supervisor';
-import { scheduleMaintenance } from './maintenance';
+import { folderInUse, superviseEngine } from './supervisor';
 
 interface EmbeddedDatabase {
   pool: pg.Pool;
@@ -22,14 +24,20 @@ function prepareFolder(dataDir: string): Promise<Sockets> {
 }
 
 /** Starts the database in a data folder, and refuses a folder that another process has open. */
-export async function startEmbeddedDatabase(dataDir: string): Promise<EmbeddedDatabase> {
+export async function startEmbeddedDatabase(
+  dataDir: string,
+  { log, lowMemory }: { log?: Logger } & Pick<EngineOptions, 'lowMemory'> = {},
+): Promise<EmbeddedDatabase> {
   const { addresses, release } = await prepareFolder(dataDir);
-  const stopEngine = await superviseEngine({ dataDir: resolve(dataDir), addresses }).catch(
-    async (error: unknown) => {
-      await release();
-      throw error;
-    },
-  );
+  let stopEngine: () => Promise<void>;
+  try {
+    // The folder is unlocked while a server restarts its engine, but is still that server's.
+    if (await isListening(addresses.proxy)) throw folderInUse(dataDir);
+    stopEngine = await superviseEngine({ dataDir: resolve(dataDir), addresses, lowMemory }, log);
+  } catch (error) {
+    await release();
+    throw error;
+  }
   const pool = createSinglePool(addresses.engine);
   const stopProxy = await startCommandProxy(pool, addresses);
   const stopMaintenance = scheduleMaintenance(pool);

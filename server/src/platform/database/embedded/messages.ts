@@ -4,8 +4,10 @@ import type { SocketAddresses } from './sockets';
 export interface EngineOptions {
   dataDir: string;
   addresses: SocketAddresses;
+  /** Runs slower, in less memory. */
+  lowMemory?: boolean;
 }
 
-/** The one message that it sends back. */
+/** What it sends back. It then exits, unless it is ready. */
 export type EngineStatus =
-  { state: 'ready' } | { state: 'in use' } | { state: 'failed'; reason: string };
+  { state: 'ready' | 'created' | 'in use' } | { state: 'failed'; reason: string };

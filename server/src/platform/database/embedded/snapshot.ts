@@ -1,15 +1,29 @@
-import { constants, cp, mkdir, rm } from 'node:fs/promises';
+import { constants, cp, mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { sumBy } from 'es-toolkit';
 import type pg from 'pg';
+import lockfile from 'proper-lockfile';
+import { requireRoomForBackup } from '../../disk';
+import { StartupError } from '../../startupError';
+import { dumpDatabase } from '../transfer/dump';
+import type { BackupRecord } from '../transfer/records';
+import { startEmbeddedDatabase } from '.';
+
+async function folderBytes(folder: string): Promise<number> {
+  const names = await readdir(folder, { recursive: true });
+  const files = await Promise.all(names.map((name) => stat(join(folder, name))));
+  return sumBy(files, ({ size }) => size);
+}
 
 /** Copies the database's files to another data folder, holding its one connection meanwhile. */
-export async function copyDataFolder(pool: pg.Pool, from: string, to: string): Promise<void> {
+async function copyDataFolder(pool: pg.Pool, from: string, to: string): Promise<void> {
   await rm(to, { recursive: true, force: true });
   await mkdir(to, { mode: 0o700 });
   const client = await pool.connect();
   // A server takes back a connection that falls silent.
   const heartbeat = setInterval(() => void client.query('select').catch(() => {}), 2_000);
   try {
+    requireRoomForBackup(from, await folderBytes(join(from, 'database')));
     await client.query('checkpoint');
     await cp(join(from, 'database'), join(to, 'database'), {
       recursive: true,
@@ -20,5 +34,36 @@ export async function copyDataFolder(pool: pg.Pool, from: string, to: string): P
   } finally {
     clearInterval(heartbeat);
     client.release();
+  }
+}
+
+/**
+ * Dumps a copy of the database, so that a running server waits only while the files are copied.
+ * `pool` is not used after `onCopied` is called.
+ */
+export async function* dumpSnapshot(
+  pool: pg.Pool,
+  dataDir: string,
+  onCopied?: () => Promise<void>,
+): AsyncGenerator<BackupRecord> {
+  const copy = join(dataDir, 'backup-in-progress');
+  // By default, a lock that cannot be renewed crashes the process.
+  const unlock = await lockfile
+    .lock(copy, { realpath: false, onCompromised: () => {} })
+    .catch((error: NodeJS.ErrnoException) => {
+      throw error.code === 'ELOCKED' ? new StartupError('Another backup is under way.') : error;
+    });
+  try {
+    await copyDataFolder(pool, dataDir, copy);
+    await onCopied?.();
+    const snapshot = await startEmbeddedDatabase(copy, { lowMemory: true });
+    try {
+      yield* dumpDatabase(snapshot.pool);
+    } finally {
+      await snapshot.stop();
+    }
+  } finally {
+    await rm(copy, { recursive: true, force: true });
+    await unlock();
   }
 }

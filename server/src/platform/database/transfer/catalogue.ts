@@ -50,7 +50,7 @@ export async function listForeignKeys(
   return rows;
 }
 
-export async function listMigrations(client: pg.ClientBase): Promise<string[]> {
+export async function listMigrations(client: pg.ClientBase | pg.Pool): Promise<string[]> {
   const { rows } = await client.query<{ name: string }>(
     `select name from ${MIGRATIONS_TABLE} order by name collate "C"`,
   );

@@ -5,7 +5,7 @@ import { PORTABLE_TEXT, type BackupRecord } from './records';
 async function* dumpTable(client: pg.ClientBase, table: Table): AsyncGenerator<BackupRecord> {
   const columns = table.columns.map(({ name }) => name);
   // An image is a row too, so few of those are held in memory at once.
-  const batch = table.columns.some(({ type }) => type === 'bytea') ? 10 : 500;
+  const batch = table.columns.some(({ type }) => type === 'bytea') ? 2 : 200;
   await client.query(
     `declare dumping cursor for
      select ${columns.map((name) => `${name}::text`).join(', ')} from only ${table.name}`,

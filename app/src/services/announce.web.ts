@@ -1,0 +1,2 @@
+/** A browser speaks by `role` and `aria-live`. */
+export const announce: (text: string) => void = () => {};

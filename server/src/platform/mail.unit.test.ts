@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { withTlsDefault } from './mail';
+
+test.each([
+  ['smtp://mail.example.com:587', true],
+  ['smtp://10.0.0.5', true],
+  ['smtp://127.0.0.1.example.com', true],
+  ['smtp://user:password@localhost', true],
+  ['smtp://mail.example.com?ignoreTLS=false', true],
+  ['smtp://localhost:25', false],
+  ['smtp://[::1]', false],
+  ['smtp://mail.example.com?requireTLS=false', false],
+  ['smtp://mail.example.com?ignoreTLS=true', false],
+])('%s requires TLS: %s', (url, required) => {
+  expect(withTlsDefault(url).includes('requireTLS=true')).toBe(required);
+});
