@@ -1,3 +1,4 @@
+import { askKinds } from '@inhopp/contract/noticePath';
 import type { InboxNotice, NoticeItem, NoticeKind } from '@inhopp/contract/notifications';
 import { pick, uniq } from 'es-toolkit';
 import type { Transaction } from '../../platform/database/database';
@@ -58,6 +59,14 @@ const replaceable: NoticeKind[][] = [
   ['uncovered'],
   ['take_undone'],
 ];
+
+/** Takes back the requests and alerts that concern only these deleted sessions. */
+export const removeAsksAbout = (tx: Transaction, sessionIds: string[]): Promise<void> =>
+  removeNotices(
+    tx,
+    sql`n.session_ids[1] = any(${sessionIds}) and n.session_ids <@ ${sessionIds}
+      and n.kind = any(${[...askKinds, 'request_moved', 'uncovered']})`,
+  );
 
 /**
  * Removes the earlier notices that these make obsolete, and returns those that should be added.

@@ -5,6 +5,7 @@ import { sql, type Sql } from '../../platform/database/sql';
 import { showSwapCards } from '../chat/swapCards';
 import { lockChain } from '../directory/chainLock';
 import { notify } from '../notifications/notify';
+import { removeAsksAbout } from '../notifications/storeNotices';
 import type { Difference, Differences } from './differences';
 import { reviewGaps } from './gaps';
 import { insertHistory, type HistoryDetails, type NewHistory } from './history';
@@ -99,6 +100,7 @@ export class ScheduleChange {
     // The cards go out first, since coaches race to take them.
     this.publishDepartures();
     this.publishSessions();
+    if (differences.removed.length > 0) await removeAsksAbout(tx, idsOf(differences.removed));
     await notify(tx, this.outbox.notices(), actor.id);
   }
 

@@ -80,6 +80,29 @@ test('restoring a session tells its former coach, and asks the others', async ()
   ]);
 });
 
+test('restoring a session with its coach tells them, and asks nobody', async () => {
+  const { addSession, admin, anna, bo } = await makeTeam(server);
+  const { id } = await addSession({ coachId: anna.id });
+  await admin.post(`/sessions/${id}/cancel`);
+
+  await admin.post(`/sessions/${id}/restore`, { withCoach: true });
+
+  expect([await inbox(anna), await inbox(bo)]).toEqual([['assigned', 'cancelled', 'restored'], []]);
+});
+
+test('deleting a session takes back its requests, and its coach can still see what it was', async () => {
+  const { addSession, admin, anna, bo } = await makeTeam(server);
+  const { id, start } = await addSession({ coachId: anna.id });
+  await ask(anna, { id });
+
+  await admin.delete(`/sessions/${id}`);
+
+  expect(await inbox(bo)).toEqual([]);
+  expect(await anna.get(`/notifications/${(await lastNotice(anna)).id}/sessions`)).toMatchObject({
+    items: [{ kind: 'removed', was: { start }, session: null }],
+  });
+});
+
 test('a coach is told when a past session is taken from them or cancelled, and nobody is asked', async () => {
   const { addSessions, admin, anna, bo } = await makeTeam(server);
   const past = await addSessions({ coachId: anna.id, date: inDays(-9), repeatUntil: inDays(-2) });

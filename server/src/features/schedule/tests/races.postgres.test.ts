@@ -56,6 +56,10 @@ const step = fc.record({
     'move',
     'cancel',
     'restore',
+    'close',
+    'reopen',
+    'delete',
+    'withdrawAsAdmin',
     'deactivate',
   ),
   session: fc.nat(5),
@@ -64,6 +68,7 @@ const step = fc.record({
   scope: fc.constantFrom('one', 'following'),
 });
 
+// Each series here begins with a coach, so all of its gaps have appeared later.
 const brokenRules = sql`
   select 'overlap' from sessions a join sessions b on a.coach_id = b.coach_id and a.id < b.id
     where not a.cancelled and not b.cancelled and a.starts_at < b.ends_at and b.starts_at < a.ends_at
@@ -144,8 +149,11 @@ test('no mix of simultaneous actions breaks a rule or goes untold, and events ke
               const { id, date } = initial[session];
               const path = `/sessions/${id}`;
               const who = coaches[coach];
+              const thatDay = { gymId: chain.gym.id, from: date, to: date };
+              const withCoach = hour > 17;
               const leader =
-                coaches.find((each) => each.id === current.find((s) => s.id === id).coachId) ?? who;
+                coaches.find((each) => each.id === current.find((s) => s.id === id)?.coachId) ??
+                who;
               const { status } = await {
                 assign: () => admin.send('PATCH', path, { coachId: who.id, scope }),
                 unassign: () => admin.send('PATCH', path, { coachId: null }),
@@ -168,7 +176,11 @@ test('no mix of simultaneous actions breaks a rule or goes untold, and events ke
                     leaveClashesUnstaffed: coach > 1,
                   }),
                 cancel: () => admin.send('POST', `${path}/cancel`),
-                restore: () => admin.send('POST', `${path}/restore`),
+                restore: () => admin.send('POST', `${path}/restore`, { scope, withCoach }),
+                close: () => admin.send('POST', '/admin/closures', thatDay),
+                reopen: () => admin.send('DELETE', '/admin/closures', { ...thatDay, withCoach }),
+                delete: () => admin.send('DELETE', path),
+                withdrawAsAdmin: () => admin.send('DELETE', `${path}/swap`),
                 deactivate: () =>
                   admin.send('PATCH', `/admin/coaches/${who.id}`, { active: false }),
               }[action]();
@@ -182,15 +194,19 @@ test('no mix of simultaneous actions breaks a rule or goes untold, and events ke
 
         const byId = (sessions: any[]) => new Map(sessions.map((session) => [session.id, session]));
         const replayed = () =>
-          byId([
-            ...initial,
-            ...socket.received('sessions_changed').flatMap(({ sessions }) => sessions),
-          ]);
+          byId(
+            [
+              ...initial,
+              ...socket.received('sessions_changed').flatMap(({ sessions }) => sessions),
+            ].filter(
+              ({ id }) => !socket.received('sessions_left').some(({ ids }) => ids.includes(id)),
+            ),
+          );
         await expect.poll(replayed, { timeout: 20_000 }).toEqual(byId(await gymSessions(chain)));
         await socket.close();
       },
     ),
     { seed: 2027, numRuns: 20 },
   );
-  expect(succeeded.size).toBe(13);
+  expect(succeeded.size).toBe(17);
 });
