@@ -13,6 +13,8 @@ export const system = {
       token: 'device-token',
       launchedBy: null,
       channels: {},
+      badge: 0,
+      shown: [],
       cleared: false,
       unregistered: false,
     });
@@ -30,6 +32,10 @@ export const getPermissionsAsync = async () => system.permission;
 export const getLastNotificationResponse = () => system.launchedBy;
 export const clearLastNotificationResponse = () => (system.launchedBy = null);
 export const setNotificationChannelAsync = async (id, { name }) => (system.channels[id] = name);
+export const setBadgeCountAsync = async (count) => (system.badge = count);
+export const getPresentedNotificationsAsync = async () => system.shown;
+export const dismissNotificationAsync = async (id) =>
+  (system.shown = system.shown.filter(({ request }) => request.identifier !== id));
 export const dismissAllNotificationsAsync = async () => (system.cleared = true);
 export const unregisterForNotificationsAsync = async () => (system.unregistered = true);
 

@@ -1,5 +1,6 @@
 import { PrecacheController, type PrecacheEntry, PrecacheRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { openPush, showPush } from './notifications';
 
 declare const self: ServiceWorkerGlobalScope;
 /** Filled in by the build. */
@@ -29,3 +30,9 @@ self.addEventListener('message', ({ data }) => {
   if (data === 'take over') void self.skipWaiting();
 });
 self.addEventListener('activate', (event) => event.waitUntil(takeOver()));
+
+self.addEventListener('push', (event) => event.waitUntil(showPush(event.data?.json())));
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openPush(event.notification.data));
+});

@@ -14,7 +14,15 @@ const dropCached =
  * A migration must be safe to repeat, since the app may be closed before the version is written.
  */
 const migrations = [
-  dropCached('coaches', 'openings', 'myRequests', 'attention', 'distantSession', 'notices'),
+  dropCached(
+    'coaches',
+    'pushPrefs',
+    'openings',
+    'myRequests',
+    'attention',
+    'distantSession',
+    'notices',
+  ),
 ];
 
 export const storageVersion = migrations.length + 1;

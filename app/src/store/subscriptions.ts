@@ -2,6 +2,7 @@ import { onSignInRefused } from '@/api/client';
 import { signInApi } from '@/api/services/signIn';
 import { onBackOnline } from '@/services/connectivity';
 import { onForeground } from '@/services/foreground';
+import { catchInstallOffer } from '@/services/homeScreen';
 import { tray } from '@/services/push/tray';
 import { eraseSharedFiles } from '@/services/shareFile';
 import { keepSocketOpen, onServerEvent } from '@/services/socket';
@@ -33,6 +34,8 @@ import { availability, defaultsKey, restorable } from './planning';
 import { dropPlan, isPlanKey, mirrorPlansOnDevice, putPlan, savedPlans } from './plans/saved';
 import { keepPlansSynced } from './plans/sync';
 import { pushPrefs } from './push/prefs';
+import { myReach } from './push/reach';
+import { dismissNotices, dismissReadMessages } from './push/tidyTray';
 import * as sessions from './sessions/sync';
 import { keepOnlyGyms } from './sessions/table';
 import { firstSteps } from './setup';
@@ -140,6 +143,11 @@ export function subscribeStores(): void {
   onServerEvent('notifications_removed', ({ ids }) => dropNotices(ids));
   onServerEvent('notifications_stale', () => inbox.invalidate());
   onServerEvent('notification_prefs_changed', ({ prefs }) => pushPrefs.set(prefs));
+  onServerEvent('notification_prefs_changed', () => myReach.invalidate());
+  onServerEvent('notifications_read', dismissNotices);
+  onServerEvent('notifications_removed', dismissNotices);
+  onServerEvent('unread', dismissReadMessages);
+  catchInstallOffer();
 
   cache.pin((key) => sessions.isUpcomingKey(key) || isPlanKey(key) || key === defaultsKey);
 }

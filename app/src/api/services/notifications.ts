@@ -2,8 +2,9 @@ import type { AnswerOf } from '@inhopp/contract/calls';
 import type {
   Device,
   InboxNotice,
+  MyReach,
   NotificationPrefs,
-  PushSwitches,
+  PrefsChange,
 } from '@inhopp/contract/notifications';
 import { request } from '../client';
 
@@ -21,8 +22,10 @@ export const notificationsApi = {
       once: !andOlder,
     }),
   prefs: (): Promise<NotificationPrefs> => request('GET /me/notification-prefs'),
-  changePrefs: (body: Partial<PushSwitches>): Promise<NotificationPrefs> =>
+  changePrefs: (body: PrefsChange): Promise<NotificationPrefs> =>
     request('PATCH /me/notification-prefs', { body }),
+  reach: (): Promise<MyReach> => request('GET /me/reach'),
+  sendTest: (): Promise<AnswerOf<'POST /me/reach/test'>> => request('POST /me/reach/test'),
   addDevice: (body: Device): Promise<void> => request('POST /devices', { body, once: true }),
   removeDevice: (): Promise<void> => request('DELETE /devices', { once: true }),
 };

@@ -37,6 +37,7 @@ export { Segments } from './Segments';
 export { SelectField } from './SelectField';
 export { Sheet } from './Sheet';
 export { Row, Stack } from './Stack';
+export { Steps } from './Steps';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { TextField } from './TextField';

@@ -51,7 +51,7 @@ export const inbox = {
     title: 'Notifications are blocked',
     phone: 'You hear nothing while Inhopp is closed. Allow notifications in your phone’s settings.',
     browser:
-      'You only see them while Inhopp is in view. To allow them, open the site settings beside your browser’s address bar.',
+      'You only see them while Inhopp is in view. To allow them, open the site settings beside the address bar, or your phone’s settings if Inhopp is on its home screen.',
     openSettings: 'Open settings',
   },
 };

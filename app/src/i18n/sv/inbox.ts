@@ -54,7 +54,7 @@ export const inbox: typeof english = {
     title: 'Notiser är blockerade',
     phone: 'Du får inga notiser när appen är stängd. Tillåt dem i mobilens inställningar.',
     browser:
-      'Du ser dem bara när du har Inhopp framme. Tillåt dem i webbplatsens inställningar, bredvid adressfältet.',
+      'Du ser dem bara när du har Inhopp framme. Tillåt dem i webbplatsens inställningar bredvid adressfältet, eller i mobilens inställningar om Inhopp ligger på hemskärmen.',
     openSettings: 'Öppna inställningar',
   },
 };

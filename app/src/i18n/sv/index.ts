@@ -17,6 +17,7 @@ export { mySessions } from './mySessions';
 export { openings } from './openings';
 export { planning } from './planning';
 export { plans } from './plans';
+export { reach } from './reach';
 export { refusals } from './refusals';
 export { serverStatus } from './serverStatus';
 export { session } from './session';

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common';
+import { HomeScreenSheet } from '@/components/features/inbox/HomeScreenSheet';
 import { tray } from '@/services/push/tray';
 import { allowPush, usePushPermission } from '@/store/push/permission';
 
@@ -8,8 +9,23 @@ import { allowPush, usePushPermission } from '@/store/push/permission';
 export function PermissionNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { permission } = usePushPermission();
+  const [showsSteps, setShowsSteps] = useState(false);
   const { phone } = tray;
 
+  if (permission === 'needsHomeScreen') {
+    const action = { label: t('reach.homeScreen.how'), onPress: () => setShowsSteps(true) };
+    return (
+      <>
+        <Notice
+          icon="bell"
+          title={t('inbox.ask.title')}
+          text={t('reach.homeScreen.why')}
+          action={action}
+        />
+        {showsSteps && <HomeScreenSheet onClose={() => setShowsSteps(false)} />}
+      </>
+    );
+  }
   if (permission === 'unasked') {
     const action = { label: t('inbox.ask.allow'), onPress: allowPush };
     return (

@@ -1,4 +1,4 @@
-import type { Push } from '@inhopp/contract/notifications';
+import type { Device, Push } from '@inhopp/contract/notifications';
 import { Platform } from 'react-native';
 import { notificationsApi } from '@/api/services/notifications';
 import { stopAll } from '@/utils/signal';
@@ -6,10 +6,10 @@ import { onServerEvent } from '../socket';
 import { tray } from './tray';
 import type { PushGateway } from './types';
 
-/** Our own server's delivery: over the socket, and through APNs or FCM. */
+/** Our own server's delivery: over the socket, and through APNs, FCM or Web Push. */
 export const serverPush: PushGateway = {
-  register: (token) =>
-    notificationsApi.addDevice({ token, platform: Platform.OS === 'ios' ? 'ios' : 'android' }),
+  register: (token, keys) =>
+    notificationsApi.addDevice({ token, keys, platform: Platform.OS as Device['platform'] }),
 
   unregister: notificationsApi.removeDevice,
 

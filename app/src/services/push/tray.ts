@@ -1,4 +1,4 @@
-import type { PushSubject } from '@inhopp/contract/notifications';
+import type { Push, PushSubject } from '@inhopp/contract/notifications';
 import { androidChannels } from '@inhopp/contract/pushSwitches';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
@@ -7,9 +7,15 @@ import type { SystemTray } from './types';
 // No notification handler is set, so the system shows nothing while the app is open.
 
 /** Undefined for a push that is not our server's, such as a trial from Firebase's console. */
-function subjectOf({ request }: Notifications.Notification): PushSubject | undefined {
-  const { data } = request.content;
-  return data?.channelId || data?.notice ? (data as PushSubject) : undefined;
+function pushOf({
+  request: { identifier, content },
+}: Notifications.Notification): Push | undefined {
+  const { title, body, data } = content;
+  if (!data?.channelId && !data?.notice && !data?.test) return undefined;
+  const subject = data as PushSubject;
+  // The system knows a notice by its tag, which a later one may share.
+  const id = 'notice' in subject ? subject.notice.id : identifier;
+  return { id, title: title ?? '', body: body ?? '', subject };
 }
 
 const stopperOf = (subscription: { remove: () => void }) => (): void => subscription.remove();
@@ -28,16 +34,30 @@ export const tray: SystemTray = {
     function take(response: Notifications.NotificationResponse | null): void {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      const subject = subjectOf(response.notification);
-      if (subject) handler(subject);
+      const push = pushOf(response.notification);
+      if (push) handler(push.subject);
     }
     take(Notifications.getLastNotificationResponse());
     return stopperOf(Notifications.addNotificationResponseReceivedListener(take));
   },
 
+  showCount: (unread) => void Notifications.setBadgeCountAsync(unread).catch(console.warn),
+
+  dismiss(matches) {
+    async function dismissIfMatching(shown: Notifications.Notification): Promise<void> {
+      const push = pushOf(shown);
+      if (push && matches(push))
+        await Notifications.dismissNotificationAsync(shown.request.identifier);
+    }
+    Notifications.getPresentedNotificationsAsync()
+      .then((shown) => Promise.all(shown.map(dismissIfMatching)))
+      .catch(console.warn);
+  },
+
   clear() {
     void Promise.allSettled([
       Notifications.dismissAllNotificationsAsync(),
+      Notifications.setBadgeCountAsync(0),
       Notifications.unregisterForNotificationsAsync(),
     ]);
   },
@@ -61,10 +81,8 @@ export const tray: SystemTray = {
     onArrival: (handler) =>
       stopperOf(
         Notifications.addNotificationReceivedListener((notification) => {
-          const { identifier: id, content } = notification.request;
-          const subject = subjectOf(notification);
-          if (subject)
-            handler({ id, title: content.title ?? '', body: content.body ?? '', subject });
+          const push = pushOf(notification);
+          if (push) handler(push);
         }),
       ),
 

@@ -2,34 +2,98 @@ import type { PushSubject } from '@inhopp/contract/notifications';
 import { createSignal } from '@/utils/signal';
 import { onServerEvent } from '../socket';
 import type { SystemTray } from './types';
+import { subscribe, unsubscribe, workerNotifications } from './webPush';
 
+const canNotify = isSecureContext && 'Notification' in window;
+const hasWebPush = canNotify && 'serviceWorker' in navigator && 'PushManager' in window;
 // A phone's browser lets no page show a notification, and puts a hidden tab to sleep.
-const supported =
-  'Notification' in window && isSecureContext && matchMedia('(pointer: fine)').matches;
+const notifiesFromTab = canNotify && matchMedia('(pointer: fine)').matches;
 
-const tapped = createSignal<PushSubject>();
-const shown = new Set<Notification>();
+// An iPad says that it is a Mac.
+const isIos =
+  /iPhone|iPad/.test(navigator.userAgent) ||
+  (navigator.userAgent.includes('Macintosh') && navigator.maxTouchPoints > 1);
+const needsHomeScreen =
+  isSecureContext && isIos && !(navigator as { standalone?: boolean }).standalone;
 
-// A tab that is out of view still has its socket, so it needs no push service.
-onServerEvent('push', ({ push: { id, title, body, subject } }) => {
-  if (!supported || !document.hidden || Notification.permission !== 'granted') return;
+const tapped = createSignal();
+let waitingTap: PushSubject | undefined;
+
+function tap(subject: PushSubject): void {
+  waitingTap = subject;
+  tapped.emit();
+}
+
+if (hasWebPush) navigator.serviceWorker.onmessage = ({ data }) => tap(data.pressed);
+
+let isSubscribed = false;
+const shownByTab = new Set<Notification>();
+
+// Without Web Push, a tab that is out of view still has its socket.
+onServerEvent('push', ({ push }) => {
+  if (isSubscribed || !notifiesFromTab || !document.hidden) return;
+  if (Notification.permission !== 'granted') return;
   // With the same tag, several tabs show one between them.
-  const notification = new Notification(title, { body, tag: id, icon: '/app/icon-192.png' });
-  shown.add(notification);
-  notification.onclose = () => shown.delete(notification);
+  const options = { body: push.body, tag: push.id, data: push, icon: '/app/icon-192.png' };
+  const notification = new Notification(push.title, options);
+  shownByTab.add(notification);
+  notification.onclose = () => shownByTab.delete(notification);
   notification.onclick = () => {
     window.focus();
+    shownByTab.delete(notification);
     notification.close();
-    tapped.emit(subject);
+    tap(push.subject);
   };
 });
 
+const allShown = async (): Promise<Notification[]> => [
+  ...shownByTab,
+  ...(hasWebPush ? await workerNotifications() : []),
+];
+
 export const tray: SystemTray = {
   async permission() {
-    if (!supported) return 'unsupported';
+    if (needsHomeScreen) return 'needsHomeScreen';
+    if (!hasWebPush && !notifiesFromTab) return 'unsupported';
     return Notification.permission === 'default' ? 'unasked' : Notification.permission;
   },
+
   askPermission: () => Notification.requestPermission(),
-  onTap: tapped.listen,
-  clear: () => shown.forEach((notification) => notification.close()),
+
+  onTap(handler) {
+    function take(): void {
+      const subject = waitingTap;
+      waitingTap = undefined;
+      if (subject) handler(subject);
+    }
+    take();
+    return tapped.listen(take);
+  },
+
+  showCount: (unread) => void navigator.setAppBadge?.(unread).catch(() => undefined),
+
+  dismiss(matches) {
+    allShown().then(
+      (shown) => shown.filter(({ data }) => matches(data)).forEach((each) => each.close()),
+      console.warn,
+    );
+  },
+
+  clear() {
+    isSubscribed = false;
+    tray.dismiss(() => true);
+    tray.showCount(0);
+    if (hasWebPush) unsubscribe().catch(console.warn);
+  },
+
+  ...(hasWebPush && {
+    webPush: {
+      ready: navigator.serviceWorker.ready,
+      async subscribe(serverKey, renew) {
+        const address = await subscribe(serverKey, renew);
+        isSubscribed = true;
+        return address;
+      },
+    },
+  }),
 };

@@ -1,3 +1,4 @@
+import { keepStorage } from '@/services/homeScreen';
 import { tray } from '@/services/push/tray';
 import type { PushPermission } from '@/services/push/types';
 import { kept } from '@/services/userStorage';
@@ -7,15 +8,30 @@ import { createUserStore } from '../lifecycle';
 type Reply = 'yes' | 'later';
 
 const replyKey = 'pushReply';
+const storageKey = 'storageAskedWith';
 
-export const usePushPermission = createUserStore<{ permission?: PushPermission; reply?: Reply }>(
-  () => ({
-    reply: kept.read<Reply>(replyKey),
-  }),
-);
+interface PermissionState {
+  permission?: PushPermission;
+  reply?: Reply;
+  /** A browser can once its service worker is installed. */
+  canPush: boolean;
+}
+
+export const usePushPermission = createUserStore<PermissionState>(() => ({
+  reply: kept.read<Reply>(replyKey),
+  canPush: !!tray.phone,
+}));
+
+/** Firefox asks the user, so this is done once, and again when Chromium's answer may differ. */
+function keepStorageOnce(permission: PushPermission): void {
+  if (tray.phone || kept.read(storageKey) === permission) return;
+  keepStorage();
+  kept.write(storageKey, permission).catch(console.warn);
+}
 
 export async function readPushPermission(): Promise<void> {
   const permission = await tray.permission();
+  keepStorageOnce(permission);
   // Android would ask a second time, but one refusal is a refusal.
   const refused =
     tray.phone && permission === 'unasked' && usePushPermission.getState().reply === 'yes';

@@ -2,17 +2,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/common';
 import { useAction } from '@/hooks/forms/useAction';
+import { tray } from '@/services/push/tray';
+import { useResource } from '@/store/loader';
 import { allowPush, postponePush, usePushPermission } from '@/store/push/permission';
+import { aboutServer } from '@/store/signInCodes';
+import { HomeScreenSheet } from '../HomeScreenSheet';
+import { InstallRow } from '../InstallRow';
+import { UntilThen } from '../UntilThen';
 
 /** Gives the reason first, because iOS asks only once. Notification settings can ask later. */
-export function PushInvitation(): ReactElement {
+export function PushInvitation(): ReactElement | null {
   const { t } = useTranslation();
-  const { permission, reply } = usePushPermission();
+  const { permission, reply, canPush } = usePushPermission();
   const allow = useAction(allowPush, { worksOffline: true });
+  const isDue =
+    !reply && (permission === 'needsHomeScreen' || (permission === 'unasked' && canPush));
+  const about = useResource(aboutServer, isDue && !tray.phone ? undefined : null).data;
 
+  if (!isDue || !(tray.phone || about?.webPushKey)) return null;
+  if (permission === 'needsHomeScreen') return <HomeScreenSheet onClose={postponePush} />;
   return (
     <ConfirmSheet
-      visible={permission === 'unasked' && !reply}
       icon="bell"
       title={t('inbox.ask.title')}
       text={t('inbox.ask.text')}
@@ -21,6 +31,9 @@ export function PushInvitation(): ReactElement {
       busy={allow.busy}
       onConfirm={allow.run}
       onClose={postponePush}
-    />
+    >
+      <InstallRow />
+      <UntilThen />
+    </ConfirmSheet>
   );
 }

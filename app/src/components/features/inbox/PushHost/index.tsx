@@ -8,6 +8,7 @@ import type { PushGateway } from '@/services/push/types';
 import { answerQuestion } from '@/store/feedback';
 import { keepDeviceRegistered } from '@/store/push/device';
 import { isNews } from '@/store/push/isNews';
+import { IconCount } from './IconCount';
 import { PushBanner } from './PushBanner';
 import { PushInvitation } from './PushInvitation';
 
@@ -45,7 +46,8 @@ export function PushHost({ gateway = serverPush }: { gateway?: PushGateway }): R
           onClose={close}
         />
       )}
-      {tray.phone && <PushInvitation />}
+      <PushInvitation />
+      <IconCount />
     </>
   );
 }

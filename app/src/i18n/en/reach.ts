@@ -1,0 +1,57 @@
+export const reach = {
+  heading: 'How we reach you',
+  on: 'On',
+  off: 'Off',
+  thisPhone: 'This phone',
+  thisDevice: 'This device',
+  otherDevices_one: '{{count}} other device',
+  otherDevices_other: '{{count}} other devices',
+  device: {
+    on: 'Also when Inhopp is closed',
+    connecting: 'Connecting…',
+    notAllowed: 'Only while Inhopp is open',
+    failing: 'Notifications do not get here. Press to try again',
+    unsupported: 'Needs a browser with notifications, and an address that starts with https',
+    notOnServer: 'Your gym’s server sends no notifications to browsers',
+  },
+  email: {
+    title: 'Email',
+    detail: 'When a notification misses you',
+    failing: 'The last email to {{email}} could not be sent',
+    unavailable: 'Your gym’s server sends no email',
+  },
+  test: {
+    action: 'Send me a test',
+    push: 'A test notification is on its way',
+    email: 'A test is on its way to {{email}}',
+    none: 'The test could not be sent to a device or by email',
+  },
+  none: {
+    title: 'We cannot reach you when Inhopp is closed',
+    off: 'Turn on notifications or email, so that you do not miss a request or a change.',
+    failing: 'Turn on notifications, or check your email address under Account.',
+    unavailable: 'Turn on notifications, or ask your admin to have email set up.',
+    muted: 'Both switches about sessions are off. Turn on at least one of them below.',
+  },
+  untilThen: {
+    push: 'Until then we notify your other devices.',
+    email: 'Until then we email you at {{email}}.',
+    none: 'Until then you hear nothing while Inhopp is closed.',
+  },
+  homeScreen: {
+    why: 'An iPhone or iPad notifies you once Inhopp is on its Home Screen.',
+    share: 'Press *Share* in your browser',
+    add: 'Choose *Add to Home Screen*',
+    allow: 'Open Inhopp there, sign in and *allow notifications*',
+    how: 'Show me how',
+    later: 'Later',
+  },
+  install: { title: 'Install Inhopp', detail: 'Opens from your home screen, like any app' },
+  coach: {
+    push: 'Gets notifications',
+    email: 'By email only',
+    none: 'Cannot be reached',
+    advice:
+      '{{name}} hears of no request or change while Inhopp is closed. Ask them to open Notification settings, under More.',
+  },
+};
