@@ -11,6 +11,7 @@ const FEATURES = {
   account: ['staff', ...SCHEDULE],
   staff: ['events', ...SCHEDULE],
   timetable: SCHEDULE,
+  calendar: SCHEDULE,
   schedule: SCHEDULE,
   plans: BASICS,
   chat: BASICS,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { calendarLinkSchema } from './calendar';
 import type { CallTable } from './callSpec';
 import { messageSchema } from './chat';
 import { languages } from './choices';
@@ -46,6 +47,7 @@ const ownDataSchema = z.object({
   notifications: notificationCalls['GET /notifications'].answer,
   notificationPrefs: notificationCalls['GET /me/notification-prefs'].answer,
   devices: z.array(z.object({ platform: z.string(), updatedAt: instant })),
+  calendarLinks: z.array(calendarLinkSchema.omit({ url: true })),
   gyms: z.array(gymSchema).describe('The names behind the ids above'),
   concepts: z.array(conceptSchema),
 });

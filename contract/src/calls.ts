@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountCalls } from './account';
 import { authCalls } from './auth';
+import { calendarCalls } from './calendar';
 import type { CallTable } from './callSpec';
 import { chatCalls } from './chat';
 import { directoryCalls } from './directory';
@@ -18,6 +19,7 @@ export const calls = {
   'GET /health': { summary: 'Answers once the database does', access: 'public' },
   ...accountCalls,
   ...authCalls,
+  ...calendarCalls,
   ...chatCalls,
   ...directoryCalls,
   ...eventCalls,

@@ -104,6 +104,13 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     preview: ['coach', 'time-away', ...period('timeAway')],
     end: ['away', 'time-away', tap('timeAway.endNamed')],
   },
+  Calendar: {
+    mine: ['asker', 'calendar'],
+    gym: ['admin', 'calendar', tap('calendar.which'), tap('calendar.gym.option')],
+    link: ['coach', 'calendar'],
+    google: ['coach', 'calendar', tap('calendar.google.name')],
+    end: ['coach', 'calendar', tap('calendar.end.action')],
+  },
   Chat: { list: ['admin', 'chat'] },
   Channel: {
     talk: ['admin', 'chat/:channel'],

@@ -22,6 +22,7 @@ export const stackRoutes: Record<keyof StackParams, [path: string, audience: Aud
 
     Session: ['sessions/:id', 'member'],
     Openings: ['openings', 'member'],
+    Calendar: ['calendar', 'member'],
     TimeAway: ['time-away', 'member'],
     Lead: ['sessions/:id/lead', 'member'],
     Rehearse: ['rehearse/:id', 'member'],

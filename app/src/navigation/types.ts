@@ -15,6 +15,7 @@ export type StackParams = {
   Session: { id: string };
   SessionForm: { id?: string; gymId?: string; date?: string } | undefined;
   Openings: undefined;
+  Calendar: undefined;
   TimeAway: undefined;
   Attention: undefined;
   CloseDays: { gymId?: string } | undefined;

@@ -22,7 +22,8 @@ test('the server has one route for each call of the contract, and describes them
 
 test('only what comes before sign-in is public, and everything under /admin is for admins', () => {
   for (const { key, access } of everyCall) {
-    if (access === 'public') expect(key).toMatch(/ \/(health|about|unsubscribe|setup|auth)\b/);
+    if (access === 'public')
+      expect(key).toMatch(/ \/(health|about|unsubscribe|setup|auth|calendar\.ics)\b/);
     if (key.includes('/admin/')) expect(access, key).toBe('admin');
   }
 });

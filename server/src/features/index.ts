@@ -2,6 +2,7 @@ import type { Feature } from '../platform/feature';
 import { platformFeature } from '../platform/platformFeature';
 import { account } from './account/routes';
 import { auth } from './auth/routes';
+import { calendar } from './calendar/routes';
 import { chat } from './chat/routes';
 import { directory } from './directory/routes';
 import { events } from './events/routes';
@@ -16,6 +17,7 @@ import { timetable } from './timetable/routes';
 export const features: Feature[] = [
   account,
   auth,
+  calendar,
   chat,
   directory,
   events,

@@ -7,6 +7,7 @@ export const titles = {
   Session: 'Session',
   SessionForm: 'Schedule a session',
   Openings: 'Sessions you can take',
+  Calendar: 'Add to my calendar',
   TimeAway: 'Time away',
   Attention: 'Needs attention',
   CloseDays: 'Close days',

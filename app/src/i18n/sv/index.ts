@@ -1,5 +1,6 @@
 export { account } from './account';
 export { attention } from './attention';
+export { calendar } from './calendar';
 export { chat } from './chat';
 export { closeDays } from './closeDays';
 export { coaches } from './coaches';

@@ -9,6 +9,7 @@ export const titles: typeof english = {
   Session: 'Pass',
   SessionForm: 'Schemalägg pass',
   Openings: 'Pass du kan ta',
+  Calendar: 'Lägg till i min kalender',
   TimeAway: 'Frånvaro',
   Attention: 'Att åtgärda',
   CloseDays: 'Håll stängt',

@@ -3,6 +3,7 @@ export { AccountScreen as Account } from '@/screens/Account/AccountScreen';
 export { ChangePasswordScreen as ChangePassword } from '@/screens/Account/ChangePasswordScreen';
 export { DeleteAccountScreen as DeleteAccount } from '@/screens/Account/DeleteAccountScreen';
 export { TwoStepScreen as TwoStep } from '@/screens/Account/TwoStep';
+export { CalendarScreen as Calendar } from '@/screens/Calendar/CalendarScreen';
 export { ChannelScreen as Channel } from '@/screens/Chat/ChannelScreen';
 export { ChatScreen as Chat } from '@/screens/Chat/ChatScreen';
 export { EventFormScreen as EventForm } from '@/screens/Events/EventFormScreen';

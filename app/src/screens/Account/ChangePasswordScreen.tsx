@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Card } from '@/components/common';
 import { CurrentPasswordField } from '@/components/features/account/CurrentPasswordField';
+import { Explainer } from '@/components/features/account/Explainer';
 import { NewPasswordField } from '@/components/features/account/NewPasswordField';
 import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
@@ -12,7 +13,6 @@ import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { changePassword } from '@/store/account';
 import { toast } from '@/store/feedback';
 import { useMe } from '@/store/signIn';
-import { Explainer } from './Explainer';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();

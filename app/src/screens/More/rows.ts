@@ -21,6 +21,7 @@ export const memberRows: MoreRow[] = [
   { screen: 'MyPlans', icon: 'plan', hue: 'orange' },
   { screen: 'Events', icon: 'event', hue: 'pink', Badge: UpcomingEventsPill },
   { screen: 'TimeAway', icon: 'sun', hue: 'yellow' },
+  { screen: 'Calendar', icon: 'calendar', hue: 'teal' },
   { screen: 'NotificationSettings', icon: 'bell', hue: 'blue' },
 ];
 

@@ -5,6 +5,7 @@ import type { Caller } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
 import { JsonText } from '../../platform/http/jsonText';
+import { exportLinks } from '../calendar/links';
 import { exportMessages } from '../chat/erase';
 import { exportImages } from '../chat/images';
 import { conceptsOf } from '../directory/concepts';
@@ -36,6 +37,7 @@ async function ownRecords(db: Queries, caller: Caller): Promise<Omit<OwnData, 'i
     ),
     notificationPrefs: await readPrefs(db, id),
     devices: await exportDevices(db, id),
+    calendarLinks: await exportLinks(db, id),
     gyms: await gymsOf(db, chainId),
     concepts: await conceptsOf(db, chainId),
   };

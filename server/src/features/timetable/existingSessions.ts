@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import type { Queries } from '../../platform/database/queries';
+import { forEachYielding } from '../../platform/forEachYielding';
 import { digest } from '../../platform/secrets';
-import { forEachYielding } from './forEachYielding';
 import type { Occurrence } from './occurrences';
 import { distinctValues, nameKey } from './parsing/cells';
 import { importedSessions, otherSessions, type ExistingSession } from './timetableSql';

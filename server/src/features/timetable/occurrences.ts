@@ -2,9 +2,9 @@ import { addDays, weekdayOf } from '@inhopp/contract/days';
 import type { Gym } from '@inhopp/contract/directory';
 import { limits } from '@inhopp/contract/limits';
 import type { DateRange } from '@inhopp/contract/sessions';
+import { forEachYielding } from '../../platform/forEachYielding';
 import { Problem } from '../../platform/problem';
 import { checkRange, toPeriod, weeklyDates, type Period } from '../schedule/localTime';
-import { forEachYielding } from './forEachYielding';
 import { nameKey, tooManySessions } from './parsing/cells';
 import { rowProblem, type ReadRow } from './parsing/rows';
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Notice, Row, Text } from '@/components/common';
+import { Explainer } from '@/components/features/account/Explainer';
 import { Page } from '@/components/features/frame';
 import { useCopy } from '@/hooks/common/useCopy';
 import { useAction } from '@/hooks/forms/useAction';
@@ -10,7 +11,6 @@ import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { shareTextFile } from '@/services/shareFile';
 import { confirm } from '@/store/feedback';
 import { colors, radii, spacing } from '@/theme';
-import { Explainer } from '../Explainer';
 
 interface Props {
   codes: string[];

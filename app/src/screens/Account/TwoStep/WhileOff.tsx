@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common';
 import { CurrentPasswordField } from '@/components/features/account/CurrentPasswordField';
+import { Explainer } from '@/components/features/account/Explainer';
 import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
 import { usePasswordForm } from '@/hooks/account/usePasswordForm';
 import { startTwoStep } from '@/store/account';
-import { Explainer } from '../Explainer';
 
 export function WhileOff({
   onStarted,

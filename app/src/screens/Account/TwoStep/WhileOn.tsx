@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListCard } from '@/components/common';
+import { Explainer } from '@/components/features/account/Explainer';
 import { Page } from '@/components/features/frame';
 import { OnlineRow } from '@/components/features/frame/OnlineRow';
 import { replaceRecoveryCodes, turnOffTwoStep } from '@/store/account';
 import { toast } from '@/store/feedback';
-import { Explainer } from '../Explainer';
 import { PasswordSheet } from './PasswordSheet';
 
 export function WhileOn({ onNewCodes }: { onNewCodes: (codes: string[]) => void }): ReactElement {
