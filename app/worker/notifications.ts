@@ -8,9 +8,19 @@ async function appWindows(): Promise<WindowClient[]> {
   return windows.filter(({ url }) => url.startsWith(self.registration.scope));
 }
 
-/** Every push is shown, since an iPhone ends a subscription whose pushes show nothing. */
+// Safari, and every browser on an iPhone, ends a subscription whose pushes show nothing.
+const mustShowAll = !/Chrome\/|Firefox\//.test(self.navigator.userAgent);
+
 export async function showPush(push: DevicePush): Promise<void> {
-  const isInUse = (await appWindows()).some(({ focused }) => focused);
+  await self.navigator.setAppBadge?.(push.unread).catch(() => undefined);
+  // An app in use shows a banner of its own.
+  const isInUse =
+    !('test' in push.subject) &&
+    (await appWindows()).some(
+      ({ focused, visibilityState }) => focused && visibilityState === 'visible',
+    );
+  if (isInUse && !mustShowAll) return;
+
   const options = {
     body: push.body,
     icon: 'icon-192.png',
@@ -20,10 +30,7 @@ export async function showPush(push: DevicePush): Promise<void> {
     renotify: !isInUse,
     silent: isInUse,
   };
-  await Promise.all([
-    self.registration.showNotification(push.title, options),
-    self.navigator.setAppBadge?.(push.unread).catch(() => undefined),
-  ]);
+  await self.registration.showNotification(push.title, options);
 }
 
 /** An open app is told and not reloaded, so that it keeps what was being typed. */

@@ -29,6 +29,8 @@ export async function demoCast(server: TestServer): Promise<Cast> {
   );
   const { id: exceptionId } = later.find(({ seriesId }) => seriesId === mine.seriesId)!;
   await admin.api(`PATCH /sessions/${exceptionId}`, { room: 'Terrace' });
+  await coach('Hugo').api('POST /me/calendar-link', {});
+  await coach('Elsa').api('PATCH /me/notification-prefs', { email: false });
   const [event] = await admin.api<{ id: string }[]>('GET /events');
   const [invited] = await server.sql('select id from users where email = $1', [emailOf('Wilma')]);
 

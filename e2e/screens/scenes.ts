@@ -3,8 +3,9 @@ import type { ScreenName } from '../../app/src/navigation/types';
 import { demoPassword, emailOf } from '../../dev/demo/content/people';
 import { conversation } from '../support/chat';
 import { inDays } from '../support/days';
+import { android, iPhone, offerInstall } from '../support/webPush';
 import type { Viewer } from './casts';
-import { select, tap, type, upload, type Step } from './steps';
+import { reopenOn, select, tap, type, upload, type Step } from './steps';
 import { texts } from './wording';
 
 /** A `:name` in the path is an id from casts.ts. */
@@ -105,7 +106,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     end: ['away', 'time-away', tap('timeAway.endNamed')],
   },
   Calendar: {
-    mine: ['asker', 'calendar'],
+    mine: ['admin', 'calendar'],
     gym: ['admin', 'calendar', tap('calendar.which'), tap('calendar.gym.option')],
     link: ['coach', 'calendar'],
     google: ['coach', 'calendar', tap('calendar.google.name')],
@@ -147,7 +148,12 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
   More: { admin: ['admin', 'more'] },
   Inbox: { list: ['admin', 'inbox'] },
   Notice: { list: ['coach', 'notifications/:notice'] },
-  NotificationSettings: { switches: ['coach', 'notification-settings'] },
+  NotificationSettings: {
+    switches: ['coach', 'notification-settings'],
+    iPhone: ['coach', 'notification-settings', reopenOn(iPhone)],
+    android: ['coach', 'notification-settings', reopenOn(android), offerInstall],
+    unreachable: ['away', 'notification-settings'],
+  },
   Events: { list: ['admin', 'events'] },
   EventForm: {
     edit: ['admin', 'event/:event'],

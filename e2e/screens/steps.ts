@@ -46,3 +46,19 @@ export const select =
   (label: Label): Step =>
   async (page, language) =>
     (await control(page, ['textbox'], wording(label, language))).press('ControlOrMeta+a');
+
+/** Reloads as a phone's browser that has yet to be asked about notifications. */
+export const reopenOn =
+  ({ userAgent }: { userAgent: string }): Step =>
+  async (page) => {
+    const script = await page.addInitScript((value) => {
+      Object.defineProperty(navigator, 'userAgent', { value });
+      Object.defineProperty(navigator.serviceWorker, 'ready', {
+        value: Promise.resolve(new EventTarget()),
+      });
+      Object.defineProperty(Notification, 'permission', { value: 'default' });
+    }, userAgent);
+    await page.reload();
+    await script.dispose();
+    await page.getByRole('dialog').waitFor();
+  };

@@ -3,7 +3,8 @@ import { createServer, type Socket } from 'node:net';
 import { expect, type Page } from '@playwright/test';
 import type { TestServer } from './server';
 
-export const installed = { serviceWorkers: 'allow' } as const;
+/** With the service worker, and with notifications refused, so that no sheet asks about them. */
+export const installed = { serviceWorkers: 'allow' as const, permissions: [] };
 
 export const offlineBar = (page: Page) => page.getByRole('status').filter({ hasText: /^Offline/ });
 

@@ -4,6 +4,7 @@ import { findFreePort } from '../../dev/freePort';
 import { startMailSink } from '../../dev/mailSink';
 import { startThrowawayPostgres } from '../../dev/postgres';
 import { runInhopp, startServerProcess } from '../../dev/serverProcess';
+import { startWebPushService } from '../../dev/webPushService';
 import { createSetupLink } from '../../server/src/features/auth/setupCodes';
 import { Queries } from '../../server/src/platform/database/queries';
 
@@ -12,7 +13,9 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** The built server, on a PostgreSQL and a mail server of its own. */
 export async function startTestServer() {
   const [postgres, mail] = await Promise.all([startThrowawayPostgres(), startMailSink()]);
+  const webPush = await startWebPushService();
   const settings = {
+    ...webPush.env,
     PORT: String(await findFreePort()),
     DATABASE_URL: postgres.url,
     SMTP_URL: mail.url,
@@ -26,6 +29,7 @@ export async function startTestServer() {
     url: running.url,
     db,
     mail,
+    webPush,
     setupLink,
     setupCode: async () => setupCodeIn(await setupLink()),
     output: () => running.output(),
@@ -45,7 +49,7 @@ export async function startTestServer() {
     inhopp: (...args: string[]) => runInhopp(args, settings),
     async stop() {
       await Promise.all([running.stop(), pool.end()]);
-      await Promise.all([postgres.stop(), mail.stop()]);
+      await Promise.all([postgres.stop(), mail.stop(), webPush.stop()]);
     },
   };
 }

@@ -45,7 +45,7 @@ const answers = {
   'GET /about': { product: 'inhopp', mail: true },
   'GET /admin/attention': [gap, swap].map(coverOf),
   'GET /admin/chain/usage': { unusedGymIds: [], unusedConceptIds: [], gymIdsWithoutAdmin: [] },
-  'GET /admin/coaches': [admin, hugo],
+  'GET /admin/coaches': [admin, hugo].map((coach) => ({ ...coach, reach: 'none' })),
   'GET /admin/first-steps': { hasCoaches: true, hasSessions: false },
   'GET /admin/gyms/:id/rooms': ['Studio 1'],
   'GET /admin/status': {

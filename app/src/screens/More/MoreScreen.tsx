@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -31,7 +32,7 @@ export function MoreScreen({ navigation }: RouteProps<'More'>): ReactElement {
           {...look}
           title={t(`titles.${screen}`)}
           trailing={Badge && <Badge />}
-          onPress={() => navigation.navigate(screen)}
+          onPress={() => navigation.dispatch(CommonActions.navigate(screen))}
         />
       ))}
     </ListCard>

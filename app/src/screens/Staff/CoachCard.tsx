@@ -8,6 +8,7 @@ import { useOnline } from '@/hooks/common/useOnline';
 import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { statusOf } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
+import { ReachLine } from './Reach';
 import { useSignInTrouble } from './useSignInTrouble';
 
 interface Props {
@@ -46,6 +47,7 @@ export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
             {trouble && <Pill hue="red" label={t(`coaches.trouble.${trouble}.mark`)} />}
           </Row>
           <Caption numberOfLines={1}>{coach.email}</Caption>
+          <ReachLine coach={coach} />
           {coach.active && concepts.length > 0 && (
             <Row gap="xs" wrap>
               {concepts.map(({ id, name, color, icon }) => (

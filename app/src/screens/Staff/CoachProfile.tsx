@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Caption, Card, Notice, Pill, Row, Stack, Text } from '@/components/common';
 import { statusOf } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
+import { ReachLine, ReachNotice } from './Reach';
 import { useOtherGyms } from './useOtherGyms';
 import { useSignInTrouble } from './useSignInTrouble';
 
@@ -28,6 +29,7 @@ export function CoachProfile({ coach }: { coach: Coach }): ReactElement {
             {name}
           </Text>
           <Caption selectable>{email}</Caption>
+          <ReachLine coach={coach} />
           <Row>
             <Pill hue={statusHues[status]} label={t(`coaches.status.${status}`)} />
           </Row>
@@ -41,6 +43,7 @@ export function CoachProfile({ coach }: { coach: Coach }): ReactElement {
           text={t(`coaches.trouble.${trouble}.text`)}
         />
       )}
+      <ReachNotice coach={coach} />
       {!!gyms && !isMe && <Notice text={t(`coaches.otherGyms.${status}`, { name, gyms })} />}
     </Card>
   );

@@ -1,19 +1,30 @@
 import type { Coach } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Pill } from '@/components/common';
+import { Icon, Notice, Row, Text } from '@/components/common';
 import { statusOf } from '@/store/coaches';
 
 const looks = {
-  push: { icon: 'bell', hue: 'grey' },
-  email: { icon: 'mail', hue: 'grey' },
-  none: { icon: 'bell-off', hue: 'red' },
+  push: { icon: 'bell', tone: 'muted' },
+  email: { icon: 'mail', tone: 'muted' },
+  none: { icon: 'bell-off', tone: 'red' },
 } as const;
 
 /** How a request gets to the coach while their app is closed. */
-export function ReachPill({ coach: { active, reach } }: { coach: Coach }): ReactElement | false {
+export function ReachLine({ coach: { active, reach } }: { coach: Coach }): ReactElement | false {
   const { t } = useTranslation();
-  return active && <Pill {...looks[reach]} label={t(`reach.coach.${reach}`)} />;
+  const { icon, tone } = looks[reach];
+
+  return (
+    active && (
+      <Row gap="xs">
+        <Icon name={icon} size="xs" tone={tone} />
+        <Text variant="caption" tone={tone} bold={reach === 'none'} grow>
+          {t(`reach.coach.${reach}`)}
+        </Text>
+      </Row>
+    )
+  );
 }
 
 export function ReachNotice({ coach }: { coach: Coach }): ReactElement | null {

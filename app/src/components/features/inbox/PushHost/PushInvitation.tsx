@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/common';
 import { useAction } from '@/hooks/forms/useAction';
 import { tray } from '@/services/push/tray';
+import { useFeedback } from '@/store/feedback';
 import { useResource } from '@/store/loader';
 import { allowPush, postponePush, usePushPermission } from '@/store/push/permission';
 import { aboutServer } from '@/store/signInCodes';
@@ -14,12 +15,13 @@ import { UntilThen } from '../UntilThen';
 export function PushInvitation(): ReactElement | null {
   const { t } = useTranslation();
   const { permission, reply, canPush } = usePushPermission();
+  const fullScreen = useFeedback((state) => state.fullScreen);
   const allow = useAction(allowPush, { worksOffline: true });
   const isDue =
     !reply && (permission === 'needsHomeScreen' || (permission === 'unasked' && canPush));
   const about = useResource(aboutServer, isDue && !tray.phone ? undefined : null).data;
 
-  if (!isDue || !(tray.phone || about?.webPushKey)) return null;
+  if (!isDue || fullScreen || !(tray.phone || about?.webPushKey)) return null;
   if (permission === 'needsHomeScreen') return <HomeScreenSheet onClose={postponePush} />;
   return (
     <ConfirmSheet
