@@ -15,15 +15,6 @@ export function useRoutes() {
   });
   afterAll(() => Promise.all([push.stop(), mail.stop()]));
 
-  // The servers' own timers mail, only more often. Each round is noted as it begins.
-  const rounds = new Map<unknown, number>();
-  const { run } = mailChore;
-  mailChore.everySeconds = 0.05;
-  mailChore.run = (services) => {
-    rounds.set(services.db, (rounds.get(services.db) ?? 0) + 1);
-    return run(services);
-  };
-
   return {
     env: () => ({ ...push.env, SMTP_URL: mail.url, PUBLIC_URL: 'https://puls.example' }),
     newBrowser: () => push.subscribe(),
@@ -32,19 +23,33 @@ export function useRoutes() {
       return browser;
     },
     mailsTo: ({ email }: TestMember) => mail.messages.filter(({ to }) => to.includes(email)),
-    /** As if that much time had passed, after which each server has had a whole round of mailing. */
-    async pass(interval: string, ...servers: TestServer[]) {
-      async function wholeRound() {
-        for (const { db } of servers) {
-          const begun = rounds.get(db) ?? 0;
-          await expect.poll(() => rounds.get(db)).toBeGreaterThan(begun + 1);
-        }
+  };
+}
+
+/**
+ * Makes the servers' own mail timers fire more often. The function that it returns acts as if so
+ * much time had passed, and waits until each server has had a whole round of mailing.
+ */
+export function useMailClock() {
+  const rounds = new Map<unknown, number>();
+  const { run } = mailChore;
+  mailChore.everySeconds = 0.1;
+  mailChore.run = (services) => {
+    rounds.set(services.db, (rounds.get(services.db) ?? 0) + 1);
+    return run(services);
+  };
+
+  return async (interval: string, ...servers: TestServer[]) => {
+    async function wholeRound() {
+      for (const { db } of servers) {
+        const begun = rounds.get(db) ?? 0;
+        await expect.poll(() => rounds.get(db)).toBeGreaterThan(begun + 1);
       }
-      await wholeRound();
-      await servers[0].db.run(sql`
+    }
+    await wholeRound();
+    await servers[0].db.run(sql`
         with older as (update notifications set created_at = created_at - ${interval}::interval)
         update mail_recipients set next_mail_at = next_mail_at - ${interval}::interval`);
-      await wholeRound();
-    },
+    await wholeRound();
   };
 }

@@ -4,6 +4,11 @@ import type { Outcome } from '../../platform/push/sender';
 import type { Services } from '../../platform/services';
 import { dropDeadToken, setFailing, type StoredDevice } from './devices';
 
+export interface UsersPush {
+  userId: string;
+  push: Push;
+}
+
 // A year's series would not fit in the services' 4,096 bytes. The inbox has them all.
 const maxSessionIds = 20;
 

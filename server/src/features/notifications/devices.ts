@@ -3,7 +3,7 @@ import { appUrl } from '../../platform/appUrl';
 import type { Caller } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { prepared, sql, type Sql } from '../../platform/database/sql';
+import { sql, type Sql } from '../../platform/database/sql';
 import { isLoopback } from '../../platform/loopback';
 import { Problem } from '../../platform/problem';
 import type { PushTarget } from '../../platform/push/sender';
@@ -13,6 +13,7 @@ import { channelsWithReadState } from '../directory/readState';
 type Context = Omit<Services, 'db'> & { tx: Transaction; caller: Caller };
 
 export interface StoredDevice extends PushTarget {
+  signInId: string;
   userId: string;
   failing: boolean;
   /** Its user's unread notifications and messages. */
@@ -77,8 +78,8 @@ export async function setFailing(
 
 /** The devices of the `sign_ins s` that meet the condition. */
 export function devicesWhere(db: Queries, condition: Sql): Promise<StoredDevice[]> {
-  return db.all(prepared`
-    select d.token, d.platform, d.keys, d.contact, d.failing, s.user_id,
+  return db.all(sql`
+    select d.token, d.platform, d.keys, d.contact, d.failing, d.sign_in_id, s.user_id,
       (select count(*) from notifications where user_id = s.user_id and not read)
       + (select coalesce(sum(state.unread), 0)::bigint from ${channelsWithReadState(sql`s.user_id`)})
       as unread

@@ -3,6 +3,7 @@ import { wordMessage } from '@inhopp/contract/noticeWording';
 import type { Push } from '@inhopp/contract/notifications';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
+import type { UsersPush } from './devicePush';
 
 // More than a lock screen shows, and under the services' 4,096 bytes even if every one is escaped.
 const maxCharacters = 400;
@@ -33,16 +34,17 @@ export const pushOfMessage = (message: MessageDetails & { language: Language }):
   subject: { channelId: message.channelId, position: message.position },
 });
 
-export async function unreadMessagePush(
+export async function unreadMessagePushes(
   db: Queries,
   messageId: string,
-  userId: string,
-): Promise<Push | undefined> {
-  const message = await db.optional<MessageDetails & { language: Language }>(sql`
+  userIds: string[],
+): Promise<UsersPush[]> {
+  const rows = await db.all<MessageDetails & { userId: string; language: Language }>(sql`
     select * from (${messageDetails(messageId)}) message, (
-      select u.language ${recipients(messageId)} and u.id = ${userId} and not exists (
+      select u.id as user_id, u.language ${recipients(messageId)}
+      and u.id = any(${userIds}) and not exists (
         select from channel_reads r
         where r.user_id = u.id and r.channel_id = c.id and r.position >= m.position)
     ) recipient`);
-  return message && pushOfMessage(message);
+  return rows.map((row) => ({ userId: row.userId, push: pushOfMessage(row) }));
 }

@@ -4,6 +4,7 @@ import type { InboxNotice, Push, PushSwitches } from '@inhopp/contract/notificat
 import { isWanted } from '@inhopp/contract/pushSwitches';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
+import type { UsersPush } from './devicePush';
 import { deviceSignIns } from './devices';
 import { noticeJson } from './inbox';
 
@@ -40,9 +41,12 @@ export function pushOfNotice(row: NoticeDetails): Push | undefined {
   };
 }
 
-export async function unreadNoticePush(db: Queries, noticeId: string): Promise<Push | undefined> {
-  const row = await db.optional<NoticeDetails>(
-    sql`${noticeDetails(sql`notifications`)} where n.id = ${noticeId} and not n.read`,
+export async function unreadNoticePushes(db: Queries, noticeIds: string[]): Promise<UsersPush[]> {
+  const rows = await db.all<NoticeDetails>(
+    sql`${noticeDetails(sql`notifications`)} where n.id = any(${noticeIds}) and not n.read`,
   );
-  return row && pushOfNotice(row);
+  return rows.flatMap((row) => {
+    const push = pushOfNotice(row);
+    return push ? { userId: row.userId, push } : [];
+  });
 }

@@ -3,12 +3,13 @@ import { expect, onTestFinished, test } from 'vitest';
 import { makeChain } from '../../../test/chain';
 import { jobsDone, noticeFor, tell } from '../../../test/notices';
 import { usePushServices } from '../../../test/pushServices';
-import { useRoutes } from '../../../test/reach';
+import { useMailClock, useRoutes } from '../../../test/reach';
 import { ask, makeTeam } from '../../../test/schedule';
 import { freshDatabase, TestServer } from '../../../test/server';
 
 const services = usePushServices();
 const routes = useRoutes();
+const passTime = useMailClock();
 
 async function startTogether() {
   const env = { ...(await freshDatabase()), ...services.env, ...routes.env() };
@@ -48,8 +49,8 @@ test('servers share one Web Push key, and push and mail a request once', async (
   await ask(anna, await addSession({ coachId: anna.id }));
   for (const { db } of servers) db.queue.emit('added');
   await jobsDone(servers[0]);
-  await routes.pass('30 seconds', ...servers);
-  await routes.pass('11 minutes', ...servers);
+  await passTime('30 seconds', ...servers);
+  await passTime('11 minutes', ...servers);
 
   expect(new Set(abouts.map(({ webPushKey }) => webPushKey)).size).toBe(1);
   expect(browser.pushes).toMatchObject([{ title: 'Anna Alm asks for a swap' }]);

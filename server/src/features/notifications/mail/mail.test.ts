@@ -1,16 +1,17 @@
 import { expect, test } from 'vitest';
 import { inDays, password, type TestMember } from '../../../../test/chain';
 import { jobsDone, say } from '../../../../test/notices';
-import { useRoutes } from '../../../../test/reach';
+import { useMailClock, useRoutes } from '../../../../test/reach';
 import { ask, makeTeam, slotIn, take } from '../../../../test/schedule';
 import { useServer } from '../../../../test/server';
 import { sql } from '../../../platform/database/sql';
 
 const routes = useRoutes();
+const passTime = useMailClock();
 const { subscribe, mailsTo } = routes;
 const server = useServer(routes.env);
 
-const pass = (interval: string) => routes.pass(interval, server);
+const pass = (interval: string) => passTime(interval, server);
 /** Without the session that follows a colon. */
 const subjectsTo = (member: TestMember) =>
   mailsTo(member).map(({ subject }) => subject.split(': ')[0]);
