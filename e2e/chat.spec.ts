@@ -240,3 +240,105 @@ test('a long history scrolls by wheel and keyboard, and stays put as messages ar
   await toLatest.click();
   await expect(said(page, 'Latest')).toBeInViewport();
 });
+
+test('read means seen, from the first of hundreds of unread messages', async ({
+  gym,
+  openAs,
+  server,
+}) => {
+  const maja = await gym.addCoach();
+  await fillChannel(server, gym.id, gym.admin, 400);
+  await server.sql(
+    'insert into channel_reads (user_id, channel_id, position) values ($1, $2, 150)',
+    [maja.id, gym.id],
+  );
+  const readPosition = async () =>
+    (await maja.api('GET /channels')).find(({ id }) => id === gym.id).readPosition;
+  const page = await openAs(maja, `chat/${gym.id}`);
+
+  await expect(said(page, 'New messages')).toBeInViewport();
+  await expect(said(page, 'Message 151')).toBeInViewport();
+  await expect.poll(readPosition).toBeGreaterThan(150);
+  await expectAccessible(page);
+  const seen = await readPosition();
+  await expect(said(page, `Message ${seen}`)).toBeInViewport();
+  await expect(said(page, `Message ${seen + 2}`)).not.toBeInViewport();
+
+  await page.reload();
+  await expect(page.getByRole('article').filter({ hasText: 'New messages' })).toContainText(
+    `Message ${seen + 1}`,
+  );
+  await expect(said(page, 'New messages')).toBeInViewport();
+  await conversation(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    expect(await readPosition()).toBeGreaterThan(230);
+  }).toPass({ intervals: [50] });
+  expect(await readPosition()).toBeLessThan(300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(said(page, 'Message 400')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await expect.poll(readPosition).toBe(400);
+
+  await page.goto(`chat/${gym.id}?position=20`);
+  await expect(said(page, 'Message 20')).toBeInViewport();
+  await write(page, 'Back at the end');
+  await expect(said(page, 'Back at the end')).toBeInViewport();
+  await page.goto(`chat/${gym.id}?position=9999`);
+  await expect(said(page, 'Back at the end')).toBeInViewport();
+});
+
+test('a banner opens at its own message, and goes when that is deleted', async ({
+  gym,
+  openAs,
+  server,
+}) => {
+  const maja = await gym.addCoach();
+  await fillChannel(server, gym.id, gym.admin, 60);
+  const page = await openAs(maja, 'more');
+  const colleague = await openAs(gym.admin, `chat/${gym.id}`);
+  await expect(chatTab(page)).toHaveAccessibleName(/60 unread/);
+  await expect(said(colleague, 'Message 60')).toBeVisible();
+  const banner = page.getByTestId('push-banner');
+
+  await write(colleague, 'Wrong channel');
+  await expect(banner).toContainText('Wrong channel');
+  const { id } = (await gym.admin.api(`GET /channels/${gym.id}/messages`)).at(-1);
+  await gym.admin.api(`DELETE /messages/${id}`);
+  await expect(banner).toBeHidden({ timeout: 2_000 });
+
+  await write(colleague, 'Who has the key?');
+  await banner.getByText('Who has the key?').click();
+  await expect(said(page, 'Who has the key?')).toBeInViewport();
+});
+
+test('an unsent picture outlives the app, and what was written after it waits', async ({
+  gym,
+  openAs,
+}) => {
+  const page = await openAs(gym.admin, `chat/${gym.id}`);
+  const create = { width: 800, height: 600, channels: 3, background: 'teal' } as const;
+  const keptPictures = async () =>
+    JSON.stringify(await page.context().storageState({ indexedDB: true })).match(/data:image/g);
+  await attach(page, await sharp({ create }).png().toBuffer());
+  await expect.poll(keptPictures).toHaveLength(1);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Remove the image' })).toBeVisible();
+
+  await page.route('**/uploads', () => undefined, { times: 1 });
+  for (const text of ['Bike 14', 'That one']) {
+    await messageField(page).fill(text);
+    await messageField(page).press('Enter');
+  }
+  await expect(page.getByRole('img', { name: 'Sending' })).toHaveCount(2);
+  await page.reload();
+  await expect(said(page, 'Not sent')).toHaveCount(2);
+  await expect(conversation(page).locator('img')).toHaveJSProperty('naturalWidth', 800);
+  await page.getByRole('button', { name: 'Try again' }).last().click();
+
+  await expect
+    .poll(() => gym.admin.api(`GET /channels/${gym.id}/messages`))
+    .toMatchObject([{ text: 'Bike 14', imageSize: { width: 800 } }, { text: 'That one' }]);
+  await expect.poll(keptPictures).toBeNull();
+});

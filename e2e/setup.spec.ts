@@ -11,7 +11,12 @@ test('a new gym is set up from the printed link, and is shown what to do next', 
   await expect(page.getByText('Fill this in')).toBeVisible();
   await page.getByLabel('Gym name').fill('Södermalm');
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  // The second press of a double tap must not skip the concepts.
+  await page.getByRole('button', { name: 'Continue' }).evaluate(async (button: HTMLElement) => {
+    button.click();
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    button.click();
+  });
 
   await page.getByRole('checkbox', { name: 'Spinning' }).click();
   await page.getByLabel('Add your own').fill('Aqua');

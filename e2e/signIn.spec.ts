@@ -27,6 +27,26 @@ test('Acceptance 1: a coach signs in with the password that the gym mailed', asy
   await expect(page.getByText('No upcoming sessions')).toBeVisible();
 });
 
+test('a first sign-in keeps the chosen language, and forgives a pasted space', async ({
+  gym,
+  server,
+  page,
+}) => {
+  const email = `${randomUUID()}@example.com`;
+  const invite = { name: 'Anna Berg', email, language: 'en', gymIds: [gym.id], conceptIds: [] };
+  await gym.admin.api('POST /admin/coaches', invite);
+  await page.goto('');
+
+  await page.getByRole('button', { name: 'Svenska' }).click();
+  await page.getByRole('textbox', { name: 'E-post' }).fill(email);
+  await page
+    .getByRole('textbox', { name: 'Lösenord' })
+    .fill(`${passwordIn(await server.mail.waitFor(email))} `);
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('tab', { name: 'Mina pass', selected: true })).toBeVisible();
+});
+
 test('wrong passwords are refused, and the fifth locks the account', async ({ gym, page }) => {
   const coach = await gym.addCoach();
   await signInAs(page, { email: 'anna', password: '' });
@@ -82,6 +102,19 @@ test.describe('a forgotten password', () => {
 
     await expectMySessions(page);
     await expect(coach.api('GET /me')).rejects.toThrow();
+  });
+
+  test('takes its code after the app has been closed', async ({ gym, server, page }) => {
+    const coach = await gym.addCoach();
+    await askForCode(page, coach.email);
+    const code = codeIn(await server.mail.waitFor(coach.email));
+
+    await page.reload();
+    await page.getByRole('textbox', { name: 'Email' }).fill(coach.email);
+    await page.getByRole('button', { name: 'I already have a code' }).click();
+    await save(page, code);
+
+    await expectMySessions(page);
   });
 
   test('needs the authenticator too, with two-step on', async ({ gym, server, page }) => {

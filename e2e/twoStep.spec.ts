@@ -23,6 +23,7 @@ test('a coach turns two-step verification on, and signs in with it', async ({
   await expect(page.getByText('otpauth://')).toContainText(`secret=${secret}&`);
   await page.getByLabel('6-digit code').fill(authenticatorCode(secret, -5));
   await expect(page.getByRole('alert')).toContainText('That code is wrong');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
   await page.getByLabel('6-digit code').fill(authenticatorCode(secret, 0));
 

@@ -27,7 +27,7 @@ export type StackParams = {
     | { id?: string; draftId?: string; conceptId?: string; sessionId?: string; scope?: Scope }
     | undefined;
   BankPlan: { id: string };
-  Channel: { id: string };
+  Channel: { id: string; position?: number };
   Inbox: undefined;
   Notice: { id: string };
   NotificationSettings: undefined;

@@ -1,6 +1,7 @@
 import type { ImageSize } from '@inhopp/contract/chat';
 import { limits } from '@inhopp/contract/limits';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { newId } from './ids';
 import type { LocalFile } from './localFile';
 import { shrinkImage } from './shrinkImage';
 
@@ -14,5 +15,5 @@ export async function pickImage(): Promise<PickedImage | undefined> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
   if (!assets?.[0]) return undefined;
   const { uri, width, height } = await shrinkImage(assets[0].uri, frame, quality);
-  return { uri, width, height, name: 'image.jpg', type: 'image/jpeg' };
+  return { uri, width, height, name: `${newId()}.jpg`, type: 'image/jpeg' };
 }

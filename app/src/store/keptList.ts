@@ -5,8 +5,8 @@ import { createUserStore } from './lifecycle';
 
 interface Options<Item> {
   order?: (a: Item, b: Item) => number;
-  /** The part of an item to store. With nothing, the item stays in memory only. */
-  toStored?: (item: Item) => Item | undefined;
+  /** The part of an item to store. */
+  toStored?: (item: Item) => Item;
   fromStored?: (item: Item) => Item;
   /** False leaves each browser tab with the items that it found or made. */
   syncTabs?: boolean;
@@ -40,8 +40,7 @@ export function createKeptList<Item extends { id: string }>(
     useItems,
     async put(item) {
       useItems.setState((items) => withItem(items, item), true);
-      const stored = toStored(item);
-      if (stored) await kept.write(prefix + item.id, stored);
+      await kept.write(prefix + item.id, toStored(item));
     },
     drop(id) {
       useItems.setState((items) => withoutId(items, id), true);

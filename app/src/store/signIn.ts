@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { create } from 'zustand';
 import { signInApi } from '@/api/services/signIn';
 import { showLanguage } from '@/i18n';
+import { keptImages } from '@/services/keptImages';
 import { recallUser, rememberUser } from '@/services/rememberedUser';
 import { restoreServerAddress, serverAddress } from '@/services/serverAddress';
 import { currentToken, replaceToken, restoreToken } from '@/services/token';
@@ -149,6 +150,7 @@ export async function signOut(): Promise<void> {
     token && origin && reportSignOut({ token, origin }),
     leave(),
     lastUserId && eraseKeptOf(lastUserId),
+    lastUserId && keptImages.erase(lastUserId).catch(console.warn),
   ]);
 }
 

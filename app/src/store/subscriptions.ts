@@ -10,8 +10,16 @@ import { onTokenChangeInOtherTab } from '@/services/token';
 import { cache } from '@/services/userStorage';
 import { attention } from './attention';
 import { channelList, channelMembers, countMessage, putUnread } from './chat/channels';
-import { catchUp, putMessage } from './chat/messages';
-import { dropOutgoing, failRefused, resendWaiting, stopSending } from './chat/outbox';
+import { restoreDraftPictures } from './chat/drafts';
+import { catchUp, checkUnsent, putMessage } from './chat/messages';
+import {
+  dropOutgoing,
+  failRefused,
+  onUnacknowledged,
+  resendWaiting,
+  restoreOutgoingPictures,
+  stopSending,
+} from './chat/outbox';
 import { closurePreview, invalidateClosedDays } from './closedDays';
 import { coaches, dropCoach } from './coaches';
 import {
@@ -35,7 +43,7 @@ import { dropPlan, isPlanKey, mirrorPlansOnDevice, putPlan, savedPlans } from '.
 import { keepPlansSynced } from './plans/sync';
 import { pushPrefs } from './push/prefs';
 import { myReach } from './push/reach';
-import { dismissNotices, dismissReadMessages } from './push/tidyTray';
+import { dismissIfErased, dismissNotices, dismissReadMessages } from './push/tidyTray';
 import * as sessions from './sessions/sync';
 import { keepOnlyGyms } from './sessions/table';
 import { firstSteps } from './setup';
@@ -128,10 +136,15 @@ export function subscribeStores(): void {
   ] as const)
     onServerEvent(type, () => channelList.invalidate());
   onServerEvent('channel_stale', ({ channelId }) => catchUp(channelId));
+  onServerEvent('message', dismissIfErased);
   onServerEvent('unread', putUnread);
   onServerEvent('error', failRefused);
   onServerEvent('ready', resendWaiting);
+  onServerEvent('ready', checkUnsent);
+  onUnacknowledged(checkUnsent);
   onUserChange(stopSending);
+  onUserChange(restoreDraftPictures);
+  onUserChange(restoreOutgoingPictures);
 
   // Events
   onServerEvent('event_changed', ({ event }) => putEvent(event));

@@ -1,46 +1,47 @@
 import type { ReadState } from '@inhopp/contract/chat';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { isInBackground, onForeground, onLeavingForeground } from '@/services/foreground';
 import { onServerEvent, sendFrame } from '@/services/socket';
-import { markRead } from '@/store/chat/channels';
+import { createReadMarker } from '@/store/chat/channels';
 import { stopAll } from '@/utils/signal';
 
 const onAppStateChange = (listener: () => void): (() => void) =>
   stopAll(onForeground(listener), onLeavingForeground(listener));
 
-function nowAndOnReconnect(send: () => void): () => void {
-  send();
-  return onServerEvent('ready', send);
-}
-
 /**
- * While the channel is in front of the user, marks it read up to `seenPosition`. Returns what was
- * unread when they came to it, or last came back.
+ * Asks what is unread whenever the user comes to the channel, or is reconnected. Returns what to
+ * call with a position that they have seen, and nothing until the server has answered.
  */
-export function useChannelVisit(channelId: string, seenPosition?: number): ReadState | undefined {
+export function useChannelVisit(
+  channelId: string,
+  onArrival: (state: ReadState) => void,
+): ((position: number) => void) | undefined {
   const hidden = useSyncExternalStore(onAppStateChange, isInBackground);
   const looking = useIsFocused() && !hidden;
-  const [missed, setMissed] = useState<ReadState>();
+  const [marker, setMarker] = useState<(position: number) => void>();
+  const arrive = useEffectEvent(onArrival);
 
-  // Frames are answered in order, so this gets the read position before it is moved below.
   useEffect(() => {
     if (!looking) return undefined;
-    const stop = stopAll(
-      nowAndOnReconnect(() => sendFrame({ type: 'join', channelId })),
-      onServerEvent('unread', (query) => {
-        if (query.channelId !== channelId) return;
-        if (query.unread > 0) setMissed(query);
-        stop();
+    let answered = false;
+    function rejoin(): void {
+      answered = false;
+      setMarker(undefined);
+      sendFrame({ type: 'join', channelId });
+    }
+    sendFrame({ type: 'join', channelId });
+    return stopAll(
+      onServerEvent('ready', rejoin),
+      onServerEvent('unread', (state) => {
+        if (answered || state.channelId !== channelId) return;
+        answered = true;
+        arrive(state);
+        setMarker(() => createReadMarker(channelId, state.readPosition));
       }),
+      () => setMarker(undefined),
     );
-    return stop;
   }, [channelId, looking]);
 
-  useEffect(() => {
-    if (!looking || !seenPosition) return undefined;
-    return nowAndOnReconnect(() => markRead(channelId, seenPosition));
-  }, [channelId, looking, seenPosition]);
-
-  return missed;
+  return looking ? marker : undefined;
 }

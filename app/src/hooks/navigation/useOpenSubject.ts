@@ -32,7 +32,8 @@ export function useOpenSubject(): (subject: PushSubject) => void {
   }
 
   return (subject) => {
-    if ('channelId' in subject) return navigation.navigate('Channel', { id: subject.channelId });
+    if ('channelId' in subject)
+      return navigation.navigate('Channel', { id: subject.channelId, position: subject.position });
     if ('test' in subject) return navigation.navigate('NotificationSettings');
     markNoticeRead(subject.notice);
     openNotice(subject.notice);

@@ -16,6 +16,7 @@ export const chat = {
   toLatest: 'Go to the latest',
   toUnread_one: 'Go to the latest, {{count}} unread',
   toUnread_other: 'Go to the latest, {{count}} unread',
+  moreFailed: 'Could not load more messages',
   earlierFailed: 'Could not load earlier messages',
   message: 'Message',
   send: 'Send',

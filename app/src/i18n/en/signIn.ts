@@ -23,7 +23,7 @@ export const signIn = {
   reset: {
     text: 'Enter the email that you sign in with, and we will send you a code to choose a new password.',
     haveCode: 'I already have a code',
-    sent: 'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
+    sent: 'If {{email}} has an account, a code has been sent there. It works for {{minutes}} minutes.',
     code: 'Code from the email',
     twoStepToo: 'You have two-step verification on, so one more code is needed.',
     submit: 'Save and sign in',

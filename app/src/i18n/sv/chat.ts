@@ -18,6 +18,7 @@ export const chat: typeof english = {
   toLatest: 'Gå till det senaste',
   toUnread_one: 'Gå till det senaste, {{count}} oläst',
   toUnread_other: 'Gå till det senaste, {{count}} olästa',
+  moreFailed: 'Det gick inte att hämta fler meddelanden',
   earlierFailed: 'Det gick inte att hämta äldre meddelanden',
   message: 'Meddelande',
   send: 'Skicka',

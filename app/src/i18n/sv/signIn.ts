@@ -25,7 +25,7 @@ export const signIn: typeof english = {
   reset: {
     text: 'Ange e-postadressen som du loggar in med, så får du en kod för att välja ett nytt lösenord.',
     haveCode: 'Jag har redan en kod',
-    sent: 'Om {{email}} har ett konto är en kod på väg. Den gäller i {{minutes}} minuter.',
+    sent: 'Om {{email}} har ett konto har en kod skickats dit. Den gäller i {{minutes}} minuter.',
     code: 'Koden i mejlet',
     twoStepToo: 'Du har tvåstegsverifiering på, så det behövs en kod till.',
     submit: 'Spara och logga in',

@@ -2,6 +2,7 @@ import { limits } from '@inhopp/contract/limits';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { FlatList, Linking } from 'react-native';
 import { timing } from '@/config/timing';
 import { useOutbox } from '@/store/chat/outbox';
@@ -33,12 +34,16 @@ const channel = echoSocket(server);
 const Stack = createNativeStackNavigator();
 const button = (name) => screen.getByRole('button', { name });
 
-async function openChannel(user = maja) {
+async function openChannel(user = maja, position?) {
   await server.signIn(user);
   await renderOnPhone(
     <NavigationContainer>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Channel" component={ChannelScreen} initialParams={{ id: channelId }} />
+        <Stack.Screen
+          name="Channel"
+          component={ChannelScreen}
+          initialParams={{ id: channelId, position }}
+        />
       </Stack.Navigator>
     </NavigationContainer>,
   );
@@ -48,6 +53,16 @@ async function openChannel(user = maja) {
 async function press(name) {
   fireEvent.press(button(name));
   await settle();
+}
+
+const listed = () => screen.UNSAFE_getByType(FlatList).props.data.map(({ position }) => position);
+
+/** The phone reports that this is the lowest line in view. */
+async function see(position) {
+  const list = screen.UNSAFE_getByType(FlatList);
+  const item = list.props.data.find((line) => line.position === position);
+  fireEvent(list, 'viewableItemsChanged', { viewableItems: [{ item }] });
+  await settle(300);
 }
 
 function postCard(fields = {}) {
@@ -86,6 +101,7 @@ test('what was unread gets a line, and what arrives while I read further up stay
   channel.post();
   await openChannel();
   expect(screen.getByText('New messages')).toBeVisible();
+  await see(1);
   expect(channel.summary().unread).toBe(0);
 
   const scrollTo = (y) =>
@@ -98,7 +114,7 @@ test('what was unread gets a line, and what arrives while I read further up stay
   expect(button('Go to the latest, 1 unread')).toBeVisible();
 
   scrollTo(0);
-  await settle();
+  await see(2);
   expect(channel.summary().unread).toBe(0);
 });
 
@@ -112,6 +128,37 @@ test.each([
   postCard({ status, reason, takenBy: maja.id });
   await openChannel();
   expect(screen.getByText(text)).toBeVisible();
+});
+
+test('a channel opens at the first of many unread, and only what is seen is read', async () => {
+  while (channel.messages.length < 400) channel.post();
+  channel.readPosition = 150;
+  await openChannel();
+  expect(screen.getByText('New messages')).toBeVisible();
+  expect(screen.getByText('Message 151')).toBeVisible();
+  expect(channel.summary().unread).toBe(250);
+
+  await see(160);
+  expect(channel.summary().unread).toBe(240);
+
+  const list = screen.UNSAFE_getByType(FlatList);
+  fireEvent(list, 'scrollBeginDrag');
+  fireEvent(list, 'startReached');
+  await settle();
+  expect(listed()).toEqual(Array.from({ length: 200 }, (_, back) => 301 - back));
+
+  await press('Go to the latest, 240 unread');
+  await see(400);
+  channel.post();
+  await settle();
+  expect(screen.getByText('Message 401')).toBeVisible();
+});
+
+test('a notification opens at its own message', async () => {
+  while (channel.messages.length < 300) channel.post();
+  channel.readPosition = 300;
+  await openChannel(maja, 120);
+  expect(screen.getByText('Message 120')).toBeVisible();
 });
 
 test('a web address opens, and other kinds of address stay text', async () => {
@@ -141,6 +188,7 @@ test('a long press deletes my own message, and only copies a colleague’s', asy
 
 test('a photo is shrunk to JPEG, and shows its progress until it is posted', async () => {
   await openChannel();
+  await new File('file:///shrunk.jpeg').write('pixels');
   const answerUpload = server.hold('POST /uploads');
 
   await press('Add an image');

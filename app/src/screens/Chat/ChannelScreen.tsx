@@ -11,7 +11,7 @@ import { Members } from './Members';
 import type { ScrollerHandle } from './Scroller/types';
 
 export function ChannelScreen({ route }: RouteProps<'Channel'>): ReactElement {
-  const { id } = route.params;
+  const { id, position } = route.params;
   const { t } = useTranslation();
   const channel = useChannel(id);
   const query = useResource(transcripts, id);
@@ -28,7 +28,15 @@ export function ChannelScreen({ route }: RouteProps<'Channel'>): ReactElement {
       }
     >
       <Loaded spinner query={query}>
-        {({ messages }) => <Conversation channelId={id} messages={messages} scroller={scroller} />}
+        {(transcript) => (
+          <Conversation
+            key={position}
+            channelId={id}
+            transcript={transcript}
+            linked={position}
+            scroller={scroller}
+          />
+        )}
       </Loaded>
     </Page>
   );

@@ -1,14 +1,23 @@
-import type { Message } from '@inhopp/contract/chat';
-import { useMemo, useState, type ReactElement, type RefObject } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Blank, IconButton, Loading, Notice } from '@/components/common';
-import { useChannelVisit } from '@/hooks/chat/useChannelVisit';
+import { useReadingPlace } from '@/hooks/chat/useReadingPlace';
+import { useOnline } from '@/hooks/common/useOnline';
 import { useAction } from '@/hooks/forms/useAction';
 import { useChannel } from '@/store/chat/channels';
-import { loadEarlier } from '@/store/chat/messages';
+import { loadAround, loadEarlier, loadLater } from '@/store/chat/messages';
 import { useOutbox } from '@/store/chat/outbox';
-import { firstUnread } from '@/store/chat/rules';
+import { isPosted } from '@/store/chat/rules';
+import { lastPositionOf, type Transcript } from '@/store/chat/transcript';
 import { useMe } from '@/store/signIn';
 import { colors, radii, shadows, spacing } from '@/theme';
 import { ImageViewer } from './ImageViewer';
@@ -19,28 +28,52 @@ import type { ScrollerHandle } from './Scroller/types';
 
 interface Props {
   channelId: string;
-  messages: Message[];
+  transcript: Transcript;
+  /** The position of a message to open at. */
+  linked: number | undefined;
   scroller: RefObject<ScrollerHandle | null>;
 }
 
-export function Conversation({ channelId, messages, scroller }: Props): ReactElement {
+export function Conversation({ channelId, transcript, linked, scroller }: Props): ReactElement {
+  const { messages, hasLater = false } = transcript;
   const { t } = useTranslation();
   const me = useMe();
   const unread = useChannel(channelId)?.unread ?? 0;
   const outgoing = useOutbox();
   const [atEnd, setAtEnd] = useState(true);
   const [opened, setOpened] = useState<Opened>();
-  const missed = useChannelVisit(channelId, atEnd ? messages.at(-1)?.position : undefined);
+  const online = useOnline();
+  const list = useRef<ScrollerHandle>(null);
+  const { firstUnreadId, revealId, missing, goToLatest, markSeen } = useReadingPlace(
+    channelId,
+    transcript,
+    { linked, atEnd },
+  );
   const earlier = useAction(() => loadEarlier(channelId), { inline: true });
+  const onward = useAction(
+    () => (missing ? loadAround(channelId, missing) : loadLater(channelId)),
+    { inline: true },
+  );
+  const canLoadOnward = online && !onward.busy && !onward.error;
+
+  // Asked for once, since a link may name a position that the channel does not have.
+  const askedFor = useRef<number>(undefined);
+  useEffect(() => {
+    if (!canLoadOnward || missing === askedFor.current) return;
+    askedFor.current = missing;
+    if (missing) void onward.run();
+  });
+
+  function toEnd(): void {
+    if (hasLater) goToLatest();
+    else list.current?.toEnd();
+  }
+  useImperativeHandle(scroller, () => ({ toEnd }));
 
   const lines = useMemo(
-    () => [...messages, ...outgoing.filter((line) => line.channelId === channelId)],
-    [messages, outgoing, channelId],
+    () => [...messages, ...outgoing.filter((line) => !hasLater && line.channelId === channelId)],
+    [messages, hasLater, outgoing, channelId],
   );
-  const firstUnreadId = missed && firstUnread(messages, missed, me.id)?.id;
-  // The line is scrolled to when it appears, unless that would move someone who is reading history.
-  const [unreadLine, setUnreadLine] = useState({ id: firstUnreadId, reveal: true });
-  if (unreadLine.id !== firstUnreadId) setUnreadLine({ id: firstUnreadId, reveal: atEnd });
 
   const hasEarlier = (messages[0]?.position ?? 1) > 1;
   const openedMessage = opened && messages.find(({ id, erased }) => id === opened.id && !erased);
@@ -71,7 +104,7 @@ export function Conversation({ channelId, messages, scroller }: Props): ReactEle
   return (
     <>
       <Scroller
-        ref={scroller}
+        ref={list}
         label={t('chat.conversation')}
         lines={lines}
         renderLine={(line, previous) => (
@@ -83,11 +116,24 @@ export function Conversation({ channelId, messages, scroller }: Props): ReactEle
           />
         )}
         header={<View>{hasEarlier && earlierState}</View>}
-        revealId={unreadLine.reveal ? firstUnreadId : undefined}
-        onNearStart={() => hasEarlier && !earlier.error && earlier.run()}
+        revealId={revealId}
+        hasLater={hasLater}
+        onNearStart={() => hasEarlier && !missing && !earlier.error && earlier.run()}
+        onNearEnd={() => hasLater && !missing && canLoadOnward && onward.run()}
+        onSeen={(line) => markSeen?.(isPosted(line) ? line.position : lastPositionOf(transcript))}
         onAtEndChange={setAtEnd}
       />
-      {!atEnd && (
+      {!!onward.error && (
+        <View style={styles.failure}>
+          <Notice
+            kind="neutral"
+            title={t('chat.moreFailed')}
+            text={onward.error}
+            action={{ label: t('common.retry'), onPress: onward.run }}
+          />
+        </View>
+      )}
+      {!atEnd && !onward.error && (
         <View style={styles.toEnd}>
           <IconButton
             plain
@@ -95,7 +141,7 @@ export function Conversation({ channelId, messages, scroller }: Props): ReactEle
             icon="arrow-down"
             label={unread > 0 ? t('chat.toUnread', { count: unread }) : t('chat.toLatest')}
             count={unread}
-            onPress={() => scroller.current?.toEnd()}
+            onPress={toEnd}
           />
         </View>
       )}
@@ -105,6 +151,7 @@ export function Conversation({ channelId, messages, scroller }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
+  failure: { padding: spacing.sm },
   toEnd: {
     position: 'absolute',
     bottom: spacing.list,

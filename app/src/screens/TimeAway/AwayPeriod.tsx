@@ -75,7 +75,7 @@ export function AwayPeriod({ period }: { period: TimeAway }): ReactElement {
         confirmLabel={t('timeAway.endConfirm')}
         busy={end.busy}
         disabled={!online}
-        error={online ? end.error : t('common.needsConnection')}
+        error={end.error ?? (online ? undefined : t('common.needsConnection'))}
         onConfirm={() => end.run(withdraws)}
         onClose={() => setEnding(false)}
       >

@@ -1,6 +1,8 @@
 import type { Channel, Message } from '@inhopp/contract/chat';
 import type { ServerEvent } from '@inhopp/contract/socket';
+import { throttle } from 'es-toolkit/function/throttle';
 import { chatApi } from '@/api/services/chat';
+import { timing } from '@/config/timing';
 import { sendFrame } from '@/services/socket';
 import { defineResource, useHeld } from '../loader';
 import { currentUser } from '../signIn';
@@ -39,11 +41,22 @@ function withChange(channel: Channel, message: Message): Channel {
   };
 }
 
-export function markRead(channelId: string, position: number): void {
+function markRead(channelId: string, position: number): void {
   if (!sendFrame({ type: 'read', channelId, position })) return;
   changeChannel(channelId, (channel) =>
     position === channel.lastPosition ? { ...channel, unread: 0, readPosition: position } : channel,
   );
+}
+
+/** Returns a function to call with each position that comes into view. */
+export function createReadMarker(channelId: string, readPosition: number): (seen: number) => void {
+  let furthest = readPosition;
+  const report = throttle(() => markRead(channelId, furthest), timing.readReport);
+  return (seen) => {
+    if (seen <= furthest) return;
+    furthest = seen;
+    report();
+  };
 }
 
 export function countMessage(message: Message): void {

@@ -5,8 +5,8 @@ import { channelId, echoSocket } from '../../../test/echoSocket';
 import { fakeServer, refuse, settle } from '../../../test/fakeServer';
 import { maja } from '../../../test/records';
 import { useResource } from '../loader';
-import { channelList, markRead, useUnreadTotal } from './channels';
-import { loadEarlier, transcripts } from './messages';
+import { channelList, createReadMarker, useUnreadTotal } from './channels';
+import { loadAround, loadEarlier, loadLater, transcripts } from './messages';
 
 const server = fakeServer();
 const channel = echoSocket(server);
@@ -47,7 +47,7 @@ test('whatever is lost on the way, what is held ends equal to a fresh fetch', as
       const message = channel.messages[n % channel.messages.length];
       if (!message.erased) channel.erase(message);
     },
-    read: () => markRead(channelId, held()!.length),
+    read: () => createReadMarker(channelId, 0)(held()!.length),
     lose: () => (channel.loses = 'received'),
     mend: () => (channel.loses = 'nothing'),
   };
@@ -79,6 +79,27 @@ test('a reconnect fetches only what changed, and a long absence starts afresh', 
   await server.closeSocket();
   await settle(1_000);
   expect(held()).toEqual(channel.messages.slice(-limits.messagePage));
+});
+
+test('reading on from far back misses nothing that changed on the way', async () => {
+  postMany(330);
+  await openChannel();
+  void loadAround(channelId, 1);
+  await settle();
+  server.on('GET /channels/:id/messages', ({ query }) => {
+    const page = channel.page(query);
+    if (query.before) {
+      channel.erase(page.at(-1)!);
+      channel.post();
+    }
+    return page;
+  });
+
+  while (transcripts.peek(channelId)!.hasLater) {
+    void loadLater(channelId);
+    await settle();
+  }
+  expect(held()).toEqual(channel.messages);
 });
 
 test('an earlier message that is erased while its page is on the way ends erased', async () => {

@@ -1,10 +1,12 @@
 import { renderHook } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { timing } from '@/config/timing';
+import { keptImages } from '@/services/keptImages';
 import { channelId, echoSocket } from '../../../test/echoSocket';
-import { fakeServer, settle } from '../../../test/fakeServer';
+import { fakeServer, refuse, settle } from '../../../test/fakeServer';
 import { hugo, maja } from '../../../test/records';
-import { editDraft, useDraft } from './drafts';
-import { transcripts } from './messages';
+import { signOut } from '../signIn';
+import { editDraft, setDraftPicture, useDraft } from './drafts';
 import { deliver, sendDraft, useOutbox } from './outbox';
 
 const server = fakeServer();
@@ -36,11 +38,78 @@ test.each(['sent', 'received'] as const)(
 test('a message that seemed to fail is cleared when it turns out to be posted', async () => {
   channel.loses = 'received';
   sendDraft(channelId, maja.id, { text: 'Hello' });
+  const answer = server.hold('GET /channels/:id/messages');
   await settle(timing.request);
   expect(outgoing()[0].failure?.code).toBe('timed_out');
 
-  await transcripts.refresh(channelId);
+  await answer(channel.messages);
   expect(outgoing()).toEqual([]);
+});
+
+test('a message that was posted as the app closed is cleared without opening its channel', async () => {
+  channel.loses = 'received';
+  sendDraft(channelId, maja.id, { text: 'Hello' });
+  await settle();
+
+  await server.restartApp();
+  await settle();
+  expect(outgoing()).toEqual([]);
+  expect(channel.messages).toHaveLength(1);
+});
+
+describe('text that is written after a picture', () => {
+  const posted = () => channel.messages.map(({ text }) => text);
+
+  async function sendBoth() {
+    const answerUpload = server.hold('POST /uploads');
+    sendDraft(channelId, maja.id, { text: 'Bike 14', picture });
+    sendDraft(channelId, maja.id, { text: 'That one' });
+    await settle();
+    expect(posted()).toEqual([]);
+    return answerUpload;
+  }
+
+  test('waits for it, also through a failure', async () => {
+    const answerUpload = await sendBoth();
+    await answerUpload(refuse('server_error'));
+    expect(posted()).toEqual([]);
+
+    void deliver(outgoing()[1]);
+    await settle();
+    await answerUpload({ id: 'photo' });
+    expect(posted()).toEqual(['Bike 14', 'That one']);
+  });
+
+  test('goes on if the picture is refused', async () => {
+    await (
+      await sendBoth()
+    )(refuse('not_an_image'));
+    expect(posted()).toEqual(['That one']);
+  });
+});
+
+test('a picture that the device has lost is never replaced by its caption alone', async () => {
+  server.on('POST /uploads', () => refuse('server_error'));
+  sendDraft(channelId, maja.id, { text: 'Bike 14', picture });
+  await settle();
+  await server.restartApp();
+  await settle();
+
+  await deliver(outgoing()[0]);
+  expect(outgoing()).toMatchObject([{ text: 'Bike 14', failure: { code: 'image_gone' } }]);
+  expect(channel.messages).toEqual([]);
+});
+
+test("a picked picture is copied out of the phone's cache, and erased at sign-out", async () => {
+  const picked = new File(Paths.cache, 'picked.jpg');
+  await picked.write('pixels');
+  setDraftPicture(channelId, { ...picture, uri: picked.uri });
+  await settle();
+  picked.delete();
+  expect(await new File(await keptImages.uriOf(maja.id, picture.name)).text()).toBe('pixels');
+
+  await signOut();
+  expect(await keptImages.uriOf(maja.id, picture.name)).toBeUndefined();
 });
 
 test('a retry uploads the picture again only if the server has dropped it', async () => {

@@ -1,11 +1,13 @@
 import type { Message } from '@inhopp/contract/chat';
 
-/** The latest part of a channel's conversation. */
+/** A stretch of a channel's conversation, which is usually its latest. */
 export interface Transcript {
   /** By position, with none missing. */
   messages: Message[];
   /** Every change up to this number is applied, so catching up starts here. */
   seq: number;
+  /** It stops short of the end, having been opened far back. */
+  hasLater?: boolean;
 }
 
 export const highestSeq = (messages: Message[], floor = 0): number =>
@@ -25,12 +27,14 @@ function merged(held: Message[], changes: Message[]): Message[] {
 
 /** `changes` are all that there have been since the transcript's change number. */
 export const caughtUp = (held: Transcript, changes: Message[]): Transcript => ({
+  ...held,
   messages: merged(held.messages, changes),
   seq: highestSeq(changes, held.seq),
 });
 
 /** Applies one change. `seq` advances only if no earlier change was missed. */
 export const withChange = (held: Transcript, change: Message): Transcript => ({
+  ...held,
   messages: merged(held.messages, [change]),
   seq: change.seq === held.seq + 1 ? change.seq : held.seq,
 });
@@ -42,5 +46,20 @@ export const withChange = (held: Transcript, change: Message): Transcript => ({
 export function withEarlier(held: Transcript, page: Message[], askedAtSeq: number): Transcript {
   const adjoins = page.at(-1)?.position === (held.messages[0]?.position ?? 0) - 1;
   if (!adjoins) return held;
-  return { messages: [...page, ...held.messages], seq: Math.min(held.seq, askedAtSeq) };
+  return { ...held, messages: [...page, ...held.messages], seq: Math.min(held.seq, askedAtSeq) };
+}
+
+export const lastPositionOf = ({ messages }: Pick<Transcript, 'messages'>): number =>
+  messages.at(-1)?.position ?? 0;
+
+/** Appends a later stretch, which may overlap what is held. */
+export function withLater(held: Transcript, later: Transcript): Transcript {
+  const last = lastPositionOf(held);
+  const adjoins = (later.messages[0]?.position ?? 1) <= last + 1 && lastPositionOf(later) >= last;
+  if (!held.hasLater || !adjoins) return held;
+  return {
+    ...later,
+    messages: merged(held.messages, later.messages),
+    seq: Math.min(held.seq, later.seq),
+  };
 }

@@ -13,3 +13,7 @@ export function dismissReadMessages(read: { channelId: string; readPosition: num
       (subject.position ?? 0) <= read.readPosition,
   );
 }
+
+export function dismissIfErased(message: { id: string; erased: boolean }): void {
+  if (message.erased) tray.dismiss(({ id }) => id === message.id);
+}

@@ -5,7 +5,7 @@ import { Image, Platform, StyleSheet, View } from 'react-native';
 import { Caption, Field, IconButton, Row, TextField } from '@/components/common';
 import { useOnline } from '@/hooks/common/useOnline';
 import { pickImage } from '@/services/pickImage';
-import { editDraft, useDraft } from '@/store/chat/drafts';
+import { editDraft, setDraftPicture, useDraft } from '@/store/chat/drafts';
 import { sendDraft } from '@/store/chat/outbox';
 import { toast } from '@/store/feedback';
 import { useMe } from '@/store/signIn';
@@ -36,7 +36,7 @@ export function Composer({ channelId, onSent }: Props): ReactElement {
   function pick(): void {
     setPicking(true);
     pickImage()
-      .then((picture) => picture && editDraft(channelId, { picture }))
+      .then((picture) => picture && setDraftPicture(channelId, picture))
       .catch(() => toast.error(t('chat.image.unreadable')))
       .finally(() => setPicking(false));
   }
@@ -57,7 +57,7 @@ export function Composer({ channelId, onSent }: Props): ReactElement {
             plain
             icon="close"
             label={t('chat.image.remove')}
-            onPress={() => editDraft(channelId, { picture: undefined })}
+            onPress={() => setDraftPicture(channelId, undefined)}
           />
         </Row>
       )}

@@ -59,6 +59,7 @@ export class Scroller extends Component<ScrollerProps, State> implements Scrolle
     const element = this.element.current;
     const { lastId, targetId } = this.state;
     if (!element) return;
+    if (before.revealId !== this.props.revealId) return this.reveal();
 
     if (targetId) {
       this.rows()
@@ -73,7 +74,6 @@ export class Scroller extends Component<ScrollerProps, State> implements Scrolle
       if (Math.abs(drift) >= 1) element.scrollTop += drift;
     }
     this.slide();
-    if (before.revealId !== this.props.revealId) this.reveal();
   }
 
   private rows(): Element[] {
@@ -104,12 +104,12 @@ export class Scroller extends Component<ScrollerProps, State> implements Scrolle
     const element = this.element.current;
     // A screen under another has no size.
     if (!element?.clientHeight) return;
-    const { lines, onNearStart, onAtEndChange } = this.props;
+    const { lines, hasLater, onNearStart, onNearEnd, onAtEndChange } = this.props;
     const { start, end } = this.stretch();
     const below = -element.scrollTop;
     const above = element.scrollHeight - element.clientHeight - below;
     const margin = element.clientHeight / 2;
-    const atEnd = end === lines.length && below < endZone;
+    const atEnd = !hasLater && end === lines.length && below < endZone;
 
     let nextEnd = end;
     if (above < margin && start > 0) nextEnd -= linesPerSlide;
@@ -118,7 +118,19 @@ export class Scroller extends Component<ScrollerProps, State> implements Scrolle
     if (lastId !== this.state.lastId) this.setState({ lastId });
     onAtEndChange(atEnd);
     if (start < linesPerStep() * (atEnd ? 1 : stepsDrawn)) onNearStart();
+    if (lines.length - end < linesPerStep()) onNearEnd();
+    this.reportSeen(element.getBoundingClientRect(), start);
   };
+
+  /** A line is seen once its end is in view, or it fills the lower half. */
+  private reportSeen(view: DOMRect, start: number): void {
+    const index = this.rows().findLastIndex((row) => {
+      const { top, bottom } = row.getBoundingClientRect();
+      return bottom <= view.bottom + 1 || top < view.top + view.height / 2;
+    });
+    const line = this.props.lines[start + index];
+    if (line && index >= 0) this.props.onSeen(line);
+  }
 
   override render(): ReactElement {
     const { label, lines, renderLine, header } = this.props;

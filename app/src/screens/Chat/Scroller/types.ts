@@ -14,6 +14,11 @@ export interface ScrollerProps {
   header: ReactElement;
   /** A line to bring to the top, whenever this changes. */
   revealId: string | undefined;
+  /** The last line is not the conversation's last, so the list must not follow what is added. */
+  hasLater: boolean;
   onNearStart: () => void;
+  onNearEnd: () => void;
+  /** Gets the last line in view, as often as anything changes. */
+  onSeen: (line: ChatLine) => void;
   onAtEndChange: (atEnd: boolean) => void;
 }

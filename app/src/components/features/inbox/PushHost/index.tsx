@@ -5,6 +5,7 @@ import { useOpenSubject } from '@/hooks/navigation/useOpenSubject';
 import { serverPush } from '@/services/push/gateway';
 import { tray } from '@/services/push/tray';
 import type { PushGateway } from '@/services/push/types';
+import { onServerEvent } from '@/services/socket';
 import { answerQuestion } from '@/store/feedback';
 import { keepDeviceRegistered } from '@/store/push/device';
 import { isNews } from '@/store/push/isNews';
@@ -31,9 +32,14 @@ export function PushHost({ gateway = serverPush }: { gateway?: PushGateway }): R
     if (isNews(push.subject, navigation.getState()?.routes.at(-1))) setShown(push);
   });
 
+  const onErased = useEffectEvent((id: string) =>
+    setShown((push) => (push?.id === id ? undefined : push)),
+  );
+
   useEffect(() => keepDeviceRegistered(gateway), [gateway]);
   useEffect(() => gateway.onReceive((push) => onPush(push)), [gateway]);
   useEffect(() => tray.onTap((subject) => onTap(subject)), []);
+  useEffect(() => onServerEvent('message', ({ id, erased }) => erased && onErased(id)), []);
   useEffect(() => navigation.addListener('state', close), [navigation, close]);
 
   return (

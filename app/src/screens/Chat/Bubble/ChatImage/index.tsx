@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { Caption, Icon, Tappable } from '@/components/common';
-import type { PickedImage } from '@/services/pickImage';
 import { chatImages } from '@/store/chat/images';
+import type { Picture } from '@/store/chat/pictures';
 import { useResource } from '@/store/loader';
 import { frameFor, styles } from './styles';
 
@@ -38,7 +38,7 @@ export function Thumbnail({ id, size, label, onPress, onLongPress }: ThumbnailPr
 }
 
 interface UploadingProps {
-  picture: PickedImage;
+  picture: Picture;
   /** From 0 to 1. */
   progress?: number;
 }
