@@ -11,8 +11,6 @@ export interface CallSpec {
   answer?: z.ZodType;
   /** The media type of an answer that is a file. */
   download?: string;
-  /** The call honours an `Idempotency-Key` header. */
-  idempotent?: true;
 }
 
 /** Calls by method and path. Every `:parameter` is a UUID. */

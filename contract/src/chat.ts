@@ -86,7 +86,6 @@ export const chatCalls = {
     access: 'member',
     uploadBytes: limits.imageBytes,
     answer: imageSizeSchema.extend({ id }),
-    idempotent: true,
   },
   'GET /uploads/:id': {
     summary: 'An image in one of my channels, or one that I have yet to post',

@@ -52,7 +52,6 @@ export const eventCalls = {
     access: 'admin',
     body: eventInputSchema,
     answer: gymEventSchema,
-    idempotent: true,
   },
   'PUT /events/:id': {
     summary: 'Replace an event',

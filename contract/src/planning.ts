@@ -103,7 +103,6 @@ export const planningCalls = {
     access: 'admin',
     body: newSessionSchema,
     answer: sessionsSchema,
-    idempotent: true,
   },
   'PATCH /sessions/:id': {
     summary:
@@ -112,14 +111,12 @@ export const planningCalls = {
     access: 'admin',
     body: sessionEditSchema,
     answer: sessionsSchema,
-    idempotent: true,
   },
   'POST /sessions/:id/cancel': {
     summary: 'Cancel a session, or it and the following ones that have not started',
     access: 'admin',
     body: z.object({ scope: scopeSchema, reason }),
     answer: sessionsSchema,
-    idempotent: true,
   },
   'GET /sessions/:id/restore/preview': {
     summary: 'The sessions that restoring would bring back, and whether their coaches are free',
@@ -134,14 +131,12 @@ export const planningCalls = {
     access: 'admin',
     body: z.object({ scope: scopeSchema, withCoach: withCoach.default(false) }),
     answer: sessionSchema,
-    idempotent: true,
   },
   'DELETE /sessions/:id': {
     summary: 'Delete a session that has not started, or it and the following ones, for good',
     access: 'admin',
     body: z.object({ scope: scopeSchema }),
     answer: z.object({ ids: z.array(id) }),
-    idempotent: true,
   },
   'POST /admin/availability': {
     summary: "How each of the gym's coaches fits sessions about to be added. Writes nothing",
@@ -171,7 +166,6 @@ export const planningCalls = {
     access: 'admin',
     body: closureSchema.extend({ reason }),
     answer: sessionsSchema,
-    idempotent: true,
   },
   'GET /admin/closures/reopening': {
     summary: 'The sessions that reopening these days would bring back',
@@ -184,7 +178,6 @@ export const planningCalls = {
     access: 'admin',
     body: closureSchema.extend({ withCoach: withCoach.default(true) }),
     answer: sessionsSchema,
-    idempotent: true,
   },
   'GET /gyms/:id/closed-days': {
     summary: 'The days on which a gym is closed, in order',

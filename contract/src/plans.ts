@@ -102,7 +102,6 @@ export const planCalls = {
     summary: 'Take a private copy of a shared plan',
     access: 'member',
     answer: planSchema,
-    idempotent: true,
   },
   'GET /bank': {
     summary: `The plans shared in my chain, last changed first, ${limits.bankPage} at a time`,

@@ -106,7 +106,6 @@ export const staffCalls = {
     access: 'admin',
     body: inviteSchema,
     answer: passwordDeliverySchema,
-    idempotent: true,
   },
   'PATCH /admin/coaches/:id': {
     summary: "Change a coach. `role` and `active` need an admin of all that person's gyms",
@@ -151,7 +150,6 @@ export const staffCalls = {
     access: 'admin',
     body: gymInputSchema,
     answer: gymSchema,
-    idempotent: true,
   },
   'PATCH /admin/gyms/:id': {
     summary: 'Change a gym. In a new time zone, future sessions and events keep their local times',
@@ -173,7 +171,6 @@ export const staffCalls = {
     access: 'admin',
     body: conceptInputSchema,
     answer: conceptSchema,
-    idempotent: true,
   },
   'PATCH /admin/concepts/:id': {
     summary: 'Change the name, colour or icon of a concept, retire it or bring it back',

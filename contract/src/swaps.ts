@@ -73,7 +73,6 @@ export const swapCalls = {
     summary: `Undo my take within ${limits.undoSeconds} seconds. A swap that it ended is open again`,
     access: 'member',
     answer: sessionSchema,
-    idempotent: true,
   },
   'GET /sessions/:id/candidates': {
     summary: 'The coaches who could take a session now',
@@ -90,13 +89,11 @@ export const swapCalls = {
     access: 'member',
     body: swapAskSchema,
     answer: swapSchema,
-    idempotent: true,
   },
   'DELETE /sessions/:id/swap': {
     summary: "Withdraw my swap request or, as the gym's admin, a coach's",
     access: 'member',
     answer: swapSchema,
-    idempotent: true,
   },
   'GET /me/openings': {
     summary: 'Every unstaffed session and open swap that I can take, soonest first',
@@ -132,12 +129,10 @@ export const swapCalls = {
       includePlan: swapAskSchema.shape.includePlan,
     }),
     answer: timeAwaySchema,
-    idempotent: true,
   },
   'DELETE /me/time-away/:id': {
     summary: 'End time away, and withdraw the swaps in it that are still open',
     access: 'member',
     body: z.object({ withdrawSwaps: z.boolean().default(true) }),
-    idempotent: true,
   },
 } as const satisfies CallTable;

@@ -161,6 +161,5 @@ export const timetableCalls = {
     uploadBytes: limits.timetableBytes,
     body: importSchema,
     answer: totalsSchema,
-    idempotent: true,
   },
 } as const satisfies CallTable;

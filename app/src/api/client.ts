@@ -18,7 +18,6 @@ interface Extras {
   once?: boolean;
   /** Without one, a write gets a key of its own. */
   idempotencyKey?: string;
-  timeout?: number;
 }
 
 type If<K extends CallKey, Field extends string, Then> =
@@ -86,18 +85,10 @@ export async function request<K extends CallKey>(
   call: K,
   ...[options]: OptionsArgument<K>
 ): Promise<Answer<K>> {
-  const {
-    params,
-    query,
-    body,
-    file,
-    responseType,
-    idempotencyKey,
-    once,
-    onProgress,
-    timeout = file ? timing.upload : timing.request,
-  } = (options ?? {}) as AnyOptions;
+  const { params, query, body, file, responseType, idempotencyKey, once, onProgress } = (options ??
+    {}) as AnyOptions;
   const [method, path] = call.split(' ') as [string, string];
+  const timeout = file ? timing.upload : timing.request;
   const token = currentToken();
   const answerKey = JSON.stringify([call, params, query]);
   const earlier = cachedResponse(answerKey);

@@ -94,3 +94,14 @@ test('what is read elsewhere, or taken back, leaves the lock screen', async () =
 
   expect(system.shown).toEqual([pushes[2], pushes[4]].map(fromSystem));
 });
+
+test('a deleted message leaves the lock screen', async () => {
+  const [deleted, other] = [4, 5].map((position) => aPush({ channelId: gym.id, position }));
+  system.shown = [deleted, other].map(fromSystem);
+  const message = { type: 'message', channelId: gym.id, seq: 6 };
+
+  await server.emit({ ...message, id: other.id, position: 5, erased: false });
+  await server.emit({ ...message, id: deleted.id, position: 4, erased: true });
+
+  expect(system.shown).toEqual([fromSystem(other)]);
+});

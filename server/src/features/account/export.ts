@@ -58,6 +58,9 @@ export async function exportOwnData(
       separator = ',';
     }
     yield '\n  ]\n}\n';
-  }, response.type('json'));
+  }, response.type('json')).catch((error: NodeJS.ErrnoException) => {
+    // A download that the user breaks off is no fault.
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  });
   return new JsonText('');
 }
