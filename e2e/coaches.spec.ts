@@ -138,6 +138,7 @@ test('an admin of one gym removes a shared coach from it, but cannot touch their
   await expect(page.getByText('Hugo Ek also belongs to Solna')).toBeVisible();
   await expect(page.getByRole('switch')).toHaveText([new RegExp(`Admin at ${gym.name}`)]);
   await expect(page.getByRole('button', { name: 'Deactivate' })).toBeDisabled();
+  await expect(page.getByText('If they leave your gym, untick it above')).toBeVisible();
   await page.getByRole('checkbox', { name: gym.name }).click();
   await press(page, 'Save');
   await expect(page.getByRole('dialog')).toContainText('No upcoming sessions are affected');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { callerFor } from '../dev/caller';
 import { codeIn } from '../dev/signInCodes';
-import { expect, expectAccessible, inDays, passwordIn, test } from './support';
+import { expect, expectAccessible, passwordIn, test } from './support';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name });
 const confirm = (page: Page, name: string) =>
@@ -51,7 +51,7 @@ test('removing a concept says where it applies, and keeps one that was added mea
 
   await expect(page.getByText('Saved')).toBeVisible();
   expect((await hugo.api('GET /me')).conceptIds).toEqual(conceptIds);
-  const inbox = await openAs(hugo, 'notifications');
+  const inbox = await openAs(hugo, 'inbox');
   await expect(inbox.getByText('removed Spinning from your concepts')).toBeVisible();
 });
 

@@ -25,7 +25,7 @@ export const account = {
   },
   email: {
     action: 'Change email',
-    current: 'Now {{email}}',
+    current: 'Current: {{email}}',
     new: 'New email',
     submit: 'Use this email',
     sent: 'Enter the code that was sent to {{email}}. It works for {{minutes}} minutes.',

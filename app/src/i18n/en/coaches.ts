@@ -17,9 +17,14 @@ export const coaches = {
   otherGyms: {
     invited: '{{name}} is also invited to {{gyms}}.',
     active:
-      '{{name}} also belongs to {{gyms}}, so only an admin of all their gyms can deactivate them or reset their sign-in. If they leave, untick your gym below. If they cannot sign in, they use “Forgot your password?” or ask whoever runs the server.',
+      '{{name}} also belongs to {{gyms}}. Their account is managed by an admin of all their gyms.',
     deactivated:
       '{{name}} also belongs to {{gyms}}. To reactivate them, ask an admin of all their gyms, or have them removed from the others first.',
+  },
+  instead: {
+    newPassword: 'They can use “Forgot your password?”, or ask whoever runs the server',
+    twoStepOff: 'They can use a recovery code, or ask whoever runs the server',
+    deactivate: 'If they leave your gym, untick it above',
   },
   trouble: {
     locked: {

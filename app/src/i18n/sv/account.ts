@@ -27,11 +27,11 @@ export const account: typeof english = {
   },
   email: {
     action: 'Byt e-postadress',
-    current: 'Nu {{email}}',
+    current: 'Nuvarande: {{email}}',
     new: 'Ny e-postadress',
     submit: 'Använd adressen',
     sent: 'Ange koden som skickades till {{email}}. Den gäller i {{minutes}} minuter.',
-    startOver: 'Ingen kod? Kolla adressen och skicka igen',
+    startOver: 'Ingen kod? Försök igen',
     confirm: 'Bekräfta',
     changed: 'Nu loggar du in med {{email}}',
   },

@@ -19,9 +19,14 @@ export const coaches: typeof english = {
   otherGyms: {
     invited: '{{name}} är också inbjuden till {{gyms}}.',
     active:
-      '{{name}} hör också till {{gyms}}, så bara den som är admin på alla personens gym kan inaktivera kontot eller återställa inloggningen. Slutar personen hos dig avmarkerar du ditt gym nedan. Den som inte kan logga in väljer ”Glömt lösenordet?” eller frågar den som sköter servern.',
+      '{{name}} hör också till {{gyms}}. Kontot sköts av den som är admin på alla personens gym.',
     deactivated:
       '{{name}} hör också till {{gyms}}. Be den som är admin på alla personens gym att aktivera kontot, eller be de andra gymmen att först ta bort personen.',
+  },
+  instead: {
+    newPassword: 'Personen kan välja ”Glömt lösenordet?” eller fråga den som sköter servern',
+    twoStepOff: 'Personen kan använda en reservkod eller fråga den som sköter servern',
+    deactivate: 'Slutar personen hos dig avmarkerar du ditt gym ovan',
   },
   trouble: {
     locked: {

@@ -25,6 +25,8 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
   const mayResend = mayResendInvite(me, coach);
   const [renaming, setRenaming] = useState(false);
   const row = { disabled: isShared, chevron: false };
+  const instead = (action: 'newPassword' | 'twoStepOff' | 'deactivate'): string | undefined =>
+    isShared ? t(`coaches.instead.${action}`) : undefined;
   const newPassword = useNewPassword();
 
   const twoStepOff = useAction(async () => {
@@ -105,6 +107,7 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
             icon="key"
             hue="blue"
             title={t('coaches.newPassword.action')}
+            detail={instead('newPassword')}
             onPress={() => newPassword.ask(coach)}
           />
         )}
@@ -114,6 +117,7 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
             icon="shield"
             hue="teal"
             title={t('coaches.twoStepOff.action')}
+            detail={instead('twoStepOff')}
             busy={twoStepOff.busy}
             onPress={twoStepOff.run}
           />
@@ -125,6 +129,7 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
             hue="red"
             tone="red"
             title={t('coaches.deactivate.action')}
+            detail={instead('deactivate')}
             busy={deactivation.busy}
             onPress={deactivation.run}
           />

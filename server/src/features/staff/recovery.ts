@@ -2,7 +2,6 @@ import type { User } from '@inhopp/contract/directory';
 import { mayResendInvite } from '@inhopp/contract/rights';
 import type { PasswordDelivery, PasswordRenewal } from '@inhopp/contract/staff';
 import type { Member } from '../../platform/callers';
-import type { Transaction } from '../../platform/database/database';
 import { Problem } from '../../platform/problem';
 import type { Services } from '../../platform/services';
 import { twoStepOffMail } from '../auth/mails/templates';
