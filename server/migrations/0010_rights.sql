@@ -1,5 +1,6 @@
 -- Newer PostgreSQL adds no column with a default while a function takes the table's row type.
 drop function is_member;
+drop trigger start_reading on users;
 
 alter table users
   add column admin_gym_ids uuid[] not null default '{}',
@@ -13,7 +14,6 @@ from (select chain_id, array_agg(id) as gym_ids from gyms group by chain_id) cha
 where chain.chain_id = u.chain_id and u.role = 'admin' and u.active and not exists (
   select from users where chain_id = u.chain_id and active and admin_gym_ids <> '{}');
 
-drop trigger start_reading on users;
 alter table users drop column role;
 alter table users add column role text not null
   generated always as (case when admin_gym_ids = '{}' then 'coach' else 'admin' end) stored;
