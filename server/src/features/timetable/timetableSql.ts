@@ -34,7 +34,8 @@ export function otherSessions(
 ): Promise<ExistingSession[]> {
   return db.all(sql`
     select ${sessionColumns} from sessions
-    where gym_id = any(${gymIds}) and local_date = any(${dates}::date[]) and not cancelled
+    where gym_id = any(${gymIds}) and local_date = any(${dates}::date[])
+      and (gym_closed or not cancelled)
       and (import_key is null or import_key not in (select unnest(${keys}::text[])))`);
 }
 

@@ -223,6 +223,13 @@ test('what falls on a closed day is added as cancelled, and the series knows its
   ).toMatchObject([{ coachId: anna.id }]);
 });
 
+test('a session that waits for its day to reopen is not doubled', async () => {
+  const team = await makeImporter();
+  const { date, gymId } = await team.addSession();
+  await team.admin.post('/admin/closures', { gymId, from: date, to: date });
+  expect(await team.save([`${date};18-19;Spinning;Studio 1`])).toMatchObject({ sessions: 0 });
+});
+
 test('what is past a limit is refused by name', async () => {
   const { refusal } = await makeImporter();
   const many = Array.from({ length: 400 }, (_, number) => `Mon;18-19;Class ${number}`);
