@@ -24,10 +24,10 @@ export async function demoCast(server: TestServer): Promise<Cast> {
   const spinning = sessions.filter(({ conceptId }) => conceptId === idOf('Spinning'));
   const mine = spinning.findLast(({ coachId, planId }) => coachId === admin.id && planId)!;
   const swapped = spinning.find(({ status }) => status === 'swap_requested')!;
-  const later = await admin.api<Session[]>(
+  const thirdWeek = await admin.api<Session[]>(
     `GET /sessions?gymId=${mine.gymId}&from=${day(15)}&to=${day(21)}`,
   );
-  const { id: exceptionId } = later.find(({ seriesId }) => seriesId === mine.seriesId)!;
+  const { id: exceptionId } = thirdWeek.find(({ seriesId }) => seriesId === mine.seriesId)!;
   await admin.api(`PATCH /sessions/${exceptionId}`, { room: 'Terrace' });
   await coach('Hugo').api('POST /me/calendar-link', {});
   await coach('Elsa').api('PATCH /me/notification-prefs', { email: false });
