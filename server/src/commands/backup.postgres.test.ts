@@ -87,9 +87,10 @@ beforeAll(async () => {
   });
   const [session] = await admin('POST /sessions', { ...slot(7), repeatUntil: inDays(70) });
   await admin(`POST /sessions/${session.id}/swap`, { note: 'Två\nrader' });
+  const { webPushKey } = await admin('GET /about');
   await server.stop();
   await backUp(readSettings(source), backup);
-  gym = { form, token, slot, session, content: await contentOf(source) };
+  gym = { form, token, slot, session, webPushKey, content: await contentOf(source) };
 });
 afterAll(() => rm(folder, { recursive: true, force: true }));
 
@@ -100,6 +101,7 @@ async function expectWholeGym(env, { signedOut = true } = {}) {
   expect(await admin(`GET /sessions/${gym.session.id}`)).toMatchObject({
     status: 'swap_requested',
   });
+  expect(await admin('GET /about')).toMatchObject({ webPushKey: gym.webPushKey });
   expect(await admin('POST /sessions', gym.slot(8))).toHaveLength(1);
 }
 

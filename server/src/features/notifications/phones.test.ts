@@ -249,7 +249,9 @@ test.each<[string, (world: any, messageId: string) => Promise<unknown>]>([
   ],
 ])('a message is not retried once %s', async (_, change) => {
   const world = await setUp();
-  const { chain, phone } = world;
+  const { chain, maja, phone } = world;
+  // Losing a concept is itself news, which would be pushed.
+  await maja.patch('/me/notification-prefs', { assigned: false });
 
   await betweenTries(
     phone,

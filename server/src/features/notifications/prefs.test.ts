@@ -62,6 +62,7 @@ test.each([
       'excused',
       'swap_withdrawn',
       'plan_removed',
+      'concepts_lost',
     ],
   ],
   [
@@ -75,6 +76,7 @@ test.each([
       'uncovered',
       'swap_expired',
       'coach_left',
+      'coach_lost_concepts',
     ],
   ],
 ])(

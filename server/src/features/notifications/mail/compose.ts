@@ -24,7 +24,7 @@ const maxLinksPerSection = 200;
 const leftTheCalendar: NoticeKind[] = ['unassigned', 'cancelled', 'removed', 'excused'];
 
 /** The fact as a notice of its own, so that it gets the inbox's words and link. */
-function asNotice({ notice, kind, item }: Fact): InboxNotice {
+function asNotice({ source: { notice }, kind, item }: Fact): InboxNotice {
   if (!item) return notice;
   const { id, was, session: now } = item;
   const shown = leftTheCalendar.includes(kind) ? (was ?? now) : (now ?? was);
@@ -39,26 +39,28 @@ function asNotice({ notice, kind, item }: Fact): InboxNotice {
 }
 
 /** A notice has one actor, but each request in it has its own requester. */
-const actorOf = ({ kind, item, actor }: Fact): string | null =>
-  kind === 'tagged' ? (item?.coach ?? null) : actor;
+const actorOf = ({ kind, item, source }: Fact): string | null =>
+  kind === 'tagged' ? (item?.coach ?? null) : source.actor;
 
 function sectionOf(facts: Fact[], { user, gyms, concepts, url }: MailContext): MailSection {
-  const word = (notice: InboxNotice, actor: string | null): Wording => {
-    const gym = gyms.find(({ id }) => id === notice.session?.gymId) ?? null;
-    const concept = concepts.find(({ id }) => id === notice.session?.conceptId)?.name ?? null;
-    return wordNotice(notice, { actor, gym, concept }, user);
-  };
   const [first] = facts as [Fact];
+  const word = (notice: InboxNotice): Wording => {
+    const { session } = notice;
+    if (!session) return wordNotice(notice, first.source, user);
+    const gym = gyms.find(({ id }) => id === session.gymId) ?? null;
+    const concept = concepts.find(({ id }) => id === session.conceptId)?.name ?? null;
+    return wordNotice(notice, { actor: actorOf(first), gym, concept }, user);
+  };
   const notices = sortBy(facts.map(asNotice), [({ session }) => session?.start]);
   const links = notices.slice(0, maxLinksPerSection).map((notice) => ({
-    label: word(notice, first.actor).body,
+    label: word(notice).body,
     url: `${url}/app/${noticePath(notice)}`,
   }));
   const leftOut = notices.length - links.length;
   if (leftOut > 0)
     links.push({ label: wording[user.language].more(leftOut), url: `${url}/app/inbox` });
   return {
-    heading: word({ ...asNotice(first), count: facts.length }, actorOf(first)).title,
+    heading: word({ ...asNotice(first), count: facts.length }).title,
     links,
   };
 }
@@ -66,7 +68,9 @@ function sectionOf(facts: Fact[], { user, gyms, concepts, url }: MailContext): M
 export function composeNoticeMail(facts: Fact[], context: MailContext): Mail {
   const { user, url, unsubscribeToken } = context;
   const words = wording[user.language];
-  const groups = groupBy(facts, (fact) => `${fact.kind} ${actorOf(fact)}`);
+  const groups = groupBy(facts, (fact) =>
+    fact.item ? `${fact.kind} ${actorOf(fact)}` : fact.source.notice.id,
+  );
   const sections = Object.values(groups).map((group) => sectionOf(group, context));
   const [first = '', ...others] = sections.map(({ heading }) => heading);
   const mail = composeMail(user, {

@@ -120,6 +120,30 @@ test('there is one mail in ten minutes, with all that is still true by then', as
   expect(text).toMatch(/17:15.*Your session is cancelled.*Anna Alm asks for a swap/s);
 });
 
+test('news with no session is mailed with its names, to those who have no device', async () => {
+  const { admin, bo, cia } = await setUp();
+  await subscribe(cia);
+  for (const { id } of [bo, cia]) await admin.patch(`/admin/coaches/${id}`, { conceptIds: [] });
+  await pass('1 hour');
+  expect([bo, cia].map(subjectsTo)).toEqual([
+    ['Astrid Admin removed Spinning from your concepts'],
+    [],
+  ]);
+});
+
+test('mail does not wait for a device that has stopped answering', async () => {
+  const { anna, bo, addSession } = await setUp();
+  const browser = await subscribe(bo);
+  browser.upcoming.push('no answer', ...Array(20).fill([503]));
+  expect(await bo.post('/me/reach/test')).toEqual({ sentBy: 'email' });
+
+  await ask(anna, await addSession({ coachId: anna.id }));
+  await pass('30 seconds');
+
+  expect(subjectsTo(bo)).toEqual(['A test from Inhopp', 'Anna Alm asks for a swap']);
+  await bo.delete('/devices');
+});
+
 test('a withdrawn request is not mailed until it is made again', async () => {
   const { anna, bo, request } = await setUp();
   const session = await request();

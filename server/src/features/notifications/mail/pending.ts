@@ -1,9 +1,8 @@
-import type { NoticeNames } from '@inhopp/contract/noticeWording';
-import type { InboxNotice, NoticeItem, PushSwitches } from '@inhopp/contract/notifications';
+import type { NoticeItem } from '@inhopp/contract/notifications';
 import type { Queries } from '../../../platform/database/queries';
 import { sql, type Sql } from '../../../platform/database/sql';
 import type { Services } from '../../../platform/services';
-import { noticeJson } from '../inbox';
+import { noticeDetails, type NoticeDetails } from '../noticePush';
 import { emailState, workingDevices } from '../reach';
 
 /** Time to read the notice in an open app. */
@@ -19,12 +18,10 @@ export interface PendingItem extends NoticeItem {
   coach: string | null;
 }
 
-export interface PendingNotice extends Pick<NoticeNames, 'actor'> {
-  notice: InboxNotice;
+export interface PendingNotice extends NoticeDetails {
   items: PendingItem[];
   /** Whether it is reason enough for a mail. Otherwise it only goes along with one. */
   isDue: boolean;
-  switches: PushSwitches | null;
 }
 
 /** A `with` query that queues the notices in `added`. `two_step_off` has a mail of its own. */
@@ -52,7 +49,7 @@ const isSoon = (start: Sql): Sql =>
   sql`${start} between n.created_at - interval '1 hour' and n.created_at + ${soon}`;
 
 // A session that was moved away from tomorrow is as urgent as one that was moved there.
-const isUrgent = sql`(n.session is null or exists (
+const isUrgent = sql`(n.kind = 'backup_failed' or exists (
   select from jsonb_array_elements(n.items) item left join sessions s on s.id = (item ->> 'id')::uuid
   where ${isSoon(sql`s.starts_at`)} or ${isSoon(sql`(item #>> '{was,start}')::timestamptz`)}))`;
 
@@ -73,15 +70,14 @@ export function usersDue(services: Services): Promise<string[]> {
 /** All of the user's, due or not, oldest first, with each session as it is now. */
 export function pendingFor(services: Services, userId: string): Promise<PendingNotice[]> {
   return services.db.all(sql`
-    select ${noticeJson} as notice, ${isDue(services)} as is_due,
-      (select name from users where id = n.actor_id) as actor,
-      (select to_json(p) from notification_prefs p where p.user_id = n.user_id) as switches,
+    select details.*, ${isDue(services)} as is_due,
       (select coalesce(jsonb_agg(item || jsonb_build_object(
           'session', s.record, 'isAsked', n.user_id = any(s.asked_ids),
           'coach', (select name from users where id = s.coach_id))), '[]')
         from jsonb_array_elements(n.items) item
         left join sessions s on s.id = (item ->> 'id')::uuid) as items
-    from pending_mail m join notifications n on n.id = m.notice_id join users u on u.id = n.user_id
+    from pending_mail m join notifications n on n.id = m.notice_id join users u on u.id = n.user_id,
+      lateral (${noticeDetails(sql`(select n.*)`)}) details
     where u.id = ${userId} and not n.read order by n.position`);
 }
 

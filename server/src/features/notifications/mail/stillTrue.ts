@@ -4,7 +4,8 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import type { PendingItem, PendingNotice } from './pending';
 
 /** One line of a mail. News of the account has no item. */
-export interface Fact extends Pick<PendingNotice, 'notice' | 'actor'> {
+export interface Fact {
+  source: PendingNotice;
   kind: NoticeKind;
   item?: PendingItem;
 }
@@ -43,10 +44,11 @@ const checks: Partial<Record<NoticeKind, Check>> = {
 };
 
 /** What the notice says, less what the reader's switches turn off. */
-export function wantedFacts({ notice, actor, items, switches }: PendingNotice): Fact[] {
+export function wantedFacts(source: PendingNotice): Fact[] {
+  const { notice, items, switches } = source;
   const facts: Fact[] = notice.session
-    ? items.map((item) => ({ notice, actor, kind: item.kind, item }))
-    : [{ notice, actor, kind: notice.kind }];
+    ? items.map((item) => ({ source, kind: item.kind, item }))
+    : [{ source, kind: notice.kind }];
   return facts.filter(({ kind }) => isWanted({ kind, parts: [] }, switches));
 }
 
@@ -58,6 +60,6 @@ export function stillTrue(notices: PendingNotice[], userId: string): Fact[] {
     .filter(({ kind, item }) => !item || (checks[kind]?.(item, userId) ?? true));
   return uniqBy(
     sortBy(facts, [({ kind }) => noticeKinds.indexOf(kind)]),
-    ({ kind, item, notice }) => item?.id ?? `${kind} ${notice.actorId}`,
+    ({ item, source }) => (item ?? source.notice).id,
   );
 }
