@@ -103,6 +103,8 @@ export function sampleOf(call: Call, { ids, fields }: FurnishedChain): Sample {
       .filter((name) => name in fields)
       .map((name) => [name, fields[name]]),
   );
+  // Here `email` is a switch, and not an address.
+  if (call.key === 'PATCH /me/notification-prefs') input.email = true;
   if ((thing && !ids[thing]) || inputSchema(call)?.safeParse(input).success === false) {
     throw new Error(`furnishChain lacks a value that ${call.key} needs`);
   }

@@ -14,6 +14,7 @@ import { requireFreeName } from './names';
 /** A condition on `concepts c`. */
 export const isUnusedConcept = sql`not (
   ${hasMessages(sql`c.id`)}
+  or exists (select from series r join sessions s on s.series_id = r.id where r.concept_id = c.id)
   or exists (select from plans where concept_id = c.id)
   or exists (select from sessions where concept_id = c.id))`;
 

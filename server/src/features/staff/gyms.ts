@@ -22,6 +22,7 @@ export const hasNoAdmin = sql`
 export const isUnusedGym = (admin: Member): Sql => sql`not (
   exists (select from users where gym_ids @> array[g.id] and id <> ${admin.id})
   or exists (select from sessions where gym_id = g.id)
+  or exists (select from series r join sessions s on s.series_id = r.id where r.gym_id = g.id)
   or exists (select from events where gym_id = g.id)
   or ${hasMessages(sql`g.id`)})`;
 
