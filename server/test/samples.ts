@@ -116,7 +116,7 @@ export function sendSample(client: Client, call: Call, { id = '', input, file }:
   const [method, path] = call.key.split(' ');
   const address = path.replace(':id', () => id);
   if (file !== undefined) return client.send(method, address, formOf(file, input));
-  if (!call.query) return client.send(method, address, call.body && input);
+  if (call.body || !call.query) return client.send(method, address, call.body && input);
   const pairs = Object.entries(input).map(([name, value]) => [
     name,
     typeof value === 'string' ? value : JSON.stringify(value),
