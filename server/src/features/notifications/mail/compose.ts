@@ -74,7 +74,7 @@ export function composeNoticeMail(facts: Fact[], context: MailContext): Mail {
   const sections = Object.values(groups).map((group) => sectionOf(group, context));
   const [first = '', ...others] = sections.map(({ heading }) => heading);
   const mail = composeMail(user, {
-    subject: others.length > 0 ? words.subjectOfMany(first, others.length) : first,
+    subject: others.length > 0 ? words.headingOfMany : first,
     intro: words.intro,
     sections,
     notes: [words.why],
@@ -84,7 +84,8 @@ export function composeNoticeMail(facts: Fact[], context: MailContext): Mail {
     'List-Unsubscribe': `<${url}/unsubscribe?token=${unsubscribeToken}>`,
     'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
   };
+  if (others.length > 0) return { ...mail, headers, subject: words.subjectOfMany(first) };
   // A lock screen shows little more than the subject.
   const onlySession = facts.length === 1 && facts[0]?.item && sections[0]?.links[0]?.label;
-  return { ...mail, headers, subject: onlySession ? `${first}: ${onlySession}` : mail.subject };
+  return { ...mail, headers, subject: onlySession ? `${first}: ${onlySession}` : first };
 }

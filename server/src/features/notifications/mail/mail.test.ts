@@ -115,7 +115,7 @@ test('there is one mail in ten minutes, with all that is still true by then', as
   await pass('1 minute');
 
   const [, { subject, text }, ...others] = mailsTo(bo);
-  expect([subject, others]).toEqual(['Astrid Admin assigned you 2 sessions (and 2 more)', []]);
+  expect([subject, others]).toEqual(['Astrid Admin assigned you 2 sessions (and other news)', []]);
   expect(sessionLinks(text)).toEqual([...series, cancelled, open].map(linkTo));
   expect(text).toMatch(/17:15.*Your session is cancelled.*Anna Alm asks for a swap/s);
 });

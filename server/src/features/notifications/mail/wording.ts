@@ -1,7 +1,8 @@
 import type { Language } from '@inhopp/contract/choices';
 
 const en = {
-  subjectOfMany: (first: string, others: number): string => `${first} (and ${others} more)`,
+  subjectOfMany: (first: string): string => `${first} (and other news)`,
+  headingOfMany: 'News from your gym',
   intro: 'This is waiting for you in Inhopp.',
   more: (count: number): string => `And ${count} more`,
   why: 'You get this email because you had not seen this in the app. You can turn these emails off, or turn on notifications on your phone.',
@@ -13,7 +14,8 @@ const en = {
 };
 
 const sv: typeof en = {
-  subjectOfMany: (first, others) => `${first} (och ${others} till)`,
+  subjectOfMany: (first) => `${first} (och fler nyheter)`,
+  headingOfMany: 'Nytt från ditt gym',
   intro: 'Det här väntar på dig i Inhopp.',
   more: (count) => `Och ${count} till`,
   why: 'Du får mejlet eftersom du inte hade sett det här i appen. Du kan stänga av mejlen, eller slå på notiser i mobilen.',
