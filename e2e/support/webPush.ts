@@ -36,10 +36,10 @@ export function subscribeAtStandIn({ token, keys }: StandInBrowser['device']) {
 
 /** What Android's Chrome does when the app can be installed. */
 export const offerInstall = (page: Page) =>
-  page.evaluate(() => {
+  page.evaluate(`{
     const prompt = async () => (document.body.dataset.installed = 'yes');
     window.dispatchEvent(Object.assign(new Event('beforeinstallprompt'), { prompt }));
-  });
+  }`);
 
 /** The notifications of the app's real service worker. */
 export async function lockScreenOf(context: BrowserContext, origin: string) {

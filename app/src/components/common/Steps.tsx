@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/theme';
 import type { GlyphName } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -20,7 +20,7 @@ export function Steps({ steps }: { steps: Step[] }): ReactElement {
       {steps.map(({ text, icon }, index) => (
         <Row key={text} role="listitem">
           <IconCircle size="sm" text={index + 1} />
-          <Text grow>
+          <Text grow style={styles.text}>
             {text.split('*').map((part, at) => (
               <Text key={at} bold={at % 2 === 1}>
                 {part}
@@ -35,6 +35,8 @@ export function Steps({ steps }: { steps: Step[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // A browser would otherwise hang the space after a line's last word outside the box.
+  text: Platform.select<object>({ web: { whiteSpace: 'normal' }, default: {} }),
   well: {
     padding: spacing.md,
     borderRadius: radii.lg,

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SelectField } from '@/components/common';
+import { Card, SelectField } from '@/components/common';
 import { Explainer } from '@/components/features/account/Explainer';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
 import { useDirectory } from '@/hooks/common/useDirectory';
@@ -54,12 +54,14 @@ export function CalendarScreen(): ReactElement {
           link ? (
             <LinkDetails link={link} />
           ) : (
-            <Explainer
-              icon="calendar"
-              hue="teal"
-              title={t(gym ? 'calendar.gym.title' : 'calendar.mine.title')}
-              text={t(gym ? 'calendar.gym.text' : 'calendar.mine.text')}
-            />
+            <Card padding="lg">
+              <Explainer
+                icon="calendar"
+                hue="teal"
+                title={t(gym ? 'calendar.gym.title' : 'calendar.mine.title')}
+                text={t(gym ? 'calendar.gym.text' : 'calendar.mine.text')}
+              />
+            </Card>
           )
         }
       </Loaded>

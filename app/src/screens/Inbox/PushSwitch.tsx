@@ -1,6 +1,5 @@
 import type { PrefsChange } from '@inhopp/contract/notifications';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type GlyphName, ToggleRow } from '@/components/common';
 import { useOnline } from '@/hooks/common/useOnline';
 import { useAction } from '@/hooks/forms/useAction';
@@ -18,7 +17,6 @@ interface Props {
 
 /** Flips at once, and back again if the server does not take it. */
 export function PushSwitch({ choice, on, ...row }: Props): ReactElement {
-  const { t } = useTranslation();
   const online = useOnline();
   const [wanted, setWanted] = useState(on);
   const save = useAction((value: boolean) => {

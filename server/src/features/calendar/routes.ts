@@ -13,9 +13,10 @@ export const calendar: Feature = {
       return makeLink(services, caller, gymId);
     }),
 
-    route('DELETE /me/calendar-link', ({ db, caller, body: { gymId = null } }) =>
-      endLink(db, caller.id, gymId),
-    ),
+    route('DELETE /me/calendar-link', ({ db, caller, body: { gymId = null } }) => {
+      if (gymId) requireGym(caller, gymId);
+      return endLink(db, caller.id, gymId);
+    }),
 
     route('GET /calendar.ics', (context) => calendarFeed(context, context.query.token)),
   ],
