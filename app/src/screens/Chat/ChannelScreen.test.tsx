@@ -20,7 +20,7 @@ jest.mock('expo-image-manipulator', () => {
     resize: context,
     renderAsync: async () => ({
       ...size,
-      saveAsync: async ({ format }) => ({ ...size, uri: `file:///shrunk.${format}` }),
+      saveAsync: async ({ format }) => ({ ...size, uri: `file:///cache/shrunk.${format}` }),
     }),
   });
   return {
@@ -188,14 +188,14 @@ test('a long press deletes my own message, and only copies a colleague’s', asy
 
 test('a photo is shrunk to JPEG, and shows its progress until it is posted', async () => {
   await openChannel();
-  await new File('file:///shrunk.jpeg').write('pixels');
+  new File('file:///cache/shrunk.jpeg').create({ intermediates: true });
   const answerUpload = server.hold('POST /uploads');
 
   await press('Add an image');
   await press('Send');
   expect(screen.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
   expect(useOutbox.getState()).toMatchObject([
-    { picture: { uri: 'file:///shrunk.jpeg', width: 1536, height: 2048 } },
+    { picture: { uri: 'file:///cache/shrunk.jpeg', width: 1536, height: 2048 } },
   ]);
 
   await answerUpload({ id: 'photo' });

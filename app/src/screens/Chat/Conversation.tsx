@@ -18,7 +18,6 @@ import { loadAround, loadEarlier, loadLater } from '@/store/chat/messages';
 import { useOutbox } from '@/store/chat/outbox';
 import { isPosted } from '@/store/chat/rules';
 import { lastPositionOf, type Transcript } from '@/store/chat/transcript';
-import { useMe } from '@/store/signIn';
 import { colors, radii, shadows, spacing } from '@/theme';
 import { ImageViewer } from './ImageViewer';
 import { MessageRow, type Opened } from './MessageRow';
@@ -37,7 +36,6 @@ interface Props {
 export function Conversation({ channelId, transcript, linked, scroller }: Props): ReactElement {
   const { messages, hasLater = false } = transcript;
   const { t } = useTranslation();
-  const me = useMe();
   const unread = useChannel(channelId)?.unread ?? 0;
   const outgoing = useOutbox();
   const [atEnd, setAtEnd] = useState(true);
