@@ -22,6 +22,7 @@ export const calendarKinds: NoticeKind[] = [
   'unassigned',
   'cancelled',
   'removed',
+  'moved_without_plan',
   'moved',
   'swap_withdrawn',
   'excused',
@@ -72,6 +73,10 @@ const en: Phrases = {
     assigned: ['{actor} assigned you a session', '{actor} assigned you {count} sessions'],
     unassigned: ['{actor} took you off a session', '{actor} took you off {count} sessions'],
     moved: ['{actor} changed your session', '{actor} changed {count} of your sessions'],
+    moved_without_plan: [
+      '{actor} changed your session. It needs a new plan',
+      '{actor} changed {count} of your sessions. They need new plans',
+    ],
     cancelled: ['Your session is cancelled', '{count} of your sessions are cancelled'],
     restored: ['Your session is on again', '{count} of your sessions are on again'],
     restored_without_you: [
@@ -111,6 +116,7 @@ const en: Phrases = {
     cancelled: ['1 is cancelled', '{count} are cancelled'],
     removed: ['1 is deleted', '{count} are deleted'],
     moved: ['1 is moved or changed', '{count} are moved or changed'],
+    moved_without_plan: ['1 needs a new plan', '{count} need new plans'],
     swap_taken: ['1 has a substitute', '{count} have a substitute'],
     tagged: ['A colleague asks for a swap', 'Colleagues ask for {count} swaps'],
     coach_left: ['A session lost its coach', '{count} sessions lost their coach'],
@@ -146,6 +152,10 @@ const sv: Phrases = {
     assigned: ['{actor} gav dig ett pass', '{actor} gav dig {count} pass'],
     unassigned: ['{actor} tog bort dig från ett pass', '{actor} tog bort dig från {count} pass'],
     moved: ['{actor} ändrade ditt pass', '{actor} ändrade {count} av dina pass'],
+    moved_without_plan: [
+      '{actor} ändrade ditt pass. Det behöver ett nytt upplägg',
+      '{actor} ändrade {count} av dina pass. De behöver nya upplägg',
+    ],
     cancelled: ['Ditt pass är inställt', '{count} av dina pass är inställda'],
     restored: ['Ditt pass blir av ändå', '{count} av dina pass blir av ändå'],
     restored_without_you: [
@@ -188,6 +198,7 @@ const sv: Phrases = {
     cancelled: ['1 är inställt', '{count} är inställda'],
     removed: ['1 är raderat', '{count} är raderade'],
     moved: ['1 är flyttat eller ändrat', '{count} är flyttade eller ändrade'],
+    moved_without_plan: ['1 behöver ett nytt upplägg', '{count} behöver nya upplägg'],
     swap_taken: ['1 har fått vikarie', '{count} har fått vikarie'],
     tagged: ['En kollega söker vikarie', 'Kollegor söker vikarie till {count} pass'],
     coach_left: ['Ett pass blev utan instruktör', '{count} pass blev utan instruktör'],

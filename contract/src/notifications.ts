@@ -13,6 +13,7 @@ export const noticeKinds = [
   'unassigned',
   'cancelled',
   'removed',
+  'moved_without_plan',
   'moved',
   'swap_withdrawn',
   'excused',

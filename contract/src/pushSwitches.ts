@@ -6,6 +6,7 @@ export const switchOf: Record<InboxNotice['kind'], keyof PushSwitches | null> = 
   assigned: 'assigned',
   unassigned: 'assigned',
   moved: 'assigned',
+  moved_without_plan: 'assigned',
   cancelled: 'assigned',
   restored: 'assigned',
   restored_without_you: 'assigned',

@@ -32,7 +32,7 @@ const groups = {
   moved: ['moved', 'request_moved'],
   expired: ['swap_expired'],
   uncovered: ['coach_left', 'uncovered'],
-  withoutPlan: ['plan_removed'],
+  withoutPlan: ['moved_without_plan', 'plan_removed'],
   asked: ['tagged', 'coach_needed', 'swap_reminder'],
 } satisfies Record<string, NoticeKind[]>;
 

@@ -55,6 +55,7 @@ test.each([
       'assigned',
       'unassigned',
       'moved',
+      'moved_without_plan',
       'cancelled',
       'restored',
       'restored_without_you',

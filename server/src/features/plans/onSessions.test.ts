@@ -82,8 +82,13 @@ test("a session whose concept changes keeps its plan only if that is the new con
   }
 
   expect(await turnIntoYoga(flow.id, 3)).toMatchObject({ planId: flow.id });
+  expect((await anna.get('/notifications'))[0].kind).toBe('moved');
   const emptied = await turnIntoYoga(ride.id, 4);
   expect(emptied).toMatchObject({ planId: null, plan: null });
+  expect((await anna.get('/notifications'))[0]).toMatchObject({
+    kind: 'moved_without_plan',
+    sessionIds: [emptied.id],
+  });
   expect(
     await anna.put(`/sessions/${emptied.id}/plan?waitedMs=60000`, { planId: ride.id }),
     'chosen offline, for the old concept',

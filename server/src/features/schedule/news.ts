@@ -5,6 +5,8 @@ function tellSameCoach(outbox: Outbox, difference: Difference): void {
   const { before, after } = difference;
   const coach = [after.coachId];
   if (before.cancelled) outbox.tell(coach, 'restored', after);
+  else if (changesConcept(difference) && before.planId && !after.planId)
+    outbox.tell(coach, 'moved_without_plan', after, { was: before });
   else if (isMoved(difference) || changesConcept(difference) || before.room !== after.room)
     outbox.tell(coach, 'moved', after, { was: before });
   else if (before.swapId && !after.swapId) outbox.tell(coach, 'swap_withdrawn', after);

@@ -7,6 +7,7 @@ import { found, Problem } from '../../platform/problem';
 import { timeBefore } from '../plans/conflicts';
 import type { PlanChange } from '../plans/rules';
 import { changeSchedule, type Actor, type ScheduleChange } from './change';
+import { changesConcept } from './differences';
 import { edited, saveEdits, type Edit } from './save';
 import { idsOf, sessionsWhere, type StoredSession } from './storedSessions';
 
@@ -109,7 +110,6 @@ export function followPlanChange(
  * A coming one whose concept changes keeps its plan only if that is for the new concept.
  */
 export async function resumePlans({ tx, now }: ScheduleChange, edits: Edit[]): Promise<void> {
-  const changesConcept = ({ before, after }: Edit): boolean => before.conceptId !== after.conceptId;
   const affected = edits.filter(
     (edit) => edit.after.start > now && (edit.before.start <= now || changesConcept(edit)),
   );

@@ -18,6 +18,7 @@ const noticeLooks: Record<InboxNotice['kind'], Look> = {
   assigned: topicLooks.assigned,
   unassigned: { icon: 'user-remove', hue: 'purple' },
   moved: { icon: 'clock', hue: 'teal' },
+  moved_without_plan: { icon: 'warning', hue: 'yellow' },
   cancelled: { icon: 'calendar-close', hue: 'grey' },
   restored: { icon: 'refresh', hue: 'green' },
   restored_without_you: { icon: 'refresh', hue: 'purple' },

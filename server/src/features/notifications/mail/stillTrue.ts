@@ -27,6 +27,7 @@ const checks: Partial<Record<NoticeKind, Check>> = {
   take_undone: isMine,
   restored: isMine,
   moved: isMine,
+  moved_without_plan: isMine,
   swap_withdrawn: (item, userId) => isMine(item, userId) && !item.session?.swap,
   plan_removed: (item, userId) => isMine(item, userId) && !item.session?.planSummary,
   unassigned: isNotMine,
