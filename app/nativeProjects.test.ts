@@ -38,14 +38,27 @@ if (Platform.OS === 'ios') {
       'Supporting/en.lproj/InfoPlist.strings',
       'Supporting/sv.lproj/InfoPlist.strings',
     ]) {
-      for (const api of ['Camera', 'PhotoLibrary', 'LocalNetwork']) {
+      for (const api of ['Camera', 'PhotoLibrary', 'LocalNetwork', 'Microphone']) {
         expect(read(`Inhopp/${file}`)).toMatch(
           new RegExp(`NS${api}UsageDescription(</key>\\s*<string>|"? = ")Inhopp `),
         );
       }
     }
   });
+
+  test('an iPhone can be turned sideways, and plays nothing in the background', () => {
+    expect(read('Inhopp/Info.plist')).toMatch(
+      /UISupportedInterfaceOrientations<\/key>(?:(?!<key>).)*LandscapeLeft/s,
+    );
+    expect(read('Inhopp/Info.plist')).not.toContain('<string>audio</string>');
+  });
 } else {
+  test('the Android app can vibrate and be turned sideways', () => {
+    const manifest = read('app/src/main/AndroidManifest.xml');
+    expect(manifest).toContain('"android.permission.VIBRATE"/>');
+    expect(manifest).not.toContain('screenOrientation="portrait"');
+  });
+
   test('the Android app asks for neither camera nor microphone', () => {
     for (const name of ['CAMERA', 'RECORD_AUDIO']) {
       expect(read('app/src/main/AndroidManifest.xml')).toContain(

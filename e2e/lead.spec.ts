@@ -40,6 +40,10 @@ test('a class is led undisturbed, offline, through a reload and at any size', as
   const at = (minutes: number) =>
     page.clock.setFixedTime(Date.parse(session.start) + minutes * 60_000);
   const countdown = page.getByRole('timer');
+  const themeColor = page.locator('meta[name=theme-color]');
+  await page.addInitScript(`
+    const { start } = OscillatorNode.prototype;
+    OscillatorNode.prototype.start = function () { window.chimed = true; start.call(this); };`);
 
   await at(-30);
   await page.reload();
@@ -47,8 +51,10 @@ test('a class is led undisturbed, offline, through a reload and at any size', as
   await expect(page).toHaveURL(new RegExp(`/app/sessions/${session.id}/lead$`));
   await expect(mainOf(page)).toContainText('Block 1 of 3 · ends 18:45');
   await expectAccessible(page);
+  await expect(themeColor).toHaveCount(1);
 
   await at(2);
+  await press(page, 'Signal at each new block: none');
   await press(page, 'Start');
   await gym.addSession({ coach: anna, startTime: '07:00', endTime: '08:00' });
   const bell = page.getByRole('button', { name: 'Notifications, 2 unread', includeHidden: true });
@@ -65,6 +71,8 @@ test('a class is led undisturbed, offline, through a reload and at any size', as
   for (const [width, height] of [
     [320, 568],
     [568, 320],
+    // What a browser's bars leave of a phone that lies sideways.
+    [740, 280],
     [844, 390],
     [1440, 844],
     [390, 844],
@@ -75,10 +83,17 @@ test('a class is led undisturbed, offline, through a reload and at any size', as
     await expect(countdown).toHaveText('12:40');
   }
 
+  await at(32);
+  await expect
+    .poll(() => page.evaluate('window.chimed'), 'with no press since the reload')
+    .toBe(true);
+  await press(page, 'Previous block');
+  await expect(countdown).toHaveText('20:00');
   await press(page, 'Next block');
   await expect(countdown).toHaveText('15:00');
-  await at(35);
+  await at(48);
   await expect(page.getByRole('heading', { name: 'Well done!' })).toBeVisible();
   await press(page, 'Close');
   await expect(page.getByRole('tab', { name: 'My sessions' })).toBeVisible();
+  await expect(themeColor).toHaveCount(0);
 });

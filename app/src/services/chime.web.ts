@@ -1,4 +1,5 @@
 import { chime } from '@/config/chime';
+import { timing } from '@/config/timing';
 
 // Unlike an audio element, Web Audio does not take the sound from another app's music.
 let context: AudioContext | undefined;
@@ -10,8 +11,10 @@ export function prepareChime(): Promise<void> {
 }
 
 export async function playChime(): Promise<void> {
-  if (!context) return;
-  await context.resume();
+  // After a reload the browser may hold this until the next press, when a chime would mislead.
+  const askedAt = Date.now();
+  await prepareChime();
+  if (!context || Date.now() - askedAt > timing.blockChange) return;
   const end = context.currentTime + chime.seconds;
   const tone = new OscillatorNode(context, { frequency: chime.hertz });
   const volume = new GainNode(context);

@@ -3,12 +3,15 @@ import { onForeground } from './foreground';
 import { newId } from './ids';
 
 /** Keeps the screen lit until the returned function is called. A browser may refuse. */
-export function keepAwake(onRefused: () => void): () => void {
+export function keepAwake(onAnswer: (refused: boolean) => void): () => void {
   const tag = newId();
   let activation = Promise.resolve();
   const activate = (): void => {
     activation = activateKeepAwakeAsync(tag);
-    activation.catch(onRefused);
+    activation.then(
+      () => onAnswer(false),
+      () => onAnswer(true),
+    );
   };
   activate();
   // A browser drops the lock whenever its page is hidden.

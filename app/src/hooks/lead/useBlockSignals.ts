@@ -42,7 +42,6 @@ export function useBlockSignals({ justChanged, changedByClock }: PlanClock): Blo
     change() {
       const next = signals[signals.indexOf(signal) + 1] ?? 'mute';
       chooseBlockSignal(next);
-      prepare(next);
       give(next);
     },
   };

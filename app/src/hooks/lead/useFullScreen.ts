@@ -7,15 +7,6 @@ import { stopAll } from '@/utils/signal';
 /** While this screen is in front, it stays lit and nothing covers it. */
 export function useFullScreen(): { mayGoDark: boolean } {
   const [mayGoDark, setMayGoDark] = useState(false);
-  useFocusEffect(
-    useCallback(
-      () =>
-        stopAll(
-          enterFullScreen(),
-          keepAwake(() => setMayGoDark(true)),
-        ),
-      [],
-    ),
-  );
+  useFocusEffect(useCallback(() => stopAll(enterFullScreen(), keepAwake(setMayGoDark)), []));
   return { mayGoDark };
 }

@@ -1,9 +1,10 @@
 import type { Block } from '@inhopp/contract/planContent';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 import { Stack, Text } from '@/components/common';
 import type { PlanClock } from '@/hooks/lead/usePlanClock';
+import { announce } from '@/services/announce';
 import { colors, darkColors } from '@/theme';
 import { countdownText, minuteMs } from '@/utils/stopwatch';
 
@@ -21,8 +22,9 @@ interface Props {
 const characterWidth = 0.56;
 const smallestTitle = 22;
 const twoLinesFrom = 140;
+const leading = 1.15;
 
-const sized = (fontSize: number): TextStyle => ({ fontSize, lineHeight: fontSize * 1.15 });
+const sized = (fontSize: number): TextStyle => ({ fontSize, lineHeight: fontSize * leading });
 
 /** The block's title and the time left of it, as large as the screen allows. */
 export function Countdown({ block, clock, color, width, height }: Props): ReactElement {
@@ -33,9 +35,14 @@ export function Countdown({ block, clock, color, width, height }: Props): ReactE
   // Sized for the block's whole length, so that the digits do not grow as it runs out.
   const digits = Math.max(5, countdownText((block?.minutes ?? 0) * minuteMs).length);
   const longestWord = Math.max(...title.split(' ').map((word) => word.length));
-  const titleSize = Math.min(height * 0.22, fitting(longestWord), fitting(title.length / 1.6));
+  const titleSize = Math.max(
+    smallestTitle,
+    Math.min(height * 0.22, fitting(longestWord), fitting(title.length / 1.6)),
+  );
+  const mostLines = height < twoLinesFrom ? 1 : 2;
+  const lines = titleSize > fitting(title.length) ? mostLines : 1;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => announce(title), [title]);
 
   return (
     <Stack gap="none">
@@ -44,9 +51,9 @@ export function Countdown({ block, clock, color, width, height }: Props): ReactE
         aria-live="polite"
         variant="brand"
         color={color}
-        numberOfLines={height < twoLinesFrom ? 1 : 2}
+        numberOfLines={mostLines}
         allowFontScaling={false}
-        style={sized(Math.max(smallestTitle, titleSize))}
+        style={sized(titleSize)}
       >
         {title}
       </Text>
@@ -56,7 +63,7 @@ export function Countdown({ block, clock, color, width, height }: Props): ReactE
         color={paused ? darkColors.muted : colors.inverse}
         numberOfLines={1}
         allowFontScaling={false}
-        style={sized(Math.min(height * 0.62, fitting(digits)))}
+        style={sized(Math.min(height / leading - lines * titleSize, fitting(digits)))}
       >
         {countdownText(clock.leftOfBlock)}
       </Text>

@@ -2,6 +2,7 @@ import type { Block } from '@inhopp/contract/planContent';
 import type { Session } from '@inhopp/contract/sessions';
 import { type ReactElement, useState } from 'react';
 import { Loaded, Page } from '@/components/features/frame';
+import { useLastKnown } from '@/hooks/common/useLastKnown';
 import { useTimeToLead } from '@/hooks/lead/useTimeToLead';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import type { RouteProps } from '@/navigation/types';
@@ -21,8 +22,10 @@ function SessionLead({ session, attached }: Props): ReactElement {
   const { plan } = useSessionPlan(session, attached);
   // Decided once, so that neither a rehearsal nor a class that overruns turns into the other.
   const [live] = useState(useTimeToLead(session));
+  // The view stays up while a changed plan is fetched.
+  const last = useLastKnown(plan.data);
 
-  if (plan.data === undefined)
+  if (last === undefined)
     return (
       <Page>
         <Loaded query={plan}>{() => null}</Loaded>
@@ -30,7 +33,7 @@ function SessionLead({ session, attached }: Props): ReactElement {
     );
 
   // Without a plan, the class is one block.
-  const blocks: Block[] = plan.data?.blocks ?? [
+  const blocks: Block[] = last?.blocks ?? [
     { title: concept.name, minutes: minutesBetween(session.start, session.end), notesHtml: '' },
   ];
   return (

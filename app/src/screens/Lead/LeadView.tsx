@@ -2,7 +2,7 @@ import type { Block } from '@inhopp/contract/planContent';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, Stack, Text } from '@/components/common';
 import { Notes } from '@/components/features/plans/Notes';
@@ -30,6 +30,8 @@ interface Props {
 }
 
 const gutter = spacing.md + spacing.xs;
+/** Sideways, what the header, the bar and the next block take from the countdown. */
+const aroundCountdown = 160;
 const oneQuarterOpaque = '40';
 
 /** A plan to lead from, with the phone on the floor two metres away. */
@@ -48,6 +50,7 @@ export function LeadView({ id, blocks, zone, scheduledStart }: Props): ReactElem
   const { bright } = hues[finished ? 'green' : blockHue(index)];
   const sideways = width > height;
   const innerWidth = width - left - right - 2 * gutter;
+  const innerHeight = height - top - bottom;
 
   const countdown = (
     <Countdown
@@ -55,7 +58,7 @@ export function LeadView({ id, blocks, zone, scheduledStart }: Props): ReactElem
       clock={clock}
       color={bright}
       width={sideways ? (innerWidth - spacing.lg) / 2 : innerWidth}
-      height={(height - top - bottom) * (sideways ? 0.42 : 0.28)}
+      height={sideways ? innerHeight - aroundCountdown : innerHeight * 0.28}
     />
   );
   const notes = (
@@ -82,6 +85,7 @@ export function LeadView({ id, blocks, zone, scheduledStart }: Props): ReactElem
       ]}
     >
       {focused && <StatusBar hidden style="light" />}
+      {focused && Platform.OS === 'web' && <meta name="theme-color" content={darkColors.page} />}
       {clock.justChanged && (
         <View
           style={[
@@ -118,12 +122,11 @@ export function LeadView({ id, blocks, zone, scheduledStart }: Props): ReactElem
           <Row grow gap="lg" align="stretch">
             <Stack grow gap="none" justify="between">
               {countdown}
-              {controls}
+              {paused || upNext}
             </Stack>
-            <Stack grow>
-              {paused}
+            <Stack grow gap="sm">
               {notes}
-              {upNext}
+              {controls}
             </Stack>
           </Row>
         ) : (

@@ -4,7 +4,7 @@ import { player, setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Dimensions, Vibration } from 'react-native';
 import { toast } from '@/store/feedback';
-import { fakeServer, returnToApp, settle } from '../../../test/fakeServer';
+import { fakeServer, refuse, returnToApp, settle } from '../../../test/fakeServer';
 import { nativeFaults } from '../../../test/nativeTree';
 import { aPlan, servePlans } from '../../../test/plans';
 import { aSession, hugo } from '../../../test/records';
@@ -148,9 +148,7 @@ test('a change of block is silent unless a signal is chosen, and a sound mixes w
   // Choosing a signal gives a sample of it.
   await tap(/^Signal.*none/);
   expect(await runIntoSecondBlock()).toEqual([2, 0]);
-  expect(setAudioModeAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ interruptionMode: 'mixWithOthers' }),
-  );
+  expect(setAudioModeAsync.mock.calls).toMatchObject([[{ interruptionMode: 'mixWithOthers' }]]);
   await tap(/^Signal.*sound/);
   expect(await runIntoSecondBlock()).toEqual([2, 2]);
 });
@@ -165,6 +163,25 @@ test('the screen stays awake, and a toast waits, until the view is closed', asyn
   await tap('Close');
   expect(deactivateKeepAwake).toHaveBeenCalledWith(tag);
   expect(screen.getByText('A plan was not synced')).toBeOnTheScreen();
+});
+
+test('the warning of a dark screen goes once the screen is kept awake', async () => {
+  activateKeepAwakeAsync.mockRejectedValueOnce(new Error('The page is hidden'));
+  await openApp('Lead', { id: session.id });
+  expect(screen.getByText(/may go dark/)).toBeOnTheScreen();
+  await returnToApp();
+  expect(screen.queryByText(/may go dark/)).toBeNull();
+});
+
+test('the view stays up when the signal goes just as its plan is renamed', async () => {
+  await startClass();
+  server.on('GET /sessions/:id', () => refuse('server_error'));
+  const planSummary = { ...session.planSummary, title: 'Renamed' };
+  await server.emit({
+    type: 'sessions_changed',
+    sessions: [{ ...session, revision: session.revision + 1, planSummary }],
+  });
+  expectShown('Warm-up', '10:00');
 });
 
 test('a session without a plan is led as one block', async () => {
