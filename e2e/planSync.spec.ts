@@ -205,6 +205,8 @@ test('offline, a session shows an attachment and a deletion, and a newer choice 
     await button(page, 'Delete plan').click();
     await button(page, 'Delete').click();
     await expect(page.getByRole('main')).toContainText('No plan attached');
+    await button(page, 'Attach plan').click();
+    await expect(button(page, 'New plan')).toBeEnabled();
   });
   await expect.poll(() => titlesOf(coach)).toEqual(['Basement ride', 'First']);
 });

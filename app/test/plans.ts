@@ -24,7 +24,7 @@ export const aPlan = (fields: Partial<Plan> = {}): Plan => ({
 /** Makes the fake server hold these plans, and accept every change to them. */
 export function servePlans(server: ReturnType<typeof fakeServer>, ...initial: Plan[]) {
   const plans = new Map(initial.map((plan) => [plan.id, plan]));
-  function accept({ params: { id }, body: { baseUpdatedAt, ...fields } }: any) {
+  function accept({ params: { id }, body: { baseUpdatedAt, baseConceptId, ...fields } }: any) {
     plans.set(id, aPlan({ ...fields, id }));
     return { ...plans.get(id), conflictCopyId: null };
   }

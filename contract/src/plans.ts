@@ -26,6 +26,9 @@ const planEditSchema = planFieldsSchema.extend({
   baseUpdatedAt: deviceInstant
     .nullish()
     .describe('The updatedAt of the version that was edited, as stored or as it was sent'),
+  baseConceptId: id
+    .nullish()
+    .describe("That version's conceptId. If the edit has the same, the plan keeps its present one"),
 });
 export type PlanEdit = z.infer<typeof planEditSchema>;
 

@@ -85,7 +85,7 @@ export function usePlanEditor({
   }
 
   async function savePlan(): Promise<void> {
-    const { draft, baseUpdatedAt } = editing.state;
+    const { draft, saved, baseUpdatedAt } = editing.state;
     const fields = fieldsOf(draft);
     if (!fields) {
       editing.markSaveTried();
@@ -100,7 +100,7 @@ export function usePlanEditor({
     const edit = {
       ...fields,
       updatedAt: new Date().toISOString(),
-      baseUpdatedAt: asNew ? undefined : baseUpdatedAt,
+      ...(!asNew && baseUpdatedAt && { baseUpdatedAt, baseConceptId: saved.conceptId }),
     };
     const change = await queueEdit(targetId, edit, attachTo);
     if (!change) return toast.error(t('plans.sync.deviceFull'));

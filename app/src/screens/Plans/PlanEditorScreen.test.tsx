@@ -76,10 +76,10 @@ async function openEditor(card: string | RegExp = /Hill intervals/) {
   await press(card);
 }
 
-const editElsewhere = () =>
+const editElsewhere = (fields?: Partial<Plan>) =>
   server.emit({
     type: 'plan_changed',
-    plan: { ...plan, title: 'From the tablet', updatedAt: '2027-01-11T08:00:00.000Z' },
+    plan: { ...plan, title: 'From the tablet', updatedAt: '2027-01-11T08:00:00.000Z', ...fields },
   });
 
 beforeEach(async () => {
@@ -226,6 +226,23 @@ test('typed text stays, and keeps its base, so that the server sees the conflict
     format: 'Seated',
     baseUpdatedAt: plan.updatedAt,
   });
+});
+
+test.each(['open', 'left'])('a draft that is %s takes a concept changed elsewhere', async (how) => {
+  const yoga = { id: randomUUID() };
+  await openEditor();
+  type('Format', 'Seated');
+  await settle(timing.draftWrite);
+  if (how === 'open') await editElsewhere({ conceptId: yoga.id });
+  else {
+    servePlans(server, { ...plan, conceptId: yoga.id, updatedAt: '2027-01-11T08:00:00.000Z' });
+    await server.restartApp();
+    await openEditor(/Unsaved draft/);
+  }
+  await press('Save plan');
+
+  const concepts = { conceptId: yoga.id, baseConceptId: yoga.id };
+  expect(sent()).toMatchObject([{ body: { format: 'Seated', ...concepts } }]);
 });
 
 test('a plan that is deleted elsewhere while open is saved as a new one', async () => {

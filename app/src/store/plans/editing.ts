@@ -27,6 +27,12 @@ interface EditingState {
 
 export const hasUnsaved = ({ draft, saved }: EditingState): boolean => !sameDraft(draft, saved);
 
+/** A draft whose author has not changed its concept takes that of the newer version. */
+const withConceptOf = (newer: Draft, draft: Draft, baseConceptId?: string | null): Draft =>
+  draft.conceptId === baseConceptId && newer.conceptId && newer.conceptId !== baseConceptId
+    ? { ...draft, conceptId: newer.conceptId }
+    : draft;
+
 /** One visit to the plan editor. Each field follows its own part, so typing redraws only that. */
 export class Editing {
   readonly store: StoreApi<EditingState>;
@@ -45,7 +51,7 @@ export class Editing {
     const restored = left !== undefined && !sameDraft(left.draft, saved);
     const { draft, baseUpdatedAt } = restored ? left : { draft: saved, baseUpdatedAt: updatedAt };
     this.store = createStore<EditingState>(() => ({
-      draft,
+      draft: updatedAt ? withConceptOf(saved, draft, left?.baseConceptId) : draft,
       saved,
       baseUpdatedAt,
       restored,
@@ -98,9 +104,9 @@ export class Editing {
 
   /** Takes in a newer version of the plan. Unsaved work stays, and keeps its older base. */
   follow(saved: Draft, updatedAt: string): void {
-    if (sameDraft(saved, this.state.draft))
-      this.store.setState({ saved, baseUpdatedAt: updatedAt });
-    else if (hasUnsaved(this.state)) this.store.setState({ saved });
+    const draft = withConceptOf(saved, this.state.draft, this.state.saved.conceptId);
+    if (sameDraft(saved, draft)) this.store.setState({ saved, draft, baseUpdatedAt: updatedAt });
+    else if (hasUnsaved(this.state)) this.store.setState({ saved, draft });
     else this.store.setState({ saved, draft: saved, baseUpdatedAt: updatedAt });
   }
 
@@ -155,10 +161,11 @@ export class Editing {
     clearTimeout(this.pendingWrite);
     this.pendingWrite = undefined;
     if (currentUser()?.id !== this.ownerId) return;
-    const { draft, baseUpdatedAt } = this.state;
+    const { draft, saved, baseUpdatedAt } = this.state;
     if (hasUnsaved(this.state)) {
       this.onDevice = draft;
-      keepDraft({ id: this.draftId, draft, baseUpdatedAt }).catch(console.warn);
+      const baseConceptId = saved.conceptId;
+      keepDraft({ id: this.draftId, draft, baseUpdatedAt, baseConceptId }).catch(console.warn);
     } else if (isEqual(findDraft(this.draftId)?.draft, this.onDevice)) dropDraft(this.draftId);
   }
 }

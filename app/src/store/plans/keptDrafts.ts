@@ -8,6 +8,8 @@ export interface KeptDraft {
   draft: Draft;
   /** Undefined for a plan that has never been saved. */
   baseUpdatedAt?: string;
+  /** The concept that it had before its author's changes. */
+  baseConceptId?: string | null;
 }
 
 /** The first release kept one draft for all new plans, under this id. */

@@ -3,13 +3,15 @@ import type { Plan } from '@inhopp/contract/plans';
 import type { Session } from '@inhopp/contract/sessions';
 import { renderHook } from '@testing-library/react-native';
 import { reportServer } from '@/services/connectivity';
-import { fakeServer, settle } from '../../../test/fakeServer';
+import { fakeServer, refuse, returnToApp, settle } from '../../../test/fakeServer';
 import { aPlan, servePlans } from '../../../test/plans';
 import { aSession, hugo } from '../../../test/records';
 import { useFeedback } from '../feedback';
 import { putSessions } from '../sessions';
+import { heldSessions } from '../sessions/table';
 import { type Attachment, queueDeletion, queueEdit, substitutesWith, usePlanSummary } from '.';
 import { passesFilter } from './filter';
+import { queuedChanges } from './queue';
 
 const server = fakeServer();
 const hour = 3_600_000;
@@ -78,6 +80,22 @@ test('deleting the plan after the class still sends the edit that it was led fro
   await goOnline();
   expect(server.calls('PUT /plans/:id')).toMatchObject([{ body: { title: 'Led' } }]);
   expect(server.calls('DELETE /plans/:id')).toMatchObject([{ query: { baseUpdatedAt: version } }]);
+});
+
+test('a saved edit stays on its session until that has been read again', async () => {
+  server.on('GET /me/upcoming', () => refuse('server_error'));
+  await save('Led');
+  await goOnline();
+  expect(server.calls('PUT /plans/:id')).not.toEqual([]);
+  expect(titleOn(session)).toBe('Led');
+
+  const planSummary = { ...session.planSummary, title: 'Led' };
+  server.on('GET /me/upcoming', () => [
+    { ...session, revision: session.revision + 1, planSummary, plan: { ...plan, title: 'Led' } },
+  ]);
+  await returnToApp();
+  expect(queuedChanges()).toEqual([]);
+  expect(titleOn(heldSessions().get(session.id)!)).toBe('Led');
 });
 
 test('a plan deleted offline leaves its coming session at once', async () => {

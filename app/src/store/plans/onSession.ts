@@ -11,7 +11,7 @@ import { hasStarted, isCancelled } from '@/utils/sessionRules';
 import type { QueryResult } from '../loader';
 import { heldSessions } from '../sessions/table';
 import { currentUser, useMe } from '../signIn';
-import { type Attachment, type QueuedChange, timeOfChange, useQueue } from './queue';
+import { type Attachment, type QueuedChange, queuedChanges, timeOfChange, useQueue } from './queue';
 
 function isTarget(session: Session, { sessionId, scope }: Attachment): boolean {
   if (session.id === sessionId) return true;
@@ -34,6 +34,11 @@ function waitingChange(session: Session, changes: QueuedChange[]): QueuedChange 
   const attached = inTime.findLast(({ attachTo }) => attachTo && isTarget(session, attachTo));
   return inTime.findLast(({ planId }) => planId === (attached ?? session).planId);
 }
+
+export const showsOnSession = ({ id }: QueuedChange): boolean =>
+  [...heldSessions().values()].some(
+    (session) => waitingChange(session, queuedChanges())?.id === id,
+  );
 
 const useWaitingChange = (session: Session): QueuedChange | undefined =>
   useQueue((changes) => waitingChange(session, changes));

@@ -91,7 +91,8 @@ export function queueEdit(
   if (!replaced) return enqueue({ ...nextPlace(), planId, edit, attachTo });
 
   const { id, position } = replaced;
-  const merged = { ...edit, baseUpdatedAt: replaced.edit?.baseUpdatedAt };
+  const { baseUpdatedAt, baseConceptId } = replaced.edit ?? {};
+  const merged = { ...edit, baseUpdatedAt, baseConceptId };
   const earlier = replaced.attachTo && { chosenAt: timeOfChange(replaced), ...replaced.attachTo };
   return enqueue({ id, position, planId, edit: merged, attachTo: attachTo ?? earlier }, replaced);
 }

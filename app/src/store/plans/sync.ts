@@ -1,6 +1,7 @@
 import type { PlanEdit } from '@inhopp/contract/plans';
 import { asRequestError, type RequestError } from '@/api/requestError';
 import { plansApi } from '@/api/services/plans';
+import { sessionsApi } from '@/api/services/sessions';
 import { timing } from '@/config/timing';
 import { t } from '@/i18n';
 import { isOnline, onBackOnline, onConnectivityChange } from '@/services/connectivity';
@@ -8,7 +9,9 @@ import { onForeground } from '@/services/foreground';
 import { createSignal, stopAll } from '@/utils/signal';
 import { explain } from '../failures';
 import { toast } from '../feedback';
+import { holdSessions } from '../sessions';
 import { sendAttachment } from './attach';
+import { showsOnSession } from './onSession';
 import {
   type Attachment,
   changesTo,
@@ -42,6 +45,13 @@ const isFinal = ({ retryable, status }: RequestError): boolean =>
 
 const msSince = (time: string): number => Math.max(0, Date.now() - Date.parse(time));
 
+/** A change stays queued until its sessions have it, so a lost signal brings no old plan back. */
+async function rereadSessions(change: QueuedChange): Promise<void> {
+  if (!showsOnSession(change)) return;
+  const sessions = await sessionsApi.upcoming();
+  if (isQueued(change)) holdSessions(sessions);
+}
+
 async function attachSaved(
   planId: string,
   target: Attachment,
@@ -67,6 +77,8 @@ async function sendEdit(change: QueuedChange, edit: PlanEdit): Promise<SyncOutco
   const { conflictCopyId, ...plan } = await plansApi.save(planId, edit, msSince(edit.updatedAt));
   if (!isQueued(change)) return 'synced';
   putPlan(plan);
+  // An attachment's answer brings its session.
+  if (!attachTo) await rereadSessions(change);
   const outcome = attachTo
     ? await attachSaved(planId, attachTo, attachTo.chosenAt ?? edit.updatedAt)
     : 'synced';
@@ -87,6 +99,7 @@ async function sendDeletion(change: QueuedChange): Promise<SyncOutcome> {
     if (asRequestError(error).code !== 'not_found') throw error;
   });
   dropPlan(planId);
+  await rereadSessions(change);
   return 'synced';
 }
 

@@ -186,6 +186,24 @@ test('an offline "stop sharing" holds after a newer change of concept elsewhere'
   });
 });
 
+test('offline edits keep a concept that was changed elsewhere, unless they change it too', async () => {
+  const { spinning, yoga } = chain;
+  await editPlan(maja, plan, { conceptId: yoga.id, updatedAt: hoursFromNow(-1) });
+  const unaware = { conceptId: spinning.id, baseConceptId: spinning.id };
+  const first = editOf(plan, { ...unaware, shared: false, updatedAt: hoursFromNow(-0.5) });
+
+  expect(await maja.put(`/plans/${plan.id}`, first)).toMatchObject({
+    conceptId: yoga.id,
+    shared: false,
+    conflictCopyId: null,
+  });
+  const second = await editPlan(maja, first, { title: 'Second' });
+  expect(second).toMatchObject({ title: 'Second', conceptId: yoga.id });
+  expect(
+    await editPlan(maja, second, { conceptId: spinning.id, baseConceptId: yoga.id }),
+  ).toMatchObject({ conceptId: spinning.id });
+});
+
 test('offline edits do not share a plan that was made private, but one who has seen that can', async () => {
   await editPlan(maja, plan, { shared: false, updatedAt: hoursFromNow(-1) });
   const first = editOf(plan, { title: 'First', updatedAt: hoursFromNow(-0.5) });

@@ -192,11 +192,12 @@ export async function savePlan(
   const repeated = stored && (await findEdit(tx, id, hash));
   if (repeated) return { ...found(await findReadablePlan(tx, caller, id)), ...repeated };
 
-  await requireConcepts(tx, caller.chainId, [edit.conceptId]);
+  const { conceptId } = stored && edit.conceptId === edit.baseConceptId ? stored : edit;
+  await requireConcepts(tx, caller.chainId, [conceptId]);
   const orderedAt = timeOfEdit(edit, now);
   const claimed = waitedMs === undefined ? orderedAt : timeBefore(now, waitedMs);
   const madeAt = stored ? believableTime(claimed, now, stored, edit.baseUpdatedAt) : claimed;
-  const timed = { ...edit, orderedAt, madeAt };
+  const timed = { ...edit, conceptId, orderedAt, madeAt };
   const saved = stored ? await reconcile(write, stored, timed) : await create(write, id, timed);
   await recordEdit(tx, saved, hash);
   return saved;

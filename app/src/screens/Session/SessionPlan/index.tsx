@@ -4,6 +4,7 @@ import { sum } from 'es-toolkit/math/sum';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   Caption,
   Card,
   IconCircle,
@@ -14,7 +15,7 @@ import {
   Text,
   TextLink,
 } from '@/components/common';
-import { Loaded, OnlineButton } from '@/components/features/frame';
+import { Loaded } from '@/components/features/frame';
 import { PlanBlocks } from '@/components/features/plans/PlanBlocks';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useNow } from '@/hooks/time/useNow';
@@ -44,7 +45,7 @@ function NoPlan({ onAttach }: { onAttach?: () => void }): ReactElement {
         </Stack>
       </Row>
       {onAttach && (
-        <OnlineButton
+        <Button
           compact
           variant="blue"
           icon="attach"
