@@ -1,4 +1,3 @@
--- Newer PostgreSQL adds no column with a default while a function takes the table's row type.
 drop function is_member;
 drop trigger start_reading on users;
 
@@ -18,16 +17,17 @@ alter table users drop column role;
 alter table users add column role text not null
   generated always as (case when admin_gym_ids = '{}' then 'coach' else 'admin' end) stored;
 
-create function runs_gym(u users, gym_id uuid) returns boolean
-language sql immutable
-return u.active and gym_id = any (u.admin_gym_ids);
+-- The bodies are quoted: PostgreSQL 19 adds no column with a default to a table whose rows a
+-- `return` body takes. They are inlined all the same.
+create function runs_gym(u users, gym_id uuid) returns boolean language sql immutable as $$
+  select u.active and gym_id = any (u.admin_gym_ids)
+$$;
 
-create function is_member(u users, c channels) returns boolean
-language sql immutable
-return u.active and u.chain_id = c.chain_id and (
-  c.id = any (u.gym_ids) or c.id = any (u.concept_ids)
-  or (u.admin_gym_ids <> '{}' and c.concept_id is not null)
-);
+create function is_member(u users, c channels) returns boolean language sql immutable as $$
+  select u.active and u.chain_id = c.chain_id and (
+    c.id = any (u.gym_ids) or c.id = any (u.concept_ids)
+    or (u.admin_gym_ids <> '{}' and c.concept_id is not null))
+$$;
 
 create trigger start_reading
 after insert or update of gym_ids, admin_gym_ids, concept_ids, active on users

@@ -50,6 +50,14 @@ test('stored/ has rows for every table, so that the next migration meets some', 
   expect(emptyTables).toEqual([]);
 });
 
+test('the next migration can add a column with a default to any table', async () => {
+  const { pool } = server.db;
+  for (const { name } of await listTables(pool)) {
+    const adding = `begin; alter table ${name} add later boolean not null default false; rollback`;
+    await expect(pool.query(adding), name).resolves.toHaveLength(3);
+  }
+});
+
 test('all that was stored is there after the last migration', async () => {
   expect(await anna.get('/me/export')).toMatchObject({
     profile: { name: 'Anna Alm', role: 'admin', gymIds: [id('gym')], adminGymIds: [id('gym')] },
