@@ -2,8 +2,10 @@
 create table receipts (
   id text primary key,
   key_hash text not null,
-  -- Null while the call is running.
+  -- Null while the call is running, and empty once erased.
   sealed_answer bytea,
+  -- Whose people the answer may quote.
+  chain_id uuid,
   created_at timestamptz not null default now()
 );
 create index on receipts (key_hash);

@@ -80,6 +80,64 @@ test('a repeated deletion succeeds, though its sign-in is gone', async () => {
   expect(await maja.refusal('GET', '/me')).toMatchObject({ status: 401 });
 });
 
+test('an admin who repeats stepping down is told that it is done', async () => {
+  const maja = await (await makeChain(server)).addMember('Maja Lind', { role: 'admin' });
+  const stepDown = () => withKey(maja, 'PATCH', `/admin/coaches/${maja.id}`, { role: 'coach' });
+  const { send } = stepDown();
+  await send();
+
+  expect((await send()).body.code).toBe('already_done');
+  expect((await stepDown().send()).body.code).toBe('admin_only');
+});
+
+test('a sign-in that has ended gets no secret by repeating its call', async () => {
+  const maja = await addCoach();
+  const { send } = withKey(maja, 'POST', '/me/2fa', { password });
+  expect((await send()).status).toBe(200);
+
+  await maja.post('/auth/logout');
+
+  expect((await send()).body.code).toBe('signed_out');
+});
+
+test('a deletion erases the answers that name the user, and nothing then runs twice', async () => {
+  const { admin, gym, addMember } = await makeChain(server);
+  const maja = await addMember('Maja Lind');
+  const { name, email } = maja;
+  const naming = [
+    withKey(admin, 'POST', '/admin/coaches', { name, email, gymIds: [gym.id] }),
+    withKey(server.client(), 'POST', '/auth/login', { email, password }),
+  ];
+  const others = [
+    withKey(admin, 'POST', '/me/password', { currentPassword: password, newPassword }),
+    withKey(await addCoach(), 'POST', '/me/2fa', { password }),
+  ];
+  for (const { send } of [...naming, ...others]) await send();
+
+  await maja.delete('/me', { password, confirmation: 'DELETE' });
+
+  for (const { send, outcome } of naming)
+    expect([(await send()).body.code, await outcome()]).toEqual(['already_done', 'saved']);
+  for (const { send } of others) expect((await send()).status).toBeLessThan(300);
+});
+
+test('so does the removal of an invite, which can itself be repeated', async () => {
+  const { admin, gym } = await makeChain(server);
+  const email = `${randomUUID()}@example.com`;
+  const invite = withKey(admin, 'POST', '/admin/coaches', {
+    name: 'Maya',
+    email,
+    gymIds: [gym.id],
+  });
+  const path = `/admin/coaches/${(await invite.send()).body.user.id}`;
+  const renaming = withKey(admin, 'PATCH', path, { name: 'Maja' });
+  await renaming.send();
+
+  await repeated(admin, 'DELETE', path);
+
+  for (const { send } of [invite, renaming]) expect((await send()).body.code).toBe('already_done');
+});
+
 test('a repeated invite still says that it was mailed', async () => {
   const { admin, gym } = await makeChain(server);
   const email = `${randomUUID()}@example.com`;

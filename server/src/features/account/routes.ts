@@ -53,6 +53,8 @@ export const account: Feature = {
       return exportOwnData(db, caller, response);
     }),
     route('GET /me/deletion', ({ db, caller }) => previewDeletion(db, caller)),
-    route('DELETE /me', ({ db, caller, body }) => deleteAccount(db, caller, body.password)),
+    route('DELETE /me', ({ db, caller, body }) => deleteAccount(db, caller, body.password), {
+      endsSignIn: true,
+    }),
   ],
 };

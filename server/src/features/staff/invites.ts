@@ -4,6 +4,7 @@ import { intersection } from 'es-toolkit';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
+import { eraseStoredAnswers } from '../../platform/http/idempotency';
 import { Problem } from '../../platform/problem';
 import type { Services } from '../../platform/services';
 import { clearFailures, deleteAttempts } from '../auth/lock';
@@ -57,6 +58,7 @@ export async function removeInvite(tx: Transaction, caller: Member, id: string):
   const { gymIds, email } = await editCoach(tx, admin, id, { gymIds: [] });
   if (gymIds.length > 0) return;
   await deleteAttempts(tx, email);
+  await eraseStoredAnswers(tx, admin.chainId);
   await tx.run(sql`delete from users where id = ${id}`);
   tx.publish({ chainId: admin.chainId }, { type: 'person_removed', id });
 }

@@ -70,6 +70,7 @@ export async function outcomeOf(db: Queries, key: string): Promise<AnswerOf<'GET
 /** Any colleague's stored answer may quote a deleted user. The keys stay, so nothing runs twice. */
 export async function eraseStoredAnswers(tx: Transaction, chainId: string): Promise<void> {
   await tx.run(sql`
+    with sealed as (update receipts set sealed_answer = '', chain_id = null where chain_id = ${chainId})
     update idempotency_keys set answer = null
     where answer <> 'null' and user_id in (select id from users where chain_id = ${chainId})`);
 }

@@ -1,10 +1,20 @@
 import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { SignedIn } from '@inhopp/contract/auth';
 import type { Request, Response } from 'express';
+import type { Member } from '../callers';
 import type { Queries } from '../database/queries';
 import { sql } from '../database/sql';
+import { Problem } from '../problem';
 import { digest } from '../secrets';
 import { JsonText, toJsonText } from './jsonText';
+
+export interface Call {
+  db: Queries;
+  caller?: Member;
+  request: Request;
+  response: Response;
+}
 
 /** A call that is still unanswered after this long was lost with its server. */
 export const isRunning = sql`r.sealed_answer is null and r.created_at > now() - interval '1 minute'`;
@@ -27,42 +37,63 @@ function unseal(secret: Buffer, sealed: Buffer): string {
   return Buffer.concat([text, decipher.final()]).toString();
 }
 
+/** A hash of the whole request, random key and token included. It is never stored. Read the body first. */
+function secretOf({ method, url, headers, body }: Request): Buffer {
+  const whole = [method, url, headers.authorization, headers['idempotency-key'], body];
+  return hash('sha256', JSON.stringify(whole), 'buffer');
+}
+
+/** What exactly this request was answered before. It waits for a call that is still running. */
+export async function earlierAnswer({
+  db,
+  request,
+  response,
+}: Call): Promise<JsonText | undefined> {
+  const secret = secretOf(request);
+  while (!response.closed) {
+    const receipt = await db.optional<{ sealed: Buffer | null; running: boolean }>(sql`
+      select sealed_answer as sealed, ${isRunning} as running
+      from receipts r where id = ${digest(secret)}`);
+    if (receipt?.sealed?.length === 0) throw new Problem('already_done');
+    if (receipt?.sealed) return new JsonText(unseal(secret, receipt.sealed));
+    if (!receipt?.running) break;
+    await sleep(pollMs);
+  }
+  return undefined;
+}
+
+function chainQuotedBy(answer: unknown, caller: Member | undefined): string | undefined {
+  return answer ? (caller ?? (answer as Partial<SignedIn>).user)?.chainId : undefined;
+}
+
 /**
  * Does the work once, and gives an exact repeat of the request the same answer, even if the first
- * used up its password, code or sign-in. The answer is encrypted with a hash of the whole request,
- * random key and token included, which the server does not store.
+ * used up its password or code. Only that request can decrypt the answer.
  */
-export async function withReceipt(
-  db: Queries,
-  request: Request,
-  response: Response,
-  work: () => Promise<unknown>,
-): Promise<unknown> {
-  const { method, url, headers, body } = request;
-  const whole = [method, url, headers.authorization, headers['idempotency-key'], body];
-  const secret = hash('sha256', JSON.stringify(whole), 'buffer');
+export async function withReceipt(call: Call, work: () => Promise<unknown>): Promise<unknown> {
+  const { db, caller, request, response } = call;
+  const secret = secretOf(request);
   const id = digest(secret);
 
   const claim = sql`
     insert into receipts as r (id, key_hash)
-    values (${id}, ${digest(String(headers['idempotency-key']))})
+    values (${id}, ${digest(String(request.get('Idempotency-Key')))})
     on conflict (id) do update set created_at = now()
     where r.sealed_answer is null and not (${isRunning})`;
   while (!(await db.run(claim))) {
-    const [sealed] = await db.column<Buffer | null>(
-      sql`select sealed_answer from receipts where id = ${id}`,
-    );
-    if (sealed) return new JsonText(unseal(secret, sealed));
-    await sleep(pollMs);
-    if (response.closed) return undefined;
+    const earlier = await earlierAnswer(call);
+    if (earlier || response.closed) return earlier;
   }
 
   const answer = await work().catch(async (error: unknown) => {
     await db.run(sql`delete from receipts where id = ${id}`);
     throw error;
   });
-  const sealed = seal(secret, toJsonText(answer));
+  const store = sql`
+    update receipts
+    set sealed_answer = ${seal(secret, toJsonText(answer))}, chain_id = ${chainQuotedBy(answer, caller)}
+    where id = ${id}`;
   // The work is done, so its caller gets the answer even if the receipt cannot be stored.
-  await db.run(sql`update receipts set sealed_answer = ${sealed} where id = ${id}`).catch(() => 0);
+  await db.run(store).catch(() => 0);
   return answer;
 }

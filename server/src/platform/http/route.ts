@@ -13,13 +13,13 @@ import type { Request, Response } from 'express';
 import { recordAppUrl } from '../appUrl';
 import { asAdmin, authenticate, explainFailure, type Caller } from '../callers';
 import type { Transaction } from '../database/database';
-import { found, parseInput } from '../problem';
+import { found, parseInput, Problem } from '../problem';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import { bodyReader } from './body';
-import { randomKeyOf, runIdempotently } from './idempotency';
+import { outcomeOf, randomKeyOf, runIdempotently } from './idempotency';
 import { toJsonText, type JsonText } from './jsonText';
-import { withReceipt } from './receipts';
+import { type Call, earlierAnswer, withReceipt } from './receipts';
 import { withinUserLimits } from './userLimits';
 
 export interface CallContext<K extends CallKey> extends Services {
@@ -61,7 +61,7 @@ function respond(response: Response, spec: CallSpec, answer: unknown): void {
 export function route<K extends CallKey>(
   key: K,
   handler: (context: CallContext<K>) => Promise<Answer<K>>,
-  { isOneTransaction = false } = {},
+  { isOneTransaction = false, endsSignIn = false } = {},
 ): Route {
   const spec: CallSpec = calls[key];
   const readBody = bodyReader(spec);
@@ -75,7 +75,13 @@ export function route<K extends CallKey>(
     const caller = member && spec.access === 'admin' ? asAdmin(member) : member;
     // A browser names its page only on calls other than GET, and the app makes one as it opens.
     if (caller?.role === 'admin' && isWrite) await recordAppUrl(db, caller, request);
-    const work = (): Promise<unknown> => runAs(caller, services, request, response);
+
+    async function work(): Promise<unknown> {
+      const answer = (): Promise<unknown> => runAs(caller, services, request, response);
+      if (!keepsReceipt || !randomKeyOf(request)) return answer();
+      await readBody(request, response);
+      return withReceipt({ db, caller, request, response }, answer);
+    }
     return caller ? withinUserLimits(caller, spec, request, work) : work();
   }
 
@@ -111,11 +117,27 @@ export function route<K extends CallKey>(
     }
   }
 
+  /** A repeat is refused at the door if the first call ended its caller's rights or sign-in. */
+  async function answerRefused(call: Call, error: unknown): Promise<unknown> {
+    if (!(error instanceof Problem) || !isWrite) throw error;
+    const randomKey = randomKeyOf(call.request);
+    if (randomKey && error.body.code === 'admin_only') {
+      const { outcome } = await outcomeOf(call.db, randomKey);
+      if (outcome === 'saved') throw new Problem('already_done');
+    }
+    if (randomKey && endsSignIn && error.status === 401) {
+      await readBody(call.request, call.response);
+      const earlier = await earlierAnswer(call);
+      if (earlier) return earlier;
+    }
+    throw error;
+  }
+
   async function handle(services: Services, request: Request, response: Response): Promise<void> {
-    const work = (): Promise<unknown> => run(services, request, response);
-    if (!keepsReceipt || !randomKeyOf(request)) return respond(response, spec, await work());
-    await readBody(request, response);
-    respond(response, spec, await withReceipt(services.db, request, response, work));
+    const answer = await run(services, request, response).catch((error: unknown) =>
+      answerRefused({ db: services.db, request, response }, error),
+    );
+    respond(response, spec, answer);
   }
 
   return { key, handle };
