@@ -83,3 +83,39 @@ test('an invite says that it was mailed', async ({ gym, openAs }) => {
   await press(page, 'Send invite');
   await expect(page.getByRole('dialog', { name: 'Email sent' })).toBeVisible();
 });
+
+test('two-step shows recovery codes also when a later code was typed meanwhile', async ({
+  gym,
+  openAs,
+}) => {
+  const coach = await gym.addCoach();
+  const page = await openAs(coach, 'account/two-step');
+  await loseAnswer(page, '/2fa/confirm', () => page.context().setOffline(true));
+  await page.getByLabel('Password').fill(coach.password);
+  await press(page, 'Continue');
+  const [, secret] = /secret=(\w+)/.exec(await page.getByText('otpauth://').textContent());
+  const code = page.getByLabel('6-digit code');
+  await code.fill(authenticatorCode(secret, 0));
+  await expect(page.getByText('The connection was lost')).toBeVisible();
+  await code.fill('');
+
+  await page.context().setOffline(false);
+  await code.fill(authenticatorCode(secret, 1));
+  await expect(page.getByRole('listitem')).toHaveCount(8);
+});
+
+test('an invite that was removed as the line dropped is said to be, with no second question', async ({
+  gym,
+  openAs,
+}) => {
+  const invite = { name: 'Hugo Ek', email: `${crypto.randomUUID()}@example.com`, gymIds: [gym.id] };
+  const { user } = await gym.admin.api('POST /admin/coaches', invite);
+  const page = await openAs(gym.admin, `coach/${user.id}`);
+  await loseAnswer(page, user.id, () => page.context().setOffline(true));
+  await press(page, 'Remove invite');
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await expect(page.getByText('The connection was lost')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(page.getByText('Invite removed')).toBeVisible();
+});

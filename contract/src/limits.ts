@@ -7,6 +7,8 @@ export const limits = {
   temporaryPasswordDays: 14,
   signInCodeDigits: 6,
   codeMinutes: 10,
+  /** How long the server remembers an Idempotency-Key. */
+  keyHours: 24,
   conceptName: 40,
   memberships: 500,
   signIns: 100,

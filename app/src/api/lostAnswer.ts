@@ -1,4 +1,5 @@
 import type { AnswerOf } from '@inhopp/contract/calls';
+import { limits } from '@inhopp/contract/limits';
 import { timing } from '@/config/timing';
 import { isOnline, onBackOnline } from '@/services/connectivity';
 import { newId } from '@/services/ids';
@@ -21,9 +22,12 @@ const untilOnline = (): Promise<void> =>
 
 async function wasSaved(key: string): Promise<boolean | undefined> {
   const question = { url: '/auth/outcome', headers: { 'Idempotency-Key': key } };
+  const forgottenAt = Date.now() + limits.keyHours * 3_600_000;
   for (const ms of timing.outcomeChecks) {
     await pause(ms);
     await untilOnline();
+    // The server would call it unsaved, whatever happened.
+    if (Date.now() > forgottenAt) break;
     const response = await exchange(question, timing.request).catch(() => undefined);
     if (response?.status !== 200) continue;
     const { outcome } = response.data as AnswerOf<'GET /auth/outcome'>;

@@ -131,6 +131,13 @@ describe('after a lost answer', () => {
     expect(done).toHaveBeenCalledTimes(1);
   });
 
+  test('what the server has had time to forget is not called unsaved', async () => {
+    const { action } = await renameAsTheLineDrops();
+    jest.setSystemTime(Date.now() + 25 * 3_600_000);
+    await reconnect('not_saved');
+    expect(action.current.error).toMatch(/^The connection was lost/);
+  });
+
   test('someone who has left the screen is only told', async () => {
     const { done, unmount } = await renameAsTheLineDrops();
     unmount();

@@ -1,4 +1,10 @@
-import type { Deletion, EmailChange, PasswordChange, Profile } from '@inhopp/contract/account';
+import type {
+  Deletion,
+  EmailChange,
+  PasswordChange,
+  Profile,
+  TwoStepSetup,
+} from '@inhopp/contract/account';
 import type { Language } from '@inhopp/contract/choices';
 import type { User } from '@inhopp/contract/directory';
 import { asRequestError, RequestError } from '@/api/requestError';
@@ -45,17 +51,35 @@ export async function confirmEmail(code: string): Promise<void> {
   putMe(await accountApi.confirmEmail(code));
 }
 
-export const { startTwoStep } = accountApi;
-
-/** Resolves with the recovery codes. */
-export async function confirmTwoStep(code: string): Promise<string[]> {
-  const { recoveryCodes } = await accountApi.confirmTwoStep(code);
-  patchMe({ twoStep: true });
-  return recoveryCodes;
-}
-
 export async function replaceRecoveryCodes(password: string): Promise<string[]> {
   return (await accountApi.replaceRecoveryCodes(password)).recoveryCodes;
+}
+
+export interface PendingTwoStep extends TwoStepSetup {
+  /** Resolves with the recovery codes. */
+  confirm: (code: string) => Promise<string[]>;
+}
+
+export async function startTwoStep(password: string): Promise<PendingTwoStep> {
+  let answerWasLost = false;
+
+  async function confirm(code: string): Promise<string[]> {
+    const codes = await accountApi.confirmTwoStep(code).then(
+      ({ recoveryCodes }) => recoveryCodes,
+      (thrown: unknown) => {
+        const error = asRequestError(thrown);
+        answerWasLost ||= !!error.lost;
+        // An earlier code turned it on, and its recovery codes never arrived.
+        const isOn = error.code === 'two_step_already_on' && answerWasLost;
+        if (isOn || error.code === 'already_done') return replaceRecoveryCodes(password);
+        throw error;
+      },
+    );
+    patchMe({ twoStep: true });
+    return codes;
+  }
+
+  return { ...(await accountApi.startTwoStep(password)), confirm };
 }
 
 export async function turnOffTwoStep(password: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { limits } from '@inhopp/contract/limits';
 import { signInIdleLimit } from './callers';
 import { sql } from './database/sql';
 import { refuseIfFull } from './disk';
@@ -8,10 +9,12 @@ import { Problem } from './problem';
 import type { Services } from './services';
 import { issueTicket } from './socket/tickets';
 
+const oldestKey = sql`now() - make_interval(hours => ${limits.keyHours})`;
+
 async function dropExpired({ db }: Services): Promise<void> {
   await db.run(sql`delete from socket_tickets where expires_at < now()`);
-  await db.run(sql`delete from idempotency_keys where created_at < now() - interval '1 day'`);
-  await db.run(sql`delete from receipts where created_at < now() - interval '1 day'`);
+  await db.run(sql`delete from idempotency_keys where created_at < ${oldestKey}`);
+  await db.run(sql`delete from receipts where created_at < ${oldestKey}`);
   await db.run(sql`delete from rate_limits where expire < ${Date.now()}`);
   await db.run(sql`delete from sign_ins where used_at < now() - ${signInIdleLimit}`);
 }

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/common';
 import { OnlineRow } from '@/components/features/frame/OnlineRow';
 import { useAction } from '@/hooks/forms/useAction';
+import { useConfirmedAction } from '@/hooks/forms/useConfirmedAction';
 import { countFutureSessions, editCoach, removeInvite, removeTwoStep } from '@/store/coaches';
-import { confirm, toast } from '@/store/feedback';
+import { toast } from '@/store/feedback';
 import { useMe } from '@/store/signIn';
 import { RenameSheet } from './RenameSheet';
 import { useNewPassword } from './useNewPassword';
@@ -29,57 +30,64 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
     isShared ? t(`coaches.instead.${action}`) : undefined;
   const newPassword = useNewPassword();
 
-  const twoStepOff = useAction(async () => {
-    const confirmed = await confirm({
+  const twoStepOff = useConfirmedAction(
+    () => ({
       title: t('coaches.twoStepOff.action'),
       text: t('coaches.twoStepOff.text', { name }),
       confirmLabel: t('coaches.twoStepOff.confirm'),
       danger: true,
-    });
-    if (!confirmed) return;
-    await removeTwoStep(id);
-    toast.success(t('coaches.twoStepOff.done', { name }));
-  });
+    }),
+    async () => {
+      await removeTwoStep(id);
+      toast.success(t('coaches.twoStepOff.done', { name }));
+    },
+  );
 
-  const deactivation = useAction(async () => {
-    const count = await countFutureSessions(id, coach.gymIds);
-    const confirmed = await confirm({
-      title: t('coaches.deactivate.title', { name }),
-      text: `${t('coaches.deactivate.text', { name })} ${t('coaches.sessionsFreed', { count })}`,
-      confirmLabel: t('coaches.deactivate.action'),
-      danger: true,
-    });
-    if (!confirmed) return;
-    await editCoach(id, { active: false });
-    toast.success(t('coaches.deactivate.done', { name }));
-  });
+  const deactivation = useConfirmedAction(
+    async () => {
+      const count = await countFutureSessions(id, coach.gymIds);
+      return {
+        title: t('coaches.deactivate.title', { name }),
+        text: `${t('coaches.deactivate.text', { name })} ${t('coaches.sessionsFreed', { count })}`,
+        confirmLabel: t('coaches.deactivate.action'),
+        danger: true,
+      };
+    },
+    async () => {
+      await editCoach(id, { active: false });
+      toast.success(t('coaches.deactivate.done', { name }));
+    },
+  );
 
   const reactivation = useAction(async () => {
     await editCoach(id, { active: true });
     toast.success(t('coaches.reactivate.done', { name }));
   });
 
-  const removal = useAction(async () => {
-    const count = await countFutureSessions(id, me.adminGymIds);
-    const outcome = t(isShared ? 'coaches.removeInvite.shared' : 'coaches.removeInvite.text');
-    const confirmed = await confirm({
-      title: t('coaches.removeInvite.title', { name }),
-      text: `${outcome} ${t('coaches.sessionsFreed', { count })}`,
-      confirmLabel: t('common.remove'),
-      danger: true,
-    });
-    if (!confirmed) return;
-    await removeInvite(id);
-    toast.success(t('coaches.removeInvite.done'));
-    onRemoved();
-  });
+  const removal = useConfirmedAction(
+    async () => {
+      const count = await countFutureSessions(id, me.adminGymIds);
+      const outcome = t(isShared ? 'coaches.removeInvite.shared' : 'coaches.removeInvite.text');
+      return {
+        title: t('coaches.removeInvite.title', { name }),
+        text: `${outcome} ${t('coaches.sessionsFreed', { count })}`,
+        confirmLabel: t('common.remove'),
+        danger: true,
+      };
+    },
+    async () => {
+      await removeInvite(id);
+      toast.success(t('coaches.removeInvite.done'));
+      onRemoved();
+    },
+  );
 
   return (
     <>
       <ListCard>
         <OnlineRow
           icon="edit"
-          hue="grey"
+          hue="blue"
           title={t('coaches.rename')}
           chevron={false}
           onPress={() => setRenaming(true)}

@@ -1,4 +1,3 @@
-import type { TwoStepSetup } from '@inhopp/contract/account';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, type ScrollView, type TextInput } from 'react-native';
@@ -7,25 +6,25 @@ import { CodeField } from '@/components/features/account/CodeField';
 import { CopyRow } from '@/components/features/account/CopyRow';
 import { OnlineButton, Page } from '@/components/features/frame';
 import { useCodeForm } from '@/hooks/account/useCodeForm';
-import { confirmTwoStep } from '@/store/account';
+import type { PendingTwoStep } from '@/store/account';
 import { toast } from '@/store/feedback';
 import { QrCode } from './QrCode';
 
 interface Props {
-  setup: TwoStepSetup;
+  setup: PendingTwoStep;
   onConfirmed: (recoveryCodes: string[]) => void;
   onRestart: () => void;
 }
 
 export function AuthenticatorStep({
-  setup: { secret, uri },
+  setup: { secret, uri, confirm },
   onConfirmed,
   onRestart,
 }: Props): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'twoStep.setup' });
   const scroller = useRef<ScrollView>(null);
   const codeField = useRef<TextInput>(null);
-  const code = useCodeForm(async (typed) => onConfirmed(await confirmTwoStep(typed)));
+  const code = useCodeForm(async (typed) => onConfirmed(await confirm(typed)));
   const openAuthenticator = (): Promise<void> =>
     Linking.openURL(uri).catch(() => toast.error(t('noApp')));
 

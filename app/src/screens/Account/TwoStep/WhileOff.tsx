@@ -1,4 +1,3 @@
-import type { TwoStepSetup } from '@inhopp/contract/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common';
@@ -7,12 +6,12 @@ import { Explainer } from '@/components/features/account/Explainer';
 import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
 import { usePasswordForm } from '@/hooks/account/usePasswordForm';
-import { startTwoStep } from '@/store/account';
+import { type PendingTwoStep, startTwoStep } from '@/store/account';
 
 export function WhileOff({
   onStarted,
 }: {
-  onStarted: (setup: TwoStepSetup) => void;
+  onStarted: (setup: PendingTwoStep) => void;
 }): ReactElement {
   const { t } = useTranslation();
   const form = usePasswordForm(async (password) => onStarted(await startTwoStep(password)));

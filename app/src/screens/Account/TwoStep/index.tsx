@@ -1,5 +1,5 @@
-import type { TwoStepSetup } from '@inhopp/contract/account';
 import { type ReactElement, useState } from 'react';
+import type { PendingTwoStep } from '@/store/account';
 import { useMe } from '@/store/signIn';
 import { AuthenticatorStep } from './AuthenticatorStep';
 import { RecoveryCodesStep } from './RecoveryCodesStep';
@@ -9,7 +9,7 @@ import { WhileOn } from './WhileOn';
 export function TwoStepScreen(): ReactElement {
   const { twoStep } = useMe();
   // Secrets, so they live only as long as the screen.
-  const [{ setup, codes }, show] = useState<{ setup?: TwoStepSetup; codes?: string[] }>({});
+  const [{ setup, codes }, show] = useState<{ setup?: PendingTwoStep; codes?: string[] }>({});
   const showCodes = (fresh: string[]): void => show({ codes: fresh });
 
   if (codes) return <RecoveryCodesStep codes={codes} onDone={() => show({})} />;
