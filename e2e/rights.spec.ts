@@ -15,12 +15,18 @@ test("another gym's admin has no admin tools where they teach, until they are gi
   const omar = await gym.addCoach({ name: 'Omar Haddad', gymIds: [gym.id, solna.id] });
   await gym.admin.api(`PATCH /admin/coaches/${omar.id}`, { adminGymIds: [solna.id] });
   const session = await gym.addSession();
+  const times = { date: session.date, startTime: '18:00', endTime: '20:00' };
+  const event = await gym.admin.api('POST /events', { gymId: gym.id, title: 'Kick-off', ...times });
   const guest = await openAs(omar, `planning?gymId=${solna.id}`);
   await expect(button(guest, 'Add session')).toBeVisible();
 
   await guest.goto(`/app/planning?gymId=${gym.id}&date=${session.date}`);
   await expect(guest.getByText('Studio 1')).toBeVisible();
   await expect(button(guest, 'Add session')).toHaveCount(0);
+  for (const form of [`session-form/${session.id}`, `event/${event.id}`]) {
+    await guest.goto(`/app/${form}`);
+    await expect(guest.getByText('This is no longer available')).toBeVisible();
+  }
   await guest.goto(`/app/sessions/${session.id}`);
   await expect(button(guest, 'Take session')).toBeVisible();
   await expect(button(guest, 'Assign coach')).toHaveCount(0);
@@ -30,6 +36,26 @@ test("another gym's admin has no admin tools where they teach, until they are gi
   await host.getByRole('switch', { name: `Admin at ${gym.name}` }).click();
   await button(host, 'Save').click();
   await expect(button(guest, 'Assign coach')).toBeVisible();
+});
+
+test('open screens offer a gym that has lost its admin, until someone takes it over', async ({
+  gym,
+  openAs,
+}) => {
+  const [omar, elsa] = [await gym.addCoach(), await gym.addCoach()];
+  for (const { id } of [omar, elsa])
+    await gym.admin.api(`PATCH /admin/coaches/${id}`, { role: 'admin' });
+  await omar.api('POST /admin/gyms', { name: 'Kista', timezone: gym.timezone });
+  const [page, other] = [await openAs(gym.admin, 'gyms'), await openAs(elsa, 'gyms')];
+  await expect(other.getByText('Run by other admins')).toBeVisible();
+
+  await omar.api('DELETE /me', { password: omar.password, confirmation: 'DELETE' });
+  await expect(button(other, 'Has no admin')).toBeVisible();
+  await button(page, 'Has no admin').click();
+  await confirm(page, 'Take over');
+
+  await expect(page.getByText('You now run Kista')).toBeVisible();
+  await expect(other.getByText('Run by other admins')).toBeVisible();
 });
 
 test('removing a concept says where it applies, and keeps one that was added meanwhile', async ({

@@ -34,6 +34,7 @@ import {
 } from './directory';
 import { dropEvent, putEvent } from './events';
 import { answerQuestion, dismissToast } from './feedback';
+import { chainUsage } from './gyms';
 import { dropNotices, inbox, putNotice, showAsRead } from './inbox';
 import { onAccessChange, onUserChange, whileSignedIn } from './lifecycle';
 import { updateDistantSession } from './myCalendar';
@@ -76,6 +77,8 @@ export function subscribeStores(): void {
   onServerEvent('gym_removed', ({ id }) => dropGym(id));
   onServerEvent('concept_changed', ({ concept }) => putConcept(concept));
   onServerEvent('concept_removed', ({ id }) => dropConcept(id));
+  for (const type of ['gym_changed', 'person_removed'] as const)
+    onServerEvent(type, () => chainUsage.invalidate());
   onServerEvent('coaches_stale', () => coaches.invalidate());
   onServerEvent('person_changed', ({ person }) => {
     putPerson(person);

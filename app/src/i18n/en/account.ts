@@ -61,6 +61,6 @@ export const account = {
     failed: 'Could not delete your account',
     done: 'Your account has been deleted',
     lastAdmin:
-      'You are the gym’s only admin. Make someone else an admin before you delete your account.',
+      'You are the gym’s only admin. Make someone else an admin, and let them sign in, before you delete your account.',
   },
 };

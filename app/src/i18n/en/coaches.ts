@@ -11,7 +11,7 @@ export const coaches = {
   conceptsHint:
     'The coach can take sessions, and gets swap requests, in these concepts at all their gyms.',
   adminAt: 'Admin at {{gym}}',
-  soleAdmin: 'Its only admin. Name another before you step down or leave',
+  soleAdmin: 'Its only admin. Name another, and let them sign in, before you step down or leave',
   adminHint: 'Plans the schedule and manages coaches',
   deactivatedNote: '{{name}} cannot sign in until the account is reactivated.',
   otherGyms: {

@@ -63,6 +63,6 @@ export const account: typeof english = {
     failed: 'Kontot gick inte att radera',
     done: 'Ditt konto har raderats',
     lastAdmin:
-      'Du är gymmets enda admin. Gör någon annan till admin först, så kan du radera ditt konto.',
+      'Du är gymmets enda admin. Gör någon annan till admin först. När hen har loggat in kan du radera ditt konto.',
   },
 };

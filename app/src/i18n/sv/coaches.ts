@@ -13,7 +13,8 @@ export const coaches: typeof english = {
   conceptsHint:
     'Instruktören kan ta pass och får vikarieförfrågningar i de här koncepten på alla sina gym.',
   adminAt: 'Admin på {{gym}}',
-  soleAdmin: 'Gymmets enda admin. Utse en till innan du lämnar rollen eller gymmet',
+  soleAdmin:
+    'Gymmets enda admin. Utse en till, och låt hen logga in, innan du lämnar rollen eller gymmet',
   adminHint: 'Lägger schemat och hanterar instruktörer',
   deactivatedNote: '{{name}} kan inte logga in förrän kontot aktiveras igen.',
   otherGyms: {

@@ -1,5 +1,6 @@
 import { eventInputSchema, type EventInput } from '@inhopp/contract/events';
 import { limits } from '@inhopp/contract/limits';
+import { runsGym } from '@inhopp/contract/rights';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -26,6 +27,7 @@ import type { RouteProps } from '@/navigation/types';
 import { deleteEvent, editEvent, events, postEvent } from '@/store/events';
 import { confirm, toast } from '@/store/feedback';
 import { useResource } from '@/store/loader';
+import { useMe } from '@/store/signIn';
 import { blankDraft, draftOf, editOf, lasting, startingOn } from './eventDraft';
 
 function EventForm({ id, initial }: { id?: string; initial: EventInput }): ReactElement {
@@ -148,11 +150,13 @@ export function EventFormScreen({ route: { params } }: RouteProps<'EventForm'>):
   const query = useResource(events);
   const gymId = useAdminGym(params?.gymId) ?? '';
   const today = useToday(gymId);
+  const me = useMe();
+  const editable = query.data?.filter((event) => runsGym(me, event.gymId));
 
   if (!params?.id) return <EventForm initial={blankDraft(gymId, today)} />;
   return (
     // The times cannot be shown before the gym's time zone is known.
-    <WithRecord id={params.id} from={ready ? query : { ...query, data: undefined }}>
+    <WithRecord id={params.id} from={{ ...query, data: ready ? editable : undefined }}>
       {(event) => <EventForm id={event.id} initial={draftOf(event, gym(event.gymId).timezone)} />}
     </WithRecord>
   );

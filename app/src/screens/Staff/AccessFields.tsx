@@ -9,7 +9,7 @@ import type { Form } from '@/hooks/forms/useForm';
 
 interface Props {
   form: Pick<Form<Membership>, 'values' | 'set' | 'errors'>;
-  /** The gyms that have no other admin. */
+  /** The gyms that have no other admin who has signed in. */
   soleAdminOf?: string[];
 }
 

@@ -15,7 +15,7 @@ import { useAction } from '@/hooks/forms/useAction';
 import { useForm } from '@/hooks/forms/useForm';
 import { useInitialValues } from '@/hooks/forms/useInitialValues';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
-import { countFutureSessions, editCoach } from '@/store/coaches';
+import { countFutureSessions, editCoach, statusOf } from '@/store/coaches';
 import { confirm, toast } from '@/store/feedback';
 import { useMe } from '@/store/signIn';
 import { AccessFields } from './AccessFields';
@@ -52,7 +52,10 @@ export function EditCoach({ coach, team }: { coach: Coach; team: Coach[] }): Rea
   const leave = useLeaveGuard(form.dirty);
   const removed = onlyIn(before, form.values);
   const soleAdminOf = adminGymIds.filter(
-    (gymId) => !team.some((other) => other.id !== id && other.active && runsGym(other, gymId)),
+    (gymId) =>
+      !team.some(
+        (other) => other.id !== id && statusOf(other) === 'active' && runsGym(other, gymId),
+      ),
   );
 
   async function confirmGymsLeft(): Promise<boolean> {

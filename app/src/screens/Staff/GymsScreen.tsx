@@ -5,9 +5,9 @@ import { Caption, ListCard, ListRow, SectionTitle, TextLink } from '@/components
 import { Loaded, Page } from '@/components/features/frame';
 import { OnlineRow } from '@/components/features/frame/OnlineRow';
 import { useDirectory } from '@/hooks/common/useDirectory';
-import { useAction } from '@/hooks/forms/useAction';
+import { useConfirmedAction } from '@/hooks/forms/useConfirmedAction';
 import { directory } from '@/store/directory';
-import { confirm, toast } from '@/store/feedback';
+import { toast } from '@/store/feedback';
 import { chainUsage, renameChain, takeOverGym } from '@/store/gyms';
 import { useResource } from '@/store/loader';
 import { zoneName } from '@/utils/timeZones';
@@ -26,16 +26,17 @@ function OtherGymRow({
   hasAdmin: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const takeOver = useAction(() => takeOverGym(id));
-
-  async function ask(): Promise<void> {
-    const confirmed = await confirm({
+  const takeOver = useConfirmedAction(
+    () => ({
       title: t('gyms.takeOver.title', { name }),
       text: t('gyms.takeOver.text'),
       confirmLabel: t('gyms.takeOver.confirm'),
-    });
-    if (confirmed && (await takeOver.run())) toast.success(t('gyms.takeOver.done', { name }));
-  }
+    }),
+    async () => {
+      await takeOverGym(id);
+      toast.success(t('gyms.takeOver.done', { name }));
+    },
+  );
 
   if (hasAdmin)
     return <ListRow icon="gym" hue="grey" title={name} detail={t('gyms.otherAdmins')} />;
@@ -46,7 +47,7 @@ function OtherGymRow({
       title={name}
       detail={t('gyms.takeOver.detail')}
       busy={takeOver.busy}
-      onPress={ask}
+      onPress={takeOver.run}
     />
   );
 }

@@ -4,8 +4,11 @@ import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
 import { checkRowQuota } from '../../platform/quota';
 
+/** A Gym, from `gyms`. */
+export const gymColumns = sql`id, chain_id, name, timezone`;
+
 export function gymsOf(db: Queries, chainId: string): Promise<Gym[]> {
-  return db.all(sql`select id, chain_id, name, timezone from gyms where chain_id = ${chainId}`);
+  return db.all(sql`select ${gymColumns} from gyms where chain_id = ${chainId}`);
 }
 
 /** Adds the gym with its chat channel. */
@@ -16,7 +19,7 @@ export async function addGym(
   const gym = await tx.one<Gym>(sql`
     with gym as (
       insert into gyms (chain_id, name, timezone) values (${chainId}, ${name}, ${timezone})
-      returning id, chain_id, name, timezone
+      returning ${gymColumns}
     ), channel as (
       insert into channels (id, chain_id, gym_id) select id, chain_id, id from gym
     )

@@ -16,14 +16,15 @@ function rethrowTaken(error: unknown): never {
   throw isTaken ? new Problem('email_taken') : error;
 }
 
-/** Codes that were mailed to the old address stop working. */
+/** Codes and links that were mailed to the old address stop working. */
 export async function replaceEmail(tx: Transaction, before: User, email: string): Promise<User> {
   const { id } = before;
   const user = await tx
     .one<User>(sql`update users u set email = ${email} where id = ${id} returning ${userColumns}`)
     .catch(rethrowTaken);
   await tx.run(sql`
-    with reset as (delete from password_resets where user_id = ${id})
+    with reset as (delete from password_resets where user_id = ${id}),
+      link as (update mail_recipients set unsubscribe_token = default where user_id = ${id})
     delete from sign_in_challenges where user_id = ${id}`);
   await deleteAttempts(tx, before.email);
   await clearFailures(tx, email);

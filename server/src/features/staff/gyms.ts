@@ -8,17 +8,19 @@ import { sql, type Sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
 import { lockChannels } from '../chat/channelLock';
 import { deleteChannel, hasMessages } from '../chat/deleteChannel';
-import { addGym, gymsOf } from '../directory/gyms';
+import { addGym, gymColumns, gymsOf } from '../directory/gyms';
 import { keepEventTimes } from '../events/events';
 import { keepLocalTimes } from '../schedule/timezone';
 import { findCoach, lockAsAdmin } from './permissions';
 import { extendMembership, saveMembership } from './members';
 import { requireFreeName } from './names';
 
-/** Conditions on `gyms g`. */
-export const hasNoAdmin = sql`
-  not exists (select from users u where u.chain_id = g.chain_id and runs_gym(u, g.id))`;
+/** A condition on `gyms g`. An admin whose invite has expired is none. */
+export const hasNoAdmin = sql`not exists (
+  select from users u where u.chain_id = g.chain_id and runs_gym(u, g.id)
+    and (u.has_signed_in or u.temporary_password_until > now()))`;
 
+/** A condition on `gyms g`. */
 export const isUnusedGym = (admin: Member): Sql => sql`not (
   exists (select from users where gym_ids @> array[g.id] and id <> ${admin.id})
   or exists (select from sessions where gym_id = g.id)
@@ -65,9 +67,12 @@ export async function editGym(
 
 export async function takeOverGym(tx: Transaction, caller: Member, gymId: string): Promise<User> {
   const admin = await lockAsAdmin(tx, caller);
-  const isFree = await tx.run(sql`
-    select from gyms g where g.id = ${gymId} and g.chain_id = ${admin.chainId} and ${hasNoAdmin}`);
-  if (!isFree && !runsGym(admin, gymId)) throw new Problem('not_found');
+  const gym = await tx.optional<Gym>(sql`
+    select ${gymColumns} from gyms g
+    where g.id = ${gymId} and g.chain_id = ${admin.chainId} and ${hasNoAdmin}`);
+  if (!gym && !runsGym(admin, gymId)) throw new Problem('not_found');
+  // Other admins' open screens still offer to take it over.
+  if (gym) tx.publish({ chainId: gym.chainId }, { type: 'gym_changed', gym });
   return becomeAdminOf(tx, admin, gymId);
 }
 

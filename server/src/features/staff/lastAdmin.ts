@@ -4,13 +4,17 @@ import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 
-/** The name of the largest gym that only `user` runs, among the `gyms g` that meet the condition. */
+/**
+ * The name of the largest gym that only `user` runs, among the `gyms g` that meet the condition.
+ * An admin who has never signed in does not count, as their invite may have gone astray.
+ */
 async function gymRunOnlyBy(db: Queries, user: User, which: Sql): Promise<string | undefined> {
   if (!user.active) return undefined;
   const [gym] = await db.column<string>(sql`
     select g.name from gyms g
     where g.id = any(${user.adminGymIds}) and ${which} and not exists (
-      select from users u where u.chain_id = g.chain_id and u.id <> ${user.id} and runs_gym(u, g.id))
+      select from users u
+      where u.chain_id = g.chain_id and u.id <> ${user.id} and u.has_signed_in and runs_gym(u, g.id))
     order by (select count(*) from users where active and gym_ids @> array[g.id]) desc, g.name
     limit 1`);
   return gym;
@@ -35,7 +39,7 @@ export function gymLeftWithoutAdmin(db: Queries, user: User): Promise<string | u
     db,
     user,
     sql`(
-      select bool_or(g.id = any(u.gym_ids)) or not bool_or(u.role = 'admin')
+      select bool_or(g.id = any(u.gym_ids)) or not bool_or(u.role = 'admin' and u.has_signed_in)
       from users u where u.chain_id = g.chain_id and u.active and u.id <> ${user.id})`,
   );
 }

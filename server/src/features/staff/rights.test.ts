@@ -76,7 +76,7 @@ describe('someone who runs one gym and teaches at another', () => {
     expect((await guest.delete(`/messages/${own.id}`)).erased).toBe(true);
   });
 
-  test('hears on the socket exactly what a coach there hears', async () => {
+  test('hears no more than a coach there when the staff changes', async () => {
     const { gym, yoga, host, guest, addMember, addSession } = await hostAndGuest();
     const hugo = await addMember('Hugo Ek');
     const elsa = await addMember('Elsa Nyberg', { conceptIds: [] });

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { inTurn, publicCalls } from '../../../test/auth';
 import { makeChain, password } from '../../../test/chain';
 import { useServer } from '../../../test/server';
+import { sql } from '../../platform/database/sql';
 
 const server = useServer();
 const { logIn } = publicCalls(server);
@@ -95,4 +96,45 @@ test("removing an invite frees its sessions, and erases it once no gym's is left
   expect(JSON.stringify(await admin.get('/directory'))).not.toContain(hugo.id);
   expect((await logIn(hugo.email, invite.temporaryPassword)).status).toBe(401);
   expect((await admin.refusal('DELETE', `/admin/coaches/${omar.id}`)).code).toBe('invite_used');
+});
+
+test('whoever got the mails to a mistyped address cannot unsubscribe the corrected one', async () => {
+  const { admin, hugo, resend } = await sharedInvite();
+  const [token] = await server.db.column(
+    sql`insert into mail_recipients (user_id) values (${hugo.id}) returning unsubscribe_token`,
+  );
+
+  await admin.post(resend, { email: `x${hugo.email}` });
+
+  expect((await server.client().send('POST', `/unsubscribe?token=${token}`)).status).toBe(404);
+});
+
+test('an invited admin relieves the last one only by signing in', async () => {
+  const { admin } = await makeChain(server);
+  const heir = { name: 'Hugo Ek', email: `${randomUUID()}@example.com`, role: 'admin' };
+  const invite = await admin.post('/admin/coaches', { ...heir, gymIds: admin.gymIds });
+  const stepDown = () => admin.refusal('PATCH', `/admin/coaches/${admin.id}`, { role: 'coach' });
+
+  expect((await stepDown()).code).toBe('last_admin');
+  expect((await admin.refusal('DELETE', '/me', { password, confirmation: 'DELETE' })).code).toBe(
+    'last_admin',
+  );
+
+  await logIn(heir.email, invite.temporaryPassword);
+  expect(await stepDown()).toMatchObject({ status: 200, role: 'coach' });
+});
+
+test("a gym can be taken over once its only admin's invite has expired", async () => {
+  const { admin, gustav, omar, hugo, otherGym } = await sharedInvite({ role: 'admin' });
+  const takeOver = async () =>
+    (await gustav.send('POST', `/admin/gyms/${otherGym.id}/take-over`)).status;
+  // As the first release allowed.
+  await server.db.run(
+    sql`update users set admin_gym_ids = '{}' where id = any(${[admin.id, omar.id]})`,
+  );
+  expect(await takeOver()).toBe(404);
+
+  await server.db.run(sql`update users set temporary_password_until = now() where id = ${hugo.id}`);
+
+  expect(await takeOver()).toBe(200);
 });

@@ -21,7 +21,7 @@ export function ListRow({
   disabled,
   ...content
 }: Props): ReactElement {
-  const row = <RowContent {...content} tone={disabled ? 'muted' : content.tone} />;
+  const row = <RowContent {...content} {...(disabled && { tone: 'muted', hue: 'grey' })} />;
   if (!onPress) return <View style={styles.row}>{row}</View>;
 
   return (
