@@ -8,7 +8,7 @@ const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', '(a
 const BASICS = ['auth', 'notifications', 'directory'];
 const SCHEDULE = ['schedule', 'plans', 'chat', ...BASICS];
 const FEATURES = {
-  account: ['staff', ...SCHEDULE],
+  account: ['staff', 'calendar', ...SCHEDULE],
   staff: ['events', ...SCHEDULE],
   timetable: SCHEDULE,
   calendar: SCHEDULE,
