@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CallTable } from './callSpec';
-import { id, instant, text } from './fields';
+import { id, instant, list, text } from './fields';
 import { limits } from './limits';
 import { planSummarySchema } from './planContent';
 import { dateRangeSchema, sessionSchema, sessionsSchema } from './sessions';
@@ -125,7 +125,7 @@ export const swapCalls = {
     summary: 'Be away, and request swaps for my sessions on those days but the ones I keep',
     access: 'member',
     body: dateRangeSchema.extend({
-      keepSessionIds: z.array(id).max(limits.sessionsPerSave).default([]),
+      keepSessionIds: list(id, limits.sessionsPerSave).default([]),
       includePlan: swapAskSchema.shape.includePlan,
     }),
     answer: timeAwaySchema,

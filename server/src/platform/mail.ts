@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import type { MailTest } from '@inhopp/contract/status';
 import { withTimeout } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
@@ -42,10 +43,16 @@ export function whyNotSent(error: unknown): Exclude<MailTest['outcome'], 'sent'>
   return code === 'EENVELOPE' || code === 'EMESSAGE' ? 'refused' : 'unreachable';
 }
 
+/** Mail servers refuse a sender at localhost, and accept the address that logged in. */
+export function defaultSender(smtpUrl: string, publicUrl?: string): string {
+  if (publicUrl) return `no-reply@${new URL(publicUrl).hostname}`;
+  const login = unescape(new URL(smtpUrl).username);
+  return login.includes('@') ? login : 'no-reply@localhost';
+}
+
 export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer | null {
   if (!SMTP_URL) return null;
-  const from =
-    MAIL_FROM ?? `Inhopp <no-reply@${new URL(PUBLIC_URL ?? 'http://localhost').hostname}>`;
+  const from = MAIL_FROM ?? `Inhopp <${defaultSender(SMTP_URL, PUBLIC_URL)}>`;
   const transport = createTransport({
     url: withTlsDefault(SMTP_URL),
     connectionTimeout: timeoutMs,

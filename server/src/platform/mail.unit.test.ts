@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { withTlsDefault } from './mail';
+import { defaultSender, withTlsDefault } from './mail';
 
 test.each([
   ['smtp://mail.example.com:587', true],
@@ -13,4 +13,10 @@ test.each([
   ['smtp://mail.example.com?ignoreTLS=true', false],
 ])('%s requires TLS: %s', (url, required) => {
   expect(withTlsDefault(url).includes('requireTLS=true')).toBe(required);
+});
+
+test('without PUBLIC_URL, mail is from the address that logs in', () => {
+  const smtpUrl = 'smtps://gym%40puls.example:secret@mail.example.com';
+  expect(defaultSender(smtpUrl)).toBe('gym@puls.example');
+  expect(defaultSender(smtpUrl, 'https://app.puls.example')).toBe('no-reply@app.puls.example');
 });

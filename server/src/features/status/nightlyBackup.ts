@@ -1,5 +1,5 @@
-import type { Database } from '../../platform/database/database';
-import { dumpSnapshot } from '../../platform/database/embedded/snapshot';
+import type { Database, Transaction } from '../../platform/database/database';
+import { BackupUnderWayError, dumpSnapshot } from '../../platform/database/embedded/snapshot';
 import { sql } from '../../platform/database/sql';
 import type { Services } from '../../platform/services';
 import { notify } from '../notifications/notify';
@@ -16,33 +16,33 @@ async function isDue(db: Database, latest: string | undefined): Promise<boolean>
   return due ?? false;
 }
 
-function tellAdminsOnceADay(db: Database): Promise<void> {
-  return db.transaction(async (tx) => {
-    const userIds = await tx.column<string>(sql`
+async function tellAdminsOnceADay(tx: Transaction): Promise<void> {
+  const userIds = await tx.column<string>(sql`
       select id from users u where role = 'admin' and not exists (
         select from notifications
         where user_id = u.id and kind = 'backup_failed' and created_at > now() - interval '1 day')`);
-    const notice = { kind: 'backup_failed', actorId: null, session: null, count: 1 } as const;
-    await notify(
-      tx,
-      userIds.map((userId) => ({ ...notice, userId })),
-    );
-  });
+  const notice = { kind: 'backup_failed', actorId: null, session: null, count: 1 } as const;
+  await notify(
+    tx,
+    userIds.map((userId) => ({ ...notice, userId })),
+  );
 }
 
 /** A server that was off at night makes up for it when it starts. A failure is retried hourly. */
 export async function backUpIfDue(
-  { db, backups, log, settings }: Pick<Services, 'db' | 'backups' | 'log' | 'settings'>,
-  stopping?: AbortSignal,
+  { db, backups, log, settings }: Services,
+  stopping: AbortSignal,
 ): Promise<void> {
   if (!backups || (backups.failure && Date.now() < backups.failure.at + retryMs)) return;
   if (!(await isDue(db, (await backups.latest())?.at))) return;
   try {
     const file = await backups.save('nightly', dumpSnapshot(db.pool, settings.DATA_DIR), stopping);
+    backups.failure = undefined;
     log.info({ file }, 'Saved the nightly backup');
   } catch (err) {
-    if (stopping?.aborted) return;
+    if (stopping.aborted || err instanceof BackupUnderWayError) return;
+    backups.failure = { at: Date.now(), error: err };
     log.error({ err }, 'The nightly backup failed');
-    await tellAdminsOnceADay(db);
+    await db.transaction(tellAdminsOnceADay, { evenIfDiskIsFull: true });
   }
 }

@@ -11,7 +11,7 @@ const automatic = /^inhopp-[\dTZ-]+-(nightly|before-upgrade-\d+)\.backup(\.parti
 
 /** The embedded database's automatic backups. Other files in their folder are left alone. */
 export class Backups {
-  /** Set for as long as the last attempt has failed. */
+  /** Set for as long as the nightly backup has failed. */
   failure?: { at: number; error: unknown };
 
   private constructor(
@@ -39,21 +39,15 @@ export class Backups {
     signal?: AbortSignal,
   ): Promise<string> {
     const file = join(this.folder, backupName(`-${occasion}`));
-    try {
-      await mkdir(this.folder, { recursive: true, mode: 0o700 });
-      await this.remove((await this.names()).filter((name) => name.endsWith('.partial')));
-      const older = await this.names();
-      await writeBackup(file, records, signal);
-      // An upgrade that fails at every restart must not push the nightly ones out.
-      const kept = older
-        .filter((name) => occasion === 'nightly' || !name.endsWith(`${occasion}.backup`))
-        .slice(0, this.keep - 1);
-      await this.remove(older.filter((name) => !kept.includes(name)));
-    } catch (error) {
-      this.failure = { at: Date.now(), error };
-      throw error;
-    }
-    this.failure = undefined;
+    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+    await this.remove((await this.names()).filter((name) => name.endsWith('.partial')));
+    const older = await this.names();
+    await writeBackup(file, records, signal);
+    // An upgrade that fails at every restart must not push the nightly ones out.
+    const kept = older
+      .filter((name) => occasion === 'nightly' || !name.endsWith(`${occasion}.backup`))
+      .slice(0, this.keep - 1);
+    await this.remove(older.filter((name) => !kept.includes(name)));
     return file;
   }
 

@@ -29,8 +29,11 @@ export class Database extends Queries {
   }
 
   /** Inside `work`, use only `tx`: the embedded database has no second connection to give. */
-  async transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
-    if (this.folder) refuseIfFull(this.folder);
+  async transaction<T>(
+    work: (tx: Transaction) => Promise<T>,
+    { evenIfDiskIsFull = false } = {},
+  ): Promise<T> {
+    if (this.folder && !evenIfDiskIsFull) refuseIfFull(this.folder);
     const client = await this.pool.connect().catch(rethrowOutage);
     let broken = false;
     try {

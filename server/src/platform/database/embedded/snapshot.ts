@@ -9,6 +9,8 @@ import { dumpDatabase } from '../transfer/dump';
 import type { BackupRecord } from '../transfer/records';
 import { startEmbeddedDatabase } from '.';
 
+export class BackupUnderWayError extends StartupError {}
+
 async function folderBytes(folder: string): Promise<number> {
   const names = await readdir(folder, { recursive: true });
   const files = await Promise.all(names.map((name) => stat(join(folder, name))));
@@ -51,7 +53,9 @@ export async function* dumpSnapshot(
   const unlock = await lockfile
     .lock(copy, { realpath: false, onCompromised: () => {} })
     .catch((error: NodeJS.ErrnoException) => {
-      throw error.code === 'ELOCKED' ? new StartupError('Another backup is under way.') : error;
+      throw error.code === 'ELOCKED'
+        ? new BackupUnderWayError('Another backup is under way.')
+        : error;
     });
   try {
     await copyDataFolder(pool, dataDir, copy);
