@@ -9,10 +9,12 @@ export async function bundleServer(folder: string): Promise<void> {
     entryPoints: {
       cli: 'server/src/cli.ts',
       engine: 'server/src/platform/database/embedded/engine.ts',
+      backupProcess: 'server/src/platform/database/embedded/backupProcess.ts',
       readerProcess: 'server/src/features/timetable/parsing/readerProcess.ts',
     },
     outdir: folder,
     bundle: true,
+    splitting: true,
     platform: 'node',
     target: 'node20',
     format: 'esm',

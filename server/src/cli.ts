@@ -4,7 +4,6 @@ import { description, version } from '../../package.json';
 import { backUp, moveToPostgres, restore } from './commands/backup';
 import { makeAdmin } from './commands/makeAdmin';
 import { printTemporaryPassword } from './commands/resetPassword';
-import { serve } from './commands/serve';
 import { printSetupLink } from './commands/setupLink';
 import { signOutAll } from './commands/signOutAll';
 import { StartupError } from './platform/startupError';
@@ -21,7 +20,8 @@ const program = new Command('inhopp')
 program
   .command('serve', { isDefault: true })
   .description('serve the API and the web app (the default)')
-  .action(() => serve(settings()));
+  // The other commands run beside a server, so they save the memory that its libraries take.
+  .action(async () => (await import('./commands/serve')).serve(settings()));
 
 program
   .command('setup-link')

@@ -2,8 +2,13 @@ import { resolve } from 'node:path';
 import { hasChain } from '../features/auth/setupCodes';
 import type { Database } from '../platform/database/database';
 import { startEmbeddedDatabase } from '../platform/database/embedded';
-import { dumpSnapshot } from '../platform/database/embedded/snapshot';
-import { backupName, readBackup, writeBackup } from '../platform/database/transfer/backupFile';
+import { backUpSnapshot } from '../platform/database/embedded/snapshot';
+import {
+  backupName,
+  readBackup,
+  refuseToOverwrite,
+  writeBackup,
+} from '../platform/database/transfer/backupFile';
 import { dumpDatabase } from '../platform/database/transfer/dump';
 import type { BackupRecord } from '../platform/database/transfer/records';
 import { loadDatabase } from '../platform/database/transfer/load';
@@ -47,10 +52,12 @@ const AS_IT_IS = { upToMigration: 1 };
 
 export async function backUp(settings: Settings, file = backupName()): Promise<void> {
   const path = resolve(file);
+  refuseToOverwrite(path);
   async function save(db: Database, close: () => Promise<void>): Promise<void> {
     await requireGym(db, settings);
     const { pool, folder } = db;
-    await writeBackup(path, folder ? dumpSnapshot(pool, folder, close) : dumpDatabase(pool));
+    if (folder) await backUpSnapshot(pool, folder, path, { onCopied: close });
+    else await writeBackup(path, dumpDatabase(pool));
   }
   await withDatabase(settings, save, AS_IT_IS);
   console.log(`Saved ${path}`);

@@ -20,12 +20,13 @@ sharp.unblock({
 // Each upload is read once, so a cache would only hold memory.
 sharp.cache(false);
 
+/** Optimised coding would save 6% of the file, and hold the whole image in memory. */
 async function jpegWithin(side: number, file: Buffer): Promise<{ data: Buffer; info: ImageSize }> {
   return sharp(file, { failOn: 'error' })
     .rotate()
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg()
+    .jpeg({ optimiseCoding: false })
     .toBuffer({ resolveWithObject: true });
 }
 

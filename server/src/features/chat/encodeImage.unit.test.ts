@@ -9,12 +9,12 @@ test('large images are decoded one at a time, and a small one does not wait for 
   const large = await square(2100).jpeg({ progressive: true }).toBuffer();
   const small = await square(8).jpeg().toBuffer();
   const { toBuffer } = sharp.prototype;
-  let release = (_: unknown) => {};
+  let release = () => {};
   const decode = vi.spyOn(sharp.prototype, 'toBuffer').mockImplementationOnce(async function (
     this: unknown,
     options,
   ) {
-    await new Promise((resolve) => (release = resolve));
+    await new Promise<void>((resolve) => (release = resolve));
     return toBuffer.call(this, options);
   });
   onTestFinished(() => decode.mockRestore());
@@ -24,7 +24,7 @@ test('large images are decoded one at a time, and a small one does not wait for 
   await encodeImage(small);
   // The first large one, and the small one with its thumbnail.
   expect(decode).toHaveBeenCalledTimes(3);
-  release(undefined);
+  release();
   expect((await all).map(({ width }) => width)).toEqual([2048, 2048, 2048]);
 });
 

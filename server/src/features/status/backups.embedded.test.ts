@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -32,10 +33,18 @@ test('backs up each night, keeps the newest, and tells the admins when it cannot
     fs.utimesSync(join(folder, name), 0, new Date(Date.now() - 26 * 3_600_000));
   }
 
-  for (let starts = 0; starts < 2; starts++) {
-    await restart({ BACKUP_DIR: join(folder, byHand, 'not a folder') });
-    await expect.poll(backup).toMatchObject({ state: 'failing', latest: null });
-  }
+  const disk = vi
+    .spyOn(fs, 'statfsSync')
+    .mockReturnValue({ bavail: 20, blocks: 900, bsize: 2 ** 20 } as never);
+  syncBuiltinESMExports();
+  await restart();
+  await expect.poll(() => admin.get('/notifications')).toHaveLength(1);
+  expect((await backup()).state).toBe('no_room');
+  disk.mockRestore();
+  syncBuiltinESMExports();
+
+  await restart({ BACKUP_DIR: join(folder, byHand, 'not a folder') });
+  await expect.poll(backup).toMatchObject({ state: 'failing', latest: null });
 
   await restart({ BACKUP_KEEP: '2' });
   expect(await admin.get('/notifications')).toMatchObject([{ kind: 'backup_failed' }]);

@@ -1,5 +1,5 @@
 import type { Database, Transaction } from '../../platform/database/database';
-import { BackupUnderWayError, dumpSnapshot } from '../../platform/database/embedded/snapshot';
+import { backUpSnapshot, BackupUnderWayError } from '../../platform/database/embedded/snapshot';
 import { sql } from '../../platform/database/sql';
 import type { Services } from '../../platform/services';
 import { notify } from '../notifications/notify';
@@ -36,7 +36,9 @@ export async function backUpIfDue(
   if (!backups || (backups.failure && Date.now() < backups.failure.at + retryMs)) return;
   if (!(await isDue(db, (await backups.latest())?.at))) return;
   try {
-    const file = await backups.save('nightly', dumpSnapshot(db.pool, settings.DATA_DIR), stopping);
+    const file = await backups.save('nightly', (path) =>
+      backUpSnapshot(db.pool, settings.DATA_DIR, path, { signal: stopping }),
+    );
     backups.failure = undefined;
     log.info({ file }, 'Saved the nightly backup');
   } catch (err) {

@@ -1,8 +1,7 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Settings } from '../../settings';
-import { backupName, writeBackup } from './transfer/backupFile';
-import type { BackupRecord } from './transfer/records';
+import { backupName } from './transfer/backupFile';
 
 /** The number is that of the first migration which the backup lacks. */
 type Occasion = 'nightly' | `before-upgrade-${number}`;
@@ -33,16 +32,12 @@ export class Backups {
   }
 
   /** Older backups are deleted only once the new one is whole. */
-  async save(
-    occasion: Occasion,
-    records: AsyncGenerator<BackupRecord>,
-    signal?: AbortSignal,
-  ): Promise<string> {
+  async save(occasion: Occasion, write: (file: string) => Promise<void>): Promise<string> {
     const file = join(this.folder, backupName(`-${occasion}`));
     await mkdir(this.folder, { recursive: true, mode: 0o700 });
     await this.remove((await this.names()).filter((name) => name.endsWith('.partial')));
     const older = await this.names();
-    await writeBackup(file, records, signal);
+    await write(file);
     // An upgrade that fails at every restart must not push the nightly ones out.
     const kept = older
       .filter((name) => occasion === 'nightly' || !name.endsWith(`${occasion}.backup`))

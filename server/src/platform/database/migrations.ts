@@ -7,6 +7,7 @@ import type { Logger } from 'pino';
 import { packageRoot } from '../paths';
 import { StartupError } from '../startupError';
 import type { Backups } from './backups';
+import { writeBackup } from './transfer/backupFile';
 import { listMigrations } from './transfer/catalogue';
 import { dumpDatabase } from './transfer/dump';
 
@@ -34,7 +35,9 @@ async function backUpBefore(
 ): Promise<void> {
   if (migration === 1 || (await pool.query('select from chains limit 1')).rowCount === 0) return;
   try {
-    const file = await backups.save(`before-upgrade-${migration}`, dumpDatabase(pool));
+    const file = await backups.save(`before-upgrade-${migration}`, (path) =>
+      writeBackup(path, dumpDatabase(pool)),
+    );
     log.info({ file }, 'Saved a backup before upgrading the database');
   } catch (error) {
     throw new StartupError(

@@ -73,7 +73,7 @@ export async function openDatabase(
 ): Promise<OpenDatabase> {
   const { pool, bus, stop }: Connection = settings.DATABASE_URL
     ? await connectToPostgres(settings.DATABASE_URL, log)
-    : withLocalBus(await openEmbedded(settings.DATA_DIR, { log }));
+    : withLocalBus(await openEmbedded(settings.DATA_DIR, log));
   const queue = new JobQueue(pool, log);
   try {
     await migrate(pool, log, upToMigration, Backups.of(settings));

@@ -8,8 +8,8 @@ test.each([
   ['GET /plans', limits.callsAtOnce],
   ['POST /uploads', limits.uploadsAtOnce],
 ])('of one user’s %s, %i run at once, more wait, and the rest are refused', async (key, atOnce) => {
-  let [started, finish] = [0, (_: unknown) => {}];
-  const finished = new Promise((resolve) => (finish = resolve));
+  let [started, finish] = [0, () => {}];
+  const finished = new Promise<void>((resolve) => (finish = resolve));
   const call = (id: string, work: () => Promise<unknown>) =>
     withinUserLimits({ id, role: 'coach' }, calls[key], { method: 'GET' } as never, work);
   const slow = () => (started++, finished);
@@ -20,7 +20,7 @@ test.each([
   await setImmediate();
   expect(started).toBe(atOnce);
 
-  finish(undefined);
+  finish();
   await Promise.all(flood);
   expect(started).toBe(flood.length);
 });

@@ -4,7 +4,6 @@ import type { Logger } from 'pino';
 import { StartupError } from '../../startupError';
 import { startCommandProxy } from './commandProxy';
 import { scheduleMaintenance } from './maintenance';
-import type { EngineOptions } from './messages';
 import { createSinglePool } from './singlePool';
 import { isListening, prepareSockets, type Sockets } from './sockets';
 import { folderInUse, superviseEngine } from './supervisor';
@@ -26,14 +25,14 @@ function prepareFolder(dataDir: string): Promise<Sockets> {
 /** Starts the database in a data folder, and refuses a folder that another process has open. */
 export async function startEmbeddedDatabase(
   dataDir: string,
-  { log, lowMemory }: { log?: Logger } & Pick<EngineOptions, 'lowMemory'> = {},
+  log?: Logger,
 ): Promise<EmbeddedDatabase> {
   const { addresses, release } = await prepareFolder(dataDir);
   let stopEngine: () => Promise<void>;
   try {
     // The folder is unlocked while a server restarts its engine, but is still that server's.
     if (await isListening(addresses.proxy)) throw folderInUse(dataDir);
-    stopEngine = await superviseEngine({ dataDir: resolve(dataDir), addresses, lowMemory }, log);
+    stopEngine = await superviseEngine({ dataDir: resolve(dataDir), addresses }, log);
   } catch (error) {
     await release();
     throw error;

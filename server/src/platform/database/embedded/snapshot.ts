@@ -1,13 +1,14 @@
+import { once } from 'node:events';
 import { constants, cp, mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sumBy } from 'es-toolkit';
 import type pg from 'pg';
 import lockfile from 'proper-lockfile';
-import { requireRoomForBackup } from '../../disk';
+import { DiskFullError, requireRoomForBackup } from '../../disk';
+import { forkScript } from '../../forkScript';
 import { StartupError } from '../../startupError';
-import { dumpDatabase } from '../transfer/dump';
-import type { BackupRecord } from '../transfer/records';
-import { startEmbeddedDatabase } from '.';
+import type { BackupFailure } from './messages';
+import { LOW_MEMORY_FLAGS } from './nodeFlags';
 
 export class BackupUnderWayError extends StartupError {}
 
@@ -39,15 +40,30 @@ async function copyDataFolder(pool: pg.Pool, from: string, to: string): Promise<
   }
 }
 
+async function writeFromCopy(copy: string, file: string, signal?: AbortSignal): Promise<void> {
+  signal?.throwIfAborted();
+  const child = forkScript(import.meta.url, 'backupProcess', [join(copy, 'database'), file], {
+    execArgv: LOW_MEMORY_FLAGS,
+  });
+  let failure = { reason: 'The backup was not saved: its process ended.', diskFull: false };
+  child.on('message', (message: BackupFailure) => (failure = message));
+  const stop = (): boolean => child.kill();
+  signal?.addEventListener('abort', stop);
+  const [code] = await once(child, 'close');
+  signal?.removeEventListener('abort', stop);
+  if (code !== 0) throw new (failure.diskFull ? DiskFullError : StartupError)(failure.reason);
+}
+
 /**
- * Dumps a copy of the database, so that a running server waits only while the files are copied.
+ * Backs up a copy of the database, so that a running server waits only while the files are copied.
  * `pool` is not used after `onCopied` is called.
  */
-export async function* dumpSnapshot(
+export async function backUpSnapshot(
   pool: pg.Pool,
   dataDir: string,
-  onCopied?: () => Promise<void>,
-): AsyncGenerator<BackupRecord> {
+  file: string,
+  { onCopied, signal }: { onCopied?: () => Promise<void>; signal?: AbortSignal },
+): Promise<void> {
   const copy = join(dataDir, 'backup-in-progress');
   // By default, a lock that cannot be renewed crashes the process.
   const unlock = await lockfile
@@ -60,12 +76,7 @@ export async function* dumpSnapshot(
   try {
     await copyDataFolder(pool, dataDir, copy);
     await onCopied?.();
-    const snapshot = await startEmbeddedDatabase(copy, { lowMemory: true });
-    try {
-      yield* dumpDatabase(snapshot.pool);
-    } finally {
-      await snapshot.stop();
-    }
+    await writeFromCopy(copy, file, signal);
   } finally {
     await rm(copy, { recursive: true, force: true });
     await unlock();

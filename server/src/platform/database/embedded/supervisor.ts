@@ -7,6 +7,7 @@ import { lackOfRoom } from '../../disk';
 import { forkScript } from '../../forkScript';
 import { StartupError } from '../../startupError';
 import type { EngineOptions, EngineStatus } from './messages';
+import { ENGINE_FLAGS, LOW_MEMORY_FLAGS } from './nodeFlags';
 
 interface Engine {
   child: ChildProcess;
@@ -16,7 +17,6 @@ interface Engine {
 
 const RETRY_MS = 2_000;
 const STOP_TIMEOUT_MS = 10_000;
-const NO_OPTIMISING_COMPILER = ['--no-wasm-tier-up', '--no-wasm-dynamic-tiering'];
 
 export const folderInUse = (dataDir: string): StartupError =>
   new StartupError(
@@ -24,9 +24,9 @@ export const folderInUse = (dataDir: string): StartupError =>
   );
 
 async function launch(options: EngineOptions): Promise<Engine> {
-  const { dataDir, lowMemory = !existsSync(join(dataDir, 'database')) } = options;
+  const { dataDir } = options;
   const child = forkScript(import.meta.url, 'engine', [JSON.stringify(options)], {
-    execArgv: lowMemory ? NO_OPTIMISING_COMPILER : [],
+    execArgv: existsSync(join(dataDir, 'database')) ? ENGINE_FLAGS : LOW_MEMORY_FLAGS,
   });
   let reason = 'its process ended';
   const ended = new Promise<string>((resolve) => child.once('close', () => resolve(reason)));

@@ -11,7 +11,7 @@ import type { BackupRecord } from './records';
 export const backupName = (suffix = ''): string =>
   `inhopp-${new Date().toISOString().replace(/:|\.\d+/g, '')}${suffix}.backup`;
 
-function refuseToOverwrite(file: string): void {
+export function refuseToOverwrite(file: string): void {
   if (existsSync(file))
     throw new StartupError(`${file} already exists. Give the backup another name.`);
 }
@@ -30,7 +30,6 @@ export async function writeBackup(
     }
   }
 
-  refuseToOverwrite(file);
   const draft = `${file}.partial`;
   try {
     await pipeline(
