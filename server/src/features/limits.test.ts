@@ -54,6 +54,14 @@ test('no call normalises a text that is far too long', async () => {
   expect(issues).toContainEqual(expect.objectContaining({ path: 'name', code: 'too_big' }));
 });
 
+test('a deeply nested body is refused, also with an Idempotency-Key', async () => {
+  const nested = '['.repeat(30_000) + ']'.repeat(30_000);
+  const { status } = await server
+    .client()
+    .send('POST', '/setup', nested, { 'Idempotency-Key': randomUUID() });
+  expect(status).toBe(400);
+});
+
 test('a name of invisible characters counts as empty', async () => {
   const { admin } = await makeChain(server);
   for (const name of ['\u200B', '\u3164 \u2800', '\u0301\u202E']) {

@@ -8,6 +8,11 @@ type BodyReader = (request: Request, response: Response) => Promise<void>;
 
 const stalledMs = 30_000;
 
+/** JSON bodies as they were sent. A parsed one can be nested too deeply to stringify. */
+export const rawBodies = new WeakMap<object, Buffer>();
+const keepRawBody = (request: object, _response: unknown, body: Buffer): unknown =>
+  rawBodies.set(request, body);
+
 /** Reads a call's JSON or multipart body into `request.body` and `request.file`. */
 export function bodyReader({ uploadBytes }: CallSpec): BodyReader {
   const bytes = uploadBytes ?? limits.bodyBytes;
@@ -16,7 +21,7 @@ export function bodyReader({ uploadBytes }: CallSpec): BodyReader {
         limits: { fileSize: bytes, files: 1, fields: 20, fieldSize: limits.bodyBytes },
       }).single('file')
     : // Whatever its content type: a body that was skipped would read as "use the defaults".
-      express.json({ limit: bytes, type: () => true });
+      express.json({ limit: bytes, type: () => true, verify: keepRawBody });
 
   function refusal(error: { code?: string; status?: number }): Problem {
     if (error.status === 413 || error.code === 'LIMIT_FILE_SIZE') {

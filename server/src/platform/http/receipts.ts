@@ -7,6 +7,7 @@ import type { Queries } from '../database/queries';
 import { sql } from '../database/sql';
 import { Problem } from '../problem';
 import { digest } from '../secrets';
+import { rawBodies } from './body';
 import { JsonText, toJsonText } from './jsonText';
 
 export interface Call {
@@ -38,7 +39,9 @@ function unseal(secret: Buffer, sealed: Buffer): string {
 }
 
 /** A hash of the whole request, random key and token included. It is never stored. Read the body first. */
-function secretOf({ method, url, headers, body }: Request): Buffer {
+function secretOf(request: Request): Buffer {
+  const { method, url, headers } = request;
+  const body = rawBodies.get(request)?.toString();
   const whole = [method, url, headers.authorization, headers['idempotency-key'], body];
   return hash('sha256', JSON.stringify(whole), 'buffer');
 }
