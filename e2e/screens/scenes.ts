@@ -26,6 +26,7 @@ const period = (texts: string) => [
 const timetable = upload('timetable.file.choose', 'spring.csv', [
   'Day;Time;Class;Room;Coach',
   'Monday;21:00-21:45;Spinning;Studio 1;Hugo Ek',
+  'Monday;21:30-22:15;Spinning;Studio 1;Hugo Ek',
   'Tuesday;21:00-21:45;Pilates;Studio 2;Freja',
   'Wednesday;evening;Yoga;Studio 2;',
 ]);

@@ -1,9 +1,11 @@
 import type { SeriesException } from '@inhopp/contract/planning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card, ToggleRow } from '@/components/common';
 import { useKeyboardOpen } from '@/hooks/layout/useKeyboardOpen';
 import { useDateWords } from '@/hooks/time/useDateWords';
+import { spacing } from '@/theme';
 import { noWrap } from '@/utils/dotted';
 import { useWeekWords } from './useWeekWords';
 
@@ -35,7 +37,7 @@ export function ExceptionChoice({ exceptions = [], value, onChange }: Props): Re
   const weeks = count > maxNamed ? t('coachFit.andMore', { named, more: count - maxNamed }) : named;
 
   return (
-    <Card tint="yellow" padding="sm">
+    <Card tint="yellow" padding="none" style={styles.card}>
       <ToggleRow
         title={t('sessionForm.includeExceptions', { count })}
         // With the keyboard open, it would cover the field on a small phone.
@@ -48,3 +50,7 @@ export function ExceptionChoice({ exceptions = [], value, onChange }: Props): Re
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+});
