@@ -49,6 +49,8 @@ test('a 90-row weekday file becomes a 20-week term of 1,800 sessions', async ({ 
   await expectStep(page, 'A last look');
   await expect(page.getByText('600 need a coach')).toBeVisible();
   await expect(page.getByText('New concept: Skivstång')).toBeVisible();
+  await expect(page.getByText('Åsa Öberg does not have the concept Yoga.')).toHaveCount(25);
+  await page.getByRole('radio', { name: 'All 90' }).click();
   await press(page, 'Next page');
   await expect(page.getByText('26–50 of 90')).toBeVisible();
   await press(page, 'Import 1,800 sessions');

@@ -8,11 +8,6 @@ import { edited, requireUpcoming, saveEdits } from './save';
 import { idsOf, type StoredSession } from './storedSessions';
 import { findSwap, insertSwaps } from './storedSwaps';
 
-export function requireOwnUpcoming(change: ScheduleChange, session: StoredSession): void {
-  if (session.coachId !== change.actor.id) throw new Problem('not_your_session');
-  requireUpcoming(change, session);
-}
-
 /** Opens a swap on each of the actor's sessions. */
 export async function openSwaps(
   change: ScheduleChange,
@@ -34,7 +29,8 @@ export async function requestSwap(
   session: StoredSession,
   ask: SwapAsk,
 ): Promise<string> {
-  requireOwnUpcoming(change, session);
+  if (session.coachId !== change.actor.id) throw new Problem('not_your_session');
+  requireUpcoming(change, session);
   if (session.swapId) throw new Problem('swap_already_open');
   const [saved] = await openSwaps(change, [session], ask);
   return found(saved?.swap).id;

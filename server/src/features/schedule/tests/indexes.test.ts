@@ -35,9 +35,11 @@ test('a statement planned while the schedule is tiny does not scan it after an i
 
 test('a session whose record is as long as can be fits in the index that holds it', async () => {
   const { admin, anna, addSession } = await makeTeam(server);
-  // JSON spells each of these in six bytes.
+  // Three bytes each, and no pattern to compress.
   const longest = (length) =>
-    Array.from({ length }, (_, at) => String.fromCharCode(14 + ((at ** 3 % 127) % 18))).join('');
+    Array.from({ length }, (_, at) =>
+      String.fromCharCode(0x4e00 + ((at + length) ** 3 % 20_011)),
+    ).join('');
   const room = longest(limits.room);
   const session = await addSession({ coachId: anna.id, room });
   const plan = await addPlan(anna, {
