@@ -111,7 +111,9 @@ test('the last admin changes their own concepts, but steps down only after namin
 
   await page.getByRole('checkbox', { name: 'Yoga' }).click();
   await expect(page.getByRole('switch', { name: 'Admin' })).toBeDisabled();
-  await expect(page.getByText('Name another before you step down')).toBeVisible();
+  await expect(
+    page.getByText('Name another, and let them sign in, before you step down'),
+  ).toBeVisible();
 
   await gym.admin.api(`PATCH /admin/coaches/${hugo.id}`, { role: 'admin' });
   await page.getByRole('switch', { name: 'Admin' }).click();
