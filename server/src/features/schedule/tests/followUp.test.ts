@@ -51,7 +51,10 @@ test('a reminder goes to those who are eligible at that moment', async () => {
   await admin.patch(`/admin/coaches/${bo.id}`, { conceptIds: [] });
   await admin.patch(`/admin/coaches/${dina.id}`, { conceptIds: [spinning.id] });
   await until(47);
-  expect([await inbox(bo), await inbox(dina)]).toEqual([['tagged'], ['tagged', 'swap_reminder']]);
+  expect([await inbox(bo), await inbox(dina)]).toEqual([
+    ['tagged', 'concepts_lost'],
+    ['tagged', 'concepts_lost', 'swap_reminder'],
+  ]);
 });
 
 test('nothing is sent once the matter is settled', async () => {
