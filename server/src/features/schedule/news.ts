@@ -28,8 +28,8 @@ export function tellCoaches(
   { added, edited, removed }: Differences,
   now: string,
 ): void {
-  // A timetable is often entered from the start of a term that has already begun.
-  for (const session of added.filter(({ end }) => end > now))
+  // A term is often entered after it has begun, but one past session alone corrects someone's pay.
+  for (const session of added.filter(({ end }) => end > now || added.length === 1))
     outbox.tell([session.coachId], 'assigned', session);
 
   for (const session of removed.filter(({ cancelled }) => !cancelled))

@@ -133,9 +133,9 @@ describe('coaches', () => {
     }
   });
 
-  test('nobody is told of a session that is already over', async () => {
-    const { addSession, anna } = await makeTeam(server);
-    await addSession({ coachId: anna.id, date: inDays(-2) });
+  test('nobody is told of the weeks of a series that are already over', async () => {
+    const { addSessions, anna } = await makeTeam(server);
+    await addSessions({ coachId: anna.id, date: inDays(-9), repeatUntil: inDays(-2) });
     expect(await inbox(anna)).toEqual([]);
   });
 

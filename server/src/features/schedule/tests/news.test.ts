@@ -117,6 +117,12 @@ test('a coach is told when a past session is taken from them or cancelled, and n
   ]);
 });
 
+test('a coach is told of a past session that is added for them', async () => {
+  const { addSession, anna } = await makeTeam(server);
+  await addSession({ coachId: anna.id, date: inDays(-2) });
+  expect(await inbox(anna)).toEqual(['assigned']);
+});
+
 test.each([
   ['assigns another', 'assigned', 'taken', 'swap_taken'],
   ['takes the coach off', 'unassigned', 'withdrawn', 'excused'],
