@@ -203,7 +203,7 @@ test('an admin withdraws a request, cancels with a reason, restores and deletes'
   await press(page, 'Cancel session');
   await press(page, 'Added by mistake? Delete it');
   await choose(page, 'This and following');
-  await press(page, 'Delete these sessions');
+  await press(page, 'Delete 2 sessions');
   await expect(page.getByText('2 sessions deleted')).toBeVisible();
   await expect(page).not.toHaveURL(new RegExp(second.id));
   expect(await sessionsAt(gym)).toEqual([first]);

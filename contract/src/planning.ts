@@ -93,8 +93,13 @@ const closedDaySchema = z.object({ date: localDate, reason: z.string() });
 export type ClosedDay = z.infer<typeof closedDaySchema>;
 
 const restorableSchema = sessionSchema
-  .pick({ id: true, date: true, coachId: true })
-  .extend({ coachIsFree: z.boolean() });
+  .pick({ id: true, date: true, conceptId: true, coachId: true })
+  .extend({
+    coachIsFree: z.boolean(),
+    roomInUse: z.boolean(),
+    unqualified: z.boolean().describe('The coach does not have the concept'),
+    tight: z.boolean().describe('Under 30 minutes to or from another gym'),
+  });
 export type Restorable = z.infer<typeof restorableSchema>;
 
 export const planningCalls = {
@@ -119,7 +124,7 @@ export const planningCalls = {
     answer: sessionsSchema,
   },
   'GET /sessions/:id/restore/preview': {
-    summary: 'The sessions that restoring would bring back, and whether their coaches are free',
+    summary: 'The sessions that restoring would bring back, with their warnings',
     access: 'admin',
     query: z.object({ scope: scopeSchema }),
     answer: z.array(restorableSchema),
@@ -127,10 +132,15 @@ export const planningCalls = {
   'POST /sessions/:id/restore': {
     summary:
       'Bring back a cancelled session, or it and the following ones that have not started and ' +
-      'are not on closed days. Answers with that session',
+      'are neither on closed days nor cancelled before it. Answers with that session',
     access: 'admin',
     body: z.object({ scope: scopeSchema, withCoach: withCoach.default(false) }),
     answer: sessionSchema,
+  },
+  'GET /sessions/:id/following': {
+    summary: 'The sessions that deleting this and the following ones would remove',
+    access: 'admin',
+    answer: z.object({ ids: z.array(id) }),
   },
   'DELETE /sessions/:id': {
     summary: 'Delete a session that has not started, or it and the following ones, for good',

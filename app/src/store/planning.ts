@@ -41,6 +41,13 @@ export const restorable = defineResource({
   load: planningApi.previewRestoring,
 });
 
+/** A session and the rest of its series, cancelled weeks included. */
+export const followingSessions = defineResource({
+  name: 'followingSessions',
+  stored: false,
+  load: planningApi.following,
+});
+
 function show(sessions: Session[]): Session[] {
   putSessions(sessions);
   return sessions;

@@ -39,7 +39,7 @@ import { dropNotices, inbox, putNotice, showAsRead } from './inbox';
 import { onAccessChange, onUserChange, whileSignedIn } from './lifecycle';
 import { updateDistantSession } from './myCalendar';
 import { openings, updateOpenings } from './openings';
-import { availability, defaultsKey, restorable } from './planning';
+import { availability, defaultsKey, followingSessions, restorable } from './planning';
 import { dropPlan, isPlanKey, mirrorPlansOnDevice, putPlan, savedPlans } from './plans/saved';
 import { keepPlansSynced } from './plans/sync';
 import { pushPrefs } from './push/prefs';
@@ -108,6 +108,7 @@ export function subscribeStores(): void {
     awayPreview.invalidate();
     closurePreview.invalidate();
     restorable.invalidate();
+    followingSessions.invalidate();
     firstSteps.invalidate(() => !firstSteps.peek()?.hasSessions);
   });
   // A session that passes from me to another frees its time, which only the notification tells.

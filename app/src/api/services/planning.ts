@@ -38,6 +38,8 @@ export const planningApi = {
           query: { scope: what.scope },
         })
       : request('GET /admin/closures/reopening', { query: what }),
+  following: (id: string): Promise<{ ids: string[] }> =>
+    request('GET /sessions/:id/following', { params: { id } }),
   remove: (id: string, scope: Scope, idempotencyKey: string): Promise<{ ids: string[] }> =>
     request('DELETE /sessions/:id', { params: { id }, body: { scope }, idempotencyKey }),
   availability: (proposal: Proposal): Promise<Availability> =>

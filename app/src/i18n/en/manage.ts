@@ -55,6 +55,8 @@ export const manage = {
   },
   deleteIsFinal: 'This cannot be undone.',
   deleteConfirm: { one: 'Delete this session', following: 'Delete these sessions' },
+  deleteCounted_one: 'Delete {{count}} session',
+  deleteCounted_other: 'Delete {{count}} sessions',
   deleted_one: 'Session deleted',
   deleted_other: '{{count}} sessions deleted',
 
@@ -70,7 +72,7 @@ export const manage = {
   backUnstaffed_one: '{{count}} session will be marked “Needs coach”.',
   backUnstaffed_other: '{{count}} sessions will be marked “Needs coach”.',
   restoreOnClosedDay: 'The gym is closed that day. This session will be held all the same.',
-  closedDaysStay: 'Sessions on closed days stay cancelled.',
+  staysCancelled: 'Sessions on closed days, and any that were cancelled earlier, stay cancelled.',
   restoreCounted_one: 'Restore {{count}} session',
   restoreCounted_other: 'Restore {{count}} sessions',
   restored_one: 'The session is back',

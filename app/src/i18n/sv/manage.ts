@@ -57,6 +57,8 @@ export const manage: typeof english = {
   },
   deleteIsFinal: 'Det går inte att ångra.',
   deleteConfirm: { one: 'Radera detta pass', following: 'Radera passen' },
+  deleteCounted_one: 'Radera {{count}} pass',
+  deleteCounted_other: 'Radera {{count}} pass',
   deleted_one: 'Passet är raderat',
   deleted_other: '{{count}} pass är raderade',
 
@@ -72,7 +74,7 @@ export const manage: typeof english = {
   backUnstaffed_one: '{{count}} pass märks ”Instruktör saknas”.',
   backUnstaffed_other: '{{count}} pass märks ”Instruktör saknas”.',
   restoreOnClosedDay: 'Gymmet är stängt den dagen. Det här passet blir ändå av.',
-  closedDaysStay: 'Pass på stängda dagar förblir inställda.',
+  staysCancelled: 'Pass på stängda dagar, och pass som ställts in tidigare, förblir inställda.',
   restoreCounted_one: 'Återställ {{count}} pass',
   restoreCounted_other: 'Återställ {{count}} pass',
   restored_one: 'Passet är återställt',

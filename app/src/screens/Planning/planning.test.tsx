@@ -131,6 +131,8 @@ describe('the form', () => {
   });
 });
 
+const noWarnings = { coachIsFree: true, roomInUse: false, unqualified: false, tight: false };
+
 test('closed days are listed as periods, and reopen with their coaches', async () => {
   const days = {
     '01-11': 'Past',
@@ -143,7 +145,12 @@ test('closed days are listed as periods, and reopen with their coaches', async (
     Object.entries(days).map(([day, reason]) => ({ date: `2027-${day}`, reason })),
   );
   server.on('GET /admin/closures/reopening', () => [
-    { id: randomUUID(), date: '2027-03-26', coachId: hugo.id, coachIsFree: false },
+    {
+      ...aSession({ ...on('2027-03-26'), coachId: hugo.id }),
+      ...noWarnings,
+      coachIsFree: false,
+      roomInUse: true,
+    },
   ]);
   server.on('DELETE /admin/closures', () => []);
   await openApp('CloseDays', { gymId: gym.id });
@@ -151,6 +158,7 @@ test('closed days are listed as periods, and reopen with their coaches', async (
 
   await tap('Reopen 26–27 March');
   expect(screen.getByText(/Hugo Ek is no longer free on Fri 26 Mar/)).toBeTruthy();
+  expect(screen.getByText(/has this room at that time on Fri 26 Mar/)).toBeTruthy();
   expect(nativeFaults()).toEqual([]);
   await tap('Reopen the days');
 
@@ -162,7 +170,7 @@ test('closed days are listed as periods, and reopen with their coaches', async (
 test('a cancelled session says why, and can be restored after it has passed', async () => {
   const session = aSession({ ...on('2027-01-11'), coachId: hugo.id });
   schedule.sessions = [{ ...session, status: 'cancelled', cancelReason: 'Power cut' }];
-  server.on('GET /sessions/:id/restore/preview', () => [{ ...session, coachIsFree: true }]);
+  server.on('GET /sessions/:id/restore/preview', () => [{ ...session, ...noWarnings }]);
   server.on('POST /sessions/:id/restore', () => takenBy(hugo, session));
   await openApp('Session', { id: session.id });
   expect(screen.getByText('Power cut')).toBeTruthy();

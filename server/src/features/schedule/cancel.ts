@@ -14,11 +14,12 @@ export async function cancelSessions(
   cancellation: Cancellation,
 ): Promise<Session[]> {
   const standing = sessions.filter(({ cancelled }) => !cancelled);
-  const onClosedDays = sessions.filter(({ gymClosed }) => gymClosed);
-  for (const session of standing) change.record(session, 'cancelled');
+  const affected = sessions.filter(({ cancelled, gymClosed }) => !cancelled || gymClosed);
+  for (const session of cancellation.gymClosed ? standing : affected)
+    change.record(session, 'cancelled');
   const saved = await saveEdits(
     change,
-    [...standing, ...onClosedDays].map((session) => edited(session, cancellation)),
+    affected.map((session) => edited(session, cancellation)),
   );
   const ids = new Set(idsOf(standing));
   return saved.filter(({ id }) => ids.has(id));

@@ -5,16 +5,32 @@ import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
 import type { ScheduleChange } from './change';
+import { checkSessions } from './checks';
 import { findClashes } from './clashes';
 import { closuresOf, notCancelled } from './closedDays';
 import { isAway, worksAtGym } from './eligibility';
 import { sessionRecord } from './records';
 import { edited, saveEdits, type Edit } from './save';
-import { draftRows, notStarted, sessionsInScope, type StoredSession } from './storedSessions';
+import {
+  draftRows,
+  idsOf,
+  notStarted,
+  sessionsInScope,
+  type StoredSession,
+} from './storedSessions';
+
+/** Its coach's request for a swap was open when `s` was cancelled. */
+const askedToSwap = sql`exists (
+  select from (
+    select action, actor_id from session_history
+    where session_id = s.id and action not in ('cancelled', 'changed', 'moved', 'undid')
+    order by id desc limit 1
+  ) latest where action = 'asked' and actor_id = s.coach_id)`;
 
 /**
  * The ids of those returning sessions whose coach can lead them again: still at the gym, not away,
- * and leading nothing else. For a past session only the last counts. `alongside` are saved with them.
+ * not asking for a swap, and leading nothing else. For a past session only the last counts.
+ * `alongside` are saved with them.
  */
 export async function withFreeCoach(
   db: Queries,
@@ -25,7 +41,8 @@ export async function withFreeCoach(
   const free = new Set(
     await db.column<string>(sql`
       select s.id from ${draftRows(returning)} s left join users u on u.id = s.coach_id
-      where s.coach_id is not null and (not ${notStarted} or (${worksAtGym} and not ${isAway}))`),
+      where s.coach_id is not null
+        and (not ${notStarted} or (${worksAtGym} and not ${isAway} and not ${askedToSwap}))`),
   );
   const present = returning
     .filter(({ id }) => free.has(id))
@@ -36,14 +53,21 @@ export async function withFreeCoach(
 
 export async function previewRestoring(
   db: Queries,
+  caller: Member,
   sessions: StoredSession[],
 ): Promise<Restorable[]> {
   const free = await withFreeCoach(db, sessions);
-  return sessions.map(({ id, date, coachId }) => ({
+  const returning = sessions.map((session) => ({ ...session, ...notCancelled }));
+  const checks = await checkSessions(db, caller, returning, 'own');
+  return checks.map(({ session: { id, date, conceptId, coachId }, roomInUse, coaches }) => ({
     id,
     date,
+    conceptId,
     coachId,
     coachIsFree: free.has(id),
+    roomInUse,
+    unqualified: coaches.some(({ unqualified }) => unqualified),
+    tight: coaches.some(({ tight }) => tight),
   }));
 }
 
@@ -62,7 +86,24 @@ export async function restoreSessions(
   );
 }
 
-/** The cancelled sessions in scope. A series' weeks on closed days wait for those to reopen. */
+/** One cancellation writes its history in the order of the weeks, so its later weeks are not these. */
+function cancelledBefore(
+  db: Queries,
+  session: StoredSession,
+  weeks: StoredSession[],
+): Promise<string[]> {
+  return db.column(sql`
+    select session_id from session_history
+    where session_id = any(${idsOf(weeks)}) and action = 'cancelled'
+    group by session_id having max(id) < all(
+      select id from session_history where session_id = ${session.id} and action = 'cancelled'
+      order by id desc limit 1)`);
+}
+
+/**
+ * The cancelled sessions in scope. A week that was cancelled earlier had its own reason, and stays
+ * so. A series' weeks on closed days wait for those to reopen.
+ */
 export async function restorableInScope(
   db: Queries,
   caller: Member,
@@ -70,7 +111,8 @@ export async function restorableInScope(
   scope: Scope,
 ): Promise<{ restorable: StoredSession[]; waiting: Edit[] }> {
   const inScope = await sessionsInScope(db, caller, session, scope);
-  const cancelled = inScope.filter((each) => each.cancelled);
+  const earlier = await cancelledBefore(db, session, inScope);
+  const cancelled = inScope.filter((each) => each.cancelled && !earlier.includes(each.id));
   const closureOf = await closuresOf(
     db,
     scope === 'following' && session.seriesId ? cancelled : [],

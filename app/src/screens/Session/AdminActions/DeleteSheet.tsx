@@ -9,7 +9,8 @@ import { useWhoIsTold } from '@/components/features/planning/useWhoIsTold';
 import { useAction } from '@/hooks/forms/useAction';
 import { useGoBack } from '@/hooks/navigation/useGoBack';
 import { toast } from '@/store/feedback';
-import { deleteSessions } from '@/store/planning';
+import { useResource } from '@/store/loader';
+import { deleteSessions, followingSessions } from '@/store/planning';
 import { isCancelled } from '@/utils/sessionRules';
 
 export function DeleteSheet({ session, onClose }: SessionSheetProps): ReactElement {
@@ -17,6 +18,8 @@ export function DeleteSheet({ session, onClose }: SessionSheetProps): ReactEleme
   const told = useWhoIsTold(session);
   const goBack = useGoBack();
   const [scope, setScope] = useState<Scope>('one');
+  const following = useResource(followingSessions, scope === 'one' ? null : session.id);
+  const count = following.data?.ids.length;
   const { run, busy, error } = useAction(remove, { inline: true });
 
   async function remove(chosen: Scope, key: string): Promise<void> {
@@ -36,7 +39,9 @@ export function DeleteSheet({ session, onClose }: SessionSheetProps): ReactEleme
           <Notice kind="error" text={error} />
           <OnlineButton
             variant="danger"
-            label={t(`manage.deleteConfirm.${scope}`)}
+            label={
+              count ? t('manage.deleteCounted', { count }) : t(`manage.deleteConfirm.${scope}`)
+            }
             busy={busy}
             onPress={() => run(scope)}
           />

@@ -56,9 +56,7 @@ export function RestoreSheet({ session, onClose }: SessionSheetProps): ReactElem
       {scope === 'one' && closed.some(({ date }) => date === session.date) && (
         <Notice kind="warning" icon="lock" text={t('manage.restoreOnClosedDay')} />
       )}
-      {scope === 'following' && closed.some(({ date }) => date >= session.date) && (
-        <Caption>{t('manage.closedDaysStay')}</Caption>
-      )}
+      {scope === 'following' && <Caption>{t('manage.staysCancelled')}</Caption>}
     </SessionSheet>
   );
 }

@@ -10,7 +10,7 @@ import { editSessions } from '../edit';
 import { sessionList } from '../records';
 import { deleteSessions } from '../remove';
 import { previewRestoring, restorableInScope, restoreInScope } from '../restore';
-import { requireSession, sessionsInScope, sessionsWhere } from '../storedSessions';
+import { idsOf, requireSession, sessionsInScope, sessionsWhere } from '../storedSessions';
 import { onSession } from './onSession';
 
 export const planningRoutes: Route[] = [
@@ -38,11 +38,15 @@ export const planningRoutes: Route[] = [
   route('GET /sessions/:id/restore/preview', async ({ db, caller, params, query }) => {
     const session = await requireSession(db, caller, params.id);
     const { restorable } = await restorableInScope(db, caller, session, query.scope);
-    return previewRestoring(db, restorable);
+    return previewRestoring(db, caller, restorable);
   }),
   writeRoute('POST /sessions/:id/restore', (call) =>
     onSession(call, (change, session) => restoreInScope(change, call.caller, session, call.body)),
   ),
+  route('GET /sessions/:id/following', async ({ db, caller, params }) => {
+    const session = await requireSession(db, caller, params.id);
+    return { ids: idsOf(await sessionsInScope(db, caller, session, 'following')) };
+  }),
   writeRoute('DELETE /sessions/:id', (call) =>
     onSession(call, async (change, session) =>
       deleteSessions(change, await sessionsInScope(call.tx, call.caller, session, call.body.scope)),
@@ -67,7 +71,7 @@ export const planningRoutes: Route[] = [
     changeSchedule(tx, caller, (change) => closeDays(change, caller, body)),
   ),
   route('GET /admin/closures/reopening', async ({ db, caller, query }) =>
-    previewRestoring(db, await sessionsWhere(db, reopenedBy(caller, query))),
+    previewRestoring(db, caller, await sessionsWhere(db, reopenedBy(caller, query))),
   ),
   writeRoute('DELETE /admin/closures', ({ tx, caller, body }) =>
     changeSchedule(tx, caller, (change) => reopenDays(change, caller, body)),

@@ -45,6 +45,56 @@ describe('restoring', () => {
     expect(await inbox(bo)).toEqual(['coach_needed ×2']);
   });
 
+  test('this and following leaves a week that was cancelled earlier, on a closed day too', async () => {
+    const { path, admin, days, weeks } = await makeSeries(server, { repeatUntil: inDays(35) });
+    for (const week of [1, 2]) await admin.post(`${path(week)}/cancel`);
+    await admin.post('/admin/closures', days(21, 28));
+    await admin.post(`${path(0)}/cancel`, { scope: 'following' });
+    await admin.delete('/admin/closures', days(28));
+
+    await admin.post(`${path(0)}/restore`, { scope: 'following', withCoach: true });
+    await admin.delete('/admin/closures', days(21));
+
+    expect(await weeks()).toEqual([
+      '7 18:00–19:00 Anna',
+      '14 18:00–19:00 cancelled',
+      '21 18:00–19:00 cancelled',
+      '28 18:00–19:00 Anna',
+      '35 18:00–19:00 Anna',
+    ]);
+  });
+
+  test('does not put back a coach whose request was open', async () => {
+    const { series, path, admin, anna, bo, days } = await makeSeries(server);
+    for (const week of [0, 1]) await ask(anna, series[week]);
+    await anna.delete(`${path(1)}/swap`);
+    await admin.post('/admin/closures', days(7, 14));
+
+    expect(await admin.delete('/admin/closures', days(7, 14))).toMatchObject([
+      { status: 'unstaffed' },
+      { status: 'staffed', coachId: anna.id },
+    ]);
+    expect((await inbox(bo)).at(-1)).toBe('coach_needed');
+  });
+
+  test("and reopening give the form's warnings", async () => {
+    const { series, path, admin, anna, gym, otherGym, days, addSession } = await makeSeries(server);
+    await admin.post(`${path(0)}/cancel`);
+    await admin.post('/admin/closures', days(14));
+    await admin.patch(`/admin/coaches/${anna.id}`, { gymIds: [gym.id, otherGym.id] });
+    await addSession({ room: series[0].room });
+    const justAfter = { date: inDays(14), startTime: '19:10', endTime: '20:00' };
+    await addSession({ ...justAfter, gymId: otherGym.id, coachId: anna.id });
+
+    expect(await admin.get(`${path(0)}/restore/preview`)).toMatchObject([
+      { roomInUse: true, tight: false, unqualified: false },
+    ]);
+    await admin.patch(`/admin/coaches/${anna.id}`, { conceptIds: [] });
+    expect(
+      await admin.get(`/admin/closures/reopening?${new URLSearchParams(days(14))}`),
+    ).toMatchObject([{ roomInUse: false, tight: true, unqualified: true }]);
+  });
+
   test('a past session keeps its coach, even one who has left since', async () => {
     const { path, admin, anna } = await makeSeries(server, begun);
     await admin.post(`${path(0)}/cancel`);
@@ -87,6 +137,7 @@ describe('deleting', () => {
     const seen = { 'If-None-Match': (await anna.send('GET', mine)).headers.get('etag')! };
     const ids = series.slice(1).map(({ id }) => id);
 
+    expect(await admin.get(`${path(1)}/following`)).toEqual({ ids });
     expect(await admin.delete(path(1), { scope: 'following' })).toEqual({ ids });
 
     expect(await weeks()).toEqual(['7 18:00–19:00 Anna']);
