@@ -39,10 +39,8 @@ const retrySeconds = (notices: PendingNotice[]): number =>
 /** One mail with all that the user has not seen, and that is still true. */
 async function mailUser(services: Services, userId: string): Promise<void> {
   const { db } = services;
-  const [current, others] = partition(
-    await pendingFor(services, userId),
-    (pending) => stillTrue([pending], userId).length > 0,
-  );
+  const unseen = await pendingFor(services, userId);
+  const [current, others] = partition(unseen, (pending) => stillTrue([pending], userId).length > 0);
   await dropPending(db, others.filter(isSettled));
   const isDue = current.some((pending) => pending.isDue);
   const unsubscribeToken = await claimUser(
@@ -53,7 +51,7 @@ async function mailUser(services: Services, userId: string): Promise<void> {
   const user = isDue && unsubscribeToken && (await findUser(db, userId));
   if (!user) return;
 
-  const mail = composeNoticeMail(stillTrue(current, userId), {
+  const mail = composeNoticeMail(stillTrue(unseen, userId), {
     user,
     unsubscribeToken,
     gyms: await gymsOf(db, user.chainId),

@@ -38,9 +38,9 @@ function asNotice({ source: { notice }, kind, item }: Fact): InboxNotice {
   };
 }
 
-/** A notice has one actor, but each request in it has its own requester. */
+/** A notice has one actor, but who asks or steps in is each session's coach as it is now. */
 const actorOf = ({ kind, item, source }: Fact): string | null =>
-  kind === 'tagged' ? (item?.coach ?? null) : source.actor;
+  kind === 'tagged' || kind === 'swap_taken' ? (item?.coach ?? null) : source.actor;
 
 function sectionOf(facts: Fact[], { user, gyms, concepts, url }: MailContext): MailSection {
   const [first] = facts as [Fact];

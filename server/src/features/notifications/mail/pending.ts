@@ -22,6 +22,8 @@ export interface PendingNotice extends NoticeDetails {
   items: PendingItem[];
   /** Whether it is reason enough for a mail. Otherwise it only goes along with one. */
   isDue: boolean;
+  /** Whether it tells of removed concepts, all of which the coach has again. */
+  isGivenBack: boolean;
 }
 
 /** A `with` query that queues the notices in `added`. `two_step_off` has a mail of its own. */
@@ -71,6 +73,8 @@ export function usersDue(services: Services): Promise<string[]> {
 export function pendingFor(services: Services, userId: string): Promise<PendingNotice[]> {
   return services.db.all(sql`
     select details.*, ${isDue(services)} as is_due,
+      exists (select from users coach where coach.id = (n.removal ->> 'coachId')::uuid
+        and to_jsonb(coach.concept_ids) @> (n.removal -> 'conceptIds')) as is_given_back,
       (select coalesce(jsonb_agg(item || jsonb_build_object(
           'session', s.record, 'isAsked', n.user_id = any(s.asked_ids),
           'coach', (select name from users where id = s.coach_id))), '[]')

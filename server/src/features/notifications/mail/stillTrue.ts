@@ -53,14 +53,34 @@ export function wantedFacts(source: PendingNotice): Fact[] {
   return facts.filter(({ kind }) => isWanted({ kind, parts: [] }, switches));
 }
 
-/** Most urgent first, and each session once. */
+/** The time that the reader knows a session by is the one before the first move they missed. */
+function firstMoves(notices: PendingNotice[]): Map<string, PendingItem['was']> {
+  const moves = notices
+    .flatMap(({ items }) => items)
+    .filter(({ kind }) => kind === 'moved' || kind === 'moved_without_plan');
+  return new Map(moves.toReversed().map(({ id, was }) => [id, was]));
+}
+
+/** No other news of the session says what these do. */
+const saidAsWell: NoticeKind[] = ['swap_withdrawn', 'plan_removed'];
+
+/** Takes the notices oldest first. Gives the most urgent first, and each matter once. */
 export function stillTrue(notices: PendingNotice[], userId: string): Fact[] {
+  const knownAs = firstMoves(notices);
   const facts = notices
+    .filter(({ isGivenBack }) => !isGivenBack)
     .toReversed()
     .flatMap(wantedFacts)
-    .filter(({ kind, item }) => !item || (checks[kind]?.(item, userId) ?? true));
+    .filter(({ kind, item }) => !item || (checks[kind]?.(item, userId) ?? true))
+    .map(({ source, kind, item }): Fact => ({
+      source,
+      // The stand-in has gone again, but the reader is still free.
+      kind: kind === 'swap_taken' && !item?.coach ? 'excused' : kind,
+      item: item && { ...item, was: knownAs.get(item.id) ?? item.was },
+    }));
   return uniqBy(
     sortBy(facts, [({ kind }) => noticeKinds.indexOf(kind)]),
-    ({ item, source }) => (item ?? source.notice).id,
+    ({ kind, item, source }) =>
+      (item ?? source.notice).id + (saidAsWell.includes(kind) ? kind : ''),
   );
 }
