@@ -21,6 +21,8 @@ export interface MailSink {
   /** The oldest mail to this address that no earlier call has returned. */
   waitFor(address: string): Promise<CaughtMail>;
   onMail(listener: (mail: CaughtMail) => void): void;
+  /** While down, it turns every connection away. */
+  setDown(down: boolean): void;
   stop(): Promise<void>;
 }
 
@@ -31,11 +33,13 @@ export async function startMailSink(port = 0): Promise<MailSink> {
   const messages: CaughtMail[] = [];
   const returned = new WeakSet<CaughtMail>();
   const arrivals = new EventEmitter().setMaxListeners(0);
+  let isDown = false;
 
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onConnect: (_session, done) => done(isDown ? new Error('Not available') : undefined),
     onRcptTo: ({ address }, _session, done) =>
       done(address.endsWith('.invalid') ? new Error('No such mailbox') : undefined),
     onData(stream, { envelope }, done) {
@@ -75,6 +79,7 @@ export async function startMailSink(port = 0): Promise<MailSink> {
     messages,
     waitFor,
     onMail: (onArrival) => void arrivals.on('mail', onArrival),
+    setDown: (down) => void (isDown = down),
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

@@ -124,8 +124,10 @@ const myReachSchema = z.object({
   devices: z.int().describe('How many devices can be pushed to'),
   thisDevice: z.boolean().describe("Whether this sign-in's is one of them"),
   email: z
-    .enum(['on', 'off', 'failing', 'unavailable'])
-    .describe('`failing`: the last mail was not accepted. `unavailable`: the server sends no mail'),
+    .enum(['on', 'off', 'failing', 'down', 'unavailable'])
+    .describe(
+      '`failing`: my address was refused. `down`: the mail server fails. `unavailable`: there is none',
+    ),
 });
 export type MyReach = z.infer<typeof myReachSchema>;
 

@@ -26,6 +26,6 @@ create table mail_recipients (
   -- Not hashed, since every mail repeats it. All that it can do is switch these mails off.
   unsubscribe_token text not null unique default gen_random_uuid(),
   next_mail_at timestamptz not null default '-infinity',
-  -- Where the last mail failed to go. A corrected address no longer matches it.
+  -- The address at which the last mail was refused. A corrected address no longer matches it.
   failed_address text
 );

@@ -22,6 +22,7 @@ export function useRoutes() {
       await member.post('/devices', browser.device);
       return browser;
     },
+    setMailDown: (down: boolean) => mail.setDown(down),
     mailsTo: ({ email }: TestMember) => mail.messages.filter(({ to }) => to.includes(email)),
   };
 }

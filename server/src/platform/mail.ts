@@ -43,6 +43,9 @@ export function whyNotSent(error: unknown): Exclude<MailTest['outcome'], 'sent'>
   return code === 'EENVELOPE' || code === 'EMESSAGE' ? 'refused' : 'unreachable';
 }
 
+export const isRecipientRefused = (error: unknown): boolean =>
+  (error as { command?: string }).command === 'RCPT TO';
+
 /** Mail servers refuse a sender at localhost, and accept the address that logged in. */
 export function defaultSender(smtpUrl: string, publicUrl?: string): string {
   if (publicUrl) return `no-reply@${new URL(publicUrl).hostname}`;
@@ -69,7 +72,7 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mai
         await withTimeout(() => transport.sendMail({ ...mail, from, headers }), timeoutMs);
         mailer.failing = false;
       } catch (error) {
-        mailer.failing = (error as { command?: string }).command !== 'RCPT TO';
+        mailer.failing = !isRecipientRefused(error);
         throw error;
       }
     },

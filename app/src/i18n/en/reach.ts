@@ -18,6 +18,7 @@ export const reach = {
     title: 'Email',
     detail: 'When a notification misses you',
     failing: 'The last email to {{email}} could not be sent',
+    down: 'Your gym’s server cannot send email right now',
     unavailable: 'Your gym’s server sends no email',
   },
   test: {
@@ -30,6 +31,7 @@ export const reach = {
     title: 'We cannot reach you when Inhopp is closed',
     off: 'Turn on notifications or email, so that you do not miss a request or a change.',
     failing: 'Turn on notifications, or check your email address under Account.',
+    down: 'Turn on notifications, or tell your admin that email is not working.',
     unavailable: 'Turn on notifications, or ask your admin to have email set up.',
     muted: 'Both switches about sessions are off. Turn on at least one of them below.',
   },

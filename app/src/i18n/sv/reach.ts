@@ -20,6 +20,7 @@ export const reach: typeof english = {
     title: 'E-post',
     detail: 'När du missar en notis',
     failing: 'Det senaste mejlet till {{email}} gick inte att skicka',
+    down: 'Gymmets server kan inte skicka e-post just nu',
     unavailable: 'Gymmets server skickar ingen e-post',
   },
   test: {
@@ -32,6 +33,7 @@ export const reach: typeof english = {
     title: 'Vi når dig inte när Inhopp är stängt',
     off: 'Slå på notiser eller e-post, så att du inte missar en förfrågan eller en ändring.',
     failing: 'Slå på notiser, eller kontrollera din e-postadress under Konto.',
+    down: 'Slå på notiser, eller säg till din admin att e-posten inte fungerar.',
     unavailable: 'Slå på notiser, eller be din admin att ordna så att e-post kan skickas.',
     muted: 'Båda valen som gäller pass är avstängda. Slå på minst ett av dem nedan.',
   },

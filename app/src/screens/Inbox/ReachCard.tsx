@@ -70,8 +70,8 @@ export function ReachCard({ reach, prefs }: Props): ReactElement {
             choice="email"
             title={t('reach.email.title')}
             detail={
-              reach.email === 'failing'
-                ? t('reach.email.failing', { email })
+              reach.email === 'failing' || reach.email === 'down'
+                ? t(`reach.email.${reach.email}`, { email })
                 : t('reach.email.detail')
             }
             on={prefs.email}

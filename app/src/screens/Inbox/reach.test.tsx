@@ -40,6 +40,7 @@ test('switching email off with no device says plainly that I am not reached', as
 test.each([
   ['unavailable', allOn, /ask your admin/],
   ['failing', allOn, /check your email address/],
+  ['down', allOn, /tell your admin that email is not working/],
   ['on', { ...allOn, swaps: false, assigned: false }, /Both switches/],
 ])('someone unreachable with email %s is told what to do', async (email, prefs, advice) => {
   server.on('GET /me/notification-prefs', () => prefs);

@@ -21,6 +21,7 @@ export const emailState = ({ mailer }: Senders): Sql => sql`case
   when ${hasChosen(sql`not p.email`)} then 'off'
   when exists (select from mail_recipients r where r.user_id = u.id and r.failed_address = u.email)
     then 'failing'
+  when ${!!mailer?.failing} then 'down'
   else 'on' end`;
 
 /** How news of sessions gets to them while the app is closed. */

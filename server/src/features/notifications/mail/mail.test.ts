@@ -228,3 +228,31 @@ test('an address that is refused shows as no reach, and the news waits for a cor
 
   expect([await reach(), subjectsTo(sven)]).toEqual(['email', ['Anna Alm asks for a swap']]);
 });
+
+test('a mail server that is down shows for everyone, and only until any mail is accepted', async () => {
+  const { admin, bo, cia } = await setUp();
+  const reach = () => Promise.all([bo, cia].map((member) => member.get('/me/reach')));
+  routes.setMailDown(true);
+  const answer = await bo.post('/me/reach/test');
+  const meanwhile = await reach();
+  routes.setMailDown(false);
+  expect(answer).toEqual({ sentBy: 'none' });
+  expect(meanwhile).toMatchObject(Array(2).fill({ reach: 'none', email: 'down' }));
+
+  await admin.post('/me/reach/test');
+
+  expect(await reach()).toMatchObject(Array(2).fill({ reach: 'email', email: 'on' }));
+});
+
+test('news waits for a mail server that is down', async () => {
+  const { bo, request } = await setUp();
+  routes.setMailDown(true);
+  await request();
+  await pass('30 seconds');
+  routes.setMailDown(false);
+  expect(mailsTo(bo)).toEqual([]);
+
+  await pass('1 minute');
+
+  expect(subjectsTo(bo)).toEqual(['Anna Alm asks for a swap']);
+});

@@ -1,8 +1,8 @@
 import { sql } from '../../../platform/database/sql';
-import type { Mail } from '../../../platform/mail';
+import { isRecipientRefused, type Mail } from '../../../platform/mail';
 import type { Services } from '../../../platform/services';
 
-/** Whether the SMTP server accepted the mail. The answer is kept, as part of that user's reach. */
+/** Whether the SMTP server accepted the mail. A refused address is kept, as part of the reach. */
 export async function sendToUser(
   { db, mailer, log }: Services,
   userId: string,
@@ -14,6 +14,7 @@ export async function sendToUser(
     await mailer.send(mail);
   } catch (err) {
     log.warn({ err }, 'A notification could not be mailed');
+    if (!isRecipientRefused(err)) return false;
     failedAddress = mail.to.address;
   }
   await db.run(sql`
