@@ -30,6 +30,7 @@ export const calendarCalls = {
   'DELETE /me/calendar-link': {
     summary: 'End a calendar link for everyone who has it',
     access: 'member',
+    query: z.object({ gymId: id.optional() }),
     body: whichSchema,
   },
   'GET /calendar.ics': {

@@ -6,5 +6,5 @@ export const calendarApi = {
   makeLink: (gymId: string | null): Promise<CalendarLink> =>
     request('POST /me/calendar-link', { body: { gymId } }),
   endLink: (gymId: string | null): Promise<void> =>
-    request('DELETE /me/calendar-link', { body: { gymId } }),
+    request('DELETE /me/calendar-link', { query: {}, body: { gymId } }),
 };

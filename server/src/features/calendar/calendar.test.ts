@@ -132,6 +132,16 @@ test('a link is the same until it is ended, and the export leaves its secret out
   expect(await Promise.all([next, gyms].map(statusOf))).toEqual([200, 404]);
 });
 
+test("a gym that is named in the query ends that gym's link, and not one's own", async () => {
+  const { admin, gym } = await makeChain(server);
+  const own = await admin.post('/me/calendar-link');
+  const gyms = await admin.post('/me/calendar-link', { gymId: gym.id });
+
+  await admin.delete(`/me/calendar-link?gymId=${gym.id}`);
+
+  expect(await Promise.all([own, gyms].map(statusOf))).toEqual([200, 404]);
+});
+
 test('a link dies for good when the account is deactivated or deleted', async () => {
   const chain = await makeChain(server);
   const [maja, hugo] = [await chain.addMember('Maja Lind'), await chain.addMember('Hugo Ek')];

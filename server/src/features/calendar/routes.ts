@@ -13,7 +13,8 @@ export const calendar: Feature = {
       return makeLink(services, caller, gymId);
     }),
 
-    route('DELETE /me/calendar-link', ({ db, caller, body: { gymId = null } }) => {
+    route('DELETE /me/calendar-link', ({ db, caller, body, query }) => {
+      const gymId = body.gymId ?? query.gymId ?? null;
       if (gymId) requireGym(caller, gymId);
       return endLink(db, caller.id, gymId);
     }),
