@@ -9,6 +9,7 @@ import { Problem } from '../../platform/problem';
 import type { PushTarget } from '../../platform/push/sender';
 import type { Services } from '../../platform/services';
 import { channelsWithReadState } from '../directory/readState';
+import { publishToAdmins } from '../directory/users';
 
 type Context = Omit<Services, 'db'> & { tx: Transaction; caller: Caller };
 
@@ -49,6 +50,8 @@ export async function registerDevice(context: Context, device: Device): Promise<
   const { token, platform, keys, contact } = await targetOf(context, device);
   const signedIn = await tx.run(sql`select from sign_ins where id = ${signInId} for no key update`);
   if (!signedIn) throw new Problem('signed_out');
+  const hadDevice = await tx.run(sql`select from device_tokens where sign_in_id = ${signInId}`);
+  if (!hadDevice) publishToAdmins(tx, caller);
   await tx.run(sql`delete from device_tokens where sign_in_id = ${signInId} and token <> ${token}`);
   // Apps register at every opening, which proves nothing, so `failing` stays as it is.
   await tx.run(sql`
@@ -59,8 +62,11 @@ export async function registerDevice(context: Context, device: Device): Promise<
       contact = excluded.contact, updated_at = now()`);
 }
 
-export async function unregisterDevice(db: Queries, signInId: string): Promise<void> {
-  await db.run(sql`delete from device_tokens where sign_in_id = ${signInId}`);
+export async function unregisterDevice(tx: Transaction, caller: Caller): Promise<void> {
+  const removed = await tx.run(
+    sql`delete from device_tokens where sign_in_id = ${caller.signInId}`,
+  );
+  if (removed) publishToAdmins(tx, caller);
 }
 
 export async function dropDeadToken(db: Queries, token: string): Promise<void> {

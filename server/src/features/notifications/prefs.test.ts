@@ -47,6 +47,23 @@ test('everything is on at first, and a change leaves the other switches alone', 
   });
 });
 
+test("admins' open lists follow a coach's reach, and not each opening of the app", async () => {
+  const chain = await makeChain(server);
+  const maja = await chain.addMember('Maja Lind');
+  const socket = await chain.admin.socket();
+  const device = { token: services.addPhone().token, platform: 'android' };
+
+  await maja.post('/devices', device);
+  await maja.post('/devices', device);
+  await maja.delete('/devices');
+  await maja.delete('/devices');
+  await maja.patch('/me/notification-prefs', { email: false });
+
+  await say(maja, chain.gym, 'Hej');
+  await socket.waitFor('message');
+  expect(socket.received('coaches_stale')).toHaveLength(3);
+});
+
 test.each([
   ['chat', ['message']],
   [

@@ -2,6 +2,8 @@ import type { NotificationPrefs, PrefsChange } from '@inhopp/contract/notificati
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
+import { found } from '../../platform/problem';
+import { findUser, publishToAdmins } from '../directory/users';
 
 export async function readPrefs(db: Queries, userId: string): Promise<NotificationPrefs> {
   const stored = await db.optional<NotificationPrefs>(sql`
@@ -24,5 +26,6 @@ export async function changePrefs(
       email = coalesce(${email}, p.email)
     returning user_id, chat, swaps, assigned, email`);
   tx.publish({ userIds: [userId] }, { type: 'notification_prefs_changed', prefs });
+  publishToAdmins(tx, found(await findUser(tx, userId)));
   return prefs;
 }

@@ -33,7 +33,7 @@ export const notifications: Feature = {
       response.redirect('/app/notification-settings'),
     ),
     writeRoute('POST /devices', (context) => registerDevice(context, context.body)),
-    route('DELETE /devices', ({ db, caller }) => unregisterDevice(db, caller.signInId)),
+    writeRoute('DELETE /devices', ({ tx, caller }) => unregisterDevice(tx, caller)),
   ],
   jobs: [pushToChannel, pushToDevice],
   chores: [mailChore, { name: 'drop old notifications', everySeconds: 3600, run: dropOldNotices }],
