@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import { enterFullScreen } from '@/store/feedback';
 import { signOut } from '@/store/signIn';
 import { fakeServer, refuse, settle } from '../../../../../test/fakeServer';
 import {
@@ -35,6 +36,19 @@ beforeEach(async () => {
 });
 
 describe('permission', () => {
+  test('the question waits until a class is over', async () => {
+    system.permission = unasked;
+    const endClass = enterFullScreen();
+    await openWithPush();
+    const question = () => screen.queryByRole('button', { name: 'Turn on notifications' });
+    expect(question()).toBeNull();
+
+    act(endClass);
+    await settle(1000);
+
+    expect(question()).not.toBeNull();
+  });
+
   test('the reason comes before the system asks, and a yes registers the phone', async () => {
     system.permission = unasked;
     await openWithPush();
