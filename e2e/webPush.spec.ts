@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, nextWeek, test } from './support';
+import { write } from './support/chat';
 import { waitForInstall } from './support/offline';
 import { collectErrors } from './support/pageChecks';
 import { submitSignIn } from './support/signIn';
@@ -10,10 +11,12 @@ const sheetOf = (page: Page) => page.getByRole('dialog', { name: 'Know when you 
 test('a request reaches a closed app, and is taken in two presses', async ({
   gym,
   server,
+  openAs,
   playwright,
   launchOptions,
   pageErrors,
 }) => {
+  test.slow();
   const [anna, erik] = [await gym.addCoach(), await gym.addCoach({ name: 'Erik Sund' })];
   const subscription = server.webPush.subscribe();
   // A private window shows no notifications.
@@ -32,7 +35,7 @@ test('a request reaches a closed app, and is taken in two presses', async ({
   await sheetOf(page).getByRole('button', { name: 'Turn on notifications' }).click();
   await expect.poll(() => anna.api('GET /me/reach')).toMatchObject({ reach: 'push' });
   const lockScreen = await lockScreenOf(context, server.url);
-  await page.close();
+  await lockScreen.closeApp(page);
 
   async function erikAsks(weekday: number) {
     const session = await gym.addSession({ coach: erik, date: nextWeek(weekday) });
@@ -69,9 +72,27 @@ test('a request reaches a closed app, and is taken in two presses', async ({
     expect(await page.evaluate('window.notReloaded')).toBe(true);
   });
 
+  await test.step('a message shows as a banner in an app in use, and opens from a closed one', async () => {
+    const eriks = await openAs(erik, `chat/${gym.id}`);
+    await page.bringToFront();
+    await write(eriks, 'New bikes today');
+    await expect(page.getByText('Erik Sund: New bikes today')).toBeVisible();
+    const pushed = () => subscription.pushes.find(({ subject }) => 'channelId' in subject);
+    await expect.poll(pushed).toBeDefined();
+    await lockScreen.deliver(pushed());
+    expect(await lockScreen.titles()).toEqual([]);
+
+    await lockScreen.closeApp(page);
+    await lockScreen.deliver(pushed());
+    await expect.poll(lockScreen.titles).toEqual([gym.name]);
+    page = await lockScreen.pressWithAppClosed();
+    await expect(page.getByText('New bikes today')).toBeVisible();
+    await expect(page).toHaveURL(new RegExp(`/chat/${gym.id}`));
+  });
+
   await test.step('through sign-in', async () => {
     await page.evaluate(() => localStorage.removeItem('inhopp.token'));
-    await page.close();
+    await lockScreen.closeApp(page);
     const { id } = await erikAsks(3);
     page = await lockScreen.pressWithAppClosed();
     const subscribedAgain = page.waitForResponse('**/devices');
@@ -137,6 +158,5 @@ test('an iPhone is shown the way once, and an admin sees who cannot be reached',
   await page.getByRole('button', { name: 'Show me how' }).click();
   await expect(sheetOf(page)).toContainText('Add to Home Screen');
 
-  await admin.reload();
   await expect(row).toContainText('Cannot be reached');
 });

@@ -59,6 +59,9 @@ export async function lockScreenOf(context: BrowserContext, origin: string) {
     navigator.setAppBadge = async (count) => (self.badge = count);
     WindowClient.prototype.focus = async () => {};
     clients.openWindow = (url) => new Promise((resolve) => (self.opening = { url, resolve }));
+    PushEvent.prototype.waitUntil = function (work) {
+      ExtendableEvent.prototype.waitUntil.call(this, (self.handling = work));
+    };
     0`);
 
   const press = () =>
@@ -68,12 +71,20 @@ export async function lockScreenOf(context: BrowserContext, origin: string) {
     })`);
 
   return {
-    deliver: (push: unknown) =>
-      devTools.send('ServiceWorker.deliverPushMessage', {
-        origin,
-        registrationId,
-        data: JSON.stringify(push),
-      }),
+    /** Resolves once the worker is done with the push, so that no look at the tray disturbs it. */
+    async deliver(push: unknown) {
+      await worker.evaluate('self.handling = undefined');
+      const data = JSON.stringify(push);
+      await devTools.send('ServiceWorker.deliverPushMessage', { origin, registrationId, data });
+      await expect.poll(() => worker.evaluate('self.handling?.then(() => true)')).toBe(true);
+    },
+    /** The worker hears of a closed page a moment later. */
+    async closeApp(page: Page) {
+      await page.close();
+      await expect
+        .poll(() => worker.evaluate('clients.matchAll().then((all) => all.length)'))
+        .toBe(0);
+    },
     titles: () =>
       worker.evaluate('registration.getNotifications().then((all) => all.map((n) => n.title))'),
     badge: () => worker.evaluate('self.badge'),
