@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, Icon, Mark, Row, Stack, Tappable, Text } from '@/components/common';
-import { colors, layout, radii, sizes, spacing } from '@/theme';
+import { colors, layout, radii, row, sizes, spacing } from '@/theme';
 import { openScreen } from './ref';
 import { shownTabs } from './registry/tabs';
 import { type TabItemProps, useTab } from './useTab';
@@ -64,9 +64,7 @@ const styles = StyleSheet.create({
   },
   brand: { paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
   item: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    ...row(spacing.sm),
     minHeight: spacing.xxl,
     paddingHorizontal: spacing.list,
     borderRadius: radii.md,

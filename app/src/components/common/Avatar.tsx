@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { gradients, personHue, radii, sizes } from '@/theme';
+import { circle, gradients, personHue, sizes } from '@/theme';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
@@ -33,11 +33,5 @@ export function Avatar({ id, name, size = 'sm' }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  large: {
-    width: sizes.circle.lg,
-    height: sizes.circle.lg,
-    borderRadius: radii.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  large: circle(sizes.circle.lg),
 });

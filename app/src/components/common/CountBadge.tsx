@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, sizes, spacing, type Hue } from '@/theme';
+import { centred, radii, sizes, spacing, type Hue } from '@/theme';
 import { pillPaint } from './Pill';
 import { Text } from './Text';
 
@@ -35,11 +35,10 @@ export function CountBadge({
 
 const styles = StyleSheet.create({
   badge: {
+    ...centred,
     minWidth: sizes.badge,
     minHeight: sizes.badge,
     paddingHorizontal: spacing.xs + spacing.xxs,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.round,
   },
 });

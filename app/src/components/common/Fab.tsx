@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hues, radii, shadows, sizes } from '@/theme';
+import { centred, hues, radii, shadows, sizes } from '@/theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -24,9 +24,8 @@ const styles = StyleSheet.create({
     ...shadows.raised,
   },
   face: {
+    ...centred,
     height: sizes.fab,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.round,
     backgroundColor: hues.blue.fill,
   },

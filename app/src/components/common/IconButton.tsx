@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, hues, radii, sizes, spacing, type Hue } from '@/theme';
+import { circle, colors, hues, sizes, spacing, type Hue } from '@/theme';
 import { CountBadge } from './CountBadge';
 import { Icon, type GlyphName } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -50,12 +50,6 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  target: {
-    width: sizes.touch,
-    height: sizes.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-  },
+  target: circle(sizes.touch),
   count: { position: 'absolute', top: -spacing.xxs, right: -spacing.xxs },
 });

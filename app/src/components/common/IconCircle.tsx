@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, hues, radii, sizes, type Hue, type Scale } from '@/theme';
+import { View } from 'react-native';
+import { circle, colors, hues, sizes, type Hue, type Scale } from '@/theme';
 import { Icon, type GlyphName } from './Icon';
 import { Text } from './Text';
 
@@ -20,13 +20,12 @@ export function IconCircle({
   size = 'md',
   ground = 'tint',
 }: Props): ReactElement {
-  const side = sizes.circle[size];
   const { tint, fill, edge } = hues[hue];
   const backgroundColor = { tint, white: colors.surface, solid: fill }[ground];
   const solid = ground === 'solid';
 
   return (
-    <View aria-hidden style={[styles.circle, { width: side, height: side, backgroundColor }]}>
+    <View aria-hidden style={[circle(sizes.circle[size]), { backgroundColor }]}>
       {icon ? (
         <Icon name={icon} size={size} tone={solid ? 'inverse' : hue} />
       ) : (
@@ -41,7 +40,3 @@ export function IconCircle({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
-});

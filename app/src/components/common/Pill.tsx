@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, hues, radii, sizes, spacing, type Hue } from '@/theme';
+import { colors, hues, radii, row, sizes, spacing, type Hue } from '@/theme';
 import { Icon, type GlyphName } from './Icon';
 import { Text } from './Text';
 
@@ -39,10 +39,8 @@ const styles = StyleSheet.create({
   holder: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   yielding: { flexShrink: 1 },
   pill: {
-    flexDirection: 'row',
+    ...row(spacing.xs),
     flexShrink: 1,
-    alignItems: 'center',
-    gap: spacing.xs,
     minHeight: sizes.pill,
     paddingHorizontal: spacing.sm + spacing.xxs,
     paddingVertical: spacing.xxs,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, sizes, spacing, type Hue } from '@/theme';
+import { radii, row, sizes, spacing, type Hue } from '@/theme';
 import { Icon, type GlyphName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text, toneColor } from './Text';
@@ -39,10 +39,8 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   link: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...row(spacing.xs),
     justifyContent: 'center',
-    gap: spacing.xs,
     minHeight: sizes.touch,
     minWidth: sizes.touch,
     maxWidth: '100%',

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
 import { useEntrance } from '@/hooks/layout/useEntrance';
-import { colors, hues, layout, radii, shadows, spacing } from '@/theme';
+import { colors, hues, layout, radii, row, shadows, spacing } from '@/theme';
 import { Icon } from './Icon';
 import { noticeKinds } from './Notice';
 import { Stack } from './Stack';
@@ -45,9 +45,7 @@ export function Toast({ text, title, kind = 'success', action }: Props): ReactEl
 
 const styles = StyleSheet.create({
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.list,
+    ...row(spacing.list),
     maxWidth: layout.dialog,
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,

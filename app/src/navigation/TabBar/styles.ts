@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, layout, radii, shadows, sizes, spacing } from '@/theme';
+import { centred, colors, layout, radii, shadows, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   bar: {
@@ -18,11 +18,10 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   pill: {
+    ...centred,
     width: sizes.button,
     height: sizes.circle.sm,
     borderRadius: radii.md,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xxs },
 });

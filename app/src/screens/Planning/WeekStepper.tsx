@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Caption, IconButton, Pill, Row, Tappable, Text } from '@/components/common';
 import { useDateWords } from '@/hooks/time/useDateWords';
-import { layout, radii, sizes } from '@/theme';
+import { centred, layout, radii, sizes } from '@/theme';
 import { weekOf } from '@/utils/days';
 
 interface Props {
@@ -68,10 +68,9 @@ export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement
 const styles = StyleSheet.create({
   // Wide enough for any week, so that the arrows stay under the pointer.
   name: {
+    ...centred,
     flexGrow: 1,
     flexShrink: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     minWidth: layout.board.weekName,
     minHeight: sizes.touch,
     borderRadius: radii.sm,

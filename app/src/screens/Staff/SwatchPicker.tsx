@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Field, Icon, IconCircle, Row, Tappable, type GlyphName } from '@/components/common';
-import { hues, radii, sizes, type Hue } from '@/theme';
-
-const circle = {
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderRadius: radii.round,
-} as const;
+import { circle, hues, sizes, type Hue } from '@/theme';
 
 interface Props<T> {
   label: string;
@@ -54,11 +48,9 @@ export function SwatchPicker<T extends string>({
 
 const styles = StyleSheet.create({
   ring: {
-    ...circle,
-    width: sizes.touch,
-    height: sizes.touch,
+    ...circle(sizes.touch),
     borderWidth: sizes.hairline,
     borderColor: 'transparent',
   },
-  dot: { ...circle, width: sizes.circle.md, height: sizes.circle.md },
+  dot: circle(sizes.circle.md),
 });

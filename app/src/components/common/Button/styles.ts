@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, hues, radii, sizes, spacing } from '@/theme';
+import { colors, hues, radii, row, sizes, spacing } from '@/theme';
 
 export const paints = {
   main: { face: hues.green.bright, edge: colors.mainEdge, ink: colors.mainText },
@@ -24,10 +24,8 @@ export const styles = StyleSheet.create({
   compact: { minHeight: sizes.touch - sizes.edge, paddingHorizontal: spacing.list },
   sunk: { transform: [{ translateY: sizes.edge }] },
   content: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...row(spacing.sm),
     justifyContent: 'center',
-    gap: spacing.sm,
   },
   unseen: { opacity: 0 },
   spinner: { position: 'absolute', alignSelf: 'center' },

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, hues, radii, sizes, spacing } from '@/theme';
+import { colors, hues, radii, row, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   target: {
@@ -10,10 +10,8 @@ export const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...row(spacing.xs + spacing.xxs),
     justifyContent: 'center',
-    gap: spacing.xs + spacing.xxs,
     minHeight: sizes.chip,
     minWidth: sizes.touch,
     paddingHorizontal: spacing.list + spacing.xxs,

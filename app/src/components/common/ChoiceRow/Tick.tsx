@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, hues, radii, sizes } from '@/theme';
+import { circle, colors, hues, radii, sizes } from '@/theme';
 import { Icon } from '../Icon';
 
 interface Props {
@@ -27,12 +27,8 @@ export function Tick({ square, checked, disabled }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   tick: {
-    width: sizes.toggle.thumb,
-    height: sizes.toggle.thumb,
+    ...circle(sizes.toggle.thumb),
     margin: sizes.hairline,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
     borderWidth: sizes.outline,
     borderColor: colors.control,
   },

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDateWords } from '@/hooks/time/useDateWords';
-import { hues, radii, sizes } from '@/theme';
+import { centred, circle, hues, radii, sizes } from '@/theme';
 import { deviceDay, firstOfMonth } from '@/utils/days';
 import { IconButton } from '../IconButton';
 import { MonthDays, WeekdayNames } from '../MonthDays';
@@ -76,19 +76,12 @@ const styles = StyleSheet.create({
   // Room for six weeks, so that the arrows stay where they are from month to month.
   weeks: { minHeight: 6 * sizes.touch },
   cell: {
+    ...centred,
     alignSelf: 'stretch',
     minHeight: sizes.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.sm,
   },
-  day: {
-    width: sizes.chip,
-    height: sizes.chip,
-    borderRadius: radii.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  day: circle(sizes.chip),
   today: { backgroundColor: hues.blue.tint },
   chosen: { backgroundColor: hues.blue.fill },
 });

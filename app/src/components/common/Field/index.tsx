@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, hues, radii, sizes, spacing } from '@/theme';
+import { colors, hues, radii, row, sizes, spacing } from '@/theme';
 import { Caption } from '../Caption';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
@@ -85,9 +85,7 @@ export function Field({
 
 const styles = StyleSheet.create({
   box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    ...row(spacing.sm),
     minHeight: sizes.field,
     paddingHorizontal: spacing.list + spacing.xxs,
     borderRadius: radii.md,

@@ -1,11 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { radii, sizes, spacing } from '@/theme';
+import { radii, row, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.list,
+    ...row(spacing.list),
     minHeight: sizes.field,
     paddingVertical: spacing.xs + spacing.xxs,
     borderRadius: radii.sm,

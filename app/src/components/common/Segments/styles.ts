@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, hues, radii, sizes, spacing } from '@/theme';
+import { colors, hues, radii, row, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   // Segments that do not fit move to a second line, so no label is ever cut.
@@ -20,11 +20,9 @@ export const styles = StyleSheet.create({
   },
   twoLines: { flexBasis: '40%' },
   segment: {
+    ...row(spacing.xs),
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
     minWidth: sizes.touch + spacing.md,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.sm,

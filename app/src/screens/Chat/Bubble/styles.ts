@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, hues, layout, radii, sizes, spacing } from '@/theme';
+import { centred, colors, hues, layout, radii, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
@@ -24,10 +24,9 @@ export const styles = StyleSheet.create({
   },
   withImage: { maxWidth: sizes.thumbnail + 2 * (spacing.list + sizes.hairline) },
   aside: {
+    ...centred,
     minWidth: sizes.touch,
     paddingHorizontal: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   options: {
     position: 'absolute',

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, hues, radii, sizes, spacing } from '@/theme';
+import { centred, colors, hues, radii, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   header: { rowGap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
@@ -9,20 +9,18 @@ export const styles = StyleSheet.create({
   views: { flexGrow: 1, marginHorizontal: spacing.xs },
   column: { flex: 1 },
   target: {
+    ...centred,
     alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
     minHeight: sizes.field,
     paddingHorizontal: sizes.hairline,
     borderRadius: radii.sm,
     userSelect: 'none',
   },
   circle: {
+    ...centred,
     width: '100%',
     maxWidth: sizes.touch,
     aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.round,
     borderWidth: sizes.outline,
     borderColor: 'transparent',

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, hues, radii, shadows, sizes, spacing } from '@/theme';
+import { centred, colors, hues, radii, shadows, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   board: { paddingHorizontal: spacing.md, paddingBottom: spacing.xl },
@@ -26,8 +26,7 @@ export const styles = StyleSheet.create({
   staffing: { alignContent: 'center', minHeight: sizes.pill, columnGap: spacing.xs },
   coach: { maxWidth: '100%' },
   add: {
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...centred,
     minHeight: sizes.touch,
     borderRadius: radii.md,
     borderWidth: sizes.outline,

@@ -1,5 +1,5 @@
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
-import { colors, fonts, hues, radii, shadows, sizes, spacing, textStyles } from '@/theme';
+import { colors, fonts, hues, radii, row, shadows, sizes, spacing, textStyles } from '@/theme';
 
 // A browser would otherwise take a finger on the handle for the start of a scroll.
 const webHandle = Platform.select<object>({ web: { touchAction: 'none', cursor: 'grab' } });
@@ -8,9 +8,7 @@ export const styles = StyleSheet.create({
   lifted: shadows.raised,
   heading: { paddingTop: spacing.sm, paddingRight: spacing.list },
   handle: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xxs,
+    ...row(spacing.xxs),
     minHeight: sizes.touch,
     paddingLeft: spacing.sm,
     ...webHandle,
@@ -18,9 +16,7 @@ export const styles = StyleSheet.create({
   body: { paddingHorizontal: spacing.list },
   fault: { paddingTop: spacing.xs, paddingHorizontal: spacing.xxs },
   fold: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    ...row(spacing.sm),
     minHeight: sizes.touch,
     paddingHorizontal: spacing.xxs,
   },

@@ -1,14 +1,13 @@
 import type { ImageSize } from '@inhopp/contract/chat';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, hues, radii, sizes, spacing } from '@/theme';
+import { centred, colors, hues, radii, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   frame: {
+    ...centred,
     width: sizes.thumbnail,
     maxWidth: '100%',
     marginVertical: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.sm,
     backgroundColor: colors.well,

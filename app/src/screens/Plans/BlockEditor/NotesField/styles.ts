@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, hues, radii, sizes, spacing } from '@/theme';
+import { centred, colors, hues, radii, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   box: {
@@ -17,10 +17,9 @@ export const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   tool: {
+    ...centred,
     width: sizes.touch,
     height: sizes.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.sm,
   },
   toolOn: { backgroundColor: hues.blue.tint },
