@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit/array/xor';
 import { useRef, type ReactElement } from 'react';
 import {
   Platform,
@@ -36,9 +37,8 @@ export function ChipRow<T extends string | number | null>(props: Props<T>): Reac
   const visibleWidth = useWindowDimensions().width - spacing.xxl;
 
   function choose(value: T): void {
-    if (!props.multiple) return props.onChange(value);
-    const others = props.value.filter((chosen) => chosen !== value);
-    props.onChange(props.value.includes(value) ? others : [...others, value]);
+    if (props.multiple) props.onChange(xor(props.value, [value]));
+    else props.onChange(value);
   }
 
   function revealIfChosen(value: T, { nativeEvent: { layout } }: LayoutChangeEvent): void {

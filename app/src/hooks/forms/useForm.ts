@@ -22,6 +22,12 @@ interface FormOptions<Values, Checked> {
   worksOffline?: boolean;
 }
 
+interface Choice<Value> {
+  value: Value;
+  onChange(value: Value): void;
+  error: string | undefined;
+}
+
 export interface Form<Values> {
   values: Values;
   set: (changes: Partial<Values>) => void;
@@ -31,6 +37,8 @@ export interface Form<Values> {
     onChangeText: (text: string) => void;
     error: string | undefined;
   };
+  /** Props for a field whose value is picked, such as a day or a gym. */
+  choice: <Name extends FieldName<Values>>(name: Name) => Choice<Values[Name]>;
   /** By dotted path, such as `blocks.2.title`. */
   errors: Partial<Record<string, string>>;
   /** A failure that belongs to no field. */
@@ -89,6 +97,11 @@ export function useForm<Values extends object, Checked>({
     field: (name) => ({
       value: (values[name] ?? '') as string,
       onChangeText: (text) => set({ [name]: text } as Partial<Values>),
+      error: errors[name],
+    }),
+    choice: (name) => ({
+      value: values[name],
+      onChange: (value: unknown) => set({ [name]: value } as Partial<Values>),
       error: errors[name],
     }),
     errors,

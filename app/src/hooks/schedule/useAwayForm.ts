@@ -1,4 +1,5 @@
 import { type Cover, swapCalls } from '@inhopp/contract/swaps';
+import { xor } from 'es-toolkit/array/xor';
 import { useTranslation } from 'react-i18next';
 import { type Form, useForm } from '@/hooks/forms/useForm';
 import { explain } from '@/store/failures';
@@ -46,11 +47,6 @@ export function useAwayForm(): AwayForm {
     preview: period && !badPeriod ? preview : undefined,
     toSwap,
     setFrom: (day) => form.set({ from: day, to: to < day ? day : to }),
-    toggleKept: (id) =>
-      form.set({
-        keepSessionIds: keepSessionIds.includes(id)
-          ? keepSessionIds.filter((kept) => kept !== id)
-          : [...keepSessionIds, id],
-      }),
+    toggleKept: (id) => form.set({ keepSessionIds: xor(keepSessionIds, [id]) }),
   };
 }

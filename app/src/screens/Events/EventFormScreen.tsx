@@ -79,13 +79,7 @@ function EventForm({ id, initial }: { id?: string; initial: EventInput }): React
     >
       <Card>
         <TextField {...form.field('title')} label={t('events.title')} limit={limits.eventTitle} />
-        <GymPicker
-          admin
-          asField
-          value={values.gymId}
-          error={errors.gymId}
-          onChange={(gymId) => set({ gymId })}
-        />
+        <GymPicker admin asField {...form.choice('gymId')} />
         <TextField
           {...form.field('place')}
           label={t('common.optional', { label: t('events.place') })}
@@ -102,21 +96,8 @@ function EventForm({ id, initial }: { id?: string; initial: EventInput }): React
           onChange={(date) => set(startingOn(date, values))}
         />
         <Row align="start">
-          <TimeField
-            grow
-            label={t('events.start')}
-            value={values.startTime}
-            error={errors.startTime}
-            onChange={(startTime) => set({ startTime })}
-          />
-          <TimeField
-            grow
-            hue="orange"
-            label={t('events.end')}
-            value={values.endTime}
-            error={errors.endTime}
-            onChange={(endTime) => set({ endTime })}
-          />
+          <TimeField grow label={t('events.start')} {...form.choice('startTime')} />
+          <TimeField grow hue="orange" label={t('events.end')} {...form.choice('endTime')} />
         </Row>
         <ToggleRow
           title={t('events.severalDays')}
@@ -126,10 +107,9 @@ function EventForm({ id, initial }: { id?: string; initial: EventInput }): React
         {values.endDate !== undefined && (
           <DateField
             label={t('events.lastDay')}
+            {...form.choice('endDate')}
             value={values.endDate}
             min={values.date || undefined}
-            error={errors.endDate}
-            onChange={(endDate) => set({ endDate })}
           />
         )}
       </Card>

@@ -31,12 +31,7 @@ export function GymFields({ form }: Props<'gymName' | 'chainName' | 'timezone'>)
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <TimeZoneField
-        value={form.values.timezone}
-        error={form.errors.timezone}
-        hint={t('setup.timezoneHint')}
-        onChange={(timezone) => form.set({ timezone })}
-      />
+      <TimeZoneField {...form.choice('timezone')} hint={t('setup.timezoneHint')} />
     </>
   );
 }

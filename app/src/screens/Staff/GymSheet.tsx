@@ -47,9 +47,8 @@ export function GymSheet({ gym, onClose }: { gym?: Gym; onClose: () => void }): 
         returnKeyType="done"
       />
       <TimeZoneField
-        value={timezone}
+        {...form.choice('timezone')}
         error={form.failure?.code === 'overlap' ? t('gyms.timezoneOverlap') : form.errors.timezone}
-        onChange={(zone) => form.set({ timezone: zone })}
       />
       {gym && timezone !== gym.timezone && <Notice text={t('gyms.timezoneChange')} />}
       {gym && <GymRemoval gym={gym} onDone={onClose} />}

@@ -25,17 +25,8 @@ export function SlotFields({
   return (
     <Card>
       {children}
-      <ConceptChips
-        value={values.conceptId}
-        error={errors.conceptId}
-        onChange={(conceptId) => set({ conceptId })}
-      />
-      <DateField
-        label={t('sessionForm.date')}
-        value={values.date}
-        error={errors.date}
-        onChange={(date) => set({ date })}
-      />
+      <ConceptChips {...form.choice('conceptId')} />
+      <DateField label={t('sessionForm.date')} {...form.choice('date')} error={errors.date} />
       {!values.repeatUntil && <ClosedDaysNotice checks={form.availability.current} />}
       <Row align="start">
         <TimeField
