@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { layout, spacing, type Hue } from '@/theme';
 import { Button } from './Button';
@@ -34,6 +35,11 @@ export function Blank({ icon, hue, title, text, action }: Props): ReactElement {
       {action && <Button variant="blue" compact {...action} />}
     </Stack>
   );
+}
+
+export function NoMatches(advice: Pick<Props, 'text' | 'action'>): ReactElement {
+  const { t } = useTranslation();
+  return <Blank icon="search" hue="grey" title={t('common.noMatches')} {...advice} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import type { Hue } from '@/theme';
-import { Blank } from './Blank';
+import { NoMatches } from './Blank';
 import { ChoiceRow } from './ChoiceRow';
 import { Divider } from './Divider';
 import type { GlyphName } from './Icon';
@@ -67,14 +67,7 @@ export function OptionSheet<T extends string | number | null>({
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <Blank
-            icon="search"
-            hue="grey"
-            title={t('common.noMatches')}
-            text={t('common.noMatchesHint')}
-          />
-        }
+        ListEmptyComponent={<NoMatches text={t('common.noMatchesHint')} />}
         renderItem={({ item: { value: option, label, ...row } }) => (
           <ChoiceRow
             {...row}

@@ -73,6 +73,11 @@ export function Text({
   );
 }
 
+/** The heading of a card or a sheet. */
+export const Title = (props: Props): ReactElement => (
+  <Text variant="title" heading={2} {...props} />
+);
+
 const styles = StyleSheet.create({
   ...textStyles,
   outermost: { color: colors.text, flexShrink: 1 },

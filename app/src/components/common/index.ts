@@ -1,6 +1,6 @@
 export { Announcement } from './Announcement';
 export { Avatar } from './Avatar';
-export { Blank } from './Blank';
+export { Blank, NoMatches } from './Blank';
 export { BlockBar } from './BlockBar';
 export { BrandBackdrop } from './BrandBackdrop';
 export { Button } from './Button';
@@ -39,7 +39,7 @@ export { Sheet } from './Sheet';
 export { Row, Stack } from './Stack';
 export { Steps } from './Steps';
 export { Tappable } from './Tappable';
-export { Text } from './Text';
+export { Text, Title } from './Text';
 export { TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { TimeField } from './TimeField';

@@ -10,7 +10,7 @@ import {
   Row,
   SectionTitle,
   Stack,
-  Text,
+  Title,
 } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { OnlineRow } from '@/components/features/frame/OnlineRow';
@@ -37,9 +37,7 @@ export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactEleme
         <Row>
           <Avatar id={me.id} name={me.name} size="lg" />
           <Stack gap="none" grow>
-            <Text variant="title" heading={2}>
-              {me.name}
-            </Text>
+            <Title>{me.name}</Title>
             <Caption>{me.email}</Caption>
             <Caption>{myGyms.map((gym) => gym.name).join(' · ')}</Caption>
           </Stack>

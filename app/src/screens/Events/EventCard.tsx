@@ -2,7 +2,7 @@ import { daysBetween } from '@inhopp/contract/days';
 import type { GymEvent } from '@inhopp/contract/events';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, IconButton, Pill, Row, Stack, Text } from '@/components/common';
+import { Card, IconButton, Pill, Row, Stack, Title } from '@/components/common';
 import { EventFacts } from '@/components/features/events/EventFacts';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
@@ -35,9 +35,7 @@ export function EventCard({
       <Row align="start">
         <Stack gap="xs" grow>
           <Countdown event={event} />
-          <Text variant="title" heading={2}>
-            {event.title}
-          </Text>
+          <Title>{event.title}</Title>
         </Stack>
         {onEdit && (
           <IconButton

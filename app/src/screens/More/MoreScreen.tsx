@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
+  Caption,
   Card,
   Icon,
   ListCard,
@@ -53,9 +54,7 @@ export function MoreScreen({ navigation }: RouteProps<'More'>): ReactElement {
               </Text>
               {isAdmin && <Pill hue="purple" label={t('frame.admin')} />}
             </Row>
-            <Text variant="caption" tone="muted">
-              {t('frame.accountHint')}
-            </Text>
+            <Caption>{t('frame.accountHint')}</Caption>
           </Stack>
           <Icon name="chevron-right" tone="muted" />
         </Row>

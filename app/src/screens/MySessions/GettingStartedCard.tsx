@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Card, ListRow, Stack, Text, type GlyphName } from '@/components/common';
+import { Caption, Card, ListRow, Stack, Title, type GlyphName } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useResource } from '@/store/loader';
 import { firstSteps } from '@/store/setup';
@@ -36,9 +36,7 @@ export function GettingStartedCard(): ReactElement | null {
 
   return (
     <Card animated gap="xs">
-      <Text variant="title" heading={2}>
-        {t('setup.next')}
-      </Text>
+      <Title>{t('setup.next')}</Title>
       <Caption>{t('setup.nextHint')}</Caption>
       <Stack gap="none">
         {adminGyms.length === 1 && !data.hasCoaches && (

@@ -9,8 +9,8 @@ import {
   ListRow,
   Pill,
   SectionTitle,
-  Text,
   TextLink,
+  Title,
 } from '@/components/common';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
 import { PlanBlocks } from '@/components/features/plans/PlanBlocks';
@@ -34,9 +34,7 @@ function SharedPlan({ plan }: { plan: Plan }): ReactElement {
   return (
     <>
       <Card gap="xxs" animated>
-        <Text variant="title" heading={2}>
-          {plan.title}
-        </Text>
+        <Title>{plan.title}</Title>
         <ListRow
           icon={concept.icon}
           hue={concept.color}

@@ -29,29 +29,24 @@ export const PlanDetails = memo(function PlanDetails({ editing }: Props): ReactE
   );
   const errors = detailErrors(details, saveTried);
 
+  const textField = (name: 'title' | 'format', limit: number): ReactElement => (
+    <TextField
+      label={t(`plans.editor.${name}`)}
+      placeholder={t(`plans.editor.${name}Example`)}
+      limit={limit}
+      autoComplete="off"
+      enterKeyHint="done"
+      value={details[name]}
+      error={errors[name]}
+      onChangeText={(text) => editing.setDetails({ [name]: text })}
+    />
+  );
+
   return (
     <Card>
-      <TextField
-        label={t('plans.editor.title')}
-        placeholder={t('plans.editor.titleExample')}
-        limit={limits.planTitle}
-        autoComplete="off"
-        enterKeyHint="done"
-        value={details.title}
-        error={errors.title}
-        onChangeText={(title) => editing.setDetails({ title })}
-      />
+      {textField('title', limits.planTitle)}
       <PlanConcept editing={editing} value={details.conceptId} error={errors.conceptId} />
-      <TextField
-        label={t('plans.editor.format')}
-        placeholder={t('plans.editor.formatExample')}
-        limit={limits.planFormat}
-        autoComplete="off"
-        enterKeyHint="done"
-        value={details.format}
-        error={errors.format}
-        onChangeText={(format) => editing.setDetails({ format })}
-      />
+      {textField('format', limits.planFormat)}
       <ToggleRow
         title={t('plans.editor.share')}
         value={details.shared}

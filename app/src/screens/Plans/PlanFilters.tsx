@@ -1,7 +1,7 @@
 import { limits } from '@inhopp/contract/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, SearchField } from '@/components/common';
+import { NoMatches, SearchField } from '@/components/common';
 import { ConceptChips } from '@/components/features/directory/ConceptChips';
 import { noFilter, type PlanFilter } from '@/store/plans/filter';
 
@@ -34,10 +34,7 @@ export function NoPlanMatches({ onFilter }: Pick<FilterProps, 'onFilter'>): Reac
   const { t } = useTranslation();
 
   return (
-    <Blank
-      icon="search"
-      hue="grey"
-      title={t('common.noMatches')}
+    <NoMatches
       text={t('plans.noMatches')}
       action={{ label: t('plans.showAll'), onPress: () => onFilter(noFilter) }}
     />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BrandBackdrop, Button, Card, Text } from '@/components/common';
+import { BrandBackdrop, Button, Caption, Card, Text } from '@/components/common';
 import { LanguageSwitch, Loaded } from '@/components/features/frame';
 import type { RouteProps } from '@/navigation/types';
 import { isRefusal } from '@/store/failures';
@@ -44,9 +44,7 @@ function SetupLink({
           npm run inhopp setup-link
         </Text>
       </Card>
-      <Text variant="caption" tone="muted">
-        {t('setup.installedCommand', { command: 'inhopp setup-link' })}
-      </Text>
+      <Caption>{t('setup.installedCommand', { command: 'inhopp setup-link' })}</Caption>
     </BrandBackdrop>
   );
 }

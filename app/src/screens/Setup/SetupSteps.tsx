@@ -3,7 +3,7 @@ import { line } from '@inhopp/contract/fields';
 import { limits } from '@inhopp/contract/limits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Stack, Text, TextLink } from '@/components/common';
+import { Button, Notice, Stack, Text, TextLink, Title } from '@/components/common';
 import { useForm } from '@/hooks/forms/useForm';
 import { useJustShown } from '@/hooks/forms/useJustShown';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
@@ -62,9 +62,7 @@ export function SetupSteps({ code }: { code: string }): ReactElement {
         <Text variant="label" tone="blue">
           {t('setup.step', { number: position + 1, total: steps.length })}
         </Text>
-        <Text variant="title" heading={2} aria-live="polite">
-          {t(`setup.${step}.title`)}
-        </Text>
+        <Title aria-live="polite">{t(`setup.${step}.title`)}</Title>
         <Text tone="muted">{t(`setup.${step}.text`)}</Text>
       </Stack>
       {step === 'gym' && <GymFields form={gym} />}

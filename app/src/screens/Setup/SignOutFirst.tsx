@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Text } from '@/components/common';
+import { Button, Text, Title } from '@/components/common';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useGoBack } from '@/hooks/navigation/useGoBack';
 import { useMe } from '@/store/signIn';
@@ -10,9 +10,7 @@ export function SignOutFirst(): ReactElement {
 
   return (
     <>
-      <Text variant="title" heading={2}>
-        {t('title')}
-      </Text>
+      <Title>{t('title')}</Title>
       <Text>{t('text', { name: useMe().name })}</Text>
       <Button label={t('signOut')} onPress={useSignOut()} />
       <Button variant="secondary" label={t('stay')} onPress={useGoBack()} />

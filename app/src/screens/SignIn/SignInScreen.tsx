@@ -4,12 +4,12 @@ import type { TextInput } from 'react-native';
 import {
   BrandBackdrop,
   Button,
+  Caption,
   Divider,
   IconCircle,
   Notice,
   Row,
   Stack,
-  Text,
   TextLink,
 } from '@/components/common';
 import { CurrentPasswordField } from '@/components/features/account/CurrentPasswordField';
@@ -71,9 +71,7 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
       <Divider />
       <Row>
         <IconCircle icon="gym" hue="blue" />
-        <Text variant="caption" tone="muted" grow>
-          {t('signIn.accountsNote')}
-        </Text>
+        <Caption grow>{t('signIn.accountsNote')}</Caption>
       </Row>
     </BrandBackdrop>
   );

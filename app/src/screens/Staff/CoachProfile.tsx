@@ -1,7 +1,7 @@
 import type { Coach } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Caption, Card, Notice, Pill, Row, Stack, Text } from '@/components/common';
+import { Avatar, Caption, Card, Notice, Pill, Row, Stack, Title } from '@/components/common';
 import { statusOf } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
 import { ReachLine, ReachNotice } from './Reach';
@@ -25,9 +25,7 @@ export function CoachProfile({ coach }: { coach: Coach }): ReactElement {
       <Row>
         <Avatar id={id} name={name} size="lg" />
         <Stack gap="xxs" grow>
-          <Text variant="title" heading={2}>
-            {name}
-          </Text>
+          <Title>{name}</Title>
           <Caption selectable>{email}</Caption>
           <ReachLine coach={coach} />
           <Row>

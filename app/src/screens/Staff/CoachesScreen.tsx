@@ -2,7 +2,7 @@ import type { Coach } from '@inhopp/contract/staff';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { Blank, listContent, SearchField, SectionTitle } from '@/components/common';
+import { listContent, NoMatches, SearchField, SectionTitle } from '@/components/common';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
 import { useDirectory, type Names } from '@/hooks/common/useDirectory';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
@@ -64,14 +64,7 @@ export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactEleme
             contentContainerStyle={listContent}
             keyboardShouldPersistTaps="handled"
             {...pull}
-            ListEmptyComponent={
-              <Blank
-                icon="search"
-                hue="grey"
-                title={t('common.noMatches')}
-                text={t('common.noMatchesHint')}
-              />
-            }
+            ListEmptyComponent={<NoMatches text={t('common.noMatchesHint')} />}
             renderItem={({ item }) =>
               'count' in item ? (
                 <SectionTitle title={t(`coaches.groups.${item.id}`)} detail={String(item.count)} />

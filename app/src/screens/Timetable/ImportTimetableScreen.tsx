@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Stack, Text } from '@/components/common';
+import { Button, Stack, Text, Title } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { useOpenPlanning } from '@/hooks/navigation/useOpenPlanning';
@@ -21,9 +21,7 @@ function Introduction({ to }: { to: ImportStep | 'done' }): ReactElement {
   const { t } = useTranslation();
   return (
     <Stack gap="xxs">
-      <Text variant="title" heading={2}>
-        {t(`timetable.${to}.title`)}
-      </Text>
+      <Title>{t(`timetable.${to}.title`)}</Title>
       <Text tone="muted">{t(`timetable.${to}.text`)}</Text>
     </Stack>
   );

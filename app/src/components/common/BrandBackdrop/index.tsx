@@ -13,7 +13,7 @@ import { FormScroll } from '../FormScroll';
 import { KeyboardSafe } from '../KeyboardSafe';
 import { Mark } from '../Mark';
 import { Row, Stack } from '../Stack';
-import { Text } from '../Text';
+import { Text, Title } from '../Text';
 import { styles } from './styles';
 
 interface Props {
@@ -55,11 +55,7 @@ export function BrandBackdrop({ title, corner, children }: Props): ReactElement 
               </Text>
             </View>
             <Card padding="lg" gap="md">
-              {!!title && (
-                <Text variant="title" heading={2}>
-                  {title}
-                </Text>
-              )}
+              {!!title && <Title>{title}</Title>}
               {children}
             </Card>
           </Stack>

@@ -13,7 +13,7 @@ import { IconButton } from '../IconButton';
 import { IconCircle } from '../IconCircle';
 import { KeyboardSafe } from '../KeyboardSafe';
 import { Row, Stack } from '../Stack';
-import { Text } from '../Text';
+import { Title } from '../Text';
 import { Layer } from './Layer';
 import { styles } from './styles';
 import { useSwipeDown } from './useSwipeDown';
@@ -78,9 +78,7 @@ function Panel({
             <Row>
               {icon && !narrow && <IconCircle icon={icon} hue={hue} />}
               <Stack gap="none" grow>
-                <Text variant="title" heading={2}>
-                  {title}
-                </Text>
+                <Title>{title}</Title>
                 <Caption numberOfLines={2}>{subtitle}</Caption>
               </Stack>
               <IconButton
