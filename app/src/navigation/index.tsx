@@ -20,6 +20,7 @@ import { useResource } from '@/store/loader';
 import { serverAddress } from '@/store/server';
 import { currentUser, identification, useSignIn } from '@/store/signIn';
 import { colors, hues } from '@/theme';
+import { dotted } from '@/utils/dotted';
 import { linkingFor, takeWaitingLink } from './linking';
 import { navigationRef } from './ref';
 import { screenForEachRecord } from './router';
@@ -84,9 +85,7 @@ function Screens(): ReactElement {
       linking={linking}
       documentTitle={{
         formatter: (_, route) =>
-          [route && t(`titles.${route.name as ScreenName}`), t('common.appName')]
-            .filter(Boolean)
-            .join(' · '),
+          dotted(route && t(`titles.${route.name as ScreenName}`), t('common.appName')),
       }}
     >
       <Navigator

@@ -1,13 +1,10 @@
 import type { ReadState } from '@inhopp/contract/chat';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
-import { isInBackground, onForeground, onLeavingForeground } from '@/services/foreground';
+import { isInBackground, onAppStateChange } from '@/services/foreground';
 import { onServerEvent, sendFrame } from '@/services/socket';
 import { createReadMarker } from '@/store/chat/channels';
 import { stopAll } from '@/utils/signal';
-
-const onAppStateChange = (listener: () => void): (() => void) =>
-  stopAll(onForeground(listener), onLeavingForeground(listener));
 
 /**
  * Asks what is unread whenever the user comes to the channel, or is reconnected. Returns what to

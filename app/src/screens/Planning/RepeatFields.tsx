@@ -29,7 +29,6 @@ export function RepeatFields({ form, extending }: Props): ReactElement {
   return (
     <Card compact gap="sm">
       <ToggleRow
-        bold
         icon="repeat"
         hue="teal"
         title={t(extending ? 'sessionForm.extend' : 'sessionForm.repeat')}

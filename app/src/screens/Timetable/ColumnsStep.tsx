@@ -52,7 +52,6 @@ export function ColumnsStep({ preview, choices, onChoose }: StepProps): ReactEle
         <ListCard key={sheet}>
           {sheets.length > 1 && (
             <ToggleRow
-              bold
               icon="spreadsheet"
               hue={chosen ? 'green' : 'grey'}
               title={t('timetable.columns.sheet', { name })}

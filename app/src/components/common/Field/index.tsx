@@ -83,7 +83,7 @@ export function Field({
   );
 }
 
-const styles = StyleSheet.create({
+export const styles = StyleSheet.create({
   box: {
     ...row(spacing.sm),
     minHeight: sizes.field,

@@ -8,7 +8,7 @@ import { useBackButton } from '@/hooks/navigation/useBackButton';
 import { useGoBack } from '@/hooks/navigation/useGoBack';
 import type { ScreenName } from '@/navigation/types';
 
-interface Props extends Omit<ScreenProps, 'refreshing' | 'onRefresh'> {
+interface Props extends Omit<ScreenProps, 'banner' | 'refreshing' | 'onRefresh'> {
   /** What being offline means here, such as "changes sync later". */
   offlineDetail?: string;
   /** Pull to refresh: pass a query's `refresh`. */
@@ -16,7 +16,7 @@ interface Props extends Omit<ScreenProps, 'refreshing' | 'onRefresh'> {
 }
 
 /** A screen with its route's title, the way back unless it is a tab, and the Offline bar. */
-export function Page({ offlineDetail, onRefresh, banner, ...screen }: Props): ReactElement {
+export function Page({ offlineDetail, onRefresh, ...screen }: Props): ReactElement {
   const { t } = useTranslation();
   const name = useRoute().name as ScreenName;
   const isTab = useNavigation().getState()?.type === 'tab';
@@ -31,12 +31,7 @@ export function Page({ offlineDetail, onRefresh, banner, ...screen }: Props): Re
       aboveTabs={isTab}
       onBack={isTab ? undefined : goBack}
       {...pull}
-      banner={
-        <>
-          {!online && <OfflineBar detail={offlineDetail} />}
-          {banner}
-        </>
-      }
+      banner={!online && <OfflineBar detail={offlineDetail} />}
       {...screen}
     />
   );

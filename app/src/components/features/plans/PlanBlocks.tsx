@@ -1,5 +1,4 @@
 import type { Block } from '@inhopp/contract/planContent';
-import { sum } from 'es-toolkit/math/sum';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import { BlockBar, Card, Divider, IconCircle, Pill, Row, Stack, Text } from '@/c
 import { blockHue, sizes } from '@/theme';
 import { minutesOf } from '@/utils/blocks';
 import { timeIn } from '@/utils/days';
+import { startOfBlock } from '@/utils/stopwatch';
 import { Notes } from './Notes';
 
 interface Props {
@@ -16,15 +16,11 @@ interface Props {
   timezone?: string;
 }
 
-const minuteMs = 60_000;
-
 export function PlanBlocks({ blocks, start, timezone }: Props): ReactElement {
   const { t } = useTranslation();
   const minutes = minutesOf(blocks);
   const clockTimeOf = (index: number): string | undefined =>
-    start &&
-    timezone &&
-    timeIn(Date.parse(start) + sum(minutes.slice(0, index)) * minuteMs, timezone);
+    start && timezone && timeIn(Date.parse(start) + startOfBlock(minutes, index), timezone);
 
   return (
     <Card>

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/common';
+import { styles as field } from '@/components/common/Field';
 import { colors } from '@/theme';
 import { roomForUnit, styles } from './styles';
 
@@ -24,8 +25,8 @@ function InlineInput({ invalid, style, ...input }: Props): ReactElement {
         styles.input,
         !input.value && styles.empty,
         style,
-        focused && styles.focused,
-        invalid && styles.invalid,
+        focused && field.focused,
+        invalid && field.invalid,
       ]}
     />
   );

@@ -1,5 +1,5 @@
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
-import { colors, fonts, hues, radii, row, shadows, sizes, spacing, textStyles } from '@/theme';
+import { colors, fonts, radii, row, shadows, sizes, spacing, textStyles } from '@/theme';
 
 // A browser would otherwise take a finger on the handle for the start of a scroll.
 const webHandle = Platform.select<object>({ web: { touchAction: 'none', cursor: 'grab' } });
@@ -49,13 +49,6 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.well,
   },
   unit: { position: 'absolute', right: spacing.list, pointerEvents: 'none' },
-  focused: {
-    borderColor: hues.blue.fill,
-    outlineColor: hues.blue.fill,
-    outlineStyle: 'solid',
-    outlineWidth: sizes.hairline,
-  },
-  invalid: { borderColor: hues.red.fill, outlineColor: hues.red.fill },
 });
 
 /** Three digits, then the unit, at the user's text size. */
