@@ -21,8 +21,8 @@ export const usePlanningDefaults = createUserStore(
   () => cache.read<PlanningDefaults>(defaultsKey) ?? {},
 );
 
-export function setPlanningDefaults(habit: PlanningDefaults): void {
-  usePlanningDefaults.setState(habit);
+export function setPlanningDefaults(changes: PlanningDefaults): void {
+  usePlanningDefaults.setState(changes);
   cache.write(defaultsKey, usePlanningDefaults.getState());
 }
 

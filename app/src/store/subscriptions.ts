@@ -161,6 +161,7 @@ export function subscribeStores(): void {
   onServerEvent('notifications_stale', () => inbox.invalidate());
   onServerEvent('notification_prefs_changed', ({ prefs }) => pushPrefs.set(prefs));
   onServerEvent('notification_prefs_changed', () => myReach.invalidate());
+  onServerEvent('push', ({ push }) => tray.showFromTab?.(push));
   onServerEvent('notifications_read', dismissNotices);
   onServerEvent('notifications_removed', dismissNotices);
   onServerEvent('unread', dismissReadMessages);

@@ -18,7 +18,7 @@ export function RepeatFields({ form, extending }: Props): ReactElement {
   const { values, errors, set, availability } = form;
   const { t } = useTranslation();
   const words = useDateWords();
-  const termEnd = usePlanningDefaults((habits) => habits.termEnd);
+  const termEnd = usePlanningDefaults((defaults) => defaults.termEnd);
   const { date, repeatUntil } = values;
   const count = weeklyCount(values);
   const summary =

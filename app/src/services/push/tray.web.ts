@@ -1,6 +1,5 @@
-import type { PushSubject } from '@inhopp/contract/notifications';
+import type { Push, PushSubject } from '@inhopp/contract/notifications';
 import { createSignal } from '@/utils/signal';
-import { onServerEvent } from '../socket';
 import type { SystemTray } from './types';
 import { subscribe, unsubscribe, workerNotifications } from './webPush';
 
@@ -29,8 +28,7 @@ if (hasWebPush) navigator.serviceWorker.onmessage = ({ data }) => tap(data.press
 let isSubscribed = false;
 const shownByTab = new Set<Notification>();
 
-// Without Web Push, a tab that is out of view still has its socket.
-onServerEvent('push', ({ push }) => {
+function showFromTab(push: Push): void {
   if (isSubscribed || !notifiesFromTab || !document.hidden) return;
   if (Notification.permission !== 'granted') return;
   // With the same tag, several tabs show one between them.
@@ -44,7 +42,7 @@ onServerEvent('push', ({ push }) => {
     notification.close();
     tap(push.subject);
   };
-});
+}
 
 const allShown = async (): Promise<Notification[]> => [
   ...shownByTab,
@@ -69,6 +67,8 @@ export const tray: SystemTray = {
     take();
     return tapped.listen(take);
   },
+
+  showFromTab,
 
   showCount: (unread) => void navigator.setAppBadge?.(unread).catch(() => undefined),
 

@@ -39,6 +39,8 @@ export interface SystemTray {
     onArrival: Listen<Push>;
     openSettings: () => Promise<void>;
   };
+  /** Without Web Push, a browser's tab that is out of view still has its socket. */
+  showFromTab?: (push: Push) => void;
   /** Only in a browser that has Web Push. */
   webPush?: {
     /** Resolves once the service worker is installed, which may be never. */

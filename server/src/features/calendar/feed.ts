@@ -18,7 +18,10 @@ interface Link extends Member {
   gymName: string | null;
 }
 
-interface Entry extends Pick<Session, 'id' | 'start' | 'end' | 'room' | 'status' | 'revision'> {
+interface FeedSession extends Pick<
+  Session,
+  'id' | 'start' | 'end' | 'room' | 'status' | 'revision'
+> {
   concept: string;
   gym: string;
   coach: string | null;
@@ -42,7 +45,7 @@ async function findLink(db: Queries, token: string): Promise<Link> {
   );
 }
 
-function entriesOf(db: Queries, link: Link): Promise<Entry[]> {
+function entriesOf(db: Queries, link: Link): Promise<FeedSession[]> {
   return db.all(sql`
     select s.id, s.starts_at as start, s.ends_at as "end", s.room, s.status, s.revision,
       c.name as concept, g.name as gym, split_part(u.name, ' ', 1) as coach, p.title as plan
@@ -54,7 +57,7 @@ function entriesOf(db: Queries, link: Link): Promise<Entry[]> {
     order by s.starts_at, s.id`);
 }
 
-function eventOf(entry: Entry, { gymId, language }: Link, origin: string): ICalEventData {
+function eventOf(entry: FeedSession, { gymId, language }: Link, origin: string): ICalEventData {
   const { id, status, start, end, revision } = entry;
   const words = wordsIn[language];
   const coach = status === 'unstaffed' ? words.needsCoach : (entry.coach ?? words.formerCoach);
