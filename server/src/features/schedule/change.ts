@@ -90,7 +90,7 @@ export class ScheduleChange {
   async finish(): Promise<void> {
     const { tx, actor, differences } = this;
     if (this.history.length > 0) await insertHistory(tx, actor.id, this.history);
-    tellCoaches(this.outbox, differences, this.now);
+    tellCoaches(this.outbox, differences);
     const gaps = await reviewGaps(this);
     if (gaps.length > 0) this.announce(await updateSessions(tx, gaps));
     if (this.sessions.size + differences.removed.length > 0)

@@ -23,14 +23,8 @@ function tellFormerCoach(outbox: Outbox, { before, after, cause }: Difference): 
 }
 
 /** Tells every coach whose calendar differs, whatever the action was. */
-export function tellCoaches(
-  outbox: Outbox,
-  { added, edited, removed }: Differences,
-  now: string,
-): void {
-  // A term is often entered after it has begun, but one past session alone corrects someone's pay.
-  for (const session of added.filter(({ end }) => end > now || added.length === 1))
-    outbox.tell([session.coachId], 'assigned', session);
+export function tellCoaches(outbox: Outbox, { added, edited, removed }: Differences): void {
+  for (const session of added) outbox.tell([session.coachId], 'assigned', session);
 
   for (const session of removed.filter(({ cancelled }) => !cancelled))
     outbox.tell([session.coachId], 'removed', session, { was: session });

@@ -133,10 +133,10 @@ describe('coaches', () => {
     }
   });
 
-  test('nobody is told of the weeks of a series that are already over', async () => {
+  test('a coach is told of weeks that are already over too, since they are paid for them', async () => {
     const { addSessions, anna } = await makeTeam(server);
-    await addSessions({ coachId: anna.id, date: inDays(-9), repeatUntil: inDays(-2) });
-    expect(await inbox(anna)).toEqual([]);
+    await addSessions({ coachId: anna.id, date: inDays(-9), repeatUntil: inDays(5) });
+    expect(await inbox(anna)).toEqual(['assigned ×3']);
   });
 
   test('the picker is told who is busy, away, unqualified or rushed, and if the room is in use', async () => {
