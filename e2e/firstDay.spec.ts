@@ -85,7 +85,7 @@ test('from the printed link to a taken swap, all still there after a restart', a
 
     await press(anna, /^1 session you can take/);
     await press(anna, /^Take Spinning/);
-    await press(anna, /Spinning.*You$/);
+    await press(anna, /Spinning.*It’s yours$/);
     await press(anna, 'Request swap');
     await press(anna, 'Ask 1 coach');
 
