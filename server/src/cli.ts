@@ -6,6 +6,7 @@ import { makeAdmin } from './commands/makeAdmin';
 import { printTemporaryPassword } from './commands/resetPassword';
 import { printSetupLink } from './commands/setupLink';
 import { signOutAll } from './commands/signOutAll';
+import { stopSignal } from './commands/stopSignal';
 import { StartupError } from './platform/startupError';
 import { readSettings, type Settings } from './settings';
 
@@ -49,7 +50,7 @@ program
 program
   .command('backup [file]')
   .description('save everything in the database to a file')
-  .action((file?: string) => backUp(settings(), file));
+  .action((file?: string) => backUp(settings(), file, stopSignal()));
 
 program
   .command('restore <file>')

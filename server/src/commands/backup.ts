@@ -50,14 +50,18 @@ async function fillEmptyDatabase(
 /** A backup taken just before an upgrade must not itself upgrade the database. */
 const AS_IT_IS = { upToMigration: 1 };
 
-export async function backUp(settings: Settings, file = backupName()): Promise<void> {
+export async function backUp(
+  settings: Settings,
+  file = backupName(),
+  signal?: AbortSignal,
+): Promise<void> {
   const path = resolve(file);
   refuseToOverwrite(path);
   async function save(db: Database, close: () => Promise<void>): Promise<void> {
     await requireGym(db, settings);
     const { pool, folder } = db;
-    if (folder) await backUpSnapshot(pool, folder, path, { onCopied: close });
-    else await writeBackup(path, dumpDatabase(pool));
+    if (folder) await backUpSnapshot(pool, folder, path, { onCopied: close, signal });
+    else await writeBackup(path, dumpDatabase(pool), signal);
   }
   await withDatabase(settings, save, AS_IT_IS);
   console.log(`Saved ${path}`);
