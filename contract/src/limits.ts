@@ -27,6 +27,8 @@ export const limits = {
   repeatDays: 366,
   rangeDays: 400,
   sessionsPerSave: 20_000,
+  sessions: 200_000,
+  closedDays: 5_000,
   upcomingDays: 14,
   travelMinutes: 30,
   timeAway: 200,
@@ -83,4 +85,12 @@ export const limits = {
 
 /** The limits on what can be stored. Past one, a call is refused with `limit_reached`. */
 export type Quota =
-  'gyms' | 'concepts' | 'staff' | 'timeAway' | 'plans' | 'planMegabytes' | 'events';
+  | 'gyms'
+  | 'concepts'
+  | 'staff'
+  | 'sessions'
+  | 'closedDays'
+  | 'timeAway'
+  | 'plans'
+  | 'planMegabytes'
+  | 'events';

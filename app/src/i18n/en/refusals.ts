@@ -13,6 +13,8 @@ export const refusals = {
   limit_reached_gyms: 'A chain can have at most {{limit}} gyms',
   limit_reached_concepts: 'A chain can have at most {{limit}} concepts',
   limit_reached_staff: 'A chain can have at most {{limit}} accounts',
+  limit_reached_sessions: 'A gym can have at most {{limit}} sessions',
+  limit_reached_closedDays: 'A gym can have at most {{limit}} closed days',
   limit_reached_timeAway: 'You can have at most {{limit}} periods of time away. Remove one first',
   limit_reached_plans: 'You can have at most {{limit}} plans. Delete some first',
   limit_reached_planMegabytes: 'Your plans can hold {{limit}} MB of text in all. Delete some first',

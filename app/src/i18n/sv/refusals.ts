@@ -11,6 +11,8 @@ export const refusals: typeof english = {
   limit_reached_gyms: 'En kedja kan ha högst {{limit}} gym',
   limit_reached_concepts: 'En kedja kan ha högst {{limit}} koncept',
   limit_reached_staff: 'En kedja kan ha högst {{limit}} konton',
+  limit_reached_sessions: 'Ett gym kan ha högst {{limit}} pass',
+  limit_reached_closedDays: 'Ett gym kan ha högst {{limit}} stängda dagar',
   limit_reached_timeAway: 'Du kan ha högst {{limit}} frånvaroperioder. Ta bort en först',
   limit_reached_plans: 'Du kan ha högst {{limit}} passupplägg. Ta bort några först',
   limit_reached_planMegabytes:

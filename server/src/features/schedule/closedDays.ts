@@ -2,6 +2,7 @@ import type { ClosedDay, Closure } from '@inhopp/contract/planning';
 import { uniq } from 'es-toolkit';
 import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
+import { checkRowQuota } from '../../platform/quota';
 import type { Edit } from './save';
 import type { Cancellation, SessionDraft } from './storedSessions';
 
@@ -19,16 +20,17 @@ export function closedDaysAt(db: Queries, gymId: string): Promise<ClosedDay[]> {
   );
 }
 
-export function insertClosedDays(
+export async function insertClosedDays(
   db: Queries,
   { gymId, from, to }: Closure,
   reason: string,
-): Promise<number> {
-  return db.run(sql`
+): Promise<void> {
+  await db.run(sql`
     insert into closed_days (gym_id, day, reason)
     select ${gymId}, ${from}::date + days, ${reason}
     from generate_series(0, ${to}::date - ${from}::date) days
     on conflict (gym_id, day) do update set reason = excluded.reason`);
+  await checkRowQuota(db, 'closedDays', sql`from closed_days where gym_id = ${gymId}`);
 }
 
 export function deleteClosedDays(db: Queries, { gymId, from, to }: Closure): Promise<number> {

@@ -1,5 +1,7 @@
 import type { Session } from '@inhopp/contract/sessions';
+import { sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
+import { checkRowQuota } from '../../platform/quota';
 import { refuseRetired } from '../directory/concepts';
 import type { ScheduleChange } from './change';
 import { isGap, isNewGap, type Cause } from './differences';
@@ -94,6 +96,9 @@ function needsAlert(change: ScheduleChange, session: StoredSession): boolean {
 export async function saveNew(change: ScheduleChange, drafts: SessionDraft[]): Promise<Session[]> {
   await refuseRetired(change.tx, drafts);
   const sessions = await insertSessions(change.tx, drafts, change.actor.id);
+  for (const gymId of new Set(drafts.map((draft) => draft.gymId))) {
+    await checkRowQuota(change.tx, 'sessions', sql`from sessions where gym_id = ${gymId}`);
+  }
   change.differences.added.push(...sessions.filter(({ status }) => status !== 'cancelled'));
   return change.announce(sessions);
 }

@@ -5,6 +5,7 @@ import type { Request } from 'express';
 import type { Member } from '../callers';
 import { Problem } from '../problem';
 import { localRateLimit } from '../rateLimit';
+import { toJsonText } from './jsonText';
 
 type User = Pick<Member, 'id' | 'role'>;
 type RunFor = <T>(userId: string, work: () => Promise<T>) => Promise<T>;
@@ -41,6 +42,13 @@ const writes = {
 export const limitWrites = ({ id, role }: User, bytes = 0): Promise<unknown> =>
   writes[role](id, 1 + Math.floor(bytes / limits.writeBytes));
 
+/** A small request can have a large answer, which is stored for a day in case the call is repeated. */
+async function countStoredAnswer({ id, role }: User, answer: unknown): Promise<void> {
+  const count = Math.floor(toJsonText(answer).length / limits.writeBytes);
+  // This call's work is done, so it is the next that is refused.
+  await writes[role](id, count).catch(() => {});
+}
+
 /** Keeps one user from filling the memory or the disk, or taking every place in line. */
 export async function withinUserLimits<T>(
   user: User,
@@ -49,8 +57,9 @@ export async function withinUserLimits<T>(
   work: () => Promise<T>,
 ): Promise<T> {
   if (uploadBytes) return uploads(user.id, work);
-  if (method !== 'GET') {
-    await limitWrites(user, Math.min(Number(headers['content-length'] ?? 0), limits.bodyBytes));
-  }
-  return calls(user.id, work);
+  if (method === 'GET') return calls(user.id, work);
+  await limitWrites(user, Math.min(Number(headers['content-length'] ?? 0), limits.bodyBytes));
+  const answer = await calls(user.id, work);
+  if (headers['idempotency-key']) await countStoredAnswer(user, answer);
+  return answer;
 }
