@@ -1,7 +1,7 @@
 import { keepStorage } from '@/services/homeScreen';
 import { tray } from '@/services/push/tray';
 import type { PushPermission } from '@/services/push/types';
-import { kept } from '@/services/userStorage';
+import { cache, kept } from '@/services/userStorage';
 import { createUserStore } from '../lifecycle';
 
 /** What the user said to our own question, which comes before the system's. */
@@ -24,9 +24,9 @@ export const usePushPermission = createUserStore<PermissionState>(() => ({
 
 /** Firefox asks the user, so this is done once, and again when Chromium's answer may differ. */
 function keepStorageOnce(permission: PushPermission): void {
-  if (tray.phone || kept.read(storageKey) === permission) return;
-  keepStorage();
-  kept.write(storageKey, permission).catch(console.warn);
+  if (tray.phone) return;
+  if (cache.read(storageKey) !== permission) keepStorage();
+  cache.write(storageKey, permission);
 }
 
 export async function readPushPermission(): Promise<void> {
