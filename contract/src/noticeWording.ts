@@ -1,5 +1,6 @@
 /** The words of the inbox and of pushes. Free of zod, so any screen may import it. */
 import type { Language } from './choices';
+import { dayIn, shortDayFormat, timeIn } from './dateText';
 import type { InboxNotice, NoticeKind, Push } from './notifications';
 
 export type Wording = Pick<Push, 'title' | 'body'>;
@@ -35,7 +36,7 @@ type SessionKind = Exclude<NoticeKind, AccountKind>;
 type Forms = [one: string, many: string];
 
 interface Phrases {
-  locale: string;
+  language: Language;
   formerCoach: string;
   photo: string;
   firstSession: string;
@@ -48,7 +49,7 @@ interface Phrases {
 }
 
 const en: Phrases = {
-  locale: 'en-GB',
+  language: 'en',
   formerCoach: 'Former coach',
   photo: 'Image',
   firstSession: 'First: {session}',
@@ -124,7 +125,7 @@ const en: Phrases = {
 };
 
 const sv: Phrases = {
-  locale: 'sv-SE',
+  language: 'sv',
   formerCoach: 'Tidigare instruktör',
   photo: 'Bild',
   firstSession: 'Det första: {session}',
@@ -210,21 +211,6 @@ const phrasesIn: Record<Language, Phrases> = { en, sv };
 const fill = (template: string, values: Record<string, string | number>): string =>
   template.replace(/\{(\w+)\}/g, (_, name: string) => String(values[name]));
 
-type Clock = Record<'day' | 'time', Intl.DateTimeFormat>;
-
-// Making a format costs about a hundred times as much as using one.
-const clocks: Record<string, Clock> = {};
-const clockFor = (locale: string, timeZone: string): Clock =>
-  (clocks[`${locale} ${timeZone}`] ??= {
-    day: new Intl.DateTimeFormat(locale, {
-      timeZone,
-      weekday: 'short',
-      day: 'numeric',
-      month: 'short',
-    }),
-    time: new Intl.DateTimeFormat(locale, { timeZone, hour: '2-digit', minute: '2-digit' }),
-  });
-
 /** Spinning · Tue 12 Jan 17:00 · Södermalm (was 18:00) */
 function describeSession(
   { session, previousStart }: InboxNotice,
@@ -232,9 +218,8 @@ function describeSession(
   phrases: Phrases,
 ): string {
   if (!session || !gym?.name) return '';
-  const clock = clockFor(phrases.locale, gym.timezone);
-  const day = (at: string): string => clock.day.format(new Date(at)).replace(/[.,]/g, '');
-  const time = (at: string): string => clock.time.format(new Date(at));
+  const day = (at: string): string => shortDayFormat(phrases.language)(dayIn(at, gym.timezone));
+  const time = (at: string): string => timeIn(at, gym.timezone);
   const moment = (at: string): string => `${day(at)} ${time(at)}`;
   const text = [concept, moment(session.start), gym.name].join(' · ');
   if (!previousStart) return text;

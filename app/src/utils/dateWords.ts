@@ -1,11 +1,7 @@
 import type { Language } from '@inhopp/contract/choices';
+import { dayFormat, shortDayFormat } from '@inhopp/contract/dateText';
 import { daysBetween } from '@inhopp/contract/days';
 import type { DateRange } from '@inhopp/contract/sessions';
-import { format } from 'date-fns/format';
-import { enGB } from 'date-fns/locale/en-GB';
-import { sv } from 'date-fns/locale/sv';
-import { parseISO } from 'date-fns/parseISO';
-import { memoize } from 'es-toolkit/function/memoize';
 import type { TFunction } from 'i18next';
 import { dayIn, type Instant, minutesBetween, sameYear, timeIn, weekNumber } from './days';
 
@@ -48,19 +44,14 @@ export interface DateWords {
   relative: (instant: Instant, now: Instant) => string;
 }
 
-const locales = { sv, en: enGB };
 const nearDays = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function dateWordsIn(language: Language, t: TFunction): DateWords {
-  // date-fns ends Swedish short months with a full stop, which schedules leave out.
-  const written = (pattern: string): ((day: string) => string) =>
-    memoize((day: string) =>
-      format(parseISO(day), pattern, { locale: locales[language] }).replace('.', ''),
-    );
+  const written = (pattern: string): ((day: string) => string) => dayFormat(language, pattern);
   const longDay = written('EEEE d MMMM');
-  const shortDay = written('EEE d MMM');
+  const shortDay = shortDayFormat(language);
   const dayAndMonth = written('d MMM');
   const dayAndLongMonth = written('d MMMM');
   const month = written('LLLL');

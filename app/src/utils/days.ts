@@ -1,42 +1,17 @@
-import { addDays, dayMs, daysBetween, weekdayOf } from '@inhopp/contract/days';
+import type { Instant } from '@inhopp/contract/dateText';
+import { addDays, daysBetween, weekdayOf } from '@inhopp/contract/days';
 import type { DateRange } from '@inhopp/contract/sessions';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { getISOWeek } from 'date-fns/getISOWeek';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { memoize } from 'es-toolkit/function/memoize';
 
-/** An ISO string, or milliseconds since 1970. */
-export type Instant = string | number;
-
-const offsetAt = (time: number, zone: string): number =>
-  getTimezoneOffset(formatInTimeZone(time, zone, 'xxx'));
-
-const midnightOffsets = memoize((zone: string) => memoize((time: number) => offsetAt(time, zone)));
-
-// Formatting the time itself is an hour off when the device's own zone skips that hour.
-function wallClock(instant: Instant, zone: string): string {
-  const time = new Date(instant).getTime();
-  const midnight = Math.floor(time / dayMs) * dayMs;
-  // Looking up an offset is slow, so one serves a whole day unless the clocks change in it.
-  const offset = midnightOffsets(zone)(midnight);
-  const clocksChange = offset !== midnightOffsets(zone)(midnight + dayMs);
-  return new Date(time + (clocksChange ? offsetAt(time, zone) : offset)).toISOString();
-}
+export { dayIn, type Instant, timeIn } from '@inhopp/contract/dateText';
 
 /** The day by the device's own clock, which is what its pickers go by. */
 export const deviceDay = (date = new Date()): string => lightFormat(date, 'yyyy-MM-dd');
 
 /** Noon exists on every day in every zone, which midnight does not. */
 export const noonOf = (day: string): Date => new Date(`${day}T12:00:00`);
-
-export const dayIn = (instant: Instant, zone: string): string =>
-  wallClock(instant, zone).slice(0, 10);
-
-/** `18:00` */
-export const timeIn = (instant: Instant, zone: string): string =>
-  wallClock(instant, zone).slice(11, 16);
 
 export const minutesBetween = (start: Instant, end: Instant): number =>
   Math.round((new Date(end).getTime() - new Date(start).getTime()) / 60_000);
