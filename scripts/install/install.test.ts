@@ -66,7 +66,10 @@ it.each(Object.keys(sources))('installs from %s and does the core job', async (s
   const folders = (await readdir(installed)).filter((name) => !name.includes('.'));
   expect(folders).toEqual(['dist', 'docs', 'node_modules', 'server']);
   expect(await readdir(join(installed, 'server'))).toEqual(['migrations']);
-  const bundle = await readFile(join(installed, 'dist/server/cli.js'), 'utf8');
+  const built = join(installed, 'dist/server');
+  const chunks = (await readdir(built)).filter((name) => name.endsWith('.js'));
+  const sources = await Promise.all(chunks.map((name) => readFile(join(built, name), 'utf8')));
+  const bundle = sources.join('\n');
   expect(bundle).toMatch(/^\/\/ server\/src\//m);
   expect(bundle).not.toMatch(/^\/\/ (dev|e2e|server\/test)\//m);
 
