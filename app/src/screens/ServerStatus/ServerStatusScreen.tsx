@@ -66,7 +66,7 @@ function Report({ status }: { status: ServerStatus }): ReactElement {
       )}
       <StatusCard
         icon="lock"
-        hue="green"
+        hue="yellow"
         level={levels.https}
         title={t('serverStatus.https.title')}
         detail={address}
