@@ -22,7 +22,7 @@ test('a holiday with ten sessions is five taps, and one notification for each co
   // The pickers then open on the holiday's month, whatever today is.
   await page.clock.setFixedTime(`${nextMonth(2)}T12:00:00Z`);
   await page.goto('/app/more');
-  await press(page, 'Time away');
+  await press(page, 'When I can work');
 
   const taps = await countTaps(page);
   for (const [field, day] of [10, 23].entries()) {

@@ -6,6 +6,7 @@ export const aFit = ({ id }: { id: string }, fields: Partial<CoachFit> = {}): Co
   qualified: true,
   clashes: [],
   awayDates: [],
+  usuallyBusyDates: [],
   takenOffDates: [],
   tightDates: [],
   ...fields,

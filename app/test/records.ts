@@ -25,6 +25,8 @@ const aUser = (fields: Partial<User> = {}): User => ({
   id: randomUUID(),
   email: 'maja@example.com',
   name: 'Maja Lind',
+  phone: null,
+  sharesPhone: false,
   language: 'en',
   chainId,
   role: 'coach',

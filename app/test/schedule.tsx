@@ -10,7 +10,7 @@ import { type fakeServer, refuse, settle } from './fakeServer';
 import { renderOnPhone } from './phone';
 import { aSession, maja } from './records';
 
-const unremarkable = { away: false, atGymUntil: null, atGymFrom: null };
+const unremarkable = { away: false, usuallyBusy: false, atGymUntil: null, atGymFrom: null };
 
 /** The fields that put a session on a day, at 18:00 in a Stockholm winter. */
 export const on = (date: string) => ({

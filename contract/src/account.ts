@@ -4,14 +4,17 @@ import type { CallTable } from './callSpec';
 import { messageSchema } from './chat';
 import { languages } from './choices';
 import { conceptSchema, gymSchema, userSchema } from './directory';
-import { email, id, instant, name, newPassword, secret } from './fields';
+import { email, id, instant, name, newPassword, phone, secret } from './fields';
 import { notificationCalls } from './notifications';
 import { attachedPlanSchema } from './planContent';
 import { planSchema } from './plans';
 import { sessionsSchema } from './sessions';
 import { swapSchema, timeAwaySchema } from './swaps';
+import { usualWeekSchema } from './usualWeek';
 
-export const profileSchema = z.object({ name, language: z.enum(languages) }).partial();
+export const profileSchema = z
+  .object({ name, language: z.enum(languages), phone: phone.nullable(), sharesPhone: z.boolean() })
+  .partial();
 export type Profile = z.infer<typeof profileSchema>;
 
 export const passwordChangeSchema = z.object({ currentPassword: secret, newPassword });
@@ -41,6 +44,7 @@ const ownDataSchema = z.object({
   sessions: sessionsSchema.describe('Those that I have led or will lead'),
   swapRequests: z.array(swapSchema),
   timeAway: z.array(timeAwaySchema),
+  usualWeek: usualWeekSchema,
   messages: z.array(messageSchema),
   images: z.array(z.object({ id, dataUri: z.string().describe('A JPEG in base64') })),
   readPositions: z.array(z.object({ channelId: id, position: z.int() })),
@@ -66,7 +70,7 @@ export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;
 export const accountCalls = {
   'GET /me': { summary: 'The signed-in user', access: 'member', answer: userSchema },
   'PATCH /me': {
-    summary: 'Change name or language',
+    summary: 'Change name, language or phone number',
     access: 'member',
     body: profileSchema,
     answer: userSchema,

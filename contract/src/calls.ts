@@ -14,6 +14,7 @@ import { staffCalls } from './staff';
 import { statusCalls } from './status';
 import { swapCalls } from './swaps';
 import { timetableCalls } from './timetable';
+import { usualWeekCalls } from './usualWeek';
 
 export const calls = {
   'GET /health': { summary: 'Answers once the database does', access: 'public' },
@@ -31,6 +32,7 @@ export const calls = {
   ...statusCalls,
   ...swapCalls,
   ...timetableCalls,
+  ...usualWeekCalls,
 } as const satisfies CallTable;
 
 export type Calls = typeof calls;

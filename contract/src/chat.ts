@@ -70,6 +70,11 @@ export const chatCalls = {
     access: 'member',
     answer: z.array(id),
   },
+  'GET /channels/:id/phones': {
+    summary: "Those of the members' phone numbers that I may see",
+    access: 'member',
+    answer: z.array(z.object({ userId: id, phone: z.string() })),
+  },
   'GET /channels/:id/messages': {
     summary: "A channel's latest messages, earlier ones, or what has changed. Oldest first",
     access: 'member',

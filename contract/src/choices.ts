@@ -33,3 +33,15 @@ export const conceptIcons = [
   'star',
   'group',
 ] as const;
+
+/** The parts of a day in the usual week. */
+export const dayParts = ['early', 'morning', 'lunch', 'afternoon', 'evening'] as const;
+export type DayPart = (typeof dayParts)[number];
+
+export const dayPartHours: Record<DayPart, [from: number, to: number]> = {
+  early: [0, 8],
+  morning: [8, 11],
+  lunch: [11, 13],
+  afternoon: [13, 16],
+  evening: [16, 24],
+};

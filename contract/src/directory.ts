@@ -8,6 +8,8 @@ export const userSchema = z
     id,
     email: z.string(),
     name: z.string(),
+    phone: z.string().nullable(),
+    sharesPhone: z.boolean().describe('Colleagues see the number too, and not only their admins'),
     language: z.enum(languages),
     chainId: id,
     role: z.enum(roles).describe('`admin` for whoever runs any gym'),

@@ -70,6 +70,18 @@ export const email = z
   .max(limits.email, { abort: true })
   .check(z.email());
 
+// A number copied from a phone's contacts carries invisible marks, and dashes of other kinds.
+const plainNumber = (value: string): string =>
+  value
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Pd}/gu, '-')
+    .trim();
+
+/** As its owner writes it, with 5 to 15 digits. Empty means none. */
+export const phone = line(0, limits.phone)
+  .overwrite(plainNumber)
+  .regex(/^(\+?([ ()./-]{0,3}\d){5,15})?$/, 'Not a phone number');
+
 export const newPassword = storable.min(limits.passwordMin).max(limits.passwordMax);
 
 /** A password or code that is compared and never stored. */

@@ -2,6 +2,7 @@
 export const limits = {
   name: 80,
   email: 254,
+  phone: 30,
   passwordMin: 8,
   passwordMax: 128,
   temporaryPasswordDays: 14,

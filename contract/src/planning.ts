@@ -76,6 +76,7 @@ const availabilitySchema = z.object({
         }),
       ),
       awayDates: z.array(localDate),
+      usuallyBusyDates: z.array(localDate).describe('It overlaps a busy part of their usual week'),
       takenOffDates: z.array(localDate).describe('An admin took them off, as at a sick call'),
       tightDates: z.array(localDate).describe('Under 30 minutes to or from another gym'),
     }),

@@ -37,6 +37,7 @@ const candidateSchema = z
   .object({
     userId: id,
     away: z.boolean(),
+    usuallyBusy: z.boolean().describe('It overlaps a busy part of their usual week'),
     atGymUntil: instant.nullable().describe('They lead a session at that gym just before'),
     atGymFrom: instant.nullable().describe('They lead a session at that gym just after'),
   })

@@ -104,6 +104,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
   TimeAway: {
     form: ['admin', 'time-away'],
     preview: ['coach', 'time-away', ...period('timeAway')],
+    usualWeek: ['coach', 'time-away', tap('usualWeek.title'), tap(/ 8–11$/), tap(/ 11–13$/)],
     end: ['away', 'time-away', tap('timeAway.endNamed')],
   },
   Calendar: {
@@ -164,6 +165,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
   Account: {
     profile: ['coach', 'account'],
     email: ['coach', 'account', tap('account.email.action')],
+    phone: ['coach', 'account', tap('phone.title')],
     signOut: ['coach', 'account', tap('account.signOut.action')],
   },
   ChangePassword: { form: ['coach', 'account/password'] },

@@ -39,6 +39,7 @@ function explainIssue({ path, code, origin, minimum, maximum }: FieldIssue): str
     default:
       if (code === 'invalid_value' || path.endsWith('Id')) return t('fields.choose');
       if (code === 'invalid_type') return t('fields.required');
+      if (path.endsWith('phone')) return t('fields.phone');
       return path.endsWith('email') ? t('fields.email') : t('fields.invalid');
   }
 }

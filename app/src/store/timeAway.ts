@@ -1,4 +1,5 @@
 import type { BodyOf } from '@inhopp/contract/calls';
+import type { UsualWeek } from '@inhopp/contract/usualWeek';
 import { timeAwayApi } from '@/api/services/timeAway';
 import { withoutId } from '@/utils/lists';
 import { defineResource } from './loader';
@@ -27,5 +28,12 @@ export async function goAway(input: BodyOf<'POST /me/time-away'>, key: string): 
 export async function endTimeAway(id: string, withdrawSwaps: boolean, key: string): Promise<void> {
   await timeAwayApi.end(id, withdrawSwaps, key);
   timeAway.patch((held) => withoutId(held, id));
+  invalidateOpenings();
+}
+
+export const usualWeek = defineResource({ name: 'usualWeek', load: timeAwayApi.usualWeek });
+
+export async function saveUsualWeek(week: UsualWeek): Promise<void> {
+  usualWeek.set(await timeAwayApi.saveUsualWeek(week));
   invalidateOpenings();
 }

@@ -4,7 +4,15 @@ import { sortedByName } from './lists';
 export type CoachFit = Availability['coaches'][number];
 
 /** From the best choice to the worst. Only `busy` makes the server refuse. */
-const verdicts = ['free', 'tight', 'away', 'takenOff', 'unqualified', 'busy'] as const;
+const verdicts = [
+  'free',
+  'tight',
+  'usuallyBusy',
+  'away',
+  'takenOff',
+  'unqualified',
+  'busy',
+] as const;
 export type Verdict = (typeof verdicts)[number];
 export type Objection = Exclude<Verdict, 'free'>;
 
@@ -15,6 +23,7 @@ export function objectionsTo(fit: CoachFit): Objection[] {
     !fit.qualified && 'unqualified',
     fit.takenOffDates.length > 0 && 'takenOff',
     fit.awayDates.length > 0 && 'away',
+    fit.usuallyBusyDates.length > 0 && 'usuallyBusy',
     fit.tightDates.length > 0 && 'tight',
   ];
   return found.filter((objection) => objection !== false);
@@ -22,8 +31,9 @@ export function objectionsTo(fit: CoachFit): Objection[] {
 
 export const verdictOn = (fit: CoachFit): Verdict => objectionsTo(fit)[0] ?? 'free';
 
-const missedDates = ({ clashes, awayDates, takenOffDates }: CoachFit): number =>
-  new Set([...clashes.map(({ date }) => date), ...awayDates, ...takenOffDates]).size;
+const missedDates = ({ clashes, awayDates, usuallyBusyDates, takenOffDates }: CoachFit): number =>
+  new Set([...clashes.map(({ date }) => date), ...awayDates, ...usuallyBusyDates, ...takenOffDates])
+    .size;
 
 /** Those who have the concept and can lead the most dates come first. */
 export const bestFirst = <Fit extends CoachFit & { name: string }>(fits: Fit[]): Fit[] =>

@@ -61,6 +61,9 @@ export function nextToLead(sessions: Session[], day: string, now: number): Sessi
 export const byStart = (a: Session, b: Session): number =>
   Date.parse(a.start) - Date.parse(b.start) || (a.id < b.id ? -1 : 1);
 
-/** How many would be notified of a swap: those who are away are not. */
+/** Those who are away or usually busy are asked only by name. */
+export const wouldBeAsked = ({ away, usuallyBusy }: Candidate): boolean => !away && !usuallyBusy;
+
+/** How many would be notified of a swap. */
 export const countPresent = (candidates: Candidate[]): number =>
-  candidates.filter(({ away }) => !away).length;
+  candidates.filter(wouldBeAsked).length;

@@ -1,9 +1,12 @@
+import type { AnswerOf } from '@inhopp/contract/calls';
 import type { Channel, ImageVariant, Message, MessageRange } from '@inhopp/contract/chat';
 import type { LocalFile } from '@/services/localFile';
 import { request } from '../client';
 
 export const chatApi = {
   channels: (): Promise<Channel[]> => request('GET /channels'),
+  phones: (id: string): Promise<AnswerOf<'GET /channels/:id/phones'>> =>
+    request('GET /channels/:id/phones', { params: { id } }),
   members: (id: string): Promise<string[]> =>
     request('GET /channels/:id/members', { params: { id } }),
   messages: (id: string, query: MessageRange): Promise<Message[]> =>

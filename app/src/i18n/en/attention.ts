@@ -9,7 +9,7 @@ export const attention = {
   why: {
     nobody_qualified: 'The gym has no {{concept}} coach to ask.',
     all_busy: 'Every {{concept}} coach has another session then.',
-    all_away: 'Everyone who could lead {{concept}} then is away.',
+    all_away: 'Everyone who could lead {{concept}} then is away or usually busy.',
   },
   none: 'Every class has a coach',
   noneHint: 'Nothing in the next {{days}} days is unstaffed or waiting for a swap.',

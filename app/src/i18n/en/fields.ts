@@ -8,6 +8,7 @@ export const fields = {
   tooFew: 'At least {{limit}} is needed',
   tooMany: 'At most {{limit}} are allowed',
   email: 'Enter an email address, like name@gym.se',
+  phone: 'Enter a phone number, like 070-174 06 10',
   checkMarked: 'Check the marked fields',
   invalid: 'Check what you entered',
 };

@@ -8,7 +8,7 @@ export const titles = {
   SessionForm: 'Schedule a session',
   Openings: 'Sessions you can take',
   Calendar: 'Add to my calendar',
-  TimeAway: 'Time away',
+  TimeAway: 'When I can work',
   Attention: 'Needs attention',
   CloseDays: 'Close days',
   ImportTimetable: 'Import timetable',

@@ -11,7 +11,7 @@ export const attention: typeof english = {
   why: {
     nobody_qualified: 'Gymmet har ingen instruktör i {{concept}} att fråga.',
     all_busy: 'Alla som har konceptet {{concept}} leder ett annat pass då.',
-    all_away: 'De som hade kunnat leda {{concept}} är borta den dagen.',
+    all_away: 'De som hade kunnat leda {{concept}} är borta eller brukar inte kunna då.',
   },
   none: 'Alla pass har en instruktör',
   noneHint: 'Inget pass de närmaste {{days}} dagarna saknar instruktör eller väntar på vikarie.',

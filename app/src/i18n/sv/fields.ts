@@ -10,6 +10,7 @@ export const fields: typeof english = {
   tooFew: 'Minst {{limit}} behövs',
   tooMany: 'Det får vara högst {{limit}}',
   email: 'Ange en e-postadress, som namn@gym.se',
+  phone: 'Ange ett telefonnummer, som 070-174 06 10',
   checkMarked: 'Kontrollera de markerade fälten',
   invalid: 'Kontrollera det du har fyllt i',
 };

@@ -10,7 +10,7 @@ export const titles: typeof english = {
   SessionForm: 'Schemalägg pass',
   Openings: 'Pass du kan ta',
   Calendar: 'Lägg till i min kalender',
-  TimeAway: 'Frånvaro',
+  TimeAway: 'När jag kan jobba',
   Attention: 'Att åtgärda',
   CloseDays: 'Håll stängt',
   ImportTimetable: 'Importera schema',

@@ -22,6 +22,7 @@ import { useMe } from '@/store/signIn';
 import { ChangeEmailSheet } from './ChangeEmailSheet';
 import { LanguageChoice } from './LanguageChoice';
 import { NameForm } from './NameForm';
+import { PhoneSheet } from './PhoneSheet';
 import { SignOutRow } from './SignOutRow';
 
 export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactElement {
@@ -29,6 +30,7 @@ export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactEleme
   const me = useMe();
   const { myGyms } = useDirectory();
   const [changingEmail, setChangingEmail] = useState(false);
+  const [changingPhone, setChangingPhone] = useState(false);
   const download = useAction(shareOwnData);
 
   return (
@@ -47,6 +49,15 @@ export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactEleme
         <NameForm key={me.name} name={me.name} />
         <LanguageChoice />
       </Card>
+      <ListCard animated>
+        <OnlineRow
+          icon="call"
+          hue="green"
+          title={t('phone.title')}
+          detail={me.phone ?? t('phone.none')}
+          onPress={() => setChangingPhone(true)}
+        />
+      </ListCard>
 
       <SectionTitle title={t('account.security')} />
       <ListCard animated>
@@ -98,6 +109,7 @@ export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactEleme
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </ListCard>
+      {changingPhone && <PhoneSheet onClose={() => setChangingPhone(false)} />}
       {changingEmail && <ChangeEmailSheet onClose={() => setChangingEmail(false)} />}
     </Page>
   );

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { Avatar, Caption, ListRow, Sheet, Tappable } from '@/components/common';
+import { Avatar, Caption, ListRow, Row, Sheet, Stack, Tappable } from '@/components/common';
+import { CallAndText } from '@/components/features/directory/CallAndText';
 import { useDirectory } from '@/hooks/common/useDirectory';
-import { channelMembers } from '@/store/chat/channels';
+import { channelMembers, memberPhones } from '@/store/chat/channels';
 import { useResource } from '@/store/loader';
 import { radii, sizes } from '@/theme';
 import { sortedByName } from '@/utils/lists';
@@ -14,6 +15,7 @@ export function Members({ channelId }: { channelId: string }): ReactElement | nu
   const { personName } = useDirectory();
   const { data: ids } = useResource(channelMembers, channelId);
   const [open, setOpen] = useState(false);
+  const phones = useResource(memberPhones, open ? channelId : null).data;
   if (!ids) return null;
   const count = t('chat.members', { count: ids.length });
 
@@ -34,7 +36,17 @@ export function Members({ channelId }: { channelId: string }): ReactElement | nu
           <FlatList
             tabIndex={0}
             data={sortedByName(ids.map((id) => ({ id, name: personName(id) })))}
-            renderItem={({ item }) => <ListRow title={item.name} leading={<Avatar {...item} />} />}
+            renderItem={({ item }) => (
+              <Row gap="xs">
+                <Stack grow>
+                  <ListRow title={item.name} leading={<Avatar {...item} />} />
+                </Stack>
+                <CallAndText
+                  name={item.name}
+                  phone={phones?.find(({ userId }) => userId === item.id)?.phone}
+                />
+              </Row>
+            )}
           />
         </Sheet>
       )}

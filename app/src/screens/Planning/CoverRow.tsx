@@ -6,6 +6,7 @@ import { SessionRow } from '@/components/features/schedule/SessionRow';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useOnline } from '@/hooks/common/useOnline';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
+import { wouldBeAsked } from '@/utils/sessionRules';
 
 interface Props {
   cover: Cover;
@@ -23,7 +24,7 @@ export function CoverRow({
   const online = useOnline();
   const { personName } = useDirectory();
   const { concept, when } = useSessionWords()(session);
-  const free = candidates.filter(({ away }) => !away);
+  const free = candidates.filter(wouldBeAsked);
 
   const footer = (
     <Stack gap="none">

@@ -1,20 +1,26 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import {
   Button,
+  Caption,
+  Card,
   ListCard,
   listContent,
   Notice,
   SectionTitle,
+  Segments,
   Stack,
+  Text,
   ToggleRow,
 } from '@/components/common';
-import { Loaded, Page } from '@/components/features/frame';
+import { Loaded, OnlineButton, Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
+import { UsualWeekGrid } from '@/components/features/schedule/UsualWeekGrid';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
 import { useGoBack } from '@/hooks/navigation/useGoBack';
 import { useAwayForm } from '@/hooks/schedule/useAwayForm';
+import { useUsualWeekForm } from '@/hooks/schedule/useUsualWeekForm';
 import { useResource } from '@/store/loader';
 import { timeAway } from '@/store/timeAway';
 import { AwayDays } from './AwayDays';
@@ -29,7 +35,52 @@ export function TimeAwayScreen(): ReactElement {
   const uncovered = toSwap.filter(({ whyNobody }) => whyNobody).length;
   const hasSome = !!periods.data?.length;
   const goBack = useGoBack();
-  useLeaveGuard(form.dirty);
+  const weekForm = useUsualWeekForm();
+  const [view, setView] = useState<'timeAway' | 'usualWeek'>('timeAway');
+  useLeaveGuard(form.dirty || weekForm.dirty);
+
+  const views = (
+    <Segments
+      label={t('usualWeek.show')}
+      value={view}
+      onChange={setView}
+      options={[
+        { value: 'timeAway', label: t('usualWeek.timeAway') },
+        { value: 'usualWeek', label: t('usualWeek.title') },
+      ]}
+    />
+  );
+
+  if (view === 'usualWeek') {
+    const { week, dirty, toggle, save } = weekForm;
+    return (
+      <Page
+        belowHeader={views}
+        footer={
+          <OnlineButton
+            label={t('common.save')}
+            disabled={!dirty}
+            busy={save.busy}
+            onPress={save.run}
+          />
+        }
+      >
+        <Loaded query={week} cards={1}>
+          {({ busy }) => (
+            <Card animated>
+              <Stack gap="none">
+                <Text variant="strong" heading={2}>
+                  {t('usualWeek.question')}
+                </Text>
+                <Caption>{t('usualWeek.hint')}</Caption>
+              </Stack>
+              <UsualWeekGrid busy={busy} onToggle={toggle} />
+            </Card>
+          )}
+        </Loaded>
+      </Page>
+    );
+  }
 
   const above = (
     <Stack>
@@ -69,6 +120,7 @@ export function TimeAwayScreen(): ReactElement {
   return (
     <Page
       scroll={false}
+      belowHeader={views}
       footer={
         hasSome && !form.dirty ? (
           <Button label={t('common.done')} onPress={goBack} />

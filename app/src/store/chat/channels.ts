@@ -72,3 +72,10 @@ export function putUnread(event: Extract<ServerEvent, { type: 'unread' }>): void
   });
   if (seqOf(channelId) !== seq) channelList.invalidate();
 }
+
+/** Not stored, so that a number that is no longer shared does not linger. */
+export const memberPhones = defineResource({
+  name: 'memberPhones',
+  stored: false,
+  load: chatApi.phones,
+});

@@ -15,6 +15,7 @@ import { noticeJson } from '../notifications/inbox';
 import { readPrefs } from '../notifications/prefs';
 import { plansOf } from '../plans/planSql';
 import { exportSchedule } from '../schedule/people';
+import { usualWeekOf } from '../schedule/usualWeek';
 import { ownProfile } from './profile';
 
 async function ownRecords(db: Queries, caller: Caller): Promise<Omit<OwnData, 'images'>> {
@@ -28,6 +29,7 @@ async function ownRecords(db: Queries, caller: Caller): Promise<Omit<OwnData, 'i
       from plan_contents c join sessions s on s.plan_content_id = c.id
       where c.owner_id = ${id} group by c.id order by min(s.starts_at)`),
     ...(await exportSchedule(db, id)),
+    usualWeek: await usualWeekOf(db, id),
     messages: await exportMessages(db, id),
     readPositions: await db.all(
       sql`select channel_id, position from channel_reads where user_id = ${id}`,

@@ -17,10 +17,12 @@ export async function ownProfile(db: Queries, caller: Caller): Promise<User> {
 export async function changeProfile(
   tx: Transaction,
   caller: Caller,
-  { name, language }: Profile,
+  { name, language, phone, sharesPhone }: Profile,
 ): Promise<User> {
   await tx.run(sql`
-    update users set name = coalesce(${name}, name), language = coalesce(${language}, language)
+    update users set name = coalesce(${name}, name), language = coalesce(${language}, language),
+      phone = case when ${phone === undefined} then phone else nullif(${phone}, '') end,
+      shares_phone = coalesce(${sharesPhone}, shares_phone)
     where id = ${caller.id}`);
   const user = await ownProfile(tx, caller);
   publishUser(tx, user);

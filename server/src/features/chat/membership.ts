@@ -1,6 +1,8 @@
+import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
+import { visiblePhone } from '../directory/phones';
 
 /** A condition on `channels c`. */
 export const hasMember = (userId: string): Sql =>
@@ -18,4 +20,14 @@ export async function requireMember(db: Queries, userId: string, channelId: stri
 export function memberIdsOf(db: Queries, channelId: string): Promise<string[]> {
   return db.column(sql`
     select u.id from channels c join users u on is_member(u, c) where c.id = ${channelId}`);
+}
+
+export function memberPhonesOf(
+  db: Queries,
+  caller: Member,
+  channelId: string,
+): Promise<{ userId: string; phone: string }[]> {
+  return db.all(sql`
+    select u.id as user_id, u.phone from channels c join users u on is_member(u, c)
+    where c.id = ${channelId} and u.id <> ${caller.id} and ${visiblePhone(caller)} is not null`);
 }

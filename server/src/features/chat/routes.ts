@@ -8,7 +8,7 @@ import { encodeImage } from './encodeImage';
 import { eraseMessage } from './erase';
 import { messagesIn } from './history';
 import { dropUnpostedImages, readImage, storeImage } from './images';
-import { memberIdsOf, requireMember } from './membership';
+import { memberIdsOf, memberPhonesOf, requireMember } from './membership';
 import { postMessage } from './post';
 
 const limitMessages = rateLimit('messages', limits.messagesPerMinute, 60);
@@ -22,6 +22,11 @@ export const chat: Feature = {
     route('GET /channels/:id/members', async ({ db, caller, params }) => {
       await requireMember(db, caller.id, params.id);
       return memberIdsOf(db, params.id);
+    }),
+
+    route('GET /channels/:id/phones', async ({ db, caller, params }) => {
+      await requireMember(db, caller.id, params.id);
+      return memberPhonesOf(db, caller, params.id);
     }),
 
     route('GET /channels/:id/messages', ({ db, caller, params, query }) =>

@@ -7,7 +7,8 @@ import { sql } from '../../platform/database/sql';
 export const userColumns = sql`
   u.id, u.email, u.name, u.language, u.chain_id, u.role, u.gym_ids, u.admin_gym_ids, u.concept_ids,
   u.active, u.created_at, u.has_signed_in, u.totp_secret is not null as two_step,
-  u.temporary_password_until is not null as password_is_temporary`;
+  u.temporary_password_until is not null as password_is_temporary,
+  u.phone, u.shares_phone is true as shares_phone`;
 
 export function findUser(db: Queries, id: string): Promise<User | undefined> {
   return db.optional(sql`select ${userColumns} from users u where u.id = ${id}`);

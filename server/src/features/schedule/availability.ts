@@ -12,13 +12,14 @@ import { draftEdit } from './editDraft';
 import { idsOf, type SessionDraft } from './storedSessions';
 
 function fitOf(userId: string, checks: CoachCheck[]): Availability['coaches'][number] {
-  const datesWhen = (flag: 'away' | 'takenOff' | 'tight'): string[] =>
+  const datesWhen = (flag: 'away' | 'usuallyBusy' | 'takenOff' | 'tight'): string[] =>
     checks.filter((check) => check[flag]).map(({ date }) => date);
   return {
     userId,
     qualified: !checks.some(({ unqualified }) => unqualified),
     clashes: checks.flatMap(({ date, clash }) => (clash ? { date, ...clash } : [])),
     awayDates: datesWhen('away'),
+    usuallyBusyDates: datesWhen('usuallyBusy'),
     takenOffDates: datesWhen('takenOff'),
     tightDates: datesWhen('tight'),
   };

@@ -6,7 +6,15 @@ import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { closuresOf } from './closedDays';
-import { hasConcept, isAway, isNear, leadsNear, takenOff, worksAtGym } from './eligibility';
+import {
+  hasConcept,
+  isAway,
+  isNear,
+  leadsNear,
+  takenOff,
+  usuallyBusy,
+  worksAtGym,
+} from './eligibility';
 import { draftRows, idsOf, type SessionDraft } from './storedSessions';
 
 /** How one coach fits one session. */
@@ -16,6 +24,7 @@ export interface CoachCheck {
   userId: string;
   unqualified: boolean;
   away: boolean;
+  usuallyBusy: boolean;
   takenOff: boolean;
   /** Too little time to or from another gym. */
   tight: boolean;
@@ -85,7 +94,7 @@ function checkCoaches(
     with draft as materialized (
       select s.*, (select coach_id from ${takenOff} latest) as taken_off_id from ${draftRows(drafts)} s)
     select s.id as session_id, s.local_date as date, u.id as user_id,
-      not ${hasConcept} as unqualified, ${isAway} as away,
+      not ${hasConcept} as unqualified, ${isAway} as away, ${usuallyBusy} as usually_busy,
       u.id is not distinct from s.taken_off_id as taken_off,
       exists (select from ${others(tooClose)}) as tight,
       (

@@ -10,7 +10,7 @@ import { notStarted, uncovered, visibleSession } from './storedSessions';
 function whyNobody(candidates: Candidate[], anyQualified: boolean): Cover['whyNobody'] {
   if (!anyQualified) return 'nobody_qualified';
   if (candidates.length === 0) return 'all_busy';
-  return candidates.every(({ away }) => away) ? 'all_away' : null;
+  return candidates.every(({ away, usuallyBusy }) => away || usuallyBusy) ? 'all_away' : null;
 }
 
 type CoverRow = Omit<Cover, 'whyNobody'> & { takenOffId: string | null; anyQualified: boolean };

@@ -28,6 +28,15 @@ export const isAway = sql`exists (
   select from time_away a
   where a.user_id = u.id and s.local_date between a.first_day and a.last_day)`;
 
+/** `s` overlaps a busy part of the user's usual week, on its own day or past midnight. */
+export const usuallyBusy = sql`exists (
+  select from busy_parts busy, gyms here, lateral (
+    select s.local_date + (busy.weekday - extract(isodow from s.local_date)::int + 7) % 7
+  ) next_such (day)
+  where busy.user_id = u.id and here.id = s.gym_id
+    and next_such.day + busy.starts < s.ends_at at time zone here.timezone
+    and next_such.day + busy.ends > s.starts_at at time zone here.timezone)`;
+
 /** The coach whom an admin last took off `s`, if any. They are not suggested for it again. */
 export const takenOff = sql`(
   select coach_id from (
@@ -39,7 +48,7 @@ const adjacentMinutes = 45;
 const adjacentSessions = sql`sessions o where ${leadsNear(adjacentMinutes)} and o.gym_id = s.gym_id`;
 
 const candidateColumns = sql`
-  ${isAway} as away,
+  ${isAway} as away, ${usuallyBusy} as "usuallyBusy",
   (select iso(o.ends_at) from ${adjacentSessions} and o.starts_at < s.starts_at
     order by o.starts_at desc limit 1) as "atGymUntil",
   (select iso(o.starts_at) from ${adjacentSessions} and o.starts_at > s.starts_at
@@ -47,13 +56,13 @@ const candidateColumns = sql`
 
 /** The Candidates for `s`, as JSON: those at the gym anyway first, those who are away last. */
 export const candidateList = (chainId: string): Sql => sql`(
-  select coalesce(json_agg(c order by away, coalesce("atGymUntil", "atGymFrom"), "userId"), '[]')
+  select coalesce(json_agg(c order by away, "usuallyBusy", coalesce("atGymUntil", "atGymFrom"), "userId"), '[]')
   from (
     select u.id as "userId", ${candidateColumns}
     from users u where u.chain_id = ${chainId} and ${isEligible}
   ) c)`;
 
-/** Looks up whom to ask about each session: the eligible, less the away and the one taken off. */
+/** Looks up whom to ask about each session: the eligible, less the away, busy or taken off. */
 export async function coachesToAsk(
   db: Queries,
   chainId: string,
@@ -65,7 +74,7 @@ export async function coachesToAsk(
       : await db.all<{ id: string; userIds: string[] }>(sql`
           select s.id, array(
             select u.id from users u
-            where u.chain_id = ${chainId} and ${isEligible} and not ${isAway}
+            where u.chain_id = ${chainId} and ${isEligible} and not ${isAway} and not ${usuallyBusy}
               and u.id is distinct from taken_off.coach_id
             order by u.id
           ) as user_ids

@@ -38,6 +38,7 @@ const verdictHues: Record<Verdict, Hue> = {
   free: 'green',
   tight: 'yellow',
   away: 'orange',
+  usuallyBusy: 'orange',
   takenOff: 'orange',
   unqualified: 'grey',
   busy: 'grey',

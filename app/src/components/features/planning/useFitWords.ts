@@ -26,6 +26,7 @@ export function useFitWords({ gymId, conceptId }: Subject): FitWords {
 
   function facts(fit: CoachFit, objection: Objection): { days: string[]; what: string } {
     if (objection === 'away') return { days: fit.awayDates, what: '' };
+    if (objection === 'usuallyBusy') return { days: fit.usuallyBusyDates, what: '' };
     if (objection === 'takenOff') return { days: fit.takenOffDates, what: '' };
     if (objection === 'tight')
       return { days: fit.tightDates, what: words.duration(limits.travelMinutes) };

@@ -11,6 +11,7 @@ import { requestSwap, withdrawSwap } from '../swaps';
 import { takeSession } from '../take';
 import { removeTimeAway, comingTimeAway, addTimeAway, ledDuring } from '../timeAway';
 import { undoTake } from '../undo';
+import { saveUsualWeek, usualWeekOf } from '../usualWeek';
 import { onSession } from './onSession';
 
 export const swapRoutes: Route[] = [
@@ -37,6 +38,11 @@ export const swapRoutes: Route[] = [
     sessionList(db, sql`${ledBy(caller)} and ${notStarted} and s.swap_id is not null`),
   ),
   route('GET /admin/attention', ({ db, caller }) => needingAttention(db, caller)),
+
+  route('GET /me/usual-week', ({ db, caller }) => usualWeekOf(db, caller.id)),
+  writeRoute('PUT /me/usual-week', ({ tx, caller, body }) =>
+    changeSchedule(tx, caller, (change) => saveUsualWeek(change, caller, body)),
+  ),
 
   route('GET /me/time-away', ({ db, caller }) => comingTimeAway(db, caller)),
   route('GET /me/time-away/preview', ({ db, caller, query }) =>

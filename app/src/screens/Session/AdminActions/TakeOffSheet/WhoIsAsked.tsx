@@ -8,13 +8,16 @@ import { useResource } from '@/store/loader';
 import { useMe } from '@/store/signIn';
 import { candidates } from '@/store/swaps';
 import { CandidateList } from '../../CandidateList';
+import { wouldBeAsked } from '@/utils/sessionRules';
 
 export function WhoIsAsked({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const { timezone } = useDirectory().gym(session.gymId);
   const me = useMe();
   const query = useResource(candidates, session.id);
-  const present = query.data?.filter(({ away, userId }) => !away && userId !== me.id);
+  const present = query.data?.filter(
+    (candidate) => wouldBeAsked(candidate) && candidate.userId !== me.id,
+  );
 
   return (
     <Loaded query={{ ...query, data: present }} cards={1}>
