@@ -24,7 +24,14 @@ export type ColumnRole = (typeof columnRoles)[number];
 export const dateOrders = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof dateOrders)[number];
 
-export const rowWarnings = ['closed', 'roomInUse', 'unqualified', 'away', 'tight'] as const;
+export const rowWarnings = [
+  'closed',
+  'roomInUse',
+  'unqualified',
+  'away',
+  'usuallyBusy',
+  'tight',
+] as const;
 
 const position = z.int().min(0);
 const role = z.enum(columnRoles).nullable().describe('Null for a column that is not used');
