@@ -93,7 +93,7 @@ test('a card that arrives under my finger in chat is not taken, and a card’s t
   });
   await maja.api(`POST /sessions/${wanted.id}/swap`, {});
   const page = await openAs(anna, `chat/${gym.concepts.Spinning.chatChannelId}`);
-  const card = swapCard(page).filter({ hasText: 'Studio 1' });
+  const card = swapCard(page).filter({ hasText: '18:00' });
 
   const tap = (await aimAt(card.getByRole('button', { name: 'Take it' })))('Early room');
   await maja.api(`POST /sessions/${early.id}/swap`, {});

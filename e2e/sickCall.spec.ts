@@ -28,6 +28,7 @@ test('a sick call takes two taps, and the coach who steps in takes one', async (
   ]);
 
   await press(substitute, /^Take Spinning/);
+  await expect(mainOf(page)).not.toContainText('Needs coach');
   await expect(mainOf(page)).toContainText('Bo Lind');
   expect(await substituteTaps()).toBe(1);
 });

@@ -36,7 +36,7 @@ class EchoChannel {
   }
 
   erase(message: Message) {
-    return this.write('message', { ...message, text: '', imageId: null, erased: true });
+    return this.write('message', { ...message, text: '', imageId: null, swap: null, erased: true });
   }
 
   updateCard(message: Message, change: object) {
@@ -58,7 +58,13 @@ class EchoChannel {
 
   summary(): Channel {
     const { messages, seq, readPosition } = this;
-    const unseen = messages.slice(readPosition);
+    const unread = messages
+      .slice(readPosition)
+      .filter(({ senderId, erased, swap }) =>
+        swap
+          ? swap.status === 'open' && swap.taggedUserIds.includes(maja.id)
+          : senderId !== maja.id && !erased,
+      );
     return {
       id: channelId,
       name: spinning.name,
@@ -66,7 +72,8 @@ class EchoChannel {
       conceptId: spinning.id,
       seq,
       readPosition,
-      unread: unseen.filter(({ senderId, erased }) => senderId !== maja.id && !erased).length,
+      unread: unread.length,
+      unreadCards: unread.filter(({ swap }) => swap).map(({ position }) => position),
       lastPosition: messages.length,
       lastMessage: messages.at(-1) ?? null,
     };

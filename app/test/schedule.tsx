@@ -35,6 +35,7 @@ export const takenBy = ({ id }: { id: string }, session: Session): Session => ({
 
 export const anOpening = (session: Session, fields: Partial<Opening> = {}): Opening => ({
   session,
+  declined: false,
   ...unremarkable,
   ...fields,
 });
@@ -50,6 +51,8 @@ export const requestOf = (session: Session, fields: Partial<SwapRequest> = {}): 
   sessionId: session.id,
   requesterId: session.coachId!,
   taggedUserIds: [],
+  toUserIds: [],
+  inReturnId: null,
   reason: null,
   status: 'open',
   takenBy: null,
@@ -80,6 +83,8 @@ export function fakeSchedule(server: ReturnType<typeof fakeServer>) {
         .filter(({ coachId, swap }) => coachId !== maja.id && (swap || !coachId))
         .map((session) => anOpening(session)),
     );
+    server.on('GET /sessions/:id/trades', () => []);
+    server.on('GET /sessions/:id/asked', () => ({ askedAt: null, coaches: [] }));
     server.on('GET /me/time-away', () => []);
     return server.signIn();
   });

@@ -9,7 +9,7 @@ import { notificationCalls } from './notifications';
 import { attachedPlanSchema } from './planContent';
 import { planSchema } from './plans';
 import { sessionsSchema } from './sessions';
-import { swapSchema, timeAwaySchema } from './swaps';
+import { answerSchema, swapSchema, timeAwaySchema } from './swaps';
 import { usualWeekSchema } from './usualWeek';
 
 export const profileSchema = z
@@ -45,6 +45,7 @@ const ownDataSchema = z.object({
   swapRequests: z.array(swapSchema),
   timeAway: z.array(timeAwaySchema),
   usualWeek: usualWeekSchema,
+  answers: z.array(z.object({ sessionId: id, answer: answerSchema })),
   messages: z.array(messageSchema),
   images: z.array(z.object({ id, dataUri: z.string().describe('A JPEG in base64') })),
   readPositions: z.array(z.object({ channelId: id, position: z.int() })),

@@ -25,7 +25,12 @@ export const messageSchema = z
 export type Message = z.infer<typeof messageSchema>;
 
 const readStateSchema = z.object({
-  unread: z.int().describe("Other people's messages after readPosition that are not erased"),
+  unread: z
+    .int()
+    .describe(
+      "Other people's messages after readPosition that are not erased. A card counts only while it is open and tags me",
+    ),
+  unreadCards: z.array(z.int()).describe('The positions of the cards that count'),
   readPosition: z.int(),
   lastPosition: z.int(),
   seq: z.int().describe('The change number at which these figures held'),
@@ -122,5 +127,5 @@ export type ChatEvent =
   | ({ type: 'message' } & Message)
   | ({ type: 'swap_card_updated' } & Message)
   | ({ type: 'unread'; channelId: string } & ReadState)
-  /** Too many messages changed to send: catch up with `after`. */
+  /** A card was erased, or too many messages to send: catch up with `after`, and count again. */
   | { type: 'channel_stale'; channelId: string };

@@ -22,6 +22,10 @@ export const limits = {
 
   room: 60,
   swapNote: 500,
+  chosenColleagues: 10,
+  chosenUntilHours: 48,
+  sessionsPerAnswer: 500,
+  tradeChoices: 200,
   undoSeconds: 60,
   withdrawalsPerDay: 10,
   cancelReason: 100,

@@ -2,7 +2,7 @@
 import type { InboxNotice, NoticeKind } from './notifications';
 
 /** These ask the reader to take a session. */
-export const askKinds: NoticeKind[] = ['tagged', 'coach_needed', 'swap_reminder'];
+export const askKinds: NoticeKind[] = ['trade_offered', 'tagged', 'coach_needed', 'swap_reminder'];
 
 type Target =
   | { page: 'server-status' | 'account' | 'openings' }

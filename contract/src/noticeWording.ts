@@ -42,8 +42,8 @@ interface Phrases {
   firstSession: string;
   movedSession: string;
   withoutSession: Record<AccountKind, Wording>;
-  /** `took` is an `assigned` by oneself. */
-  titles: Record<SessionKind | 'took', Forms>;
+  /** `took` is an `assigned` by oneself, and `traded` one by a colleague who accepts a trade. */
+  titles: Record<SessionKind | 'took' | 'traded', Forms>;
   /** For a notice with several kinds of news. A kind that is left out has its title. */
   parts: Partial<Record<NoticeKind, Forms>>;
 }
@@ -103,6 +103,22 @@ const en: Phrases = {
       '{count} sessions you were asked to take have moved',
     ],
     swap_taken: ['{actor} steps in for you', '{actor} steps in for {count} of your sessions'],
+    trade_offered: ['{actor} offers you a trade', '{actor} offers you {count} trades'],
+    traded: ['{actor} accepted your trade', '{actor} accepted {count} of your trades'],
+    traded_away: [
+      '{actor} leads your session in return',
+      '{actor} leads {count} of your sessions in return',
+    ],
+    given_back: ['A session is not yours after all', '{count} sessions are not yours after all'],
+    trade_ended: ['The trade is off', '{count} trades are off'],
+    all_declined: [
+      'Nobody can step in for you. The admins are alerted',
+      'Nobody can take {count} of your sessions. The admins are alerted',
+    ],
+    swap_opened: [
+      'Your request is now open to everyone',
+      '{count} of your requests are now open to everyone',
+    ],
     tagged: ['{actor} asks for a swap', '{actor} asks for {count} swaps'],
     coach_needed: ['A session needs a coach', '{count} sessions need a coach'],
     swap_reminder: ['A swap is still open', '{count} swaps are still open'],
@@ -119,6 +135,11 @@ const en: Phrases = {
     moved: ['1 is moved or changed', '{count} are moved or changed'],
     moved_without_plan: ['1 needs a new plan', '{count} need new plans'],
     swap_taken: ['1 has a substitute', '{count} have a substitute'],
+    traded_away: [
+      'It replaces the session that you traded',
+      'They replace the {count} that you traded',
+    ],
+    given_back: ['The trade is undone', '{count} trades are undone'],
     tagged: ['A colleague asks for a swap', 'Colleagues ask for {count} swaps'],
     coach_left: ['A session lost its coach', '{count} sessions lost their coach'],
   },
@@ -182,6 +203,22 @@ const sv: Phrases = {
       '{count} pass du tillfrågats om har flyttats',
     ],
     swap_taken: ['{actor} hoppar in för dig', '{actor} hoppar in på {count} av dina pass'],
+    trade_offered: ['{actor} vill byta pass med dig', '{actor} vill byta {count} pass med dig'],
+    traded: ['{actor} tackade ja till bytet', '{actor} tackade ja till {count} byten'],
+    traded_away: [
+      '{actor} leder ditt pass i utbyte',
+      '{actor} leder {count} av dina pass i utbyte',
+    ],
+    given_back: ['Ett pass blir inte ditt ändå', '{count} pass blir inte dina ändå'],
+    trade_ended: ['Bytet blir inte av', '{count} byten blir inte av'],
+    all_declined: [
+      'Ingen kan hoppa in för dig. Gymmets admin har fått besked',
+      'Ingen kan ta {count} av dina pass. Gymmets admin har fått besked',
+    ],
+    swap_opened: [
+      'Din förfrågan är nu öppen för alla',
+      '{count} av dina förfrågningar är nu öppna för alla',
+    ],
     tagged: ['{actor} söker vikarie', '{actor} söker vikarie till {count} pass'],
     coach_needed: ['Ett pass saknar instruktör', '{count} pass saknar instruktör'],
     swap_reminder: ['Vikarie söks fortfarande', 'Vikarie söks fortfarande till {count} pass'],
@@ -201,6 +238,11 @@ const sv: Phrases = {
     moved: ['1 är flyttat eller ändrat', '{count} är flyttade eller ändrade'],
     moved_without_plan: ['1 behöver ett nytt upplägg', '{count} behöver nya upplägg'],
     swap_taken: ['1 har fått vikarie', '{count} har fått vikarie'],
+    traded_away: [
+      'Det ersätter passet som du bytte bort',
+      'De ersätter de {count} som du bytte bort',
+    ],
+    given_back: ['Bytet är ångrat', '{count} byten är ångrade'],
     tagged: ['En kollega söker vikarie', 'Kollegor söker vikarie till {count} pass'],
     coach_left: ['Ett pass blev utan instruktör', '{count} pass blev utan instruktör'],
   },
@@ -262,7 +304,8 @@ export function wordNotice(
   const titleOf = ({ kind, count }: Part): string => {
     if (isAccountKind(kind)) return phrases.withoutSession[kind].title;
     const isOwnTake = kind === 'assigned' && notice.actorId === reader.id;
-    return say(phrases.titles[isOwnTake ? 'took' : kind], count);
+    const isTrade = kind === 'assigned' && notice.parts.some((part) => part.kind === 'traded_away');
+    return say(phrases.titles[isOwnTake ? 'took' : isTrade ? 'traded' : kind], count);
   };
 
   const headline = headlineOf(notice);

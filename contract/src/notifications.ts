@@ -19,6 +19,12 @@ export const noticeKinds = [
   'excused',
   'restored_without_you',
   'swap_taken',
+  'traded_away',
+  'given_back',
+  // To a requester; `trade_ended` to their colleague too
+  'trade_ended',
+  'all_declined',
+  'swap_opened',
   // To admins; `swap_expired` to the requester too
   'swap_expired',
   'coach_left',
@@ -26,6 +32,7 @@ export const noticeKinds = [
   // To the coach of a session whose plan was someone else's
   'plan_removed',
   // To coaches who could take it; `request_moved` to those who no longer can
+  'trade_offered',
   'tagged',
   'coach_needed',
   'swap_reminder',

@@ -71,11 +71,13 @@ export const problems = {
   not_your_session: [403, 'Only the coach of the session can do this'],
   not_qualified: [403, 'This session is not in one of your concepts'],
   own_swap: [403, 'You cannot take your own swap. Withdraw it instead'],
+  not_chosen: [403, 'That request is put to other colleagues'],
   already_taken: [409, 'Already taken by {name}'],
   already_started: [409, 'The session has already started'],
   session_cancelled: [409, 'The session is cancelled'],
   swap_already_open: [409, 'A swap is already requested for this session'],
   swap_ended: [409, 'That swap request is no longer open'],
+  is_a_trade: [409, 'That session is offered as a trade. Answer or withdraw the offer instead'],
   undo_too_late: [409, 'It is too late to undo. Request a swap instead'],
   undo_blocked: [409, 'Your colleague can no longer lead the session. Request a swap instead'],
   too_many_withdrawals: [
@@ -83,6 +85,9 @@ export const problems = {
     'You have changed your mind about this session too many times today. Ask your gym admin for help',
   ],
   overlap: [422, 'You already lead a session at that time'],
+  cannot_be_asked: [422, 'Someone that you chose cannot take the session'],
+  not_their_session: [422, 'The session in return must be one that your colleague leads'],
+  trade_blocked: [422, 'Your colleague can no longer take your session, so nothing was traded'],
   coach_unavailable: [422, 'That coach is not an active member of the gym'],
 
   // Timetable import

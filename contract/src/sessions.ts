@@ -21,7 +21,15 @@ export const sessionSchema = z
     createdBy: id,
     seriesId: id.nullable(),
     swap: z
-      .object({ id, asked: z.int().describe('How many coaches are tagged') })
+      .object({
+        id,
+        asked: z.int().describe('How many coaches are tagged'),
+        toUserIds: z
+          .array(id)
+          .optional()
+          .describe('Only these may take it. Absent if everyone may'),
+        inReturnId: id.nullish().describe('For a trade, the session that the requester takes'),
+      })
       .nullable()
       .describe('The open swap request'),
     planSummary: planSummarySchema.nullable(),
@@ -41,8 +49,11 @@ const historyEntrySchema = z.object({
     'assigned',
     'unassigned',
     'asked',
+    'opened',
     'withdrew',
     'took',
+    'traded',
+    'trade_ended',
     'undid',
     'expired',
     'moved',

@@ -6,6 +6,7 @@ import type { NotificationEvent } from './notifications';
 import type { PlanEvent } from './plans';
 import type { ProblemBody } from './problems';
 import type { SessionEvent } from './sessions';
+import type { SwapEvent } from './swaps';
 
 export const clientFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ping') }),
@@ -25,4 +26,5 @@ export type ServerEvent =
   | GymEventChange
   | NotificationEvent
   | PlanEvent
-  | SessionEvent;
+  | SessionEvent
+  | SwapEvent;

@@ -11,12 +11,21 @@ export const swapSchema = z
     sessionId: id,
     requesterId: id,
     taggedUserIds: z.array(id).describe('Those who were asked, and still can take it'),
+    toUserIds: z.array(id).describe('Only these may take it. Empty once everyone may'),
+    inReturnId: id.nullable().describe('For a trade, the session that the requester takes'),
     status: z.enum(['open', 'taken', 'withdrawn', 'expired']),
     takenBy: id.nullable(),
     reason: z
-      .enum(['assigned', 'unassigned', 'cancelled', 'admin_withdrew'])
+      .enum([
+        'assigned',
+        'unassigned',
+        'cancelled',
+        'admin_withdrew',
+        'trade_declined',
+        'trade_lapsed',
+      ])
       .nullable()
-      .describe('What ended it, unless a take, the requester or the clock did'),
+      .describe('What ended it, unless a take, the requester or its expiry did'),
     messageId: id,
     note: z.string(),
     includePlan: z.boolean().describe('Whether the plan stays attached for whoever takes it'),
@@ -44,28 +53,66 @@ const candidateSchema = z
   .meta({ id: 'Candidate' });
 export type Candidate = z.infer<typeof candidateSchema>;
 
-const openingSchema = candidateSchema.omit({ userId: true }).extend({ session: sessionSchema });
+const openingSchema = candidateSchema
+  .omit({ userId: true })
+  .extend({ session: sessionSchema, declined: z.boolean() });
 export type Opening = z.infer<typeof openingSchema>;
 
 const coverSchema = z.object({
   session: sessionSchema,
   candidates: z.array(candidateSchema),
-  whyNobody: z.enum(['nobody_qualified', 'all_busy', 'all_away']).nullable(),
+  whyNobody: z.enum(['nobody_qualified', 'all_busy', 'all_away', 'all_declined']).nullable(),
 });
 export type Cover = z.infer<typeof coverSchema>;
 
 export const timeAwaySchema = dateRangeSchema.extend({ id, openSwaps: z.int() });
 export type TimeAway = z.infer<typeof timeAwaySchema>;
 
-const swapAskSchema = z.object({
-  note: text(0, limits.swapNote).default(''),
-  includePlan: z.boolean().default(true),
-});
+const swapAskSchema = z
+  .object({
+    note: text(0, limits.swapNote).default(''),
+    includePlan: z.boolean().default(true),
+    toUserIds: list(id, limits.chosenColleagues).optional().describe('Everyone, if left out'),
+    inReturnId: id.nullish().describe('A session of the one who is asked, which I take in return'),
+  })
+  .refine(({ toUserIds }) => toUserIds?.length !== 0, {
+    path: ['toUserIds'],
+    error: 'Name a colleague, or leave it out to ask everyone',
+  })
+  .refine(({ toUserIds, inReturnId }) => !inReturnId || toUserIds?.length === 1, {
+    path: ['inReturnId'],
+    error: 'A trade is offered to exactly one colleague',
+  });
 export type SwapAsk = z.infer<typeof swapAskSchema>;
+
+export const answerSchema = z.enum(['seen', 'declined', 'taken_off']);
+export type Answer = z.infer<typeof answerSchema>;
+
+const whoWasAskedSchema = z.object({
+  askedAt: instant.nullable().describe('Null while nobody is asked, as for a new session'),
+  coaches: z.array(
+    z.object({
+      userId: id,
+      answer: answerSchema.nullable(),
+      reachable: z.boolean().describe('Whether requests reach them by push or mail'),
+      phone: z.string().nullable().describe('Null unless the caller may see it'),
+    }),
+  ),
+});
+export type WhoWasAsked = z.infer<typeof whoWasAskedSchema>;
+
+const severalSchema = z.object({ sessionIds: list(id, limits.sessionsPerAnswer) });
+
+const takenSeveralSchema = z.object({
+  taken: sessionsSchema,
+  refused: z.array(z.object({ id, code: z.string().describe('As a take of it alone would give') })),
+});
+export type TakenSeveral = z.infer<typeof takenSeveralSchema>;
 
 export const swapCalls = {
   'POST /sessions/:id/take': {
-    summary: 'Take an unstaffed session or an open swap. With swapId, only that swap',
+    summary:
+      'Take an unstaffed session or an open swap, or accept a trade. With swapId, only that one',
     access: 'member',
     body: z.object({ swapId: id.nullish() }),
     answer: sessionSchema,
@@ -86,20 +133,71 @@ export const swapCalls = {
     answer: swapSchema.nullable(),
   },
   'POST /sessions/:id/swap': {
-    summary: 'Ask the eligible coaches to take my session',
+    summary: 'Ask the eligible coaches, or some of them, to take my session, or offer one a trade',
     access: 'member',
     body: swapAskSchema,
     answer: swapSchema,
+  },
+  'POST /sessions/:id/swap/open': {
+    summary: 'Open a request that was put to chosen colleagues to everyone',
+    access: 'member',
+    answer: swapSchema,
+  },
+  'GET /sessions/:id/trades': {
+    summary:
+      `What I could take in return for my session: a colleague's next ${limits.tradeChoices} or, ` +
+      "without coachId, anyone's that overlap it",
+    access: 'member',
+    query: z.object({ coachId: id.optional() }),
+    answer: sessionsSchema,
   },
   'DELETE /sessions/:id/swap': {
     summary: "Withdraw my swap request or, as the gym's admin, a coach's",
     access: 'member',
     answer: swapSchema,
   },
+  'POST /sessions/:id/decline': {
+    summary: "Say that I can't make it. That ends a trade which I was offered",
+    access: 'member',
+  },
+  'DELETE /sessions/:id/decline': { summary: 'Take back my no', access: 'member' },
+  'GET /sessions/:id/asked': {
+    summary: "Who was asked to take a session, for its requester and its gym's admins",
+    access: 'member',
+    answer: whoWasAskedSchema,
+  },
   'GET /me/openings': {
     summary: 'Every unstaffed session and open swap that I can take, soonest first',
     access: 'member',
+    query: z.object({ include: z.enum(['declined']).optional() }),
     answer: z.array(openingSchema),
+  },
+  'POST /me/openings/take': {
+    summary: 'Take those of the sessions that I can. A trade is refused',
+    access: 'member',
+    body: severalSchema,
+    answer: takenSeveralSchema,
+  },
+  'DELETE /me/openings/take': {
+    summary: 'Undo my take of all the sessions, or of none',
+    access: 'member',
+    body: severalSchema,
+    answer: sessionsSchema,
+  },
+  'POST /me/openings/decline': {
+    summary: "Say that I can't make those of the sessions that are open to me",
+    access: 'member',
+    body: severalSchema,
+  },
+  'DELETE /me/openings/decline': {
+    summary: 'Take back my no to the sessions',
+    access: 'member',
+    body: severalSchema,
+  },
+  'POST /me/openings/seen': {
+    summary: 'Say that I have seen those of the sessions that I am asked to take',
+    access: 'member',
+    body: severalSchema,
   },
   'GET /me/swaps': {
     summary: 'My sessions with an open swap request, soonest first',
@@ -137,3 +235,9 @@ export const swapCalls = {
     body: z.object({ withdrawSwaps: z.boolean().default(true) }),
   },
 } as const satisfies CallTable;
+
+export type SwapEvent =
+  /** To a requester and the gym's admins: someone has seen the sessions, or answered. */
+  | { type: 'answers_changed'; sessionIds: string[] }
+  /** To the one who has said no, or taken it back. */
+  | { type: 'declines_changed' };

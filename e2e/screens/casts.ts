@@ -59,6 +59,25 @@ export async function demoCast(server: TestServer): Promise<Cast> {
   });
   const [notice] = await coach('Hugo').api<{ id: string }[]>('GET /notifications');
 
+  // Later still, a term is vacant, and the admin offers Hugo a trade.
+  const addLater = (fields: object) =>
+    admin.api<Session[]>('POST /sessions', {
+      ...hugos,
+      startTime: '17:00',
+      endTime: '17:45',
+      ...fields,
+    });
+  await addLater({ coachId: null, date: day(130), repeatUntil: day(200) });
+  const [offered, tradable] = await addLater({
+    coachId: admin.id,
+    date: day(99),
+    repeatUntil: day(106),
+  });
+  await admin.api(`POST /sessions/${offered.id}/swap`, {
+    toUserIds: [hugos.coachId],
+    inReturnId: first.id,
+  });
+
   return {
     viewers: {
       admin,
@@ -72,6 +91,8 @@ export async function demoCast(server: TestServer): Promise<Cast> {
       gym: mine.gymId,
       plan: mine.planId!,
       swapped: swapped.id,
+      offered: offered.id,
+      tradable: tradable.id,
       swapDay: swapped.date,
       unstaffed: spinning.find(({ status }) => status === 'unstaffed')!.id,
       cancelled: sessions.find(({ status }) => status === 'cancelled')!.id,

@@ -18,6 +18,7 @@ const signIn = [type('signIn.email', emailOf('Omar')), password, tap('signIn.sub
 const newEmail: Step = (...visit) =>
   type('signIn.email', `kim${randomInt(1e6)}@example.com`)(...visit);
 const toLatestMessage: Step = (page) => conversation(page).evaluate((log) => log.scrollTo(0, 0));
+const chooseHugo = [tap('swap.request'), tap(/Hugo/)];
 const nameGym = [type('setup.gymName', 'Kungsholmen'), next];
 const period = (texts: string) => [
   type(`${texts}.from`, inDays(7)),
@@ -46,6 +47,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
   },
   Openings: {
     list: ['coach', 'openings'],
+    weeks: ['coach', 'openings', tap('openings.chooseWeeks')],
     requests: ['asker', 'openings', tap('openings.myRequests')],
   },
   Planning: {
@@ -60,6 +62,10 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
   Session: {
     mine: ['admin', 'sessions/:mine'],
     swap: ['admin', 'sessions/:mine', tap('swap.request')],
+    chosen: ['admin', 'sessions/:tradable', ...chooseHugo],
+    inReturn: ['admin', 'sessions/:tradable', ...chooseHugo, tap('swap.inReturn')],
+    offered: ['coach', 'sessions/:offered'],
+    asked: ['admin', 'sessions/:unstaffed'],
     plans: ['admin', 'sessions/:mine', tap('session.replacePlan')],
     unstaffed: ['coach', 'sessions/:unstaffed'],
     wanted: ['admin', 'sessions/:swapped'],

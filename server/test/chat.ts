@@ -38,6 +38,8 @@ export function swapCard(chain: TestChain, requesterId: string): SwapCard {
     messageId: randomUUID(),
     requesterId,
     taggedUserIds: [],
+    toUserIds: [],
+    inReturnId: null,
     status: 'open',
     takenBy: null,
     reason: null,

@@ -80,7 +80,7 @@ export async function furnishChain(server: TestServer) {
     ...chain,
     coach,
     ids,
-    fields: { ...fields, planId: plan.id } as Record<string, unknown>,
+    fields: { ...fields, planId: plan.id, sessionIds: [session.id] } as Record<string, unknown>,
   };
 }
 

@@ -24,6 +24,10 @@ export const refusedTake = (member: TestMember, { id }: Known, swapId?: string) 
   member.refusal('POST', `/sessions/${id}/take`, { swapId });
 export const ask = (member: TestMember, { id }: Known, body?: object) =>
   member.post(`/sessions/${id}/swap`, body);
+export const decline = (member: TestMember, { id }: Known) =>
+  member.post(`/sessions/${id}/decline`);
+export const openingIds = async (member: TestMember): Promise<string[]> =>
+  (await member.get('/me/openings')).map(({ session }) => session.id);
 export const reread = (member: TestMember, { id }: Known) => member.get(`/sessions/${id}`);
 
 export const gymSessions = ({ admin, gym }: TestChain, gymId = gym.id): Promise<any[]> =>
@@ -78,7 +82,8 @@ export async function placeInTime(
       select make_interval(secs => extract(epoch from min(starts_at) - now()) - ${hours * 3600}) as by
       from sessions where id = any(${ids})
     ), asked as (
-      update swaps set told_at = told_at - shift.by from shift where session_id = any(${ids})
+      update swaps set told_at = told_at - shift.by, created_at = created_at - shift.by
+      from shift where session_id = any(${ids})
     )
     update sessions set starts_at = starts_at - shift.by, ends_at = ends_at - shift.by,
       local_date = (starts_at - shift.by) at time zone 'Europe/Stockholm'

@@ -78,6 +78,7 @@ const answers = {
   'GET /sessions/:id': { ...mine, plan },
   'GET /sessions/:id/candidates': [aCandidate(hugo)],
   'GET /sessions/:id/history': [],
+  'GET /sessions/:id/trades': [],
   'GET /setup/timezones': ['Europe/Stockholm'],
   'POST /sessions/:id/availability': anAvailability(aFit(hugo)),
   'POST /setup/check': undefined,

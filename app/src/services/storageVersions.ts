@@ -23,6 +23,7 @@ const migrations = [
     'distantSession',
     'notices',
   ),
+  dropCached('channels', 'transcript', 'openSwap', 'openings'),
 ];
 
 export const storageVersion = migrations.length + 1;

@@ -7,9 +7,10 @@ import { defineResource } from './loader';
 import { loadRows } from './sessions/lists';
 import { currentUser } from './signIn';
 
-const slotOf = ({ gymId, start, end }: Session): string => [gymId, start, end].join();
+const slotOf = ({ gymId, start, end, swap }: Session): string =>
+  [gymId, start, end, swap?.inReturnId].join();
 
-/** What I can take, soonest first, each with the slot that the server found me free for. */
+/** What I can take or have declined, soonest first, each with the slot that the server checked. */
 export const openings = defineResource({
   name: 'openings',
   load: () =>
@@ -38,8 +39,9 @@ export function updateOpenings(changed: Session[] | undefined): void {
   for (const { id } of changed.filter((session) => isMyRequest(session, me)))
     myRequests.patch((rows) => withItem(rows, { id }));
 
-  const slots = new Map(openings.peek()?.map(({ id, slot }) => [id, slot]));
-  // Only the server can tell whether I am free for a new slot, or after my own schedule changed.
+  const slots = new Map(openings.peek()?.map(({ id, slot, declined }) => [id, !declined && slot]));
+  // Only the server can tell whether my no still holds, and whether I am free for a new slot or
+  // after my own schedule changed.
   const needsServer = changed.some(
     (session) =>
       session.coachId === me.id ||

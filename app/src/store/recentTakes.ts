@@ -1,5 +1,6 @@
 import { limits } from '@inhopp/contract/limits';
 import type { Session } from '@inhopp/contract/sessions';
+import { useShallow } from 'zustand/react/shallow';
 import { withItem } from '@/utils/lists';
 import { createUserStore } from './lifecycle';
 import { useSessionTable } from './sessions/table';
@@ -15,8 +16,17 @@ export function rememberTake({ id, revision }: Session): void {
   );
 }
 
-/** For a minute after I took the session here, unless it has changed since. */
-export function useCanUndoTake(sessionId: string | undefined): boolean {
-  const take = useRecentTakes((takes) => takes.find(({ id }) => id === sessionId));
-  return useSessionTable(({ byId }) => !!take && byId.get(take.id)?.revision === take.revision);
+/** Those of the sessions that I took here in the last minute, and that have not changed since. */
+export function useUndoableTakes(sessionIds: (string | undefined)[]): string[] {
+  const takes = useRecentTakes(
+    useShallow((all) => all.filter(({ id }) => sessionIds.includes(id))),
+  );
+  return useSessionTable(
+    useShallow(({ byId }) =>
+      takes.filter(({ id, revision }) => byId.get(id)?.revision === revision).map(({ id }) => id),
+    ),
+  );
 }
+
+export const useCanUndoTake = (sessionId: string | undefined): boolean =>
+  useUndoableTakes([sessionId]).length > 0;

@@ -50,7 +50,7 @@ import { keepOnlyGyms } from './sessions/table';
 import { firstSteps } from './setup';
 import { currentUser, followOtherTab, leave, putMe, watchProfile } from './signIn';
 import { retrySignOuts } from './signOuts';
-import { invalidateSwaps } from './swaps';
+import { invalidateSwaps, whoWasAsked } from './swaps';
 import { awayPreview } from './timeAway';
 
 /** Everything that the stores react to. Called once, before the sign-in is restored. */
@@ -113,8 +113,17 @@ export function subscribeStores(): void {
   });
   // A session that passes from me to another frees its time, which only the notification tells.
   onServerEvent('notification', ({ notification: { parts } }) => {
-    if (parts.some(({ kind }) => ['swap_taken', 'unassigned', 'excused'].includes(kind)))
+    if (
+      parts.some(({ kind }) =>
+        ['swap_taken', 'traded_away', 'given_back', 'unassigned', 'excused'].includes(kind),
+      )
+    )
       openings.invalidate();
+  });
+  onServerEvent('declines_changed', () => openings.invalidate());
+  onServerEvent('answers_changed', ({ sessionIds }) => {
+    whoWasAsked.invalidate((id) => sessionIds.includes(id));
+    availability.invalidate();
   });
 
   // Plans

@@ -18,13 +18,27 @@ export const isStillToLead = (session: Session, now: number): boolean =>
 export const seeksCoach = ({ status }: Session): boolean =>
   status === 'unstaffed' || status === 'swap_requested';
 
+interface WithRequest {
+  swap: { toUserIds?: string[] } | null;
+}
+
+/** I am chosen by name. */
+export const isPutTo = ({ swap }: WithRequest, me: Viewer): boolean =>
+  !!swap?.toUserIds?.includes(me.id);
+
 /** Why I may not take over a session. Only the server knows all of mine, so it checks overlap. */
 export function whyNotEligible(
-  { coachId, gymId, conceptId }: Pick<Session, 'coachId' | 'gymId' | 'conceptId'>,
+  {
+    coachId,
+    gymId,
+    conceptId,
+    swap,
+  }: Pick<Session, 'coachId' | 'gymId' | 'conceptId'> & WithRequest,
   me: Viewer,
-): 'ownRequest' | 'otherGym' | 'otherConcept' | undefined {
+): 'ownRequest' | 'otherGym' | 'otherConcept' | 'othersChosen' | undefined {
   if (coachId === me.id) return 'ownRequest';
   if (!me.gymIds.includes(gymId)) return 'otherGym';
+  if (swap?.toUserIds?.length && !isPutTo({ swap }, me)) return 'othersChosen';
   return me.conceptIds.includes(conceptId) ? undefined : 'otherConcept';
 }
 

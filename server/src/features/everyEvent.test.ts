@@ -96,6 +96,7 @@ test('of every event, someone who runs another gym hears what a coach hears', as
   await host.delete(`/admin/coaches/${invite.user.id}`);
   expect(await guests.waitFor('coaches_stale')).toEqual({ type: 'coaches_stale' });
 
+  await guest.post(`/sessions/${(await addSession({ gymId: otherGym.id })).id}/decline`);
   await doOwnThings(guest, guests);
   expect(difference(everyType, typesHeardBy(guests)), 'never caused above').toEqual([]);
 });

@@ -51,8 +51,11 @@ test("every call refuses each id of another chain, where it accepts the caller's
     if (!theirs.id && idFields.length === 0) continue;
     const chain = await furnishChain(server);
     const own = sampleOf(call, chain);
-    const codeOf = async (changes: object) =>
-      (await sendSample(chain.admin, call, { ...own, ...changes })).body?.code;
+    const codeOf = async (changes: object) => {
+      const { body } = await sendSample(chain.admin, call, { ...own, ...changes });
+      // Taking several answers with a refusal for each.
+      return (body?.refused?.[0] ?? body)?.code;
+    };
 
     if (theirs.id) expect.soft(await codeOf({ id: theirs.id }), call.key).toBe('not_found');
     for (const name of idFields) {

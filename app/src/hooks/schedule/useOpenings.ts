@@ -7,7 +7,7 @@ import { useRows } from '@/store/sessions/lists';
 import { useMe } from '@/store/signIn';
 import { byStart, canTake, isMyRequest } from '@/utils/sessionRules';
 
-/** What I can take, soonest first. */
+/** What I can take, soonest first, with what I have declined. */
 export function useOpenings(): QueryResult<Opening[]> {
   const me = useMe();
   const now = useNow();

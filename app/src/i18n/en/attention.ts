@@ -9,6 +9,7 @@ export const attention = {
   why: {
     nobody_qualified: 'The gym has no {{concept}} coach to ask.',
     all_busy: 'Every {{concept}} coach has another session then.',
+    all_declined: 'Everyone who could lead {{concept}} then has said no, or is away or busy.',
     all_away: 'Everyone who could lead {{concept}} then is away or usually busy.',
   },
   none: 'Every class has a coach',

@@ -24,7 +24,7 @@ export const coachFit = {
     unqualified: '{{name}} does not have the concept {{what}}.',
     away: '{{name}} is away on {{dates}}.',
     usuallyBusy: '{{name}} is usually busy at that time ({{dates}}).',
-    takenOff: '{{name}} was taken off the session on {{dates}}.',
+    takenOff: '{{name}} was taken off the session on {{dates}}, or has said no to it.',
     tight: '{{name}} has under {{what}} between two gyms on {{dates}}.',
   },
   elsewhere: '{{time}} at another gym',

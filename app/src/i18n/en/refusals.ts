@@ -73,6 +73,11 @@ export const refusals = {
   already_started: 'The session has already started',
   session_cancelled: 'The session is cancelled',
   swap_already_open: 'A swap is already requested for this session',
+  not_chosen: 'That request is put to other colleagues',
+  is_a_trade: 'That session is offered as a trade. Answer or withdraw the offer instead',
+  cannot_be_asked: 'Someone that you chose can no longer take the session',
+  not_their_session: 'Your colleague no longer leads the session that you chose in return',
+  trade_blocked: 'Your colleague can no longer take your session, so nothing was traded',
   undo_too_late: 'It is too late to undo. Request a swap instead',
   undo_blocked: 'Your colleague can no longer lead the session. Request a swap instead',
   too_many_withdrawals:

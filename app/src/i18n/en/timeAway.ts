@@ -14,6 +14,7 @@ export const timeAway = {
   whyNobody: {
     nobody_qualified: 'No other coach',
     all_busy: 'All are busy',
+    all_declined: 'Others have said no',
     all_away: 'Others are away or busy',
   },
   uncovered: 'Nobody can take {{count}} of the sessions right now. The admins are alerted at once.',

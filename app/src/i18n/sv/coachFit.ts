@@ -26,7 +26,7 @@ export const coachFit: typeof english = {
     unqualified: '{{name}} har inte konceptet {{what}}.',
     away: '{{name}} är borta {{dates}}.',
     usuallyBusy: '{{name}} brukar inte kunna den tiden ({{dates}}).',
-    takenOff: '{{name}} har tagits bort från passet {{dates}}.',
+    takenOff: '{{name}} har tackat nej till eller tagits bort från passet {{dates}}.',
     tight: '{{name}} har mindre än {{what}} på sig mellan två gym {{dates}}.',
   },
   elsewhere: '{{time}} på ett annat gym',

@@ -73,6 +73,11 @@ export const refusals: typeof english = {
   already_started: 'Passet har redan börjat',
   session_cancelled: 'Passet är inställt',
   swap_already_open: 'Det finns redan en vikarieförfrågan för passet',
+  not_chosen: 'Förfrågan är ställd till andra kollegor',
+  is_a_trade: 'Passet erbjuds som ett byte. Svara på förslaget eller dra tillbaka det i stället',
+  cannot_be_asked: 'Någon som du valde kan inte längre ta passet',
+  not_their_session: 'Din kollega leder inte längre passet som du valde i utbyte',
+  trade_blocked: 'Din kollega kan inte längre ta ditt pass, så inget byttes',
   undo_too_late: 'Det är för sent att ångra. Sök vikarie i stället',
   undo_blocked: 'Din kollega kan inte längre leda passet. Sök vikarie i stället',
   too_many_withdrawals:

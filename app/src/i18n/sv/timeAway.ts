@@ -16,6 +16,7 @@ export const timeAway: typeof english = {
   whyNobody: {
     nobody_qualified: 'Ingen att fråga',
     all_busy: 'Alla upptagna',
+    all_declined: 'Övriga har tackat nej',
     all_away: 'Övriga kan inte då',
   },
   uncovered: 'Just nu kan ingen ta {{count}} av passen. Gymmets admin får besked direkt.',

@@ -5,6 +5,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { FlatList, Linking } from 'react-native';
 import { timing } from '@/config/timing';
+import { channelList } from '@/store/chat/channels';
 import { useOutbox } from '@/store/chat/outbox';
 import { channelId, echoSocket } from '../../../test/echoSocket';
 import { fakeServer, settle } from '../../../test/fakeServer';
@@ -72,6 +73,7 @@ function postCard(fields = {}) {
     sessionId: session.id,
     requesterId: hugo.id,
     taggedUserIds: [maja.id],
+    toUserIds: [],
     status: 'open',
     note: '',
     session,
@@ -225,4 +227,24 @@ test('a coach at another gym is told why the card is not for them', async () => 
 
   expect(screen.getByText('For coaches at Södermalm.')).toBeVisible();
   expect(screen.queryByRole('button', { name: /^Take/ })).toBeNull();
+});
+
+test('a card is unread only while it asks me, with no call to find out', async () => {
+  await openChannel();
+  const fetches = server.calls('GET /channels').length;
+  const unreadAfter = async (change) => {
+    change();
+    await settle();
+    return channelList.peek()![0].unread;
+  };
+
+  expect(
+    await unreadAfter(() => postCard({ toUserIds: ['other'], taggedUserIds: ['other'] })),
+  ).toBe(0);
+  expect(screen.getByText('For chosen colleagues.')).toBeVisible();
+  const update = (fields) => () => channel.updateCard(channel.messages[0], fields);
+  expect(await unreadAfter(update({ toUserIds: [], taggedUserIds: [maja.id] }))).toBe(1);
+  expect(await unreadAfter(update({ note: 'Please' }))).toBe(1);
+  expect(await unreadAfter(update({ status: 'taken', takenBy: hugo.id }))).toBe(0);
+  expect(server.calls('GET /channels')).toHaveLength(fetches);
 });

@@ -11,7 +11,7 @@ const maxCounted = 99;
 export function OpeningsCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openings = useOpenings().data ?? [];
+  const openings = useOpenings().data?.filter(({ declined }) => !declined) ?? [];
   const requests = useMyRequests().data ?? [];
   const first: Session | undefined = openings[0]?.session ?? requests[0];
   if (!first) return null;

@@ -4,18 +4,17 @@ import { Segments } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { DayList } from '@/components/features/schedule/DayList';
 import { useMyRequests, useOpenings } from '@/hooks/schedule/useOpenings';
-import { useSteadyOpenings } from '@/hooks/schedule/useSteadyOpenings';
 import type { RouteProps } from '@/navigation/types';
-import { OpeningRow } from './OpeningRow';
+import { OpeningList } from './OpeningList';
 import { RequestRow } from './RequestRow';
 
 export function OpeningsScreen({ navigation }: RouteProps<'Openings'>): ReactElement {
   const { t } = useTranslation();
   const openings = useOpenings();
-  const rows = useSteadyOpenings(openings.data);
+  const count = openings.data?.filter(({ declined }) => !declined).length;
   const requests = useMyRequests();
   const [list, setList] = useState<'toTake' | 'myRequests'>(
-    requests.data?.length && !openings.data?.length ? 'myRequests' : 'toTake',
+    requests.data?.length && !count ? 'myRequests' : 'toTake',
   );
 
   return (
@@ -30,7 +29,7 @@ export function OpeningsScreen({ navigation }: RouteProps<'Openings'>): ReactEle
             {
               value: 'toTake',
               label: t('openings.toTake'),
-              count: openings.data?.length,
+              count,
               hue: 'green',
             },
             {
@@ -43,20 +42,7 @@ export function OpeningsScreen({ navigation }: RouteProps<'Openings'>): ReactEle
         />
       }
     >
-      {list === 'toTake' && (
-        <DayList
-          query={{ ...openings, data: rows }}
-          sessionOf={({ session }) => session}
-          empty={{
-            icon: 'take',
-            hue: 'green',
-            title: t('openings.none'),
-            text: t('openings.noneHint'),
-          }}
-        >
-          {(opening) => <OpeningRow opening={opening} />}
-        </DayList>
-      )}
+      {list === 'toTake' && <OpeningList query={openings} />}
       {list === 'myRequests' && (
         <DayList
           query={requests}

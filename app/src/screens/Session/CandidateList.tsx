@@ -15,14 +15,16 @@ interface Props {
 
 const initialCount = 4;
 
-function Circumstance({
+export function Circumstance({
   away,
+  usuallyBusy,
   atGymUntil,
   atGymFrom,
   zone,
 }: Listed & { zone: string }): ReactElement | null {
   const { t } = useTranslation();
   if (away) return <Pill hue="yellow" icon="sun" label={t('swap.away')} />;
+  if (usuallyBusy) return <Pill label={t('swap.usuallyBusy')} />;
   const instant = atGymUntil ?? atGymFrom;
   if (!instant) return null;
   const label = t(atGymUntil ? 'swap.atGymUntil' : 'swap.atGymFrom', {

@@ -2,6 +2,7 @@ import type { Session } from '@inhopp/contract/sessions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { fakeServer, refuse, settle } from '../../../test/fakeServer';
+import { nativeFaults } from '../../../test/nativeTree';
 import { aSession, hugo, maja } from '../../../test/records';
 import {
   aCandidate,
@@ -126,6 +127,33 @@ describe('asking for a swap', () => {
     expect(screen.getByText('Nobody can take it right now')).toBeTruthy();
     expect(screen.getByText('Away')).toBeTruthy();
     expect(screen.getByRole('button', { name: 'Alert the admins' })).toBeEnabled();
+  });
+
+  test('a colleague who leads at the same time is offered a trade, and shows as asked', async () => {
+    const hugos = aSession({ coachId: hugo.id });
+    const session = await open(aSession());
+    const choice = { toUserIds: [hugo.id], inReturnId: hugos.id };
+    server.on('GET /sessions/:id/candidates', () => []);
+    server.on('GET /sessions/:id/trades', () => [hugos]);
+    server.on('GET /sessions/:id/asked', () => ({
+      askedAt: '2027-01-12T09:00:00.000Z',
+      coaches: [{ userId: hugo.id, answer: null, reachable: false, phone: '070-111 11 11' }],
+    }));
+    server.on('POST /sessions/:id/swap', () => {
+      const offered = upForSwap({ ...session, revision: 2 });
+      schedule.sessions = [{ ...offered, swap: { ...offered.swap!, ...choice } }, hugos];
+      return requestOf(offered, choice);
+    });
+
+    await tap('Request swap');
+    await tap(/Hugo Ek/, 'checkbox');
+    expect(nativeFaults()).toEqual([]);
+    await tap('Offer Hugo a trade');
+
+    expect(server.calls('POST /sessions/:id/swap')).toMatchObject([{ body: choice }]);
+    expect(screen.getByText('Gets no notifications')).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Call Hugo Ek' })).toBeTruthy();
+    expect(nativeFaults()).toEqual([]);
   });
 
   test('a request is withdrawn only after a yes', async () => {

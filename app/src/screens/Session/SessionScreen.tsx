@@ -1,11 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { runsGym } from '@inhopp/contract/rights';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/common';
+import { Card, IconButton } from '@/components/common';
 import { Loaded, Page, DeferredRender } from '@/components/features/frame';
 import { useNow } from '@/hooks/time/useNow';
 import type { RouteProps } from '@/navigation/types';
+import { reportSeen } from '@/store/seenRequests';
 import { useSession } from '@/store/sessions';
-import { hasStarted } from '@/utils/sessionRules';
+import { useMe } from '@/store/signIn';
+import { canTake, hasStarted } from '@/utils/sessionRules';
 import { AdminActions } from './AdminActions';
 import { ConceptNotice } from './ConceptNotice';
 import { HistorySheet } from './HistorySheet';
@@ -14,6 +17,7 @@ import { SessionFacts } from './SessionFacts';
 import { SessionNotice } from './SessionNotice';
 import { SessionPlan } from './SessionPlan';
 import { useMainActions } from './useMainActions';
+import { WhoWasAsked } from './WhoWasAsked';
 
 export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +25,12 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
   const query = useSession(route.params.id);
   const actions = useMainActions(query.data);
   const [showsHistory, setShowsHistory] = useState(false);
+  const me = useMe();
+  const openToMe = query.data && canTake(query.data, me, now) && query.data;
+
+  useEffect(() => {
+    if (openToMe) reportSeen([openToMe]);
+  }, [openToMe]);
 
   return (
     <Page
@@ -46,6 +56,13 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
             {session.swap && !hasStarted(session, now) && (
               <OpenRequest session={session} swap={session.swap} />
             )}
+            {session.status === 'unstaffed' &&
+              !hasStarted(session, now) &&
+              runsGym(me, session.gymId) && (
+                <Card animated tint="orange">
+                  <WhoWasAsked session={session} />
+                </Card>
+              )}
             <SessionPlan session={session} plan={query.plan} />
             {showsHistory && (
               <HistorySheet session={session} onClose={() => setShowsHistory(false)} />

@@ -1,7 +1,7 @@
 import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
+import { AnswerButtons } from '@/components/features/schedule/AnswerButtons';
 import { LeadButton } from '@/components/features/schedule/LeadButton';
-import { TakeButton } from '@/components/features/schedule/TakeButton';
 import { UndoButton } from '@/components/features/schedule/UndoButton';
 import { WithdrawButton } from '@/components/features/schedule/WithdrawButton';
 import { useTimeToLead } from '@/hooks/lead/useTimeToLead';
@@ -19,7 +19,14 @@ export function useMainActions(session: Session | undefined): ReactElement | und
   const undoable = useCanUndoTake(session?.id);
   if (!session) return undefined;
   if (canTake(session, me, now))
-    return <TakeButton sessionId={session.id} start={session.start} swapId={session.swap?.id} />;
+    return (
+      <AnswerButtons
+        sessionId={session.id}
+        start={session.start}
+        swapId={session.swap?.id}
+        inReturnId={session.swap?.inReturnId}
+      />
+    );
 
   const changeable = isMineToChange(session, me, now);
   if (!changeable && !leadable) return undefined;

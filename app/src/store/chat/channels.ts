@@ -6,6 +6,7 @@ import { timing } from '@/config/timing';
 import { sendFrame } from '@/services/socket';
 import { defineResource, useHeld } from '../loader';
 import { currentUser } from '../signIn';
+import { countsAsUnread } from './rules';
 
 export const channelList = defineResource({ name: 'channels', load: chatApi.channels });
 export const channelMembers = defineResource({ name: 'channelMembers', load: chatApi.members });
@@ -28,12 +29,18 @@ function changeChannel(id: string, change: (channel: Channel) => Channel): void 
 // The server sends everyone the same frame, so each device keeps its own count from the changes.
 function withChange(channel: Channel, message: Message): Channel {
   if (message.seq !== channel.seq + 1) return channel;
-  const isNew = message.position > channel.lastPosition;
-  const counts = message.position > channel.readPosition && message.senderId !== currentUser()?.id;
+  const { position } = message;
+  const myId = currentUser()?.id;
+  const isUnseen = position > channel.readPosition;
+  const counts = isUnseen && countsAsUnread(message, myId);
+  const wasUnreadText = isUnseen && message.erased && message.senderId !== myId;
+  const counted = wasUnreadText || channel.unreadCards.includes(position);
+  const otherCards = channel.unreadCards.filter((card) => card !== position);
   return {
     ...channel,
     seq: message.seq,
-    unread: channel.unread + (counts ? Number(isNew) - Number(message.erased) : 0),
+    unread: Math.max(0, channel.unread + Number(counts) - Number(counted)),
+    unreadCards: counts && message.swap ? [...otherCards, position] : otherCards,
     ...(message.position >= channel.lastPosition && {
       lastPosition: message.position,
       lastMessage: message,
@@ -44,7 +51,9 @@ function withChange(channel: Channel, message: Message): Channel {
 function markRead(channelId: string, position: number): void {
   if (!sendFrame({ type: 'read', channelId, position })) return;
   changeChannel(channelId, (channel) =>
-    position === channel.lastPosition ? { ...channel, unread: 0, readPosition: position } : channel,
+    position === channel.lastPosition
+      ? { ...channel, unread: 0, unreadCards: [], readPosition: position }
+      : channel,
   );
 }
 
@@ -65,10 +74,10 @@ export function countMessage(message: Message): void {
 }
 
 export function putUnread(event: Extract<ServerEvent, { type: 'unread' }>): void {
-  const { channelId, seq, unread, readPosition } = event;
+  const { channelId, seq, unread, unreadCards, readPosition } = event;
   changeChannel(channelId, (channel) => {
     const isCurrent = seq === channel.seq && readPosition >= channel.readPosition;
-    return isCurrent ? { ...channel, unread, readPosition } : channel;
+    return isCurrent ? { ...channel, unread, unreadCards, readPosition } : channel;
   });
   if (seqOf(channelId) !== seq) channelList.invalidate();
 }

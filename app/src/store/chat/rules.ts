@@ -1,6 +1,7 @@
 import type { Message, ReadState } from '@inhopp/contract/chat';
 import type { User } from '@inhopp/contract/directory';
 import { moderatesChannel } from '@inhopp/contract/rights';
+import type { SwapCard } from '@inhopp/contract/swaps';
 import { minutesBetween } from '@/utils/days';
 import type { Outgoing } from './outbox';
 
@@ -23,6 +24,14 @@ export function mayDelete(me: User, { senderId, channelId, erased, swap }: Messa
   );
 }
 
+export const asksMe = ({ status, taggedUserIds }: SwapCard, myId: string | undefined): boolean =>
+  status === 'open' && taggedUserIds.some((id) => id === myId);
+
+export const countsAsUnread = (
+  { senderId, erased, swap }: Message,
+  myId: string | undefined,
+): boolean => (swap ? asksMe(swap, myId) : senderId !== myId && !erased);
+
 /** Undefined if there is none, or if it may be older than the loaded messages. */
 export function firstUnread(
   messages: Message[],
@@ -33,5 +42,5 @@ export function firstUnread(
   if (from < 0) return undefined;
   return messages
     .slice(from, from + lastPosition - readPosition)
-    .find(({ senderId, erased }) => senderId !== myId && !erased);
+    .find((message) => countsAsUnread(message, myId));
 }

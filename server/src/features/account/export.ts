@@ -15,6 +15,7 @@ import { noticeJson } from '../notifications/inbox';
 import { readPrefs } from '../notifications/prefs';
 import { plansOf } from '../plans/planSql';
 import { exportSchedule } from '../schedule/people';
+import { answersOf } from '../schedule/storedAnswers';
 import { usualWeekOf } from '../schedule/usualWeek';
 import { ownProfile } from './profile';
 
@@ -30,6 +31,7 @@ async function ownRecords(db: Queries, caller: Caller): Promise<Omit<OwnData, 'i
       where c.owner_id = ${id} group by c.id order by min(s.starts_at)`),
     ...(await exportSchedule(db, id)),
     usualWeek: await usualWeekOf(db, id),
+    answers: await answersOf(db, id),
     messages: await exportMessages(db, id),
     readPositions: await db.all(
       sql`select channel_id, position from channel_reads where user_id = ${id}`,

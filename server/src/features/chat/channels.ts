@@ -13,7 +13,8 @@ export async function channelsOf(db: Queries, caller: Member): Promise<Channel[]
     select ${messageColumns}, json_build_object(
       'id', c.id, 'name', coalesce(gyms.name, concepts.name), 'gymId', c.gym_id,
       'conceptId', c.concept_id, 'unread', state.unread, 'seq', state.seq,
-      'readPosition', state.read_position, 'lastPosition', state.last_position
+      'readPosition', state.read_position, 'lastPosition', state.last_position,
+      'unreadCards', state.unread_cards
     ) as channel
     from ${channelsWithReadState(caller.id)}
     left join gyms on gyms.id = c.gym_id

@@ -5,7 +5,7 @@ import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
-import { advanceCounters, lockChannels } from './channelLock';
+import { advanceCounters, lockChannels, type LockedChannel } from './channelLock';
 import { hasMember } from './membership';
 import { messageColumns, publishMessage } from './messageRecord';
 
@@ -23,6 +23,10 @@ const erasing = (which: Sql): Sql => sql`
   ), dropped as (
     delete from images where id in (select image_id from chosen)
   ), ${advanceCounters}`;
+
+/** An erased card looks like any erased message, so it leaves its readers unsure of their counts. */
+const askToRecount = (tx: Transaction, { id, audience }: LockedChannel): void =>
+  tx.publish(audience, { type: 'channel_stale', channelId: id });
 
 export async function eraseMessage(tx: Transaction, caller: Member, id: string): Promise<Message> {
   const [locked] = await lockChannels(
@@ -43,6 +47,7 @@ export async function eraseMessage(tx: Transaction, caller: Member, id: string):
     sql`with ${erasing(sql`m.id = ${id}`)} select ${messageColumns} from written m`,
   );
   publishMessage(tx, channel, 'message', erased);
+  if (message.swap) askToRecount(tx, channel);
   return erased;
 }
 
@@ -59,6 +64,7 @@ export async function eraseSwapCards(tx: Transaction, swapIds: string[]): Promis
   for (const card of erased) {
     publishMessage(tx, found(channels.find(({ id }) => id === card.channelId)), 'message', card);
   }
+  for (const channel of channels) askToRecount(tx, channel);
 }
 
 /**

@@ -31,6 +31,9 @@ export const reachOf = (senders: Senders): Sql => sql`case
   when ${emailState(senders)} = 'on' then 'email'
   else 'none' end`;
 
+export const hearsOfRequests = (senders: Senders): Sql =>
+  sql`(${reachOf(senders)} <> 'none' and not ${hasChosen(sql`not p.swaps`)})`;
+
 export function ownReach(services: Services, caller: Caller): Promise<MyReach> {
   return services.db.one(sql`
     select ${reachOf(services)} as reach, ${emailState(services)} as email,

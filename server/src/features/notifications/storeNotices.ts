@@ -57,6 +57,7 @@ export async function removeNotices(tx: Transaction, condition: Sql): Promise<vo
 const replaceable: NoticeKind[][] = [
   ['tagged', 'coach_needed', 'request_moved'],
   ['uncovered'],
+  ['all_declined'],
   ['take_undone'],
 ];
 
@@ -65,7 +66,7 @@ export const removeAsksAbout = (tx: Transaction, sessionIds: string[]): Promise<
   removeNotices(
     tx,
     sql`n.session_ids[1] = any(${sessionIds}) and n.session_ids <@ ${sessionIds}
-      and n.kind = any(${[...askKinds, 'request_moved', 'uncovered']})`,
+      and n.kind = any(${[...askKinds, 'request_moved', 'uncovered', 'all_declined', 'swap_opened']})`,
   );
 
 /**
@@ -83,7 +84,8 @@ export async function replaceEarlier(tx: Transaction, notices: NewNotice[]): Pro
   const earlier = await tx.all<{ id: string; index: number; isSame: boolean }>(sql`
     select n.id, given.index, not n.read and n.created_at > now() - interval '1 hour'
       and n.session = given.session and n.items = given.items
-      and (n.kind <> 'tagged' or n.actor_id = given."actorId") as is_same
+      and (n.kind not in ('tagged', 'uncovered') or n.actor_id is not distinct from given."actorId")
+      as is_same
     from jsonb_to_recordset(${jsonb(repeats)}) as given (
       index integer, "userId" uuid, "actorId" uuid, session jsonb, items jsonb, kinds text[], ids uuid[]
     ), lateral (

@@ -14,6 +14,7 @@ import { tellCoaches } from './news';
 import { Outbox } from './outbox';
 import { idsOf, updateSessions, type StoredSession } from './storedSessions';
 import { swapCards } from './storedSwaps';
+import { reviewOffers } from './tradeEndings';
 
 /** Who changes the schedule. The id is null when a timer does. */
 export interface Actor {
@@ -38,6 +39,8 @@ export class ScheduleChange {
   readonly differences: Differences = { added: [], edited: new Map(), removed: [] };
   /** Conditions on `sessions s`, for gaps that others may now be able or unable to take. */
   readonly gapsToReview: Sql[] = [];
+  /** The gaps that the actor has just said no to, or taken back their no to. */
+  readonly answeredIds = new Set<string>();
   private readonly history: NewHistory[] = [];
   private readonly sessions = new Map<string, Session>();
   private admins?: GymMember[];
@@ -89,10 +92,11 @@ export class ScheduleChange {
 
   async finish(): Promise<void> {
     const { tx, actor, differences } = this;
-    if (this.history.length > 0) await insertHistory(tx, actor.id, this.history);
+    await reviewOffers(this);
     tellCoaches(this.outbox, differences);
     const gaps = await reviewGaps(this);
     if (gaps.length > 0) this.announce(await updateSessions(tx, gaps));
+    if (this.history.length > 0) await insertHistory(tx, actor.id, this.history);
     if (this.sessions.size + differences.removed.length > 0)
       await renewScheduleVersion(tx, actor.chainId);
     if (this.swapIds.size > 0)

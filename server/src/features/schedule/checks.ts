@@ -8,10 +8,10 @@ import { sql, type Sql } from '../../platform/database/sql';
 import { closuresOf } from './closedDays';
 import {
   hasConcept,
+  hasDeclined,
   isAway,
   isNear,
   leadsNear,
-  takenOff,
   usuallyBusy,
   worksAtGym,
 } from './eligibility';
@@ -92,10 +92,14 @@ function checkCoaches(
 ): Promise<CoachCheck[]> {
   return db.all(sql`
     with draft as materialized (
-      select s.*, (select coach_id from ${takenOff} latest) as taken_off_id from ${draftRows(drafts)} s)
+      select given.*, array(
+        select u.id from sessions s, lateral (select user_id as id from gap_answers where session_id = s.id) u
+        where s.id = given.id and s.starts_at = given.starts_at and ${hasDeclined}
+      ) as declined_ids
+      from ${draftRows(drafts)} given)
     select s.id as session_id, s.local_date as date, u.id as user_id,
       not ${hasConcept} as unqualified, ${isAway} as away, ${usuallyBusy} as usually_busy,
-      u.id is not distinct from s.taken_off_id as taken_off,
+      u.id = any(s.declined_ids) as taken_off,
       exists (select from ${others(tooClose)}) as tight,
       (
         select json_build_object('start', iso(o.starts_at),

@@ -46,7 +46,7 @@ export async function resolveClashes(
 
 type Staffing = Pick<SessionDraft, 'coachId' | 'gymId'>;
 
-async function withUnavailableCoach(db: Queries, sessions: Staffing[]): Promise<Staffing[]> {
+export async function withUnavailableCoach(db: Queries, sessions: Staffing[]): Promise<Staffing[]> {
   const coachIds = [...new Set(sessions.flatMap(({ coachId }) => coachId ?? []))];
   if (coachIds.length === 0) return [];
   const gymsOf = new Map((await activeAmong(db, coachIds)).map(({ id, gymIds }) => [id, gymIds]));

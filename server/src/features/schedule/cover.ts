@@ -1,10 +1,10 @@
 import { limits } from '@inhopp/contract/limits';
-import type { Candidate, Cover } from '@inhopp/contract/swaps';
+import type { Answer, Candidate, Cover } from '@inhopp/contract/swaps';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
-import { candidateList, isQualified, takenOff } from './eligibility';
+import { candidateList, hasDeclined, isQualified } from './eligibility';
 import { notStarted, uncovered, visibleSession } from './storedSessions';
 
 function whyNobody(candidates: Candidate[], anyQualified: boolean): Cover['whyNobody'] {
@@ -13,7 +13,10 @@ function whyNobody(candidates: Candidate[], anyQualified: boolean): Cover['whyNo
   return candidates.every(({ away, usuallyBusy }) => away || usuallyBusy) ? 'all_away' : null;
 }
 
-type CoverRow = Omit<Cover, 'whyNobody'> & { takenOffId: string | null; anyQualified: boolean };
+type CoverRow = Omit<Cover, 'whyNobody'> & {
+  noes: Record<string, Answer> | null;
+  anyQualified: boolean;
+};
 
 /** Sessions, each with who could take it or why nobody can. */
 export async function coverWhere(
@@ -23,15 +26,18 @@ export async function coverWhere(
 ): Promise<Cover[]> {
   const rows = await db.all<CoverRow>(sql`
     select s.record as session, ${candidateList(chainId)} as candidates,
-      taken_off.coach_id as taken_off_id, exists (
+      (select json_object_agg(user_id, answer) from gap_answers
+        where session_id = s.id and answer <> 'seen' and ${uncovered}) as noes,
+      exists (
         select from users u
-        where u.chain_id = ${chainId} and ${isQualified} and u.id is distinct from taken_off.coach_id
+        where u.chain_id = ${chainId} and ${isQualified} and not ${hasDeclined}
       ) as any_qualified
-    from sessions s left join lateral ${takenOff} taken_off on true
-    where ${condition} order by s.starts_at, s.id`);
-  return rows.map(({ session, candidates: eligible, takenOffId, anyQualified }) => {
-    const candidates = eligible.filter(({ userId }) => userId !== takenOffId);
-    return { session, candidates, whyNobody: whyNobody(candidates, anyQualified) };
+    from sessions s where ${condition} order by s.starts_at, s.id`);
+  return rows.map(({ session, candidates: eligible, noes, anyQualified }) => {
+    const candidates = eligible.filter(({ userId }) => !noes?.[userId]);
+    const why = whyNobody(candidates, anyQualified);
+    const anySaidNo = eligible.some(({ userId }) => noes?.[userId] === 'declined');
+    return { session, candidates, whyNobody: why && anySaidNo ? 'all_declined' : why };
   });
 }
 
@@ -49,7 +55,7 @@ export function needingAttention(db: Queries, caller: Member): Promise<Cover[]> 
     db,
     caller,
     sql`
-    s.gym_id = any(${caller.gymIds}) and ${uncovered} and ${notStarted}
+    s.gym_id = any(${caller.gymIds}) and ${uncovered} and ${notStarted} and s.in_return_id is null
     and s.starts_at <= now() + make_interval(days => ${limits.upcomingDays})`,
   );
 }

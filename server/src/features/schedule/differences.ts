@@ -1,7 +1,7 @@
 import type { SessionDraft, StoredSession } from './storedSessions';
 
-/** Why a session changed hands, where that cannot be seen from the session itself. */
-export type Cause = 'taken' | 'undone' | 'expired' | 'left';
+/** Why a session changed hands or lost its request, where the session itself does not show it. */
+export type Cause = 'taken' | 'traded' | 'undone' | 'expired' | 'left' | 'offer_ended';
 
 /** A session before an action and after it. */
 export interface Difference {

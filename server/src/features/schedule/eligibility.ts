@@ -19,7 +19,10 @@ export const worksAtGym = sql`u.active and u.gym_ids @> array[s.gym_id]`;
 export const hasConcept = sql`s.concept_id = any(u.concept_ids)`;
 export const isQualified = sql`${worksAtGym} and ${hasConcept} and u.id is distinct from s.coach_id`;
 
-export const isFree = sql`not exists (select from sessions o where ${leadsNear(0)})`;
+/** A session that is given up in a trade is not in the way. */
+export const isFreeBut = (givenUpId: Sql | string | null): Sql =>
+  sql`not exists (select from sessions o where ${leadsNear(0)} and o.id is distinct from ${givenUpId})`;
+export const isFree = isFreeBut(sql`s.in_return_id`);
 
 /** The one rule for tagging, previews, lists and Take. */
 const isEligible = sql`${isQualified} and ${isFree}`;
@@ -37,12 +40,12 @@ export const usuallyBusy = sql`exists (
     and next_such.day + busy.starts < s.ends_at at time zone here.timezone
     and next_such.day + busy.ends > s.starts_at at time zone here.timezone)`;
 
-/** The coach whom an admin last took off `s`, if any. They are not suggested for it again. */
-export const takenOff = sql`(
-  select coach_id from (
-    select action, coach_id from session_history
-    where session_id = s.id and action not in ('changed', 'undid') order by id desc limit 1
-  ) latest where action = 'unassigned')`;
+/** They have said that they can't make it, or were taken off it. */
+export const hasDeclined = sql`(${uncovered} and exists (
+  select from gap_answers a where a.session_id = s.id and a.user_id = u.id and a.answer <> 'seen'))`;
+
+const isForEveryone = sql`s.chosen_ids = '{}'`;
+const isChosen = sql`u.id = any(s.chosen_ids)`;
 
 const adjacentMinutes = 45;
 const adjacentSessions = sql`sessions o where ${leadsNear(adjacentMinutes)} and o.gym_id = s.gym_id`;
@@ -62,7 +65,11 @@ export const candidateList = (chainId: string): Sql => sql`(
     from users u where u.chain_id = ${chainId} and ${isEligible}
   ) c)`;
 
-/** Looks up whom to ask about each session: the eligible, less the away, busy or taken off. */
+/** Those who are chosen by name are asked even when they are away or usually busy. */
+const isToBeAsked = sql`${isEligible} and not ${hasDeclined} and (
+  ${isChosen} or (${isForEveryone} and not ${isAway} and not ${usuallyBusy}))`;
+
+/** Looks up whom to ask about each session. */
 export async function coachesToAsk(
   db: Queries,
   chainId: string,
@@ -74,30 +81,39 @@ export async function coachesToAsk(
       : await db.all<{ id: string; userIds: string[] }>(sql`
           select s.id, array(
             select u.id from users u
-            where u.chain_id = ${chainId} and ${isEligible} and not ${isAway} and not ${usuallyBusy}
-              and u.id is distinct from taken_off.coach_id
+            where u.chain_id = ${chainId} and ${isToBeAsked}
             order by u.id
           ) as user_ids
-          from sessions s left join lateral ${takenOff} taken_off on true
-          where s.id = any(${idsOf(sessions)})`);
+          from sessions s where s.id = any(${idsOf(sessions)})`);
   const byId = new Map(rows.map(({ id, userIds }) => [id, userIds]));
   return ({ id }) => byId.get(id) ?? [];
 }
 
-export function eligibilityOf(
+type Unfit = 'not_qualified' | 'overlap';
+
+/** Looks up why the user cannot lead each of the sessions, if they cannot. */
+export async function whyUnfit(
   db: Queries,
-  userId: string,
-  sessionId: string,
-): Promise<{ qualified: boolean; free: boolean } | undefined> {
-  return db.optional(prepared`
-    select ${isQualified} as qualified, ${isFree} as free
-    from sessions s, users u where s.id = ${sessionId} and u.id = ${userId}`);
+  userId: string | null,
+  sessions: { id: string }[],
+  givenUpId: string | null = null,
+): Promise<(session: { id: string }) => Unfit | undefined> {
+  const rows = await db.all<{ id: string; code: Unfit | null }>(prepared`
+    select s.id, case
+      when not (${isQualified}) then 'not_qualified'
+      when not ${isFreeBut(givenUpId)} then 'overlap' end as code
+    from sessions s, users u where s.id = any(${idsOf(sessions)}) and u.id = ${userId}`);
+  const byId = new Map(rows.map(({ id, code }) => [id, code ?? undefined]));
+  // An account that was deleted while the call waited for the lock has no row.
+  return ({ id }) => (byId.has(id) ? byId.get(id) : 'not_qualified');
 }
 
-export function openingsFor(db: Queries, caller: Member): Promise<Opening[]> {
+export function openingsFor(db: Queries, caller: Member, withDeclined = false): Promise<Opening[]> {
   return db.all(prepared`
-    select s.record as session, ${candidateColumns}
-    from sessions s join users u on u.id = ${caller.id} and ${isEligible}
+    select s.record as session, ${hasDeclined} as declined, ${candidateColumns}
+    from sessions s join users u on u.id = ${caller.id} and ${isQualified}
     where s.gym_id = any(${caller.gymIds}) and ${uncovered} and ${notStarted}
+      and (${isForEveryone} or ${isChosen})
+      and case when ${hasDeclined} then ${withDeclined} else ${isFree} end
     order by s.starts_at, s.id`);
 }

@@ -1,8 +1,10 @@
+import { limits } from '@inhopp/contract/limits';
 import type { Chore } from '../../platform/chores';
 import type { Database } from '../../platform/database/database';
 import { sql, type Sql } from '../../platform/database/sql';
 import { changeSchedule, type ScheduleChange } from './change';
 import { coachesToAsk } from './eligibility';
+import { openToEveryone } from './openToEveryone';
 import { isNightAtGym, maxHoursEarly, reminderTime } from './quietHours';
 import { alertAdmins, alertHours, edited, reminderHours, saveEdits } from './save';
 import {
@@ -12,6 +14,7 @@ import {
   uncovered,
   type StoredSession,
 } from './storedSessions';
+import { endOffers } from './tradeEndings';
 
 const hasOpenSwap = (condition: Sql): Sql => sql`
   s.status = 'swap_requested' and exists (select from swaps w where w.id = s.swap_id and ${condition})`;
@@ -28,13 +31,19 @@ const untoldSince = (hours: number): Sql =>
 
 const [firstReminderHours, lastReminderHours] = reminderHours;
 
-const expiryDue = sql`s.status = 'swap_requested' and s.starts_at <= now()`;
-const alertDue = sql`${uncovered} and not s.admins_alerted and ${isTimeFor(alertHours)}`;
+const isOffer = sql`(s.in_return_id is not null)`;
+
+const expiryDue = sql`s.status = 'swap_requested' and s.starts_at <= now() and not ${isOffer}`;
+const lapseDue = sql`s.status = 'swap_requested' and ${isOffer}
+  and least(s.starts_at, (select starts_at from sessions where id = s.in_return_id)) <= now()`;
+const openingDue = sql`s.chosen_ids <> '{}' and not ${isOffer} and ${startsWithin(limits.chosenUntilHours)}
+  and ${hasOpenSwap(sql`w.created_at < s.starts_at - make_interval(hours => ${limits.chosenUntilHours})`)}`;
+const alertDue = sql`${uncovered} and not ${isOffer} and not s.admins_alerted and ${isTimeFor(alertHours)}`;
 // A reminder that a stopped server missed in the evening waits for the morning.
 const reminderDue = sql`not ${isNightAtGym(sql`now()`)} and ${hasOpenSwap(
   sql`(${untoldSince(firstReminderHours)} or ${untoldSince(lastReminderHours)})`,
 )}`;
-const followUpDue = sql`${uncovered} and ${startsWithin(firstReminderHours + maxHoursEarly)} and (${alertDue} or ${reminderDue})`;
+const followUpDue = sql`${uncovered} and ${startsWithin(firstReminderHours + maxHoursEarly)} and (${alertDue} or ${reminderDue} or ${openingDue})`;
 
 function dueIn({ tx, actor }: ScheduleChange, due: Sql): Promise<StoredSession[]> {
   return sessionsWhere(tx, sql`${inChain(actor.chainId)} and ${due}`);
@@ -61,6 +70,8 @@ async function remindAndAlert(change: ScheduleChange): Promise<void> {
   await tx.run(
     sql`update swaps set told_at = now() where id = any(${sessions.map(({ swapId }) => swapId)})`,
   );
+  // After the reminders, so that those who are asked only now are not also reminded.
+  await openToEveryone(change, await dueIn(change, openingDue));
   const edits = (await dueIn(change, alertDue)).map((session) => edited(session));
   for (const { after } of edits) await alertAdmins(change, after);
   await saveEdits(change, edits);
@@ -81,6 +92,9 @@ async function inChainsWith(
 }
 
 export async function followUp({ db }: { db: Database }): Promise<void> {
+  await inChainsWith(db, lapseDue, async (change) =>
+    endOffers(change, await dueIn(change, lapseDue), 'trade_lapsed'),
+  );
   await inChainsWith(db, expiryDue, expireSwaps);
   await inChainsWith(db, followUpDue, remindAndAlert);
 }

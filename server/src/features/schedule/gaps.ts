@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { difference, groupBy, isEqual } from 'es-toolkit';
-import type { Transaction } from '../../platform/database/database';
 import { jsonb, sql, type Sql } from '../../platform/database/sql';
+import type { Change } from './changeInProgress';
 import {
   changesConcept,
   isGap,
@@ -11,7 +11,7 @@ import {
   type Differences,
 } from './differences';
 import { coachesToAsk, isQualified } from './eligibility';
-import type { Outbox } from './outbox';
+import { openToEveryone } from './openToEveryone';
 import {
   inChain,
   notStarted,
@@ -21,18 +21,6 @@ import {
   type StoredSession,
 } from './storedSessions';
 import { updateTags, type NewTags } from './storedSwaps';
-
-/** The part of a ScheduleChange that a review needs. */
-interface Change {
-  tx: Transaction;
-  actor: { chainId: string };
-  now: string;
-  outbox: Outbox;
-  differences: Differences;
-  gapsToReview: Sql[];
-  swapIds: Set<string>;
-  adminsOf(gymId: string): Promise<string[]>;
-}
 
 /** Nobody is asked about a session that was added without a coach: the admin is still planning. */
 const isAsking = ({ swapId, askedIds, nobodyLeft }: StoredSession): boolean =>
@@ -96,15 +84,33 @@ function justExcused(edits: Difference[], gap: StoredSession): (string | null)[]
 }
 
 /** Asks those who have not yet been asked this question. */
-function ask({ outbox }: Change, gap: StoredSession, userIds: string[], edit?: Difference): void {
+function ask(
+  { outbox, answeredIds }: Change,
+  gap: StoredSession,
+  userIds: string[],
+  edit?: Difference,
+): void {
   const was = edit && !isNewGap(edit) ? edit.before : undefined;
   const unasked = edit ? userIds : difference(userIds, gap.askedIds);
-  const details = { was, alsoToActor: !edit };
-  if (gap.swapId) outbox.tell(unasked, 'tagged', gap, { ...details, actorId: gap.coachId });
+  const details = { was, alsoToActor: !edit && !answeredIds.has(gap.id) };
+  const kind = gap.inReturnId ? 'trade_offered' : 'tagged';
+  if (gap.swapId) outbox.tell(unasked, kind, gap, { ...details, actorId: gap.coachId });
   else outbox.tell(unasked, 'coach_needed', gap, details);
 
   if (edit && was?.gymId === gap.gymId && isMoved(edit))
     outbox.tell(difference(gap.askedIds, userIds), 'request_moved', gap, { was });
+}
+
+/** Looks up whom to ask, after opening each request that none of its chosen is left for. */
+async function whomToAsk(change: Change, gaps: StoredSession[]): ReturnType<typeof coachesToAsk> {
+  const { tx, actor } = change;
+  const available = await coachesToAsk(tx, actor.chainId, gaps);
+  const stranded = gaps.filter(
+    (gap) => gap.chosenIds.length > 0 && !gap.inReturnId && available(gap).length === 0,
+  );
+  if (stranded.length === 0) return available;
+  await openToEveryone(change, stranded);
+  return coachesToAsk(tx, actor.chainId, gaps);
 }
 
 /**
@@ -112,9 +118,9 @@ function ask({ outbox }: Change, gap: StoredSession, userIds: string[], edit?: D
  * the admins when the last of them is gone. Returns the gaps that must be saved again.
  */
 export async function reviewGaps(change: Change): Promise<StoredSession[]> {
-  const { tx, actor, outbox, differences } = change;
+  const { tx, outbox, differences } = change;
   const gaps = await affectedGaps(change);
-  const available = await coachesToAsk(tx, actor.chainId, gaps);
+  const available = await whomToAsk(change, gaps);
   const handedOver = [...differences.edited.values()].filter(
     ({ before, after, cause }) =>
       before.coachId !== after.coachId && !before.cancelled && cause !== 'undone',
@@ -126,14 +132,18 @@ export async function reviewGaps(change: Change): Promise<StoredSession[]> {
     const edited = differences.edited.get(gap.id);
     const edit = edited && isNewQuestion(edited) ? edited : undefined;
     const excused = justExcused(handedOver, gap);
-    const userIds = available(gap).filter((id) => !excused.includes(id));
+    const userIds = available(gap).filter(
+      (id) => gap.chosenIds.includes(id) || !excused.includes(id),
+    );
     const appeared = edit && isNewGap(edit) && edit.cause !== 'undone';
     const askedIds = appeared || isAsking(gap) ? userIds : [];
-    const nobodyLeft = userIds.length === 0;
+    const nobodyLeft = userIds.length === 0 && !gap.inReturnId;
 
     ask(change, gap, askedIds, edit);
-    if (nobodyLeft && !gap.nobodyLeft)
+    if (nobodyLeft && !gap.nobodyLeft) {
       outbox.tell(await change.adminsOf(gap.gymId), 'uncovered', gap);
+      if (change.answeredIds.has(gap.id)) outbox.tell([gap.coachId], 'all_declined', gap);
+    }
 
     const after = { ...gap, askedIds, nobodyLeft };
     const differs = !isEqual(after, gap);

@@ -4,13 +4,17 @@ import type { Queries } from '../../platform/database/queries';
 import { jsonb, prepared, sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 
-interface StoredEntry extends HistoryEntry {
+export interface StoredEntry extends HistoryEntry {
   id: number;
   /** The plan that the session had when it was taken. */
   planId: string | null;
+  /** For a trade: the request that it ended. */
+  swapId: string | null;
+  /** For the session whose trade was accepted: the one that was given for it. */
+  inReturnId: string | null;
 }
 
-export type HistoryDetails = Partial<Pick<StoredEntry, 'coachId' | 'previousStart' | 'planId'>>;
+export type HistoryDetails = Partial<Omit<StoredEntry, 'id' | 'action' | 'at'>>;
 export type NewHistory = HistoryDetails & { sessionId: string; action: HistoryEntry['action'] };
 
 export async function insertHistory(
@@ -19,9 +23,11 @@ export async function insertHistory(
   entries: NewHistory[],
 ): Promise<void> {
   await db.run(sql`
-    insert into session_history (session_id, action, coach_id, previous_start, plan_id, actor_id)
-    select entry.*, ${actorId} from jsonb_to_recordset(${jsonb(entries)})
-      as entry ("sessionId" uuid, action text, "coachId" uuid, "previousStart" timestamptz, "planId" uuid)`);
+    insert into session_history (
+      session_id, action, coach_id, previous_start, plan_id, swap_id, in_return_id, actor_id)
+    select * from jsonb_to_recordset(${jsonb(entries.map((entry) => ({ actorId, ...entry })))}) as entry (
+      "sessionId" uuid, action text, "coachId" uuid, "previousStart" timestamptz, "planId" uuid,
+      "swapId" uuid, "inReturnId" uuid, "actorId" uuid)`);
 }
 
 export function lastEntry(db: Queries, sessionId: string): Promise<StoredEntry | undefined> {
@@ -35,20 +41,35 @@ export async function markUndone(db: Queries, sessionId: string, entryId: number
     update session_history set action = 'undid' where session_id = ${sessionId} and id = ${entryId}`);
 }
 
-/** Refuses to let someone begin again what they have taken back many times in a day. */
-export async function limitRepeats(
+export async function deleteEntry(db: Queries, sessionId: string, entryId: number): Promise<void> {
+  await db.run(
+    sql`delete from session_history where session_id = ${sessionId} and id = ${entryId}`,
+  );
+}
+
+type Repeats = [
   db: Queries,
   actorId: string | null,
   takenBack: 'withdrew' | 'undid',
   sessionIds: string[],
-): Promise<void> {
-  const [seconds] = await db.column<number>(prepared`
-    select ceil(extract(epoch from min(at) + interval '24 hours' - now()))::integer
+];
+
+/** The sessions on which someone has taken that back many times in a day, longest wait first. */
+export function overRepeated(
+  ...[db, actorId, takenBack, sessionIds]: Repeats
+): Promise<{ id: string; seconds: number }[]> {
+  return db.all(prepared`
+    select session_id as id,
+      ceil(extract(epoch from min(at) + interval '24 hours' - now()))::integer as seconds
     from session_history
     where session_id = any(${sessionIds}) and action = ${takenBack} and actor_id = ${actorId}
       and at > now() - interval '24 hours'
-    group by session_id having count(*) >= ${limits.withdrawalsPerDay} order by 1 desc`);
-  if (seconds) throw new Problem('too_many_withdrawals', { seconds });
+    group by session_id having count(*) >= ${limits.withdrawalsPerDay} order by seconds desc`);
+}
+
+export async function limitRepeats(...repeats: Repeats): Promise<void> {
+  const [worst] = await overRepeated(...repeats);
+  if (worst) throw new Problem('too_many_withdrawals', { seconds: worst.seconds });
 }
 
 /** "Added" is read from the session's own row, so adding a session writes no history row. */

@@ -2,14 +2,15 @@ import { changesConcept, isMoved, type Difference, type Differences } from './di
 import type { Outbox } from './outbox';
 
 function tellSameCoach(outbox: Outbox, difference: Difference): void {
-  const { before, after } = difference;
+  const { before, after, cause } = difference;
   const coach = [after.coachId];
   if (before.cancelled) outbox.tell(coach, 'restored', after);
   else if (changesConcept(difference) && before.planId && !after.planId)
     outbox.tell(coach, 'moved_without_plan', after, { was: before });
   else if (isMoved(difference) || changesConcept(difference) || before.room !== after.room)
     outbox.tell(coach, 'moved', after, { was: before });
-  else if (before.swapId && !after.swapId) outbox.tell(coach, 'swap_withdrawn', after);
+  else if (before.swapId && !after.swapId && cause !== 'offer_ended')
+    outbox.tell(coach, 'swap_withdrawn', after);
 }
 
 function tellFormerCoach(outbox: Outbox, { before, after, cause }: Difference): void {
@@ -17,6 +18,8 @@ function tellFormerCoach(outbox: Outbox, { before, after, cause }: Difference): 
   const was = before;
   if (before.cancelled) outbox.tell(coach, 'restored_without_you', before, { was });
   else if (cause === 'expired') outbox.tell(coach, 'swap_expired', before);
+  else if (cause === 'traded') outbox.tell(coach, 'traded_away', before, { alsoToActor: true });
+  else if (cause === 'undone') outbox.tell(coach, 'given_back', before);
   else if (!before.swapId || cause === 'left') outbox.tell(coach, 'unassigned', before, { was });
   else if (!after.coachId) outbox.tell(coach, 'excused', before, { was });
   else outbox.tell(coach, 'swap_taken', before, { was, actorId: after.coachId });

@@ -6,9 +6,11 @@ import { refuseRetired } from '../directory/concepts';
 import type { ScheduleChange } from './change';
 import { isGap, isNewGap, type Cause } from './differences';
 import { hourMs } from './localTime';
+import { resetAnswers } from './storedAnswers';
 import {
   insertSessions,
   updateSessions,
+  withoutRequest,
   type SessionDraft,
   type StoredSession,
 } from './storedSessions';
@@ -62,7 +64,9 @@ async function endSwaps(change: ScheduleChange, edits: Edit[], cause?: Cause): P
     if (!swapId) continue;
     change.swapIds.add(swapId);
     if (after.cancelled || after.coachId !== before.coachId) after.swapId = null;
-    if (!after.swapId) ended.push({ id: swapId, ...endingOf(change, edit, cause) });
+    if (after.swapId) continue;
+    Object.assign(after, withoutRequest);
+    ended.push({ id: swapId, ...endingOf(change, edit, cause) });
   }
   if (ended.length === 0) return;
   const withoutPlan = new Set(await closeSwaps(change.tx, ended));
@@ -87,8 +91,9 @@ export async function alertAdmins(change: ScheduleChange, gap: StoredSession): P
   change.outbox.tell(await change.adminsOf(gap.gymId), 'uncovered', gap);
 }
 
-/** Admins hear once of each gap in the next day. */
+/** Admins hear once of each gap in the next day. A trade offer leaves nothing uncovered. */
 function needsAlert(change: ScheduleChange, session: StoredSession): boolean {
+  if (session.inReturnId) return false;
   const hoursLeft = hoursUntil(change, session);
   return isGap(session) && !session.adminsAlerted && hoursLeft > 0 && hoursLeft <= alertHours;
 }
@@ -116,6 +121,7 @@ export async function saveEdits(
   );
   if (edits.length === 0) return [];
   await endSwaps(change, edits, cause);
+  await resetAnswers(change.tx, edits, cause);
   for (const edit of edits) {
     resetGap(edit, cause);
     if (needsAlert(change, edit.after)) await alertAdmins(change, edit.after);

@@ -28,6 +28,10 @@ export interface StoredSession
   /** The day that its series gives it, if it has been moved to another. */
   regularDate: string | null;
   swapId: string | null;
+  /** The only ones who may take its open request. Empty if everyone may. */
+  chosenIds: string[];
+  /** Its open request offers a trade for this session of the chosen one's. */
+  inReturnId: string | null;
   planId: string | null;
   planContentId: string | null;
   /** The coaches who were asked to take it, and still can. */
@@ -37,6 +41,8 @@ export interface StoredSession
   /** The admins have been told that it starts soon. */
   adminsAlerted: boolean;
 }
+
+export const withoutRequest = { swapId: null, chosenIds: [], inReturnId: null };
 
 /** Conditions on `sessions s`. */
 export const notStarted = sql`s.starts_at > statement_timestamp()`;
@@ -49,12 +55,32 @@ export function sessionsWhere(db: Queries, condition: Sql): Promise<StoredSessio
     select s.id, s.gym_id, s.concept_id, s.room, s.local_date as date, s.starts_at as start,
       s.ends_at as end, s.coach_id, s.series_id, s.regular_date,
       s.cancelled, s.cancel_reason, s.gym_closed, s.swap_id, s.plan_id,
-      s.plan_content_id, s.asked_ids, s.nobody_left, s.admins_alerted
+      s.plan_content_id, s.asked_ids, s.nobody_left, s.admins_alerted, s.chosen_ids,
+      s.in_return_id
     from sessions s where ${condition} order by s.starts_at, s.id`);
 }
 
 export const visibleSession = (caller: Member, id: string): Sql =>
   sql`s.id = ${id} and s.gym_id = any(${caller.gymIds})`;
+
+/** Those of the sessions that exist at the caller's gyms. */
+export const findSessions = (
+  db: Queries,
+  caller: Member,
+  ids: string[],
+): Promise<StoredSession[]> =>
+  sessionsWhere(db, sql`s.id = any(${ids}) and array[s.gym_id] <@ ${caller.gymIds}`);
+
+/** As `findSessions`, but refuses if there is none. */
+export async function requireSome(
+  db: Queries,
+  caller: Member,
+  ids: string[],
+): Promise<StoredSession[]> {
+  const sessions = await findSessions(db, caller, ids);
+  found(sessions[0]);
+  return sessions;
+}
 
 export async function requireSession(
   db: Queries,
@@ -118,6 +144,7 @@ export function updateSessions(db: Queries, sessions: StoredSession[]): Promise<
         local_date = n.date, starts_at = n.start, ends_at = n.end, coach_id = n."coachId",
         series_id = n."seriesId", cancelled = n.cancelled, swap_id = n."swapId",
         regular_date = n."regularDate", cancel_reason = n."cancelReason", gym_closed = n."gymClosed",
+        chosen_ids = n."chosenIds", in_return_id = n."inReturnId",
         plan_id = n."planId", plan_content_id = n."planContentId",
         asked_ids = n."askedIds", nobody_left = n."nobodyLeft", admins_alerted = n."adminsAlerted"
       from jsonb_to_recordset(${jsonb(sessions)}) as n (
@@ -125,7 +152,7 @@ export function updateSessions(db: Queries, sessions: StoredSession[]): Promise<
         "end" timestamptz, "coachId" uuid, "seriesId" uuid, cancelled boolean, "swapId" uuid,
         "regularDate" date, "cancelReason" text, "gymClosed" boolean,
         "planId" uuid, "planContentId" uuid, "askedIds" uuid[], "nobodyLeft" boolean,
-        "adminsAlerted" boolean)
+        "adminsAlerted" boolean, "chosenIds" uuid[], "inReturnId" uuid)
       where s.id = n.id and s.id = any(${idsOf(sessions)})
       returning s.record, s.starts_at, s.id
     )

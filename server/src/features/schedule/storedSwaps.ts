@@ -1,7 +1,7 @@
 import type { SwapAsk, SwapCard, SwapRequest } from '@inhopp/contract/swaps';
 import type { Queries } from '../../platform/database/queries';
 import { jsonb, sql, type Sql } from '../../platform/database/sql';
-import { idsOf } from './storedSessions';
+import { idsOf, type StoredSession } from './storedSessions';
 
 export type SwapEnding = Pick<SwapRequest, 'status'> &
   Partial<Pick<SwapRequest, 'takenBy' | 'reason'>>;
@@ -15,7 +15,7 @@ export interface NewTags extends Pick<SwapRequest, 'id' | 'taggedUserIds'> {
 
 const swapColumns = sql`
   w.id, w.session_id, w.requester_id, w.tagged_user_ids, w.status, w.taken_by, w.message_id,
-  w.reason, w.note, w.include_plan, w.created_at`;
+  w.to_user_ids, w.in_return_id, w.reason, w.note, w.include_plan, w.created_at`;
 
 export function swapsWhere(db: Queries, condition: Sql): Promise<SwapRequest[]> {
   return db.all(sql`select ${swapColumns} from swaps w where ${condition} order by w.created_at`);
@@ -33,8 +33,10 @@ export async function insertSwaps(
   ask: SwapAsk,
 ): Promise<void> {
   await db.run(sql`
-    insert into swaps (id, session_id, message_id, tagged_user_ids, requester_id, note, include_plan)
-    select n.*, gen_random_uuid(), '{}', ${requesterId}, ${ask.note}, ${ask.includePlan}
+    insert into swaps (id, session_id, message_id, tagged_user_ids, requester_id, note, include_plan,
+      to_user_ids, in_return_id)
+    select n.*, gen_random_uuid(), '{}', ${requesterId}, ${ask.note}, ${ask.includePlan},
+      ${ask.toUserIds ?? []}, ${ask.inReturnId}
     from jsonb_to_recordset(${jsonb(swaps)}) as n (id uuid, "sessionId" uuid)`);
 }
 
@@ -60,13 +62,15 @@ export function closeSwaps(db: Queries, swaps: (SwapEnding & { id: string })[]):
 }
 
 /** Opens a session's last swap again, with a new card if its card has been deleted. */
-export async function reopenSwap(db: Queries, sessionId: string): Promise<string> {
-  const { id } = await db.one<{ id: string }>(sql`
+export function reopenSwap(
+  db: Queries,
+  sessionId: string,
+): Promise<Pick<StoredSession, 'swapId' | 'chosenIds' | 'inReturnId'>> {
+  return db.one(sql`
     update swaps w set status = 'open', taken_by = null, message_id = coalesce(
       (select id from messages where id = w.message_id and not erased), gen_random_uuid())
     where id = (select id from swaps where session_id = ${sessionId} order by created_at desc limit 1)
-    returning id`);
-  return id;
+    returning id as swap_id, to_user_ids as chosen_ids, in_return_id`);
 }
 
 /** Returns the ids of the swaps that had one. */

@@ -1,15 +1,19 @@
+import type { ProblemCode } from '@inhopp/contract/problems';
 import type { Session } from '@inhopp/contract/sessions';
+import type { TakenSeveral } from '@inhopp/contract/swaps';
+import { difference, sortBy, uniq } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { Problem } from '../../platform/problem';
+import { found, Problem } from '../../platform/problem';
 import { findUser } from '../directory/users';
 import type { ScheduleChange } from './change';
-import { eligibilityOf } from './eligibility';
-import { limitRepeats } from './history';
+import { whyUnfit } from './eligibility';
+import { limitRepeats, overRepeated } from './history';
 import { sessionRecord } from './records';
-import { edited, requireUpcoming, saveEdit } from './save';
-import type { StoredSession } from './storedSessions';
+import { edited, saveEdits } from './save';
+import { findSessions, idsOf, type StoredSession } from './storedSessions';
 import { findSwap } from './storedSwaps';
+import { acceptTrade } from './trades';
 
 /** Who has already taken the session, or that swap of it. */
 async function alreadyTakenBy(
@@ -22,6 +26,28 @@ async function alreadyTakenBy(
   const swap = await findSwap(db, swapId);
   if (swap?.sessionId !== session.id || !swap.takenBy) throw new Problem('swap_ended');
   return swap.takenBy;
+}
+
+/** Why the session is not there for the actor to take or say no to, whatever they can lead. */
+export function whyClosed(
+  { actor, now }: ScheduleChange,
+  session: StoredSession,
+): ProblemCode | undefined {
+  const { coachId, chosenIds } = session;
+  if (session.cancelled) return 'session_cancelled';
+  if (coachId && !session.swapId) return 'already_taken';
+  if (session.start <= now) return 'already_started';
+  if (coachId === actor.id) return 'own_swap';
+  return chosenIds.length > 0 && !chosenIds.some((id) => id === actor.id)
+    ? 'not_chosen'
+    : undefined;
+}
+
+function saveTakes(change: ScheduleChange, sessions: StoredSession[]): Promise<Session[]> {
+  for (const { id, coachId, planId } of sessions)
+    change.record({ id }, 'took', { coachId, planId });
+  const edits = sessions.map((session) => edited(session, { coachId: change.actor.id }));
+  return saveEdits(change, edits, 'taken');
 }
 
 export async function takeSession(
@@ -45,13 +71,46 @@ export async function takeSession(
     throw new Problem(swapId ? 'swap_ended' : 'already_started');
   }
 
-  requireUpcoming(change, session);
-  if (session.coachId === caller.id) throw new Problem('own_swap');
-  const fit = await eligibilityOf(tx, caller.id, session.id);
-  if (!fit?.qualified) throw new Problem('not_qualified');
-  if (!fit.free) throw new Problem('overlap', { dates: [session.date] });
+  const code =
+    whyClosed(change, session) ??
+    (await whyUnfit(tx, caller.id, [session], session.inReturnId))(session);
+  if (code) throw new Problem(code, code === 'overlap' ? { dates: [session.date] } : {});
   await limitRepeats(tx, caller.id, 'undid', [session.id]);
 
-  change.record(session, 'took', { coachId: session.coachId, planId: session.planId });
-  return saveEdit(change, edited(session, { coachId: caller.id }), 'taken');
+  if (session.inReturnId) return acceptTrade(change, session);
+  return found((await saveTakes(change, [session]))[0]);
+}
+
+/** Takes what the caller can, in one save. Of two that overlap each other, the earlier is taken. */
+export async function takeSeveral(
+  change: ScheduleChange,
+  caller: Member,
+  ids: string[],
+): Promise<TakenSeveral> {
+  const { tx } = change;
+  const sessions = await findSessions(tx, caller, ids);
+  const unfit = await whyUnfit(tx, caller.id, sessions);
+  const overused = idsOf(await overRepeated(tx, caller.id, 'undid', ids));
+  const toTake: StoredSession[] = [];
+  const alreadyMine: Session[] = [];
+  const refused = difference(uniq(ids), idsOf(sessions)).map((id) => ({ id, code: 'not_found' }));
+
+  function whyNot(session: StoredSession): ProblemCode | undefined {
+    // A trade also gives a session away, so it takes a press of its own.
+    if (session.inReturnId) return 'is_a_trade';
+    if (overused.includes(session.id)) return 'too_many_withdrawals';
+    return unfit(session) ?? (session.start < (toTake.at(-1)?.end ?? '') ? 'overlap' : undefined);
+  }
+
+  for (const session of sessions) {
+    const code = whyClosed(change, session) ?? whyNot(session);
+    if (!code) toTake.push(session);
+    else if (code === 'already_taken' && session.coachId === caller.id)
+      alreadyMine.push(await sessionRecord(tx, session.id));
+    else refused.push({ id: session.id, code });
+  }
+  return {
+    taken: sortBy([...alreadyMine, ...(await saveTakes(change, toTake))], ['start']),
+    refused,
+  };
 }

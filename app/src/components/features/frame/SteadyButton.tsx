@@ -7,15 +7,17 @@ import { OnlineButton } from './OnlineButton';
 interface Props extends ComponentProps<typeof OnlineButton> {
   /** What a press commits the user to. When it changes, the button counts as new. */
   subject: string;
+  /** A compact button that fills its room, as it does not share a row with text. */
+  wide?: boolean;
 }
 
 /** A button that acts in one tap, and so ignores a press just after it has appeared or moved. */
-export function SteadyButton({ subject, onPress, style, ...button }: Props): ReactElement {
+export function SteadyButton({ subject, wide, onPress, style, ...button }: Props): ReactElement {
   const view = useRef<View>(null);
   const { still, isStillNow } = useStillness(view, subject);
 
   return (
-    <View ref={view} style={[button.compact && styles.inRow, style]}>
+    <View ref={view} style={[button.compact && !wide && styles.inRow, style]}>
       <OnlineButton {...button} paused={!still} onPress={() => isStillNow() && onPress()} />
     </View>
   );

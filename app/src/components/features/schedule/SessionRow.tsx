@@ -10,19 +10,19 @@ import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import { useNow } from '@/hooks/time/useNow';
 import { useCanUndoTake } from '@/store/recentTakes';
 import { useMe } from '@/store/signIn';
-import { sizes } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { timeIn } from '@/utils/days';
 import { dotted } from '@/utils/dotted';
 import { canTake, isCancelled } from '@/utils/sessionRules';
+import { AnswerButtons } from './AnswerButtons';
+import { InReturn } from './InReturn';
 import { StatusPill } from './StatusPill';
-import { TakeButton } from './TakeButton';
 import { UndoButton } from './UndoButton';
 
 interface Props {
   session: Session;
   /** For a list that spans gyms. */
   showGym?: boolean;
-  withoutTake?: boolean;
   /** More pills, after the status. */
   marks?: ReactNode;
   footer?: ReactNode;
@@ -32,7 +32,6 @@ interface Props {
 export const SessionRow = memo(function SessionRow({
   session,
   showGym,
-  withoutTake,
   marks,
   footer,
 }: Props): ReactElement {
@@ -51,7 +50,7 @@ export const SessionRow = memo(function SessionRow({
 
   const details = showGym && me.gymIds.length > 1 ? [coach, place] : [dotted(coach, session.room)];
 
-  const takeable = !withoutTake && canTake(session, me, now);
+  const takeable = canTake(session, me, now);
   const undoable = useCanUndoTake(session.id);
   const [wasTakeable, setWasTakeable] = useState(takeable);
   if (takeable && !wasTakeable) setWasTakeable(true);
@@ -61,17 +60,25 @@ export const SessionRow = memo(function SessionRow({
 
   const named = { concept: concept.name, when };
   const control = takeable ? (
-    <TakeButton
+    <AnswerButtons
       compact
+      stacked
       sessionId={session.id}
       start={session.start}
       swapId={session.swap?.id}
-      aria-label={t('take.named', named)}
+      inReturnId={session.swap?.inReturnId}
+      named={named}
     />
   ) : (
     undoable && (
-      <UndoButton compact sessionId={session.id} aria-label={t('take.undoNamed', named)} />
+      <Stack style={styles.whereTakeStood}>
+        <UndoButton compact sessionId={session.id} aria-label={t('take.undoNamed', named)} />
+      </Stack>
     )
+  );
+  // Nobody should accept a trade without seeing what they give.
+  const terms = takeable && session.swap?.inReturnId && (
+    <InReturn id={session.swap.inReturnId} requesterId={coachId} />
   );
 
   return (
@@ -80,7 +87,7 @@ export const SessionRow = memo(function SessionRow({
       tint={undoable ? 'green' : undefined}
       onPress={() => open(session)}
       action={control}
-      footer={footer}
+      footer={footer ?? terms}
       onLayout={takeable ? ({ nativeEvent }) => setMinHeight(nativeEvent.layout.height) : undefined}
       style={!takeable && minHeight !== undefined && { minHeight }}
     >
@@ -126,6 +133,7 @@ export const SessionRow = memo(function SessionRow({
 });
 
 const styles = StyleSheet.create({
+  whereTakeStood: { paddingBottom: sizes.touch - spacing.list },
   times: { minWidth: sizes.chip },
   // A lone pill stands beside the texts where it fits, but always under them next to a button.
   textsBeside: { flexGrow: 1, flexShrink: 1 },

@@ -9,6 +9,7 @@ import { undoTake } from '@/store/swaps';
 interface Props {
   sessionId: string;
   compact?: boolean;
+  wide?: boolean;
   /** A fuller name, where a list has several. */
   'aria-label'?: string;
   /** Runs after each attempt. */

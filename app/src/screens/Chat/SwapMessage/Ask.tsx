@@ -36,7 +36,8 @@ export function Ask({ swap }: { swap: SwapCard }): ReactElement {
   return (
     <>
       <Text>
-        <Text bold>{note ? `${requester}:` : requester}</Text> {note || t('chat.swap.asks')}
+        <Text bold>{note ? `${requester}:` : requester}</Text>{' '}
+        {note || t(swap.inReturnId ? 'chat.swap.offers' : 'chat.swap.asks')}
       </Text>
       <Tags userIds={taggedUserIds} />
       {plan && (

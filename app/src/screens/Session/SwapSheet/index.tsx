@@ -1,20 +1,24 @@
 import { limits } from '@inhopp/contract/limits';
 import type { Session } from '@inhopp/contract/sessions';
-import { swapCalls } from '@inhopp/contract/swaps';
+import { type SwapAsk, swapCalls } from '@inhopp/contract/swaps';
 import { sum } from 'es-toolkit/math/sum';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Sheet, TextField, ToggleRow } from '@/components/common';
 import { Loaded } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
+import { useDirectory } from '@/hooks/common/useDirectory';
 import { useForm } from '@/hooks/forms/useForm';
 import { confirmDiscard } from '@/hooks/forms/useLeaveGuard';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import { toast } from '@/store/feedback';
 import { useResource } from '@/store/loader';
-import { candidates, requestSwap } from '@/store/swaps';
+import { candidates, requestSwap, tradeChoices } from '@/store/swaps';
 import { dotted } from '@/utils/dotted';
+import { firstName } from '@/utils/firstName';
 import { countPresent } from '@/utils/sessionRules';
+import { usePromise } from '../usePromise';
+import { InReturnField } from './InReturnField';
 import { WhoCanTake } from './WhoCanTake';
 
 interface Props {
@@ -22,22 +26,37 @@ interface Props {
   onClose: () => void;
 }
 
+const initial: SwapAsk = { note: '', includePlan: true };
+
 export function SwapSheet({ session, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { concept, summary, zone } = useSessionWords()(session);
   const who = useResource(candidates, session.id);
+  const sameTime = useResource(tradeChoices, { id: session.id }).data ?? [];
+  const { personName } = useDirectory();
   const plan = session.planSummary;
-  const count = who.data && countPresent(who.data);
 
   const form = useForm({
     schema: swapCalls['POST /sessions/:id/swap'].body,
-    initial: { note: '', includePlan: true },
+    initial,
     async onSubmit(ask, idempotencyKey) {
       await requestSwap(session.id, ask, idempotencyKey);
-      toast.success(t('swap.sent'));
+      toast.success(t(ask.inReturnId ? 'swap.offered' : 'swap.sent'));
       onClose();
     },
   });
+
+  const { toUserIds: chosenIds = [], inReturnId } = form.values;
+  const onlyId = chosenIds.length === 1 ? chosenIds[0] : undefined;
+  const promise = usePromise(session, form.values);
+
+  function label(): string {
+    if (onlyId)
+      return t(inReturnId ? 'swap.offer' : 'swap.askOne', { name: firstName(personName(onlyId)) });
+    return who.data
+      ? t('swap.ask', { count: chosenIds.length || countPresent(who.data) })
+      : t('swap.send');
+  }
 
   async function close(): Promise<void> {
     if (!form.values.note.trim() || (await confirmDiscard())) onClose();
@@ -50,16 +69,28 @@ export function SwapSheet({ session, onClose }: Props): ReactElement {
       title={t('swap.title')}
       subtitle={summary}
       onClose={close}
-      footer={
-        <Submit
-          form={form}
-          label={count === undefined ? t('swap.send') : t('swap.ask', { count })}
-        />
-      }
+      footer={<Submit form={form} label={label()} />}
     >
       <Loaded query={who} cards={1}>
-        {(list) => <WhoCanTake candidates={list} zone={zone} />}
+        {(list) => (
+          <WhoCanTake
+            candidates={list}
+            sameTime={sameTime}
+            zone={zone}
+            chosenIds={chosenIds}
+            onChange={form.set}
+          />
+        )}
       </Loaded>
+      {!!onlyId && (
+        <InReturnField
+          sessionId={session.id}
+          coachId={onlyId}
+          required={sameTime.some(({ coachId }) => coachId === onlyId)}
+          value={inReturnId}
+          onChange={(id) => form.set({ inReturnId: id })}
+        />
+      )}
       {plan && (
         <ToggleRow
           title={t('swap.includePlan')}
@@ -79,7 +110,7 @@ export function SwapSheet({ session, onClose }: Props): ReactElement {
         limit={limits.swapNote}
         returnKeyType="done"
       />
-      <Caption>{t('swap.promise')}</Caption>
+      <Caption>{promise}</Caption>
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { Member } from '../../../platform/callers';
 import type { Transaction } from '../../../platform/database/database';
 import { changeSchedule, type ScheduleChange } from '../change';
-import { requireSession, type StoredSession } from '../storedSessions';
+import { requireSession, requireSome, type StoredSession } from '../storedSessions';
 
 interface SessionCall {
   tx: Transaction;
@@ -16,5 +16,15 @@ export function onSession<T>(
 ): Promise<T> {
   return changeSchedule(tx, caller, async (change) =>
     rule(change, await requireSession(tx, caller, params.id)),
+  );
+}
+
+/** As `onSession`, for those of a body's sessions that the caller can see. */
+export function onSessions<T>(
+  { tx, caller, body }: Omit<SessionCall, 'params'> & { body: { sessionIds: string[] } },
+  rule: (change: ScheduleChange, sessions: StoredSession[]) => Promise<T>,
+): Promise<T> {
+  return changeSchedule(tx, caller, async (change) =>
+    rule(change, await requireSome(tx, caller, body.sessionIds)),
   );
 }

@@ -7,12 +7,13 @@ import { openingsFor } from '../eligibility';
 import { ledBy, sessionList } from '../records';
 import { notStarted, requireSession } from '../storedSessions';
 import { findSwap } from '../storedSwaps';
-import { requestSwap, withdrawSwap } from '../swaps';
-import { takeSession } from '../take';
+import { askEveryone, requestSwap, withdrawSwap } from '../swaps';
+import { takeSession, takeSeveral } from '../take';
 import { removeTimeAway, comingTimeAway, addTimeAway, ledDuring } from '../timeAway';
-import { undoTake } from '../undo';
+import { tradeChoices } from '../trades';
+import { undoTakes } from '../undo';
 import { saveUsualWeek, usualWeekOf } from '../usualWeek';
-import { onSession } from './onSession';
+import { onSession, onSessions } from './onSession';
 
 export const swapRoutes: Route[] = [
   writeRoute('POST /sessions/:id/take', (call) =>
@@ -20,11 +21,27 @@ export const swapRoutes: Route[] = [
       takeSession(change, call.caller, session, call.body.swapId),
     ),
   ),
-  writeRoute('DELETE /sessions/:id/take', (call) => onSession(call, undoTake)),
+  writeRoute('DELETE /sessions/:id/take', (call) =>
+    onSession(call, async (change, session) =>
+      found((await undoTakes(change, [session])).find(({ id }) => id === session.id)),
+    ),
+  ),
+  writeRoute('POST /me/openings/take', ({ tx, caller, body }) =>
+    changeSchedule(tx, caller, (change) => takeSeveral(change, caller, body.sessionIds)),
+  ),
+  writeRoute('DELETE /me/openings/take', (call) => onSessions(call, undoTakes)),
   writeRoute('POST /sessions/:id/swap', async (call) => {
-    const id = await onSession(call, (change, session) => requestSwap(change, session, call.body));
+    const id = await onSession(call, (change, session) =>
+      requestSwap(change, call.caller, session, call.body),
+    );
     return found(await findSwap(call.tx, id));
   }),
+  writeRoute('POST /sessions/:id/swap/open', async (call) =>
+    found(await findSwap(call.tx, await onSession(call, askEveryone))),
+  ),
+  route('GET /sessions/:id/trades', ({ db, caller, params, query }) =>
+    tradeChoices(db, caller, params.id, query.coachId),
+  ),
   writeRoute('DELETE /sessions/:id/swap', (call) => onSession(call, withdrawSwap)),
   route('GET /sessions/:id/swap', async ({ db, caller, params }) =>
     findSwap(db, (await requireSession(db, caller, params.id)).swapId),
@@ -33,7 +50,9 @@ export const swapRoutes: Route[] = [
     candidatesFor(db, caller, params.id),
   ),
 
-  route('GET /me/openings', ({ db, caller }) => openingsFor(db, caller)),
+  route('GET /me/openings', ({ db, caller, query }) =>
+    openingsFor(db, caller, query.include === 'declined'),
+  ),
   route('GET /me/swaps', ({ db, caller }) =>
     sessionList(db, sql`${ledBy(caller)} and ${notStarted} and s.swap_id is not null`),
   ),

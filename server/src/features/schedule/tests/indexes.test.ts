@@ -34,7 +34,7 @@ test('a statement planned while the schedule is tiny does not scan it after an i
 });
 
 test('a session whose record is as long as can be fits in the index that holds it', async () => {
-  const { admin, anna, addSession } = await makeTeam(server);
+  const { admin, anna, addMember, addSession } = await makeTeam(server);
   // Three bytes each, and no pattern to compress.
   const longest = (length) =>
     Array.from({ length }, (_, at) =>
@@ -48,7 +48,10 @@ test('a session whose record is as long as can be fits in the index that holds i
     blocks: Array(limits.blocks).fill(block('Climb', limits.blockMinutes)),
   });
   await anna.put(`/sessions/${session.id}/plan`, { planId: plan.id });
-  await ask(anna, session);
+  const chosen = await Promise.all(
+    Array.from({ length: limits.chosenColleagues }, () => addMember('Kim')),
+  );
+  await ask(anna, session, { toUserIds: chosen.map(({ id }) => id) });
 
   expect(await reread(anna, session)).toMatchObject({
     room,

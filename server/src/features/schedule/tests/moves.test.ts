@@ -102,7 +102,7 @@ test('a coach who called in sick is no cover, until the session moves', async ()
   const nobody = { candidates: [], whyNobody: 'nobody_qualified' };
   expect(await gapAfter({ coachId: null })).toMatchObject(nobody);
   expect(await gapAfter({ room: 'Attic' })).toMatchObject(nobody);
-  expect(await dina.get('/me/openings')).toHaveLength(1);
+  expect(await dina.get('/me/openings?include=declined')).toMatchObject([{ declined: true }]);
   expect(await gapAfter({ date: inDays(9) })).toMatchObject({ candidates: [{ userId: dina.id }] });
 });
 

@@ -4,7 +4,7 @@ import { inDays, makeChain } from '../../../../test/chain';
 import { ask, gymSessions, makeTeam, refusedTake, reread } from '../../../../test/schedule';
 import { useServer } from '../../../../test/server';
 import { sql } from '../../../platform/database/sql';
-import { isAway, isFree, isQualified } from '../eligibility';
+import { hasDeclined, isAway, isFree, isQualified } from '../eligibility';
 import { uncovered } from '../storedSessions';
 
 const server = useServer();
@@ -49,6 +49,18 @@ const step = fc.record({
     'ask',
     'ask',
     'takeAndUndo',
+    'takeAll',
+    'takeUnqualified',
+    'askChosen',
+    'askChosen',
+    'askEveryone',
+    'offer',
+    'offer',
+    'trade',
+    'tradeAndUndo',
+    'decline',
+    'declineAsChosen',
+    'reconsider',
     'withdraw',
     'goAway',
     'changeConcepts',
@@ -76,6 +88,8 @@ const brokenRules = sql`
     where (select count(*) from swaps w where w.session_id = s.id and w.status = 'open') <> (s.status = 'swap_requested')::int
   union select 'swap of another coach' from sessions s join swaps w on w.id = s.swap_id
     where w.requester_id <> s.coach_id or w.status <> 'open'
+  union select 'offer of what is gone' from sessions s left join sessions r on r.id = s.in_return_id
+    where s.in_return_id is not null and (r.coach_id = s.chosen_ids[1] and not r.cancelled) is not true
   union select 'status at odds with coach' from sessions
     where status <> 'cancelled' and (status = 'unstaffed') <> (coach_id is null)
   union select 'inactive coach' from sessions s join users u on u.id = s.coach_id
@@ -83,14 +97,25 @@ const brokenRules = sql`
   union select 'stale card' from messages m join swaps w on w.message_id = m.id where m.swap ->> 'status' <> w.status
     or m.swap -> 'taggedUserIds' <> to_jsonb(w.tagged_user_ids)
   union select 'tags at odds with who was asked' from sessions s join swaps w on w.id = s.swap_id
-    where w.tagged_user_ids <> s.asked_ids
+    where w.tagged_user_ids <> s.asked_ids or w.to_user_ids <> s.chosen_ids
   union select 'tagged but unable' from sessions s join users u on u.id = any(s.asked_ids)
-    where ${uncovered} and not (${isQualified} and ${isFree} and not ${isAway})
+    where ${uncovered} and not (${isQualified} and ${isFree} and not ${hasDeclined}
+      and case s.chosen_ids when '{}' then not ${isAway} else u.id = any(s.chosen_ids) end)
   union select 'nobody to ask, and no alert' from sessions s
-    where ${uncovered} and s.asked_ids = '{}' and s.series_id is not null and not s.nobody_left`;
+    where ${uncovered} and s.asked_ids = '{}' and s.series_id is not null and not s.nobody_left
+      and s.in_return_id is null`;
 
 const gives = ['assigned', 'restored', 'take_undone'];
-const takesAway = ['unassigned', 'cancelled', 'removed', 'excused', 'swap_taken', 'swap_expired'];
+const takesAway = [
+  'unassigned',
+  'cancelled',
+  'removed',
+  'excused',
+  'swap_taken',
+  'swap_expired',
+  'traded_away',
+  'given_back',
+];
 
 /** Each coach's inbox adds up to their calendar, and names every session of theirs that changed. */
 async function expectAllTold(coaches: any[], before: any[], after: any[], seen: Set<string>) {
@@ -119,6 +144,36 @@ async function expectAllTold(coaches: any[], before: any[], after: any[], seen: 
   }
 }
 
+/** Each event is one transaction, so replaying them shows every state that the schedule has been in. */
+async function expectFairAndWhole(initial: any[], events: { sessions: any[] }[]) {
+  const byAdmins = await server.db.column(sql`select id from swaps where reason = 'assigned'`);
+  const known = await server.db.column(sql`select id from swaps`);
+  let state = new Map(initial.map((session) => [session.id, session]));
+  for (const { sessions } of events) {
+    const before = state;
+    state = new Map([...before, ...sessions.map((session) => [session.id, session] as const)]);
+    const earlier = sessions.map(({ id }) => before.get(id));
+    for (const { id, coachId, swap } of earlier) {
+      const now = state.get(id);
+      if (now.swap?.inReturnId)
+        expect(now.swap.toUserIds).toEqual([state.get(now.swap.inReturnId).coachId]);
+      const isTaken = now.coachId && now.coachId !== coachId;
+      // A deleted session's requests are gone, and no longer say whether an admin ended them.
+      if (!isTaken || !swap?.toUserIds || byAdmins.includes(swap.id) || !known.includes(swap.id))
+        continue;
+      const isGivenInReturn = earlier.some(
+        (offer) =>
+          offer.swap?.inReturnId === id &&
+          offer.coachId === now.coachId &&
+          state.get(offer.id).coachId === coachId,
+      );
+      if (isGivenInReturn) continue;
+      expect(swap.toUserIds).toContain(now.coachId);
+      if (swap.inReturnId) expect(state.get(swap.inReturnId).coachId).toBe(coachId);
+    }
+  }
+}
+
 test('no mix of simultaneous actions breaks a rule or goes untold, and events keep a client exact', async () => {
   const succeeded = new Set<string>();
   await fc.assert(
@@ -137,6 +192,7 @@ test('no mix of simultaneous actions breaks a rule or goes untold, and events ke
             repeatUntil: inDays(14),
           });
         }
+        const yogi = await chain.addMember('Y', { conceptIds: [chain.yoga.id] });
         const socket = await admin.socket();
         const initial = await gymSessions(chain);
         const seen = new Set<string>();
@@ -154,6 +210,17 @@ test('no mix of simultaneous actions breaks a rule or goes untold, and events ke
               const leader =
                 coaches.find((each) => each.id === current.find((s) => s.id === id)?.coachId) ??
                 who;
+              const theirs = current.filter((s) => s.coachId && s.coachId !== leader.id);
+              const inReturn = theirs[(coach + hour) % theirs.length] ?? initial[0];
+              const partner = coaches.find((each) => each.id === inReturn.coachId) ?? who;
+              const chosenIds = current.find((s) => s.id === id)?.swap?.toUserIds;
+              const chosen = coaches.find((each) => chosenIds?.includes(each.id)) ?? who;
+              const offer = () =>
+                leader.send('POST', `${path}/swap`, {
+                  toUserIds: [partner.id],
+                  inReturnId: inReturn.id,
+                });
+              const trade = () => offer().then(() => partner.send('POST', `${path}/take`));
               const { status } = await {
                 assign: () => admin.send('PATCH', path, { coachId: who.id, scope }),
                 unassign: () => admin.send('PATCH', path, { coachId: null }),
@@ -167,6 +234,20 @@ test('no mix of simultaneous actions breaks a rule or goes untold, and events ke
                   }),
                 changeRoom: () => admin.send('PATCH', path, { room: `Hall ${hour}`, scope }),
                 ask: () => leader.send('POST', `${path}/swap`),
+                askChosen: () =>
+                  leader.send('POST', `${path}/swap`, {
+                    toUserIds: [who.id, coaches[hour - 15].id],
+                  }),
+                askEveryone: () => leader.send('POST', `${path}/swap/open`),
+                offer,
+                trade,
+                tradeAndUndo: () => trade().then(() => partner.send('DELETE', `${path}/take`)),
+                decline: () => who.send('POST', `${path}/decline`),
+                declineAsChosen: () => chosen.send('POST', `${path}/decline`),
+                reconsider: () => who.send('DELETE', `${path}/decline`),
+                takeAll: () =>
+                  who.send('POST', '/me/openings/take', { sessionIds: initial.map((s) => s.id) }),
+                takeUnqualified: () => yogi.send('POST', `${path}/take`),
                 withdraw: () => leader.send('DELETE', `${path}/swap`),
                 move: () =>
                   admin.send('PATCH', path, {
@@ -185,7 +266,7 @@ test('no mix of simultaneous actions breaks a rule or goes untold, and events ke
                   admin.send('PATCH', `/admin/coaches/${who.id}`, { active: false }),
               }[action]();
               expect(status).toBeLessThan(500);
-              if (status === 200) succeeded.add(action);
+              if (status < 300) succeeded.add(action);
             }),
           );
           expect(await server.db.column(brokenRules)).toEqual([]);
@@ -203,10 +284,12 @@ test('no mix of simultaneous actions breaks a rule or goes untold, and events ke
             ),
           );
         await expect.poll(replayed, { timeout: 20_000 }).toEqual(byId(await gymSessions(chain)));
+        await expectFairAndWhole(initial, socket.received('sessions_changed'));
         await socket.close();
       },
     ),
     { seed: 2027, numRuns: 20 },
   );
-  expect(succeeded.size).toBe(17);
+  expect(succeeded).not.toContain('takeUnqualified');
+  expect(succeeded.size).toBe(26);
 });

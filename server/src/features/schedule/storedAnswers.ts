@@ -1,0 +1,47 @@
+import type { Answer } from '@inhopp/contract/swaps';
+import type { Queries } from '../../platform/database/queries';
+import { jsonb, sql } from '../../platform/database/sql';
+import { isGap, isMoved, type Cause, type Difference } from './differences';
+
+export async function storeAnswers(
+  db: Queries,
+  answer: Answer,
+  rows: { sessionId: string; userId: string | null }[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  await db.run(sql`
+    insert into gap_answers (session_id, user_id, answer)
+    select given.*, ${answer} from jsonb_to_recordset(${jsonb(rows)}) as given ("sessionId" uuid, "userId" uuid)
+    where exists (select from users where id = given."userId" offset 0)
+    on conflict (session_id, user_id) do update set answer = excluded.answer`);
+}
+
+/**
+ * An answer holds for one gap at one time, and outlasts a take that is undone. A coach who is taken
+ * off a session counts as having said no to it.
+ */
+export async function resetAnswers(db: Queries, edits: Difference[], cause?: Cause): Promise<void> {
+  if (cause === 'undone' || cause === 'expired') return;
+  const gaps = edits.filter(({ after }) => isGap(after));
+  const newIds = gaps
+    .filter((edit) => isMoved(edit) || !isGap(edit.before))
+    .map(({ after }) => after.id);
+  if (newIds.length > 0)
+    await db.run(sql`delete from gap_answers where session_id = any(${newIds})`);
+  await storeAnswers(
+    db,
+    'taken_off',
+    gaps
+      .filter(({ before, after }) => before.coachId && !before.cancelled && !after.coachId)
+      .map(({ before }) => ({ sessionId: before.id, userId: before.coachId })),
+  );
+}
+
+export function answersOf(
+  db: Queries,
+  userId: string,
+): Promise<{ sessionId: string; answer: Answer }[]> {
+  return db.all(
+    sql`select session_id, answer from gap_answers where user_id = ${userId} order by 1`,
+  );
+}

@@ -1,0 +1,1 @@
+insert into gap_answers (session_id, user_id, answer) values (:session, :bo, 'seen');
