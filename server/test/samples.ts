@@ -53,6 +53,7 @@ export async function furnishChain(server: TestServer) {
     challenge: 'unknown',
     token: 'ab'.repeat(32),
     platform: 'ios',
+    busy: [{ weekday: 1, part: 'morning' }],
   };
   const plan = await addPlan(admin, { conceptId: spinning.id, shared: true });
   const session = await chain.addSession({ coachId: admin.id });

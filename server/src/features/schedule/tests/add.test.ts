@@ -175,7 +175,14 @@ describe('coaches', () => {
       sessionInput({ room: 'övre salen', repeatUntil: inDays(14) }),
     );
 
-    const free = { qualified: true, clashes: [], awayDates: [], takenOffDates: [], tightDates: [] };
+    const free = {
+      qualified: true,
+      clashes: [],
+      awayDates: [],
+      usuallyBusyDates: [],
+      takenOffDates: [],
+      tightDates: [],
+    };
     expect(fit).toMatchObject({ count: 2, roomInUseDates: [inDays(7)] });
     expect(new Set(fit.coaches)).toEqual(
       new Set([

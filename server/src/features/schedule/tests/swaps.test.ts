@@ -105,7 +105,7 @@ describe('asking', () => {
     const before = await addSession({ coachId: cia.id, startTime: '17:00', endTime: '17:55' });
     const session = await addSession({ coachId: anna.id });
 
-    const nextDoor = { away: false, atGymUntil: before.end, atGymFrom: null };
+    const nextDoor = { away: false, usuallyBusy: false, atGymUntil: before.end, atGymFrom: null };
     expect(await anna.get(`/sessions/${session.id}/candidates`)).toEqual([
       { userId: cia.id, ...nextDoor },
       { userId: bo.id, ...nextDoor, atGymUntil: null },
