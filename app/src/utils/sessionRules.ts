@@ -15,7 +15,7 @@ export const isCancelled = ({ status }: Session): boolean => status === 'cancell
 export const isStillToLead = (session: Session, now: number): boolean =>
   !isCancelled(session) && !hasEnded(session, now);
 
-export const seeksCoach = ({ status }: Session): boolean =>
+const seeksCoach = ({ status }: Session): boolean =>
   status === 'unstaffed' || status === 'swap_requested';
 
 interface WithRequest {

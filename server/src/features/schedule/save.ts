@@ -134,13 +134,3 @@ export async function saveEdits(
     ),
   );
 }
-
-export async function saveEdit(
-  change: ScheduleChange,
-  edit: Edit,
-  cause?: Cause,
-): Promise<Session> {
-  const [session] = await saveEdits(change, [edit], cause);
-  if (!session) throw new Error('The session vanished under the lock');
-  return session;
-}
