@@ -42,6 +42,10 @@ function asNotice({ source: { notice }, kind, item }: Fact): InboxNotice {
 const actorOf = ({ kind, item, source }: Fact): string | null =>
   kind === 'tagged' || kind === 'swap_taken' ? (item?.coach ?? null) : source.actor;
 
+/** What tells a session that was got in a trade from one that was assigned. */
+const tradeParts = ({ source }: Fact): InboxNotice['parts'] =>
+  source.notice.parts.filter(({ kind }) => kind === 'traded_away');
+
 function sectionOf(facts: Fact[], { user, gyms, concepts, url }: MailContext): MailSection {
   const [first] = facts as [Fact];
   const word = (notice: InboxNotice): Wording => {
@@ -59,17 +63,15 @@ function sectionOf(facts: Fact[], { user, gyms, concepts, url }: MailContext): M
   const leftOut = notices.length - links.length;
   if (leftOut > 0)
     links.push({ label: wording[user.language].more(leftOut), url: `${url}/app/inbox` });
-  return {
-    heading: word({ ...asNotice(first), count: facts.length }).title,
-    links,
-  };
+  const parts = [{ kind: first.kind, count: facts.length }, ...tradeParts(first)];
+  return { heading: word({ ...asNotice(first), parts }).title, links };
 }
 
 export function composeNoticeMail(facts: Fact[], context: MailContext): Mail {
   const { user, url, unsubscribeToken } = context;
   const words = wording[user.language];
   const groups = groupBy(facts, (fact) =>
-    fact.item ? `${fact.kind} ${actorOf(fact)}` : fact.source.notice.id,
+    fact.item ? `${fact.kind} ${actorOf(fact)} ${tradeParts(fact).length}` : fact.source.notice.id,
   );
   const sections = Object.values(groups).map((group) => sectionOf(group, context));
   const [first = '', ...others] = sections.map(({ heading }) => heading);

@@ -15,6 +15,8 @@ const giveUpAfter = sql`interval '1 day'`;
 export interface PendingItem extends NoticeItem {
   /** Whether the reader is among those who are asked to take the session now. */
   isAsked: boolean;
+  /** For a trade that ended: whether another has since been offered for the session, or made. */
+  hasLaterTrade: boolean;
   coach: string | null;
 }
 
@@ -69,6 +71,14 @@ export function usersDue(services: Services): Promise<string[]> {
     group by u.id order by min(n.created_at)`);
 }
 
+const hasLaterTrade = sql`(exists (
+    select from sessions offer join swaps w on w.id = offer.swap_id
+    where (offer.id = s.id or offer.in_return_id = s.id)
+      and offer.in_return_id is not null and w.created_at > n.created_at
+  ) or exists (
+    select from session_history where session_id = s.id and action = 'traded' and at > n.created_at
+  ))`;
+
 /** All of the user's, due or not, oldest first, with each session as it is now. */
 export function pendingFor(services: Services, userId: string): Promise<PendingNotice[]> {
   return services.db.all(sql`
@@ -77,6 +87,7 @@ export function pendingFor(services: Services, userId: string): Promise<PendingN
         and to_jsonb(coach.concept_ids) @> (n.removal -> 'conceptIds')) as is_given_back,
       (select coalesce(jsonb_agg(item || jsonb_build_object(
           'session', s.record, 'isAsked', n.user_id = any(s.asked_ids),
+          'hasLaterTrade', item ->> 'kind' = 'trade_ended' and ${hasLaterTrade},
           'coach', (select name from users where id = s.coach_id))), '[]')
         from jsonb_array_elements(n.items) item
         left join sessions s on s.id = (item ->> 'id')::uuid) as items

@@ -20,6 +20,8 @@ const isOpen: Check = ({ session }) =>
   (session?.status === 'unstaffed' || session?.status === 'swap_requested') &&
   Date.parse(session.start) > Date.now();
 const isAskedOfMe: Check = (item, userId) => isOpen(item, userId) && item.isAsked;
+const isOffer: Check = ({ session }) => !!session?.swap?.inReturnId;
+const isUncovered: Check = (item, userId) => isOpen(item, userId) && !isOffer(item, userId);
 
 /** News of a kind that is left out stays true. */
 const checks: Partial<Record<NoticeKind, Check>> = {
@@ -35,15 +37,18 @@ const checks: Partial<Record<NoticeKind, Check>> = {
   swap_taken: isNotMine,
   traded_away: isNotMine,
   given_back: isNotMine,
-  trade_offered: (item, userId) => isAskedOfMe(item, userId) && !!item.session?.swap?.inReturnId,
+  trade_offered: (item, userId) => isAskedOfMe(item, userId) && isOffer(item, userId),
+  trade_ended: (item, userId) => !item.hasLaterTrade && !isAskedOfMe(item, userId),
   all_declined: (item, userId) => isMine(item, userId) && item.session?.swap?.asked === 0,
-  swap_opened: (item, userId) => isMine(item, userId) && isOpen(item, userId),
+  swap_opened: (item, userId) =>
+    isMine(item, userId) && isOpen(item, userId) && !item.session?.swap?.toUserIds,
   restored_without_you: (item, userId) => isNotMine(item, userId) && !isCancelled(item, userId),
   cancelled: isCancelled,
   swap_expired: ({ session }) => session?.status === 'unstaffed',
-  coach_left: isOpen,
-  uncovered: isOpen,
-  tagged: (item, userId) => isAskedOfMe(item, userId) && !!item.session?.swap,
+  coach_left: isUncovered,
+  uncovered: isUncovered,
+  tagged: (item, userId) =>
+    isAskedOfMe(item, userId) && !!item.session?.swap && !isOffer(item, userId),
   swap_reminder: (item, userId) => isAskedOfMe(item, userId) && !!item.session?.swap,
   coach_needed: (item, userId) => isAskedOfMe(item, userId) && !item.session?.swap,
   request_moved: (item, userId) => isOpen(item, userId) && !item.isAsked,
