@@ -55,6 +55,8 @@ export const swap = {
   asked_other: '{{count}} coaches were asked',
   noes: '{{count}} can’t make it',
   nobodyLeft: 'Nobody is left to ask, so the admins have been alerted.',
+  tradeStalled:
+    'Your colleague can’t take this session now. Withdraw the offer to ask someone else.',
   notAsked: 'Nobody has been asked',
   notAskedHint: 'A new session sends no request. Coaches find it among the sessions they can take.',
   answer: {

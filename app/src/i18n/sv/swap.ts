@@ -58,6 +58,8 @@ export const swap: typeof english = {
   asked_other: '{{count}} instruktörer är tillfrågade',
   noes: '{{count}} kan inte',
   nobodyLeft: 'Det finns ingen kvar att fråga, så gymmets admin har fått besked.',
+  tradeStalled:
+    'Kollegan kan inte ta passet just nu. Dra tillbaka förslaget för att fråga någon annan.',
   notAsked: 'Ingen är tillfrågad',
   notAskedHint:
     'Ett nytt pass skickar ingen förfrågan. Instruktörerna ser det bland passen de kan ta.',

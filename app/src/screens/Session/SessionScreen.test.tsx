@@ -156,6 +156,22 @@ describe('asking for a swap', () => {
     expect(nativeFaults()).toEqual([]);
   });
 
+  test('an offer that the colleague can no longer take says so, and promises no alert', async () => {
+    const hugos = aSession({ coachId: hugo.id });
+    const offer = upForSwap();
+    Object.assign(offer.swap!, { asked: 0, toUserIds: [hugo.id], inReturnId: hugos.id });
+    server.on('GET /sessions/:id/asked', () => ({
+      askedAt: '2027-01-12T09:00:00.000Z',
+      coaches: [],
+    }));
+    schedule.sessions = [offer, hugos];
+
+    await openApp('Session', { id: offer.id });
+
+    expect(screen.getByText(/^Your colleague can’t take this session now/)).toBeTruthy();
+    expect(screen.queryByText(/admins have been alerted/)).toBeNull();
+  });
+
   test('a request is withdrawn only after a yes', async () => {
     const session = await open(upForSwap());
     server.on('DELETE /sessions/:id/swap', () => {

@@ -74,6 +74,10 @@ function Answers({ session, askedAt, coaches }: Asked & { session: Session }): R
       )
     : t('swap.notAskedHint');
 
+  // An offer stands while the colleague is unable, and no admin is alerted to it.
+  if (session.swap?.inReturnId && coaches.length === 0)
+    return <Text variant="strong">{t('swap.tradeStalled')}</Text>;
+
   return (
     <>
       <Stack gap="none">
