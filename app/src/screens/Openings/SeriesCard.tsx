@@ -119,5 +119,5 @@ export function SeriesCard({ weeks }: { weeks: OpeningCard<ListedOpening> }): Re
 const styles = StyleSheet.create({
   // The link is as high as a thumb, which is more than its line needs.
   tight: { marginTop: -spacing.list, marginBottom: -spacing.sm },
-  marks: { flexShrink: 1 },
+  marks: { flexShrink: 1, paddingVertical: spacing.sm },
 });

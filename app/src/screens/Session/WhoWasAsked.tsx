@@ -17,6 +17,7 @@ import {
 import { CallAndText } from '@/components/features/directory/CallAndText';
 import { Loaded } from '@/components/features/frame';
 import { useDirectory } from '@/hooks/common/useDirectory';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { useNow } from '@/hooks/time/useNow';
 import { useResource } from '@/store/loader';
@@ -33,10 +34,11 @@ function AskedRow({ coach }: { coach: Coach }): ReactElement {
   const { t } = useTranslation();
   const { userId, answer, reachable, phone } = coach;
   const name = useDirectory().personName(userId);
+  const narrow = useNarrowLayout();
 
   return (
     <Row gap="sm" role="group" aria-label={name}>
-      <Avatar id={userId} name={name} />
+      {!narrow && <Avatar id={userId} name={name} />}
       {saidNo(coach) ? (
         <Row gap="xs" justify="between" wrap grow>
           <Text>{name}</Text>
