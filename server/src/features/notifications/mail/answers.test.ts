@@ -76,7 +76,7 @@ test('the last no is not mailed to the requester once it is taken back', async (
 });
 
 test.each([
-  ['accepted', take, 'Bo Berg accepted your trade (and 1 more)'],
+  ['accepted', take, 'Bo Berg accepted your trade (and other news)'],
   ['declined', decline, 'The trade is off'],
 ])('a trade that is %s is mailed as that, and its offer is not', async (_, answer, subject) => {
   const { anna, bo, annas, offer } = await setUp();
