@@ -34,6 +34,9 @@ test('Acceptance 3: an unstaffed session that the admin adds passes the Needs co
   await expectAccessible(page);
 
   await press(page, /^Take Spinning/);
+  await expect(rowOf(page, 'It’s yours')).toContainText('Spinning');
+  await choose(page, /^All/);
+  await choose(page, /^Needs coach/);
   await expect(page.getByText('Every session this week has a coach')).toBeVisible();
   await expect(rowOf(admin, 'Spinning')).toContainText('Anna Berg');
 });
