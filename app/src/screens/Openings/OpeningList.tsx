@@ -14,7 +14,7 @@ import { reportSeen } from '@/store/seenRequests';
 import { useMe } from '@/store/signIn';
 import { cardsBySection, type OpeningCard } from '@/utils/openingCards';
 import { SeriesCard } from './SeriesCard';
-import { SessionCard } from './SessionCard';
+import { SingleCard } from './SingleCard';
 
 const folds = ['usuallyBusy', 'declined'] as const;
 type FoldName = (typeof folds)[number];
@@ -51,7 +51,7 @@ export function OpeningList({ query }: { query: QueryResult<Opening[]> }): React
 
   function renderItem({ item }: { item: Item }): ReactElement {
     if (typeof item !== 'string')
-      return item.length > 1 ? <SeriesCard weeks={item} /> : <SessionCard opening={item[0]} />;
+      return item.length > 1 ? <SeriesCard weeks={item} /> : <SingleCard opening={item[0]} />;
     return (
       <Fold
         label={t(`openings.folded.${item}`, { count: sections[item]?.flat().length ?? 0 })}

@@ -17,7 +17,7 @@ import { firstName } from '@/utils/firstName';
 import { isPutTo } from '@/utils/sessionRules';
 import { OpeningFrame } from './OpeningFrame';
 
-export const SessionCard = memo(function SessionCard({
+export const SingleCard = memo(function SingleCard({
   opening,
 }: {
   opening: ListedOpening;
