@@ -111,7 +111,7 @@ test('a coach is told when a past session is taken from them or cancelled, and n
   await admin.post(`/sessions/${past[1].id}/cancel`);
 
   expect(await Promise.all([anna, bo, admin].map(inbox))).toEqual([
-    ['unassigned', 'cancelled'],
+    ['assigned ×2', 'unassigned', 'cancelled'],
     [],
     [],
   ]);
