@@ -167,8 +167,12 @@ for (const kind of ['mouse', 'touch'] as const) {
       expect(await blockTitles(page), `after a press of ${heldMs} ms`).toEqual(titles);
     }
 
-    await slide(page, kind, await scrolledTo(9), (await handleOf(page, 10)).y);
-    await expect.poll(() => blockTitles(page)).toEqual(titles.toSpliced(8, 2, 'Part 10', 'Part 9'));
+    // The list ignores a drag while a row is still falling into place, so one may be repeated.
+    await expect(async () => {
+      await slide(page, kind, await scrolledTo(9), (await handleOf(page, 10)).y);
+      await expect.poll(() => blockTitles(page), { timeout: 8_000 }).not.toEqual(titles);
+    }).toPass({ timeout: 30_000 });
+    expect(await blockTitles(page)).toEqual(titles.toSpliced(8, 2, 'Part 10', 'Part 9'));
   });
 }
 
