@@ -161,18 +161,15 @@ for (const kind of ['mouse', 'touch'] as const) {
       await pointer.down(await scrolledTo(number, place));
       if (heldMs) await page.waitForTimeout(heldMs);
       await pointer.up();
-      await slide(page, kind, { x: 200, y: 500 }, 300);
+      // In the margin, since a mouse that is let go on a card may open its notes.
+      await slide(page, kind, { x: 8, y: 500 }, 300);
       // Nothing tells that no move is coming, so wait for as long as a row takes to fall.
       await page.waitForTimeout(600);
       expect(await blockTitles(page), `after a press of ${heldMs} ms`).toEqual(titles);
     }
 
-    // The list ignores a drag while a row is still falling into place, so one may be repeated.
-    await expect(async () => {
-      await slide(page, kind, await scrolledTo(9), (await handleOf(page, 10)).y);
-      await expect.poll(() => blockTitles(page), { timeout: 8_000 }).not.toEqual(titles);
-    }).toPass({ timeout: 30_000 });
-    expect(await blockTitles(page)).toEqual(titles.toSpliced(8, 2, 'Part 10', 'Part 9'));
+    await slide(page, kind, await scrolledTo(9), (await handleOf(page, 10)).y);
+    await expect.poll(() => blockTitles(page)).toEqual(titles.toSpliced(8, 2, 'Part 10', 'Part 9'));
   });
 }
 
