@@ -161,8 +161,8 @@ for (const kind of ['mouse', 'touch'] as const) {
       await pointer.down(await scrolledTo(number, place));
       if (heldMs) await page.waitForTimeout(heldMs);
       await pointer.up();
-      // In the margin, since a mouse that is let go on a card may open its notes.
-      await slide(page, kind, { x: 8, y: 500 }, 300);
+      // A mouse keeps to the margin, since letting it go on a card may open the notes.
+      await slide(page, kind, { x: kind === 'mouse' ? 8 : 200, y: 500 }, 300);
       // Nothing tells that no move is coming, so wait for as long as a row takes to fall.
       await page.waitForTimeout(600);
       expect(await blockTitles(page), `after a press of ${heldMs} ms`).toEqual(titles);
