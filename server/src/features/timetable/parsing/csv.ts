@@ -1,6 +1,6 @@
 import { limits } from '@inhopp/contract/limits';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
 import Papa from 'papaparse';
 import { Problem } from '../../../platform/problem';
 import { cleanCell, tooManySessions, type Line, type Sheet } from './cells';
@@ -8,6 +8,7 @@ import { isHeading } from './headers';
 import { isMoment } from './moments';
 
 const separators = [';', '\t', ',', '|'];
+const detectEncodings = ['utf-8', 'utf-16', 'windows-1252'];
 const sampleLength = 20_000;
 // Leaves room for headings and notes between the sessions.
 const maxLines = limits.sessionsPerSave * 2;
@@ -24,7 +25,8 @@ function separatorOf(text: string): string | undefined {
 }
 
 export function readCsv(file: Buffer): Sheet {
-  const text = iconv.decode(file, chardet.detect(file) ?? 'utf8').replace(/\r+\n|\r/g, '\n');
+  const { encoding } = detect(file, { detectEncodings });
+  const text = iconv.decode(file, encoding ?? 'utf8').replace(/\r+\n|\r/g, '\n');
   const lines: Line[] = [];
   let line = 0;
   Papa.parse<string[]>(text, {
