@@ -8,6 +8,7 @@ export { passwordIn } from '../../dev/mailedPassword';
 export { inDays, nextWeek } from './days';
 export type { Member, TestGym } from './gym';
 export { expectAccessible } from './pageChecks';
+export { countPresses } from './presses';
 
 type Device = BrowserContextOptions & { width?: number; timezone?: string };
 
