@@ -100,6 +100,11 @@ export const problems = {
     400,
     'The file has days side by side. Give each session a row of its own, as in the sample file',
   ],
+  too_many_rows: [413, 'There are more than {limit} rows'],
+  doubtful_cells: [
+    400,
+    'Parts of the file look like sessions and are not used. Correct the file or its columns, or leave them out',
+  ],
   stray_quote: [400, 'A quotation mark on line {line} is out of place or never closed'],
   term_needed: [400, 'The file has weekdays, so it needs the first and last day of the term'],
   rows_have_problems: [
@@ -112,7 +117,7 @@ export const problems = {
   ],
   too_much_to_read: [
     413,
-    'The file holds too much to read. Copy the timetable to a file of its own',
+    'The file holds too much to read. Copy what you need to a file of its own',
   ],
 
   // Plans

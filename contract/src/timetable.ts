@@ -5,24 +5,7 @@ import { id, list, localDate, localTime } from './fields';
 import { limits } from './limits';
 import { rowProblems, type RowProblemCode } from './rowProblems';
 import { dateRangeSchema } from './sessions';
-
-export const columnRoles = [
-  'date',
-  'weekday',
-  'start',
-  'end',
-  'duration',
-  'concept',
-  'room',
-  'coach',
-  'gym',
-  'week',
-  'endDate',
-] as const;
-export type ColumnRole = (typeof columnRoles)[number];
-
-export const dateOrders = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
-export type DateOrder = (typeof dateOrders)[number];
+import { place, readingChoices, readingSchema } from './timetableReading';
 
 export const rowWarnings = [
   'closed',
@@ -32,9 +15,6 @@ export const rowWarnings = [
   'usuallyBusy',
   'tight',
 ] as const;
-
-const position = z.int().min(0);
-const role = z.enum(columnRoles).nullable().describe('Null for a column that is not used');
 
 const nameChoiceSchema = z.object({
   kind: z.enum(['gym', 'concept', 'coach']),
@@ -46,14 +26,7 @@ export type NameChoice = z.infer<typeof nameChoiceSchema>;
 
 const choicesSchema = z
   .object({
-    sheets: list(position, limits.timetableSheets).describe(
-      'By default, every sheet that holds a timetable',
-    ),
-    columns: list(
-      z.object({ sheet: position, index: position, role }),
-      limits.timetableSheets * limits.timetableColumns,
-    ),
-    dateOrder: z.enum(dateOrders),
+    ...readingChoices,
     term: dateRangeSchema.describe('The days over which rows with only a weekday repeat'),
     names: list(nameChoiceSchema, limits.sessionsPerSave),
     skipProblems: z.boolean(),
@@ -74,8 +47,6 @@ const importSchema = z.object({
   gymId: id.describe('The gym of rows that name none'),
   choices: z.preprocess(fromJson, choicesSchema).optional().describe('As JSON'),
 });
-
-const place = { sheet: position, line: z.int() };
 
 const rowSchema = z.object({
   ...place,
@@ -109,15 +80,6 @@ const rowSchema = z.object({
 });
 export type TimetableRow = z.infer<typeof rowSchema>;
 
-const sheetSchema = z.object({
-  name: z.string(),
-  chosen: z.boolean(),
-  columns: z.array(
-    z.object({ index: position, header: z.string(), examples: z.array(z.string()), role }),
-  ),
-});
-export type TimetableSheet = z.infer<typeof sheetSchema>;
-
 const totalsSchema = z.object({
   sessions: z.int(),
   existing: z.int(),
@@ -132,16 +94,7 @@ export type ImportTotals = z.infer<typeof totalsSchema>;
 
 const previewSchema = z.object({
   rows: z.array(rowSchema),
-  sheets: z.array(sheetSchema),
-  notes: z
-    .array(z.object({ ...place, text: z.string() }))
-    .describe('Lines that are not sessions, such as a title or a footer'),
-  dateQuestion: z
-    .object({
-      example: z.string(),
-      readings: z.array(z.object({ order: z.enum(dateOrders), date: localDate })),
-    })
-    .nullable(),
+  ...readingSchema.shape,
   needsTerm: z.boolean(),
   unmatched: z.array(nameChoiceSchema.extend({ rows: z.int() })),
   totals: totalsSchema,

@@ -1,11 +1,10 @@
 import type {
-  ColumnRole,
   ImportChoices,
   NameChoice,
   TimetablePreview,
   TimetableRow,
-  TimetableSheet,
 } from '@inhopp/contract/timetable';
+import type { ColumnRole, TimetableSheet } from '@inhopp/contract/timetableReading';
 
 export const importSteps = ['file', 'columns', 'dates', 'names', 'review'] as const;
 export type ImportStep = (typeof importSteps)[number];
@@ -56,8 +55,8 @@ export function correctedSheets(
   { sheets }: TimetablePreview,
   choices: ImportChoices,
 ): TimetableSheet[] {
-  return sheets.map(({ name, chosen, columns }, sheet) => ({
-    name,
+  return sheets.map(({ chosen, columns, ...rest }, sheet) => ({
+    ...rest,
     chosen: choices.sheets?.includes(sheet) ?? chosen,
     columns: columns.map((column) => {
       const choice = choices.columns?.find(

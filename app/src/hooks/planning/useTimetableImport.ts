@@ -22,6 +22,8 @@ export interface TimetableImport extends Progress {
   busy: boolean;
   error: string | undefined;
   choose: (change: ImportChoices) => void;
+  /** A choice in the review that changes the rows, which are then fetched again. */
+  revise: (change: ImportChoices) => void;
   pickFile: () => void;
   /** Goes on to the next step, and from the last one saves. */
   proceed: () => void;
@@ -55,8 +57,10 @@ export function useTimetableImport(gymId: string): TimetableImport {
   }
 
   const action = useAction(
-    ({ from, ...upload }: TimetableUpload & { from: ImportStep }, idempotencyKey) =>
-      from === 'review' ? save(upload, idempotencyKey) : review(from, upload),
+    (
+      { from, saves, ...upload }: TimetableUpload & { from: ImportStep; saves?: boolean },
+      idempotencyKey,
+    ) => (saves ? save(upload, idempotencyKey) : review(from, upload)),
     { inline: true },
   );
 
@@ -81,8 +85,11 @@ export function useTimetableImport(gymId: string): TimetableImport {
     busy: action.busy,
     error: isRefusal(action.failure, 'overlap') ? t('timetable.review.newClash') : action.error,
     choose: (change) => show({ ...progress, choices: { ...choices, ...change } }),
+    revise: (change) =>
+      file && action.run({ from: step, gymId, file, choices: { ...choices, ...change } }),
     pickFile: () => pickTimetable().then(open),
-    proceed: () => file && action.run({ from: step, gymId, file, choices }),
+    proceed: () =>
+      file && action.run({ from: step, saves: step === 'review', gymId, file, choices }),
     back() {
       const earlier = preview && stepsFor(preview).filter((other) => isBefore(other, step));
       show({ ...progress, step: earlier?.pop() ?? 'file' });

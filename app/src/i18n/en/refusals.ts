@@ -92,13 +92,16 @@ export const refusals = {
     'No sessions were found. Use a CSV or xlsx file with a day, a time and a concept on each row',
   timetable_is_grid:
     'The file has days side by side. Give each session a row of its own, as in the sample file',
+  too_many_rows: 'There are more than {{limit, number}} rows',
+  doubtful_cells:
+    'Parts of the file look like sessions and are not used. Correct the file or its columns, or leave them out',
   stray_quote: 'A quotation mark on line {{line}} is out of place or never closed',
   term_needed: 'The file has weekdays, so it needs the first and last day of the term',
   rows_have_problems:
     'Line {{line}} has a problem. Correct the file, or leave out the rows with problems',
   too_many_concepts:
     'At most {{limit}} concepts can be created at once. Check which column holds the concept',
-  too_much_to_read: 'The file holds too much to read. Copy the timetable to a file of its own',
+  too_much_to_read: 'The file holds too much to read. Copy what you need to a file of its own',
 
   // Plans
   plan_deleted: 'The plan has been deleted',

@@ -92,13 +92,17 @@ export const refusals: typeof english = {
     'Inga pass hittades. Använd en CSV- eller xlsx-fil med dag, tid och koncept på varje rad',
   timetable_is_grid:
     'Filen har dagarna bredvid varandra. Ge varje pass en egen rad, som i exempelfilen',
+  too_many_rows: 'Det är fler än {{limit, number}} rader',
+  doubtful_cells:
+    'Delar av filen ser ut som pass men används inte. Rätta filen eller kolumnerna, eller hoppa över delarna',
   stray_quote: 'Ett citattecken på rad {{line}} står fel eller avslutas aldrig',
   term_needed: 'Filen har veckodagar, så terminens första och sista dag behövs',
   rows_have_problems:
     'Rad {{line}} har ett problem. Rätta filen eller hoppa över raderna med problem',
   too_many_concepts:
     'Högst {{limit}} koncept kan skapas åt gången. Kontrollera vilken kolumn som innehåller konceptet',
-  too_much_to_read: 'Filen innehåller för mycket för att läsas. Kopiera schemat till en egen fil',
+  too_much_to_read:
+    'Filen innehåller för mycket för att läsas. Kopiera det du behöver till en egen fil',
 
   // Plans
   plan_deleted: 'Passupplägget är raderat',

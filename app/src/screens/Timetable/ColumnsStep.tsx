@@ -1,4 +1,4 @@
-import { columnRoles, type ColumnRole } from '@inhopp/contract/timetable';
+import { columnRoles, type ColumnRole } from '@inhopp/contract/timetableReading';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, Notice, ToggleRow, type GlyphName } from '@/components/common';

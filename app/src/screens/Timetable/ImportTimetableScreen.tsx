@@ -72,7 +72,9 @@ export function ImportTimetableScreen({
       {asking && step === 'columns' && <ColumnsStep {...asking} />}
       {asking && step === 'dates' && <DatesStep {...asking} />}
       {asking && step === 'names' && <NamesStep {...asking} />}
-      {asking && step === 'review' && <ReviewStep {...asking} onPickFile={flow.pickFile} />}
+      {asking && step === 'review' && (
+        <ReviewStep {...asking} onRevise={flow.revise} onPickFile={flow.pickFile} />
+      )}
     </Page>
   );
 }

@@ -1,13 +1,16 @@
+import type { ImportChoices } from '@inhopp/contract/timetable';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow, Notice, SectionTitle, Segments, ToggleRow } from '@/components/common';
+import { ListCard, Notice, Segments, ToggleRow } from '@/components/common';
 import { dotted } from '@/utils/dotted';
 import { hasClash, hasProblem, type StepProps } from '@/utils/importSteps';
+import { FileReading } from './FileReading';
 import { ImportSummary } from './ImportSummary';
 import { Paged } from './Paged';
 import { PreviewRow } from './PreviewRow';
 
 interface Props extends StepProps {
+  onRevise: (change: ImportChoices) => void;
   onPickFile: () => void;
 }
 
@@ -18,9 +21,15 @@ const views = [
   { value: 'all', hue: 'blue' },
 ] as const;
 
-export function ReviewStep({ preview, choices, onChoose, onPickFile }: Props): ReactElement {
+export function ReviewStep({
+  preview,
+  choices,
+  onChoose,
+  onRevise,
+  onPickFile,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const { rows, notes, sheets, totals } = preview;
+  const { rows, sheets, totals } = preview;
   const lists = {
     problems: rows.filter(hasProblem),
     clashes: rows.filter(hasClash),
@@ -72,6 +81,7 @@ export function ReviewStep({ preview, choices, onChoose, onPickFile }: Props): R
           )}
         </ListCard>
       )}
+      <FileReading preview={preview} choices={choices} onChoose={onChoose} onRevise={onRevise} />
       {options.length > 1 && (
         <Segments
           label={t('timetable.review.show')}
@@ -83,14 +93,6 @@ export function ReviewStep({ preview, choices, onChoose, onPickFile }: Props): R
       <Paged key={view} items={lists[view]}>
         {(row) => <PreviewRow row={row} place={placeOf(row)} />}
       </Paged>
-      {notes.length > 0 && (
-        <>
-          <SectionTitle title={t('timetable.review.notes')} />
-          <Paged items={notes}>
-            {(note) => <ListRow title={note.text} detail={placeOf(note)} />}
-          </Paged>
-        </>
-      )}
     </>
   );
 }

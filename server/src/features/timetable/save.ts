@@ -1,3 +1,4 @@
+import { hasDoubts } from '@inhopp/contract/doubts';
 import { limits } from '@inhopp/contract/limits';
 import type { ImportTotals } from '@inhopp/contract/timetable';
 import type { Member } from '../../platform/callers';
@@ -23,6 +24,7 @@ export async function saveImport(
   if (faulty && !skipProblems) {
     throw new Problem('rows_have_problems', { line: faulty.line, problems: faulty.problems });
   }
+  if (hasDoubts(preview) && !upload.choices.skipDoubtful) throw new Problem('doubtful_cells');
   if (totals.newConcepts.length > limits.timetableNewConcepts) {
     throw new Problem('too_many_concepts', { limit: limits.timetableNewConcepts });
   }

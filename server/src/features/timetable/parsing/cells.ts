@@ -1,35 +1,9 @@
 import { limits } from '@inhopp/contract/limits';
 import { Problem } from '../../../platform/problem';
-
-/** A row that holds something, with the number that a spreadsheet shows beside it. */
-export interface Line {
-  line: number;
-  cells: string[];
-}
-
-export interface Sheet {
-  name: string;
-  lines: Line[];
-}
+import type { Line } from '../../../platform/spreadsheet/lines';
 
 export const tooManySessions = (): Problem =>
   new Problem('too_many_sessions', { limit: limits.sessionsPerSave });
-
-const placeholder = /^([-–—?]+|#?n\/a|null)$/i;
-
-/** A cell on one line, without invisible characters or the marks that force it to be text. */
-export function cleanCell(cell: string): string {
-  if (!cell) return cell;
-  const text = cell
-    .trim()
-    .slice(0, limits.email)
-    .normalize()
-    .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF\p{Cs}]/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .replace(/^=?"([^"]*)"$|^'(?=\d)/, '$1')
-    .trim();
-  return placeholder.test(text) ? '' : text;
-}
 
 /** What two spellings of one name have in common: "Body Pump" is "BODYPUMP®". */
 export const nameKey = (name: string): string =>

@@ -1,5 +1,7 @@
-import type { ColumnRole, NameChoice, TimetableSheet } from '@inhopp/contract/timetable';
-import { distinctValues, nameKey, type Line } from './cells';
+import type { NameChoice } from '@inhopp/contract/timetable';
+import type { ColumnRole, TimetableSheet } from '@inhopp/contract/timetableReading';
+import type { Line } from '../../../platform/spreadsheet/lines';
+import { distinctValues, nameKey } from './cells';
 import {
   isBlankHeading,
   isHeading,
@@ -160,6 +162,7 @@ export function findTable(lines: Line[], known: KnownNames): Table {
     top,
     columns: columns.map(({ values, ...column }) => ({
       ...column,
+      doubtful: false,
       examples: distinctValues(values).slice(0, examplesShown),
     })),
   };

@@ -1,12 +1,12 @@
 import { weekdayOf } from '@inhopp/contract/days';
-import { dateOrders, type DateOrder, type TimetablePreview } from '@inhopp/contract/timetable';
+import { dateOrders, type DateOrder, type Reading } from '@inhopp/contract/timetableReading';
 import { dateIn } from './dates';
 import type { Day } from './moments';
 
 interface DateOrderResult {
   /** The orders that the file leaves possible. */
   orders: DateOrder[];
-  question: TimetablePreview['dateQuestion'];
+  question: Reading['dateQuestion'];
 }
 
 /** Settles 01/02 by the file's other dates and its weekdays, or else asks. */

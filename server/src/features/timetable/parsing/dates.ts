@@ -1,5 +1,5 @@
 import { addDays, daysBetween, weekdayOf } from '@inhopp/contract/days';
-import { dateOrders, type DateOrder } from '@inhopp/contract/timetable';
+import { dateOrders, type DateOrder } from '@inhopp/contract/timetableReading';
 
 type Parts = [year: string | undefined, month: string | number, day: string];
 

@@ -1,4 +1,4 @@
-import type { ColumnRole } from '@inhopp/contract/timetable';
+import type { ColumnRole } from '@inhopp/contract/timetableReading';
 import { nameKey } from './cells';
 
 type Vocabulary = [ColumnRole, RegExp][];

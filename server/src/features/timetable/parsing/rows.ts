@@ -1,7 +1,8 @@
 import { addDays, weekdayOf } from '@inhopp/contract/days';
 import { limits } from '@inhopp/contract/limits';
 import { rowProblems, type RowProblemCode } from '@inhopp/contract/rowProblems';
-import type { DateOrder, TimetableRow } from '@inhopp/contract/timetable';
+import type { TimetableRow } from '@inhopp/contract/timetable';
+import type { DateOrder } from '@inhopp/contract/timetableReading';
 import { distinctValues } from './cells';
 import { dateIn, dateInWeek, type WrittenDate } from './dates';
 import type { SessionLine } from './sessionLines';

@@ -1,6 +1,7 @@
-import { columnRoles, type ColumnRole } from '@inhopp/contract/timetable';
+import { columnRoles, type ColumnRole } from '@inhopp/contract/timetableReading';
 import { toWallClock } from '../../../platform/localTime';
-import { distinctValues, nameKey, type Line } from './cells';
+import type { Line } from '../../../platform/spreadsheet/lines';
+import { distinctValues, nameKey } from './cells';
 import { isHeaderLine, type Table } from './columns';
 import { isInstant, isTimedInstant, readDay, readMoment, type Day } from './moments';
 import { readTimes } from './times';

@@ -1,23 +1,18 @@
 import { limits } from '@inhopp/contract/limits';
-import type { ImportChoices, TimetablePreview } from '@inhopp/contract/timetable';
+import type { ImportChoices } from '@inhopp/contract/timetable';
+import type { Reading } from '@inhopp/contract/timetableReading';
 import { Problem } from '../../../platform/problem';
-
-import { expandDittos, tooManySessions, type Sheet } from './cells';
+import { readSheets } from '../../../platform/spreadsheet/sheets';
+import { expandDittos, tooManySessions } from './cells';
 import { findTable, isGrid, type KnownNames, type Table } from './columns';
-import { readCsv } from './csv';
 import { detectDateOrder } from './dateOrder';
 import { readSessionLines, type SessionLine } from './sessionLines';
 import { fillDown } from './fillDown';
 import { hasTime } from './moments';
 import { readRows, type ReadRow } from './rows';
 import { readTimes } from './times';
-import { isWorkbook } from './workbook';
-import { readXlsx } from './xlsx';
 
-export interface ParsedTimetable extends Pick<
-  TimetablePreview,
-  'sheets' | 'notes' | 'dateQuestion'
-> {
+export interface ParsedTimetable extends Reading {
   rows: ReadRow[];
 }
 
@@ -29,17 +24,16 @@ export interface ParseOptions {
   choices: ImportChoices;
 }
 
-// An xls or a workbook with a password, a PDF, a PNG and a JPEG.
-const otherFormats = /^(d0cf11e0|25504446|89504e47|ffd8ff)/;
+// Leaves room for headings and notes between the sessions.
+const maxLines = limits.sessionsPerSave * 2;
 
-async function readSheets(file: Buffer): Promise<Sheet[]> {
-  if (otherFormats.test(file.toString('hex', 0, 4))) throw new Problem('unreadable_file');
-  try {
-    return isWorkbook(file) ? await readXlsx(file) : [readCsv(file)];
-  } catch (cause) {
-    throw cause instanceof Problem ? cause : new Problem('unreadable_file', {}, { cause });
-  }
-}
+export const emptyReading = (): Reading => ({
+  sheets: [],
+  notes: [],
+  guesses: [],
+  carried: [],
+  dateQuestion: null,
+});
 
 function holdsTimetable({ columns }: Table): boolean {
   const roles = new Set(columns.map(({ role }) => role));
@@ -53,9 +47,9 @@ export async function readTimetable(
   file: Buffer,
   { known, today, timezone, choices }: ParseOptions,
 ): Promise<ParsedTimetable> {
-  const parsed: Pick<ParsedTimetable, 'sheets' | 'notes'> = { sheets: [], notes: [] };
+  const parsed = emptyReading();
   const found: { sheet: number; session: SessionLine }[] = [];
-  const sheets = await readSheets(file);
+  const sheets = await readSheets(file, { maxLines });
 
   for (const [sheet, { name, lines }] of sheets.entries()) {
     expandDittos(lines);
@@ -65,11 +59,11 @@ export async function readTimetable(
     for (const column of table.columns) {
       column.role = (corrections?.find(({ index }) => index === column.index) ?? column).role;
     }
-    parsed.sheets.push({ name, chosen, columns: table.columns });
+    parsed.sheets.push({ name, chosen, doubtful: false, across: null, columns: table.columns });
     const items = chosen ? readSessionLines(lines, table, timezone) : [];
     const { sessions, notes } = fillDown(items, name, known.gym);
     for (const session of sessions) found.push({ sheet, session });
-    for (const note of notes) parsed.notes.push({ sheet, ...note });
+    for (const note of notes) parsed.notes.push({ sheet, ...note, doubtful: false });
   }
   if (found.length === 0) {
     const hasGrid = sheets.some(({ lines }) => isGrid(lines));

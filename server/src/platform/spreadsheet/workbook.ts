@@ -1,12 +1,13 @@
 import { limits } from '@inhopp/contract/limits';
 import { Unzip, UnzipInflate } from 'fflate';
-import { Problem } from '../../../platform/problem';
+import { Problem } from '../problem';
 
 /** The XML files of an xlsx archive, by path. */
 export type Parts = Record<string, Buffer>;
 
 export interface Merge {
   column: number;
+  lastColumn: number;
   firstLine: number;
   lastLine: number;
 }
@@ -55,12 +56,15 @@ const tagsIn = (part: Buffer | undefined, name: string): string[] =>
 const attribute = (tag: string, name: string): string =>
   new RegExp(`[\\s:]${name}=["']([^"']*)`).exec(tag)?.[1] ?? '';
 
+const columnOf = (letters: string): number =>
+  [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0) - 1;
+
 function mergesIn(sheet: Buffer | undefined): Merge[] {
   return tagsIn(sheet, 'mergeCell').flatMap((tag) => {
-    const [, letters, first, last] = /([A-Z]{1,3})(\d{1,7}):[A-Z]+(\d+)/.exec(tag) ?? [];
-    if (!letters || first === last) return [];
-    const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0) - 1;
-    return { column, firstLine: Number(first), lastLine: Number(last) };
+    const [, left, top, right, bottom] = /([A-Z]{1,3})(\d{1,7}):([A-Z]{1,3})(\d+)/.exec(tag) ?? [];
+    if (!left || !right) return [];
+    const [column, lastColumn] = [columnOf(left), columnOf(right)];
+    return { column, lastColumn, firstLine: Number(top), lastLine: Number(bottom) };
   });
 }
 

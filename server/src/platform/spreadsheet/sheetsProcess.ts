@@ -1,0 +1,4 @@
+import { answerParent } from './bounded';
+import { readSheets } from './sheets';
+
+answerParent(readSheets);
