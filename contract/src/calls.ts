@@ -4,6 +4,7 @@ import { authCalls } from './auth';
 import { calendarCalls } from './calendar';
 import type { CallTable } from './callSpec';
 import { chatCalls } from './chat';
+import { coachPageCalls } from './coachPage';
 import { directoryCalls } from './directory';
 import { eventCalls } from './events';
 import { notificationCalls } from './notifications';
@@ -22,6 +23,7 @@ export const calls = {
   ...authCalls,
   ...calendarCalls,
   ...chatCalls,
+  ...coachPageCalls,
   ...directoryCalls,
   ...eventCalls,
   ...notificationCalls,

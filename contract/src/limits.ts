@@ -37,6 +37,8 @@ export const limits = {
   upcomingDays: 14,
   travelMinutes: 30,
   timeAway: 200,
+  outlookDays: 28,
+  successors: 500,
 
   planTitle: 80,
   planFormat: 120,

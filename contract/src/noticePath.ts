@@ -5,12 +5,14 @@ import type { InboxNotice, NoticeKind } from './notifications';
 export const askKinds: NoticeKind[] = ['trade_offered', 'tagged', 'coach_needed', 'swap_reminder'];
 
 type Target =
-  | { page: 'server-status' | 'account' | 'openings' }
+  | { page: 'server-status' | 'account' | 'openings' | 'time-away' }
   | { page: 'sessions' | 'notifications' | 'coach'; id: string };
 
-export function noticeTarget({ id, kind, session, count, removal }: InboxNotice): Target {
+export function noticeTarget({ id, kind, session, count, removal, away }: InboxNotice): Target {
   if (kind === 'backup_failed') return { page: 'server-status' };
   if (removal && kind === 'coach_lost_concepts') return { page: 'coach', id: removal.coachId };
+  if (kind === 'away_entered' || kind === 'away_ended') return { page: 'time-away' };
+  if (away && !session) return { page: 'coach', id: away.coachId };
   if (!session) return { page: 'account' };
   // The session may be deleted, or now at a gym that is not the reader's.
   const mayBeGone = kind === 'removed' || kind === 'unassigned';

@@ -2,7 +2,14 @@ import type { Language } from './choices';
 import type { NoticeKind, Push } from './notifications';
 
 export type AccountKind =
-  'concepts_lost' | 'coach_lost_concepts' | 'two_step_off' | 'backup_failed';
+  | 'concepts_lost'
+  | 'coach_lost_concepts'
+  | 'away_entered'
+  | 'away_ended'
+  | 'coach_away'
+  | 'coach_back'
+  | 'two_step_off'
+  | 'backup_failed';
 type SessionKind = Exclude<NoticeKind, AccountKind>;
 export type Forms = [one: string, many: string];
 
@@ -34,6 +41,22 @@ const en: Phrases = {
     coach_lost_concepts: {
       title: '{coach} no longer has {concept}',
       body: '{actor} made the change, which applies at your gym too.',
+    },
+    away_entered: {
+      title: 'You are marked as away {days}',
+      body: '{actor} entered it, and cover is asked for at their gyms. Any other gym of yours is told.',
+    },
+    away_ended: {
+      title: 'You are no longer marked as away {days}',
+      body: '{actor} ended it. Sessions that colleagues have taken stay theirs.',
+    },
+    coach_away: {
+      title: '{coach} is away {days}',
+      body: '{actor} entered it at another gym. See if sessions at yours need cover.',
+    },
+    coach_back: {
+      title: '{coach} is no longer away {days}',
+      body: '{actor} ended it. Any requests at your gym are still open.',
     },
     two_step_off: {
       title: 'Two-step verification is off',
@@ -134,6 +157,22 @@ const sv: Phrases = {
     coach_lost_concepts: {
       title: '{coach} har inte längre behörighet i {concept}',
       body: '{actor} gjorde ändringen, som gäller även på ditt gym.',
+    },
+    away_entered: {
+      title: 'Du står som borta {days}',
+      body: '{actor} lade in frånvaron och söker vikarier på sina gym. Har du fler gym får de besked.',
+    },
+    away_ended: {
+      title: 'Du står inte längre som borta {days}',
+      body: '{actor} avslutade frånvaron. Pass som kollegor redan har tagit förblir deras.',
+    },
+    coach_away: {
+      title: '{coach} är borta {days}',
+      body: '{actor} lade in frånvaron på ett annat gym. Se om pass hos dig behöver vikarie.',
+    },
+    coach_back: {
+      title: '{coach} är inte längre borta {days}',
+      body: '{actor} avslutade frånvaron. Vikarieförfrågningar på ditt gym ligger kvar.',
     },
     two_step_off: {
       title: 'Tvåstegsverifieringen är avstängd',

@@ -11,7 +11,7 @@ export interface NoticeNames {
   actor: string | null;
   /** The session's, or those of a removal. */
   concept: string | null;
-  /** The one whose concepts were removed. */
+  /** The one whose concepts were removed, or who is away. */
   coach?: string | null;
   gym: { name: string; timezone: string } | null;
 }
@@ -51,6 +51,12 @@ function describeSession(
   return fill(phrases.movedSession, { session: text, before });
 }
 
+/** Mon 11 Jan – Sun 24 Jan */
+const describeDays = ({ away }: InboxNotice, language: Language): string =>
+  [...new Set(away ? [away.from, away.to] : [])]
+    .map((day) => shortDayFormat(language)(day))
+    .join(' – ');
+
 const isAccountKind = (kind: NoticeKind): kind is AccountKind =>
   kind in phrasesIn.en.withoutSession;
 
@@ -73,19 +79,20 @@ export function wordNotice(
 ): Wording {
   const phrases = phrasesIn[reader.language];
   const actor = names.actor ?? phrases.formerCoach;
+  const values = {
+    actor,
+    coach: names.coach ?? phrases.formerCoach,
+    concept: names.concept ?? '',
+    days: describeDays(notice, reader.language),
+  };
   if (isAccountKind(notice.kind)) {
     const { title, body } = phrases.withoutSession[notice.kind];
-    const values = {
-      actor,
-      coach: names.coach ?? phrases.formerCoach,
-      concept: names.concept ?? '',
-    };
     return { title: fill(title, values), body: fill(body, values) };
   }
   const say = ([one, many]: Forms, count: number): string =>
     fill(count > 1 ? many : one, { count, actor });
   const titleOf = ({ kind, count }: Part): string => {
-    if (isAccountKind(kind)) return phrases.withoutSession[kind].title;
+    if (isAccountKind(kind)) return fill(phrases.withoutSession[kind].title, values);
     const isOwnTake = kind === 'assigned' && notice.actorId === reader.id;
     const isTrade = kind === 'assigned' && notice.parts.some((part) => part.kind === 'traded_away');
     return say(phrases.titles[isOwnTake ? 'took' : isTrade ? 'traded' : kind], count);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { CallTable } from './callSpec';
 import { id, instant } from './fields';
 import { limits } from './limits';
-import { sessionSchema } from './sessions';
+import { dateRangeSchema, sessionSchema } from './sessions';
 
 /** Most urgent first. */
 export const noticeKinds = [
@@ -40,6 +40,10 @@ export const noticeKinds = [
   // With no session
   'concepts_lost',
   'coach_lost_concepts',
+  'away_entered',
+  'away_ended',
+  'coach_away',
+  'coach_back',
   'two_step_off',
   'backup_failed',
 ] as const;
@@ -67,6 +71,10 @@ const noticeSchema = z
       .object({ coachId: id, conceptIds: z.array(id) })
       .nullish()
       .describe('Whose concepts were removed, and which'),
+    away: dateRangeSchema
+      .extend({ id, coachId: id })
+      .nullish()
+      .describe('The time away that an admin entered, changed or ended'),
     read: z.boolean(),
     createdAt: instant,
   })

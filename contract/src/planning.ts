@@ -52,7 +52,7 @@ const exceptionSchema = weekValuesSchema.extend({
 export type SeriesException = z.infer<typeof exceptionSchema>;
 export type Aspect = SeriesException['differences'][number];
 
-const availabilitySchema = z.object({
+export const availabilitySchema = z.object({
   count: z.int().describe('How many sessions the save would make or change'),
   roomInUseDates: z.array(localDate),
   closedDates: z.array(localDate).describe('A single session would be held on a closed day'),

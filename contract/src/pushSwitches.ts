@@ -31,6 +31,10 @@ export const switchOf: Record<InboxNotice['kind'], keyof PushSwitches | null> = 
   coach_left: 'swaps',
   concepts_lost: 'assigned',
   coach_lost_concepts: 'swaps',
+  away_entered: 'assigned',
+  away_ended: 'assigned',
+  coach_away: 'swaps',
+  coach_back: 'swaps',
   two_step_off: null,
   backup_failed: null,
 };

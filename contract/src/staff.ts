@@ -1,16 +1,22 @@
 import { z } from 'zod';
 import type { CallTable } from './callSpec';
 import { conceptColors, conceptIcons, languages, roles } from './choices';
+import { weeklyClassSchema } from './coachPage';
 import { chainSchema, conceptSchema, gymSchema, userSchema } from './directory';
-import { email, id, ids, instant, line, name, secret, timezone } from './fields';
+import { email, id, ids, instant, line, list, name, secret, timezone } from './fields';
 import { limits } from './limits';
 import { reachSchema } from './notifications';
+import { dateRangeSchema } from './sessions';
 
 const coachSchema = userSchema
   .extend({
     passwordExpiresAt: instant.nullable().describe('When a temporary password stops working'),
     lockedUntil: instant.nullable().describe('Set while failed sign-ins lock the account'),
     reach: reachSchema.describe('How news of sessions gets to them while the app is closed'),
+    comingSessions: z
+      .int()
+      .describe(`In the next ${limits.outlookDays} days, at the caller's gyms`),
+    away: dateRangeSchema.nullable().describe('Their current or next time away'),
   })
   .meta({ id: 'Coach' });
 export type Coach = z.infer<typeof coachSchema>;
@@ -29,6 +35,9 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
+const successorSchema = z.object({ seriesId: id, gymId: id, coachId: id });
+export type Successor = z.infer<typeof successorSchema>;
+
 const coachEditSchema = z
   .object({
     name,
@@ -39,6 +48,9 @@ const coachEditSchema = z
     adminGymIds: ids.describe("Which of their gyms they run. Only the caller's own gyms change"),
     add: membershipSchema.partial().describe('Changes the lists without replacing them'),
     remove: membershipSchema.partial(),
+    successors: list(successorSchema, limits.successors).describe(
+      'Who gets their weeks of a series at a gym that they leave, where free and not away',
+    ),
   })
   .partial();
 export type CoachEdit = z.infer<typeof coachEditSchema>;
@@ -57,6 +69,9 @@ const passwordDeliverySchema = z.object({
   temporaryPassword: z.string().optional().describe('Only if it was not mailed, and only once'),
 });
 export type PasswordDelivery = z.infer<typeof passwordDeliverySchema>;
+
+const workloadSchema = z.object({ futureSessions: z.int(), series: z.array(weeklyClassSchema) });
+export type Workload = z.infer<typeof workloadSchema>;
 
 export const renamingSchema = z.object({ name });
 
@@ -118,10 +133,10 @@ export const staffCalls = {
     access: 'admin',
   },
   'POST /admin/coaches/:id/workload': {
-    summary: 'How many sessions would lose this coach if they left these gyms. Writes nothing',
+    summary: 'What would lose this coach if they left these gyms. Writes nothing',
     access: 'admin',
     body: z.object({ gymIds: ids }),
-    answer: z.object({ futureSessions: z.int() }),
+    answer: workloadSchema,
   },
   'POST /admin/coaches/:id/temporary-password': {
     summary: 'Resend an invite, or replace a forgotten password. Signs the coach out',

@@ -58,14 +58,18 @@ const openingSchema = candidateSchema
   .extend({ session: sessionSchema, declined: z.boolean() });
 export type Opening = z.infer<typeof openingSchema>;
 
-const coverSchema = z.object({
+export const coverSchema = z.object({
   session: sessionSchema,
   candidates: z.array(candidateSchema),
   whyNobody: z.enum(['nobody_qualified', 'all_busy', 'all_away', 'all_declined']).nullable(),
 });
 export type Cover = z.infer<typeof coverSchema>;
 
-export const timeAwaySchema = dateRangeSchema.extend({ id, openSwaps: z.int() });
+export const timeAwaySchema = dateRangeSchema.extend({
+  id,
+  openSwaps: z.int(),
+  byAdmin: z.boolean().describe('An admin entered it, and admins may change it'),
+});
 export type TimeAway = z.infer<typeof timeAwaySchema>;
 
 const swapAskSchema = z
@@ -240,4 +244,6 @@ export type SwapEvent =
   /** To a requester and the gym's admins: someone has seen the sessions, or answered. */
   | { type: 'answers_changed'; sessionIds: string[] }
   /** To the one who has said no, or taken it back. */
-  | { type: 'declines_changed' };
+  | { type: 'declines_changed' }
+  /** To the one whose time away it is. */
+  | { type: 'time_away_changed' };

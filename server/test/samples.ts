@@ -76,6 +76,9 @@ export async function furnishChain(server: TestServer) {
     events: (await admin.post('/events', fields)).id,
     notifications: (await admin.get('/notifications'))[0].id,
     'time-away': (await admin.post('/me/time-away', { from: inDays(20), to: inDays(21) })).id,
+    'admin/time-away': (
+      await admin.post(`/admin/coaches/${coach.id}/time-away`, { from: inDays(20), to: inDays(21) })
+    ).id,
   };
   return {
     ...chain,
@@ -98,7 +101,7 @@ export interface Sample {
 
 /** A valid request for the call, about that chain's things. */
 export function sampleOf(call: Call, { ids, fields }: FurnishedChain): Sample {
-  const thing = /([\w-]+)\/:id/.exec(call.key)?.[1];
+  const thing = /(admin\/time-away|[\w-]+)\/:id/.exec(call.key)?.[1];
   const input = Object.fromEntries(
     fieldNames(call)
       .filter((name) => name in fields)

@@ -24,6 +24,8 @@ export function useOpenSubject(): (subject: PushSubject) => void {
         return role === 'admin' ? navigation.navigate('Coach', { id: target.id }) : undefined;
       case 'openings':
         return navigation.navigate('Openings');
+      case 'time-away':
+        return navigation.navigate('TimeAway');
       case 'server-status':
         return navigation.navigate('ServerStatus');
       default:

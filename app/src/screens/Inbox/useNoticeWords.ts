@@ -10,11 +10,12 @@ export function useNoticeWords(): (notice: InboxNotice) => Wording {
   const reader = { id: useMe().id, language: useLanguage() };
 
   return (notice) => {
-    const { actorId, session, removal } = notice;
+    const { actorId, session, removal, away } = notice;
+    const subject = removal ?? away;
     const conceptIds = session ? [session.conceptId] : (removal?.conceptIds ?? []);
     const names = {
       actor: personName(actorId),
-      coach: removal && personName(removal.coachId),
+      coach: subject && personName(subject.coachId),
       concept: conceptIds.map((id) => concept(id).name).join(', '),
       gym: session && gym(session.gymId),
     };

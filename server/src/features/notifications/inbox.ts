@@ -12,7 +12,7 @@ export const noticeJson = sql`json_build_object(
   'id', n.id, 'kind', n.kind, 'actorId', n.actor_id, 'session', n.session, 'count', n.count,
   'sessionIds', n.session_ids, 'parts', n.parts, 'previousStart',
   case n.count when 1 then nullif(n.items #>> '{0,was,start}', n.session ->> 'start') end,
-  'removal', n.removal, 'read', n.read, 'createdAt', iso(n.created_at))`;
+  'removal', n.removal, 'away', n.away, 'read', n.read, 'createdAt', iso(n.created_at))`;
 
 const positionOf = (userId: string, id: string): Sql =>
   sql`select position from notifications where id = ${id} and user_id = ${userId}`;

@@ -22,7 +22,7 @@ export const noticeDetails = (notifications: Sql): Sql => sql`
   select ${noticeJson} as notice, n.user_id, u.language, array(${deviceSignIns}) as sign_in_ids,
     (select to_json(p) from notification_prefs p where p.user_id = u.id) as switches,
     (select name from users where id = n.actor_id) as actor,
-    (select name from users where id = (n.removal ->> 'coachId')::uuid) as coach,
+    (select name from users where id = (coalesce(n.removal, n.away) ->> 'coachId')::uuid) as coach,
     coalesce(
       (select name from concepts where id = (n.session ->> 'conceptId')::uuid),
       (select string_agg(name, ', ' order by name) from concepts

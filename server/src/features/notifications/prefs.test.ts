@@ -82,6 +82,8 @@ test.each([
       'swap_withdrawn',
       'plan_removed',
       'concepts_lost',
+      'away_entered',
+      'away_ended',
     ],
   ],
   [
@@ -101,6 +103,8 @@ test.each([
       'swap_expired',
       'coach_left',
       'coach_lost_concepts',
+      'coach_away',
+      'coach_back',
     ],
   ],
 ])(

@@ -6,7 +6,7 @@ import { jsonb, sql, type Sql } from '../../platform/database/sql';
 
 export interface NewNotice extends Pick<
   InboxNotice,
-  'kind' | 'actorId' | 'session' | 'count' | 'removal'
+  'kind' | 'actorId' | 'session' | 'count' | 'removal' | 'away'
 > {
   userId: string;
   /** Soonest first. By default `session` alone. */
@@ -20,6 +20,7 @@ function toRow({ session, ...notice }: NewNotice): Required<NewNotice> & { sessi
   return {
     parts: session ? [{ kind, count }] : [],
     removal: null,
+    away: null,
     ...notice,
     items,
     sessionIds: items.map(({ id }) => id),
@@ -32,10 +33,10 @@ function toRow({ session, ...notice }: NewNotice): Required<NewNotice> & { sessi
 export const insertNotices = (notices: NewNotice[]): Sql => sql`
   added as (
     insert into notifications (
-      user_id, kind, actor_id, session, count, session_ids, items, parts, removal)
+      user_id, kind, actor_id, session, count, session_ids, items, parts, removal, away)
     select * from jsonb_to_recordset(${jsonb(notices.map(toRow))}) as given (
       "userId" uuid, kind text, "actorId" uuid, session jsonb, count integer, "sessionIds" uuid[],
-      items jsonb, parts jsonb, removal jsonb)
+      items jsonb, parts jsonb, removal jsonb, away jsonb)
     where (select active from users where id = given."userId")
     returning *
   )`;

@@ -22,6 +22,8 @@ interface News extends Details {
   session: Subject;
 }
 
+type AwayNews = Pick<NewNotice, 'kind' | 'away'>;
+
 // Other news would only tell the actor what they just did.
 const toldToActor: NoticeKind[] = ['assigned', 'coach_left', 'uncovered'];
 
@@ -31,7 +33,7 @@ const byStart = (a: News, b: News): number =>
 const byUrgency = (a: News, b: News): number =>
   noticeKinds.indexOf(a.kind) - noticeKinds.indexOf(b.kind) || byStart(a, b);
 
-function toNotice(userId: string, all: [News, ...News[]]): NewNotice {
+function toNotice(userId: string, all: [News, ...News[]], also?: AwayNews): NewNotice {
   const [mostUrgent] = all.sort(byUrgency);
   const news = uniqBy(all, ({ session }) => session.id);
   const counts = countBy(news, ({ kind }) => kind);
@@ -43,7 +45,8 @@ function toNotice(userId: string, all: [News, ...News[]]): NewNotice {
     actorId: mostUrgent.actorId ?? null,
     session: (news.find(({ kind }) => calendarKinds.includes(kind)) ?? mostUrgent).session,
     count: news.length,
-    parts,
+    parts: also ? [...parts, { kind: also.kind, count: 1 }] : parts,
+    away: also?.away ?? null,
     items: news.map(({ kind, session, was }) => ({
       id: session.id,
       kind,
@@ -55,6 +58,7 @@ function toNotice(userId: string, all: [News, ...News[]]): NewNotice {
 /** Gathers the news of one action, so that each person gets one notification with all of theirs. */
 export class Outbox {
   private readonly newsByUser = new Map<string, [News, ...News[]]>();
+  private readonly awayByUser = new Map<string, AwayNews>();
 
   constructor(private readonly actorId: string | null) {}
 
@@ -69,7 +73,18 @@ export class Outbox {
     }
   }
 
+  tellOfTimeAway(userIds: string[], news: AwayNews): void {
+    for (const userId of userIds) if (userId !== this.actorId) this.awayByUser.set(userId, news);
+  }
+
   notices(): NewNotice[] {
-    return [...this.newsByUser].map(([userId, news]) => toNotice(userId, news));
+    const { newsByUser, awayByUser, actorId } = this;
+    const ofSessions = [...newsByUser].map(([userId, news]) =>
+      toNotice(userId, news, awayByUser.get(userId)),
+    );
+    const others = [...awayByUser]
+      .filter(([userId]) => !newsByUser.has(userId))
+      .map(([userId, news]) => ({ ...news, userId, actorId, session: null, count: 1 }));
+    return [...ofSessions, ...others];
   }
 }

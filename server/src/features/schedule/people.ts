@@ -1,10 +1,12 @@
 import type { User } from '@inhopp/contract/directory';
 import type { Session } from '@inhopp/contract/sessions';
+import type { Successor } from '@inhopp/contract/staff';
 import type { SwapRequest, TimeAway } from '@inhopp/contract/swaps';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { gymsOf } from '../directory/gyms';
+import { removeNotices } from '../notifications/storeNotices';
 import { changeSchedule, type Actor, type ScheduleChange } from './change';
 import { isQualified } from './eligibility';
 import { asking } from './gaps';
@@ -13,6 +15,7 @@ import { edited, saveEdits } from './save';
 import { detachPlansOf } from './sessionPlans';
 import { idsOf, inChain, notStarted, sessionsWhere } from './storedSessions';
 import { eraseNotes, swapsWhere } from './storedSwaps';
+import { handOver } from './succession';
 import { timeAwayWhere } from './timeAway';
 
 const comingFor = (id: string, gymIds: string[]): Sql =>
@@ -49,19 +52,22 @@ function reviewGapsOf(change: ScheduleChange, before: User | null, after: User |
 
 /**
  * Call it when a coach has joined, or their gyms, concepts or activity have been saved. They lose
- * their coming sessions at the gyms that they have left.
+ * their coming sessions at the gyms that they have left, to the successors or else to nobody.
  */
 export function followCoachChange(
   tx: Transaction,
   actor: Actor,
   before: User | null,
   after: User,
+  successors: Successor[] = [],
 ): Promise<void> {
   return changeSchedule(tx, actor, async (change) => {
     reviewGapsOf(change, before, after);
     if (!before?.active) return;
     const gymsLeft = before.gymIds.filter((id) => !after.active || !after.gymIds.includes(id));
-    if (gymsLeft.length > 0) await release(change, after.id, gymsLeft);
+    if (gymsLeft.length === 0) return;
+    await handOver(change, { id: after.id, gymIds: gymsLeft }, successors);
+    await release(change, after.id, gymsLeft);
   });
 }
 
@@ -74,6 +80,11 @@ export function forgetCoach(tx: Transaction, user: User): Promise<void> {
     await release(change, user.id, idsOf(await gymsOf(tx, user.chainId)));
     await detachPlansOf(change, user.id);
     for (const swapId of await eraseNotes(tx, user.id)) change.swapIds.add(swapId);
+    await removeNotices(
+      tx,
+      sql`n.away ->> 'coachId' = ${user.id}
+        and n.user_id = any(array(select id from users where chain_id = ${user.chainId}))`,
+    );
   });
 }
 

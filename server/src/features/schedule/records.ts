@@ -40,7 +40,7 @@ export const ledBy = ({ id, gymIds }: Pick<Member, 'id' | 'gymIds'>): Sql =>
   sql`s.coach_id = ${id} and array[s.gym_id] <@ ${gymIds}`;
 
 /** The coach's index is on `starts_at`, so that is bounded too, with a margin for any time zone. */
-export const ledByOn = (coach: Member, { from, to }: DateRange): Sql => sql`
+export const ledByOn = (coach: Pick<Member, 'id' | 'gymIds'>, { from, to }: DateRange): Sql => sql`
   ${ledBy(coach)} and s.local_date between ${from} and ${to}
   and s.starts_at between (${from}::date - 2)::timestamptz and (${to}::date + 3)::timestamptz`;
 

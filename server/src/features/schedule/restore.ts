@@ -22,10 +22,10 @@ import {
 /** Its coach's request for a swap was open when `s` was cancelled. */
 const askedToSwap = sql`exists (
   select from (
-    select action, actor_id from session_history
+    select action, coalesce(coach_id, actor_id) as requester_id from session_history
     where session_id = s.id and action not in ('cancelled', 'changed', 'moved', 'undid')
     order by id desc limit 1
-  ) latest where action = 'asked' and actor_id = s.coach_id)`;
+  ) latest where action = 'asked' and requester_id = s.coach_id)`;
 
 /**
  * The ids of those returning sessions whose coach can lead them again: still at the gym, not away,

@@ -28,16 +28,15 @@ export async function findSwap(db: Queries, id: string | null): Promise<SwapRequ
 
 export async function insertSwaps(
   db: Queries,
-  requesterId: string | null,
-  swaps: { id: string | null; sessionId: string }[],
+  swaps: { id: string | null; sessionId: string; coachId: string | null }[],
   ask: SwapAsk,
 ): Promise<void> {
   await db.run(sql`
-    insert into swaps (id, session_id, message_id, tagged_user_ids, requester_id, note, include_plan,
+    insert into swaps (id, session_id, requester_id, message_id, tagged_user_ids, note, include_plan,
       to_user_ids, in_return_id)
-    select n.*, gen_random_uuid(), '{}', ${requesterId}, ${ask.note}, ${ask.includePlan},
+    select n.*, gen_random_uuid(), '{}', ${ask.note}, ${ask.includePlan},
       ${ask.toUserIds ?? []}, ${ask.inReturnId}
-    from jsonb_to_recordset(${jsonb(swaps)}) as n (id uuid, "sessionId" uuid)`);
+    from jsonb_to_recordset(${jsonb(swaps)}) as n (id uuid, "sessionId" uuid, "coachId" uuid)`);
 }
 
 export async function updateTags(db: Queries, swaps: NewTags[]): Promise<void> {

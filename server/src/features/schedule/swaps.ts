@@ -13,11 +13,11 @@ import { idsOf, type StoredSession } from './storedSessions';
 import { findSwap, insertSwaps } from './storedSwaps';
 import { requireInReturn } from './trades';
 
-/** Opens a swap on each of the actor's sessions. */
+/** Opens a swap on each session, in its coach's name. */
 export async function openSwaps(
   change: ScheduleChange,
   sessions: StoredSession[],
-  ask: SwapAsk,
+  { byAdmin, ...ask }: SwapAsk & { byAdmin?: boolean },
 ): Promise<Session[]> {
   const { tx, actor } = change;
   const { toUserIds: chosenIds = [], inReturnId = null } = ask;
@@ -25,9 +25,13 @@ export async function openSwaps(
   const edits = sessions.map((session) =>
     edited(session, { swapId: randomUUID(), chosenIds, inReturnId }),
   );
-  const swaps = edits.map(({ after }) => ({ id: after.swapId, sessionId: after.id }));
-  await insertSwaps(tx, actor.id, swaps, ask);
-  for (const session of sessions) change.record(session, 'asked');
+  await insertSwaps(
+    tx,
+    edits.map(({ after }) => ({ id: after.swapId, sessionId: after.id, coachId: after.coachId })),
+    ask,
+  );
+  for (const { id, coachId } of sessions)
+    change.record({ id }, 'asked', byAdmin ? { coachId } : undefined);
   return saveEdits(change, edits);
 }
 

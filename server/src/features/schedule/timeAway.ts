@@ -2,11 +2,13 @@ import type { ParsedBodyOf } from '@inhopp/contract/calls';
 import type { DateRange } from '@inhopp/contract/sessions';
 import type { TimeAway } from '@inhopp/contract/swaps';
 import type { Member } from '../../platform/callers';
+import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { toWallClock } from '../../platform/localTime';
 import { found, Problem } from '../../platform/problem';
 import { gymsOf } from '../directory/gyms';
+import { publishToAdmins } from '../directory/users';
 import type { ScheduleChange } from './change';
 import { isAway, isQualified } from './eligibility';
 import { checkRange } from './localTime';
@@ -17,7 +19,7 @@ import { openSwaps, withdrawSwaps } from './swaps';
 
 export function timeAwayWhere(db: Queries, condition: Sql): Promise<TimeAway[]> {
   return db.all(sql`
-    select a.id, a.first_day as from, a.last_day as to, (
+    select a.id, a.first_day as from, a.last_day as to, a.by_admin, (
       select count(*) from sessions s
       where s.coach_id = a.user_id and ${notStarted} and s.swap_id is not null
         and s.local_date between a.first_day and a.last_day
@@ -26,7 +28,7 @@ export function timeAwayWhere(db: Queries, condition: Sql): Promise<TimeAway[]> 
 }
 
 /** The date at whichever of the caller's gyms is furthest behind. */
-async function todayFor(db: Queries, caller: Member): Promise<string> {
+export async function todayFor(db: Queries, caller: Member): Promise<string> {
   const now = new Date().toISOString();
   const gyms = (await gymsOf(db, caller.chainId)).filter(({ id }) => caller.gymIds.includes(id));
   const [earliest] = gyms.map(({ timezone }) => toWallClock(now, timezone).date).sort();
@@ -47,9 +49,16 @@ export function ledDuring(coach: Member, range: DateRange): Sql {
 }
 
 /** The sessions on those days that the coach is qualified for. */
-const couldTake = (coach: Member, { from, to }: DateRange): Sql => sql`
+export const couldTake = (coach: Member, { from, to }: DateRange): Sql => sql`
   s.gym_id = any(${coach.gymIds}) and s.local_date between ${from} and ${to}
   and exists (select from users u where u.id = ${coach.id} and ${isQualified})`;
+
+export const coachIsAway = sql`(select ${isAway} from users u where u.id = s.coach_id)`;
+
+export function publishTimeAway(tx: Transaction, coach: Member): void {
+  tx.publish({ userIds: [coach.id] }, { type: 'time_away_changed' });
+  publishToAdmins(tx, coach);
+}
 
 export async function addTimeAway(
   change: ScheduleChange,
@@ -65,6 +74,7 @@ export async function addTimeAway(
   await openSwaps(change, toSwap, { note: '', includePlan: input.includePlan });
 
   const { id } = await storeTimeAway(tx, caller.id, input);
+  publishTimeAway(tx, caller);
   const [timeAway] = await timeAwayWhere(tx, sql`a.id = ${id}`);
   return found(timeAway);
 }
@@ -81,8 +91,8 @@ export async function removeTimeAway(
       returning first_day as from, last_day as to`),
   );
   change.gapsToReview.push(couldTake(caller, range));
+  publishTimeAway(change.tx, caller);
   if (!withdraw) return;
-  const stillAway = sql`(select ${isAway} from users u where u.id = s.coach_id)`;
-  const open = sql`${ledDuring(caller, range)} and s.swap_id is not null and not ${stillAway}`;
+  const open = sql`${ledDuring(caller, range)} and s.swap_id is not null and not ${coachIsAway}`;
   await withdrawSwaps(change, await sessionsWhere(change.tx, open));
 }

@@ -1,15 +1,29 @@
 import type { Coach } from '@inhopp/contract/staff';
 import type { Member } from '../../platform/callers';
-import { sql } from '../../platform/database/sql';
+import { sql, type Sql } from '../../platform/database/sql';
 import type { Services } from '../../platform/services';
 import { lockedUntil } from '../auth/lock';
 import { userColumns } from '../directory/users';
 import { reachOf } from '../notifications/reach';
+import { todayFor } from '../schedule/timeAway';
+import { inOutlook } from './coachOverview';
 import { isStaffOf } from './permissions';
 
-export function listCoaches(services: Services, admin: Member): Promise<Coach[]> {
+/** The first unbroken run of days away that has not passed, whoever entered them. */
+const nextAway = (today: string): Sql => sql`(
+  select json_build_object('from', lower(days), 'to', upper(days) - 1) from unnest((
+    select range_agg(daterange(first_day, last_day, '[]')) from time_away
+    where user_id = u.id and last_day >= ${today}
+  )) days limit 1)`;
+
+export async function listCoaches(services: Services, admin: Member): Promise<Coach[]> {
+  const today = await todayFor(services.db, admin);
   return services.db.all(sql`
     select ${userColumns}, u.temporary_password_until as password_expires_at,
-      ${lockedUntil} as locked_until, ${reachOf(services)} as reach
+      ${lockedUntil} as locked_until, ${reachOf(services)} as reach,
+      ${nextAway(today)} as away, (
+        select count(*) from sessions s
+        where s.coach_id = u.id and array[s.gym_id] <@ ${admin.gymIds} and ${inOutlook}
+      ) as coming_sessions
     from users u where ${isStaffOf(admin)}`);
 }

@@ -83,7 +83,7 @@ export async function editCoach(
     await tx.run(sql`update users set name = ${name} where id = ${coachId}`);
     publishPerson(tx, { ...before, name });
   }
-  const coach = await saveMembership(tx, admin, before, { ...after, active });
+  const coach = await saveMembership(tx, admin, before, { ...after, active }, edit.successors);
   await tellOfLostConcepts(tx, admin, coach, difference(before.conceptIds, coach.conceptIds));
   // Sign-ins outlive deactivation so that devices can say why they stopped. They must not revive.
   if (active && !before.active) await endSignIns(tx, coachId);

@@ -1,5 +1,5 @@
 import type { User } from '@inhopp/contract/directory';
-import type { Membership } from '@inhopp/contract/staff';
+import type { Membership, Successor } from '@inhopp/contract/staff';
 import { intersection, isEqual, union } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
@@ -38,6 +38,7 @@ export async function saveMembership(
   admin: Member,
   before: User,
   changes: Partial<Membership & Pick<User, 'active'>>,
+  successors?: Successor[],
 ): Promise<User> {
   const { id, active, gymIds, adminGymIds, conceptIds } = { ...before, ...changes };
   const user = await tx.one<User>(sql`
@@ -47,7 +48,7 @@ export async function saveMembership(
   await rescopeSockets(tx, sql`u.id = ${id}`);
   publishUser(tx, user);
   if (!isEqual(before.gymIds, gymIds)) publishToAdmins(tx, before);
-  await followCoachChange(tx, admin, before, user);
+  await followCoachChange(tx, admin, before, user, successors);
   return user;
 }
 

@@ -1,14 +1,13 @@
 import { limits } from '@inhopp/contract/limits';
-import { requireGym } from '../../platform/callers';
 import type { Feature } from '../../platform/feature';
 import { route, writeRoute } from '../../platform/http/route';
 import { rateLimit } from '../../platform/rateLimit';
 import { limitAddress } from '../auth/addressLimit';
 import { checkSetupCode } from '../auth/setupCodes';
 import { makeTemporaryPassword } from '../auth/temporaryPassword';
-import { countFutureSessions } from '../schedule/people';
 import { chainUsage, renameChain } from './chain';
 import { listCoaches } from './coachList';
+import { coachPageRoutes } from './coachPageRoutes';
 import { createConcept, deleteConcept, editConcept } from './concepts';
 import { editCoach } from './editCoach';
 import { createGym, deleteGym, editGym, takeOverGym } from './gyms';
@@ -59,11 +58,7 @@ export const staff: Feature = {
       removeInvite(tx, caller, params.id),
     ),
 
-    route('POST /admin/coaches/:id/workload', async ({ db, caller, params, body }) => {
-      const coach = await findCoach(db, caller, params.id);
-      for (const gymId of body.gymIds) requireGym(caller, gymId);
-      return { futureSessions: await countFutureSessions(db, coach.id, body.gymIds) };
-    }),
+    ...coachPageRoutes,
 
     route('POST /admin/coaches/:id/temporary-password', async (context) => {
       await limitNewPasswords(context.db, context.caller.id);

@@ -44,6 +44,10 @@ const noticeLooks: Record<InboxNotice['kind'], Look> = {
   coach_left: { icon: 'user-remove', hue: 'red' },
   concepts_lost: { icon: 'user-remove', hue: 'purple' },
   coach_lost_concepts: { icon: 'user-remove', hue: 'purple' },
+  away_entered: { icon: 'sun', hue: 'yellow' },
+  away_ended: { icon: 'user-check', hue: 'green' },
+  coach_away: { icon: 'sun', hue: 'yellow' },
+  coach_back: { icon: 'user-check', hue: 'green' },
   two_step_off: { icon: 'lock', hue: 'yellow' },
 };
 

@@ -25,7 +25,7 @@ const leftTheCalendar: NoticeKind[] = ['unassigned', 'cancelled', 'removed', 'ex
 
 /** The fact as a notice of its own, so that it gets the inbox's words and link. */
 function asNotice({ source: { notice }, kind, item }: Fact): InboxNotice {
-  if (!item) return notice;
+  if (!item) return { ...notice, kind, session: null };
   const { id, was, session: now } = item;
   const shown = leftTheCalendar.includes(kind) ? (was ?? now) : (now ?? was);
   return {

@@ -60,6 +60,8 @@ export function wantedFacts(source: PendingNotice): Fact[] {
   const facts: Fact[] = notice.session
     ? items.map((item) => ({ source, kind: item.kind, item }))
     : [{ source, kind: notice.kind }];
+  // Beside news of sessions, that of time away is the last part.
+  if (notice.away) facts.push(...notice.parts.slice(-1).map(({ kind }) => ({ source, kind })));
   return facts.filter(({ kind }) => isWanted({ kind, parts: [] }, switches));
 }
 
