@@ -89,7 +89,7 @@ test('deactivating says how many sessions it frees, and signs the coach out', as
   const session = await gym.addSession({ coach: hugo });
   const hugosPhone = await openAs(hugo);
   await expect(hugosPhone.getByRole('tab', { name: 'More' })).toBeVisible();
-  const page = await openAs(gym.admin, `coach/${hugo.id}`);
+  const page = await openAs(gym.admin, `coach/${hugo.id}?view=settings`);
 
   await press(page, 'Deactivate');
   await expect(page.getByRole('dialog')).toContainText('1 upcoming session will need a new coach');
@@ -107,7 +107,7 @@ test('the last admin changes their own concepts, but steps down only after namin
   openAs,
 }) => {
   const hugo = await gym.addCoach({ name: 'Hugo Ek' });
-  const page = await openAs(gym.admin, `coach/${gym.admin.id}`);
+  const page = await openAs(gym.admin, `coach/${gym.admin.id}?view=settings`);
 
   await page.getByRole('checkbox', { name: 'Yoga' }).click();
   await expect(page.getByRole('switch', { name: 'Admin' })).toBeDisabled();
@@ -136,6 +136,7 @@ test('an admin of one gym removes a shared coach from it, but cannot touch their
   await gym.admin.api(`PATCH /admin/coaches/${gustav.id}`, { role: 'admin' });
   const page = await openAs(gustav, 'coaches');
   await press(page, 'Hugo Ek');
+  await page.getByText('Gyms and account').click();
 
   await expect(page.getByText('Hugo Ek also belongs to Solna')).toBeVisible();
   await expect(page.getByRole('switch')).toHaveText([new RegExp(`Admin at ${gym.name}`)]);
@@ -157,7 +158,7 @@ test('an admin lets a coach who lost their phone and password back in', async ({
 }) => {
   const hugo = await gym.addCoach({ name: 'Hugo Ek' });
   await server.sql(`update users set totp_secret = 'GEZDGNBV' where id = $1`, [hugo.id]);
-  const page = await openAs(gym.admin, `coach/${hugo.id}`);
+  const page = await openAs(gym.admin, `coach/${hugo.id}?view=settings`);
 
   await press(page, 'New temporary password');
   await confirm(page, 'Replace password');
@@ -176,7 +177,7 @@ test('a form opened from an old cache shows what a colleague has changed since',
   openAs,
 }) => {
   const hugo = await gym.addCoach({ name: 'Hugo Ek' });
-  const page = await openAs(gym.admin, `coach/${hugo.id}`);
+  const page = await openAs(gym.admin, `coach/${hugo.id}?view=settings`);
   await expect(page.getByRole('checkbox', { name: 'Spinning' })).toBeChecked();
 
   await gym.admin.api(`PATCH /admin/coaches/${hugo.id}`, { conceptIds: [gym.concepts.Yoga.id] });

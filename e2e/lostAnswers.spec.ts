@@ -110,7 +110,7 @@ test('an invite that was removed as the line dropped is said to be, with no seco
 }) => {
   const invite = { name: 'Hugo Ek', email: `${crypto.randomUUID()}@example.com`, gymIds: [gym.id] };
   const { user } = await gym.admin.api('POST /admin/coaches', invite);
-  const page = await openAs(gym.admin, `coach/${user.id}`);
+  const page = await openAs(gym.admin, `coach/${user.id}?view=settings`);
   await loseAnswer(page, user.id, () => page.context().setOffline(true));
   await press(page, 'Remove invite');
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();

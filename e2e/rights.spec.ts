@@ -31,7 +31,7 @@ test("another gym's admin has no admin tools where they teach, until they are gi
   await expect(button(guest, 'Take session')).toBeVisible();
   await expect(button(guest, 'Assign coach')).toHaveCount(0);
 
-  const host = await openAs(gym.admin, `coach/${omar.id}`);
+  const host = await openAs(gym.admin, `coach/${omar.id}?view=settings`);
   await expect(host.getByRole('switch', { name: 'Admin at Solna' })).toBeChecked();
   await host.getByRole('switch', { name: `Admin at ${gym.name}` }).click();
   await button(host, 'Save').click();
@@ -64,7 +64,7 @@ test('removing a concept says where it applies, and keeps one that was added mea
 }) => {
   const solna = await gym.admin.api('POST /admin/gyms', { name: 'Solna', timezone: gym.timezone });
   const hugo = await gym.addCoach({ name: 'Hugo Ek', gymIds: [gym.id, solna.id] });
-  const page = await openAs(gym.admin, `coach/${hugo.id}`);
+  const page = await openAs(gym.admin, `coach/${hugo.id}?view=settings`);
   const conceptIds = [gym.concepts.Yoga.id];
 
   await page.getByRole('checkbox', { name: 'Spinning' }).click();
@@ -111,11 +111,13 @@ test('an open list follows invites, sign-ins and locks, and a late Resend is ref
   await expectAccessible(page);
 
   await button(page, 'Invite expired').click();
+  await page.getByText('Gyms and account').click();
   await button(page, 'Remove invite').click();
   await confirm(page, 'Remove');
   await expect(button(page, '@example.com')).toHaveCount(2);
 
   await button(page, hugo.email).click();
+  await page.getByText('Gyms and account').click();
   await button(page, 'Correct the name').click();
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Hugo Ek');
   await confirm(page, 'Save');

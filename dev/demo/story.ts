@@ -4,6 +4,7 @@ import { sql } from '../../server/src/platform/database/sql';
 import type { DemoChain, DemoServer } from './chain';
 import { post, uploadImage } from './chat';
 import type { ConceptName, FirstName, GymName } from './content/people';
+import { fillStaffPages } from './staff';
 import type { FindSession } from './timetable';
 
 const drawing = fileURLToPath(new URL('content/alpineStage.png', import.meta.url));
@@ -11,9 +12,10 @@ const drawing = fileURLToPath(new URL('content/alpineStage.png', import.meta.url
 /** Plays the last two days at the chain: talk, gaps in the timetable, swaps and time away. */
 export async function playLastDays(
   { url, db }: DemoServer,
-  { admin, coach, idOf, day }: DemoChain,
+  chain: DemoChain,
   session: FindSession,
 ): Promise<void> {
+  const { admin, coach, idOf, day } = chain;
   const say = (
     name: FirstName,
     channel: GymName | ConceptName,
@@ -70,6 +72,7 @@ export async function playLastDays(
 
   await minutesPass(21 * 60);
   await unstaff(session('Vasastan', 'Core', 2));
+  await fillStaffPages(chain);
   await unstaff(session('Östermalm', 'Dance', 4));
   await unstaff(session('Södermalm', 'HIIT', 1));
   await unstaff(session('Södermalm', 'Strength', 9));

@@ -100,6 +100,7 @@ export async function demoCast(server: TestServer): Promise<Cast> {
       event: event.id,
       notice: notice.id,
       coach: coach('Hugo').id,
+      sick: coach('Tove').id,
       invited: invited.id,
       setupCode: await server.setupCode(),
     },

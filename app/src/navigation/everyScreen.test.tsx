@@ -46,6 +46,24 @@ const answers = {
   'GET /admin/attention': [gap, swap].map(coverOf),
   'GET /admin/chain/usage': { unusedGymIds: [], unusedConceptIds: [], gymIdsWithoutAdmin: [] },
   'GET /admin/coaches': [admin, hugo].map((coach) => ({ ...coach, reach: 'none' })),
+  'GET /admin/coaches/:id/overview': {
+    regularClasses: [
+      { ...mine, nextSessionId: mine.id, startTime: '18:00', weeks: 3, lastDate: mine.date },
+    ],
+    sessions: [swap],
+    timeAway: [
+      {
+        id: randomUUID(),
+        from: '2027-02-01',
+        to: '2027-02-07',
+        openSwaps: 1,
+        unasked: 1,
+        byAdmin: true,
+      },
+    ],
+    usualWeek: { busy: [{ weekday: 1, part: 'lunch' }] },
+  },
+  'GET /admin/coaches/:id/time-away/preview': [coverOf(swap)],
   'GET /admin/first-steps': { hasCoaches: true, hasSessions: false },
   'GET /admin/gyms/:id/rooms': ['Studio 1'],
   'GET /admin/status': {
@@ -135,7 +153,7 @@ const visits = {
   ImportTimetable: { shows: /CSV/ },
   EventForm: { params: { id: event.id }, shows: /15 January/ },
   Coaches: { shows: 'Hugo Ek' },
-  Coach: { params: { id: hugo.id }, shows: hugo.email, sheets: ['Correct the name'] },
+  Coach: { params: { id: hugo.id }, shows: hugo.email, sheets: ['Enter time away', /Change days/] },
   Gyms: { shows: 'Södermalm', sheets: [/Puls/, /Södermalm/, /Spinning/] },
 };
 

@@ -38,7 +38,7 @@ export type StackParams = {
   TwoStep: undefined;
   DeleteAccount: undefined;
   Coaches: undefined;
-  Coach: { id?: string } | undefined;
+  Coach: { id?: string; view?: 'overview' | 'settings' } | undefined;
   Gyms: undefined;
   ServerStatus: undefined;
 

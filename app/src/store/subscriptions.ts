@@ -21,7 +21,8 @@ import {
   stopSending,
 } from './chat/outbox';
 import { closurePreview, invalidateClosedDays } from './closedDays';
-import { coaches, dropCoach } from './coaches';
+import { dropCoach } from './coaches';
+import { invalidateTeam } from './coachPage';
 import {
   directory,
   dropConcept,
@@ -51,7 +52,7 @@ import { firstSteps } from './setup';
 import { currentUser, followOtherTab, leave, putMe, watchProfile } from './signIn';
 import { retrySignOuts } from './signOuts';
 import { invalidateSwaps, whoWasAsked } from './swaps';
-import { awayPreview } from './timeAway';
+import { awayPreview, timeAway } from './timeAway';
 
 /** Everything that the stores react to. Called once, before the sign-in is restored. */
 export function subscribeStores(): void {
@@ -79,7 +80,7 @@ export function subscribeStores(): void {
   onServerEvent('concept_removed', ({ id }) => dropConcept(id));
   for (const type of ['gym_changed', 'person_removed'] as const)
     onServerEvent(type, () => chainUsage.invalidate());
-  onServerEvent('coaches_stale', () => coaches.invalidate());
+  onServerEvent('coaches_stale', invalidateTeam);
   onServerEvent('person_changed', ({ person }) => {
     putPerson(person);
     channelMembers.invalidate();
@@ -103,6 +104,7 @@ export function subscribeStores(): void {
     updateOpenings(changed);
     updateDistantSession(changed);
     invalidateSwaps(changed);
+    invalidateTeam();
     attention.invalidate();
     availability.invalidate();
     awayPreview.invalidate();
@@ -121,6 +123,10 @@ export function subscribeStores(): void {
       openings.invalidate();
   });
   onServerEvent('declines_changed', () => openings.invalidate());
+  onServerEvent('time_away_changed', () => {
+    timeAway.invalidate();
+    openings.invalidate();
+  });
   onServerEvent('answers_changed', ({ sessionIds }) => {
     whoWasAsked.invalidate((id) => sessionIds.includes(id));
     availability.invalidate();

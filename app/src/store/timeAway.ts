@@ -17,8 +17,9 @@ export const awayPreview = defineResource({
 
 export async function goAway(input: BodyOf<'POST /me/time-away'>, key: string): Promise<void> {
   const period = await timeAwayApi.add(input, key);
-  // The server has merged it with those that it overlaps.
-  const isApart = ({ from, to }: typeof period): boolean => to < period.from || from > period.to;
+  // The server has merged it with those of my own that it overlaps.
+  const isApart = ({ from, to, byAdmin }: typeof period): boolean =>
+    byAdmin || to < period.from || from > period.to;
   timeAway.patch((held) =>
     [...held.filter(isApart), period].sort((a, b) => a.from.localeCompare(b.from)),
   );

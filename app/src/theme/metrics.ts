@@ -46,6 +46,7 @@ export const layout = {
   column: 720,
   twoColumns: 960,
   dialog: 480,
+  table: { allColumnsFrom: 1280, search: { min: 200, max: 300 } },
   rail: 200,
   board: { roomyColumnsFrom: 1360, oneRowHeaderFrom: 1420, weekName: 148, filters: 336 },
 } as const;

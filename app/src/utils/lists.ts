@@ -1,8 +1,11 @@
 // Swedish order in both languages: these are mostly Swedish names, where Å, Ä and Ö come last.
-const collator = new Intl.Collator('sv', { numeric: true });
+export const collator = new Intl.Collator('sv', { numeric: true });
 
 export const sortedByName = <Item extends { name: string }>(items: readonly Item[]): Item[] =>
   [...items].sort((a, b) => collator.compare(a.name, b.name));
+
+export const namesOf = (items: { name: string }[]): string =>
+  items.map(({ name }) => name).join(', ');
 
 /** Replaces the item that has the same id, or adds it last. */
 export const withItem = <Item extends { id: string }>(

@@ -34,6 +34,7 @@ async function doOwnThings(member: TestMember, socket: TestSocket) {
   await member.patch('/me/notification-prefs', { chat: false });
   await member.post(`/notifications/${(await lastNotice(member)).id}/read`);
   await member.delete(`/plans/${(await addPlan(member)).id}`);
+  await member.post('/me/time-away', { from: inDays(300), to: inDays(300) });
   await say(socket, randomUUID(), 'Hallå?');
   socket.send({ type: 'read', channelId: member.gymIds[0] });
   socket.send({ type: 'ping' });

@@ -5,6 +5,7 @@ import type {
   Invite,
   PasswordDelivery,
   PasswordRenewal,
+  Workload,
 } from '@inhopp/contract/staff';
 import { request } from '../client';
 
@@ -16,7 +17,7 @@ export const coachesApi = {
     request('PATCH /admin/coaches/:id', { params: { id }, body }),
   removeInvite: (id: string): Promise<void> =>
     request('DELETE /admin/coaches/:id', { params: { id } }),
-  workload: (id: string, gymIds: string[]): Promise<{ futureSessions: number }> =>
+  workload: (id: string, gymIds: string[]): Promise<Workload> =>
     request('POST /admin/coaches/:id/workload', { params: { id }, body: { gymIds }, once: true }),
   renewPassword: (id: string, body: PasswordRenewal): Promise<PasswordDelivery> =>
     request('POST /admin/coaches/:id/temporary-password', { params: { id }, body }),

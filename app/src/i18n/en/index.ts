@@ -5,6 +5,7 @@ export { chat } from './chat';
 export { closeDays } from './closeDays';
 export { coaches } from './coaches';
 export { coachFit } from './coachFit';
+export { coachPage } from './coachPage';
 export { common } from './common';
 export { dates } from './dates';
 export { events } from './events';

@@ -27,6 +27,7 @@ export const session = {
     unassigned: '{{actor}} took {{coach}} off the session',
     left: '{{coach}} left the session',
     asked: '{{actor}} requested a swap',
+    askedFor: '{{actor}} asked for cover for {{coach}}',
     withdrew: '{{actor}} withdrew the swap request',
     took: '{{actor}} took the session',
     opened: 'The request was opened to everyone',

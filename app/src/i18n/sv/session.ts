@@ -28,6 +28,7 @@ export const session: typeof english = {
     unassigned: '{{actor}} tog bort {{coach}} från passet',
     left: '{{coach}} lämnade passet',
     asked: '{{actor}} sökte vikarie',
+    askedFor: '{{actor}} sökte vikarie åt {{coach}}',
     withdrew: '{{actor}} drog tillbaka vikarieförfrågan',
     took: '{{actor}} tog passet',
     opened: 'Förfrågan öppnades för alla',

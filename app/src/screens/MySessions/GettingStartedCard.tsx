@@ -72,7 +72,7 @@ export function GettingStartedCard(): ReactElement | null {
             name="ownConcepts"
             icon="run"
             hue="orange"
-            onPress={() => navigate('Coach', { id: me.id })}
+            onPress={() => navigate('Coach', { id: me.id, view: 'settings' })}
           />
         )}
       </Stack>

@@ -25,7 +25,7 @@ export function ConceptNotice({ session }: { session: Session }): ReactElement |
       text={t('session.adminLacksConcept', { concept })}
       action={{
         label: t('setup.steps.ownConcepts.text'),
-        onPress: () => navigate('Coach', { id: me.id }),
+        onPress: () => navigate('Coach', { id: me.id, view: 'settings' }),
       }}
     />
   );

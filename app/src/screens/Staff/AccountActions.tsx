@@ -1,5 +1,6 @@
 import type { User } from '@inhopp/contract/directory';
 import { managesAccount, mayResendInvite } from '@inhopp/contract/rights';
+import type { Successor } from '@inhopp/contract/staff';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/common';
@@ -9,6 +10,7 @@ import { useConfirmedAction } from '@/hooks/forms/useConfirmedAction';
 import { countFutureSessions, editCoach, removeInvite, removeTwoStep } from '@/store/coaches';
 import { toast } from '@/store/feedback';
 import { useMe } from '@/store/signIn';
+import { LeavingSheet } from './LeavingSheet';
 import { RenameSheet } from './RenameSheet';
 import { useNewPassword } from './useNewPassword';
 
@@ -25,6 +27,7 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
   const isShared = !managesAccount(me, coach);
   const mayResend = mayResendInvite(me, coach);
   const [renaming, setRenaming] = useState(false);
+  const [leaving, setLeaving] = useState(false);
   const row = { disabled: isShared, chevron: false };
   const instead = (action: 'newPassword' | 'twoStepOff' | 'deactivate'): string | undefined =>
     isShared ? t(`coaches.instead.${action}`) : undefined;
@@ -43,21 +46,11 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
     },
   );
 
-  const deactivation = useConfirmedAction(
-    async () => {
-      const count = await countFutureSessions(id, coach.gymIds);
-      return {
-        title: t('coaches.deactivate.title', { name }),
-        text: `${t('coaches.deactivate.text', { name })} ${t('coaches.sessionsFreed', { count })}`,
-        confirmLabel: t('coaches.deactivate.action'),
-        danger: true,
-      };
-    },
-    async () => {
-      await editCoach(id, { active: false });
-      toast.success(t('coaches.deactivate.done', { name }));
-    },
-  );
+  async function deactivate(successors: Successor[]): Promise<void> {
+    await editCoach(id, { active: false, successors });
+    toast.success(t('coaches.deactivate.done', { name }));
+    setLeaving(false);
+  }
 
   const reactivation = useAction(async () => {
     await editCoach(id, { active: true });
@@ -138,8 +131,7 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
             tone="red"
             title={t('coaches.deactivate.action')}
             detail={instead('deactivate')}
-            busy={deactivation.busy}
-            onPress={deactivation.run}
+            onPress={() => setLeaving(true)}
           />
         )}
         {!active && (
@@ -172,6 +164,17 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
           name={name}
           onSave={(corrected) => editCoach(id, { name: corrected })}
           onClose={() => setRenaming(false)}
+        />
+      )}
+      {leaving && (
+        <LeavingSheet
+          coachId={id}
+          gymIds={coach.gymIds}
+          title={t('coaches.deactivate.title', { name })}
+          text={t('coaches.deactivate.text', { name })}
+          confirmLabel={t('coaches.deactivate.action')}
+          onConfirm={deactivate}
+          onClose={() => setLeaving(false)}
         />
       )}
       {newPassword.sheet}

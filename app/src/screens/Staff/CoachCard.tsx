@@ -1,4 +1,4 @@
-import { mayResendInvite, runsGym } from '@inhopp/contract/rights';
+import { mayResendInvite } from '@inhopp/contract/rights';
 import type { Coach } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +8,8 @@ import { useOnline } from '@/hooks/common/useOnline';
 import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { statusOf } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
+import { CoachMarks } from './CoachMarks';
 import { ReachLine } from './Reach';
-import { useSignInTrouble } from './useSignInTrouble';
 
 interface Props {
   coach: Coach;
@@ -22,9 +22,6 @@ export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
   const online = useOnline();
   const narrow = useNarrowLayout();
   const me = useMe();
-  const isMe = me.id === coach.id;
-  const isAdminHere = coach.adminGymIds.some((id) => runsGym(me, id));
-  const trouble = useSignInTrouble(coach);
   const concepts = useDirectory().concepts.filter(({ id }) => coach.conceptIds.includes(id));
   const resend = statusOf(coach) === 'invited' && mayResendInvite(me, coach) && (
     <TextLink
@@ -42,9 +39,7 @@ export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
         <Stack gap="xxs" grow>
           <Row gap="xs" wrap>
             <Text variant="strong">{coach.name}</Text>
-            {isAdminHere && <Pill hue="purple" label={t('frame.admin')} />}
-            {isMe && <Pill solid hue="blue" label={t('common.you')} />}
-            {trouble && <Pill hue="red" label={t(`coaches.trouble.${trouble}.mark`)} />}
+            <CoachMarks coach={coach} />
           </Row>
           <Caption numberOfLines={1}>{coach.email}</Caption>
           <ReachLine coach={coach} />

@@ -1,24 +1,68 @@
 import type { Coach } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Caption, Card, Notice, Pill, Row, Stack, Title } from '@/components/common';
+import {
+  Avatar,
+  Caption,
+  Card,
+  Divider,
+  Notice,
+  Pill,
+  Row,
+  Stack,
+  Text,
+  Title,
+} from '@/components/common';
+import { CallAndText } from '@/components/features/directory/CallAndText';
+import { useDirectory } from '@/hooks/common/useDirectory';
 import { statusOf } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
+import { namesOf } from '@/utils/lists';
 import { ReachLine, ReachNotice } from './Reach';
 import { useOtherGyms } from './useOtherGyms';
 import { useSignInTrouble } from './useSignInTrouble';
 
+interface Props {
+  coach: Coach;
+  /** Says who manages the account, in place of what they teach and how to reach them. */
+  ofAccount?: boolean;
+}
+
 const statusHues = { invited: 'yellow', active: 'green', deactivated: 'grey' } as const;
 
-export function CoachProfile({ coach }: { coach: Coach }): ReactElement {
+function Contact({ coach }: Props): ReactElement {
   const { t } = useTranslation();
-  const { id, name, email } = coach;
+  const { name, phone } = coach;
+
+  return (
+    <>
+      <Divider />
+      <Row>
+        <Stack gap="xxs" grow>
+          {phone ? (
+            <Text variant="strong" selectable>
+              {phone}
+            </Text>
+          ) : (
+            <Text tone="muted">{t('coachPage.noPhone')}</Text>
+          )}
+          <ReachLine coach={coach} />
+        </Stack>
+        <CallAndText name={name} phone={phone} />
+      </Row>
+      <ReachNotice coach={coach} />
+    </>
+  );
+}
+
+export function CoachProfile({ coach, ofAccount }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { id, name, email, conceptIds } = coach;
   const isMe = useMe().id === id;
   const trouble = useSignInTrouble(coach);
   const status = statusOf(coach);
-  const gyms = useOtherGyms(coach.gymIds)
-    .map((gym) => gym.name)
-    .join(', ');
+  const gyms = namesOf(useOtherGyms(coach.gymIds));
+  const concepts = useDirectory().concepts.filter((concept) => conceptIds.includes(concept.id));
 
   return (
     <Card>
@@ -27,9 +71,19 @@ export function CoachProfile({ coach }: { coach: Coach }): ReactElement {
         <Stack gap="xxs" grow>
           <Title>{name}</Title>
           <Caption selectable>{email}</Caption>
-          <ReachLine coach={coach} />
-          <Row>
-            <Pill hue={statusHues[status]} label={t(`coaches.status.${status}`)} />
+          <Row gap="xs" wrap>
+            {(ofAccount || status !== 'active') && (
+              <Pill hue={statusHues[status]} label={t(`coaches.status.${status}`)} />
+            )}
+            {!ofAccount &&
+              concepts.map((concept) => (
+                <Pill
+                  key={concept.id}
+                  hue={concept.color}
+                  icon={concept.icon}
+                  label={concept.name}
+                />
+              ))}
           </Row>
         </Stack>
       </Row>
@@ -41,8 +95,11 @@ export function CoachProfile({ coach }: { coach: Coach }): ReactElement {
           text={t(`coaches.trouble.${trouble}.text`)}
         />
       )}
-      <ReachNotice coach={coach} />
-      {!!gyms && !isMe && <Notice text={t(`coaches.otherGyms.${status}`, { name, gyms })} />}
+      {ofAccount ? (
+        !!gyms && !isMe && <Notice text={t(`coaches.otherGyms.${status}`, { name, gyms })} />
+      ) : (
+        <Contact coach={coach} />
+      )}
     </Card>
   );
 }

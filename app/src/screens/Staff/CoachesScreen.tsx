@@ -1,85 +1,86 @@
 import type { Coach } from '@inhopp/contract/staff';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import { listContent, NoMatches, SearchField, SectionTitle } from '@/components/common';
+import { StyleSheet, View } from 'react-native';
+import { listContent, NoMatches, Row, Stack, Text } from '@/components/common';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
-import { useDirectory, type Names } from '@/hooks/common/useDirectory';
-import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import type { RouteProps } from '@/navigation/types';
-import { coaches, coachStatuses, statusOf } from '@/store/coaches';
+import { coaches } from '@/store/coaches';
 import { useResource } from '@/store/loader';
-import { sortedByName } from '@/utils/lists';
-import { CoachCard } from './CoachCard';
-import { useNewPassword } from './useNewPassword';
-
-interface Heading {
-  id: ReturnType<typeof statusOf>;
-  count: number;
-}
-
-function isFound(coach: Coach, search: string, names: Names): boolean {
-  const memberships = [...coach.gymIds.map(names.gym), ...coach.conceptIds.map(names.concept)];
-  const text = [coach.name, coach.email, ...memberships.map(({ name }) => name)]
-    .join(' ')
-    .toLowerCase();
-  return search
-    .toLowerCase()
-    .split(' ')
-    .every((word) => text.includes(word));
-}
-
-const underHeadings = (found: Coach[]): (Heading | Coach)[] =>
-  coachStatuses.flatMap((status) => {
-    const group = sortedByName(found.filter((coach) => statusOf(coach) === status));
-    return group.length > 0 ? [{ id: status, count: group.length }, ...group] : [];
-  });
+import { layout } from '@/theme';
+import { CoachList } from './CoachList';
+import { CoachTable } from './CoachTable';
+import { useCoachFilters } from './useCoachFilters';
 
 export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactElement {
   const { t } = useTranslation();
-  const names = useDirectory();
+  const wide = useWideLayout();
   const query = useResource(coaches);
-  const pull = usePullToRefresh(query.refresh);
-  const newPassword = useNewPassword();
-  const [search, setSearch] = useState('');
+  const { searchField, pills, matches } = useCoachFilters();
+  const open = ({ id }: Coach): void => navigation.navigate('Coach', { id });
+  const empty = <NoMatches text={t('coachPage.noMatches')} />;
+  const invite = (
+    <OnlineButton
+      compact={wide}
+      icon="user-add"
+      label={t('coaches.invite')}
+      onPress={() => navigation.navigate('Coach')}
+    />
+  );
+
+  if (wide)
+    return (
+      <Page
+        scroll={false}
+        span="full"
+        header={
+          <Row wrap>
+            <Text variant="display" heading={1}>
+              {t('titles.Coaches')}
+            </Text>
+            <View style={styles.search}>{searchField}</View>
+            {pills}
+            <Row style={styles.actions}>{invite}</Row>
+          </Row>
+        }
+      >
+        <Stack grow style={listContent}>
+          <Loaded query={query}>
+            {(all) =>
+              all.some(matches) ? <CoachTable coaches={all.filter(matches)} onOpen={open} /> : empty
+            }
+          </Loaded>
+        </Stack>
+      </Page>
+    );
 
   return (
     <Page
       scroll={false}
       belowHeader={
-        <SearchField label={t('coaches.search')} value={search} onChangeText={setSearch} />
+        <>
+          {searchField}
+          <Row gap="sm">{pills}</Row>
+        </>
       }
-      footer={
-        <OnlineButton
-          icon="user-add"
-          label={t('coaches.invite')}
-          onPress={() => navigation.navigate('Coach')}
-        />
-      }
+      footer={invite}
     >
       <Loaded query={query}>
         {(all) => (
-          <FlatList
-            data={underHeadings(all.filter((coach) => isFound(coach, search, names)))}
-            contentContainerStyle={listContent}
-            keyboardShouldPersistTaps="handled"
-            {...pull}
-            ListEmptyComponent={<NoMatches text={t('common.noMatchesHint')} />}
-            renderItem={({ item }) =>
-              'count' in item ? (
-                <SectionTitle title={t(`coaches.groups.${item.id}`)} detail={String(item.count)} />
-              ) : (
-                <CoachCard
-                  coach={item}
-                  onPress={() => navigation.navigate('Coach', { id: item.id })}
-                  onResend={() => newPassword.ask(item)}
-                />
-              )
-            }
+          <CoachList
+            coaches={all.filter(matches)}
+            empty={empty}
+            onOpen={open}
+            onRefresh={query.refresh}
           />
         )}
       </Loaded>
-      {newPassword.sheet}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { flexGrow: 1, flexBasis: layout.table.search.min, maxWidth: layout.table.search.max },
+  actions: { marginLeft: 'auto' },
+});

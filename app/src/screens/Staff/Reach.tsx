@@ -1,7 +1,7 @@
 import type { Coach } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, Notice, Row, Text } from '@/components/common';
+import { Icon, Notice, Pill, Row, Text } from '@/components/common';
 import { statusOf } from '@/store/coaches';
 
 const looks = {
@@ -24,6 +24,19 @@ export function ReachLine({ coach: { active, reach } }: { coach: Coach }): React
         </Text>
       </Row>
     )
+  );
+}
+
+/** The same in a word, under a table's "Reached by". */
+export function ReachCell({ coach: { reach } }: { coach: Coach }): ReactElement {
+  const label = useTranslation().t(`coachPage.reach.${reach}`);
+  if (reach === 'none') return <Pill hue="red" label={label} />;
+
+  return (
+    <Row gap="sm">
+      <Icon name={looks[reach].icon} size="sm" tone="muted" />
+      <Text>{label}</Text>
+    </Row>
   );
 }
 

@@ -1,31 +1,20 @@
 import type { TimeAway } from '@inhopp/contract/swaps';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Caption,
-  Card,
-  ConfirmSheet,
-  IconCircle,
-  Row,
-  Stack,
-  Text,
-  ToggleRow,
-} from '@/components/common';
+import { Button, Card, ConfirmSheet, ToggleRow } from '@/components/common';
 import { useOnline } from '@/hooks/common/useOnline';
 import { useAction } from '@/hooks/forms/useAction';
-import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { useMyRequests } from '@/hooks/schedule/useOpenings';
 import { toast } from '@/store/feedback';
 import { endTimeAway } from '@/store/timeAway';
 import { isWithin } from '@/utils/days';
+import { AwaySummary } from './AwaySummary';
 
 /** A period of my time away: how far its swaps have come, and the way to end it. */
 export function AwayPeriod({ period }: { period: TimeAway }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const narrow = useNarrowLayout();
   const days = useDateWords().daySpan(period);
   const [ending, setEnding] = useState(false);
   const [withdraws, setWithdraws] = useState(true);
@@ -56,15 +45,11 @@ export function AwayPeriod({ period }: { period: TimeAway }): ReactElement {
           />
         }
       >
-        <Row>
-          {!narrow && <IconCircle icon="sun" hue="yellow" />}
-          <Stack gap="none" grow>
-            <Text variant="strong">{days}</Text>
-            <Caption tone={count > 0 ? 'orange' : 'muted'}>
-              {t('timeAway.stillOpen', { count })}
-            </Caption>
-          </Stack>
-        </Row>
+        <AwaySummary
+          {...period}
+          openSwaps={count}
+          origin={period.byAdmin ? t('coachPage.leave.byAdmin') : undefined}
+        />
       </Card>
       <ConfirmSheet
         visible={ending}

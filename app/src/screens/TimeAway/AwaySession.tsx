@@ -15,7 +15,7 @@ interface Props {
   onToggle: () => void;
 }
 
-function Outlook({ cover, kept }: Omit<Props, 'onToggle'>): ReactElement {
+export function Outlook({ cover, kept }: { cover: Cover; kept?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { session, candidates, whyNobody } = cover;
   if (session.swap) return <StatusPill status={session.status} />;

@@ -3,6 +3,7 @@ import type { UsualWeek } from '@inhopp/contract/usualWeek';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { jsonb, sql } from '../../platform/database/sql';
+import { publishToAdmins } from '../directory/users';
 import type { ScheduleChange } from './change';
 import { isQualified } from './eligibility';
 
@@ -32,5 +33,6 @@ export async function saveUsualWeek(
   change.gapsToReview.push(sql`
     s.gym_id = any(${caller.gymIds})
     and exists (select from users u where u.id = ${caller.id} and ${isQualified})`);
+  publishToAdmins(tx, caller);
   return usualWeekOf(tx, caller.id);
 }

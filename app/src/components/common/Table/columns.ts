@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { collator } from '@/utils/lists';
 
 type SortValue = string | number | null;
 
@@ -29,16 +30,14 @@ export function sortRows<Item>(
   rows: readonly Item[],
   sortBy: (item: Item) => SortValue,
   descending: boolean,
-  language: string,
 ): Item[] {
-  const { compare } = new Intl.Collator(language, { numeric: true });
   const sign = descending ? -1 : 1;
 
   return rows
     .map((item) => ({ item, value: sortBy(item) }))
     .sort(({ value: a }, { value: b }) => {
       if (a === null || b === null) return Number(a === null) - Number(b === null);
-      return sign * (typeof a === 'number' ? a - Number(b) : compare(a, String(b)));
+      return sign * (typeof a === 'number' ? a - Number(b) : collator.compare(a, String(b)));
     })
     .map(({ item }) => item);
 }

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { sortRows, type Column, type SortOrder } from './columns';
 import { HeaderCell } from './HeaderCell';
@@ -28,7 +27,6 @@ export function Table<Item>({
   initialSort,
   onPressRow,
 }: Props<Item>): ReactElement {
-  const { language } = useTranslation().i18n;
   const [order, setOrder] = useState<SortOrder>({
     key: initialSort,
     descending: columns.some(({ key, descendingFirst }) => key === initialSort && descendingFirst),
@@ -50,7 +48,7 @@ export function Table<Item>({
       </View>
       <FlatList
         role="rowgroup"
-        data={sortBy ? sortRows(rows, sortBy, order.descending, language) : rows}
+        data={sortBy ? sortRows(rows, sortBy, order.descending) : rows}
         keyExtractor={keyOf}
         initialNumToRender={20}
         windowSize={5}

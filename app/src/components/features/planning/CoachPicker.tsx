@@ -25,6 +25,7 @@ interface Props {
   onChange: (coachId: string | null) => void;
   /** Offers "No coach" too. */
   optional?: boolean;
+  noneLabel?: string;
   /** Starts with the best few. */
   folded?: boolean;
   /** Someone who is no choice, such as the coach who is being replaced. */
@@ -51,6 +52,7 @@ export function CoachPicker({
   value,
   onChange,
   optional,
+  noneLabel,
   folded,
   except,
 }: Props): ReactElement {
@@ -94,7 +96,7 @@ export function CoachPicker({
           <Stack gap="none" role="radiogroup" aria-label={t('sessionForm.coach')}>
             {optional && !sought && (
               <ChoiceRow
-                title={t('session.noCoach')}
+                title={noneLabel ?? t('session.noCoach')}
                 leading={<IconCircle icon="user" hue="grey" size="sm" />}
                 checked={value === null}
                 onPress={() => onChange(null)}

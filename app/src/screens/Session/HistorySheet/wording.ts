@@ -26,7 +26,8 @@ export function sentenceOf({
   action,
   actorId,
   coachId,
-}: HistoryEntry): Action | 'tookOver' | 'left' {
+}: HistoryEntry): Action | 'tookOver' | 'left' | 'askedFor' {
+  if (action === 'asked' && coachId && actorId !== coachId) return 'askedFor';
   if (action === 'took' && coachId) return 'tookOver';
   if (action === 'assigned' && actorId === coachId) return 'took';
   if (action === 'unassigned' && actorId === coachId) return 'left';

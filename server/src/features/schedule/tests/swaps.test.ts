@@ -227,7 +227,12 @@ describe('time away', () => {
     const overlapping = await anna.post('/me/time-away', { from: inDays(27), to: inDays(29) });
 
     expect(await anna.get('/me/time-away')).toEqual([overlapping]);
-    expect(overlapping).toEqual({ id: away.id, from: range.from, to: inDays(29), openSwaps: 3 });
+    expect(overlapping).toMatchObject({
+      id: away.id,
+      from: range.from,
+      to: inDays(29),
+      openSwaps: 3,
+    });
     expect(await inbox(bo)).toEqual(['tagged ×3']);
     await take(bo, series[0]);
     expect(await bo.refusal('DELETE', `/me/time-away/${away.id}`)).toMatchObject({ status: 404 });

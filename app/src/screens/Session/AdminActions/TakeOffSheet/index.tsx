@@ -2,7 +2,7 @@ import type { SessionEdit } from '@inhopp/contract/planning';
 import type { Scope } from '@inhopp/contract/sessions';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Text } from '@/components/common';
+import { Notice, Text, TextLink } from '@/components/common';
 import { OnlineButton } from '@/components/features/frame';
 import { ExceptionChoice } from '@/components/features/planning/ExceptionChoice';
 import { ScopeChoice } from '@/components/features/planning/ScopeChoice';
@@ -13,6 +13,7 @@ import { useAction } from '@/hooks/forms/useAction';
 import { toast } from '@/store/feedback';
 import { useResource } from '@/store/loader';
 import { availability, editSessions } from '@/store/planning';
+import { LeaveSheet } from '../../../TimeAway/LeaveSheet';
 import { WhoIsAsked } from './WhoIsAsked';
 
 /** The sick call: the session loses its coach, and those who could take it are told. */
@@ -22,6 +23,8 @@ export function TakeOffSheet({ session, onClose }: SessionSheetProps): ReactElem
   const told = useWhoIsTold(session);
   const [scope, setScope] = useState<Scope>('one');
   const [includeExceptions, setIncludeExceptions] = useState(false);
+  // Fixed when chosen, so that a take meanwhile cannot put the substitute on leave.
+  const [awayId, setAwayId] = useState<string | null>(null);
   const { data: series } = useResource(
     availability,
     session.seriesId ? { id: session.id, edit: { coachId: null, scope: 'following' } } : null,
@@ -36,6 +39,11 @@ export function TakeOffSheet({ session, onClose }: SessionSheetProps): ReactElem
     const { length: count } = await editSessions(session.id, edit, key);
     toast.success(t('manage.takenOff', { count }));
     onClose();
+  }
+
+  if (awayId) {
+    const period = { from: session.date, to: session.date };
+    return <LeaveSheet coachId={awayId} period={period} onClose={onClose} />;
   }
 
   return (
@@ -63,6 +71,11 @@ export function TakeOffSheet({ session, onClose }: SessionSheetProps): ReactElem
       <Text>
         {t(`manage.takeOffEffect.${scope}`)} {told}
       </Text>
+      <TextLink
+        icon="sun"
+        label={t('coachPage.leave.longer')}
+        onPress={() => setAwayId(session.coachId)}
+      />
       {scope === 'one' ? (
         <WhoIsAsked session={session} />
       ) : (

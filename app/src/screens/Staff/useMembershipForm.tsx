@@ -4,23 +4,21 @@ import {
   inviteSchema,
   type Membership,
   membershipSchema,
+  type Successor,
 } from '@inhopp/contract/staff';
 import { difference } from 'es-toolkit/array/difference';
-import type { ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/features/frame';
-import { Submit } from '@/components/features/frame/Submit';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useAction } from '@/hooks/forms/useAction';
-import { useForm } from '@/hooks/forms/useForm';
+import { useForm, type Form } from '@/hooks/forms/useForm';
 import { useInitialValues } from '@/hooks/forms/useInitialValues';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
-import { countFutureSessions, editCoach, statusOf } from '@/store/coaches';
+import { editCoach, statusOf } from '@/store/coaches';
 import { confirm, toast } from '@/store/feedback';
 import { useMe } from '@/store/signIn';
-import { AccessFields } from './AccessFields';
-import { AccountActions } from './AccountActions';
-import { CoachProfile } from './CoachProfile';
+import { namesOf } from '@/utils/lists';
+import { LeavingSheet } from './LeavingSheet';
 
 const accessSchema = membershipSchema.extend({ gymIds: inviteSchema.shape.gymIds });
 
@@ -30,9 +28,16 @@ const onlyIn = (one: Membership, other: Membership): Membership => ({
   conceptIds: difference(one.conceptIds, other.conceptIds),
 });
 
-const namesOf = (records: { name: string }[]): string => records.map(({ name }) => name).join(', ');
+interface MembershipForm {
+  form: Form<Membership>;
+  /** The gyms that have no other admin who has signed in. */
+  soleAdminOf: string[];
+  /** Goes back without asking about unsaved changes. */
+  leave: () => void;
+  sheet: ReactNode;
+}
 
-export function EditCoach({ coach, team }: { coach: Coach; team: Coach[] }): ReactElement {
+export function useMembershipForm(coach: Coach, team: Coach[]): MembershipForm {
   const { t } = useTranslation();
   const { gym, concept } = useDirectory();
   const { id, name, gymIds, adminGymIds, conceptIds } = coach;
@@ -41,13 +46,9 @@ export function EditCoach({ coach, team }: { coach: Coach; team: Coach[] }): Rea
   const form = useForm({
     schema: accessSchema,
     initial: stored,
-    async onSubmit(after): Promise<void> {
-      // A whole list would undo what another admin has added since the form was opened.
-      await editCoach(id, { add: onlyIn(after, before), remove: onlyIn(before, after) });
-      toast.success(t('common.saved'));
-      leave();
-    },
+    onSubmit: (after): Promise<void> => store(after),
   });
+  const [leaving, setLeaving] = useState(false);
   const before = useInitialValues(form, stored);
   const leave = useLeaveGuard(form.dirty);
   const removed = onlyIn(before, form.values);
@@ -58,15 +59,12 @@ export function EditCoach({ coach, team }: { coach: Coach; team: Coach[] }): Rea
       ),
   );
 
-  async function confirmGymsLeft(): Promise<boolean> {
-    // With no gym kept, the form refuses by itself.
-    if (removed.gymIds.length === 0 || form.values.gymIds.length === 0) return true;
-    return confirm({
-      title: t('coaches.leaveGyms', { name, gyms: namesOf(removed.gymIds.map(gym)) }),
-      text: t('coaches.sessionsFreed', { count: await countFutureSessions(id, removed.gymIds) }),
-      confirmLabel: t('common.remove'),
-      danger: true,
-    });
+  async function store(after: Membership, successors?: Successor[]): Promise<void> {
+    // A whole list would undo what another admin has added since the form was opened.
+    await editCoach(id, { add: onlyIn(after, before), remove: onlyIn(before, after), successors });
+    toast.success(t('common.saved'));
+    setLeaving(false);
+    leave();
   }
 
   async function confirmConceptsLost(): Promise<boolean> {
@@ -96,24 +94,25 @@ export function EditCoach({ coach, team }: { coach: Coach; team: Coach[] }): Rea
   }
 
   const save = useAction(async () => {
-    for (const ask of [confirmGymsLeft, confirmConceptsLost, confirmSteppingDown])
-      if (!(await ask())) return;
-    await form.submit();
+    for (const ask of [confirmConceptsLost, confirmSteppingDown]) if (!(await ask())) return;
+    // With no gym kept, the form refuses by itself.
+    if (removed.gymIds.length > 0 && form.values.gymIds.length > 0) setLeaving(true);
+    else await form.submit();
   });
 
-  return (
-    <Page
-      footer={
-        <Submit
-          form={{ ...form, busy: save.busy, submit: save.run }}
-          label={t('common.save')}
-          disabled={!form.dirty}
-        />
-      }
-    >
-      <CoachProfile coach={coach} />
-      <AccessFields form={form} soleAdminOf={soleAdminOf} />
-      {!isMe && <AccountActions coach={coach} onRemoved={() => leave()} />}
-    </Page>
-  );
+  return {
+    form: { ...form, busy: save.busy, submit: save.run },
+    soleAdminOf,
+    leave,
+    sheet: leaving && (
+      <LeavingSheet
+        coachId={id}
+        gymIds={removed.gymIds}
+        title={t('coaches.leaveGyms', { name, gyms: namesOf(removed.gymIds.map(gym)) })}
+        confirmLabel={t('common.remove')}
+        onConfirm={(successors) => store(form.values, successors)}
+        onClose={() => setLeaving(false)}
+      />
+    ),
+  };
 }
