@@ -15,12 +15,14 @@ import { staffCalls } from './staff';
 import { statusCalls } from './status';
 import { swapCalls } from './swaps';
 import { timetableCalls } from './timetable';
+import { batchCalls } from './timetableBatches';
 import { usualWeekCalls } from './usualWeek';
 
 export const calls = {
   'GET /health': { summary: 'Answers once the database does', access: 'public' },
   ...accountCalls,
   ...authCalls,
+  ...batchCalls,
   ...calendarCalls,
   ...chatCalls,
   ...coachPageCalls,

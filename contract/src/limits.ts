@@ -76,6 +76,8 @@ export const limits = {
   timetableName: 1_000,
   timetableNewConcepts: 100,
   timetablesPerMinute: 300,
+  /** How many of an admin's latest imports and copies can be undone. */
+  timetableBatches: 50,
 
   bodyBytes: 1024 * 1024,
   frameBytes: 64 * 1024,

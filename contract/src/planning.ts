@@ -33,7 +33,7 @@ const sessionEditSchema = newSessionSchema.partial().extend({
 });
 export type SessionEdit = z.infer<typeof sessionEditSchema>;
 
-const weekValuesSchema = z.object({
+export const weekValuesSchema = z.object({
   gymId: id,
   conceptId: id,
   room: z.string(),
@@ -45,9 +45,11 @@ const weekValuesSchema = z.object({
 /** What a week of a series has, or would have if it were regular. */
 export type WeekValues = z.infer<typeof weekValuesSchema>;
 
+export const aspectsSchema = z.array(z.enum(['gym', 'concept', 'room', 'day', 'time', 'coach']));
+
 const exceptionSchema = weekValuesSchema.extend({
   id,
-  differences: z.array(z.enum(['gym', 'concept', 'room', 'day', 'time', 'coach'])),
+  differences: aspectsSchema,
 });
 export type SeriesException = z.infer<typeof exceptionSchema>;
 export type Aspect = SeriesException['differences'][number];

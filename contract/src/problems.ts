@@ -111,6 +111,11 @@ export const problems = {
     400,
     'Line {line} has a problem. Correct the file, or leave out the rows with problems',
   ],
+  too_much_to_export: [
+    400,
+    'The period has over {limit} sessions. Choose a shorter one, or one gym',
+  ],
+  review_outdated: [409, 'The schedule has just changed, so nothing was saved. Look it over again'],
   too_many_concepts: [
     400,
     'At most {limit} concepts can be created at once. Check which column holds the concept',

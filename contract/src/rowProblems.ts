@@ -21,6 +21,7 @@ export const rowProblems = {
   long_room: `The name of the room is longer than ${limits.room} characters`,
   extra_cells: 'There are more cells than headings. Put quotes around text that has a separator',
   marked_cancelled: 'The file marks it as cancelled',
+  retired_concept: '{{value}} is retired. Bring it back under Gyms and concepts first',
   unknown_gym: '“{{value}}” is not one of your gyms',
   duplicate: 'It repeats line {{value}}',
 };

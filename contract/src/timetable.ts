@@ -3,9 +3,11 @@ import type { CallTable } from './callSpec';
 import { languages } from './choices';
 import { id, list, localDate, localTime } from './fields';
 import { limits } from './limits';
+import { workbookType } from './mediaTypes';
 import { rowProblems, type RowProblemCode } from './rowProblems';
 import { dateRangeSchema } from './sessions';
 import { place, readingChoices, readingSchema } from './timetableReading';
+import { missingSchema, reviewChoices, rowChangeSchema } from './timetableReview';
 
 export const rowWarnings = [
   'closed',
@@ -29,8 +31,7 @@ const choicesSchema = z
     ...readingChoices,
     term: dateRangeSchema.describe('The days over which rows with only a weekday repeat'),
     names: list(nameChoiceSchema, limits.sessionsPerSave),
-    skipProblems: z.boolean(),
-    leaveClashesUnstaffed: z.boolean(),
+    ...reviewChoices,
   })
   .partial();
 export type ImportChoices = z.infer<typeof choicesSchema>;
@@ -47,6 +48,19 @@ const importSchema = z.object({
   gymId: id.describe('The gym of rows that name none'),
   choices: z.preprocess(fromJson, choicesSchema).optional().describe('As JSON'),
 });
+
+const someGym = id.optional().describe('Without it, every gym that the caller runs');
+
+const copySchema = z.object({
+  gymId: someGym,
+  weekOf: localDate.describe('A day in the week to copy'),
+  term: dateRangeSchema,
+  choices: z.object(reviewChoices).partial().optional(),
+});
+export type WeekCopy = z.infer<typeof copySchema>;
+
+const plannedWeekSchema = z.object({ monday: localDate, sessions: z.int() });
+export type PlannedWeek = z.infer<typeof plannedWeekSchema>;
 
 const rowSchema = z.object({
   ...place,
@@ -77,12 +91,21 @@ const rowSchema = z.object({
       dates: z.array(localDate),
     }),
   ),
+  change: rowChangeSchema.optional(),
+  leftOut: z.boolean().optional(),
+  sessionId: id.optional().describe('In a copy, the session that the row is made from'),
+  note: z
+    .enum(['retired', 'ended', 'cancelled', 'coachLeft', 'single'])
+    .optional()
+    .describe('In a copy, what is unusual about that session. The first three leave the row out'),
 });
 export type TimetableRow = z.infer<typeof rowSchema>;
 
 const totalsSchema = z.object({
   sessions: z.int(),
-  existing: z.int(),
+  existing: z.int().describe('Those that are left as they are'),
+  changed: z.int(),
+  removed: z.int(),
   unstaffed: z.int().describe('With those that clash'),
   clashes: z.int(),
   closed: z.int().describe('Those on closed days, which are added as cancelled'),
@@ -92,12 +115,21 @@ const totalsSchema = z.object({
 });
 export type ImportTotals = z.infer<typeof totalsSchema>;
 
+const savedSchema = totalsSchema.extend({
+  batchId: id.nullable().describe('For undoing it. Null if there was nothing to save'),
+});
+export type SavedImport = z.infer<typeof savedSchema>;
+
 const previewSchema = z.object({
   rows: z.array(rowSchema),
   ...readingSchema.shape,
   needsTerm: z.boolean(),
   unmatched: z.array(nameChoiceSchema.extend({ rows: z.int() })),
+  missing: z
+    .array(missingSchema)
+    .describe('What the schedule has in those days, and the file lacks'),
   totals: totalsSchema,
+  version: z.string().describe('Changes whenever saving would do something else'),
 });
 export type TimetablePreview = z.infer<typeof previewSchema>;
 
@@ -109,17 +141,43 @@ export const timetableCalls = {
     download: 'text/csv',
   },
   'POST /admin/timetable/preview': {
-    summary: 'A CSV or xlsx file as read, and what importing it would add. Writes nothing',
+    summary: 'A CSV or xlsx file as read, and what importing it would do. Writes nothing',
     access: 'admin',
     uploadBytes: limits.timetableBytes,
     body: importSchema,
     answer: previewSchema,
   },
   'POST /admin/timetable': {
-    summary: 'Add all the sessions of a file that the schedule lacks, or none',
+    summary:
+      'Add the sessions of a file that the schedule lacks, and make the chosen changes. All or none',
     access: 'admin',
     uploadBytes: limits.timetableBytes,
     body: importSchema,
-    answer: totalsSchema,
+    answer: savedSchema,
+  },
+  'GET /admin/timetable/weeks': {
+    summary: 'The weeks that have sessions, from a year ago on',
+    access: 'admin',
+    query: z.object({ gymId: someGym }),
+    answer: z.array(plannedWeekSchema),
+  },
+  'POST /admin/timetable/copy/preview': {
+    summary: 'A week as weekly rows, and what copying it would do. Writes nothing',
+    access: 'admin',
+    body: copySchema,
+    answer: previewSchema,
+  },
+  'POST /admin/timetable/copy': {
+    summary: "Repeat a week's classes over a term, each with its regular time and coach",
+    access: 'admin',
+    body: copySchema,
+    answer: savedSchema,
+  },
+  'GET /admin/timetable.xlsx': {
+    summary:
+      'The sessions of a period, less the cancelled ones, in a form that imports as unchanged',
+    access: 'admin',
+    query: dateRangeSchema.extend({ gymId: someGym }),
+    download: workbookType,
   },
 } as const satisfies CallTable;

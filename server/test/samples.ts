@@ -14,6 +14,7 @@ const picture = await sharp({ create: { width: 8, height: 8, channels: 3, backgr
   .png()
   .toBuffer();
 const timetable = `Date,Start,End,Concept\n${inDays(9)},07:00,08:00,Spinning\n`;
+const imported = timetable.replace(inDays(9), inDays(60));
 
 export function formOf(file: Buffer | string, fields: object = {}) {
   const form = new FormData();
@@ -39,6 +40,8 @@ export async function furnishChain(server: TestServer) {
     from: inDays(1),
     to: inDays(9),
     endDate: inDays(7),
+    weekOf: inDays(7),
+    term: { from: inDays(30), to: inDays(44) },
     name: 'Nova',
     email: `${randomUUID()}@example.com`,
     language: 'en',
@@ -66,6 +69,7 @@ export async function furnishChain(server: TestServer) {
   // By the word that stands before `:id` in a path.
   const ids: Record<string, string> = {
     sessions: session.id,
+    batches: (await admin.post('/admin/timetable', formOf(imported, { gymId: gym.id }))).batchId,
     plans: plan.id,
     channels: gym.id,
     messages: message.id,

@@ -109,6 +109,17 @@ test('a swap that was open can be taken, and the chat goes on', async () => {
   expect(await say(await bo.socket(), spinning, 'Tack')).toMatchObject({ position: 3, seq: 4 });
 });
 
+test('a stored week is copied with its regular values, and the copy is undone', async () => {
+  const term = { from: '2090-08-14', to: '2090-08-20' };
+  const copied = () => anna.get(`/sessions?${new URLSearchParams({ gymId: id('gym'), ...term })}`);
+  const { batchId } = await anna.post('/admin/timetable/copy', { weekOf: '2090-03-14', term });
+  expect(await copied()).toMatchObject([
+    { start: '2090-08-15T16:00:00.000Z', room: 'Sal 2', coachId: id('bo') },
+  ]);
+  await anna.delete(`/admin/timetable/batches/${batchId}`);
+  expect(await copied()).toEqual([]);
+});
+
 test('a stored series has its most common values as its regular ones', async () => {
   expect(await anna.patch(`/sessions/${id('week1')}`, { repeatUntil: '2090-04-10' })).toMatchObject(
     [

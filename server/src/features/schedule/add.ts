@@ -38,6 +38,14 @@ export async function draftSessions(
   return drafts;
 }
 
+/** Adds drafts whose coaches are known to be free. */
+export function saveAssigned(change: ScheduleChange, drafts: SessionDraft[]): Promise<Session[]> {
+  for (const draft of drafts.filter(({ coachId }) => coachId)) {
+    change.record(draft, 'assigned', { coachId: draft.coachId });
+  }
+  return saveNew(change, drafts);
+}
+
 /** Adds all the drafts or none. Their gyms and concepts must be checked already. */
 export async function addSessions(
   change: ScheduleChange,
@@ -48,8 +56,5 @@ export async function addSessions(
   await requireActiveCoaches(change.tx, drafts);
   await addRegularValues(change.tx, change.actor.chainId, drafts);
   await resolveClashes(change.tx, drafts, leaveClashesUnstaffed);
-  for (const draft of drafts.filter(({ coachId }) => coachId)) {
-    change.record(draft, 'assigned', { coachId: draft.coachId });
-  }
-  return saveNew(change, drafts);
+  return saveAssigned(change, drafts);
 }

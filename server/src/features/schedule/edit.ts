@@ -56,6 +56,21 @@ async function settleCoaches(
   await resolveClashes(tx, sessions, leaveClashesUnstaffed);
 }
 
+/** Saves an admin's edits with their history. Returns the sessions that look different. */
+export async function applyEdits(
+  change: ScheduleChange,
+  drafted: Edit[],
+  leaveClashesUnstaffed?: boolean,
+): Promise<Session[]> {
+  await settleCoaches(change, drafted, leaveClashesUnstaffed);
+
+  const edits = drafted.filter(({ before, after }) => !isEqual(before, after));
+  const noticeable = new Set(edits.filter(isNoticeable).map(({ after }) => after.id));
+  for (const edit of edits) recordEdit(change, edit);
+  await resumePlans(change, edits);
+  return (await saveEdits(change, edits)).filter(({ id }) => noticeable.has(id));
+}
+
 export async function editSessions(
   change: ScheduleChange,
   caller: Member,
@@ -63,14 +78,8 @@ export async function editSessions(
   input: SessionEdit,
 ): Promise<Session[]> {
   const draft = await draftEdit(change.tx, caller, id, input);
-  await settleCoaches(change, draft.edits, input.leaveClashesUnstaffed);
-
-  const edits = draft.edits.filter(({ before, after }) => !isEqual(before, after));
-  const noticeable = new Set(edits.filter(isNoticeable).map(({ after }) => after.id));
-  for (const edit of edits) recordEdit(change, edit);
-  await resumePlans(change, edits);
-  const saved = await saveEdits(change, edits);
+  const saved = await applyEdits(change, draft.edits, input.leaveClashesUnstaffed);
   if (draft.series) await replaceRegularValues(change.tx, draft.series);
   const added = await addSessions(change, draft.additions, input.leaveClashesUnstaffed);
-  return [...saved.filter((session) => noticeable.has(session.id)), ...added];
+  return [...saved, ...added];
 }

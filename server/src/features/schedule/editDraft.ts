@@ -11,7 +11,7 @@ import { cancelOnClosedDays, followClosedDays } from './closedDays';
 import { checkRange } from './localTime';
 import { edited, type Edit } from './save';
 import { gymClocks, isOvernight, lastWeekOf, regularValues, type GymClocks } from './series';
-import { differIn, SeriesEdit, type EditedWeek, type Week } from './seriesEdit';
+import { differIn, SeriesEdit, type Week } from './seriesEdit';
 import {
   requireSession,
   sessionsInScope,
@@ -32,10 +32,13 @@ export interface EditDraft {
 interface WeekEdit {
   session: StoredSession;
   was: Week;
-  becomes: EditedWeek;
+  becomes: Week;
 }
 
-function toEdit(clocks: GymClocks, { session, was, becomes: { own, regular } }: WeekEdit): Edit {
+export function toEdit(
+  clocks: GymClocks,
+  { session, was, becomes: { own, regular } }: WeekEdit,
+): Edit {
   const { gymId, conceptId, room, coachId } = own;
   const moves = (['gym', 'day', 'time'] as const).some((aspect) => differIn(aspect, was.own, own));
   return edited(session, {

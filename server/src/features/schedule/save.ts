@@ -100,8 +100,15 @@ function needsAlert(change: ScheduleChange, session: StoredSession): boolean {
 
 export async function saveNew(change: ScheduleChange, drafts: SessionDraft[]): Promise<Session[]> {
   await refuseRetired(change.tx, drafts);
-  const sessions = await insertSessions(change.tx, drafts, change.actor.id);
-  for (const gymId of new Set(drafts.map((draft) => draft.gymId))) {
+  return followInsert(change, await insertSessions(change.tx, drafts, change.actor.id));
+}
+
+/** Makes sessions that have just been inserted part of the change. */
+export async function followInsert(
+  change: ScheduleChange,
+  sessions: Session[],
+): Promise<Session[]> {
+  for (const gymId of new Set(sessions.map((session) => session.gymId))) {
     await checkRowQuota(change.tx, 'sessions', sql`from sessions where gym_id = ${gymId}`);
   }
   change.differences.added.push(...sessions.filter(({ status }) => status !== 'cancelled'));

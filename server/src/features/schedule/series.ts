@@ -5,7 +5,7 @@ import { jsonb, sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { gymsOf } from '../directory/gyms';
 import { toPeriod, toSlot, type Period } from './localTime';
-import { sessionsWhere, type SessionDraft, type StoredSession } from './storedSessions';
+import { idsOf, sessionsWhere, type SessionDraft, type StoredSession } from './storedSessions';
 
 /** A row of `series`: the regular values from `date` until the series' next row. */
 type SeriesRow = WeekValues & { id: string };
@@ -67,19 +67,25 @@ async function writeRows(db: Queries, rows: SeriesRow[]): Promise<void> {
     on conflict do nothing`);
 }
 
+const whereValuesChange = (weeks: SeriesRow[]): SeriesRow[] =>
+  sortBy(weeks, ['id', 'date']).filter(
+    (week, index, all) => !isEqual(week, { ...all[index - 1], date: week.date }),
+  );
+
 /** Makes these weeks' values the series' regular ones, in place of what it had from `from` on. */
 export async function replaceRegularValues(
   db: Queries,
   { seriesId, from, weeks }: { seriesId: string; from: string; weeks: WeekValues[] },
 ): Promise<void> {
-  const changes = sortBy(weeks, ['date']).filter(
-    (week, index, all) => !isEqual(week, { ...all[index - 1], date: week.date }),
-  );
   await db.run(sql`delete from series where id = ${seriesId} and first_day >= ${from}`);
-  await writeRows(
-    db,
-    changes.map((week) => ({ ...week, id: seriesId })),
-  );
+  await writeRows(db, whereValuesChange(weeks.map((week) => ({ ...week, id: seriesId }))));
+}
+
+/** The same for whole series, each of which is given with all its weeks. */
+export async function rewriteSeries(db: Queries, weeks: SeriesRow[]): Promise<void> {
+  const rows = whereValuesChange(weeks);
+  await db.run(sql`delete from series where id = any(${idsOf(rows)})`);
+  await writeRows(db, rows);
 }
 
 /** New weeks are regular, so the first of each series says what that means from there on. */

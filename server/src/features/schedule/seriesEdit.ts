@@ -9,7 +9,7 @@ export interface Week {
   regular: WeekValues;
 }
 
-export interface EditedWeek extends Week {
+interface EditedWeek extends Week {
   /** Where the week differs from its series in something that the edit changes. */
   differences: Aspect[];
 }
@@ -27,6 +27,15 @@ const aspects = Object.keys(fieldsOf) as Aspect[];
 
 export const differIn = (aspect: Aspect, a: WeekValues, b: WeekValues): boolean =>
   fieldsOf[aspect].some((field) => a[field] !== b[field]);
+
+export const differencesOf = (a: WeekValues, b: WeekValues): Aspect[] =>
+  aspects.filter((aspect) => differIn(aspect, a, b));
+
+export const valuesFor = (some: Aspect[], values: WeekValues): Partial<WeekValues> =>
+  pick(
+    values,
+    some.flatMap((aspect) => fieldsOf[aspect]),
+  );
 
 /** An admin's edit, made in the form of one week, which is the anchor. */
 export class SeriesEdit {
@@ -64,10 +73,10 @@ export class SeriesEdit {
         fieldsOf[aspect].some((field) => field in given) && differIn(aspect, week.own, target),
     );
     const differences = changed.filter((aspect) => this.isException(aspect, week, isAnchor));
-    const applied = changed
-      .filter((aspect) => input.includeExceptions || !differences.includes(aspect))
-      .flatMap((aspect) => fieldsOf[aspect]);
-    return { own: { ...week.own, ...pick(target, applied) }, regular, differences };
+    const applied = changed.filter(
+      (aspect) => input.includeExceptions || !differences.includes(aspect),
+    );
+    return { own: { ...week.own, ...valuesFor(applied, target) }, regular, differences };
   }
 
   private isException(aspect: Aspect, { own, regular }: Week, isAnchor: boolean): boolean {

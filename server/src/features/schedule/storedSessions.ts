@@ -124,6 +124,10 @@ export const draftRows = (drafts: SessionDraft[]): Sql => sql`(
     "end" timestamptz, "coachId" uuid, "seriesId" uuid, "importKey" text, cancelled boolean,
     "cancelReason" text, "gymClosed" boolean))`;
 
+export const draftColumns = sql`
+  id, gym_id, concept_id, room, local_date, starts_at, ends_at, coach_id, series_id, import_key,
+  cancelled, cancel_reason, gym_closed`;
+
 /** Stores them by gym and time, so that a week's rows lie together on the disk. */
 export function insertSessions(
   db: Queries,
@@ -131,8 +135,7 @@ export function insertSessions(
   createdBy: string | null,
 ): Promise<Session[]> {
   return db.column(sql`
-    insert into sessions (id, gym_id, concept_id, room, local_date, starts_at, ends_at, coach_id,
-      series_id, import_key, cancelled, cancel_reason, gym_closed, created_by)
+    insert into sessions (${draftColumns}, created_by)
     select draft.*, ${createdBy} from ${draftRows(drafts)} draft order by gym_id, starts_at
     returning record`);
 }

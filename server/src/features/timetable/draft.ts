@@ -1,153 +1,103 @@
-import { randomUUID } from 'node:crypto';
-import {
-  rowWarnings,
-  type ImportChoices,
-  type ImportTotals,
-  type TimetablePreview,
-} from '@inhopp/contract/timetable';
-import { uniqBy } from 'es-toolkit';
-import { requireGym, type Member } from '../../platform/callers';
+import { rowWarnings, type ImportChoices, type TimetablePreview } from '@inhopp/contract/timetable';
+import type { Batch } from '@inhopp/contract/timetableBatches';
+import { omit } from 'es-toolkit';
+import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { found } from '../../platform/problem';
 import { checkSessions } from '../schedule/checks';
 import { findClashes } from '../schedule/clashes';
 import { cancelOnClosedDays } from '../schedule/closedDays';
-import type { SessionDraft } from '../schedule/storedSessions';
-import { compareWithSchedule } from './existingSessions';
-import { knownNames, matchNames, directoryOf } from './names';
-import { occurrencesOf, type Occurrence } from './occurrences';
-import { parseTimetable } from './parsing';
-import { nameKey } from './parsing/cells';
+import { findSessions, idsOf, type SessionDraft } from '../schedule/storedSessions';
+import { compareWithSchedule } from './difference';
+import { asVacated, totalsOf, versionOf, type Effects } from './effects';
+import { directoryOf, type Directory } from './names';
+import { occurrencesOf } from './occurrences';
 import type { ReadRow } from './parsing/rows';
 import type { ParsedTimetable } from './parsing/timetable';
+import { applyRowChoices } from './rowChoices';
+import { withEdits } from './weekEdits';
 
-export interface Upload {
-  gymId: string;
+/** Where the rows come from: a file, or a week of the schedule. */
+export interface Source {
+  kind: Batch['kind'];
   choices: ImportChoices;
-  parsed: ParsedTimetable;
+  /** The rows with the ids of their gyms, concepts and coaches. A save calls it under the lock. */
+  read(
+    db: Queries,
+    directory: Directory,
+  ): Promise<ParsedTimetable & Pick<TimetablePreview, 'unmatched'>>;
 }
 
-interface Addition {
-  session: SessionDraft;
-  row: ReadRow;
+interface Draft extends Effects {
+  preview: TimetablePreview;
+  /** Each added or changed session as it will be, with its row. */
+  rowOf: Map<SessionDraft, ReadRow>;
+  vacated: SessionDraft[];
+  clashing: SessionDraft[];
 }
 
-// Stands for a concept until the save has created it.
-const unsavedConceptId = '00000000-0000-0000-0000-000000000000';
-
-/** Reading a file is slow, so it is done before any transaction. */
-export async function readUpload(
-  db: Queries,
-  caller: Member,
-  file: Buffer,
-  { gymId, choices = {} }: { gymId: string; choices?: ImportChoices },
-): Promise<Upload> {
-  requireGym(caller, gymId);
+/** What an import or a copy would do. The preview and the save both go by this. */
+export async function draftImport(db: Queries, caller: Member, source: Source): Promise<Draft> {
+  const { kind, choices } = source;
   const directory = await directoryOf(db, caller);
-  const [timezone, another] = new Set(directory.myGyms.map((gym) => gym.timezone));
-  const parsed = await parseTimetable(file, {
-    known: knownNames(directory),
-    today: new Date().toISOString().slice(0, 10),
-    timezone: another ? undefined : timezone,
-    choices,
-  });
-  return { gymId, choices, parsed };
-}
-
-async function additionsOf(db: Queries, occurrences: Occurrence[]): Promise<Addition[]> {
-  const { matched, missing } = await compareWithSchedule(db, occurrences);
-  // A longer term continues the series that the row began.
-  const seriesIds = new Map<ReadRow, string>();
-  for (const [{ row }, { seriesId, importKey }] of matched) {
-    row.existing++;
-    if (seriesId && importKey) seriesIds.set(row, seriesId);
-  }
-  for (const { row } of missing.keys()) row.sessions++;
-
-  return [...missing].map(([{ row, gymId, date, start, end }, importKey]) => {
-    if (row.sessions > 1 && !seriesIds.has(row)) seriesIds.set(row, randomUUID());
-    const session = {
-      id: randomUUID(),
-      gymId,
-      conceptId: row.conceptId ?? unsavedConceptId,
-      room: row.room,
-      coachId: row.coachId,
-      seriesId: seriesIds.get(row) ?? null,
-      date,
-      start,
-      end,
-      importKey,
-    };
-    return { session, row };
-  });
-}
-
-function totalsOf(rows: ReadRow[], additions: Addition[], clashes: number): ImportTotals {
-  const now = new Date().toISOString();
-  const sessions = additions
-    .map(({ session }) => session)
-    .sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
-  const [first, last] = [sessions[0], sessions.at(-1)];
-  const lackingConcept = rows.filter((row) => row.sessions > 0 && !row.conceptId);
-  const newConcepts = uniqBy(
-    lackingConcept.map(({ concept }) => concept),
-    nameKey,
-  );
-  return {
-    sessions: sessions.length,
-    existing: rows.reduce((sum, { existing }) => sum + existing, 0),
-    unstaffed: sessions.filter(({ coachId, cancelled }) => !coachId && !cancelled).length + clashes,
-    clashes,
-    closed: sessions.filter(({ cancelled }) => cancelled).length,
-    past: sessions.filter(({ start }) => start <= now).length,
-    newConcepts,
-    span: first && last ? { from: first.date, to: last.date, gymId: first.gymId } : null,
-  };
-}
-
-/** What importing the file would do. The preview and the save both go by this. */
-export async function draftImport(
-  db: Queries,
-  caller: Member,
-  { gymId, choices, parsed }: Upload,
-): Promise<{ preview: TimetablePreview; additions: Addition[] }> {
-  const { rows } = parsed;
+  const { rows, ...reading } = await source.read(db, directory);
   const needsTerm = rows.some(({ date, weekday, problems }) => !date && weekday && !problems[0]);
-  const directory = await directoryOf(db, caller);
-  const unmatched = await matchNames(rows, directory, gymId, choices.names);
-  const additions = await additionsOf(
+  const rowChoices = applyRowChoices(rows, directory, choices.rows);
+  const occurrences = await occurrencesOf(rows, directory.myGyms, choices.term);
+  const difference = await compareWithSchedule(db, directory, {
+    rows,
+    occurrences,
+    choices,
+    rowChoices,
+  });
+
+  const { additions } = difference;
+  // A week is copied into a period, and says nothing of what else is there.
+  const missing = kind === 'import' ? difference.missing : [];
+  const toRemove = new Set(choices.remove);
+  const removedIds = missing.flatMap(({ id, sessions }) =>
+    toRemove.has(id) ? idsOf(sessions) : [],
+  );
+  const removals = removedIds.length > 0 ? await findSessions(db, caller, removedIds) : [];
+  const edits = await withEdits(db, caller, difference.changes);
+  await cancelOnClosedDays(
     db,
-    await occurrencesOf(rows, directory.myGyms, choices.term),
+    additions.map(({ session }) => session),
   );
 
-  const drafts = additions.map(({ session }) => session);
-  await cancelOnClosedDays(db, drafts);
-  const clashes = await findClashes(db, drafts);
-  for (const { session, row } of additions) {
-    if (clashes.has(session.id)) row.clashes.push(session.date);
-  }
+  const rowOf = new Map<SessionDraft, ReadRow>([
+    ...edits.map(({ after, row }) => [after, row] as const),
+    ...additions.map(({ session, row }) => [session, row] as const),
+  ]);
+  const vacated = removals.map(asVacated);
+  const clashes = await findClashes(db, [...rowOf.keys(), ...vacated]);
+  const clashing = [...rowOf.keys()].filter(({ id }) => clashes.has(id));
+  for (const session of clashing) rowOf.get(session)?.clashes.push(session.date);
+
+  const effects = { additions, edits, removals };
   const preview = {
-    ...parsed,
-    rows: rows.map((row) => ({ ...row, email: undefined })),
+    ...reading,
+    rows: rows.map((row) => ({ ...row, email: undefined, ...(row.leftOut && { problems: [] }) })),
     needsTerm,
-    unmatched,
-    totals: totalsOf(rows, additions, clashes.size),
+    missing: missing.map((one) => omit(one, ['sessions'])),
+    totals: totalsOf(rows, effects, clashes.size),
+    version: versionOf(effects, clashes),
   };
-  return { preview, additions };
+  return { ...effects, preview, rowOf, vacated, clashing };
 }
 
 /** The draft, with the warnings that the form would give for each row. */
 export async function previewImport(
   db: Queries,
   caller: Member,
-  upload: Upload,
+  source: Source,
 ): Promise<TimetablePreview> {
-  const { preview, additions } = await draftImport(db, caller, upload);
-  const rowOf = new Map(additions.map(({ session, row }) => [session, row]));
-  const checks = await checkSessions(db, caller, [...rowOf.keys()], 'own');
+  const { preview, rowOf, vacated } = await draftImport(db, caller, source);
+  const checks = await checkSessions(db, caller, [...rowOf.keys(), ...vacated], 'own');
   for (const { session, coaches, ...place } of checks) {
+    const row = rowOf.get(session);
+    if (!row) continue;
     // The preview's copy of the row shares this list.
-    const { conceptId, warnings } = found(rowOf.get(session));
+    const { conceptId, warnings } = row;
     // Nobody has a concept that is yet to be created, and the admin has been told so.
     const flags = { ...place, ...coaches[0], ...(!conceptId && { unqualified: false }) };
     for (const code of flags.closed

@@ -8,6 +8,7 @@ import { forEachYielding } from '../../platform/forEachYielding';
 import { Problem } from '../../platform/problem';
 import { conceptsOf } from '../directory/concepts';
 import { gymsOf } from '../directory/gyms';
+import { mayBeRight } from './occurrences';
 import { nameKey } from './parsing/cells';
 import type { KnownNames } from './parsing/columns';
 import { rowProblem, type ReadRow } from './parsing/rows';
@@ -58,6 +59,17 @@ const onlyId = ([match, another]: Named[]): string | undefined => (another ? und
 const keyOf = ({ kind, name, gymId }: Question): string => `${kind} ${gymId} ${nameKey(name)}`;
 const givenNameFirst = (name: string): string => name.split(/, ?/).reverse().join(' ');
 
+/** Each coach's name as a file must give it: with their email, where the name alone would not do. */
+export function writtenNames(coaches: Coach[]): Map<string, string> {
+  const coachesNamed = finderOf(coaches);
+  return new Map(
+    coaches.map(({ id, name, email }) => [
+      id,
+      onlyId(coachesNamed(givenNameFirst(name))) === id ? name : `${name} (${email})`,
+    ]),
+  );
+}
+
 /** Fills in each row's gym, concept and coach, and returns the names that the admin decides on. */
 export async function matchNames(
   rows: ReadRow[],
@@ -94,7 +106,7 @@ export async function matchNames(
     const { gym, concept, coach, problems } = row;
     row.gymId = gym ? (onlyId(gymsNamed(gym)) ?? null) : defaultGymId;
     row.conceptId = onlyId(conceptsNamed(concept)) ?? null;
-    if (problems.length > 0) return;
+    if (!mayBeRight(row)) return;
 
     row.gymId ??= ask({ kind: 'gym', name: gym, gymId: null }, myGyms);
     if (!row.gymId) return void problems.push(rowProblem('unknown_gym', gym));

@@ -1,6 +1,7 @@
 import { addDays, weekdayOf } from '@inhopp/contract/days';
 import type { Gym } from '@inhopp/contract/directory';
 import { limits } from '@inhopp/contract/limits';
+import type { WeekValues } from '@inhopp/contract/planning';
 import type { DateRange } from '@inhopp/contract/sessions';
 import { forEachYielding } from '../../platform/forEachYielding';
 import { Problem } from '../../platform/problem';
@@ -11,10 +12,19 @@ import { rowProblem, type ReadRow } from './parsing/rows';
 /** One session that a row stands for. */
 export interface Occurrence extends Period {
   row: ReadRow;
-  gymId: string;
+  values: WeekValues;
   /** What makes it the same session in another copy of the file: not its line, end or coach. */
   identity: string;
 }
+
+// Stands for a concept until the save has created it.
+export const unsavedConceptId = '00000000-0000-0000-0000-000000000000';
+
+/** These look like slips, but are none if the schedule has just such a session, as in an export. */
+const seemingSlips: string[] = ['duplicate', 'end_before_start', 'at_night', 'very_long'];
+
+export const mayBeRight = ({ date, problems }: ReadRow): boolean =>
+  problems.every(({ code }) => date && seemingSlips.includes(code));
 
 function datesByWeekday(term?: DateRange): Map<number | null, string[]> {
   if (!term) return new Map();
@@ -27,16 +37,16 @@ function datesByWeekday(term?: DateRange): Map<number | null, string[]> {
   );
 }
 
-/** The sessions of the valid rows. A row that repeats another, or has no such time, gets a problem. */
+/** The rows' sessions. A row that repeats another, or has no such time, gets a problem. */
 export async function occurrencesOf(
   rows: ReadRow[],
   gyms: Gym[],
   term?: DateRange,
 ): Promise<Occurrence[]> {
   const weekly = datesByWeekday(term);
-  const datesOf = ({ date, weekday, problems }: ReadRow): string[] => {
-    if (problems.length > 0) return [];
-    return date ? [date] : (weekly.get(weekday) ?? []);
+  const datesOf = (row: ReadRow): string[] => {
+    if (!mayBeRight(row)) return [];
+    return row.date ? [row.date] : (weekly.get(row.weekday) ?? []);
   };
   const count = rows.reduce((sum, row) => sum + datesOf(row).length, 0);
   if (count > limits.sessionsPerSave) throw tooManySessions();
@@ -46,26 +56,29 @@ export async function occurrencesOf(
   const occurrences: Occurrence[] = [];
 
   await forEachYielding(rows, (row) => {
-    const { gymId, startTime, endTime, problems } = row;
+    const { gymId, room, coachId, startTime, endTime, problems } = row;
     const timezone = gymId && timezones.get(gymId);
-    if (problems.length > 0 || !timezone || !startTime || !endTime) return;
+    if (!mayBeRight(row) || !timezone || !startTime || !endTime) return;
 
     const what = JSON.stringify([gymId, startTime, nameKey(row.concept), nameKey(row.room)]);
     const whole = [
       row.date ?? row.weekday,
       what,
       endTime,
-      row.coachId ?? nameKey(row.coach),
+      coachId ?? nameKey(row.coach),
+      row.sessionId,
     ].join();
     const firstLine = firstLines.get(whole);
-    if (firstLine) return void problems.push(rowProblem('duplicate', String(firstLine)));
-    firstLines.set(whole, row.line);
+    if (firstLine) problems.push(rowProblem('duplicate', String(firstLine)));
+    else if (!row.leftOut) firstLines.set(whole, row.line);
 
     try {
       const times = { startTime, endTime, endsNextDay: endTime <= startTime };
       const periods = datesOf(row).map((date) => toPeriod({ date, ...times }, timezone));
+      const conceptId = row.conceptId ?? unsavedConceptId;
       for (const { date, start, end } of periods) {
-        occurrences.push({ date, start, end, row, gymId, identity: date + what });
+        const values = { gymId, conceptId, room, date, startTime, endTime, coachId };
+        occurrences.push({ date, start, end, row, values, identity: date + what });
       }
     } catch (error) {
       if (!(error instanceof Problem)) throw error;

@@ -1,33 +1,94 @@
 import { limits } from '@inhopp/contract/limits';
+import type { SavedImport } from '@inhopp/contract/timetable';
+import { requireGym, type Member } from '../../platform/callers';
 import type { Feature } from '../../platform/feature';
-import { route } from '../../platform/http/route';
+import { route, writeRoute, type CallContext } from '../../platform/http/route';
 import { rateLimit } from '../../platform/rateLimit';
+import { writeWorkbook } from '../../platform/spreadsheet/writeWorkbook';
 import { changeSchedule } from '../schedule/change';
-import { previewImport, readUpload } from './draft';
+import { weekToCopy } from './copy';
+import { previewImport, type Source } from './draft';
+import { timetableSheet } from './export';
 import { sampleFile } from './sample';
 import { saveImport } from './save';
-import { analyseAfterImport } from './timetableSql';
+import { analyseAfterImport, plannedWeeks } from './timetableSql';
+import { undoBatch } from './undo';
+import { latestBatches } from './undo/batches';
+import { draftUndo } from './undo/draft';
+import { readUpload } from './upload';
 
-const limitUploads = rateLimit('timetables', limits.timetablesPerMinute, 60);
+const limitTimetables = rateLimit('timetables', limits.timetablesPerMinute, 60);
+
+/** The gym that a call names, or else all that the caller runs. */
+function gymsMeant(caller: Member, { gymId }: { gymId?: string }): string[] {
+  if (!gymId) return caller.gymIds;
+  requireGym(caller, gymId);
+  return [gymId];
+}
+
+async function save(
+  {
+    db,
+    caller,
+    transact,
+  }: Pick<CallContext<'POST /admin/timetable'>, 'db' | 'caller' | 'transact'>,
+  source: Source,
+): Promise<SavedImport> {
+  const saved = await transact((tx) => saveImport(tx, caller, source));
+  await analyseAfterImport(db, saved.sessions);
+  return saved;
+}
 
 export const timetable: Feature = {
   routes: [
     route('GET /admin/timetable/sample', async ({ query }) => sampleFile(query.language)),
 
     route('POST /admin/timetable/preview', async ({ db, caller, file, body }) => {
-      await limitUploads(db, caller.id);
-      const upload = await readUpload(db, caller, file, body);
-      return previewImport(db, caller, upload);
+      await limitTimetables(db, caller.id);
+      return previewImport(db, caller, await readUpload(db, caller, file, body));
     }),
 
-    route('POST /admin/timetable', async ({ db, caller, file, body, transact }) => {
-      await limitUploads(db, caller.id);
-      const upload = await readUpload(db, caller, file, body);
-      const totals = await transact((tx) =>
-        changeSchedule(tx, caller, (change) => saveImport(change, caller, upload)),
-      );
-      await analyseAfterImport(db, totals.sessions);
-      return totals;
+    route('POST /admin/timetable', async (call) => {
+      const { db, caller, file, body } = call;
+      await limitTimetables(db, caller.id);
+      return save(call, await readUpload(db, caller, file, body));
     }),
+
+    route('GET /admin/timetable/weeks', ({ db, caller, query }) =>
+      plannedWeeks(db, gymsMeant(caller, query)),
+    ),
+
+    route('POST /admin/timetable/copy/preview', async ({ db, caller, body }) => {
+      await limitTimetables(db, caller.id);
+      return previewImport(db, caller, weekToCopy(gymsMeant(caller, body), body));
+    }),
+
+    route(
+      'POST /admin/timetable/copy',
+      async (call) => {
+        const { db, caller, body } = call;
+        await limitTimetables(db, caller.id);
+        return save(call, weekToCopy(gymsMeant(caller, body), body));
+      },
+      { isOneTransaction: true },
+    ),
+
+    route('GET /admin/timetable.xlsx', async ({ db, caller, query, response }) => {
+      await limitTimetables(db, caller.id);
+      const sheet = await timetableSheet(db, caller, gymsMeant(caller, query), query);
+      const fileName = `${sheet.name.toLowerCase()}-${query.from}-${query.to}.xlsx`;
+      return writeWorkbook(response, fileName, [sheet]);
+    }),
+
+    route('GET /admin/timetable/batches', ({ db, caller }) => latestBatches(db, caller)),
+
+    route('GET /admin/timetable/batches/:id', async ({ db, caller, params }) => {
+      const { preview } = await draftUndo(db, caller, params.id, new Date().toISOString());
+      return preview;
+    }),
+
+    writeRoute('DELETE /admin/timetable/batches/:id', ({ tx, caller, params, query }) =>
+      changeSchedule(tx, caller, (change) => undoBatch(change, caller, params.id, query.version)),
+    ),
   ],
 };

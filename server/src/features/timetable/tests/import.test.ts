@@ -55,7 +55,7 @@ test('a weekday row becomes a series, and its coach gets one summary', async () 
   expect(await gymSessions(team)).toEqual([]);
   expect(await team.conceptNames()).toEqual(['Spinning', 'Yoga']);
 
-  expect(await team.save(lines)).toEqual(totals);
+  expect(await team.save(lines)).toEqual({ ...totals, batchId: expect.any(String) });
   expect(totals).toMatchObject({ sessions: 4, unstaffed: 1, newConcepts: ['Body Pump'] });
   const series = (await gymSessions(team)).map(({ seriesId }) => seriesId);
   expect(series).toEqual([expect.any(String), series[0], series[0], null]);

@@ -1,0 +1,105 @@
+import { addDays, weekdayOf } from '@inhopp/contract/days';
+import type { TimetableRow, WeekCopy } from '@inhopp/contract/timetable';
+import { keyBy, sortBy } from 'es-toolkit';
+import type { Queries } from '../../platform/database/queries';
+import { sql } from '../../platform/database/sql';
+import { idsOf } from '../schedule/storedSessions';
+import { mondayOf } from './difference/pairing';
+import type { Source } from './draft';
+import type { Directory } from './names';
+import type { ReadRow } from './parsing/rows';
+import { emptyReading } from './parsing/timetable';
+import {
+  inPeriod,
+  isCalledOff,
+  plannedSessions,
+  regularDay,
+  type PlannedSession,
+} from './plannedSessions';
+
+/** Those that lie after the end of their series: in a run of cancelled weeks that nothing follows. */
+function afterTheEnd(db: Queries, calledOff: PlannedSession[]): Promise<string[]> {
+  return db.column(sql`
+    select s.id from sessions s, lateral (
+      select coalesce(max(starts_at), '-infinity') as start from sessions
+      where series_id = s.series_id and (gym_closed or not cancelled)
+    ) last_held
+    where s.id = any(${idsOf(calledOff)}) and s.starts_at > last_held.start
+      and (select count(*) from sessions where series_id = s.series_id and starts_at > last_held.start) > 1`);
+}
+
+async function weekAsRows(
+  db: Queries,
+  directory: Directory,
+  gymIds: string[],
+  weekOf: string,
+): Promise<ReadRow[]> {
+  const from = mondayOf(weekOf);
+  const to = addDays(from, 6);
+  // A class belongs to its regular gym and week, wherever it was held that once.
+  const inWeek = await plannedSessions(
+    db,
+    sql`${inPeriod(idsOf(directory.myGyms), { from, to })} and ${regularDay} between ${from} and ${to}`,
+  );
+  const sessions = inWeek.filter(({ regular }) => gymIds.includes(regular.gymId));
+  const ended = new Set(await afterTheEnd(db, sessions.filter(isCalledOff)));
+  const gyms = keyBy(directory.myGyms, ({ id }) => id);
+  const concepts = keyBy(directory.concepts, ({ id }) => id);
+  const coaches = keyBy(directory.coaches, ({ id }) => id);
+
+  const rows = sessions.map((session) => {
+    const { gymId, conceptId, room, date, startTime, endTime } = session.regular;
+    const regularId = (!session.seriesId && session.formerCoachIds[0]) || session.regular.coachId;
+    const coach =
+      regularId && coaches[regularId]?.gymIds.includes(gymId) ? coaches[regularId] : undefined;
+
+    function remark(): Pick<TimetableRow, 'note' | 'leftOut'> {
+      if (concepts[conceptId]?.retired) return { note: 'retired', leftOut: true };
+      if (ended.has(session.id)) return { note: 'ended', leftOut: true };
+      if (!session.seriesId && isCalledOff(session)) return { note: 'cancelled', leftOut: true };
+      if (regularId && !coach) return { note: 'coachLeft' };
+      return session.seriesId || session.importKey ? {} : { note: 'single' };
+    }
+
+    return {
+      sessionId: session.id,
+      date: null,
+      weekday: weekdayOf(date),
+      startTime,
+      endTime,
+      room,
+      gymId,
+      gym: gyms[gymId]?.name ?? '',
+      conceptId,
+      concept: concepts[conceptId]?.name ?? '',
+      coachId: coach?.id ?? null,
+      coach: coach?.name ?? '',
+      ...remark(),
+    };
+  });
+
+  return sortBy(rows, ['gym', 'weekday', 'startTime', 'sessionId']).map((row, index) => ({
+    ...row,
+    sheet: 0,
+    line: index + 1,
+    email: '',
+    problems: [],
+    sessions: 0,
+    existing: 0,
+    clashes: [],
+    warnings: [],
+  }));
+}
+
+/** A week of the schedule, as if it were a file with a weekly row for each class. */
+export function weekToCopy(gymIds: string[], { weekOf, term, choices }: WeekCopy): Source {
+  return {
+    kind: 'copy',
+    choices: { ...choices, term },
+    read: async (db, directory) => ({
+      ...emptyReading(),
+      rows: await weekAsRows(db, directory, gymIds, weekOf),
+      unmatched: [],
+    }),
+  };
+}

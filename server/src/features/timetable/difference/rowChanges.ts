@@ -1,0 +1,92 @@
+// What a row would change in the sessions that it stands for. Nothing here reads or writes.
+import type { Aspect, WeekValues } from '@inhopp/contract/planning';
+import type { Decision } from '@inhopp/contract/timetableReview';
+import { uniq } from 'es-toolkit';
+import {
+  differencesOf,
+  differIn,
+  SeriesEdit,
+  valuesFor,
+  type Week,
+} from '../../schedule/seriesEdit';
+import { nameKey } from '../parsing/cells';
+import type { ReadRow } from '../parsing/rows';
+import type { Pair } from './pairing';
+
+/** A session's own and regular values, before an import and after it. */
+export interface WeekChange {
+  id: string;
+  was: Week;
+  becomes: Week;
+}
+
+interface Comparison extends WeekChange {
+  /** What the row was compared with. */
+  held: WeekValues;
+  aspects: Aspect[];
+  /** Its day, if it keeps something of its own. */
+  kept: string[];
+}
+
+/** A weekly row speaks of its series' regular values, and any other of the session as it is. */
+const sideOf = ({ occurrence, session }: Pair): keyof Week =>
+  !occurrence.row.date && session.seriesId ? 'regular' : 'own';
+
+/** The row's values, with the schedule's wherever the row says nothing new. */
+function wantedBy(pair: Pair, unstaffs: boolean): WeekValues {
+  const { row, values } = pair.occurrence;
+  const side = sideOf(pair);
+  const held = pair.session[side];
+  const gaveItAway = side === 'own' && pair.session.formerCoachIds.includes(values.coachId ?? '');
+  const namesCoach = values.coachId ? !gaveItAway : unstaffs;
+  // Found by its key under a name that no concept has: the concept has been renamed since.
+  const namesConcept = row.conceptId || pair.moved;
+  return {
+    ...values,
+    gymId: held.gymId,
+    conceptId: namesConcept ? values.conceptId : held.conceptId,
+    room: values.room && nameKey(values.room) !== nameKey(held.room) ? values.room : held.room,
+    coachId: namesCoach ? values.coachId : held.coachId,
+  };
+}
+
+function compare(pair: Pair, unstaffs: boolean): Comparison {
+  const { id, own, regular } = pair.session;
+  const was = { own, regular };
+  const held = was[sideOf(pair)];
+  const wanted = wantedBy(pair, unstaffs);
+  const differing = differencesOf(held, wanted);
+  const given = valuesFor(differing, wanted);
+  const { differences, ...becomes } =
+    sideOf(pair) === 'regular' && differing.length > 0
+      ? new SeriesEdit({ ...given, scope: 'following' }, was).applyTo(was, false)
+      : { own: { ...own, ...given }, regular, differences: [] };
+  const aspects = differing.filter((aspect) => differIn(aspect, own, wanted));
+  return { id, was, becomes, held, aspects, kept: differences.length > 0 ? [own.date] : [] };
+}
+
+/** Sets the row's `change`, and returns what applying it makes of each of these sessions. */
+export function changesOf(
+  row: ReadRow,
+  pairs: Pair[],
+  { decision, unstaffs }: { decision: Decision; unstaffs: boolean },
+): WeekChange[] {
+  const compared = pairs.map((pair) => ({ ...pair, ...compare(pair, unstaffs) }));
+  const differing = compared.filter(({ session, aspects }) => !session.cancelled && aspects[0]);
+  const [first] = differing;
+  if (!first) return [];
+  row.change = {
+    aspects: uniq(differing.flatMap(({ aspects }) => aspects)),
+    was: differing.reduceRight(
+      (was, { aspects, held }) => ({ ...was, ...valuesFor(aspects, held) }),
+      first.held,
+    ),
+    sessions: differing.length,
+    kept: differing.flatMap(({ kept }) => kept),
+    moved: differing.some(({ moved }) => moved),
+    decision,
+  };
+  return compared
+    .filter((one) => differencesOf(one.held, one.becomes[sideOf(one)]).length > 0)
+    .map(({ id, was, becomes }) => ({ id, was, becomes }));
+}

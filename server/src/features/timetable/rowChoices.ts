@@ -1,0 +1,40 @@
+import type { RowChoice } from '@inhopp/contract/timetableReview';
+import { Problem } from '../../platform/problem';
+import { minutesOfDay } from './difference/pairing';
+import type { Directory } from './names';
+import { rowProblem, type ReadRow } from './parsing/rows';
+
+// 23:30–00:30 passes midnight, while 18:00–17:00 is a slip.
+const leastMinutesBack = 18 * 60;
+
+function retime(row: ReadRow, choice: RowChoice): void {
+  const { startTime = row.startTime, endTime = row.endTime } = choice;
+  if (!startTime || !endTime || (startTime === row.startTime && endTime === row.endTime)) return;
+  Object.assign(row, { startTime, endTime });
+  const back = minutesOfDay(startTime) - minutesOfDay(endTime);
+  if (back >= 0 && back < leastMinutesBack) row.problems.push(rowProblem('end_before_start'));
+}
+
+/** Writes the admin's choices in the rows, and returns each row's. */
+export function applyRowChoices(
+  rows: ReadRow[],
+  { coaches }: Directory,
+  choices: RowChoice[] = [],
+): Map<ReadRow, RowChoice> {
+  const byKey = new Map(rows.map((row, index) => [row.sessionId ?? index, row]));
+  const gymsOf = new Map(coaches.map(({ id, gymIds }) => [id, gymIds]));
+  const chosen = new Map<ReadRow, RowChoice>();
+  for (const choice of choices) {
+    // A colleague may have deleted the session that a copy's row was made from.
+    const row = byKey.get(choice.row);
+    if (!row) continue;
+    const { leftOut = row.leftOut, coachId = row.coachId } = choice;
+    if (coachId && !gymsOf.get(coachId)?.includes(row.gymId ?? '')) {
+      throw new Problem('coach_unavailable', { coachId });
+    }
+    Object.assign(row, { leftOut, coachId });
+    retime(row, choice);
+    chosen.set(row, choice);
+  }
+  return chosen;
+}

@@ -1,0 +1,302 @@
+import { expect, test } from 'vitest';
+import { addPlan } from '../../../../test/plans';
+import { ask, gymSessions, inbox, placeInTime, reread, take } from '../../../../test/schedule';
+import { useServer } from '../../../../test/server';
+import { day, makePlanner, weeks } from '../../../../test/terms';
+
+const server = useServer();
+const spinning = 'Mon;18-19;Spinning;Sal 1;Anna Alm';
+const yoga = 'Wed;07-08;Yoga;Sal 2;Dina Dahl';
+const later = 'Mon;18:30-19:30;Spinning;Sal 1;Anna Alm';
+const apply = { changed: 'apply' } as const;
+
+/** Anna's three Mondays: she has a plan for the first, Bo took the second, and the third is asked out. */
+async function makeLivedInTerm(...more: string[]) {
+  const team = await makePlanner(server);
+  const { anna, bo } = team;
+  const imported = await team.save([spinning, ...more]);
+  const mondays = (await gymSessions(team)).filter(({ coachId }) => coachId === anna.id);
+  const plan = await addPlan(anna, { conceptId: team.spinning.id });
+  await anna.put(`/sessions/${mondays[0].id}/plan`, { planId: plan.id });
+  await take(bo, mondays[1], (await ask(anna, mondays[1])).id);
+  await ask(anna, mondays[2]);
+  return { ...team, imported, mondays, plan };
+}
+
+const withoutRevisions = (sessions: any[]) => sessions.map((one) => ({ ...one, revision: 0 }));
+
+test("a weekly row does not change back a substitute's week, or one that was moved", async () => {
+  const team = await makeLivedInTerm();
+  await team.admin.patch(`/sessions/${team.mondays[0].id}`, { date: day(0, 2), room: 'Pool' });
+  for (const line of [spinning, 'Mon;18-19;Spinning;;', 'Mon;18-19;Spinning;sal 1;Nobody Known']) {
+    const { rows, missing, totals } = await team.preview([line], apply);
+    expect([rows[0].change, missing]).toEqual([undefined, []]);
+    expect(totals).toMatchObject({ sessions: 0, changed: 0, existing: 3 });
+  }
+});
+
+test('a row with another day and time moves its series, which keeps its swaps and plans', async () => {
+  const team = await makeLivedInTerm();
+  const file = ['Tue;19-20;Spinning;Sal 1;Anna Alm'];
+  expect((await team.preview(file)).rows[0].change).toMatchObject({
+    aspects: ['day', 'time'],
+    was: { date: day(0), startTime: '18:00' },
+    moved: true,
+  });
+  expect(await team.save(file, { changed: 'skip' })).toMatchObject({ sessions: 0, batchId: null });
+
+  expect(await team.save(file, { ...apply, term: weeks(0, 3) })).toMatchObject({
+    sessions: 1,
+    changed: 3,
+  });
+
+  expect(await team.schedule()).toEqual([
+    '0.2 19:00 Anna',
+    '1.2 19:00 Bo',
+    '2.2 19:00 Anna',
+    '3.2 19:00 Anna',
+  ]);
+  const { seriesId } = team.mondays[0];
+  expect(await gymSessions(team)).toMatchObject([
+    { planId: team.plan.id },
+    {},
+    { status: 'swap_requested' },
+    { seriesId },
+  ]);
+  expect((await inbox(team.anna)).at(-1)).toMatch(/×3$/);
+  expect((await team.preview(file)).rows[0].change).toBeUndefined();
+  await team.copy({ weekOf: day(1), term: weeks(10, 10) });
+  expect(await team.schedule(10)).toEqual(['10.2 19:00 Anna']);
+});
+
+test('with no choice made, an import changes and removes nothing, and a new start is a new class', async () => {
+  const team = await makeLivedInTerm(yoga);
+  const before = await gymSessions(team);
+  expect(await team.save(['Mon;18-19:15;Spinning;Sal 1;Cia Cederberg'])).toMatchObject({
+    sessions: 0,
+    existing: 3,
+  });
+  expect(await team.save(['Mon;20-21;Spinning;Sal 1;Anna Alm'])).toMatchObject({
+    sessions: 3,
+    changed: 0,
+    removed: 0,
+  });
+  expect(await gymSessions(team)).toEqual(expect.arrayContaining(before));
+});
+
+test('a new coach gets the weeks of the term that have no substitute, and no week after it', async () => {
+  const team = await makeLivedInTerm();
+  await team.save([spinning], { term: weeks(0, 3) });
+  const file = ['Mon;18-19;Spinning;Sal 1;Cia Cederberg'];
+  expect((await team.preview(file)).rows[0].change).toMatchObject({
+    aspects: ['coach'],
+    was: { coachId: team.anna.id },
+    kept: [day(1)],
+  });
+
+  const saved = await team.save(file, apply);
+
+  expect(await team.schedule()).toEqual([
+    '0.1 18:00 Cia',
+    '1.1 18:00 Bo',
+    '2.1 18:00 Cia',
+    '3.1 18:00 Anna',
+  ]);
+  const regularIn = async (week: number) =>
+    (await team.previewCopy({ weekOf: day(week) })).rows[0].coach;
+  expect([await regularIn(1), await regularIn(3)]).toEqual(['Cia Cederberg', 'Anna Alm']);
+
+  // Anna had said that she cannot lead week 2.
+  expect(await team.admin.get(team.batch(saved))).toMatchObject({ reverts: 3, unstaffed: 1 });
+  await team.admin.delete(team.batch(saved));
+  expect(await team.schedule()).toEqual([
+    '0.1 18:00 Anna',
+    '1.1 18:00 Bo',
+    '2.1 18:00 unstaffed',
+    '3.1 18:00 Anna',
+  ]);
+  expect(await regularIn(1)).toBe('Anna Alm');
+});
+
+test('the admin chooses row by row, and two coaches can change places', async () => {
+  const team = await makePlanner(server);
+  await team.save([spinning, 'Mon;18:15-19;Yoga;Sal 2;Bo Berg', yoga], { term: weeks(0, 0) });
+  const file = [
+    'Mon;18-19;Spinning;Sal 1;Bo Berg',
+    'Mon;18:15-19;Yoga;Sal 2;Anna Alm',
+    'Wed;09-10;Yoga;Sal 2;Dina Dahl',
+    'Fri;09-10;Core',
+  ];
+  const rows = [
+    { row: 2, changed: 'add' as const },
+    { row: 3, leftOut: true },
+  ];
+
+  expect(await team.save(file, { ...apply, term: weeks(0, 0), rows })).toMatchObject({
+    changed: 2,
+    newConcepts: [],
+  });
+  expect(await team.schedule()).toEqual([
+    '0.1 18:00 Bo',
+    '0.1 18:15 Anna',
+    '0.3 07:00 Dina',
+    '0.3 09:00 Dina',
+  ]);
+});
+
+test('a change that double-books a coach is a clash, also for a substitute', async () => {
+  const team = await makeLivedInTerm();
+  await team.addSession({
+    date: day(1),
+    startTime: '19:00',
+    endTime: '20:00',
+    coachId: team.bo.id,
+  });
+  expect(await team.refusal([later], apply)).toMatchObject({ code: 'overlap', dates: [day(1)] });
+  await team.save([later], { ...apply, leaveClashesUnstaffed: true });
+  expect(await team.schedule(1)).toEqual(['1.1 18:30 unstaffed', '1.1 19:00 Bo', '2.1 18:30 Anna']);
+});
+
+test('what has started is neither changed nor doubled', async () => {
+  const team = await makePlanner(server);
+  const term = weeks(-4, 1);
+  const { sessions, past } = await team.save([spinning], { term });
+  const saved = await team.save([later], { ...apply, term });
+  expect(past).toBeGreaterThan(1);
+  expect(saved).toMatchObject({ sessions: 0, existing: past, changed: sessions - past });
+});
+
+test('a class that the file lacks goes only if chosen, and never for a slip in its row', async () => {
+  const team = await makeLivedInTerm(yoga);
+  await team.addSession({ date: day(1, 6) });
+  expect((await team.preview([yoga, 'Mon;late;Spinning;Sal 1;Anna Alm'])).missing).toEqual([]);
+  expect((await team.preview(['Fri;12-13;Core'])).missing).toEqual([]);
+  const file = [yoga, 'Mon;18:30-19:30;Core;Pool;Anna Alm'];
+  const { missing, totals } = await team.preview(file);
+  expect(missing).toMatchObject([{ coachId: team.anna.id, dates: [day(0), day(1), day(2)] }]);
+  expect(totals).toMatchObject({ removed: 0, clashes: 2 });
+
+  expect(await team.save(file, { remove: [missing[0].id] })).toMatchObject({
+    sessions: 3,
+    removed: 3,
+    clashes: 0,
+  });
+  expect(await team.schedule(2)).toEqual(['2.1 18:30 Anna', '2.3 07:00 Dina']);
+  expect((await inbox(team.bo)).at(-1)).toBe('removed');
+});
+
+test('undo puts back what was removed, with its substitute, plan and history', async () => {
+  const team = await makeLivedInTerm(yoga);
+  const { admin, mondays } = team;
+  await team.anna.delete(`/sessions/${mondays[2].id}/swap`);
+  await admin.patch(`/sessions/${mondays[2].id}`, { date: day(2, 2) });
+  const before = await gymSessions(team);
+  const history = await admin.get(`/sessions/${mondays[1].id}/history`);
+  const saved = await team.save([yoga], { remove: [mondays[0].seriesId] });
+
+  await admin.delete(team.batch(saved));
+
+  const after = await gymSessions(team);
+  expect(withoutRevisions(after)).toEqual(withoutRevisions(before));
+  expect(after[0].revision).toBeGreaterThan(before[0].revision);
+  expect(await admin.get(`/sessions/${mondays[1].id}/history`)).toEqual(history);
+  expect((await team.preview([spinning, yoga], apply)).totals).toMatchObject({
+    sessions: 0,
+    changed: 0,
+  });
+});
+
+test('undo does not double a class that has been imported again', async () => {
+  const team = await makeLivedInTerm(yoga);
+  const path = team.batch(await team.save([yoga], { remove: [team.mondays[0].seriesId] }));
+  await team.save([spinning]);
+  expect(await team.admin.get(path)).toMatchObject({ restores: 0, superseded: 3 });
+  await team.admin.delete(path);
+  expect(await gymSessions(team)).toHaveLength(6);
+});
+
+test("undo reverts a change with the plan that it cost, and keeps a colleague's later change", async () => {
+  const team = await makeLivedInTerm();
+  const { admin, mondays } = team;
+  const reconceived = await team.save(['Mon;18-19;Core;Sal 1;Anna Alm'], apply);
+  expect(reconceived).toMatchObject({ changed: 3, newConcepts: ['Core'] });
+  expect((await reread(admin, mondays[0])).planId).toBeNull();
+  await admin.delete(team.batch(reconceived));
+  expect(await reread(admin, mondays[0])).toMatchObject({
+    conceptId: team.spinning.id,
+    plan: { id: team.plan.id },
+  });
+
+  const path = team.batch(await team.save([later], apply));
+  await admin.patch(`/sessions/${mondays[2].id}`, { startTime: '17:00' });
+  await placeInTime(server, [mondays[0]], -1);
+  expect(await admin.get(path)).toMatchObject({ started: 1, touched: [{ how: 'changed' }] });
+  await admin.delete(path);
+  expect(await team.schedule()).toEqual(['1.1 18:00 Bo', '2.1 17:00 Anna']);
+});
+
+test('after an undo the file is imported afresh', async () => {
+  const team = await makeLivedInTerm();
+  await team.admin.delete(team.batch(team.imported));
+  expect(await team.schedule()).toEqual([]);
+  await team.save([spinning]);
+  expect(await team.schedule()).toEqual(['0.1 18:00 Anna', '1.1 18:00 Anna', '2.1 18:00 Anna']);
+});
+
+test('a dated row changes its one session, but does not hand it back to a coach who gave it away', async () => {
+  const team = await makeLivedInTerm();
+  const file = [
+    `${day(0, 4)};18-19;Spinning;Sal 1;Anna Alm`,
+    spinning.replace('Mon', day(1)),
+    `${day(2)};18-19;Spinning;Sal 1;Cia Cederberg`,
+  ];
+  expect(await team.save(file, apply)).toMatchObject({ sessions: 0, changed: 2, existing: 1 });
+  expect(await team.schedule()).toEqual(['0.4 18:00 Anna', '1.1 18:00 Bo', '2.1 18:00 Cia']);
+  expect((await team.preview([spinning])).rows[0].change).toBeUndefined();
+});
+
+test.each(['en', 'sv'])('an export in %s imports as unchanged', async (language) => {
+  const team = await makePlanner(server);
+  const { admin, anna, bo, gym, otherGym, addSession } = team;
+  await admin.patch('/me', { language });
+  const namesake = await team.addMember('Anna Alm');
+  const reversed = await team.addMember('Berg, Bo');
+  // The clocks change on 31 March and 27 October.
+  const series = await team.addSessions({
+    date: '2086-03-18',
+    repeatUntil: '2086-04-15',
+    coachId: anna.id,
+  });
+  await take(bo, series[0], (await ask(anna, series[0])).id);
+  await admin.post(`/sessions/${series[1].id}/cancel`);
+  await admin.patch(`/sessions/${series[2].id}`, { date: series[1].date });
+  await admin.post('/admin/closures', { gymId: gym.id, from: series[3].date, to: series[3].date });
+  const overnight = (date: string, startTime: string, endTime: string) =>
+    addSession({ date, startTime, endTime, endsNextDay: true, coachId: namesake.id });
+  await overnight('2086-03-30', '23:30', '03:30');
+  await overnight('2086-04-02', '23:00', '00:00');
+  await overnight('2086-04-05', '20:00', '08:00');
+  await addSession({
+    date: '2086-10-27',
+    startTime: '02:30',
+    endTime: '03:15',
+    room: '=1+1',
+    coachId: reversed.id,
+  });
+  await addSession({ date: '2086-05-02', startTime: '00:00', endTime: '01:00', room: '-' });
+  for (const gymId of [gym.id, gym.id, otherGym.id])
+    await addSession({ date: '2086-05-01', room: '', gymId });
+
+  const file = await admin.get('/admin/timetable.xlsx?from=2086-01-01&to=2086-12-31');
+  const { rows, missing, unmatched } = await team.preview(file);
+
+  expect(rows.filter(({ change, problems }: any) => change || problems[0])).toEqual([]);
+  expect([missing, unmatched]).toEqual([[], []]);
+  expect(rows.filter(({ coachId }: any) => coachId === namesake.id)).toHaveLength(3);
+  expect(await team.save(file, apply)).toMatchObject({
+    sessions: 0,
+    changed: 0,
+    existing: 11,
+    batchId: null,
+  });
+});
