@@ -75,6 +75,8 @@ export const limits = {
   timetableColumns: 60,
   timetableName: 1_000,
   timetableNewConcepts: 100,
+  /** In a timetable, 23:30–00:30 passes midnight, while 18:00–17:00 is a slip. */
+  overnightMinutes: 6 * 60,
   timetablesPerMinute: 300,
   /** How many of an admin's latest imports and copies can be undone. */
   timetableBatches: 50,

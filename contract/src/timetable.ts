@@ -89,6 +89,7 @@ const rowSchema = z.object({
     z.object({
       code: z.enum(rowWarnings),
       dates: z.array(localDate),
+      coachId: id.nullish().describe("Whom it is about, where that is not the row's coach"),
     }),
   ),
   change: rowChangeSchema.optional(),

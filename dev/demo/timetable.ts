@@ -98,6 +98,12 @@ export async function seedTimetable(chain: DemoChain): Promise<FindSession> {
     });
     sessions.push(...series);
   }
+  // One gym has got further with its planning, which also leaves a copy to undo.
+  await chain.admin.api('POST /admin/timetable/copy', {
+    gymId: chain.idOf(gymNames[1]),
+    weekOf: chain.day(0),
+    term: { from: chain.day(7 * (weeksAhead + 1)), to: chain.day(7 * (weeksAhead + 3) - 1) },
+  });
 
   return (gym, concept, day) => {
     const wanted = [chain.idOf(gym), chain.idOf(concept), chain.day(day)].join();

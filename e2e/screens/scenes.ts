@@ -37,6 +37,11 @@ const term = [
   type('timetable.dates.first', inDays(7)),
   tap('timetable.dates.weeks'),
 ];
+const editedDay = upload('timetable.file.choose', 'edited.csv', [
+  'Date;Time;Class;Room',
+  `${inDays(15)};21:00-21:45;Strength;Big hall`,
+]);
+const fourWeeks = tap('timetable.dates.weeks');
 
 /** Every screen and its sheets. A screen's first scene is also shown empty, failed and offline. */
 const table: Partial<Record<ScreenName, Record<string, Row>>> = {
@@ -231,7 +236,15 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     dates: ['admin', 'import', ...term],
     names: ['admin', 'import', ...term, next],
     review: ['admin', 'import', ...term, next, next],
+    difference: ['admin', 'import?gymId=:gym', editedDay, next],
   },
+  CopyWeek: {
+    fields: ['admin', 'copy-week', fourWeeks],
+    review: ['admin', 'copy-week', fourWeeks, next],
+    row: ['admin', 'copy-week', fourWeeks, next, tap(/^Spinning/)],
+  },
+  ExportTimetable: { fields: ['admin', 'export'] },
+  UndoTimetable: { latest: ['admin', 'undo'] },
   SignIn: {
     form: ['nobody', 'sign-in'],
     errors: ['nobody', 'sign-in', tap('signIn.submit')],

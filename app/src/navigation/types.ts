@@ -20,6 +20,9 @@ export type StackParams = {
   Attention: undefined;
   CloseDays: { gymId?: string } | undefined;
   ImportTimetable: { gymId?: string } | undefined;
+  CopyWeek: { gymId?: string } | undefined;
+  ExportTimetable: { gymId?: string } | undefined;
+  UndoTimetable: { batchId?: string } | undefined;
   Lead: { id: string };
   Rehearse: { id: string };
   MyPlans: undefined;

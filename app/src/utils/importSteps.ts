@@ -5,6 +5,7 @@ import type {
   TimetableRow,
 } from '@inhopp/contract/timetable';
 import type { ColumnRole, TimetableSheet } from '@inhopp/contract/timetableReading';
+import { hasUndecidedChange } from './reviewRows';
 
 export const importSteps = ['file', 'columns', 'dates', 'names', 'review'] as const;
 export type ImportStep = (typeof importSteps)[number];
@@ -94,13 +95,14 @@ export function openQuestion(
   step: ImportStep,
   preview: TimetablePreview,
   choices: ImportChoices,
-): 'sheet' | 'dateOrder' | 'term' | 'problems' | 'clashes' | undefined {
+): 'sheet' | 'dateOrder' | 'term' | 'changes' | 'problems' | 'clashes' | undefined {
   if (step === 'columns' && choices.sheets?.length === 0) return 'sheet';
   if (step === 'dates') {
     if (preview.dateQuestion && !choices.dateOrder) return 'dateOrder';
     if (preview.needsTerm && !choicesUpTo(step, choices).term) return 'term';
   }
   if (step !== 'review') return undefined;
+  if (hasUndecidedChange(preview, choices)) return 'changes';
   if (preview.rows.some(hasProblem) && !choices.skipProblems) return 'problems';
   return preview.totals.clashes > 0 && !choices.leaveClashesUnstaffed ? 'clashes' : undefined;
 }

@@ -49,7 +49,7 @@ const minuteOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Numbe
 const timeAt = (minute: number): string => new Date(minute * 60_000).toISOString().slice(11, 16);
 
 /** Minutes by the clock, or 0 while the hours make no session. */
-function lengthOf({ startTime, endTime, endsNextDay }: Hours): number {
+export function lengthOf({ startTime, endTime, endsNextDay }: Hours): number {
   if (!startTime || !endTime) return 0;
   return Math.max(0, minuteOf(endTime) + (endsNextDay ? dayMinutes : 0) - minuteOf(startTime));
 }

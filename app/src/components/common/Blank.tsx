@@ -15,10 +15,11 @@ interface Props {
   /** What to do next. */
   text?: string;
   action?: ComponentProps<typeof Button>;
+  otherAction?: ComponentProps<typeof Button>;
 }
 
 /** Stands where a list has nothing to show. */
-export function Blank({ icon, hue, title, text, action }: Props): ReactElement {
+export function Blank({ icon, hue, title, text, action, otherAction }: Props): ReactElement {
   return (
     <Stack gap="md" align="center" justify="center" style={styles.blank}>
       <IconCircle icon={icon} hue={hue} size="xl" />
@@ -33,6 +34,7 @@ export function Blank({ icon, hue, title, text, action }: Props): ReactElement {
         )}
       </Stack>
       {action && <Button variant="blue" compact {...action} />}
+      {otherAction && <Button variant="secondary" compact {...otherAction} />}
     </Stack>
   );
 }

@@ -1,29 +1,17 @@
-import type { ImportChoices, ImportTotals, TimetablePreview } from '@inhopp/contract/timetable';
+import type { ImportChoices } from '@inhopp/contract/timetable';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { TimetableUpload } from '@/api/services/timetable';
 import { useAction } from '@/hooks/forms/useAction';
-import { t } from '@/i18n';
 import { onFileDropped } from '@/services/droppedFile';
 import type { LocalFile } from '@/services/localFile';
-import { isRefusal } from '@/store/failures';
 import { holdTimetable, pickTimetable, previewTimetable, saveTimetable } from '@/store/timetable';
 import { choicesUpTo, isBefore, stepAfter, stepsFor, type ImportStep } from '@/utils/importSteps';
+import { useReview, type Review } from './useReview';
 
-interface Progress {
+interface TimetableImport extends Review {
   step: ImportStep;
-  choices: ImportChoices;
-  file?: LocalFile;
-  preview?: TimetablePreview;
-  result?: ImportTotals;
-}
-
-export interface TimetableImport extends Progress {
-  busy: boolean;
-  error: string | undefined;
-  choose: (change: ImportChoices) => void;
-  /** A choice in the review that changes the rows, which are then fetched again. */
-  revise: (change: ImportChoices) => void;
+  file: LocalFile | undefined;
   pickFile: () => void;
   /** Goes on to the next step, and from the last one saves. */
   proceed: () => void;
@@ -31,69 +19,79 @@ export interface TimetableImport extends Progress {
   restart: () => void;
 }
 
+/** A row is known by its number, which other sheets or columns would give to another row. */
+const withRowsReset = (change: ImportChoices): ImportChoices =>
+  change.sheets || change.columns ? { ...change, rows: undefined } : change;
+
 export function useTimetableImport(gymId: string): TimetableImport {
-  const [progress, setProgress] = useState<Progress>({ step: 'file', choices: {} });
-  const { step, choices, file, preview } = progress;
+  const [step, setStep] = useState<ImportStep>('file');
+  const [file, setFile] = useState<LocalFile>();
+  const review = useReview(
+    file && {
+      preview: (given) => previewTimetable({ gymId, file, choices: choicesUpTo(step, given) }),
+      save: (given, key) => saveTimetable({ gymId, file, choices: choicesUpTo(step, given) }, key),
+    },
+  );
+  const { choices, preview } = review;
 
-  async function review(from: ImportStep, upload: TimetableUpload): Promise<void> {
-    const held = upload.file === file ? file : await holdTimetable(upload.file);
-    const read = await previewTimetable({
-      gymId,
-      file: held,
-      choices: choicesUpTo(from, upload.choices),
-    });
-    const next = stepAfter(from, preview, read);
-    setProgress({ step: next, choices: upload.choices, file: held, preview: read });
-  }
-
-  async function save(upload: TimetableUpload, idempotencyKey: string): Promise<void> {
-    try {
-      setProgress({ ...progress, result: await saveTimetable(upload, idempotencyKey) });
-    } catch (error) {
-      // Someone has changed the schedule since the preview.
-      if (isRefusal(error, 'overlap')) await review('review', upload);
-      throw error;
-    }
-  }
-
-  const action = useAction(
-    (
-      { from, saves, ...upload }: TimetableUpload & { from: ImportStep; saves?: boolean },
-      idempotencyKey,
-    ) => (saves ? save(upload, idempotencyKey) : review(from, upload)),
+  const advance = useAction(
+    async ({ from, ...upload }: TimetableUpload & { from: ImportStep }) => {
+      const held = upload.file === file ? file : await holdTimetable(upload.file);
+      const read = await previewTimetable({
+        gymId,
+        file: held,
+        choices: choicesUpTo(from, upload.choices),
+      });
+      setStep(stepAfter(from, preview, read));
+      setFile(held);
+      review.show({ choices: upload.choices, preview: read });
+    },
     { inline: true },
   );
+  const busy = advance.busy || review.busy;
 
-  function show(next: Progress): void {
-    if (action.busy) return;
-    action.clear();
-    setProgress(next);
-  }
+  const unlessAdvancing =
+    (make: Review['choose']) =>
+    (change: ImportChoices): void => {
+      if (advance.busy) return;
+      advance.clear();
+      make(withRowsReset(change));
+    };
 
   // The term and the picked names suit the next file too. The rest is about this one.
   const lasting = { term: choices.term, names: choices.names };
 
   async function open(picked: LocalFile | undefined): Promise<void> {
-    if (picked) await action.run({ from: 'file', gymId, file: picked, choices: lasting });
+    if (picked && !busy) await advance.run({ from: 'file', gymId, file: picked, choices: lasting });
   }
 
-  const takesDrops = useIsFocused() && !progress.result;
+  const takesDrops = useIsFocused() && !review.result;
   useEffect(() => (takesDrops ? onFileDropped(open) : undefined));
 
   return {
-    ...progress,
-    busy: action.busy,
-    error: isRefusal(action.failure, 'overlap') ? t('timetable.review.newClash') : action.error,
-    choose: (change) => show({ ...progress, choices: { ...choices, ...change } }),
-    revise: (change) =>
-      file && action.run({ from: step, gymId, file, choices: { ...choices, ...change } }),
+    ...review,
+    step,
+    file,
+    busy,
+    error: advance.error ?? review.error,
+    choose: unlessAdvancing(review.choose),
+    revise: unlessAdvancing(review.revise),
     pickFile: () => pickTimetable().then(open),
-    proceed: () =>
-      file && action.run({ from: step, saves: step === 'review', gymId, file, choices }),
+    proceed:
+      step === 'review'
+        ? review.save
+        : () => file && advance.run({ from: step, gymId, file, choices }),
     back() {
+      if (busy) return;
       const earlier = preview && stepsFor(preview).filter((other) => isBefore(other, step));
-      show({ ...progress, step: earlier?.pop() ?? 'file' });
+      advance.clear();
+      review.show({ choices, preview });
+      setStep(earlier?.pop() ?? 'file');
     },
-    restart: () => show({ step: 'file', choices: lasting }),
+    restart() {
+      setStep('file');
+      setFile(undefined);
+      review.show({ choices: lasting });
+    },
   };
 }

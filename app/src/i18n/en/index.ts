@@ -29,6 +29,7 @@ export { setup } from './setup';
 export { signIn } from './signIn';
 export { swap } from './swap';
 export { take } from './take';
+export { terms } from './terms';
 export { timeAway } from './timeAway';
 export { timetable } from './timetable';
 export { titles } from './titles';

@@ -15,13 +15,16 @@ export const planning = {
   },
   showAll: 'Show the whole week',
   emptyForAdmin:
-    'Add a session and let it repeat weekly, or import a whole term from a spreadsheet.',
+    'Add a session and let it repeat weekly, import a whole term from a spreadsheet, or copy an earlier week.',
   emptyForCoach: 'Sessions appear here as soon as an admin adds them.',
   noGym: 'You do not belong to a gym',
   noGymHint: 'Ask an admin to add you to one.',
   tools: {
     title: 'Planning tools',
     Attention: 'Upcoming gaps, and who is free',
+    CopyWeek: 'The next term from a week of this one',
+    ExportTimetable: 'Any period, to edit and import again',
+    UndoTimetable: 'See first what has happened since',
     ImportTimetable: 'A whole term from a spreadsheet',
     CloseDays: 'Close over a holiday, or reopen',
   },

@@ -99,6 +99,8 @@ export const refusals = {
   term_needed: 'The file has weekdays, so it needs the first and last day of the term',
   rows_have_problems:
     'Line {{line}} has a problem. Correct the file, or leave out the rows with problems',
+  review_outdated: 'The schedule has just changed, so nothing was saved. Look it over again',
+  too_much_to_export: 'The period has over {{limit}} sessions. Choose a shorter one, or one gym',
   too_many_concepts:
     'At most {{limit}} concepts can be created at once. Check which column holds the concept',
   too_much_to_read: 'The file holds too much to read. Copy what you need to a file of its own',

@@ -17,13 +17,16 @@ export const planning: typeof english = {
   },
   showAll: 'Visa hela veckan',
   emptyForAdmin:
-    'Lägg till ett pass och upprepa det varje vecka, eller importera hela terminen från ett kalkylark.',
+    'Lägg till ett pass och upprepa det varje vecka, importera hela terminen från ett kalkylark eller kopiera en tidigare vecka.',
   emptyForCoach: 'Passen syns här så fort en admin lägger in dem.',
   noGym: 'Du tillhör inget gym',
   noGymHint: 'Be en admin att lägga till dig.',
   tools: {
     title: 'Planeringsverktyg',
     Attention: 'Kommande luckor och vem som kan hoppa in',
+    CopyWeek: 'Nästa termin från en vecka i den här',
+    ExportTimetable: 'Valfri period, att ändra och importera igen',
+    UndoTimetable: 'Se först vad som har hänt sedan dess',
     ImportTimetable: 'En hel termin från ett kalkylark',
     CloseDays: 'Håll stängt över en helg, eller öppna igen',
   },

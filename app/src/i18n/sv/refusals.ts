@@ -99,6 +99,8 @@ export const refusals: typeof english = {
   term_needed: 'Filen har veckodagar, så terminens första och sista dag behövs',
   rows_have_problems:
     'Rad {{line}} har ett problem. Rätta filen eller hoppa över raderna med problem',
+  review_outdated: 'Schemat har just ändrats, så inget sparades. Granska det igen',
+  too_much_to_export: 'Perioden har över {{limit}} pass. Välj en kortare period eller ett gym',
   too_many_concepts:
     'Högst {{limit}} koncept kan skapas åt gången. Kontrollera vilken kolumn som innehåller konceptet',
   too_much_to_read:

@@ -33,4 +33,7 @@ export { CoachesScreen as Coaches } from '@/screens/Staff/CoachesScreen';
 export { CoachScreen as Coach } from '@/screens/Staff/CoachScreen';
 export { GymsScreen as Gyms } from '@/screens/Staff/GymsScreen';
 export { TimeAwayScreen as TimeAway } from '@/screens/TimeAway/TimeAwayScreen';
+export { CopyWeekScreen as CopyWeek } from '@/screens/Timetable/CopyWeekScreen';
+export { ExportTimetableScreen as ExportTimetable } from '@/screens/Timetable/ExportTimetableScreen';
+export { UndoTimetableScreen as UndoTimetable } from '@/screens/Timetable/UndoTimetableScreen';
 export { ImportTimetableScreen as ImportTimetable } from '@/screens/Timetable/ImportTimetableScreen';

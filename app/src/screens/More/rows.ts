@@ -30,5 +30,6 @@ export const adminRows: MoreRow[] = [
   { screen: 'Coaches', icon: 'team', hue: 'green' },
   { screen: 'Gyms', icon: 'gym', hue: 'teal' },
   { screen: 'ImportTimetable', icon: 'upload', hue: 'purple' },
+  { screen: 'UndoTimetable', icon: 'undo', hue: 'yellow' },
   { screen: 'ServerStatus', icon: 'server', hue: 'blue' },
 ];

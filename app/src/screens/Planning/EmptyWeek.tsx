@@ -1,6 +1,8 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank } from '@/components/common';
+import type { RouteProps } from '@/navigation/types';
 import type { WeekFilter } from '@/utils/planningWeek';
 
 interface Props {
@@ -12,6 +14,9 @@ interface Props {
 
 export function EmptyWeek({ filter, onShowAll, onImport }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { gymId } = useRoute<RouteProps<'Planning'>['route']>().params ?? {};
+  const openCopy = (): void => navigation.navigate('CopyWeek', { gymId });
 
   if (filter !== 'all') {
     return (
@@ -32,6 +37,7 @@ export function EmptyWeek({ filter, onShowAll, onImport }: Props): ReactElement 
       action={
         onImport && { variant: 'secondary', label: t('titles.ImportTimetable'), onPress: onImport }
       }
+      otherAction={onImport && { label: t('titles.CopyWeek'), onPress: openCopy }}
     />
   );
 }

@@ -5,7 +5,10 @@ import { IconButton, ListRow, Sheet, Stack } from '@/components/common';
 
 const tools = [
   { screen: 'Attention', icon: 'alarm', hue: 'red' },
+  { screen: 'CopyWeek', icon: 'copy', hue: 'purple' },
   { screen: 'ImportTimetable', icon: 'spreadsheet', hue: 'green' },
+  { screen: 'UndoTimetable', icon: 'undo', hue: 'yellow' },
+  { screen: 'ExportTimetable', icon: 'download', hue: 'teal' },
   { screen: 'CloseDays', icon: 'calendar-close', hue: 'orange' },
 ] as const;
 
@@ -17,7 +20,7 @@ export function PlanningMenu({ gymId }: { gymId: string }): ReactElement {
 
   function go(screen: (typeof tools)[number]['screen']): void {
     setOpen(false);
-    if (screen === 'Attention') navigation.navigate(screen);
+    if (screen === 'Attention' || screen === 'UndoTimetable') navigation.navigate(screen);
     else navigation.navigate(screen, { gymId });
   }
 

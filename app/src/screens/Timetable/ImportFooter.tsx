@@ -3,29 +3,32 @@ import { useTranslation } from 'react-i18next';
 import { Caption, Notice, Stack } from '@/components/common';
 import { OnlineButton } from '@/components/features/frame';
 import { useJustShown } from '@/hooks/forms/useJustShown';
-import type { TimetableImport } from '@/hooks/planning/useTimetableImport';
-import { openQuestion } from '@/utils/importSteps';
+import type { Review } from '@/hooks/planning/useReview';
+import type { openQuestion } from '@/utils/importSteps';
+
+interface Props {
+  flow: Pick<Review, 'busy' | 'error'>;
+  /** A press just after it has changed was meant for the step before. Without it, none is ignored. */
+  step?: string;
+  label: string;
+  question?: ReturnType<typeof openQuestion>;
+  onPress: () => void;
+}
 
 /** The step's main action, with what went wrong or what it waits for. */
-export function ImportFooter({ flow }: { flow: TimetableImport }): ReactElement {
+export function ImportFooter({ flow, step, question, ...button }: Props): ReactElement {
   const { t } = useTranslation();
-  const { step, preview, choices, busy, error } = flow;
   const justShown = useJustShown(step);
-  const count = preview?.totals.sessions ?? 0;
-  const needsFile = !preview || (step === 'review' && count === 0);
-  const question = needsFile ? undefined : openQuestion(step, preview, choices);
-  const onward = step === 'review' ? t('timetable.review.save', { count }) : t('common.continue');
 
   return (
     <Stack gap="sm">
-      <Notice kind="error" text={error} />
+      <Notice kind="error" text={flow.error} />
       <Caption align="center">{question && t(`timetable.waiting.${question}`)}</Caption>
       <OnlineButton
-        label={needsFile ? t(`timetable.file.${preview ? 'another' : 'choose'}`) : onward}
-        busy={busy}
-        paused={justShown && !needsFile}
+        {...button}
+        busy={flow.busy}
+        paused={justShown && !!step}
         disabled={!!question}
-        onPress={needsFile ? flow.pickFile : flow.proceed}
       />
     </Stack>
   );

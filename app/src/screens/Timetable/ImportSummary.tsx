@@ -10,6 +10,8 @@ interface Props {
 }
 
 const counted = [
+  { name: 'changed', icon: 'edit', hue: 'purple' },
+  { name: 'removed', icon: 'delete', hue: 'red' },
   { name: 'unstaffed', icon: 'user-remove', hue: 'red' },
   { name: 'existing', icon: 'check', hue: 'grey' },
   { name: 'closed', icon: 'lock', hue: 'purple' },
@@ -20,6 +22,7 @@ export function ImportSummary({ totals, saved }: Props): ReactElement {
   const { t } = useTranslation();
   const { fullDate } = useDateWords();
   const { sessions, span, newConcepts } = totals;
+  const headline = sessions === 0 ? 'noneNew' : saved ? 'added' : 'toAdd';
 
   return (
     <Card animated outline={saved ? 'green' : undefined}>
@@ -31,9 +34,7 @@ export function ImportSummary({ totals, saved }: Props): ReactElement {
         />
         <Stack gap="none" grow>
           <Text variant="title">
-            {span
-              ? t(`timetable.summary.${saved ? 'added' : 'toAdd'}`, { count: sessions })
-              : t('timetable.summary.nothing')}
+            {t(`timetable.summary.${span ? headline : 'nothing'}`, { count: sessions })}
           </Text>
           <Caption>{span && [...new Set([span.from, span.to])].map(fullDate).join(' – ')}</Caption>
         </Stack>

@@ -1,66 +1,62 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Stack, Text, Title } from '@/components/common';
+import { Button } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { useLeaveGuard } from '@/hooks/forms/useLeaveGuard';
-import { useOpenPlanning } from '@/hooks/navigation/useOpenPlanning';
 import { useAdminGym } from '@/hooks/planning/usePlanningGym';
 import { useTimetableImport } from '@/hooks/planning/useTimetableImport';
 import type { RouteProps } from '@/navigation/types';
-import type { ImportStep } from '@/utils/importSteps';
+import { openQuestion } from '@/utils/importSteps';
 import { ColumnsStep } from './ColumnsStep';
 import { DatesStep } from './DatesStep';
 import { FileStep } from './FileStep';
 import { ImportFooter } from './ImportFooter';
-import { ImportSummary } from './ImportSummary';
+import { Introduction } from './Introduction';
 import { NamesStep } from './NamesStep';
 import { ReviewStep } from './ReviewStep';
+import { SavedPage } from './SavedPage';
 import { StepBar } from './StepBar';
-
-function Introduction({ to }: { to: ImportStep | 'done' }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Stack gap="xxs">
-      <Title>{t(`timetable.${to}.title`)}</Title>
-      <Text tone="muted">{t(`timetable.${to}.text`)}</Text>
-    </Stack>
-  );
-}
+import { useSaveLabel } from './useTimetableWords';
 
 export function ImportTimetableScreen({
   route,
   navigation,
 }: RouteProps<'ImportTimetable'>): ReactElement {
   const { t } = useTranslation();
-  const openPlanning = useOpenPlanning();
   const gymId = useAdminGym(route.params?.gymId) ?? '';
   const flow = useTimetableImport(gymId);
   const { step, file, preview, choices, result } = flow;
+  const saveLabel = useSaveLabel('import', preview);
   useLeaveGuard(step !== 'file' && !result);
 
   if (result) {
-    const firstWeek = { gymId: result.span?.gymId ?? gymId, date: result.span?.from };
     return (
-      <Page
-        footer={<Button label={t('timetable.done.open')} onPress={() => openPlanning(firstWeek)} />}
-      >
-        <Introduction to="done" />
-        <ImportSummary totals={result} saved />
+      <SavedPage result={result}>
         <Button variant="secondary" label={t('timetable.done.more')} onPress={flow.restart} />
-      </Page>
+      </SavedPage>
     );
   }
 
+  const onward = step === 'review' ? saveLabel : t('common.continue');
+  const action =
+    preview && onward
+      ? {
+          step,
+          label: onward,
+          question: openQuestion(step, preview, choices),
+          onPress: flow.proceed,
+        }
+      : { label: t(`timetable.file.${preview ? 'another' : 'choose'}`), onPress: flow.pickFile };
   const asking = preview && { preview, choices, onChoose: flow.choose };
   return (
     <Page
       key={step}
       subtitle={file?.name}
       belowHeader={<StepBar step={step} />}
-      footer={<ImportFooter flow={flow} />}
+      footer={<ImportFooter {...action} flow={flow} />}
       {...(step !== 'file' && { onBack: flow.back })}
     >
-      <Introduction to={step} />
+      <Introduction title={t(`timetable.${step}.title`)} text={t(`timetable.${step}.text`)} />
       {step === 'file' && (
         <FileStep
           gymId={gymId}

@@ -1,29 +1,29 @@
-import { addDays } from '@inhopp/contract/days';
 import { limits } from '@inhopp/contract/limits';
 import type { TimetableRow } from '@inhopp/contract/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Caption, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
+import { Caption, Icon, IconCircle, Pill, Row, Stack, Tappable, Text } from '@/components/common';
 import { useDayList } from '@/components/features/planning/useDayList';
 import { StatusPill } from '@/components/features/schedule/StatusPill';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { sizes, spacing } from '@/theme';
-import { capitalised } from '@/utils/dateWords';
 import { dotted } from '@/utils/dotted';
 import { hasClash, hasProblem } from '@/utils/importSteps';
+import { useRowWords } from './useRowWords';
+import { useTimetableWords } from './useTimetableWords';
 
 interface Props {
   row: TimetableRow;
   /** Where it stands in the file. */
   place: string;
+  onPress: () => void;
 }
-
-const aSunday = '2023-01-01';
 
 function RowIcon({ row }: Pick<Props, 'row'>): ReactElement {
   const { icon, color } = useDirectory().concept(row.conceptId);
+  if (row.leftOut) return <IconCircle icon="forbid" hue="grey" />;
   if (hasProblem(row)) return <IconCircle icon="error" hue="red" />;
   return row.conceptId ? (
     <IconCircle icon={icon} hue={color} />
@@ -32,68 +32,106 @@ function RowIcon({ row }: Pick<Props, 'row'>): ReactElement {
   );
 }
 
-export function PreviewRow({ row, place }: Props): ReactElement {
+/** What is wrong with a row, or worth knowing about it. */
+function Remarks({ row }: Pick<Props, 'row'>): ReactElement {
   const { t } = useTranslation();
   const words = useDateWords();
   const dayList = useDayList();
-  const { concept, gym, adminGyms, personName } = useDirectory();
-  const { date, weekday, gymId, conceptId, coachId, sessions, existing } = row;
+  const { aspects } = useTimetableWords();
+  const { concept, personName } = useDirectory();
+  const { change, note } = row;
 
-  const day = date
-    ? `${words.weekday(date)} ${words.fullDate(date)}`
-    : weekday && words.longWeekday(addDays(aSunday, weekday));
-  const times = [row.startTime, row.endTime].filter(Boolean).join('–');
-  const gymName = gymId ? adminGyms.length > 1 && gym(gymId).name : row.gym;
-
-  function sentenceOf({ code, dates: days }: TimetableRow['warnings'][number]): string {
+  function sentenceOf({ code, dates: days, coachId }: TimetableRow['warnings'][number]): string {
     const dates = dayList(days);
     if (code === 'closed') return t('sessionForm.skippedDates', { dates, count: days.length });
     if (code === 'roomInUse') return t('sessionForm.roomInUse', { dates });
-    const what = code === 'tight' ? words.duration(limits.travelMinutes) : concept(conceptId).name;
-    return t(`coachFit.sentence.${code}`, { name: personName(coachId), what, dates });
+    const what =
+      code === 'tight' ? words.duration(limits.travelMinutes) : concept(row.conceptId).name;
+    return t(`coachFit.sentence.${code}`, {
+      name: personName(coachId ?? row.coachId),
+      what,
+      dates,
+    });
   }
 
   return (
-    <Row align="start" style={styles.row}>
-      <RowIcon row={row} />
-      <Stack gap="xxs" grow>
-        <Row gap="sm">
-          <Text variant="strong" grow>
-            {conceptId ? concept(conceptId).name : row.concept}
-          </Text>
-          <Caption style={styles.place} align="right">
-            {place}
-          </Caption>
-        </Row>
-        <Row gap="xs" wrap>
-          <Stack gap="none" style={styles.facts}>
-            <Text>{dotted(capitalised(day || ''), times)}</Text>
-            <Caption>{dotted(gymName, row.room, coachId && personName(coachId))}</Caption>
-          </Stack>
-          {sessions > 0 && !coachId && <StatusPill status="unstaffed" />}
-          {sessions > 1 && <Pill hue="blue" label={t('timetable.sessions', { count: sessions })} />}
-          {existing > 0 && <Pill label={t('timetable.summary.existing', { count: existing })} />}
-        </Row>
-        {row.problems.map(({ code, value }) => (
-          <Text key={code} tone="red">
-            {t(`timetable.problems.${code}`, { value })}
-          </Text>
-        ))}
-        {hasClash(row) && (
-          <Text tone="yellow">
-            {t('timetable.review.clash', {
-              name: personName(coachId),
-              dates: row.clashes.map(words.dayAndMonth).join(', '),
-            })}
-          </Text>
-        )}
-        {row.warnings.map((warning) => (
-          <Text key={warning.code} tone="yellow">
-            {sentenceOf(warning)}
-          </Text>
-        ))}
-      </Stack>
-    </Row>
+    <>
+      {row.problems.map(({ code, value }) => (
+        <Text key={code} tone="red">
+          {t(`timetable.problems.${code}`, { value })}
+        </Text>
+      ))}
+      {change && (
+        <Text variant="medium" tone="purple">
+          {t(change.decision === 'apply' ? 'terms.row.was' : 'terms.row.has', {
+            values: dotted(...change.aspects.map((aspect) => aspects(change.was)[aspect])),
+          })}
+        </Text>
+      )}
+      {change?.decision === 'apply' && change.kept.length > 0 && (
+        <Text tone="muted">{t('terms.row.kept', { dates: dayList(change.kept) })}</Text>
+      )}
+      {note && <Text tone="yellow">{t(`terms.notes.${note}`)}</Text>}
+      {hasClash(row) && (
+        <Text tone="yellow">
+          {t('timetable.review.clash', {
+            // A changed week may have a substitute.
+            name: change ? t('terms.row.itsCoach') : personName(row.coachId),
+            dates: row.clashes.map(words.dayAndMonth).join(', '),
+          })}
+        </Text>
+      )}
+      {row.warnings.map((warning) => (
+        <Text key={`${warning.code} ${warning.coachId}`} tone="yellow">
+          {sentenceOf(warning)}
+        </Text>
+      ))}
+    </>
+  );
+}
+
+export function PreviewRow({ row, place, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { name, when, where } = useRowWords(row);
+  const { coachId, sessions, existing, change, leftOut } = row;
+  const changes = change?.decision === 'apply' ? change.sessions : 0;
+  const tone = leftOut ? 'muted' : undefined;
+
+  return (
+    <Tappable onPress={onPress}>
+      <Row align="start" style={styles.row}>
+        <RowIcon row={row} />
+        <Stack gap="xxs" grow>
+          <Row gap="sm">
+            <Text variant="strong" tone={tone} grow>
+              {name}
+            </Text>
+            <Caption style={styles.place} align="right">
+              {place}
+            </Caption>
+            <Icon name="chevron-right" tone="muted" />
+          </Row>
+          <Row gap="xs" wrap>
+            <Stack gap="none" style={styles.facts}>
+              <Text tone={tone}>{when}</Text>
+              <Caption>{where}</Caption>
+            </Stack>
+            {leftOut && <Pill label={t('terms.row.leftOut')} />}
+            {sessions > 0 && !coachId && <StatusPill status="unstaffed" />}
+            {sessions > 1 && (
+              <Pill hue="blue" label={t('timetable.sessions', { count: sessions })} />
+            )}
+            {changes > 0 && (
+              <Pill hue="purple" label={t('terms.row.changes', { count: changes })} />
+            )}
+            {existing > 0 && !change && (
+              <Pill label={t('timetable.summary.existing', { count: existing })} />
+            )}
+          </Row>
+          <Remarks row={row} />
+        </Stack>
+      </Row>
+    </Tappable>
   );
 }
 

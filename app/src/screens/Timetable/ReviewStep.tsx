@@ -1,25 +1,19 @@
 import type { ImportChoices } from '@inhopp/contract/timetable';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, Notice, Segments, ToggleRow } from '@/components/common';
-import { dotted } from '@/utils/dotted';
-import { hasClash, hasProblem, type StepProps } from '@/utils/importSteps';
+import { Card, ListCard, Notice, ToggleRow } from '@/components/common';
+import { hasProblem, type StepProps } from '@/utils/importSteps';
+import { ChangeChoice } from './ChangeChoice';
 import { FileReading } from './FileReading';
 import { ImportSummary } from './ImportSummary';
-import { Paged } from './Paged';
-import { PreviewRow } from './PreviewRow';
+import { MissingClasses } from './MissingClasses';
+import { ReviewRows } from './ReviewRows';
 
 interface Props extends StepProps {
   onRevise: (change: ImportChoices) => void;
-  onPickFile: () => void;
+  /** A copy has no file. */
+  onPickFile?: () => void;
 }
-
-const views = [
-  { value: 'problems', hue: 'red' },
-  { value: 'clashes', hue: 'yellow' },
-  { value: 'warnings', hue: 'orange' },
-  { value: 'all', hue: 'blue' },
-] as const;
 
 export function ReviewStep({
   preview,
@@ -29,27 +23,9 @@ export function ReviewStep({
   onPickFile,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { rows, sheets, totals } = preview;
-  const lists = {
-    problems: rows.filter(hasProblem),
-    clashes: rows.filter(hasClash),
-    warnings: rows.filter(({ warnings }) => warnings.length > 0),
-    all: rows,
-  };
-  const options = views
-    .map(({ value, hue }) => ({
-      value,
-      hue,
-      label: t(`timetable.review.${value}`),
-      count: lists[value].length,
-    }))
-    .filter(({ count }) => count > 0);
-  const [wanted, setView] = useState<keyof typeof lists>();
-  const view = (options.find(({ value }) => value === wanted) ?? options[0])?.value ?? 'all';
-  const faulty = lists.problems.length;
-
-  const placeOf = ({ sheet, line }: { sheet: number; line: number }): string =>
-    dotted(sheets.length > 1 && sheets[sheet]?.name, t('timetable.line', { line }));
+  const { rows, missing, totals } = preview;
+  const faulty = rows.filter(hasProblem).length;
+  const changes = rows.flatMap(({ change }) => change ?? []);
 
   return (
     <>
@@ -58,15 +34,25 @@ export function ReviewStep({
         <Notice
           kind="warning"
           title={t('timetable.review.faulty', { count: faulty })}
-          action={{ label: t('timetable.review.corrected'), onPress: onPickFile }}
+          action={onPickFile && { label: t('timetable.review.corrected'), onPress: onPickFile }}
         />
       )}
-      {totals.sessions > 0 && faulty + totals.clashes > 0 && (
+      {changes.length > 0 && (
+        <Card>
+          <ChangeChoice
+            title={t('terms.decisions.title', { count: changes.length })}
+            canAdd={changes.some(({ moved }) => moved)}
+            value={choices.changed}
+            onChange={(changed) => onRevise({ changed })}
+          />
+        </Card>
+      )}
+      {totals.span && faulty + totals.clashes > 0 && (
         <ListCard>
           {faulty > 0 && (
             <ToggleRow
               title={t('timetable.review.skipProblems')}
-              detail={t('timetable.review.skipHint')}
+              detail={onPickFile && t('timetable.review.skipHint')}
               value={!!choices.skipProblems}
               onChange={(skipProblems) => onChoose({ skipProblems })}
             />
@@ -81,18 +67,13 @@ export function ReviewStep({
           )}
         </ListCard>
       )}
+      <MissingClasses
+        missing={missing}
+        value={choices.remove ?? []}
+        onChange={(remove) => onRevise({ remove })}
+      />
       <FileReading preview={preview} choices={choices} onChoose={onChoose} onRevise={onRevise} />
-      {options.length > 1 && (
-        <Segments
-          label={t('timetable.review.show')}
-          options={options}
-          value={view}
-          onChange={setView}
-        />
-      )}
-      <Paged key={view} items={lists[view]}>
-        {(row) => <PreviewRow row={row} place={placeOf(row)} />}
-      </Paged>
+      <ReviewRows preview={preview} choices={choices} onRevise={onRevise} />
     </>
   );
 }

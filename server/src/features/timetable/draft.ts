@@ -103,9 +103,11 @@ export async function previewImport(
     for (const code of flags.closed
       ? (['closed'] as const)
       : rowWarnings.filter((each) => flags[each])) {
-      const warning = warnings.find((each) => each.code === code);
+      const isOwn = code in place || session.coachId === row.coachId;
+      const coachId = isOwn ? undefined : session.coachId;
+      const warning = warnings.find((each) => each.code === code && each.coachId === coachId);
       if (warning) warning.dates.push(session.date);
-      else warnings.push({ code, dates: [session.date] });
+      else warnings.push({ code, coachId, dates: [session.date] });
     }
   }
   return preview;

@@ -1,18 +1,18 @@
+import { limits } from '@inhopp/contract/limits';
 import type { RowChoice } from '@inhopp/contract/timetableReview';
 import { Problem } from '../../platform/problem';
 import { minutesOfDay } from './difference/pairing';
 import type { Directory } from './names';
 import { rowProblem, type ReadRow } from './parsing/rows';
-
-// 23:30–00:30 passes midnight, while 18:00–17:00 is a slip.
-const leastMinutesBack = 18 * 60;
+import { dayMinutes } from './parsing/times';
 
 function retime(row: ReadRow, choice: RowChoice): void {
   const { startTime = row.startTime, endTime = row.endTime } = choice;
   if (!startTime || !endTime || (startTime === row.startTime && endTime === row.endTime)) return;
   Object.assign(row, { startTime, endTime });
-  const back = minutesOfDay(startTime) - minutesOfDay(endTime);
-  if (back >= 0 && back < leastMinutesBack) row.problems.push(rowProblem('end_before_start'));
+  const overnight = minutesOfDay(endTime) + dayMinutes - minutesOfDay(startTime);
+  if (endTime <= startTime && overnight > limits.overnightMinutes)
+    row.problems.push(rowProblem('end_before_start'));
 }
 
 /** Writes the admin's choices in the rows, and returns each row's. */

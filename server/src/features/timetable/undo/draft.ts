@@ -52,8 +52,8 @@ function touchedSince(
       select id from sessions where id = any(${added}) and (swap_id is not null or plan_id is not null)
     )
     select s.record as session, case
-        when s.swap_id is not null then 'asked' when since.taken then 'taken'
-        when not since.taken then 'changed' else 'plan'
+        when since.taken then 'taken' when not since.taken then 'changed'
+        when s.swap_id is not null then 'asked' else 'plan'
       end as how
     from since full join in_use using (id) join sessions s using (id)
     order by s.starts_at, s.id`);

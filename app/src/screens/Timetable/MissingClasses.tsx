@@ -1,0 +1,69 @@
+import type { MissingClass } from '@inhopp/contract/timetableReview';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Caption, ChoiceRow, SectionTitle, TextLink } from '@/components/common';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { useDateWords } from '@/hooks/time/useDateWords';
+import { dotted } from '@/utils/dotted';
+import { Paged } from './Paged';
+import { useTimetableWords } from './useTimetableWords';
+
+interface Props {
+  missing: MissingClass[];
+  /** The ids of those to remove. */
+  value: string[];
+  onChange: (ids: string[]) => void;
+}
+
+/** What the schedule has and the file lacks. Each stays unless it is ticked. */
+export function MissingClasses({ missing, value, onChange }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { shortDay } = useDateWords();
+  const { aspects } = useTimetableWords();
+  const { concept } = useDirectory();
+  if (missing.length === 0) return null;
+
+  const ticked = new Set(value);
+  const allTicked = missing.every(({ id }) => ticked.has(id));
+
+  function draw({ id, dates, ...values }: MissingClass): ReactElement {
+    const said = aspects(values);
+    const { icon, color } = concept(values.conceptId);
+    const days = t('terms.missing.days', {
+      count: dates.length,
+      day: shortDay(dates[0] ?? values.date),
+    });
+    return (
+      <ChoiceRow
+        bold
+        role="checkbox"
+        icon={ticked.has(id) ? 'delete' : icon}
+        hue={ticked.has(id) ? 'red' : color}
+        title={dotted(said.concept, said.time)}
+        detail={dotted(days, said.gym, values.room, said.coach)}
+        checked={ticked.has(id)}
+        onPress={() =>
+          onChange(ticked.has(id) ? value.filter((other) => other !== id) : [...value, id])
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionTitle
+        title={t('terms.missing.title')}
+        action={
+          missing.length > 1 && (
+            <TextLink
+              label={t(allTicked ? 'common.clear' : 'terms.missing.all')}
+              onPress={() => onChange(allTicked ? [] : missing.map(({ id }) => id))}
+            />
+          )
+        }
+      />
+      <Caption>{t('terms.missing.hint')}</Caption>
+      <Paged items={missing}>{draw}</Paged>
+    </>
+  );
+}
