@@ -12,6 +12,7 @@ const FEATURES = {
   staff: ['events', ...SCHEDULE],
   timetable: SCHEDULE,
   calendar: SCHEDULE,
+  hours: SCHEDULE,
   schedule: SCHEDULE,
   plans: BASICS,
   chat: BASICS,

@@ -7,6 +7,7 @@ import { chatCalls } from './chat';
 import { coachPageCalls } from './coachPage';
 import { directoryCalls } from './directory';
 import { eventCalls } from './events';
+import { hoursCalls } from './hours';
 import { notificationCalls } from './notifications';
 import { planningCalls } from './planning';
 import { planCalls } from './plans';
@@ -28,6 +29,7 @@ export const calls = {
   ...coachPageCalls,
   ...directoryCalls,
   ...eventCalls,
+  ...hoursCalls,
   ...notificationCalls,
   ...planCalls,
   ...planningCalls,

@@ -74,6 +74,12 @@ export const problems = {
   not_chosen: [403, 'That request is put to other colleagues'],
   already_taken: [409, 'Already taken by {name}'],
   already_started: [409, 'The session has already started'],
+  not_ended: [409, 'The session has not ended yet'],
+  already_settled: [409, 'Someone else has already settled the session'],
+  too_many_to_export: [
+    400,
+    'A file holds at most {limit} sessions. Choose one gym or a shorter period',
+  ],
   session_cancelled: [409, 'The session is cancelled'],
   swap_already_open: [409, 'A swap is already requested for this session'],
   swap_ended: [409, 'That swap request is no longer open'],

@@ -6,6 +6,7 @@ import { calendar } from './calendar/routes';
 import { chat } from './chat/routes';
 import { directory } from './directory/routes';
 import { events } from './events/routes';
+import { hours } from './hours/routes';
 import { notifications } from './notifications/routes';
 import { plans } from './plans/routes';
 import { schedule } from './schedule/routes';
@@ -21,6 +22,7 @@ export const features: Feature[] = [
   chat,
   directory,
   events,
+  hours,
   notifications,
   plans(followPlanChange),
   schedule,

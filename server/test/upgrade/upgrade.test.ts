@@ -136,3 +136,19 @@ test('a stored series has its most common values as its regular ones', async () 
     ['03-16', '03-23', '03-30', '04-06'].map((day) => ({ date: `2090-${day}` })),
   );
 });
+
+test('hours know from the history who stepped in, who had a session last, and what was corrected', async () => {
+  const march = 'from=2025-03-01&to=2025-03-31';
+  const correctedAt = '2025-04-02T00:00:00.000Z';
+  const hours: any[] = await anna.get(`/admin/hours?${march}`);
+  expect(
+    ['first', 'second', 'third'].map((name) => hours.find(({ coachId }) => coachId === id(name))),
+  ).toMatchObject([
+    { sessions: 1, steppedIn: 0, gaveAway: 1, correctedAt: null, addedAt: null },
+    { sessions: 2, steppedIn: 0, gaveAway: 2, correctedAt },
+    { sessions: 2, steppedIn: 2, gaveAway: 0, correctedAt },
+  ]);
+  expect((await anna.get(`/admin/hours/unsettled?${march}`)).rows).toMatchObject([
+    { session: { id: id('expired') }, formerCoachId: id('second') },
+  ]);
+});

@@ -41,7 +41,7 @@ export function toEdit(
 ): Edit {
   const { gymId, conceptId, room, coachId } = own;
   const moves = (['gym', 'day', 'time'] as const).some((aspect) => differIn(aspect, was.own, own));
-  return edited(session, {
+  const edit = edited(session, {
     gymId,
     conceptId,
     room,
@@ -49,6 +49,7 @@ export function toEdit(
     regularDate: session.seriesId && regular.date !== own.date ? regular.date : null,
     ...(moves && clocks.periodOf(own)),
   });
+  return { ...edit, handedOver: !!session.seriesId && regular.coachId !== was.regular.coachId };
 }
 
 /** The day with the weekday of `like` that is nearest to `day`. */

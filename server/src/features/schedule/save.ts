@@ -5,6 +5,7 @@ import { checkRowQuota } from '../../platform/quota';
 import { refuseRetired } from '../directory/concepts';
 import type { ScheduleChange } from './change';
 import { isGap, isNewGap, type Cause } from './differences';
+import { hoursFacts } from './hoursFacts';
 import { hourMs } from './localTime';
 import { resetAnswers } from './storedAnswers';
 import {
@@ -19,6 +20,8 @@ import { closeSwaps, type SwapEnding } from './storedSwaps';
 export interface Edit {
   before: StoredSession;
   after: StoredSession;
+  /** Its coach changes because its series gets another regular coach, or none. */
+  handedOver?: boolean;
 }
 
 /** Admins hear of an uncovered session this long before it starts. */
@@ -131,6 +134,7 @@ export async function saveEdits(
   await resetAnswers(change.tx, edits, cause);
   for (const edit of edits) {
     resetGap(edit, cause);
+    Object.assign(edit.after, hoursFacts({ ...edit, cause }, change.now));
     if (needsAlert(change, edit.after)) await alertAdmins(change, edit.after);
     change.edited({ ...edit, cause });
   }

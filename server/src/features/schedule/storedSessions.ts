@@ -40,6 +40,10 @@ export interface StoredSession
   nobodyLeft: boolean;
   /** The admins have been told that it starts soon. */
   adminsAlerted: boolean;
+  /** Who has had it and given it up. The first had it first, and the last had it last. */
+  formerCoachIds: string[];
+  /** The last change that was made after it had ended. */
+  correctedAt: string | null;
 }
 
 export const withoutRequest = { swapId: null, chosenIds: [], inReturnId: null };
@@ -56,7 +60,7 @@ export function sessionsWhere(db: Queries, condition: Sql): Promise<StoredSessio
       s.ends_at as end, s.coach_id, s.series_id, s.regular_date,
       s.cancelled, s.cancel_reason, s.gym_closed, s.swap_id, s.plan_id,
       s.plan_content_id, s.asked_ids, s.nobody_left, s.admins_alerted, s.chosen_ids,
-      s.in_return_id
+      s.in_return_id, s.former_coach_ids, s.corrected_at
     from sessions s where ${condition} order by s.starts_at, s.id`);
 }
 
@@ -148,6 +152,7 @@ export function updateSessions(db: Queries, sessions: StoredSession[]): Promise<
         series_id = n."seriesId", cancelled = n.cancelled, swap_id = n."swapId",
         regular_date = n."regularDate", cancel_reason = n."cancelReason", gym_closed = n."gymClosed",
         chosen_ids = n."chosenIds", in_return_id = n."inReturnId",
+        former_coach_ids = n."formerCoachIds", corrected_at = n."correctedAt",
         plan_id = n."planId", plan_content_id = n."planContentId",
         asked_ids = n."askedIds", nobody_left = n."nobodyLeft", admins_alerted = n."adminsAlerted"
       from jsonb_to_recordset(${jsonb(sessions)}) as n (
@@ -155,7 +160,8 @@ export function updateSessions(db: Queries, sessions: StoredSession[]): Promise<
         "end" timestamptz, "coachId" uuid, "seriesId" uuid, cancelled boolean, "swapId" uuid,
         "regularDate" date, "cancelReason" text, "gymClosed" boolean,
         "planId" uuid, "planContentId" uuid, "askedIds" uuid[], "nobodyLeft" boolean,
-        "adminsAlerted" boolean, "chosenIds" uuid[], "inReturnId" uuid)
+        "adminsAlerted" boolean, "chosenIds" uuid[], "inReturnId" uuid,
+        "formerCoachIds" uuid[], "correctedAt" timestamptz)
       where s.id = n.id and s.id = any(${idsOf(sessions)})
       returning s.record, s.starts_at, s.id
     )
