@@ -19,6 +19,7 @@ const newEmail: Step = (...visit) =>
   type('signIn.email', `kim${randomInt(1e6)}@example.com`)(...visit);
 const toLatestMessage: Step = (page) => conversation(page).evaluate((log) => log.scrollTo(0, 0));
 const chooseHugo = [tap('swap.request'), tap(/Hugo/)];
+const lastWeeks = `from=${inDays(-30)}&to=${inDays(-1)}`;
 const nameGym = [type('setup.gymName', 'Kungsholmen'), next];
 const period = (texts: string) => [
   type(`${texts}.from`, inDays(7)),
@@ -221,6 +222,16 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
       tap('coaches.resend.action'),
       tap('coaches.resend.confirm'),
     ],
+  },
+  Hours: {
+    month: ['admin', 'hours'],
+    period: ['admin', `hours?${lastWeeks}`, tap(/Choose a period|Välj period/)],
+  },
+  CoachHours: { sessions: ['admin', `hours/coach/:coach?${lastWeeks}`] },
+  MyHours: { sessions: ['admin', `my-hours?${lastWeeks}`] },
+  Settle: {
+    list: ['admin', `hours/settle?${lastWeeks}`],
+    who: ['admin', `hours/settle?${lastWeeks}`, tap('hours.settle.someoneElse')],
   },
   Gyms: {
     list: ['admin', 'gyms'],

@@ -40,6 +40,9 @@ const event = {
   description: '',
 };
 const coverOf = (session) => ({ session, candidates: [aCandidate(hugo)] });
+const late = { correctedAt: '2027-01-04T10:00:00.000Z', addedAt: null };
+const entry = { session: mine, part: 'stepped_in', minutes: 45, forCoachId: hugo.id, ...late };
+const figures = { sessions: 3, minutes: 135, steppedIn: 1, gaveAway: 0, cancelled: 0, ...late };
 
 const answers = {
   'GET /about': { product: 'inhopp', mail: true },
@@ -66,6 +69,9 @@ const answers = {
   'GET /admin/coaches/:id/time-away/preview': [coverOf(swap)],
   'GET /admin/first-steps': { hasCoaches: true, hasSessions: false },
   'GET /admin/gyms/:id/rooms': ['Studio 1'],
+  'GET /admin/coaches/:id/hours': [entry],
+  'GET /admin/hours': [{ coachId: hugo.id, ...figures }],
+  'GET /admin/hours/unsettled': { count: 1, rows: [{ session: gap, formerCoachId: hugo.id }] },
   'GET /admin/status': {
     version: '0.1.0',
     address: 'https://puls.example',
@@ -93,6 +99,7 @@ const answers = {
   'GET /events': [event],
   'GET /me/calendar-links': [{ gymId: null, url: 'https://puls.test/calendar.ics?token=a' }],
   'GET /me/deletion': { futureSessions: 0, lastAdminOf: null },
+  'GET /me/hours': [entry],
   'GET /me/notification-prefs': { chat: true, swaps: true, assigned: false },
   'GET /me/openings': [anOpening(gap), anOpening(swap)],
   'GET /me/reach': { reach: 'push', devices: 2, thisDevice: true, email: 'on' },
@@ -144,6 +151,7 @@ const visits = {
   Openings: { shows: /Studio 2/ },
   Calendar: { shows: /calendar\.ics/, sheets: [/^Sessions to show/] },
   TimeAway: { shows: /1–7 February/ },
+  MyHours: { shows: 'For Hugo' },
   Lead: { params: { id: mine.id }, shows: 'Easy spin' },
   Rehearse: { params: { id: plan.id }, shows: 'Easy spin' },
   MyPlans: { shows: 'Hill intervals' },
@@ -170,6 +178,9 @@ const visits = {
   EventForm: { params: { id: event.id }, shows: /15 January/ },
   Coaches: { shows: 'Hugo Ek' },
   Coach: { params: { id: hugo.id }, shows: hugo.email, sheets: ['Enter time away', /Change days/] },
+  Hours: { shows: 'Corrected 4 Jan', sheets: [/^December 2026/] },
+  CoachHours: { params: { id: maja.id }, shows: 'For Hugo' },
+  Settle: { shows: 'Hugo Ek led it', sheets: ['Someone else'] },
   Gyms: { shows: 'Södermalm', sheets: [/Puls/, /Södermalm/, /Spinning/] },
 };
 

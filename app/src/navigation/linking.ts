@@ -10,9 +10,13 @@ import type { RootParams } from './types';
 
 type LinkedState = NonNullable<ReturnType<typeof getStateFromPath>>;
 
+const day = (text: string): string | undefined => (isDay(text) ? text : undefined);
+
 // A mistyped date or position in an address is left out, so no screen has to check it.
 const parse = {
-  date: (text: string) => (isDay(text) ? text : undefined),
+  date: day,
+  from: day,
+  to: day,
   position: (text: string) => (/^[1-9]\d{0,8}$/.test(text) ? Number(text) : undefined),
 };
 

@@ -24,6 +24,7 @@ export const stackRoutes: Record<keyof StackParams, [path: string, audience: Aud
     Openings: ['openings', 'member'],
     Calendar: ['calendar', 'member'],
     TimeAway: ['time-away', 'member'],
+    MyHours: ['my-hours', 'member'],
     Lead: ['sessions/:id/lead', 'member'],
     Rehearse: ['rehearse/:id', 'member'],
     MyPlans: ['plans', 'member'],
@@ -49,6 +50,9 @@ export const stackRoutes: Record<keyof StackParams, [path: string, audience: Aud
     EventForm: ['event/:id?', 'admin'],
     Coaches: ['coaches', 'admin'],
     Coach: ['coach/:id?', 'admin'],
+    Hours: ['hours', 'admin'],
+    CoachHours: ['hours/coach/:id', 'admin'],
+    Settle: ['hours/settle', 'admin'],
     Gyms: ['gyms', 'admin'],
     ServerStatus: ['server-status', 'admin'],
   };

@@ -11,6 +11,12 @@ export type TabParams = {
   More: undefined;
 };
 
+export interface HoursParams {
+  from?: string;
+  to?: string;
+  gymId?: string;
+}
+
 export type StackParams = {
   Session: { id: string };
   SessionForm: { id?: string; gymId?: string; date?: string } | undefined;
@@ -42,6 +48,10 @@ export type StackParams = {
   DeleteAccount: undefined;
   Coaches: undefined;
   Coach: { id?: string; view?: 'overview' | 'settings' } | undefined;
+  Hours: HoursParams | undefined;
+  MyHours: Omit<HoursParams, 'gymId'> | undefined;
+  CoachHours: HoursParams & { id: string };
+  Settle: HoursParams | undefined;
   Gyms: undefined;
   ServerStatus: undefined;
 

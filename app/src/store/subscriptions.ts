@@ -36,6 +36,7 @@ import {
 import { dropEvent, putEvent } from './events';
 import { answerQuestion, dismissToast } from './feedback';
 import { chainUsage } from './gyms';
+import { invalidateHours } from './hours';
 import { dropNotices, inbox, putNotice, showAsRead } from './inbox';
 import { onAccessChange, onUserChange, whileSignedIn } from './lifecycle';
 import { updateDistantSession } from './myCalendar';
@@ -105,6 +106,7 @@ export function subscribeStores(): void {
     updateDistantSession(changed);
     invalidateSwaps(changed);
     invalidateTeam();
+    invalidateHours();
     attention.invalidate();
     availability.invalidate();
     awayPreview.invalidate();

@@ -12,6 +12,7 @@ export { events } from './events';
 export { fields } from './fields';
 export { frame } from './frame';
 export { gyms } from './gyms';
+export { hours } from './hours';
 export { inbox } from './inbox';
 export { lead } from './lead';
 export { manage } from './manage';

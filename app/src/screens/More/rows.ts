@@ -21,6 +21,7 @@ export const memberRows: MoreRow[] = [
   { screen: 'MyPlans', icon: 'plan', hue: 'orange' },
   { screen: 'Events', icon: 'event', hue: 'pink', Badge: UpcomingEventsPill },
   { screen: 'TimeAway', icon: 'sun', hue: 'yellow' },
+  { screen: 'MyHours', icon: 'clock', hue: 'green' },
   { screen: 'Calendar', icon: 'calendar', hue: 'teal' },
   { screen: 'NotificationSettings', icon: 'bell', hue: 'blue' },
 ];
@@ -28,6 +29,7 @@ export const memberRows: MoreRow[] = [
 export const adminRows: MoreRow[] = [
   { screen: 'Attention', icon: 'alarm', hue: 'red', Badge: AttentionBadge },
   { screen: 'Coaches', icon: 'team', hue: 'green' },
+  { screen: 'Hours', icon: 'clock', hue: 'orange' },
   { screen: 'Gyms', icon: 'gym', hue: 'teal' },
   { screen: 'ImportTimetable', icon: 'upload', hue: 'purple' },
   { screen: 'UndoTimetable', icon: 'undo', hue: 'yellow' },
