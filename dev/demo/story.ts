@@ -5,7 +5,7 @@ import type { DemoChain, DemoServer } from './chain';
 import { post, uploadImage } from './chat';
 import type { ConceptName, FirstName, GymName } from './content/people';
 import { fillStaffPages } from './staff';
-import type { FindSession } from './timetable';
+import { weeksBack, type FindSession } from './timetable';
 
 const drawing = fileURLToPath(new URL('content/alpineStage.png', import.meta.url));
 
@@ -39,7 +39,7 @@ export async function playLastDays(
 
   // The timetable was laid weeks ago, and everyone has long since seen their part of it.
   await db.run(sql`delete from notifications`);
-  await minutesPass(21 * 24 * 60);
+  await minutesPass((weeksBack + 1) * 7 * 24 * 60);
 
   await say(
     'Maja',

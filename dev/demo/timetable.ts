@@ -14,7 +14,7 @@ interface WeeklyClass {
 /** The first session of a concept at a gym, so many days from today. */
 export type FindSession = (gym: GymName, concept: ConceptName, day: number) => Session;
 
-const weeksBack = 2;
+export const weeksBack = 7;
 const weeksAhead = 8;
 
 // A gym's concepts take turns through its times, and start one step earlier each day.
