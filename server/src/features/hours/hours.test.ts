@@ -194,6 +194,21 @@ describe('stepping in and giving away', () => {
     expect(await hours()).toEqual({ Anna: anHour, Bo: anHour });
   });
 
+  test("a successor does not step in, but whoever covers someone's sick leave does", async () => {
+    const { admin, anna, bo, cia, gym, addSessions, hours } = await setUp();
+    const weeks = await addSessions({ coachId: anna.id, repeatUntil: inDays(21) });
+    const successors = [{ seriesId: weeks[0].seriesId, gymId: gym.id, coachId: bo.id }];
+    await admin.patch(`/admin/coaches/${anna.id}`, { active: false, successors });
+    await admin.post(`/admin/coaches/${bo.id}/time-away`, { from: inDays(20), to: inDays(22) });
+    await take(cia, weeks[2]);
+    await letEnd(...weeks);
+
+    expect(await hours()).toEqual({
+      Bo: { sessions: 2, minutes: 120, gaveAway: 1 },
+      Cia: { ...anHour, steppedIn: 1 },
+    });
+  });
+
   test('a cancelled session is only that, until it is restored', async () => {
     const { admin, anna, bo, annas, pass, hours } = await setUp();
     const session = await annas();

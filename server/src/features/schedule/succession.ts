@@ -62,7 +62,9 @@ export async function handOver(
   const sessions = await sessionsWhere(tx, sql`${ledBy(leaver)} and ${notStarted}`);
   const offered = sessions.flatMap((session) => {
     const heir = heirOf(session);
-    return heir ? edited(session, { coachId: heir.coachId }) : [];
+    // Where the leaver had stepped in, their successor does.
+    const handedOver = (session.formerCoachIds[0] ?? leaver.id) === leaver.id;
+    return heir ? { ...edited(session, { coachId: heir.coachId }), handedOver } : [];
   });
   await requireActiveCoaches(
     tx,

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Card, ListCard, Row, SectionTitle, Stack } from '@/components/common';
 import { Loaded } from '@/components/features/frame';
+import { HoursThisMonth } from '@/components/features/hours/HoursThisMonth';
 import { UsualWeekGrid } from '@/components/features/schedule/UsualWeekGrid';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import type { QueryResult } from '@/store/loader';
@@ -80,6 +81,7 @@ export function Overview({
             <ComingSessions sessions={overview.sessions} />
           </Stack>
           <Stack grow={wide}>
+            <HoursThisMonth coachId={coach.id} />
             {coach.active && <UsualWeek {...overview.usualWeek} name={firstName(coach.name)} />}
           </Stack>
         </Columns>
