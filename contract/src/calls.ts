@@ -8,6 +8,7 @@ import { coachPageCalls } from './coachPage';
 import { directoryCalls } from './directory';
 import { eventCalls } from './events';
 import { hoursCalls } from './hours';
+import { inviteCalls } from './invites';
 import { notificationCalls } from './notifications';
 import { planningCalls } from './planning';
 import { planCalls } from './plans';
@@ -30,6 +31,7 @@ export const calls = {
   ...directoryCalls,
   ...eventCalls,
   ...hoursCalls,
+  ...inviteCalls,
   ...notificationCalls,
   ...planCalls,
   ...planningCalls,

@@ -68,6 +68,8 @@ export const directoryCalls = {
 export type DirectoryEvent =
   | { type: 'me_changed'; user: User }
   | { type: 'person_changed'; person: Person }
+  /** Several have joined: fetch `GET /directory` again. */
+  | { type: 'people_stale' }
   | { type: 'person_removed'; id: string }
   /** To admins: fetch `GET /admin/coaches` again. */
   | { type: 'coaches_stale' }

@@ -39,6 +39,18 @@ export function list<Item extends z.ZodType>(
   );
 }
 
+function fromJson(field: unknown): unknown {
+  try {
+    return typeof field === 'string' ? JSON.parse(field) : field;
+  } catch {
+    return field;
+  }
+}
+
+/** A field of a multipart body that holds JSON. */
+export const jsonField = <Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema>> =>
+  z.preprocess(fromJson, schema);
+
 export const id = z.guid().toLowerCase();
 
 export const ids = list(id, limits.memberships, (array) =>

@@ -45,6 +45,10 @@ export const problems = {
   last_admin: [409, 'Name another admin for {gym} first'],
   email_taken: [409, 'That email belongs to another account'],
   invite_used: [409, 'The invite has been used: they have signed in. Nothing was changed'],
+  no_staff_list: [
+    400,
+    'Nobody was found. Give each person a row, with a name and an email address',
+  ],
   gym_in_use: [
     409,
     'Only a gym with no sessions, events, messages or other members can be deleted',

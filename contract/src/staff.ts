@@ -12,6 +12,10 @@ const coachSchema = userSchema
   .extend({
     passwordExpiresAt: instant.nullable().describe('When a temporary password stops working'),
     lockedUntil: instant.nullable().describe('Set while failed sign-ins lock the account'),
+    inviteState: z
+      .enum(['sending', 'delayed', 'failed', 'needs_slip'])
+      .nullable()
+      .describe('Why an unused invite has not reached them. A `delayed` mail is tried again'),
     reach: reachSchema.describe('How news of sessions gets to them while the app is closed'),
     comingSessions: z
       .int()

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CallTable } from './callSpec';
 import { languages } from './choices';
-import { id, list, localDate, localTime } from './fields';
+import { id, jsonField, list, localDate, localTime } from './fields';
 import { limits } from './limits';
 import { workbookType } from './mediaTypes';
 import { rowProblems, type RowProblemCode } from './rowProblems';
@@ -36,17 +36,9 @@ const choicesSchema = z
   .partial();
 export type ImportChoices = z.infer<typeof choicesSchema>;
 
-function fromJson(field: unknown): unknown {
-  try {
-    return typeof field === 'string' ? JSON.parse(field) : field;
-  } catch {
-    return field;
-  }
-}
-
 const importSchema = z.object({
   gymId: id.describe('The gym of rows that name none'),
-  choices: z.preprocess(fromJson, choicesSchema).optional().describe('As JSON'),
+  choices: jsonField(choicesSchema).optional().describe('As JSON'),
 });
 
 const someGym = id.optional().describe('Without it, every gym that the caller runs');

@@ -10,7 +10,7 @@ export async function bundleServer(folder: string): Promise<void> {
       cli: 'server/src/cli.ts',
       engine: 'server/src/platform/database/embedded/engine.ts',
       backupProcess: 'server/src/platform/database/embedded/backupProcess.ts',
-      sheetsProcess: 'server/src/platform/spreadsheet/sheetsProcess.ts',
+      staffListProcess: 'server/src/features/staff/staffList/staffListProcess.ts',
       readerProcess: 'server/src/features/timetable/parsing/readerProcess.ts',
     },
     outdir: folder,

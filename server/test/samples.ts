@@ -34,6 +34,7 @@ export async function furnishChain(server: TestServer) {
     ...chain.sessionInput(),
     ...planInput(coach),
     coachId: coach.id,
+    coachIds: [coach.id],
     gymIds: [gym.id],
     adminGymIds: [gym.id],
     conceptIds: [spinning.id],
@@ -116,7 +117,8 @@ export function sampleOf(call: Call, { ids, fields }: FurnishedChain): Sample {
   if ((thing && !ids[thing]) || inputSchema(call)?.safeParse(input).success === false) {
     throw new Error(`furnishChain lacks a value that ${call.key} needs`);
   }
-  const file = call.key.includes('timetable') ? timetable : picture;
+  const list = call.key.includes('/team') && `Bo Ek,${randomUUID()}@example.com`;
+  const file = list || (call.key.includes('timetable') ? timetable : picture);
   return { id: thing && ids[thing], input, file: call.uploadBytes ? file : undefined };
 }
 

@@ -87,6 +87,9 @@ export function subscribeStores(): void {
     channelMembers.invalidate();
     firstSteps.invalidate(() => !firstSteps.peek()?.hasCoaches);
   });
+  onServerEvent('people_stale', () => {
+    for (const resource of [directory, channelMembers, firstSteps]) resource.invalidate();
+  });
   onServerEvent('person_removed', ({ id }) => {
     dropPerson(id);
     dropCoach(id);

@@ -74,6 +74,8 @@ test('of every event, someone who runs another gym hears what a coach hears', as
     email: hugo.email,
     gymIds: [gym.id],
   });
+  const list = 'Bo Ek,bo@example.com\nEva Ek,eva@example.com';
+  await host.post('/admin/team', formOf(list, { gymId: gym.id }));
   await host.patch('/admin/chain', { name: 'Nova' });
   const times = { date: inDays(7), startTime: '18:00', endTime: '20:00' };
   for (const [path, body] of Object.entries({

@@ -5,8 +5,8 @@ import { rethrowOutage } from './database/queries';
 import { Problem } from './problem';
 import { digest } from './secrets';
 
-/** Counts one use by `who`, and refuses with 429 past the limit. Call it outside transactions. */
-export type RateLimit = (db: Database, who: string) => Promise<void>;
+/** Counts uses by `who`, and refuses with 429 past the limit. Call it outside transactions. */
+export type RateLimit = (db: Database, who: string, count?: number) => Promise<void>;
 
 function refuse(refusal: unknown): never {
   if (!(refusal instanceof RateLimiterRes)) rethrowOutage(refusal);
@@ -28,8 +28,8 @@ export function rateLimit(name: string, uses: number, seconds: number): RateLimi
         duration: seconds,
       }),
   );
-  return async (db, who) => {
-    await limiterOn(db).consume(digest(who)).catch(refuse);
+  return async (db, who, count = 1) => {
+    await limiterOn(db).consume(digest(who), count).catch(refuse);
   };
 }
 

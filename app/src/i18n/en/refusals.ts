@@ -51,6 +51,7 @@ export const refusals = {
   own_account: 'Change your own password and two-step verification under Account',
   email_taken: 'That email belongs to another account',
   invite_used: 'The invite has been used: they have signed in. Nothing was changed',
+  no_staff_list: 'Nobody was found. Give each person a row, with a name and an email address',
   gym_in_use: 'Only a gym with no sessions, events, messages or other members can be deleted',
   only_gym: 'This is the only gym that you run. Rename it, or add another before you delete it',
   concept_in_use: 'A concept with sessions, plans or messages cannot be deleted. Retire it instead',

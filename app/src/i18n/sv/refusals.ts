@@ -49,6 +49,7 @@ export const refusals: typeof english = {
   own_account: 'Ditt eget lösenord och din tvåstegsverifiering ändrar du under Konto',
   email_taken: 'Den e-postadressen hör till ett annat konto',
   invite_used: 'Inbjudan är redan använd: personen har loggat in. Inget har ändrats',
+  no_staff_list: 'Ingen person hittades. Ge var och en sin egen rad, med namn och e-postadress',
   gym_in_use: 'Bara ett gym utan pass, evenemang, meddelanden och andra medlemmar kan raderas',
   only_gym:
     'Det här är det enda gym du sköter. Byt namn på det, eller lägg till ett annat innan du raderar det',

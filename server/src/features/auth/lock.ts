@@ -89,10 +89,10 @@ export async function withAttemptLimit<T>(
   throw new Problem(ifWrong);
 }
 
-export async function clearFailures(db: Queries, email: string): Promise<void> {
+export async function clearFailures(db: Queries, ...emails: string[]): Promise<void> {
   await db.run(sql`
     update sign_in_tries set failures = 0, locked_until = null
-    where email_hash = ${digest(email)}`);
+    where email_hash = any(${emails.map((email) => digest(email))})`);
 }
 
 export async function deleteAttempts(db: Queries, email: string): Promise<void> {

@@ -75,7 +75,7 @@ export async function confirmPassword(
   };
 }
 
-/** Stores a password, and revokes the user's sign-ins, challenges and reset code. */
+/** Stores a password, and revokes the user's sign-ins, challenges, reset code and waiting invite. */
 export async function replacePassword(
   tx: Transaction,
   { userId, passwordHash }: StoredPassword,
@@ -87,7 +87,8 @@ export async function replacePassword(
       temporary_password_until = case when ${temporary} then ${temporaryPasswordUntil} end
     where u.id = ${userId} returning ${userColumns}`);
   await tx.run(sql`
-    with reset as (delete from password_resets where user_id = ${userId})
+    with reset as (delete from password_resets where user_id = ${userId}),
+      invite as (delete from waiting_invites where user_id = ${userId})
     delete from sign_in_challenges where user_id = ${userId}`);
   await endSignIns(tx, userId, { except: keepSignIn });
   await clearFailures(tx, user.email);

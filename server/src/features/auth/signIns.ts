@@ -15,7 +15,8 @@ export async function startSignIn(
 ): Promise<SignedIn> {
   const token = newToken();
   const user = await tx.one<User>(sql`
-    with sign_in as (insert into sign_ins (token_hash, user_id) values (${digest(token)}, ${userId}))
+    with sign_in as (insert into sign_ins (token_hash, user_id) values (${digest(token)}, ${userId})),
+      invite as (delete from waiting_invites where user_id = ${userId})
     update users u set
       has_signed_in = true,
       language = case when u.has_signed_in then u.language else coalesce(${language}, u.language) end

@@ -2,10 +2,10 @@ import type { User } from '@inhopp/contract/directory';
 import { appUrl } from '../../platform/appUrl';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
+import type { Mail } from '../../platform/mail';
 import type { Services } from '../../platform/services';
 import { readableCode } from './codes';
 import { temporaryPasswordMail } from './mails/templates';
-import { trySending } from './mails/send';
 import { hashPassword, replacePassword } from './passwords';
 
 export async function makeTemporaryPassword(): Promise<{ password: string; hash: string }> {
@@ -22,15 +22,13 @@ export function setTemporaryPassword(
   return replacePassword(tx, { userId, passwordHash }, { temporary: true });
 }
 
-/** Call after the commit. Where no mail went out, the password comes back for the admin to see. */
-export async function deliverTemporaryPassword(
+export async function composePasswordMail(
   services: Services,
   user: User,
   password: string,
-): Promise<{ temporaryPassword?: string }> {
+): Promise<Mail> {
   const { chain } = await services.db.one<{ chain: string }>(sql`
     select name as chain from chains where id = ${user.chainId}`);
   const publicUrl = await appUrl(services.db, services, user.chainId);
-  const mail = temporaryPasswordMail(user, { chain, password, publicUrl });
-  return (await trySending(services, mail)) ? {} : { temporaryPassword: password };
+  return temporaryPasswordMail(user, { chain, password, publicUrl });
 }

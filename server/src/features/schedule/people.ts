@@ -4,7 +4,7 @@ import type { Successor } from '@inhopp/contract/staff';
 import type { SwapRequest, TimeAway } from '@inhopp/contract/swaps';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { jsonb, sql, type Sql } from '../../platform/database/sql';
 import { gymsOf } from '../directory/gyms';
 import { removeNotices } from '../notifications/storeNotices';
 import { changeSchedule, type Actor, type ScheduleChange } from './change';
@@ -51,7 +51,7 @@ function reviewGapsOf(change: ScheduleChange, before: User | null, after: User |
 }
 
 /**
- * Call it when a coach has joined, or their gyms, concepts or activity have been saved. They lose
+ * Call it when a coach's gyms, concepts or activity have been saved. They lose
  * their coming sessions at the gyms that they have left, to the successors or else to nobody.
  */
 export function followCoachChange(
@@ -68,6 +68,23 @@ export function followCoachChange(
     if (gymsLeft.length === 0) return;
     await handOver(change, { id: after.id, gymIds: gymsLeft }, successors);
     await release(change, after.id, gymsLeft);
+  });
+}
+
+/** Call it when coaches have only gained gyms or concepts, with what each of them had before. */
+export function followArrivals(
+  tx: Transaction,
+  actor: Actor,
+  coaches: Pick<User, 'id' | 'gymIds' | 'conceptIds'>[],
+): Promise<void> {
+  const before = coaches.map(({ id, gymIds, conceptIds }) => ({ id, gymIds, conceptIds }));
+  return changeSchedule(tx, actor, async (change) => {
+    change.gapsToReview.push(sql`
+      ${inChain(actor.chainId)} and ${asking} and (s.gym_id, s.concept_id) in (
+        select gym_id, concept_id
+        from jsonb_to_recordset(${jsonb(before)}) b (id uuid, "gymIds" uuid[], "conceptIds" uuid[])
+          join users u using (id), unnest(u.gym_ids) gym_id, unnest(u.concept_ids) concept_id
+        where u.active and not (gym_id = any(b."gymIds") and concept_id = any(b."conceptIds")))`);
   });
 }
 

@@ -8,6 +8,7 @@ import { reachOf } from '../notifications/reach';
 import { todayFor } from '../schedule/timeAway';
 import { inOutlook } from './coachOverview';
 import { isStaffOf } from './permissions';
+import { inviteStateOf } from './waitingInvites';
 
 /** The first unbroken run of days away that has not passed, whoever entered them. */
 const nextAway = (today: string): Sql => sql`(
@@ -24,6 +25,7 @@ export async function listCoaches(services: Services, admin: Member): Promise<Co
       ${nextAway(today)} as away, (
         select count(*) from sessions s
         where s.coach_id = u.id and array[s.gym_id] <@ ${admin.gymIds} and ${inOutlook}
-      ) as coming_sessions
+      ) as coming_sessions,
+      ${inviteStateOf(services)} as invite_state
     from users u where ${isStaffOf(admin)}`);
 }

@@ -10,9 +10,10 @@ import { lockChannels } from '../chat/channelLock';
 import { deleteChannel, hasMessages } from '../chat/deleteChannel';
 import { addGym, gymColumns, gymsOf } from '../directory/gyms';
 import { keepEventTimes } from '../events/events';
+import { followArrivals } from '../schedule/people';
 import { keepLocalTimes } from '../schedule/timezone';
 import { findCoach, lockAsAdmin } from './permissions';
-import { extendMembership, saveMembership } from './members';
+import { extendMemberships, saveMembership } from './members';
 import { requireFreeName } from './names';
 
 /** A condition on `gyms g`. An admin whose invite has expired is none. */
@@ -30,7 +31,10 @@ export const isUnusedGym = (admin: Member): Sql => sql`not (
 
 async function becomeAdminOf(tx: Transaction, admin: Member, gymId: string): Promise<User> {
   const added = { gymIds: [gymId], adminGymIds: [gymId], conceptIds: [] };
-  return extendMembership(tx, admin, await findCoach(tx, admin, admin.id), added);
+  const before = await findCoach(tx, admin, admin.id);
+  const [user] = await extendMemberships(tx, [{ before, added }]);
+  await followArrivals(tx, admin, [before]);
+  return found(user);
 }
 
 export async function createGym(tx: Transaction, caller: Member, input: GymInput): Promise<Gym> {

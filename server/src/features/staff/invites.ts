@@ -1,54 +1,66 @@
 import type { User } from '@inhopp/contract/directory';
-import type { PasswordDelivery, Invite } from '@inhopp/contract/staff';
-import { intersection } from 'es-toolkit';
+import type { Invite, Membership, PasswordDelivery } from '@inhopp/contract/staff';
+import { intersection, uniq } from 'es-toolkit';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { eraseStoredAnswers } from '../../platform/http/idempotency';
-import { Problem } from '../../platform/problem';
+import { found, Problem } from '../../platform/problem';
 import type { Services } from '../../platform/services';
 import { clearFailures, deleteAttempts } from '../auth/lock';
+import { trySending } from '../auth/mails/send';
 import { temporaryPasswordUntil } from '../auth/passwords';
-import { deliverTemporaryPassword } from '../auth/temporaryPassword';
+import { composePasswordMail } from '../auth/temporaryPassword';
 import { requireConcepts } from '../directory/concepts';
-import { userColumns } from '../directory/users';
-import { followCoachChange } from '../schedule/people';
+import { publishToAdmins, userColumns } from '../directory/users';
+import { followArrivals } from '../schedule/people';
 import { editCoach } from './editCoach';
-import { addMember, extendMembership } from './members';
+import { addMembers, extendMemberships } from './members';
 import { findCoach, lockAsAdmin } from './permissions';
+import { markMailFailed } from './waitingInvites';
 
-export async function inviteCoach(
+type ListedInvite = Invite & { phone?: string | null };
+
+function membershipOf(admin: Member, invite: Invite): Membership {
+  const { gymIds, conceptIds, role, adminGymIds = role === 'admin' ? gymIds : [] } = invite;
+  for (const gymId of [...gymIds, ...adminGymIds]) requireGym(admin, gymId);
+  return { gymIds, conceptIds, adminGymIds: intersection(adminGymIds, gymIds) };
+}
+
+/** One invite or a team's, to distinct emails. A colleague only gains gyms, rights and concepts. */
+export async function inviteCoaches(
   tx: Transaction,
   caller: Member,
-  invite: Invite,
+  invites: ListedInvite[],
   passwordHash: string,
-): Promise<{ id: string; isNew: boolean }> {
+): Promise<{ added: User[]; joined: User[] }> {
   const admin = await lockAsAdmin(tx, caller);
-  const { gymIds, conceptIds, role, adminGymIds = role === 'admin' ? gymIds : [] } = invite;
-  const membership = { gymIds, conceptIds, adminGymIds: intersection(adminGymIds, gymIds) };
-  for (const gymId of [...gymIds, ...adminGymIds]) requireGym(admin, gymId);
-  await requireConcepts(tx, admin.chainId, conceptIds);
+  const { chainId } = admin;
+  const wanted = new Map(
+    invites.map((invite) => {
+      const { name, email, phone, language = admin.language } = invite;
+      return [email, { name, email, phone, language, ...membershipOf(admin, invite) }];
+    }),
+  );
+  await requireConcepts(tx, chainId, uniq(invites.flatMap(({ conceptIds }) => conceptIds)));
 
-  const colleague = await tx.optional<User>(sql`
+  const colleagues = await tx.all<User>(sql`
     select ${userColumns} from users u
-    where u.email = ${invite.email} and u.chain_id = ${admin.chainId}`);
-  if (colleague) {
-    await extendMembership(tx, admin, colleague, membership);
-    return { id: colleague.id, isNew: false };
-  }
+    where u.email = any(${[...wanted.keys()]}) and u.chain_id = ${chainId}`);
+  const joined = await extendMemberships(
+    tx,
+    colleagues.map((before) => ({ before, added: found(wanted.get(before.email)) })),
+  );
 
-  const coach = await addMember(tx, {
-    ...invite,
-    ...membership,
-    chainId: admin.chainId,
-    language: invite.language ?? admin.language,
-    passwordHash,
-    passwordUntil: temporaryPasswordUntil,
-  });
+  for (const { email } of colleagues) wanted.delete(email);
+  const account = { chainId, passwordHash, passwordUntil: temporaryPasswordUntil };
+  const added = await addMembers(tx, account, [...wanted.values()]);
   // They may have tried to sign in before they had an account.
-  await clearFailures(tx, invite.email);
-  await followCoachChange(tx, admin, null, coach);
-  return { id: coach.id, isNew: true };
+  await clearFailures(tx, ...wanted.keys());
+
+  const strangers = added.map(({ id }) => ({ id, gymIds: [], conceptIds: [] }));
+  await followArrivals(tx, admin, [...colleagues, ...strangers]);
+  return { added, joined };
 }
 
 /** Another gym's invite to the same person stands. Without one, nothing of them is kept. */
@@ -69,7 +81,12 @@ export async function sendPassword(
   user: User,
   password: string,
 ): Promise<PasswordDelivery> {
-  const { temporaryPassword } = await deliverTemporaryPassword(services, user, password);
-  if (!temporaryPassword) return { user, delivery: 'mailed' };
-  return { user, delivery: services.mailer ? 'mail_failed' : 'no_mail', temporaryPassword };
+  if (!services.mailer) return { user, delivery: 'no_mail', temporaryPassword: password };
+  const mail = await composePasswordMail(services, user, password);
+  if (await trySending(services, mail)) return { user, delivery: 'mailed' };
+  await services.db.transaction(async (tx) => {
+    await markMailFailed(tx, user.id);
+    publishToAdmins(tx, user);
+  });
+  return { user, delivery: 'mail_failed', temporaryPassword: password };
 }

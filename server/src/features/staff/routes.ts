@@ -1,22 +1,19 @@
-import { limits } from '@inhopp/contract/limits';
 import type { Feature } from '../../platform/feature';
 import { route, writeRoute } from '../../platform/http/route';
-import { rateLimit } from '../../platform/rateLimit';
 import { limitAddress } from '../auth/addressLimit';
 import { checkSetupCode } from '../auth/setupCodes';
-import { makeTemporaryPassword } from '../auth/temporaryPassword';
 import { chainUsage, renameChain } from './chain';
 import { listCoaches } from './coachList';
 import { coachPageRoutes } from './coachPageRoutes';
 import { createConcept, deleteConcept, editConcept } from './concepts';
 import { editCoach } from './editCoach';
 import { createGym, deleteGym, editGym, takeOverGym } from './gyms';
-import { inviteCoach, removeInvite, sendPassword } from './invites';
+import { inviteRoutes } from './inviteRoutes';
+import { removeInvite } from './invites';
+import { mailInvites } from './mailInvites';
 import { findCoach } from './permissions';
-import { removeTwoStep, renewPassword } from './recovery';
+import { removeTwoStep } from './recovery';
 import { firstSteps, setUpChain } from './setup';
-
-const limitNewPasswords = rateLimit('new-passwords', limits.newPasswordsPerHour, 3600);
 
 export const staff: Feature = {
   routes: [
@@ -33,22 +30,7 @@ export const staff: Feature = {
 
     route('GET /admin/coaches', (context) => listCoaches(context, context.caller)),
 
-    route('POST /admin/coaches', async (context) => {
-      const { db, caller, body } = context;
-      await limitNewPasswords(db, caller.id);
-      const { password, hash } = await makeTemporaryPassword();
-      // A repeat of the call skips the work, so it must not hand over this unused password.
-      let isNew = false;
-      const id = await context.transact(async (tx) => {
-        const invited = await inviteCoach(tx, caller, body, hash);
-        isNew = invited.isNew;
-        return invited.id;
-      });
-      const user = await findCoach(db, caller, id);
-      return isNew
-        ? sendPassword(context, user, password)
-        : { user, delivery: 'unchanged' as const };
-    }),
+    ...inviteRoutes,
 
     writeRoute('PATCH /admin/coaches/:id', ({ tx, caller, params, body }) =>
       editCoach(tx, caller, params.id, body),
@@ -59,11 +41,6 @@ export const staff: Feature = {
     ),
 
     ...coachPageRoutes,
-
-    route('POST /admin/coaches/:id/temporary-password', async (context) => {
-      await limitNewPasswords(context.db, context.caller.id);
-      return renewPassword(context, context.caller, context.params.id, context.body);
-    }),
 
     route('DELETE /admin/coaches/:id/2fa', (context) =>
       removeTwoStep(context, context.caller, context.params.id),
@@ -97,4 +74,5 @@ export const staff: Feature = {
       deleteConcept(tx, caller, params.id),
     ),
   ],
+  chores: [mailInvites],
 };

@@ -3,12 +3,13 @@ import type { AnswerOf, ParsedBodyOf } from '@inhopp/contract/calls';
 import type { Member } from '../../platform/callers';
 import type { Database } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
+import { found } from '../../platform/problem';
 import { hashNewPassword } from '../auth/passwords';
 import { checkSetupCode, redeemSetupCode } from '../auth/setupCodes';
 import { startSignIn } from '../auth/signIns';
 import { addConcepts } from '../directory/concepts';
 import { addGym } from '../directory/gyms';
-import { addMember } from './members';
+import { addMembers } from './members';
 import { distinctNames } from './names';
 
 /** Creates a chain with its first gym, concepts and admin. A refusal leaves the code unused. */
@@ -31,17 +32,11 @@ export async function setUpChain(
       chainId,
       distinctNames(setup.concepts).map((name) => ({ name })),
     );
-    const admin = await addMember(tx, {
-      chainId,
-      email: setup.email,
-      name: setup.name,
-      language: setup.language,
-      gymIds: [gym.id],
-      adminGymIds: [gym.id],
-      conceptIds: [],
-      passwordHash,
-    });
-    return startSignIn(tx, admin.id);
+    const { email, name, language } = setup;
+    const [admin] = await addMembers(tx, { chainId, passwordHash }, [
+      { email, name, language, gymIds: [gym.id], adminGymIds: [gym.id], conceptIds: [] },
+    ]);
+    return startSignIn(tx, found(admin).id);
   });
 }
 

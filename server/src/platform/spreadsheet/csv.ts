@@ -16,13 +16,18 @@ function tableScore(sample: string, delimiter: string): number {
   return Math.max(0, ...widths.map(([width, lines]) => (Number(width) - 1) * lines ** 2));
 }
 
-export function readCsv(file: Buffer, maxLines: number): Sheet {
+export function decodeText(file: Buffer): string {
   const { encoding } = detect(file, { detectEncodings });
-  const text = iconv.decode(file, encoding ?? 'utf8').replace(/\r+\n|\r/g, '\n');
+  return iconv.decode(file, encoding ?? 'utf8').replace(/\r+\n|\r/g, '\n');
+}
+
+export function readCsv(file: Buffer, maxLines: number, separator?: string): Sheet {
+  const text = decodeText(file);
   const lines: Line[] = [];
   let line = 0;
   Papa.parse<string[]>(text, {
-    delimiter: maxBy(separators, (each) => tableScore(text.slice(0, sampleLength), each)),
+    delimiter:
+      separator ?? maxBy(separators, (each) => tableScore(text.slice(0, sampleLength), each)),
     newline: '\n',
     step({ data, errors }) {
       line++;

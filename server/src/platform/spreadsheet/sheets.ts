@@ -10,11 +10,15 @@ const otherFormats = /^(d0cf11e0|25504446|89504e47|ffd8ff)/;
 /** The cells of a CSV or xlsx file. It blocks, so it belongs inside a `boundedReader`. */
 export async function readSheets(
   file: Buffer,
-  { maxLines, withHidden }: { maxLines: number; withHidden?: boolean },
+  {
+    maxLines,
+    withHidden,
+    separator,
+  }: { maxLines: number; withHidden?: boolean; separator?: string },
 ): Promise<Sheet[]> {
   if (otherFormats.test(file.toString('hex', 0, 4))) throw new Problem('unreadable_file');
   try {
-    const sheets = isWorkbook(file) ? await readXlsx(file) : [readCsv(file, maxLines)];
+    const sheets = isWorkbook(file) ? await readXlsx(file) : [readCsv(file, maxLines, separator)];
     const visible = sheets.filter(({ hidden }) => !hidden);
     if (visible.some(({ lines }) => lines.length > maxLines)) {
       throw new Problem('too_many_rows', { limit: maxLines });

@@ -1,0 +1,4 @@
+import { answerParent } from '../../../platform/spreadsheet/bounded';
+import { readStaffList } from './read';
+
+answerParent(readStaffList);

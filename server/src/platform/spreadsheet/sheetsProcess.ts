@@ -1,4 +1,0 @@
-import { answerParent } from './bounded';
-import { readSheets } from './sheets';
-
-answerParent(readSheets);

@@ -1,0 +1,1 @@
+insert into waiting_invites (user_id, mail_failed) values (:anna, true);
