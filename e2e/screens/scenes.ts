@@ -32,6 +32,14 @@ const timetable = upload('timetable.file.choose', 'spring.csv', [
   'Tuesday;21:00-21:45;Pilates;Studio 2;Freja',
   'Wednesday;evening;Yoga;Studio 2;',
 ]);
+const staffList = upload('invites.source.choose', 'team.csv', [
+  'Name;Email;Phone;Concepts;Born',
+  'Alva Sjöberg;alva@example.com;701740611;Spinning, Boxfit;1994',
+  'Kim Öst;kim.ost@example.com;070-174 06 12;Yoga;1988',
+  'Kim Öst;kim.ost@example.com;;Spinning;1988',
+  'Eva Lind;eva.example.com;;;1979',
+  `Omar Haddad;${emailOf('Omar')};;;1990`,
+]);
 const term = [
   timetable,
   next,
@@ -232,6 +240,12 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
   Settle: {
     list: ['admin', `hours/settle?${lastWeeks}`],
     who: ['admin', `hours/settle?${lastWeeks}`, tap('hours.settle.someoneElse')],
+  },
+  InviteMany: {
+    list: ['admin', 'invite-many'],
+    review: ['admin', 'invite-many', staffList],
+    rows: ['admin', 'invite-many', staffList, tap('invites.review.all')],
+    remind: ['admin', 'coaches', tap('invites.remind.action')],
   },
   Gyms: {
     list: ['admin', 'gyms'],

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import pg from 'pg';
 import { setupCodeIn } from '../../dev/caller';
 import { findFreePort } from '../../dev/freePort';
@@ -43,6 +44,13 @@ export async function startTestServer() {
       } finally {
         running = await startServerProcess(settings);
       }
+    },
+    /** Does the work while the server, at the same address, has no mail set up. */
+    async withoutMail(work: () => Promise<unknown>) {
+      await this.restart(async () => {
+        const mailless = await startServerProcess(omit(settings, ['SMTP_URL']));
+        await work().finally(() => mailless.stop());
+      });
     },
     restartDatabase: postgres.restart,
     /** Runs one of the operator's commands. */

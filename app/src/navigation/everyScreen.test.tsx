@@ -181,6 +181,7 @@ const visits = {
   Hours: { shows: 'Corrected 4 Jan', sheets: [/^December 2026/] },
   CoachHours: { params: { id: maja.id }, shows: 'For Hugo' },
   Settle: { shows: 'Hugo Ek led it', sheets: ['Someone else'] },
+  InviteMany: { shows: 'Bring your staff list' },
   Gyms: { shows: 'Södermalm', sheets: [/Puls/, /Södermalm/, /Spinning/] },
 };
 

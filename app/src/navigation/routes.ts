@@ -53,6 +53,7 @@ export const stackRoutes: Record<keyof StackParams, [path: string, audience: Aud
     Hours: ['hours', 'admin'],
     CoachHours: ['hours/coach/:id', 'admin'],
     Settle: ['hours/settle', 'admin'],
+    InviteMany: ['invite-many', 'admin'],
     Gyms: ['gyms', 'admin'],
     ServerStatus: ['server-status', 'admin'],
   };

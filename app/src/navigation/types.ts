@@ -52,6 +52,7 @@ export type StackParams = {
   MyHours: Omit<HoursParams, 'gymId'> | undefined;
   CoachHours: HoursParams & { id: string };
   Settle: HoursParams | undefined;
+  InviteMany: { gymId?: string } | undefined;
   Gyms: undefined;
   ServerStatus: undefined;
 

@@ -1,15 +1,26 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import type { LocalFile } from './localFile';
 
 // The receiving app may read a file after the share sheet has closed, so it cannot go at once.
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 
-/** Hands a text file to the system's share sheet. The web downloads it. */
-export async function shareTextFile(name: string, mimeType: string, text: string): Promise<void> {
+async function writeText(name: string, text: string): Promise<string> {
   const file = new File(sharedFolder(), name);
   file.create({ overwrite: true, intermediates: true });
   await file.write(text);
-  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  return file.uri;
+}
+
+/** Hands a text file to the system's share sheet. The web downloads it. */
+export async function shareTextFile(name: string, mimeType: string, text: string): Promise<void> {
+  await shareAsync(await writeText(name, text), { mimeType, dialogTitle: name });
+}
+
+/** For an upload. A phone can send only a file that is on its disk. */
+export async function textAsFile(text: string): Promise<LocalFile> {
+  const name = 'pasted.txt';
+  return { name, type: 'text/plain', uri: await writeText(name, text) };
 }
 
 /** Downloads straight to a file, which may be larger than the app's memory, and shares it. */

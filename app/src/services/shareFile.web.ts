@@ -1,3 +1,5 @@
+import type { LocalFile } from './localFile';
+
 const timeToStartDownload = 60_000;
 
 function save(name: string, content: Blob): void {
@@ -20,6 +22,10 @@ export async function shareDownload(
   const response = await fetch(url, { headers });
   if (!response.ok) throw new Error(`The download was refused with ${response.status}`);
   save(name, await response.blob());
+}
+
+export async function textAsFile(text: string): Promise<LocalFile> {
+  return { name: 'pasted.txt', type: 'text/plain', uri: '', blob: new Blob([text]) };
 }
 
 /** A download is the user's own file, and the app keeps no copy. */

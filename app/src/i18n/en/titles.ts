@@ -36,6 +36,7 @@ export const titles = {
   MyHours: 'My hours',
   CoachHours: 'Hours',
   Settle: 'Sessions to settle',
+  InviteMany: 'Invite many',
   Gyms: 'Gyms and concepts',
   ServerStatus: 'Server status',
   SignIn: 'Sign in',

@@ -14,6 +14,7 @@ export { frame } from './frame';
 export { gyms } from './gyms';
 export { hours } from './hours';
 export { inbox } from './inbox';
+export { invites } from './invites';
 export { lead } from './lead';
 export { manage } from './manage';
 export { mySessions } from './mySessions';

@@ -38,6 +38,7 @@ export const titles: typeof english = {
   MyHours: 'Mina timmar',
   CoachHours: 'Timmar',
   Settle: 'Pass att reda ut',
+  InviteMany: 'Bjud in många',
   Gyms: 'Gym och koncept',
   ServerStatus: 'Serverstatus',
   SignIn: 'Logga in',

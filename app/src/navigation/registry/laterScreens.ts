@@ -36,6 +36,7 @@ export { SignInCodeScreen as SignInCode } from '@/screens/SignIn/SignInCodeScree
 export { CoachesScreen as Coaches } from '@/screens/Staff/CoachesScreen';
 export { CoachScreen as Coach } from '@/screens/Staff/CoachScreen';
 export { GymsScreen as Gyms } from '@/screens/Staff/GymsScreen';
+export { InviteManyScreen as InviteMany } from '@/screens/Staff/InviteMany';
 export { TimeAwayScreen as TimeAway } from '@/screens/TimeAway/TimeAwayScreen';
 export { CopyWeekScreen as CopyWeek } from '@/screens/Timetable/CopyWeekScreen';
 export { ExportTimetableScreen as ExportTimetable } from '@/screens/Timetable/ExportTimetableScreen';

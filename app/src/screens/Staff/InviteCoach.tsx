@@ -1,4 +1,3 @@
-import { languages } from '@inhopp/contract/choices';
 import { limits } from '@inhopp/contract/limits';
 import {
   inviteSchema,
@@ -6,10 +5,11 @@ import {
   type Membership,
   type PasswordDelivery,
 } from '@inhopp/contract/staff';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { Card, Field, Segments, TextField } from '@/components/common';
+import { Card, ListCard, ListRow, TextField } from '@/components/common';
 import { EmailField } from '@/components/features/account/EmailField';
 import { Page } from '@/components/features/frame';
 import { Submit } from '@/components/features/frame/Submit';
@@ -19,9 +19,11 @@ import { inviteCoach } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
 import { AccessFields } from './AccessFields';
 import { HandoverSheet } from './HandoverSheet';
+import { InviteLanguage } from './InviteLanguage';
 
 export function InviteCoach(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { adminGymIds, language } = useMe();
   const nameField = useRef<TextInput>(null);
   const emailField = useRef<TextInput>(null);
@@ -56,6 +58,16 @@ export function InviteCoach(): ReactElement {
       title={t('coaches.invite')}
       footer={<Submit form={form} label={t('coaches.sendInvite')} />}
     >
+      <ListCard>
+        <ListRow
+          bold
+          icon="team"
+          hue="teal"
+          title={t('titles.InviteMany')}
+          detail={t('invites.fromList')}
+          onPress={() => navigation.dispatch(StackActions.replace('InviteMany'))}
+        />
+      </ListCard>
       <Card>
         <TextField
           {...form.field('name')}
@@ -72,14 +84,10 @@ export function InviteCoach(): ReactElement {
           autoComplete="off"
           returnKeyType="done"
         />
-        <Field label={t('coaches.language')}>
-          <Segments
-            label={t('coaches.language')}
-            options={languages.map((value) => ({ value, label: t(`coaches.languages.${value}`) }))}
-            value={form.values.language ?? language}
-            onChange={(chosen) => form.set({ language: chosen })}
-          />
-        </Field>
+        <InviteLanguage
+          value={form.values.language ?? language}
+          onChange={(chosen) => form.set({ language: chosen })}
+        />
       </Card>
       <AccessFields form={form} />
       {handover && (
