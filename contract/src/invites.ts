@@ -81,14 +81,14 @@ export const inviteCalls = {
   'POST /admin/team/preview': {
     summary: 'Read a staff list: a CSV or xlsx file, or addresses from a mail. Writes nothing',
     access: 'admin',
-    uploadBytes: limits.staffListBytes,
+    uploadBytes: limits.timetableBytes,
     body: uploadSchema,
     answer: previewSchema,
   },
   'POST /admin/team': {
     summary: 'Invite everyone in a staff list, or nobody',
     access: 'admin',
-    uploadBytes: limits.staffListBytes,
+    uploadBytes: limits.timetableBytes,
     body: uploadSchema,
     answer: savedSchema,
   },

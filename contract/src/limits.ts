@@ -18,7 +18,6 @@ export const limits = {
   staff: 20_000,
   newPasswordsPerHour: 5_000,
   staffListRows: 2_000,
-  staffListBytes: 5 * 1024 * 1024,
   staffListNames: 200,
   staffListsPerMinute: 300,
   staffListRowsPerHour: 100_000,

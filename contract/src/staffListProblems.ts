@@ -3,6 +3,7 @@ import { limits } from './limits';
 /** What can be wrong with a staff list's row. `{{value}}` is what the list says. Free of zod. */
 export const staffListProblems = {
   missing_name: 'There is no name',
+  half_name: 'The first or last name is missing',
   bad_name: `“{{value}}” is not a name of at most ${limits.name} characters`,
   garbled_name: 'Letters are lost in “{{value}}”. Save the file as xlsx or CSV UTF-8',
   missing_email: 'There is no email address',

@@ -1,15 +1,11 @@
-import { limits } from '@inhopp/contract/limits';
 import type {
   ImportChoices,
   SavedImport,
   TimetablePreview,
   WeekCopy,
 } from '@inhopp/contract/timetable';
-import { RequestError } from '@/api/requestError';
 import { timetableApi, type ExportedPeriod, type TimetableUpload } from '@/api/services/timetable';
 import { currentLanguage, t } from '@/i18n';
-import type { LocalFile } from '@/services/localFile';
-import { pickDocument } from '@/services/pickDocument';
 import { shareTextFile } from '@/services/shareFile';
 import { directory } from './directory';
 import { isRefusal } from './failures';
@@ -17,26 +13,6 @@ import { defineResource } from './loader';
 import { selections } from './sessions/sync';
 
 export type { ExportedPeriod };
-
-// Android and Windows each have their own name for CSV.
-const fileTypes = [
-  'text/csv',
-  'text/comma-separated-values',
-  'text/tab-separated-values',
-  'text/plain',
-  'application/vnd.ms-excel',
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-];
-
-export const pickTimetable = (): Promise<LocalFile | undefined> => pickDocument(fileTypes);
-
-/** Every step sends the file, and a browser will not reread one that has since been saved again. */
-export async function holdTimetable(file: LocalFile): Promise<LocalFile> {
-  if ((file.size ?? 0) > limits.timetableBytes) {
-    throw new RequestError('too_large', 413, { megabytes: limits.timetableBytes / 1024 / 1024 });
-  }
-  return { ...file, blob: file.blob && new Blob([await file.blob.arrayBuffer()]) };
-}
 
 /** At one gym, or without one at all that I run. */
 export const plannedWeeks = defineResource({

@@ -5,7 +5,8 @@ import type { TimetableUpload } from '@/api/services/timetable';
 import { useAction } from '@/hooks/forms/useAction';
 import { onFileDropped } from '@/services/droppedFile';
 import type { LocalFile } from '@/services/localFile';
-import { holdTimetable, pickTimetable, previewTimetable, saveTimetable } from '@/store/timetable';
+import { holdSpreadsheet, pickSpreadsheet } from '@/store/spreadsheetFile';
+import { previewTimetable, saveTimetable } from '@/store/timetable';
 import { choicesUpTo, isBefore, stepAfter, stepsFor, type ImportStep } from '@/utils/importSteps';
 import { useReview, type Review } from './useReview';
 
@@ -36,7 +37,7 @@ export function useTimetableImport(gymId: string): TimetableImport {
 
   const advance = useAction(
     async ({ from, ...upload }: TimetableUpload & { from: ImportStep }) => {
-      const held = upload.file === file ? file : await holdTimetable(upload.file);
+      const held = upload.file === file ? file : await holdSpreadsheet(upload.file);
       const read = await previewTimetable({
         gymId,
         file: held,
@@ -76,7 +77,7 @@ export function useTimetableImport(gymId: string): TimetableImport {
     error: advance.error ?? review.error,
     choose: unlessAdvancing(review.choose),
     revise: unlessAdvancing(review.revise),
-    pickFile: () => pickTimetable().then(open),
+    pickFile: () => pickSpreadsheet().then(open),
     proceed:
       step === 'review'
         ? review.save

@@ -16,7 +16,7 @@ import { textAsFile } from '@/services/shareFile';
 import { isRefusal } from '@/store/failures';
 import { saveConcept } from '@/store/gyms';
 import { previewStaffList, saveStaffList } from '@/store/invites';
-import { holdTimetable, pickTimetable } from '@/store/timetable';
+import { holdSpreadsheet, pickSpreadsheet } from '@/store/spreadsheetFile';
 
 interface Review {
   upload: StaffListUpload;
@@ -58,7 +58,9 @@ export function useStaffList(gymId: string, language: StaffListChoices['language
   const reading = useAction(
     async ({ source, choices, newConcept }: Reading, key) => {
       if (newConcept) await saveConcept(undefined, { name: newConcept }, key);
-      const file = await (typeof source === 'string' ? textAsFile(source) : holdTimetable(source));
+      const file = await (typeof source === 'string'
+        ? textAsFile(source)
+        : holdSpreadsheet(source));
       await show({ file, gymId, choices });
     },
     { inline: true },
@@ -104,7 +106,7 @@ export function useStaffList(gymId: string, language: StaffListChoices['language
     busy,
     error: reading.error ?? (hasChanged ? t('invites.review.changed') : saving.error),
     open,
-    pickFile: () => pickTimetable().then((file) => file && open(file)),
+    pickFile: () => pickSpreadsheet().then((file) => file && open(file)),
     choose,
     match(match) {
       const others = names.filter(({ kind, name }) => kind !== match.kind || name !== match.name);

@@ -87,6 +87,7 @@ export const invites = {
     needs_slip_other: '{{count}} coaches have no password yet.',
   },
   state: {
+    sent: 'Invited {{when}}',
     sending: 'Sending invite',
     delayed: 'Email delayed',
     failed: 'Email failed',

@@ -41,6 +41,7 @@ export const invites: typeof english = {
   },
   problems: {
     missing_name: 'Namn saknas',
+    half_name: 'För- eller efternamn saknas',
     bad_name: `”{{value}}” är inte ett namn på högst ${limits.name} tecken`,
     garbled_name: 'Bokstäver har försvunnit i ”{{value}}”. Spara filen som xlsx eller CSV UTF-8',
     missing_email: 'E-postadress saknas',
@@ -101,6 +102,7 @@ export const invites: typeof english = {
     needs_slip_other: '{{count}} instruktörer har inget lösenord än.',
   },
   state: {
+    sent: 'Inbjuden {{when}}',
     sending: 'Inbjudan skickas',
     delayed: 'Mejlet dröjer',
     failed: 'Mejlet gick inte iväg',

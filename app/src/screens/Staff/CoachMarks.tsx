@@ -8,6 +8,7 @@ import { Pill } from '@/components/common';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { useToday } from '@/hooks/time/useNow';
 import { useMe } from '@/store/signIn';
+import { InviteMark } from './InviteMark';
 import { useSignInTrouble } from './useSignInTrouble';
 
 /** Their time away, if it has begun or begins within the next weeks. */
@@ -31,6 +32,7 @@ export function CoachMarks({ coach }: { coach: Coach }): ReactElement {
         <Pill hue="purple" label={t('frame.admin')} />
       )}
       {me.id === coach.id && <Pill solid hue="blue" label={t('common.you')} />}
+      <InviteMark coach={coach} />
       {trouble && <Pill hue="red" label={t(`coaches.trouble.${trouble}.mark`)} />}
       {away &&
         (away.from <= today ? (

@@ -18,6 +18,7 @@ import { useDirectory } from '@/hooks/common/useDirectory';
 import { statusOf } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
 import { namesOf } from '@/utils/lists';
+import { InviteMark } from './InviteMark';
 import { ReachLine, ReachNotice } from './Reach';
 import { useOtherGyms } from './useOtherGyms';
 import { useSignInTrouble } from './useSignInTrouble';
@@ -75,6 +76,7 @@ export function CoachProfile({ coach, ofAccount }: Props): ReactElement {
             {(ofAccount || status !== 'active') && (
               <Pill hue={statusHues[status]} label={t(`coaches.status.${status}`)} />
             )}
+            {coach.inviteState && <InviteMark coach={coach} />}
             {!ofAccount &&
               concepts.map((concept) => (
                 <Pill

@@ -2,7 +2,7 @@ import type { Coach } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { listContent, NoMatches, Row, Stack, Text } from '@/components/common';
+import { Button, listContent, NoMatches, Row, Stack, Text } from '@/components/common';
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import type { RouteProps } from '@/navigation/types';
@@ -12,21 +12,31 @@ import { layout } from '@/theme';
 import { CoachList } from './CoachList';
 import { CoachTable } from './CoachTable';
 import { useCoachFilters } from './useCoachFilters';
+import { useUnusedInvites } from './useUnusedInvites';
 
 export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactElement {
   const { t } = useTranslation();
   const wide = useWideLayout();
   const query = useResource(coaches);
   const { searchField, pills, matches } = useCoachFilters();
+  const invites = useUnusedInvites(query.data ?? []);
   const open = ({ id }: Coach): void => navigation.navigate('Coach', { id });
   const empty = <NoMatches text={t('coachPage.noMatches')} />;
   const invite = (
-    <OnlineButton
-      compact={wide}
-      icon="user-add"
-      label={t('coaches.invite')}
-      onPress={() => navigation.navigate('Coach')}
-    />
+    <>
+      <Button
+        compact={wide}
+        variant="secondary"
+        label={t('titles.InviteMany')}
+        onPress={() => navigation.navigate('InviteMany')}
+      />
+      <OnlineButton
+        compact={wide}
+        icon="user-add"
+        label={t('coaches.invite')}
+        onPress={() => navigation.navigate('Coach')}
+      />
+    </>
   );
 
   if (wide)
@@ -46,12 +56,14 @@ export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactEleme
         }
       >
         <Stack grow style={listContent}>
+          {invites.card}
           <Loaded query={query}>
             {(all) =>
               all.some(matches) ? <CoachTable coaches={all.filter(matches)} onOpen={open} /> : empty
             }
           </Loaded>
         </Stack>
+        {invites.sheet}
       </Page>
     );
 
@@ -70,12 +82,14 @@ export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactEleme
         {(all) => (
           <CoachList
             coaches={all.filter(matches)}
+            above={invites.card}
             empty={empty}
             onOpen={open}
             onRefresh={query.refresh}
           />
         )}
       </Loaded>
+      {invites.sheet}
     </Page>
   );
 }

@@ -1,7 +1,12 @@
+import { dayMs } from '@inhopp/contract/days';
+import { limits } from '@inhopp/contract/limits';
 import type { Coach } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/common';
+import { useDateWords } from '@/hooks/time/useDateWords';
+import { useNow } from '@/hooks/time/useNow';
+import { statusOf } from '@/store/coaches';
 
 const looks = {
   sending: { hue: 'blue', icon: 'mail' },
@@ -10,9 +15,18 @@ const looks = {
   needs_slip: { hue: 'yellow', icon: 'key' },
 } as const;
 
-/** Why an invite has not reached its coach. */
-export function InviteMark({ coach: { inviteState } }: { coach: Coach }): ReactElement | null {
+/** When an unused invite went out, or why it has not. */
+export function InviteMark({ coach }: { coach: Coach }): ReactElement | null {
   const { t } = useTranslation();
-  if (!inviteState) return null;
-  return <Pill {...looks[inviteState]} label={t(`invites.state.${inviteState}`)} />;
+  const { relative } = useDateWords();
+  const now = useNow();
+  const { inviteState, passwordExpiresAt } = coach;
+  if (inviteState)
+    return <Pill {...looks[inviteState]} label={t(`invites.state.${inviteState}`)} />;
+
+  const expiresAt = passwordExpiresAt ? Date.parse(passwordExpiresAt) : 0;
+  if (statusOf(coach) !== 'invited' || expiresAt <= now) return null;
+  const sentAt = expiresAt - limits.temporaryPasswordDays * dayMs;
+  const when = relative(Math.min(sentAt, now), now).toLowerCase();
+  return <Pill hue="blue" label={t('invites.state.sent', { when })} />;
 }

@@ -44,7 +44,7 @@ const qualifies = (coach: User | null): Sql =>
     : sql`false`;
 
 /** The gaps that the coach is no longer qualified for, and those that should now ask them. */
-function reviewGapsOf(change: ScheduleChange, before: User | null, after: User | null): void {
+function reviewGapsOf(change: ScheduleChange, before: User, after: User | null): void {
   change.gapsToReview.push(sql`
     ${inChain(change.actor.chainId)} and ${qualifies(before)} <> ${qualifies(after)}
     and (${qualifies(before)} or ${asking})`);
@@ -57,13 +57,13 @@ function reviewGapsOf(change: ScheduleChange, before: User | null, after: User |
 export function followCoachChange(
   tx: Transaction,
   actor: Actor,
-  before: User | null,
+  before: User,
   after: User,
   successors: Successor[] = [],
 ): Promise<void> {
   return changeSchedule(tx, actor, async (change) => {
     reviewGapsOf(change, before, after);
-    if (!before?.active) return;
+    if (!before.active) return;
     const gymsLeft = before.gymIds.filter((id) => !after.active || !after.gymIds.includes(id));
     if (gymsLeft.length === 0) return;
     await handOver(change, { id: after.id, gymIds: gymsLeft }, successors);

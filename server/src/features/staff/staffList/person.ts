@@ -74,12 +74,14 @@ export function readPerson(line: Line, columns: Column[], options: ReadOptions):
   const numbers = [...cellsOf('mobile', 'phone'), ...(after && email ? [after] : [])];
   const phone = numbers.map((number) => readPhone(number, options.inSweden)).find(Boolean);
 
+  const isHalfName = !cell('name') && cellsOf('first', 'last').length === 1;
   const problems = [
-    nameProblem(name),
-    !email && rowProblem(address ? 'bad_email' : 'missing_email', address),
+    nameProblem(name) ?? (isHalfName && rowProblem('half_name')),
+    addresses.size > 1
+      ? rowProblem('several_emails')
+      : !email && rowProblem(address ? 'bad_email' : 'missing_email', address),
     !phone && numbers[0] && rowProblem('bad_phone', numbers[0]),
   ];
-  if (addresses.size > 1) problems[1] = rowProblem('several_emails');
   return {
     name,
     email: email ?? '',

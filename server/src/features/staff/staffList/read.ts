@@ -58,7 +58,7 @@ function isNote(line: Line, isAboveEveryone: boolean): boolean {
   const [first = '', second] = filled(line);
   if (line.cells.some(hasEmail)) return false;
   if (isAboveEveryone || /^(#|(totalt?|summa|sum|antal|count)\b)/i.test(first)) return true;
-  return !second && /[\d:]/.test(first);
+  return !second && /[\d:]|^\P{L}+$/u.test(first);
 }
 
 function readSheet(sheet: Sheet, label: string, options: ReadOptions, list: StaffList): Column[] {

@@ -52,6 +52,11 @@ test.each([
   expect([second.line, ...codes(second)]).toEqual([4, code]);
 });
 
+test('half a name is pointed out, and a line without letters is no person', async () => {
+  const list = 'Förnamn;Efternamn;E-post\n;Ek;bo@example.com\n***';
+  expect((await people(list)).map(codes)).toEqual([['half_name']]);
+});
+
 test('nobody on one long line is dropped in silence', async () => {
   expect((await people('a@example.com, b@example.com')).map(codes)).toEqual([
     ['missing_name'],

@@ -25,6 +25,8 @@ type Account = Pick<User, 'email' | 'chainId' | 'active' | 'gymIds' | 'conceptId
 type Matched = Pick<StaffListPreview, 'rows' | 'unmatched'>;
 
 const maxProblemsInRow = 10;
+// The coach can put these right once they have signed in.
+const harmless = ['half_name', 'bad_phone'];
 
 function matchNames({ list, gymId, choices }: Upload, choosable: Choosable): Matched {
   const keyOf = (kind: Kind, name: string): string => `${kind} ${nameKey(name)}`;
@@ -63,7 +65,8 @@ function matchNames({ list, gymId, choices }: Upload, choosable: Choosable): Mat
       });
     const gymIds = names.gym.length > 0 ? uniq(idsOf('gym')) : [gymId];
     const conceptIds = uniq(idsOf('concept'));
-    const isSound = gymIds.length > 0 && person.problems.every(({ code }) => code === 'bad_phone');
+    const isSound =
+      gymIds.length > 0 && person.problems.every(({ code }) => harmless.includes(code));
     return {
       ...person,
       gymIds,

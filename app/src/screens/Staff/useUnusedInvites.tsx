@@ -14,8 +14,11 @@ import { sizes, spacing } from '@/theme';
 import { sortedByName } from '@/utils/lists';
 import { SlipsSheet } from './SlipsSheet';
 
-/** Counts the invites that nobody has used, and offers to send them all again. */
-export function UnusedInvites({ coaches }: { coaches: Coach[] }): ReactElement {
+/**
+ * `card` counts the invites that nobody has used, and offers to send them all again. `sheet` holds
+ * passwords that are shown once, so draw it where a change of layout leaves it mounted.
+ */
+export function useUnusedInvites(coaches: Coach[]): { card?: ReactElement; sheet?: ReactElement } {
   const { t } = useTranslation();
   const me = useMe();
   const online = useOnline();
@@ -40,40 +43,39 @@ export function UnusedInvites({ coaches }: { coaches: Coach[] }): ReactElement {
     },
   );
 
-  return (
-    <>
-      {unused.length > 0 && (
-        <Card compact>
-          <Row wrap gap="none" style={styles.row}>
-            <Row style={styles.words}>
-              <IconCircle icon="mail" hue={stuck.length > 0 ? 'red' : 'blue'} />
-              <Stack gap="none" grow>
-                <Text variant="strong">{t('invites.unused', { count: unused.length })}</Text>
-                {stuck.length > 0 && (
-                  <Text variant="caption" tone="red">
-                    {t('invites.notArrived', { count: stuck.length })}
-                  </Text>
-                )}
-              </Stack>
-            </Row>
+  const card = (
+    <Card compact>
+      <Row wrap gap="none" style={styles.row}>
+        <Row style={styles.words}>
+          <IconCircle icon="mail" hue={stuck.length > 0 ? 'red' : 'blue'} />
+          <Stack gap="none" grow>
+            <Text variant="strong">{t('invites.unused', { count: unused.length })}</Text>
             {stuck.length > 0 && (
-              <TextLink
-                label={t('invites.slips.make')}
-                disabled={!online}
-                onPress={() => setSlipsFor(sortedByName(stuck).map(({ id }) => id))}
-              />
+              <Text variant="caption" tone="red">
+                {t('invites.notArrived', { count: stuck.length })}
+              </Text>
             )}
-            <TextLink
-              label={t('invites.remind.action')}
-              disabled={!online || reminder.busy || count === 0}
-              onPress={() => reminder.run()}
-            />
-          </Row>
-        </Card>
-      )}
-      {slipsFor && <SlipsSheet coachIds={slipsFor} onClose={() => setSlipsFor(undefined)} />}
-    </>
+          </Stack>
+        </Row>
+        {stuck.length > 0 && (
+          <TextLink
+            label={t('invites.slips.make')}
+            disabled={!online}
+            onPress={() => setSlipsFor(sortedByName(stuck).map(({ id }) => id))}
+          />
+        )}
+        <TextLink
+          label={t('invites.remind.action')}
+          disabled={!online || reminder.busy || count === 0}
+          onPress={() => reminder.run()}
+        />
+      </Row>
+    </Card>
   );
+  return {
+    card: unused.length > 0 ? card : undefined,
+    sheet: slipsFor && <SlipsSheet coachIds={slipsFor} onClose={() => setSlipsFor(undefined)} />,
+  };
 }
 
 const styles = StyleSheet.create({
