@@ -128,6 +128,35 @@ test('an untidy file is put right step by step, in Swedish', async ({ gym, openA
   ]);
 });
 
+test('a wall chart is imported once its questions are answered', async ({ gym, openAs }) => {
+  const lines = [
+    'Time,01/02/2098,02/02/2098,03/02/2098',
+    '7:00,Spinning,,Yoga',
+    '5:30,Yoga,11:00-11:45pm Spinning,',
+    '',
+    'Yoga moves to 6:30pm in June',
+  ];
+  const page = await openAs(gym.admin, 'import');
+  await upload(page, 'Choose file', 'wall.csv', Buffer.from(lines.join('\n')));
+  await expect(page.getByText('The days stand side by side')).toBeVisible();
+  await press(page, 'Continue');
+  await expectStep(page, 'How long is a session?');
+  for (const name of ['The day comes first', 'from morning to evening', '45 min']) {
+    await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
+    await page.getByRole('radio', { name }).click();
+  }
+  await press(page, 'Continue');
+
+  await expectStep(page, 'How the file was read');
+  await expect(page.getByText('It starts at night')).toBeVisible();
+  await page.getByRole('switch', { name: 'The unusual times are right' }).click();
+  await expect(page.getByText('Yoga moves to 6:30pm in June')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Import 4 sessions' })).toBeDisabled();
+  await page.getByRole('switch', { name: 'Leave out what was not used' }).click();
+  await press(page, 'Import 4 sessions');
+  await expect(page.getByText('4 sessions added')).toBeVisible();
+});
+
 test('a wrong file is refused by its cause, and the sample file is read', async ({
   gym,
   openAs,
@@ -135,7 +164,7 @@ test('a wrong file is refused by its cause, and the sample file is read', async 
   const page = await openAs(gym.admin, 'import');
   await upload(page, 'Choose file', 'huge.csv', Buffer.alloc(5 * 1024 * 1024 + 1));
   await expect(page.getByText('larger than the limit of 5 MB')).toBeVisible();
-  await upload(page, 'Choose file', 'wall.csv', Buffer.from('Time,Mon,Tue,Wed\n18:00,Yoga,,Core'));
+  await upload(page, 'Choose file', 'wall.csv', Buffer.from('Mon,Tue,Wed\nYoga,,Core'));
   await expect(page.getByText('The file has days side by side')).toBeVisible();
 
   const download = page.waitForEvent('download');
@@ -151,11 +180,11 @@ test('a dropped file is read, and a column that it lacks is named', async ({ gym
   const target = page.getByText('You can also drop it here');
   const dataTransfer = await target.evaluateHandle(() => {
     const dragged = new DataTransfer();
-    dragged.items.add(new File(['Day,Time,Class\nMon,18:00,Yoga'], 'term.csv'));
+    dragged.items.add(new File(['Time,Class\n18:00-19:00,Yoga'], 'term.csv'));
     return dragged;
   });
   await target.dispatchEvent('drop', { dataTransfer });
-  await expect(page.getByText('There is no end time or duration')).toBeVisible();
+  await expect(page.getByText('There is no date or weekday')).toBeVisible();
 
   await press(page, 'Back');
   await expect(page.getByRole('button', { name: 'term.csv' })).toBeVisible();

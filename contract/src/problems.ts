@@ -108,7 +108,15 @@ export const problems = {
   ],
   timetable_is_grid: [
     400,
-    'The file has days side by side. Give each session a row of its own, as in the sample file',
+    'The file has days side by side, but no times. Write them in the first column, or with each class',
+  ],
+  timetable_is_calendar: [
+    400,
+    'The file is a calendar with numbered days. Write whole dates over the columns, or give each session a row',
+  ],
+  timetable_is_mixed: [
+    400,
+    'A chart with days side by side begins on line {line}, below a list. Give each a sheet of its own',
   ],
   too_many_rows: [413, 'There are more than {limit} rows'],
   doubtful_cells: [

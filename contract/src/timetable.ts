@@ -58,6 +58,8 @@ const rowSchema = z.object({
   ...place,
   date: localDate.nullable(),
   weekday: z.int().nullable().describe('Monday is 1. A line with several gives a row for each'),
+  from: localDate.optional().describe('Where the file gives a weekly row a first day'),
+  until: localDate.optional(),
   startTime: localTime.nullable(),
   endTime: localTime.nullable(),
   concept: z.string(),

@@ -20,6 +20,9 @@ export type ColumnRole = (typeof columnRoles)[number];
 export const dateOrders = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof dateOrders)[number];
 
+const clocks = ['asWritten', 'afternoon', 'inOrder'] as const;
+const repeats = ['weekly', 'once'] as const;
+
 const position = z.int().min(0);
 const role = z.enum(columnRoles).nullable().describe('Null for a column that is not used');
 const doubtful = z.boolean().describe('Not used, though it looks like dates, times or classes');
@@ -38,11 +41,11 @@ export const readingChoices = {
   dateOrder: z.enum(dateOrders),
   year: z.int().min(2000).max(2099).describe('Of the first date or week that is written with none'),
   clock: z
-    .enum(['asWritten', 'afternoon', 'inOrder'])
+    .enum(clocks)
     .describe('For 5:30 with no AM or PM. `inOrder` has each day run from morning to evening'),
   minutes: z.int().min(5).max(720).describe('The length of rows that have no end'),
   repeat: z
-    .enum(['weekly', 'once'])
+    .enum(repeats)
     .describe('Whether a date among weekly rows is the first of a series or a single session'),
   confirmTimes: z.boolean().describe('Accepts sessions at night, and those of many hours'),
   skipDoubtful: z.boolean().describe('Saves although something `doubtful` is not used'),
@@ -53,7 +56,7 @@ const sheetSchema = z.object({
   chosen: z.boolean(),
   doubtful,
   across: z
-    .enum(['days', 'rooms', 'hours', 'lists'])
+    .enum(['days', 'rooms', 'hours', 'lists', 'classes'])
     .nullable()
     .describe('What stands side by side. The columns are then those of the rows made from it'),
   columns: z.array(
@@ -68,7 +71,7 @@ const sheetSchema = z.object({
 });
 export type TimetableSheet = z.infer<typeof sheetSchema>;
 
-const answer = z.union([z.string(), z.int()]);
+const answer = z.union([z.enum([...dateOrders, ...clocks, ...repeats]), z.int()]);
 
 const guessSchema = z.object({
   about: z

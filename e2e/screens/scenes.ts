@@ -40,6 +40,15 @@ const staffList = upload('invites.source.choose', 'team.csv', [
   'Eva Lind;eva.example.com;;;1979',
   `Omar Haddad;${emailOf('Omar')};;;1990`,
 ]);
+const wallChart = upload('timetable.file.choose', 'wall.csv', [
+  'Spring timetable',
+  'Time,5 May,6 May,7 May',
+  '7:00,Spinning (Hugo Ek),,Yoga',
+  '5:30,Yoga,"11:20-12:05am Spinning",',
+  '',
+  'Pilates moves to 6:30pm in June',
+]);
+const answers = [wallChart, next, tap('reading.option.inOrder'), tap(/^45 min/)];
 const term = [
   timetable,
   next,
@@ -262,6 +271,9 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     names: ['admin', 'import', ...term, next],
     review: ['admin', 'import', ...term, next, next],
     difference: ['admin', 'import?gymId=:gym', editedDay, next],
+    chart: ['admin', 'import', wallChart],
+    questions: ['admin', 'import', ...answers],
+    reading: ['admin', 'import', ...answers, next],
   },
   CopyWeek: {
     fields: ['admin', 'copy-week', fourWeeks],

@@ -1,3 +1,4 @@
+import { hasDoubts } from '@inhopp/contract/doubts';
 import type {
   ImportChoices,
   NameChoice,
@@ -6,6 +7,7 @@ import type {
 } from '@inhopp/contract/timetable';
 import type { ColumnRole, TimetableSheet } from '@inhopp/contract/timetableReading';
 import { hasUndecidedChange } from './reviewRows';
+import { answerTo, asksMore, questionsOf } from './fileReading';
 
 export const importSteps = ['file', 'columns', 'dates', 'names', 'review'] as const;
 export type ImportStep = (typeof importSteps)[number];
@@ -18,9 +20,10 @@ export interface StepProps {
 }
 
 /** The steps that have something to ask about this file. */
-export function stepsFor({ needsTerm, dateQuestion, unmatched }: TimetablePreview): ImportStep[] {
+export function stepsFor(preview: TimetablePreview): ImportStep[] {
+  const { needsTerm, unmatched } = preview;
   return importSteps.filter((step) => {
-    if (step === 'dates') return needsTerm || dateQuestion !== null;
+    if (step === 'dates') return needsTerm || questionsOf(preview).length > 0;
     return step !== 'names' || unmatched.length > 0;
   });
 }
@@ -46,6 +49,7 @@ export function stepAfter(
   before: TimetablePreview | undefined,
   now: TimetablePreview,
 ): ImportStep {
+  if (step === 'dates' && asksMore(before, now)) return step;
   const asked = new Set(before?.unmatched.map(nameKey));
   if (step === 'names' && now.unmatched.some((name) => !asked.has(nameKey(name)))) return step;
   return stepsFor(now).find((next) => isBefore(step, next)) ?? step;
@@ -68,7 +72,7 @@ export function correctedSheets(
   }));
 }
 
-const essentials = ['missing_day', 'missing_start', 'missing_end', 'missing_concept'] as const;
+const essentials = ['missing_day', 'missing_start', 'missing_concept'] as const;
 
 /** The fields that every row lacks, which suggests a missing or unassigned column. */
 export function lackedByAll({ rows }: TimetablePreview): (typeof essentials)[number][] {
@@ -95,14 +99,15 @@ export function openQuestion(
   step: ImportStep,
   preview: TimetablePreview,
   choices: ImportChoices,
-): 'sheet' | 'dateOrder' | 'term' | 'changes' | 'problems' | 'clashes' | undefined {
+): 'sheet' | 'answer' | 'term' | 'changes' | 'doubts' | 'problems' | 'clashes' | undefined {
   if (step === 'columns' && choices.sheets?.length === 0) return 'sheet';
   if (step === 'dates') {
-    if (preview.dateQuestion && !choices.dateOrder) return 'dateOrder';
+    if (questionsOf(preview).some((guess) => answerTo(guess, choices) === null)) return 'answer';
     if (preview.needsTerm && !choicesUpTo(step, choices).term) return 'term';
   }
   if (step !== 'review') return undefined;
   if (hasUndecidedChange(preview, choices)) return 'changes';
+  if (hasDoubts(preview) && !choices.skipDoubtful) return 'doubts';
   if (preview.rows.some(hasProblem) && !choices.skipProblems) return 'problems';
   return preview.totals.clashes > 0 && !choices.leaveClashesUnstaffed ? 'clashes' : undefined;
 }

@@ -23,6 +23,7 @@ export { phone } from './phone';
 export { planning } from './planning';
 export { plans } from './plans';
 export { reach } from './reach';
+export { reading } from './reading';
 export { refusals } from './refusals';
 export { serverStatus } from './serverStatus';
 export { session } from './session';

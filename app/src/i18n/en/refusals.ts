@@ -95,7 +95,11 @@ export const refusals = {
   no_timetable:
     'No sessions were found. Use a CSV or xlsx file with a day, a time and a concept on each row',
   timetable_is_grid:
-    'The file has days side by side. Give each session a row of its own, as in the sample file',
+    'The file has days side by side, but no times. Write them in the first column, or with each class',
+  timetable_is_calendar:
+    'The file is a calendar with numbered days. Write whole dates over the columns, or give each session a row',
+  timetable_is_mixed:
+    'A chart with days side by side begins on line {{line}}, below a list. Give each a sheet of its own',
   too_many_rows: 'There are more than {{limit, number}} rows',
   doubtful_cells:
     'Parts of the file look like sessions and are not used. Correct the file or its columns, or leave them out',

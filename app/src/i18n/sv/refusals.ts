@@ -95,7 +95,11 @@ export const refusals: typeof english = {
   no_timetable:
     'Inga pass hittades. Använd en CSV- eller xlsx-fil med dag, tid och koncept på varje rad',
   timetable_is_grid:
-    'Filen har dagarna bredvid varandra. Ge varje pass en egen rad, som i exempelfilen',
+    'Filen har dagarna bredvid varandra men inga tider. Skriv dem i första kolumnen eller vid varje pass',
+  timetable_is_calendar:
+    'Filen är en kalender med numrerade dagar. Skriv hela datum över kolumnerna eller ge varje pass en egen rad',
+  timetable_is_mixed:
+    'På rad {{line}} börjar ett schema med dagarna bredvid varandra, under en lista. Lägg dem på var sitt blad',
   too_many_rows: 'Det är fler än {{limit, number}} rader',
   doubtful_cells:
     'Delar av filen ser ut som pass men används inte. Rätta filen eller kolumnerna, eller hoppa över delarna',

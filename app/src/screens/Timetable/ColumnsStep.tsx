@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, Notice, ToggleRow, type GlyphName } from '@/components/common';
 import type { Hue } from '@/theme';
 import { dotted } from '@/utils/dotted';
+import { columnName } from '@/utils/fileReading';
 import { correctedSheets, lackedByAll, withRole, type StepProps } from '@/utils/importSteps';
 import { MatchRow } from './MatchRow';
 
@@ -25,6 +26,7 @@ export function ColumnsStep({ preview, choices, onChoose }: StepProps): ReactEle
   const { t } = useTranslation();
   const sheets = correctedSheets(preview, choices);
   const lacking = choices.columns ? [] : lackedByAll(preview);
+  const across = sheets.find((sheet) => sheet.chosen && sheet.across)?.across;
   const options = [
     { value: null, label: t('timetable.columns.unused'), icon: 'forbid', hue: 'grey' } as const,
     ...columnRoles.map((value) => ({
@@ -48,7 +50,13 @@ export function ColumnsStep({ preview, choices, onChoose }: StepProps): ReactEle
           text={t('timetable.columns.lacking')}
         />
       )}
-      {sheets.map(({ name, chosen, columns }, sheet) => (
+      {across && (
+        <Notice
+          title={t(`reading.across.${across}`)}
+          text={t(`reading.across.${across === 'rooms' ? 'notRooms' : 'asRows'}`)}
+        />
+      )}
+      {sheets.map(({ name, chosen, columns, ...layout }, sheet) => (
         <ListCard key={sheet}>
           {sheets.length > 1 && (
             <ToggleRow
@@ -63,7 +71,7 @@ export function ColumnsStep({ preview, choices, onChoose }: StepProps): ReactEle
             columns.map(({ index, header, examples, role }) => (
               <MatchRow
                 key={index}
-                name={header || t('timetable.columns.unnamed', { number: index + 1 })}
+                name={header || columnName({ ...layout, columns }, index)}
                 detail={dotted(...examples) || t('timetable.columns.empty')}
                 options={options}
                 value={role}

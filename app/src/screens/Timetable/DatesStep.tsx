@@ -1,35 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ChoiceRow, Stack, Text } from '@/components/common';
+import { Notice } from '@/components/common';
 import { useDateWords } from '@/hooks/time/useDateWords';
+import { answerTo, questionsOf, termInFile } from '@/utils/fileReading';
 import type { StepProps } from '@/utils/importSteps';
+import { GuessCard } from './GuessCard';
 import { TermCard } from './TermCard';
 
-export function DatesStep(props: StepProps): ReactElement {
+export function DatesStep({ preview, choices, onChoose }: StepProps): ReactElement {
   const { t } = useTranslation();
-  const words = useDateWords();
-  const { preview, choices, onChoose } = props;
-  const question = t('timetable.dates.which', { example: preview.dateQuestion?.example });
+  const { fullDate } = useDateWords();
+  const own = termInFile(preview);
 
   return (
     <>
-      {preview.dateQuestion && (
-        <Card gap="xs">
-          <Text variant="heading" heading={3}>
-            {question}
-          </Text>
-          <Stack gap="none" role="radiogroup" aria-label={question}>
-            {preview.dateQuestion.readings.map(({ order, date }) => (
-              <ChoiceRow
-                key={order}
-                title={words.fullDate(date)}
-                detail={t(`timetable.dates.${order}`)}
-                checked={choices.dateOrder === order}
-                onPress={() => onChoose({ dateOrder: order })}
-              />
-            ))}
-          </Stack>
-        </Card>
+      {questionsOf(preview).map((guess) => (
+        <GuessCard
+          key={guess.about}
+          guess={guess}
+          value={answerTo(guess, choices)}
+          onChange={(value) => onChoose({ [guess.about]: value })}
+        />
+      ))}
+      {own && (
+        <Notice
+          text={t('reading.ownTerm', { from: fullDate(own.from), to: fullDate(own.to) })}
+          action={{ label: t('reading.useOwnTerm'), onPress: () => onChoose({ term: own }) }}
+        />
       )}
       {preview.needsTerm && (
         <TermCard

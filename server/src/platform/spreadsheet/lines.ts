@@ -41,7 +41,7 @@ export function toLine(line: number, texts: string[]): Line | undefined {
   const read: Line = { line, cells: kept.map(cleanCell) };
   kept.forEach((text, index) => {
     if (!text.includes('\n')) return;
-    (read.stacked ??= {})[index] = text.split('\n').map(cleanCell).filter(Boolean);
+    (read.stacked ??= {})[index] = text.split('\n').map(cleanCell);
   });
   return read.cells.some(Boolean) ? read : undefined;
 }

@@ -2,6 +2,9 @@ import { limits } from '@inhopp/contract/limits';
 import { Problem } from '../../../platform/problem';
 import type { Line } from '../../../platform/spreadsheet/lines';
 
+// Leaves room for headings and notes between the sessions.
+export const maxLines = limits.sessionsPerSave * 2;
+
 export const tooManySessions = (): Problem =>
   new Problem('too_many_sessions', { limit: limits.sessionsPerSave });
 
@@ -13,6 +16,11 @@ export const nameKey = (name: string): string =>
     .toLowerCase() || name;
 
 export const distinctValues = (cells: string[]): string[] => [...new Set(cells.filter(Boolean))];
+
+export const filledColumns = (
+  { cells }: Line,
+  test: (cell: string) => unknown = Boolean,
+): number[] => cells.flatMap((cell, column) => (cell && test(cell) ? column : []));
 
 const dittoMark = /^([-–]? ?["”〃] ?[-–]?|ditt?o)$/i;
 

@@ -7,10 +7,11 @@ import {
   isHeading,
   isIgnored,
   isPartOfCoach,
+  isRoom,
   likelyHeadings,
   sureHeadings,
 } from './headers';
-import { hasTime, isMoment, readDay, readMoment } from './moments';
+import { hasTime, isMoment, isWords, readDay, readMoment } from './moments';
 import { readDuration, readTimes } from './times';
 
 /** The chain's own names, each as its `nameKey`. */
@@ -32,8 +33,7 @@ interface Column {
 
 type Test = (column: Column) => boolean;
 
-const linesSampled = 60;
-const examplesShown = 3;
+export const linesSampled = 60;
 const longestUsualMinutes = 180;
 
 export const isHeaderLine = ({ cells }: Line): boolean =>
@@ -51,15 +51,6 @@ function findHeader(lines: Line[]): Line | undefined {
   return above.cells.length === wide[first]?.cells.length ? above : undefined;
 }
 
-/** A wall chart, with weekdays or whole tables side by side. */
-export const isGrid = (lines: Line[]): boolean =>
-  lines.slice(0, linesSampled).some(({ cells }) => {
-    const weekdays = cells.flatMap((cell) => readDay(cell)?.weekdays[0] ?? []);
-    const headings = cells.filter(isHeading);
-    const repeated = headings.filter((heading, index) => headings.indexOf(heading) < index);
-    return (new Set(weekdays).size >= 3 || new Set(repeated).size >= 2) && !cells.some(hasTime);
-  });
-
 const mostly =
   (test: (value: string) => unknown): Test =>
   ({ values }) =>
@@ -68,8 +59,8 @@ const mostly =
 const holdsDates = mostly((value) => readDay(value)?.date);
 const holdsWeekdays = mostly((value) => readDay(value)?.weekdays.length);
 const holdsTimes = mostly(hasTime);
-const holdsWords = mostly((value) => /\p{L}{2}/u.test(value) && !isMoment(value));
-const holdsRooms = mostly((value) => /(sal(en)?|studio|room|hall(en)?|rum(met)?)\b/i.test(value));
+const holdsWords = mostly(isWords);
+const holdsRooms = mostly(isRoom);
 const holdsFullNames = mostly((value) => /^\p{Lu}\S+( \p{Lu}\S*){1,2}$/u.test(value));
 const holdsOneWordNames = mostly((value) => /^\p{Lu}[\p{L}-]+$/u.test(value));
 const holdsRoundNumbers = mostly((value) => /^\d{1,2}[05]$/.test(value));
@@ -98,10 +89,18 @@ function assignRoles(columns: Column[], known: KnownNames): void {
     }
     give(role, ({ header }) => fits(header));
   }
+  // "Date 1" and "Date 2" each give a session.
+  const stem = (column?: Column): string | undefined => column?.header.replace(/\d+$/, '').trim();
+  for (const column of free()) {
+    if (stem(column) === stem(withRole('date')) && holdsDates(column)) column.role = 'date';
+  }
   for (const column of free().filter(({ header }) => isPartOfCoach(header))) column.role = 'coach';
 
   const hasNamedTimes = withRole('start') ?? withRole('end');
-  give('date', holdsDates);
+  // Beside a weekday, dates under another word may be exceptions, so they are asked about.
+  const mayBeDates = ({ header }: Column): boolean =>
+    !withRole('weekday') || isBlankHeading(header) || isHeading(header) || /dat[eu]/i.test(header);
+  give('date', (column) => holdsDates(column) && mayBeDates(column));
   give('weekday', holdsWeekdays);
   give('duration', holdsDurations);
   give('start', holdsTimes);
@@ -125,7 +124,7 @@ function assignRoles(columns: Column[], known: KnownNames): void {
     'room',
     (column) =>
       unnamed.includes(column) &&
-      holdsOneWordNames(column) &&
+      mostly((value) => /^\S*\p{Lu}\S*$/u.test(value))(column) &&
       column.index < (withRole('coach')?.index ?? 0),
   );
   if (!withRole('end'))
@@ -148,22 +147,27 @@ export function findTable(lines: Line[], known: KnownNames): Table {
   const wide = lines.filter(({ cells }) => cells.filter(Boolean).length > 1);
   const top = (header ?? wide.find(({ cells }) => cells.some(isMoment)))?.line ?? 0;
   const body = wide.filter((line) => line.line >= top && line !== header);
-  const width = body.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
+  // A line of nothing but days and times is a heading, unless they all are.
+  const worded = body.slice(0, linesSampled).some(({ cells }) => cells.some(isWords));
+  const judged = body.filter(({ cells }) => !worded || cells.findLast(isWords));
+  const width = lines.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
   const columns = Array.from({ length: width }, (_, index): Column => {
     const heading = header?.cells[index] ?? '';
-    const values = body
+    const values = judged
       .map(({ cells }) => cells[index] ?? '')
       .filter((value) => value && value !== heading);
     return { index, header: heading, values: values.slice(0, linesSampled), role: null };
-  }).filter((column) => column.header || column.values.length > 0);
+  });
   assignRoles(columns, known);
   return {
     header,
     top,
-    columns: columns.map(({ values, ...column }) => ({
-      ...column,
+    columns: columns.map(({ index, header, role }) => ({
+      index,
+      header,
+      role,
+      examples: [],
       doubtful: false,
-      examples: distinctValues(values).slice(0, examplesShown),
     })),
   };
 }

@@ -6,6 +6,15 @@ type Parts = [year: string | undefined, month: string | number, day: string];
 /** A date as written, by what it would mean in each order. */
 export type WrittenDate = Partial<Record<DateOrder, Parts>>;
 
+/** How a file's dates are read. What it lacks is for the admin to say. */
+export interface Calendar {
+  today: string;
+  order?: DateOrder;
+  /** Dates with no year fall in the twelve months from this one. */
+  year?: number;
+  firstMonth?: number;
+}
+
 const monthNames = [
   'january januari',
   'february februari',
@@ -62,7 +71,7 @@ function inFigures(text: string): WrittenDate | undefined {
 export const readDate = (text: string): WrittenDate | undefined =>
   inFigures(text) ?? withMonthName(text);
 
-const yearOf = (date: string): number => Number(date.slice(0, 4));
+export const yearOf = (date: string): number => Number(date.slice(0, 4));
 
 function calendarDate(year: number, month: number, day: number): string | undefined {
   const date = new Date(Date.UTC(year, month - 1, day));
@@ -70,34 +79,33 @@ function calendarDate(year: number, month: number, day: number): string | undefi
   return exists ? date.toISOString().slice(0, 10) : undefined;
 }
 
-function nearestYear(
-  today: string,
-  inYear: (year: number) => string | undefined,
-): string | undefined {
-  return [1, 0, -1]
-    .map((years) => inYear(yearOf(today) + years))
-    .find((date) => date && Math.abs(daysBetween(today, date)) <= 186);
-}
+const yearFor = (month: number, { year, firstMonth = 1 }: Calendar): number =>
+  (year ?? NaN) + Number(month < firstMonth);
 
-/** Nothing if there is no such day. A date without a year is the one nearest to today. */
-export function dateIn(written: WrittenDate, order: DateOrder, today: string): string | undefined {
-  const [year, month, day] = written[order] ?? [];
+/** Nothing if there is no such day, or if the calendar does not tell which it is. */
+export function dateIn(written: WrittenDate, calendar: Calendar): string | undefined {
+  const order = written.dayFirst === written.monthFirst ? 'dayFirst' : calendar.order;
+  const [year, month, day] = (order && written[order]) ?? [];
   const inYear = (full: number): string | undefined =>
     calendarDate(full, Number(month), Number(day));
-  if (!year) return nearestYear(today, inYear);
+  if (!year) return inYear(yearFor(Number(month), calendar));
   if (year.length === 4) return inYear(Number(year));
   const full = 2000 + Number(year);
-  return Math.abs(full - yearOf(today)) <= yearsInReach ? inYear(full) : undefined;
+  return Math.abs(full - yearOf(calendar.today)) <= yearsInReach ? inYear(full) : undefined;
 }
 
-/** That weekday of the nearest ISO week with the number in "12" or "v. 12". */
-export function dateInWeek(text: string, weekday: number, today: string): string | undefined {
-  const week = Number(/^(?:v|w|vecka|week)?\.? ?(\d\d?)$/i.exec(text)?.[1]);
-  if (!week) return undefined;
-  const thursday = nearestYear(today, (year) => {
-    const inFirstWeek = `${year}-01-04`;
-    const date = addDays(inFirstWeek, 4 - weekdayOf(inFirstWeek) + (week - 1) * 7);
-    return yearOf(date) === year ? date : undefined;
-  });
-  return thursday && addDays(thursday, weekday - 4);
+const weekPattern = /^(?:(?:\D* )?(?:v|w|vecka|week))?\.? ?([0-4]?\d|5[0-3])(?:,? (\d{4}))?$/i;
+
+/** Roughly, which is enough to tell on which side of New Year it lies. */
+export const monthOfWeek = (text: string): number | undefined =>
+  Math.ceil((Number(weekPattern.exec(text)?.[1]) * 12) / 53) || undefined;
+
+/** That weekday of the ISO week with the number in "12" or "v. 12". */
+export function dateInWeek(text: string, weekday: number, calendar: Calendar): string | undefined {
+  const [, week, written] = weekPattern.exec(text) ?? [];
+  const year = Number(written ?? yearFor(monthOfWeek(text) ?? 1, calendar));
+  if (!week || !calendarDate(year, 1, 4)) return undefined;
+  const inFirstWeek = `${year}-01-04`;
+  const thursday = addDays(inFirstWeek, 4 - weekdayOf(inFirstWeek) + (Number(week) - 1) * 7);
+  return yearOf(thursday) === year ? addDays(thursday, weekday - 4) : undefined;
 }

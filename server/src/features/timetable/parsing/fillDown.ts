@@ -1,10 +1,8 @@
+import type { Reading } from '@inhopp/contract/timetableReading';
 import { nameKey } from './cells';
+import { isPartOfDay, isWeek } from './headers';
 import type { SessionLine, Note } from './sessionLines';
 import { readDay, type Day } from './moments';
-
-const partOfDay = /^(morning|lunch|afternoon|evening|morgon|förmiddag|eftermiddag|kväll)/i;
-
-const weekHeading = /^(v|vecka|week)\.? ?\d\d?$/i;
 
 /** Whether the file writes each day once. Where it does not, an empty day is a mistake. */
 function writesDaysOnce(sessions: SessionLine[]): boolean {
@@ -25,24 +23,33 @@ export function fillDown(
   items: (SessionLine | Note)[],
   sheetName: string,
   gymNames: Set<string>,
-): { sessions: SessionLine[]; notes: Note[] } {
+  hasWeeks: boolean,
+): { sessions: SessionLine[]; notes: Note[]; carried: Reading['carried'] } {
   const sessions = items.filter((item) => 'time' in item);
   const notes: Note[] = [];
+  const carried: Reading['carried'] = [];
   const daysCarry = writesDaysOnce(sessions);
   const sheetDay = readDay(sheetName);
   const sheetGym = gymNames.has(nameKey(sheetName)) ? sheetName : '';
   let heading = { day: sheetDay, gym: '' };
   let above: SessionLine | undefined;
-  // One week in a title can be the first of many. Several weeks each date their own rows.
-  const hasWeeks =
-    items.filter((item) => !('time' in item) && weekHeading.test(item.text)).length > 1;
-  let week = weekHeading.test(sheetName) ? sheetName : '';
+  let week = isWeek(sheetName) ? sheetName : '';
+  // A heading is meant for the rows below it. A cell on another row may not be, so that is reported.
+  const isFromRow = { day: false, week: false };
 
   function fill(session: SessionLine): void {
-    const { day, text, unreadableDay } = session;
-    if (day && repeatsWeekday(day, above?.day)) session.day = above?.day;
-    if (day || unreadableDay) heading.day = daysCarry ? session.day : undefined;
-    else session.day = heading.day;
+    const { sheet, line, day, text, unreadableDay, dateMayStart } = session;
+    if (day && !dateMayStart && repeatsWeekday(day, above?.day)) session.day = above?.day;
+    if (day || unreadableDay) {
+      heading.day = daysCarry ? session.day : undefined;
+      isFromRow.day = true;
+    } else session.day = heading.day;
+    if (session.day && isFromRow.day && (!day || day.date !== session.day.date)) {
+      carried.push({ sheet, line, what: 'day', text: session.day.text });
+    }
+    if (text.week) isFromRow.week = true;
+    else if (isFromRow.week && !session.day?.date)
+      carried.push({ sheet, line, what: 'week', text: week });
     text.gym ||= heading.gym || sheetGym;
     text.week ||= week;
     week = text.week;
@@ -51,13 +58,13 @@ export function fillDown(
 
   function follow(note: Note): void {
     const day = readDay(note.text);
-    if (day) heading.day = day;
-    else if (hasWeeks && weekHeading.test(note.text)) week = note.text;
+    if (day) [heading.day, isFromRow.day] = [day, false];
+    else if (hasWeeks && isWeek(note.text)) [week, isFromRow.week] = [note.text, false];
     else if (gymNames.has(nameKey(note.text))) heading.gym = note.text;
     else {
       notes.push(note);
       // It may be a misspelt day or gym, and what follows must not go to the one before it.
-      if (above && !partOfDay.test(note.text))
+      if (above && !isPartOfDay(note.text.replace(/ .*/, '')))
         heading = { day: sheetDay, gym: heading.gym && note.text };
     }
   }
@@ -66,5 +73,5 @@ export function fillDown(
     if ('time' in item) fill(item);
     else follow(item);
   }
-  return { sessions, notes };
+  return { sessions, notes, carried };
 }

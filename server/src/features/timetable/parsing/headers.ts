@@ -4,12 +4,12 @@ import { nameKey } from './cells';
 type Vocabulary = [ColumnRole, RegExp][];
 
 const sure: Vocabulary = [
-  ['date', /^((start|class|session|pass)?(date|datum)|dates)$/],
+  ['date', /^((.*start|class|session|pass)?(date|datum)|dates)$/],
   ['weekday', /^((week)?days?|dayof(the)?week|(vecko)?dag(ar)?)$/],
   ['week', /^(week(no|number)?|vecka|vecko(nr|nummer)|v)$/],
-  ['start', /^((start|begin)(s|ar)?(at|(date)?time|tid)?|timestart|from|från(kl)?|börjar)$/],
-  ['end', /^((end|finish|stop|slut)(e?s|ar)?(at|(date)?time|tid)?|timeend|to|until|till(kl)?)$/],
-  ['endDate', /^(enddate|slutdatum)$/],
+  ['start', /^((start|begin)(s|ar)?(at|(date)?time.*|tid)?|timestart|from|från(kl)?|börjar)$/],
+  ['end', /^((end|finish|stop|slut)(e?s|ar)?(at|(date)?time.*|tid)?|timeend|to|until|till(kl)?)$/],
+  ['endDate', /(enddate|slutdatum)$/],
   [
     'duration',
     /^((duration|length|(pass)?längd|varaktighet)(in?)?(min.*|hours|tim.*)?|min(s|ute[rs])?)$/,
@@ -30,7 +30,10 @@ const sure: Vocabulary = [
 const likely: Vocabulary = [
   ['start', /^((class)?times?|tid(er|punkt)?|kl(ockan|ockslag)?|when|när)$/],
   ['duration', /^(time|tid|hours|timmar)$/],
-  ['concept', /^(session|event|course|kurs|träning|program(me)?|subject|title|titel)(name)?$/],
+  [
+    'concept',
+    /^(session|event|course|kurs|(grupp)?träning(sform)?|what|vad|program(me)?|subject|title|titel)(name)?$/,
+  ],
   ['concept', /^(name|namn)$/],
   ['concept', /^((class|session|pass)?type?|format)$/],
   ['coach', /^(who|vem|staff|personal|ansvarig|(led|taught)by|ledsav)$/],
@@ -41,8 +44,10 @@ const likely: Vocabulary = [
 
 const partOfCoach = /(e?mail|epost|mejl)(add?ress)?$|(first|last|sur)name$|^(för|efter)namn$/;
 const ignored =
-  /^(id|nr|notes?|comments?|kommentar|anteckning|max|capacity|spots|platser|antal|price|pris|level|nivå|status|substitute|vikarie|reserv|created|updated|skapad|uppdaterad|ändrad)/;
+  /^(id|nr|notes?|comments?|kommentar|anteckning|max|capacity|spots|platser|antal|price|pris|level|nivå|status|substitute|vikarie|reserv|created|updated|skapad|uppdaterad|ändrad|export|generated|printed|utskriv)/;
 const blank = /^((col(umn)?|kolumn|field|fält|unnamed)?\d*|[a-z]\d*)$/;
+// "Instructor 1" is an instructor.
+const numbered = /(?<=\p{L}{3})[ _#]*\d$/u;
 
 /** "Längd (min)" is read as "längd", and "Sal/Studio" as either. */
 const wordsOf = (heading: string): string[] =>
@@ -55,7 +60,10 @@ const says = (heading: string, pattern: RegExp): boolean =>
   wordsOf(heading).some((word) => pattern.test(word));
 
 const testsOf = (vocabulary: Vocabulary): [ColumnRole, (heading: string) => boolean][] =>
-  vocabulary.map(([role, pattern]) => [role, (heading) => says(heading, pattern)]);
+  vocabulary.map(([role, pattern]) => [
+    role,
+    (heading) => says(heading.replace(numbered, ''), pattern),
+  ]);
 
 export const sureHeadings = testsOf(sure);
 export const likelyHeadings = testsOf(likely);
@@ -63,6 +71,17 @@ export const likelyHeadings = testsOf(likely);
 const anyHeading = new RegExp([...sure, ...likely].map(([, { source }]) => source).join('|'));
 
 export const isHeading = (cell: string): boolean => says(cell, anyHeading);
+export const roleByHeading = (heading: string): ColumnRole | undefined =>
+  [...sureHeadings, ...likelyHeadings].find(([, fits]) => fits(heading))?.[0];
 export const isPartOfCoach = (heading: string): boolean => says(heading, partOfCoach);
 export const isIgnored = (heading: string): boolean => says(heading, ignored);
 export const isBlankHeading = (heading: string): boolean => says(heading, blank);
+
+export const isRoom = (text: string): boolean =>
+  /(sal(en)?|studio|room|hall(en)?|rum(met)?|pool(en)?|bassäng(en)?|suite|dojo)(\b|\d)/i.test(text);
+export const isWeek = (text: string): boolean =>
+  /^(\D* )?(v|vecka|week)\.? ?\d\d?(,? \d{4})?$/i.test(text);
+export const isPartOfDay = (text: string): boolean =>
+  /^(morning|lunch(time)?|afternoon|evening|morgon|förmiddag|eftermiddag|kväll)(s?pass| classes)?:?$/i.test(
+    text,
+  );

@@ -93,3 +93,5 @@ export function hasTime(cell: string): boolean {
 }
 
 export const isMoment = (cell: string): boolean => hasTime(cell) || readDay(cell) !== undefined;
+
+export const isWords = (cell: string): boolean => /\p{L}{2}/u.test(cell) && !isMoment(cell);

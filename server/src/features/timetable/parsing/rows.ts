@@ -1,32 +1,15 @@
 import { addDays, weekdayOf } from '@inhopp/contract/days';
 import { limits } from '@inhopp/contract/limits';
 import { rowProblems, type RowProblemCode } from '@inhopp/contract/rowProblems';
-import type { TimetableRow } from '@inhopp/contract/timetable';
-import type { DateOrder } from '@inhopp/contract/timetableReading';
-import { distinctValues } from './cells';
-import { dateIn, dateInWeek, type WrittenDate } from './dates';
+import type { ImportChoices, TimetableRow } from '@inhopp/contract/timetable';
+import { dateIn, dateInWeek, monthOfWeek, type Calendar } from './dates';
 import type { SessionLine } from './sessionLines';
-import { readMoment } from './moments';
-import {
-  clockText,
-  dayMinutes,
-  minutesOf,
-  noon,
-  readClock,
-  readDuration,
-  readTimes,
-} from './times';
+import type { Day } from './moments';
+import { clockText, dayMinutes, earliestUsualStart, latestUsualStart, readDuration } from './times';
 
 export interface ReadRow extends TimetableRow {
   /** The coach's, where the file gives it beside the name or in its place. */
   email: string;
-}
-
-/** What the file as a whole says about how to read one row. */
-interface FileConventions {
-  today: string;
-  orders: DateOrder[];
-  twelveHour: boolean;
 }
 
 type Report = (code: RowProblemCode, value?: string) => undefined;
@@ -34,7 +17,7 @@ type Days = Pick<TimetableRow, 'date' | 'weekday'>[];
 
 // 23:30–00:30 passes midnight, while 18:00–17:00 is a slip.
 const longestOvernight = 6 * 60;
-const earliestUsualStart = 5 * 60;
+const longestUsual = 4 * 60;
 
 export const rowProblem = (code: RowProblemCode, value = ''): TimetableRow['problems'][number] => ({
   code,
@@ -42,51 +25,51 @@ export const rowProblem = (code: RowProblemCode, value = ''): TimetableRow['prob
   message: rowProblems[code].replace('{{value}}', () => value),
 });
 
-const possibleDates = (written: WrittenDate, { orders, today }: FileConventions): string[] =>
-  distinctValues(orders.map((order) => dateIn(written, order, today) ?? ''));
-
-function daysOf(
-  session: SessionLine,
-  conventions: FileConventions,
+function dateOf(
+  { date: written = {}, text }: Day,
+  calendar: Calendar,
   report: Report,
-): Days | undefined {
+): string | undefined {
+  const date = dateIn(written, calendar);
+  if (date) return date;
+  if (!calendar.order) return report('ambiguous_date', text);
+  return report(calendar.year ? 'unreadable_day' : 'ambiguous_year', text);
+}
+
+function daysOf(session: SessionLine, calendar: Calendar, report: Report): Days | undefined {
   const { day, unreadableDay, text } = session;
   if (unreadableDay) return report('unreadable_day', unreadableDay);
   if (!day) return report('missing_day');
   if (!day.date) {
     const days = day.weekdays.map((weekday) => ({
-      date: dateInWeek(text.week, weekday, conventions.today) ?? null,
+      date: dateInWeek(text.week, weekday, calendar) ?? null,
       weekday,
     }));
-    return text.week && !days[0]?.date ? report('unreadable_week', text.week) : days;
+    if (!text.week || days[0]?.date) return days;
+    return report(
+      monthOfWeek(text.week) && !calendar.year ? 'ambiguous_year' : 'unreadable_week',
+      text.week,
+    );
   }
-  const [date, another] = possibleDates(day.date, conventions);
-  if (!date || another) return report(date ? 'ambiguous_date' : 'unreadable_day', day.text);
+  const date = dateOf(day, calendar, report);
+  if (!date) return undefined;
   if (day.weekdays.some((weekday) => weekday !== weekdayOf(date))) report('wrong_weekday', date);
   return [{ date, weekday: day.weekdays[0] ?? null }];
 }
 
 /** In minutes from the midnight before the start. */
 function timesOf(
-  session: SessionLine,
-  { twelveHour }: FileConventions,
+  { time, span, text, durationHeading }: SessionLine,
+  { minutes }: ImportChoices,
   report: Report,
 ): [start: number, end?: number] | undefined {
-  const { time, text, durationHeading } = session;
-  const times = readTimes(time);
-  if (!times) return report(time ? 'unreadable_time' : 'missing_start', time);
-  const endClock = text.end ? readClock(readMoment(text.end).time) : times.end;
-  const [start, end] = endClock ? minutesOf(times.start, endClock) : [times.start.minutes];
-  if (start >= dayMinutes) return report('unreadable_time', time);
-  const lacksAmOrPm = times.start.half === 'open' && endClock?.half !== 'stated' && start < noon;
-  if (lacksAmOrPm && (twelveHour || start < earliestUsualStart)) {
-    return report('ambiguous_time', time);
-  }
-
+  if (!span) return report(time ? 'unreadable_time' : 'missing_start', time);
+  const { start, end } = span;
   const duration = readDuration(text.duration, durationHeading);
   if (end === undefined) {
+    const length = text.duration ? duration : minutes;
     if (text.end) report('unreadable_time', text.end);
-    else if (duration) return [start, start + duration];
+    else if (length) return [start, start + length];
     else report(text.duration ? 'unreadable_duration' : 'missing_end', text.duration);
     return [start];
   }
@@ -99,23 +82,31 @@ function timesOf(
 /** One row, or one for each weekday of "Mon, Wed". The ids and counts are filled in later. */
 export function readRows(
   session: SessionLine,
-  sheet: number,
-  conventions: FileConventions,
+  calendar: Calendar,
+  choices: ImportChoices,
 ): ReadRow[] {
-  const { line, email, text } = session;
-  const { concept, room, coach, gym } = text;
+  const { sheet, line, email, text, unanswered } = session;
+  const { concept, coach, gym } = text;
+  const room = text.room.replace(/^\((.*)\)$/, '$1');
   const problems: TimetableRow['problems'] = [];
   const report: Report = (code, value) => void problems.push(rowProblem(code, value));
 
   if (session.isCancelled) report('marked_cancelled');
   if (session.hasExtraCells) report('extra_cells');
-  const days = daysOf(session, conventions, report) ?? [{ date: null, weekday: null }];
-  const [start, end] = timesOf(session, conventions, report) ?? [];
-  const endDay = readMoment(text.endDate || text.end).day;
-  if (endDay?.date && days[0]?.date && end !== undefined) {
-    const expected = [days[0].date, addDays(days[0].date, Math.floor(end / dayMinutes))];
-    const fits = possibleDates(endDay.date, conventions).some((date) => expected.includes(date));
-    if (!fits) report('several_days', endDay.text);
+  const days = daysOf(session, calendar, report) ?? [{ date: null, weekday: null }];
+  const [start, end] = timesOf(session, choices, report) ?? [];
+  if (unanswered) report(unanswered, unanswered === 'ambiguous_time' ? session.time : text.date);
+  const [from, until] = [session.from, session.until].map((day) =>
+    day?.date && problems.length === 0 ? dateOf(day, calendar, report) : undefined,
+  );
+  const first = days[0]?.date;
+  if (first && until && end !== undefined) {
+    const fits = [first, addDays(first, Math.floor(end / dayMinutes))].includes(until);
+    if (!fits) report('several_days', session.until?.text);
+  }
+  if (start !== undefined && end !== undefined && problems.length === 0 && !choices.confirmTimes) {
+    if (start < earliestUsualStart || start > latestUsualStart) report('at_night');
+    else if (end - start > longestUsual) report('very_long');
   }
   if (!concept) report('missing_concept');
   if (room.length > limits.room) report('long_room');
@@ -125,6 +116,7 @@ export function readRows(
     line,
     date,
     weekday,
+    ...(!date && { from, until }),
     startTime: start === undefined ? null : clockText(start),
     endTime: end === undefined ? null : clockText(end),
     concept,

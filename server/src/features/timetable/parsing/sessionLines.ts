@@ -1,19 +1,32 @@
 import { columnRoles, type ColumnRole } from '@inhopp/contract/timetableReading';
 import { toWallClock } from '../../../platform/localTime';
 import type { Line } from '../../../platform/spreadsheet/lines';
-import { distinctValues, nameKey } from './cells';
+import { distinctValues, maxLines, nameKey, tooManySessions } from './cells';
 import { isHeaderLine, type Table } from './columns';
-import { isInstant, isTimedInstant, readDay, readMoment, type Day } from './moments';
-import { readTimes } from './times';
+import { isInstant, isMoment, isTimedInstant, readDay, readMoment, type Day } from './moments';
+import { readSpan, type Span } from './times';
+
+export interface ChartLine extends Line {
+  /** The same for classes that take their times from one column at the side of a chart. */
+  scale?: number;
+}
 
 /** A line that is meant as a session, with what it takes from the lines above it. */
-export interface SessionLine {
-  line: number;
+export interface SessionLine extends ChartLine {
+  sheet: number;
   text: Record<ColumnRole, string>;
   day?: Day;
   /** A cell that should hold a day and does not. */
   unreadableDay?: string;
+  /** The first and last day of a weekly row. */
+  from?: Day;
+  until?: Day;
+  /** The date stands under a heading such as "Starts". */
+  dateMayStart: boolean;
   time: string;
+  span?: Span;
+  /** What the admin has yet to say about it. */
+  unanswered?: 'ambiguous_time' | 'ambiguous_repeat';
   email: string;
   durationHeading?: string;
   hasExtraCells: boolean;
@@ -23,11 +36,20 @@ export interface SessionLine {
 export interface Note {
   line: number;
   text: string;
+  cells: string[];
+  /** It stands where a class would. */
+  isMisplaced?: boolean;
+}
+
+export function noteOf(line: number, texts: string[], isMisplaced?: boolean): Note[] {
+  const cells = distinctValues(texts);
+  return cells.length > 0 ? [{ line, text: cells.join(' '), cells, isMisplaced }] : [];
 }
 
 const emailPattern = /[<(]?([^\s<(]+@[^\s>)]+)[>)]?/;
 const sumPattern = /^(total|sum|summa|antal)t?\b/i;
-const cancelledPattern = /^(cancell?ed|inställ[dt])!?$/i;
+const cancelledPattern = /(^|· )(cancell?ed|inställ[dt])!?($| ·)/i;
+const startsPattern = /start|from|från|börjar|first|första/i;
 
 function onLocalClock(instant: string, timezone: string): string {
   const { date, time } = toWallClock(new Date(instant).toISOString(), timezone);
@@ -35,8 +57,9 @@ function onLocalClock(instant: string, timezone: string): string {
 }
 
 function toSessionLine(
-  { line, cells }: Line,
+  { line, cells, scale }: ChartLine,
   { header, columns }: Table,
+  sheet: number,
   timezone?: string,
 ): SessionLine {
   const text = {} as SessionLine['text'];
@@ -59,31 +82,59 @@ function toSessionLine(
   const day = days.find(({ date }) => date) ?? days[0];
   const hasStartColumn = columns.some(({ role }) => role === 'start');
   const timed = hasStartColumn ? start : inDayColumns.find((moment) => moment.day && moment.time);
+  const time = timed?.time ?? '';
+  const end = readMoment(text.end);
+  const headingOf = (wanted: ColumnRole): string =>
+    columns.find(({ role }) => role === wanted)?.header ?? '';
   return {
+    sheet,
     line,
+    cells,
+    scale,
     text,
     day: day && { ...day, weekdays: [...new Set(days.flatMap(({ weekdays }) => weekdays))] },
     unreadableDay: inDayColumns.find((moment) => !moment.day)?.time,
-    time: timed?.time ?? '',
+    until: text.endDate ? readMoment(text.endDate).day : end.day,
+    dateMayStart: hasStartColumn && startsPattern.test(headingOf('date')),
+    time,
+    span: readSpan(time, text.end ? end.time : undefined),
     email: email.toLowerCase(),
-    durationHeading: columns.find(({ role }) => role === 'duration')?.header,
+    durationHeading: headingOf('duration'),
     isCancelled: cells.some((cell) => cancelledPattern.test(cell)),
     hasExtraCells: cells.slice(header?.cells.length ?? cells.length).some(Boolean),
   };
 }
 
+const isDayHeading = ([first = '', ...rest]: string[]): boolean =>
+  readDay(first) !== undefined && rest.every(isMoment);
+
+/** A line with dates in several columns stands for a session on each. */
+function oneForEachDate(line: ChartLine, { columns }: Table): ChartLine[] {
+  const dated = columns.flatMap(({ role, index }) =>
+    role === 'date' && line.cells[index] ? index : [],
+  );
+  if (dated.length < 2) return [line];
+  return dated.map((kept) => ({
+    ...line,
+    cells: line.cells.map((cell, index) => (index !== kept && dated.includes(index) ? '' : cell)),
+  }));
+}
+
 /** A line with a mistake in it is still a session, so that the mistake gets named. */
 function isSession(
-  { line, day, time, text }: SessionLine,
+  { line, day, time, span, text }: SessionLine,
   values: string[],
   table: Table,
 ): boolean {
-  const isTimed = readTimes(time) !== undefined;
+  const isTimed = span !== undefined;
   if (values.length < 2) return isTimed && /\D/.test(time);
   if (line < table.top) return isTimed && day !== undefined;
   if (isTimed && (day || text.concept)) return true;
   if (day && text.concept) return true;
-  const isHeadingOrSum = readDay(values.join(' ')) || sumPattern.test(values[0] ?? '');
+  const isHeadingOrSum =
+    (!time && isDayHeading(values)) ||
+    readDay(values.join(' ')) ||
+    sumPattern.test(values[0] ?? '');
   return !isHeadingOrSum && (isTimed || values.length > 2 || Boolean(day && time));
 }
 
@@ -100,8 +151,9 @@ function withHeader(header: Line, table: Table): Table {
 
 /** Separates a sheet's sessions from its titles, headings and notes. */
 export function readSessionLines(
-  lines: Line[],
+  lines: ChartLine[],
   firstTable: Table,
+  sheet: number,
   timezone?: string,
 ): (SessionLine | Note)[] {
   const items: (SessionLine | Note)[] = [];
@@ -109,11 +161,23 @@ export function readSessionLines(
   for (const line of lines) {
     if (line === firstTable.header) continue;
     const values = distinctValues(line.cells);
-    const session = toSessionLine(line, table, timezone);
-    if (!session.day && line.line > table.top && isHeaderLine(line))
+    const sessions = oneForEachDate(line, table).map((each) =>
+      toSessionLine(each, table, sheet, timezone),
+    );
+    if (!sessions[0]?.day && line.line >= table.top && isHeaderLine(line)) {
       table = withHeader(line, firstTable);
-    else if (isSession(session, values, table)) items.push(session);
-    else items.push({ line: line.line, text: values.join(' ') });
+      items.push(
+        ...noteOf(
+          line.line,
+          values.filter((value) => !firstTable.header?.cells.includes(value)),
+        ),
+      );
+    } else if (sessions.some((session) => isSession(session, values, table)))
+      items.push(...sessions);
+    else if (isDayHeading(values) && !readDay(values.join(' '))) {
+      items.push(...noteOf(line.line, values.slice(1)), ...noteOf(line.line, values.slice(0, 1)));
+    } else items.push(...noteOf(line.line, values));
+    if (items.length > maxLines) throw tooManySessions();
   }
   return items;
 }

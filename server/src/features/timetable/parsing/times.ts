@@ -1,7 +1,9 @@
 export const dayMinutes = 24 * 60;
 export const noon = dayMinutes / 2;
+export const earliestUsualStart = 5 * 60;
+export const latestUsualStart = 22 * 60 - 1;
 
-export interface Clock {
+interface Clock {
   /** Since midnight. */
   minutes: number;
   /** `stated` with AM or PM, and `open` where either could have been left out, as in 6:30. */
@@ -25,7 +27,7 @@ function fromNumber(text: string): Clock | undefined {
   return minutes % 5 === 0 ? { minutes, half: 'none' } : undefined;
 }
 
-export function readClock(text: string): Clock | undefined {
+function readClock(text: string): Clock | undefined {
   const number = fromNumber(text);
   if (number) return number;
   const [, hourText, minuteText = '0', half] = clockPattern.exec(inFigures(text)) ?? [];
@@ -38,22 +40,52 @@ export function readClock(text: string): Clock | undefined {
   return { minutes: (minutes % noon) + (isAfternoon ? noon : 0), half: 'stated' };
 }
 
+export const rangeDash = / ?(?:[\p{Pd}−→]+|\b(?:to|till|until)\b) ?/iu;
+
+const amOrPm = String.raw` ?[ap]\.?m\b\.?`;
+const anyClock = String.raw`\d\d?(?:[:.]\d\d)?(?:${amOrPm})?`;
+const clearClock = String.raw`\d\d?(?:[:.]\d\d(?:${amOrPm})?|${amOrPm})`;
+const dash = rangeDash.source;
+
+/** A time among words. It needs minutes, AM or PM, since "7-9" can be an age. */
+export const timeInText = new RegExp(
+  String.raw`(?<![\d:]|\d\.)((?:kl\.? ?)?(?:${clearClock}${dash}${anyClock}|(?:${anyClock}${dash})?${clearClock}))(?![.:]?\d| ?min)`,
+  'iu',
+);
+
 /** "18:00", or a range such as "6:30–7:15 PM". */
 export function readTimes(text: string): { start: Clock; end?: Clock } | undefined {
-  const parts = text.split(/ ?(?:[\p{Pd}−→]+|\b(?:to|till|until)\b) ?/iu);
+  const parts = text.split(rangeDash);
   if (parts.length > 2) return undefined;
   const [start, end] = parts.map(readClock);
   return start && (end || !parts[1]) ? { start, end } : undefined;
 }
 
 /** One AM or PM serves both ends of a range, which then lasts under twelve hours. */
-export function minutesOf(start: Clock, end: Clock): [start: number, end: number] {
+function minutesOf(start: Clock, end: Clock): [start: number, end: number] {
   const length = (end.minutes - start.minutes + dayMinutes) % noon;
   if (start.half === 'open' && end.half === 'stated') {
     return [(end.minutes - length + dayMinutes) % dayMinutes, end.minutes];
   }
-  const followsStart = start.half === 'stated' && end.half === 'open';
+  const followsStart = start.half !== 'none' && end.half === 'open';
   return [start.minutes, followsStart ? start.minutes + length : end.minutes];
+}
+
+/** In minutes since midnight. */
+export interface Span {
+  start: number;
+  end?: number;
+  half: Clock['half'];
+}
+
+/** A start or a range, with the end from a cell of its own if there is one. */
+export function readSpan(time: string, endTime?: string): Span | undefined {
+  const times = readTimes(time);
+  if (!times) return undefined;
+  const endClock = endTime === undefined ? times.end : readClock(endTime);
+  const [start, end] = endClock ? minutesOf(times.start, endClock) : [times.start.minutes];
+  const { half } = times.start.half === 'open' ? (endClock ?? times.start) : times.start;
+  return start < dayMinutes ? { start, end, half } : undefined;
 }
 
 const hourUnit = 'h|hrs?|hours?|t|tim|timm[ae]r?';

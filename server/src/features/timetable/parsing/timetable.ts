@@ -1,16 +1,21 @@
 import { limits } from '@inhopp/contract/limits';
 import type { ImportChoices } from '@inhopp/contract/timetable';
-import type { Reading } from '@inhopp/contract/timetableReading';
+import { dateOrders, type Guess, type Reading } from '@inhopp/contract/timetableReading';
+import { uniqBy } from 'es-toolkit';
 import { Problem } from '../../../platform/problem';
 import { readSheets } from '../../../platform/spreadsheet/sheets';
-import { expandDittos, tooManySessions } from './cells';
-import { findTable, isGrid, type KnownNames, type Table } from './columns';
-import { detectDateOrder } from './dateOrder';
-import { readSessionLines, type SessionLine } from './sessionLines';
+import { expandDittos, maxLines, tooManySessions } from './cells';
+import type { KnownNames } from './columns';
+import { guessCalendar } from './dateGuesses';
 import { fillDown } from './fillDown';
+import { guessClock, guessLength, guessRepeat } from './guesses';
+import { isWeek } from './headers';
 import { hasTime } from './moments';
 import { readRows, type ReadRow } from './rows';
-import { readTimes } from './times';
+import { readSessionLines, type SessionLine } from './sessionLines';
+import { layoutOf, type Layout } from './sideBySide';
+import { timeInText } from './times';
+import { describeColumns, lookLikeSessions, unreadCells } from './unused';
 
 export interface ParsedTimetable extends Reading {
   rows: ReadRow[];
@@ -24,9 +29,6 @@ export interface ParseOptions {
   choices: ImportChoices;
 }
 
-// Leaves room for headings and notes between the sessions.
-const maxLines = limits.sessionsPerSave * 2;
-
 export const emptyReading = (): Reading => ({
   sheets: [],
   notes: [],
@@ -35,53 +37,117 @@ export const emptyReading = (): Reading => ({
   dateQuestion: null,
 });
 
-function holdsTimetable({ columns }: Table): boolean {
-  const roles = new Set(columns.map(({ role }) => role));
+function holdsTimetable({ table, lines, refusal }: Layout): boolean {
+  const roles = new Set(table.columns.map(({ role }) => role));
   const hasDays = roles.has('date') || roles.has('weekday');
-  const hasTimes = roles.has('start') || columns.some(({ examples }) => examples.some(hasTime));
-  return [hasDays, hasTimes, roles.has('concept')].filter(Boolean).length >= 2;
+  const hasTimes = roles.has('start') || lines.some(({ cells }) => cells.some(hasTime));
+  return !refusal && [hasDays, hasTimes, roles.has('concept')].filter(Boolean).length >= 2;
+}
+
+/** The sessions of the chosen sheets, and an account of everything else in the file. */
+async function findSessions(
+  file: Buffer,
+  { known, timezone, choices }: ParseOptions,
+): Promise<{ sessions: SessionLine[]; reading: Reading }> {
+  const sheets = (await readSheets(file, { maxLines, withHidden: true })).map((source, sheet) => {
+    expandDittos(source.lines);
+    const layout = layoutOf(source.lines, known);
+    const chosen = choices.sheets?.includes(sheet) ?? (!source.hidden && holdsTimetable(layout));
+    if (chosen && layout.refusal) throw layout.refusal;
+    const corrections = choices.columns?.filter((column) => column.sheet === sheet) ?? [];
+    for (const column of layout.table.columns) {
+      column.role = (corrections.find(({ index }) => index === column.index) ?? column).role;
+    }
+    const items = chosen
+      ? [...layout.notes, ...readSessionLines(layout.lines, layout.table, sheet, timezone)]
+      : [];
+    if (layout.across !== 'lists') items.sort((a, b) => a.line - b.line);
+    return { ...source, layout, chosen, corrections, items };
+  });
+  // One week in a title can be the first of many. Several weeks each date their own rows.
+  const weeks = sheets.flatMap(({ items }) =>
+    items.flatMap((item) => ('time' in item || !isWeek(item.text) ? [] : item.text)),
+  );
+
+  const reading = emptyReading();
+  const sessions = sheets.flatMap(
+    ({ name, lines, hidden, layout, chosen, corrections, items }, sheet) => {
+      const filled = fillDown(items, name, known.gym, new Set(weeks).size > 1);
+      const isDecided = (index: number): boolean =>
+        !chosen || corrections.some((one) => one.index === index);
+      const rows = chosen
+        ? filled.sessions
+        : layout.lines.filter((line) => line !== layout.table.header);
+      const isPassedOver = !chosen && !hidden && !choices.sheets;
+      reading.sheets.push({
+        name,
+        chosen,
+        doubtful:
+          isPassedOver &&
+          (!!layout.refusal || lines.some(({ cells }) => timeInText.test(cells.join(' ')))),
+        across: layout.across,
+        columns: describeColumns(layout.table, rows, known, isDecided),
+      });
+      for (const { line, text, cells, isMisplaced } of uniqBy(
+        [...filled.notes, ...filled.sessions.flatMap(unreadCells)],
+        (note) => `${note.line} ${note.text}`,
+      )) {
+        reading.notes.push({
+          sheet,
+          line,
+          text,
+          doubtful: isMisplaced || lookLikeSessions(cells, known),
+        });
+      }
+      reading.carried = reading.carried.concat(filled.carried);
+      return filled.sessions;
+    },
+  );
+  if (sessions.length === 0) {
+    throw (
+      sheets.find(({ layout }) => layout.refusal)?.layout.refusal ?? new Problem('no_timetable')
+    );
+  }
+  if (sessions.length > limits.sessionsPerSave) throw tooManySessions();
+  return { sessions, reading };
+}
+
+function asDateQuestion({ example, options }: Guess): Reading['dateQuestion'] {
+  const readings = dateOrders.flatMap((order) => {
+    const date = options.find(({ value }) => value === order)?.reads;
+    return date ? { order, date } : [];
+  });
+  return options.length > 1 ? { example, readings } : null;
 }
 
 /** A CSV or xlsx file as rows of a timetable. It needs no database. */
-export async function readTimetable(
-  file: Buffer,
-  { known, today, timezone, choices }: ParseOptions,
-): Promise<ParsedTimetable> {
-  const parsed = emptyReading();
-  const found: { sheet: number; session: SessionLine }[] = [];
-  const sheets = await readSheets(file, { maxLines });
+export async function readTimetable(file: Buffer, options: ParseOptions): Promise<ParsedTimetable> {
+  const { today, choices } = options;
+  const { sessions, reading } = await findSessions(file, options);
+  const titles = [
+    ...reading.sheets.map(({ name }) => name),
+    ...reading.notes.map(({ text }) => text),
+  ];
+  const hasChart = reading.sheets.some(({ chosen, across }) => chosen && across);
 
-  for (const [sheet, { name, lines }] of sheets.entries()) {
-    expandDittos(lines);
-    const table = findTable(lines, known);
-    const chosen = choices.sheets?.includes(sheet) ?? (holdsTimetable(table) && !isGrid(lines));
-    const corrections = choices.columns?.filter((column) => column.sheet === sheet);
-    for (const column of table.columns) {
-      column.role = (corrections?.find(({ index }) => index === column.index) ?? column).role;
-    }
-    parsed.sheets.push({ name, chosen, doubtful: false, across: null, columns: table.columns });
-    const items = chosen ? readSessionLines(lines, table, timezone) : [];
-    const { sessions, notes } = fillDown(items, name, known.gym);
-    for (const session of sessions) found.push({ sheet, session });
-    for (const note of notes) parsed.notes.push({ sheet, ...note, doubtful: false });
-  }
-  if (found.length === 0) {
-    const hasGrid = sheets.some(({ lines }) => isGrid(lines));
-    throw new Problem(hasGrid ? 'timetable_is_grid' : 'no_timetable');
-  }
-  if (found.length > limits.sessionsPerSave) throw tooManySessions();
-
-  const dateOrder = detectDateOrder(
-    found.flatMap(({ session }) => session.day ?? []),
-    today,
-  );
-  const orders = dateOrder.question && choices.dateOrder ? [choices.dateOrder] : dateOrder.orders;
-  const withAmOrPm = found.filter(({ session }) => {
-    const { start, end } = readTimes(session.time) ?? {};
-    return (end ?? start)?.half === 'stated';
-  });
-  const conventions = { today, orders, twelveHour: withAmOrPm.length > found.length / 2 };
-  const rows = found.flatMap(({ sheet, session }) => readRows(session, sheet, conventions));
+  const repeat = guessRepeat(sessions, choices);
+  const {
+    calendar,
+    guesses: [order, year],
+  } = guessCalendar(sessions, titles.join(' '), today, choices);
+  const guesses = [
+    order,
+    year,
+    repeat,
+    guessClock(sessions, choices),
+    guessLength(sessions, choices, hasChart),
+  ];
+  const rows = sessions.flatMap((session) => readRows(session, calendar, choices));
   if (rows.length > limits.sessionsPerSave) throw tooManySessions();
-  return { ...parsed, rows, dateQuestion: dateOrder.question };
+  return {
+    ...reading,
+    rows,
+    guesses: guesses.filter((guess) => guess !== undefined),
+    dateQuestion: order && (!order.value || choices.dateOrder) ? asDateQuestion(order) : null,
+  };
 }

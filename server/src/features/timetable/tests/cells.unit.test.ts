@@ -84,7 +84,9 @@ test.each([
   ['18:00;;', 'missing_end'],
   [';19:00;', 'missing_start'],
 ])('the start, end and duration %s are %s', async (written, meant) => {
-  const [row] = await readBriefly(['Dag;Start;Slut;Längd;Pass', `Måndag;${written};Yoga`]);
+  const [row] = await readBriefly(['Dag;Start;Slut;Längd;Pass', `Måndag;${written};Yoga`], {
+    confirmTimes: true,
+  });
   expect(row.replace(/^1 | Yoga$/g, '')).toBe(meant);
 });
 

@@ -82,3 +82,41 @@ test('a damaged workbook, or another kind of archive, is refused', async () => {
     expect(await refusalOf(file)).toMatchObject({ code: 'unreadable_file' });
   }
 });
+
+test('rooms side by side, on a sheet that is named for its day', async () => {
+  const file = await workbook({
+    Saturday: [
+      ['Time', 'Eken', 'Linden', 'Björken'],
+      ['09:00-10:00', 'Rodd', 'Yoga', 'Dans'],
+      ['10:00-11:00', 'Core', 'Box', 'Stretch'],
+    ],
+  });
+  expect(await readBriefly(file)).toEqual([
+    '6 09:00-10:00 Rodd|Eken',
+    '6 09:00-10:00 Yoga|Linden',
+    '6 09:00-10:00 Dans|Björken',
+    '6 10:00-11:00 Core|Eken',
+    '6 10:00-11:00 Box|Linden',
+    '6 10:00-11:00 Stretch|Björken',
+  ]);
+});
+
+test('a chart with a week to a sheet, and classes merged over slots and days', async () => {
+  const days = [null, 'Måndag', 'Tisdag'];
+  const file = await workbook({
+    Blad1: [
+      ['Schema vecka 2'],
+      days,
+      ['17:00', { value: 'Yoga\nÅsa Öberg', rowSpan: 3 }, null],
+      ['17:30', null, { value: 'Box', rowSpan: 2 }],
+      ['18:00', null, null],
+    ],
+    Blad2: [['Schema vecka 3'], days, ['12:00-13:00', { value: 'Core', columnSpan: 2 }, null]],
+  });
+  expect(await readBriefly(file)).toEqual([
+    '2027-01-11 17:00-18:30 Yoga||Åsa Öberg',
+    '2027-01-12 17:30-18:30 Box',
+    '2027-01-18 12:00-13:00 Core',
+    '2027-01-19 12:00-13:00 Core',
+  ]);
+});
