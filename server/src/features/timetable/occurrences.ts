@@ -46,7 +46,9 @@ export async function occurrencesOf(
   const weekly = datesByWeekday(term);
   const datesOf = (row: ReadRow): string[] => {
     if (!mayBeRight(row)) return [];
-    return row.date ? [row.date] : (weekly.get(row.weekday) ?? []);
+    const isInForce = (day: string): boolean =>
+      day >= (row.from ?? day) && day <= (row.until ?? day);
+    return row.date ? [row.date] : (weekly.get(row.weekday) ?? []).filter(isInForce);
   };
   const count = rows.reduce((sum, row) => sum + datesOf(row).length, 0);
   if (count > limits.sessionsPerSave) throw tooManySessions();
@@ -63,6 +65,7 @@ export async function occurrencesOf(
     const what = JSON.stringify([gymId, startTime, nameKey(row.concept), nameKey(row.room)]);
     const whole = [
       row.date ?? row.weekday,
+      row.from,
       what,
       endTime,
       coachId ?? nameKey(row.coach),

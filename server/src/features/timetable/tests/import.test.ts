@@ -48,14 +48,30 @@ test.each(languages)('the %s sample previews cleanly from a file and a gym', asy
   });
 });
 
+test('a weekly row keeps to its own dates, and unused times wait for the admin', async () => {
+  const { admin, gym } = await makeTeam(server);
+  const file = `Day;Time;Class;Start date;End date\nDaily;18-19;Yoga;${inDays(3)};${inDays(12)}\nAlso at 07:00`;
+  const form = (choices: ImportChoices) => formOf(file, { gymId: gym.id, choices });
+  expect(await admin.refusal('POST', '/admin/timetable', form({ term }))).toMatchObject({
+    code: 'doubtful_cells',
+  });
+  expect(await admin.post('/admin/timetable', form({ term, skipDoubtful: true }))).toMatchObject({
+    sessions: 10,
+    span: { from: inDays(3), to: inDays(12) },
+  });
+});
+
 test('a weekday row becomes a series, and its coach gets one summary', async () => {
   const team = await makeImporter();
   const lines = ['Mon;18-19;spinning;;Anna Alm', `${inDays(30)};23:30-00:30;Body Pump`];
-  const { totals } = await team.preview(lines);
+  const { totals } = await team.preview(lines, { confirmTimes: true });
   expect(await gymSessions(team)).toEqual([]);
   expect(await team.conceptNames()).toEqual(['Spinning', 'Yoga']);
 
-  expect(await team.save(lines)).toEqual({ ...totals, batchId: expect.any(String) });
+  expect(await team.save(lines, { confirmTimes: true })).toEqual({
+    ...totals,
+    batchId: expect.any(String),
+  });
   expect(totals).toMatchObject({ sessions: 4, unstaffed: 1, newConcepts: ['Body Pump'] });
   const series = (await gymSessions(team)).map(({ seriesId }) => seriesId);
   expect(series).toEqual([expect.any(String), series[0], series[0], null]);
@@ -65,7 +81,7 @@ test('a weekday row becomes a series, and its coach gets one summary', async () 
 
 test('times are local across a clock change, and one that is skipped is named', async () => {
   const { admin, gym, save, preview } = await makeImporter();
-  const spring = { term: { from: '2027-03-22', to: '2027-03-31' } };
+  const spring = { confirmTimes: true, term: { from: '2027-03-22', to: '2027-03-31' } };
   await save(['Tue;18-19;Yoga', 'Sat;23:30-03:30;Yoga', 'Thu;23:30-00:30;Yoga'], spring);
   const sessions = await admin.get(`/sessions?gymId=${gym.id}&from=2027-03-22&to=2027-03-31`);
   expect(sessions.map(({ start, end }: any) => start.slice(5, 16) + end.slice(7, 16))).toEqual([
