@@ -81,7 +81,7 @@ test('Needs attention says who is free or why nobody is, and assigns from the li
   const anna = await gym.addCoach();
   await gym.addSession({ date: inDays(3) });
   await gym.addSession({ concept: 'Yoga', date: inDays(4) });
-  await gym.addSession({ date: inDays(20) });
+  await gym.addSession({ date: inDays(20), repeatUntil: inDays(55) });
 
   const page = await openAs(gym.admin);
   await press(page, /^2 sessions need attention/);
@@ -96,4 +96,11 @@ test('Needs attention says who is free or why nobody is, and assigns from the li
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(mainOf(page)).not.toContainText('Spinning');
   expect((await sessionsAt(gym))[0].coachId).toBe(anna.id);
+
+  await choose(page, 'Further ahead');
+  await expect(mainOf(page)).toContainText('6 weeks need a coach');
+  await press(page, /^Assign coach: Spinning/);
+  await choose(page, /Anna Berg/);
+  await press(page, 'Assign Anna Berg');
+  await expect(page.getByText('No gaps further ahead')).toBeVisible();
 });

@@ -40,6 +40,7 @@ export const limits = {
   sessions: 200_000,
   closedDays: 5_000,
   upcomingDays: 14,
+  gapPage: 50,
   travelMinutes: 30,
   unsettledPage: 200,
   hoursExportSessions: 25_000,

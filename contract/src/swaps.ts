@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CallTable } from './callSpec';
-import { id, instant, list, text } from './fields';
+import { id, instant, list, localDate, text } from './fields';
 import { limits } from './limits';
 import { planSummarySchema } from './planContent';
 import { dateRangeSchema, sessionSchema, sessionsSchema } from './sessions';
@@ -64,6 +64,21 @@ export const coverSchema = z.object({
   whyNobody: z.enum(['nobody_qualified', 'all_busy', 'all_away', 'all_declined']).nullable(),
 });
 export type Cover = z.infer<typeof coverSchema>;
+
+const laterGapsSchema = z.object({
+  session: sessionSchema,
+  weeks: z
+    .array(z.object({ id, date: localDate, status: z.enum(['unstaffed', 'swap_requested']) }))
+    .describe('Each gap in order. The first is `session`'),
+  restOfSeries: z.boolean().describe('From here on, no week of the series has a coach'),
+});
+export type LaterGaps = z.infer<typeof laterGapsSchema>;
+
+const laterGapsPageSchema = z.object({
+  after: instant.optional().describe("For the next page: the start of the last entry's session"),
+  afterId: id.optional().describe("For the next page: the id of the last entry's session"),
+});
+export type LaterGapsPage = z.infer<typeof laterGapsPageSchema>;
 
 export const timeAwaySchema = dateRangeSchema.extend({
   id,
@@ -212,6 +227,14 @@ export const swapCalls = {
     summary: 'Unstaffed sessions and open swaps of the next 14 days, with who is free',
     access: 'admin',
     answer: z.array(coverSchema),
+  },
+  'GET /admin/attention/later': {
+    summary:
+      'Unstaffed sessions and open swaps beyond 14 days, grouped by series or else by weekly ' +
+      `slot. Soonest first, ${limits.gapPage} groups at a time`,
+    access: 'admin',
+    query: laterGapsPageSchema,
+    answer: z.array(laterGapsSchema),
   },
   'GET /me/time-away': {
     summary: 'My current and coming time away',

@@ -48,6 +48,8 @@ export const iconList = {
   'zoom-in': 'zoom-in-line',
   'zoom-out': 'zoom-out-line',
   drag: 'draggable',
+  filter: 'filter-line',
+  'filter-off': 'filter-off-line',
 
   // Actions
   edit: 'pencil-fill',
@@ -68,6 +70,7 @@ export const iconList = {
   take: 'hand-heart-fill',
   repeat: 'repeat-line',
   history: 'history-line',
+  print: 'printer-fill',
 
   // States
   'check-circle': 'checkbox-circle-fill',

@@ -76,6 +76,11 @@ export async function playLastDays(
   await unstaff(session('Östermalm', 'Dance', 4));
   await unstaff(session('Södermalm', 'HIIT', 1));
   await unstaff(session('Södermalm', 'Strength', 9));
+  for (const days of [36, 43]) await unstaff(session('Södermalm', 'Yoga', days));
+  await admin.api(`PATCH /sessions/${session('Vasastan', 'Core', 26).id}`, {
+    coachId: null,
+    scope: 'following',
+  });
   await admin.api(`POST /sessions/${session('Södermalm', 'Dance', 5).id}/cancel`, {
     reason: 'The sound system is being repaired',
   });

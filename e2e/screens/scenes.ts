@@ -78,6 +78,14 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     coach: ['coach', `planning?date=${inDays(1)}`],
     gaps: ['coach', `planning?date=${inDays(1)}`, tap('session.status.unstaffed')],
     gyms: ['admin', 'planning', tap('gyms.gym')],
+    date: ['coach', 'planning', tap('dates.week')],
+    filtered: [
+      'admin',
+      `planning?date=${inDays(7)}`,
+      tap('planning.filter'),
+      tap('planning.criteria.conceptId'),
+      tap(/^Yoga/),
+    ],
     closed: ['admin', `planning?gymId=:gym&date=${inDays(30)}`],
     tools: ['admin', 'planning', tap('planning.tools.title')],
     event: ['coach', `planning?date=${inDays(2)}`, tap('events.event')],
@@ -123,7 +131,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     day: ['admin', 'session-form', tap('common.pickDay')],
     discard: ['admin', 'session-form', type('sessionForm.room', 'Roof'), tap('common.back')],
   },
-  Attention: { list: ['admin', 'attention'] },
+  Attention: { list: ['admin', 'attention'], later: ['admin', 'attention?show=later'] },
   CloseDays: {
     form: ['admin', 'close-days'],
     preview: ['admin', 'close-days', ...period('closeDays')],

@@ -125,7 +125,10 @@ const answers = {
 /** Each screen: a text that shows that its data is drawn, and the buttons that open its sheets. */
 const visits = {
   MySessions: { shows: /Hill intervals/ },
-  Planning: { shows: /Studio 2/, sheets: [/Kick-off/, /^Closed/, 'Planning tools'] },
+  Planning: {
+    shows: /Studio 2/,
+    sheets: [/Kick-off/, /^Closed/, /Go to a date/, 'Planning tools'],
+  },
   Bank: { shows: 'Hill intervals' },
   Chat: { shows: /Hugo Ek:/ },
   More: { shows: 'Maja Lind' },

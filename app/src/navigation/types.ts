@@ -23,7 +23,7 @@ export type StackParams = {
   Openings: undefined;
   Calendar: undefined;
   TimeAway: undefined;
-  Attention: undefined;
+  Attention: { show?: 'soon' | 'later' } | undefined;
   CloseDays: { gymId?: string } | undefined;
   ImportTimetable: { gymId?: string } | undefined;
   CopyWeek: { gymId?: string } | undefined;

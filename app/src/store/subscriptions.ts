@@ -8,7 +8,7 @@ import { eraseSharedFiles } from '@/services/shareFile';
 import { keepSocketOpen, onServerEvent } from '@/services/socket';
 import { onTokenChangeInOtherTab } from '@/services/token';
 import { cache } from '@/services/userStorage';
-import { attention } from './attention';
+import { attention, laterGaps } from './attention';
 import { channelList, channelMembers, countMessage, putUnread } from './chat/channels';
 import { restoreDraftPictures } from './chat/drafts';
 import { catchUp, checkUnsent, putMessage } from './chat/messages';
@@ -111,6 +111,7 @@ export function subscribeStores(): void {
     invalidateTeam();
     invalidateHours();
     attention.invalidate();
+    laterGaps.invalidate();
     availability.invalidate();
     awayPreview.invalidate();
     closurePreview.invalidate();

@@ -48,7 +48,13 @@ export const layout = {
   dialog: 480,
   table: { allColumnsFrom: 1280, search: { min: 200, max: 300 } },
   rail: 200,
-  board: { roomyColumnsFrom: 1360, oneRowHeaderFrom: 1420, weekName: 148, filters: 336 },
+  board: {
+    roomyColumnsFrom: 1360,
+    oneRowHeaderFrom: 1420,
+    fullHeaderFrom: 1520,
+    weekName: 168,
+    filters: 336,
+  },
 } as const;
 
 export const shadows = {

@@ -6,6 +6,19 @@ import { isCancelled } from './sessionRules';
 
 export type WeekFilter = 'all' | 'unstaffed' | 'swap_requested';
 
+export const criteriaFields = ['coachId', 'conceptId', 'room'] as const;
+
+/** What a session must have, to be shown. */
+export type Criteria = Partial<Record<(typeof criteriaFields)[number], string | null>>;
+
+export interface WeekView {
+  gymId: string;
+  /** Any day of the week. */
+  day: string;
+  filter: WeekFilter;
+  criteria: Criteria;
+}
+
 export type DayItem = Session | GymEvent;
 
 export type ClosedAt = ClosedDay & { gymId: string };
@@ -25,19 +38,25 @@ export const isSession = (entry: DayItem): entry is Session => 'status' in entry
 export const passesFilter = ({ status }: Session, filter: WeekFilter): boolean =>
   filter === 'all' || status === filter;
 
+export const hasCriteria = (criteria: Criteria): boolean => Object.values(criteria).some(Boolean);
+
+export const meetsCriteria = (session: Session, criteria: Criteria): boolean =>
+  criteriaFields.every((field) => !criteria[field] || session[field] === criteria[field]);
+
+export const isFiltered = ({ filter, criteria }: WeekView): boolean =>
+  filter !== 'all' || hasCriteria(criteria);
+
 /** Cancelled sessions are shown, but not counted. */
 export const countMatching = (sessions: Session[], filter: WeekFilter): number =>
   sessions.filter((session) => passesFilter(session, filter) && !isCancelled(session)).length;
 
-/** The sessions are those that the filter shows. A filter also hides the events. */
 export function plannedDays(
   range: DateRange,
   sessions: Session[],
   eventsByDay: Partial<Record<string, GymEvent[]>>,
-  filter: WeekFilter,
 ): PlannedDay[] {
   return daysOf(range).map((day) => {
-    const events = (filter === 'all' && eventsByDay[day]) || [];
+    const events = eventsByDay[day] ?? [];
     const entries = [...events, ...sessions.filter(({ date }) => date === day)];
     return { day, entries: entries.sort((a, b) => Date.parse(a.start) - Date.parse(b.start)) };
   });

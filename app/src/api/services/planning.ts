@@ -8,7 +8,7 @@ import type {
   SessionEdit,
 } from '@inhopp/contract/planning';
 import type { Scope, Session } from '@inhopp/contract/sessions';
-import type { Cover } from '@inhopp/contract/swaps';
+import type { Cover, LaterGaps, LaterGapsPage } from '@inhopp/contract/swaps';
 import { request } from '../client';
 
 /** Sessions about to be added, or an edit about to be made. */
@@ -61,4 +61,6 @@ export const planningApi = {
   closedDays: (gymId: string): Promise<ClosedDay[]> =>
     request('GET /gyms/:id/closed-days', { params: { id: gymId } }),
   attention: (): Promise<Cover[]> => request('GET /admin/attention'),
+  laterGaps: (query: LaterGapsPage): Promise<LaterGaps[]> =>
+    request('GET /admin/attention/later', { query }),
 };

@@ -9,6 +9,8 @@ interface Props<T> extends Choices<T> {
   label: string;
   /** The choice that filters nothing, such as "All gyms". Its value is null. */
   allLabel: string;
+  /** Where room is short, the pill shows `label` until something is chosen. */
+  brief?: boolean;
   /** The sheet's. */
   icon?: GlyphName;
   hue?: Hue;
@@ -18,6 +20,7 @@ interface Props<T> extends Choices<T> {
 export function FilterPill<T extends string | number>({
   label,
   allLabel,
+  brief,
   options,
   value = null,
   ...sheet
@@ -30,7 +33,7 @@ export function FilterPill<T extends string | number>({
       <Chip
         dropdown
         selected={chosen !== undefined}
-        label={chosen ?? allLabel}
+        label={chosen ?? (brief ? label : allLabel)}
         aria-label={`${label}: ${chosen ?? allLabel}`}
         onPress={() => setOpen(true)}
       />

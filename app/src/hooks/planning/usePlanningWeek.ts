@@ -7,9 +7,10 @@ import { useGymPrefetch, useGymSessions } from '@/store/sessions';
 import { weekOf } from '@/utils/days';
 import {
   isBlank,
+  isFiltered,
   type PlannedDay,
   plannedDays,
-  type WeekFilter,
+  type WeekView,
   withClosures,
 } from '@/utils/planningWeek';
 import { useEventsByDay } from './useEvents';
@@ -22,14 +23,16 @@ interface PlanningWeek {
   days: QueryResult<PlannedDay[]>;
 }
 
-/** A gym's week around a day. */
-export function usePlanningWeek(gymId: string, day: string, filter: WeekFilter): PlanningWeek {
+/** A gym's week around a day. A filter also hides the events and closed days. */
+export function usePlanningWeek(view: WeekView): PlanningWeek {
+  const { gymId, day } = view;
+  const filtered = isFiltered(view);
   const week = useMemo(() => weekOf(day), [day]);
   const query = useGymSessions(gymId, week);
   const events = useEventsByDay(gymId, week);
   const closed = useResource(closedDays, gymId).data;
   const sessions = query.data;
-  const shown = useSteadyFilter(sessions, filter, `${gymId} ${week.from}`);
+  const shown = useSteadyFilter(sessions, view);
 
   // The neighbours are fetched once this week shows, so that changing week waits for nothing.
   const shownDay = useDeferredValue(day);
@@ -37,10 +40,10 @@ export function usePlanningWeek(gymId: string, day: string, filter: WeekFilter):
   useGymPrefetch(sessions && gymId, weekOf(addDays(shownDay, -7)));
 
   const data = useMemo(() => {
-    const closures = (filter === 'all' && closed?.map((each) => ({ ...each, gymId }))) || [];
-    const days = shown && withClosures(plannedDays(week, shown, events, filter), closures);
+    const closures = (!filtered && closed?.map((each) => ({ ...each, gymId }))) || [];
+    const days = shown && withClosures(plannedDays(week, shown, filtered ? {} : events), closures);
     return days?.every(isBlank) ? [] : days;
-  }, [gymId, week, shown, events, closed, filter]);
+  }, [gymId, week, shown, events, closed, filtered]);
 
   return { sessions: sessions ?? [], days: { ...query, data } };
 }

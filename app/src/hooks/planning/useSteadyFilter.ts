@@ -1,7 +1,7 @@
 import type { Session } from '@inhopp/contract/sessions';
 import { useMemo, useState } from 'react';
 import { useScreenFocused } from '@/hooks/navigation/useScreenFocused';
-import { passesFilter, type WeekFilter } from '@/utils/planningWeek';
+import { isFiltered, meetsCriteria, passesFilter, type WeekView } from '@/utils/planningWeek';
 
 /**
  * The sessions that pass the filter, or have done so while this view has been on screen. If one
@@ -9,22 +9,23 @@ import { passesFilter, type WeekFilter } from '@/utils/planningWeek';
  */
 export function useSteadyFilter(
   sessions: Session[] | undefined,
-  filter: WeekFilter,
-  week: string,
+  weekView: WeekView,
 ): Session[] | undefined {
-  const view = [week, filter, useScreenFocused()].join();
+  const { filter, criteria } = weekView;
+  const view = JSON.stringify([weekView, useScreenFocused()]);
   const [seen, setSeen] = useState({ view, ids: new Set<string>() });
 
   const shown = useMemo(
     () =>
       sessions?.filter(
         (session) =>
-          passesFilter(session, filter) || (seen.view === view && seen.ids.has(session.id)),
+          (passesFilter(session, filter) && meetsCriteria(session, criteria)) ||
+          (seen.view === view && seen.ids.has(session.id)),
       ),
-    [sessions, filter, seen, view],
+    [sessions, filter, criteria, seen, view],
   );
 
-  const ids = filter === 'all' ? [] : (shown ?? []).map(({ id }) => id);
+  const ids = isFiltered(weekView) ? (shown ?? []).map(({ id }) => id) : [];
   const stale = seen.view !== view && seen.ids.size > 0;
   if (stale || ids.some((id) => !seen.ids.has(id))) setSeen({ view, ids: new Set(ids) });
   return shown;

@@ -1,5 +1,12 @@
 export const attention = {
-  period: 'The next {{days}} days',
+  soon: 'Within {{days}} days',
+  later: 'Further ahead',
+  gapsLater: 'Gaps further ahead',
+  weeksAsked_one: 'Swap requested for {{count}} week',
+  weeksAsked_other: 'Swap requested for {{count}} weeks',
+  moreDates: '{{count}} more',
+  noneLater: 'No gaps further ahead',
+  noneLaterHint: 'Nothing beyond the next {{days}} days is unstaffed or waiting for a swap.',
   count_one: '{{count}} session needs attention',
   count_other: '{{count}} sessions need attention',
   free_zero: 'Nobody is free',

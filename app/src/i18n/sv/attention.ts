@@ -1,7 +1,15 @@
 import type { attention as english } from '../en/attention';
 
 export const attention: typeof english = {
-  period: 'De närmaste {{days}} dagarna',
+  soon: 'Inom {{days}} dagar',
+  later: 'Längre fram',
+  gapsLater: 'Luckor längre fram',
+  weeksAsked_one: 'Vikarie söks {{count}} vecka',
+  weeksAsked_other: 'Vikarie söks {{count}} veckor',
+  moreDates: '{{count}} till',
+  noneLater: 'Inga luckor längre fram',
+  noneLaterHint:
+    'Inget pass efter de närmaste {{days}} dagarna saknar instruktör eller väntar på vikarie.',
   count_one: '{{count}} pass att åtgärda',
   count_other: '{{count}} pass att åtgärda',
   free_zero: 'Ingen kan hoppa in',

@@ -19,7 +19,7 @@ export { LeadScreen as Lead } from '@/screens/Lead/LeadScreen';
 export { RehearseScreen as Rehearse } from '@/screens/Lead/RehearseScreen';
 export { MoreScreen as More } from '@/screens/More/MoreScreen';
 export { OpeningsScreen as Openings } from '@/screens/Openings/OpeningsScreen';
-export { AttentionScreen as Attention } from '@/screens/Planning/AttentionScreen';
+export { AttentionScreen as Attention } from '@/screens/Attention/AttentionScreen';
 export { CloseDaysScreen as CloseDays } from '@/screens/Planning/CloseDaysScreen';
 export { PlanningScreen as Planning } from '@/screens/Planning/PlanningScreen';
 export { SessionFormScreen as SessionForm } from '@/screens/Planning/SessionFormScreen';

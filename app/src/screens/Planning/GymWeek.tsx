@@ -2,7 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Fab, listContent, Loading, Row, type ScreenProps } from '@/components/common';
+import {
+  Button,
+  Fab,
+  IconButton,
+  listContent,
+  Loading,
+  NoMatches,
+  Row,
+  type ScreenProps,
+} from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
 import { Loaded, Page, DeferredRender } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
@@ -10,10 +19,19 @@ import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import { usePlanningWeek } from '@/hooks/planning/usePlanningWeek';
 import { useToday } from '@/hooks/time/useNow';
 import { useRunsGym } from '@/store/signIn';
-import type { PlannedDay, WeekFilter } from '@/utils/planningWeek';
+import {
+  type Criteria,
+  hasCriteria,
+  isFiltered,
+  meetsCriteria,
+  type PlannedDay,
+  type WeekFilter,
+} from '@/utils/planningWeek';
 import { BoardHeader } from './BoardHeader';
+import { CriteriaPills } from './CriteriaPills';
 import { EmptyWeek } from './EmptyWeek';
 import { PlanningMenu } from './PlanningMenu';
+import { usePrintWeek } from './usePrintWeek';
 import { WeekBoard } from './WeekBoard';
 import { WeekFilters } from './WeekFilters';
 import { WeekList } from './WeekList';
@@ -26,6 +44,8 @@ interface Props {
   onGymChange: (gymId: string) => void;
   onDateChange: (date: string | undefined) => void;
 }
+
+const noCriteria: Criteria = {};
 
 const skeleton = (
   <View style={listContent}>
@@ -42,7 +62,18 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
   const today = useToday(gymId);
   const day = date ?? today;
   const [filter, setFilter] = useState<WeekFilter>('all');
-  const { sessions, days } = usePlanningWeek(gymId, day, filter);
+  // Undefined while the pills are put away, so that no hidden choice can narrow the week.
+  const [chosen, setChosen] = useState<Criteria>();
+  const criteria = chosen ?? noCriteria;
+  const view = { gymId, day, filter, criteria };
+  const { sessions, days } = usePlanningWeek(view);
+  const print = usePrintWeek(view, days.data);
+  const hasEntries = !!days.data?.length;
+
+  function showAll(): void {
+    setFilter('all');
+    setChosen(undefined);
+  }
 
   const addOn = (on?: string): void => navigation.navigate('SessionForm', { gymId, date: on });
   const add = { label: t('planning.add'), onPress: () => addOn(date) };
@@ -50,21 +81,52 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
 
   const gymPicker = <GymPicker value={gymId} onChange={onGymChange} />;
   const stepper = <WeekStepper day={day} today={today} onChange={onDateChange} grow={!wide} />;
-  const filters = <WeekFilters sessions={sessions} value={filter} onChange={setFilter} />;
+  const counted = sessions.filter((session) => meetsCriteria(session, criteria));
+  const filters = <WeekFilters sessions={counted} value={filter} onChange={setFilter} />;
+  const filterButton = (
+    <IconButton
+      icon={chosen ? 'filter-off' : 'filter'}
+      hue={chosen && 'blue'}
+      label={t(chosen ? 'planning.stopFiltering' : 'planning.filter')}
+      onPress={() => setChosen(chosen ? undefined : noCriteria)}
+    />
+  );
+  const pills = chosen && (
+    <CriteriaPills
+      sessions={sessions}
+      value={chosen}
+      onChange={setChosen}
+      onClear={() => setChosen(undefined)}
+    />
+  );
+  const menu = <PlanningMenu gymId={gymId} onPrint={hasEntries ? print.run : undefined} />;
   const adminButtons = (
     <>
-      <Button compact variant="secondary" label={t('planning.import')} onPress={openImport} />
       <Button {...add} compact icon="add" />
-      <PlanningMenu gymId={gymId} />
+      {menu}
     </>
   );
 
   const aroundBoard: ScreenProps = {
     span: 'full',
     header: (
-      <BoardHeader gymPicker={gymPicker} actions={isAdmin && adminButtons}>
-        {stepper}
-        {filters}
+      <BoardHeader
+        gymPicker={gymPicker}
+        stepper={stepper}
+        filters={
+          <>
+            {filters}
+            {filterButton}
+          </>
+        }
+        shortcut={
+          isAdmin && (
+            <Button compact variant="secondary" label={t('planning.import')} onPress={openImport} />
+          )
+        }
+        actions={isAdmin && adminButtons}
+      >
+        {pills}
       </BoardHeader>
     ),
   };
@@ -79,41 +141,52 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
       <>
         <Row gap="xs">
           {stepper}
-          {isAdmin && <PlanningMenu gymId={gymId} />}
+          {filterButton}
+          {isAdmin && menu}
         </Row>
         {filters}
+        {pills}
       </>
     ),
     fab: isAdmin && <Fab {...add} />,
   };
 
   function draw(planned: PlannedDay[]): ReactElement {
+    if (planned.length === 0 && hasCriteria(criteria)) {
+      return (
+        <NoMatches
+          text={t('planning.noMatches')}
+          action={{ variant: 'secondary', label: t('planning.showAll'), onPress: showAll }}
+        />
+      );
+    }
     if (planned.length === 0) {
       return (
         <EmptyWeek
           filter={sessions.length > 0 ? filter : 'all'}
-          onShowAll={() => setFilter('all')}
+          onShowAll={showAll}
           onImport={isAdmin ? openImport : undefined}
         />
       );
     }
-    if (wide) return <WeekBoard days={planned} today={today} onAdd={isAdmin ? addOn : undefined} />;
+    if (wide)
+      return (
+        <WeekBoard gymId={gymId} days={planned} today={today} onAdd={isAdmin ? addOn : undefined} />
+      );
     return (
       <WeekList
         // Another view starts from its top.
-        key={`${gymId} ${day} ${filter}`}
+        key={JSON.stringify(view)}
         gymId={gymId}
         days={planned}
         opening={day}
         today={today}
-        filtered={filter !== 'all'}
+        filtered={isFiltered(view)}
         hasFab={isAdmin}
         onRefresh={days.refresh}
       />
     );
   }
-
-  const hasEntries = !!days.data?.length;
 
   return (
     <Page {...(wide ? aroundBoard : aroundList)} scroll={!hasEntries} onRefresh={days.refresh}>

@@ -12,8 +12,14 @@ const tools = [
   { screen: 'CloseDays', icon: 'calendar-close', hue: 'orange' },
 ] as const;
 
+interface Props {
+  gymId: string;
+  /** Given when the week has something to print. */
+  onPrint?: () => Promise<unknown>;
+}
+
 /** The admin's ways to work on many sessions at once. */
-export function PlanningMenu({ gymId }: { gymId: string }): ReactElement {
+export function PlanningMenu({ gymId, onPrint }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [open, setOpen] = useState(false);
@@ -44,6 +50,16 @@ export function PlanningMenu({ gymId }: { gymId: string }): ReactElement {
               onPress={() => go(screen)}
             />
           ))}
+          {onPrint && (
+            <ListRow
+              icon="print"
+              hue="blue"
+              title={t('planning.print')}
+              detail={t('planning.printHint')}
+              // iOS cannot open its print dialog over a sheet that is closing.
+              onPress={() => void onPrint().then(() => setOpen(false))}
+            />
+          )}
         </Stack>
       </Sheet>
     </>

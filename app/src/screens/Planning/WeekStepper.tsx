@@ -1,8 +1,20 @@
 import { addDays } from '@inhopp/contract/days';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Caption, IconButton, Pill, Row, Tappable, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Caption,
+  Icon,
+  IconButton,
+  Pill,
+  Row,
+  Sheet,
+  Tappable,
+  Text,
+} from '@/components/common';
+import { MonthGrid } from '@/components/common/DateField/MonthGrid';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { centred, layout, radii, sizes } from '@/theme';
 import { weekOf } from '@/utils/days';
@@ -10,17 +22,19 @@ import { weekOf } from '@/utils/days';
 interface Props {
   day: string;
   today: string;
-  /** Gives a Monday, or nothing for this week. */
+  /** Gives nothing for today. */
   onChange: (day: string | undefined) => void;
   grow?: boolean;
 }
 
+/** The arrows go a week at a time, and the week's name opens a calendar. */
 export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement {
   const { t } = useTranslation();
   const words = useDateWords();
+  const narrow = useNarrowLayout();
+  const [picking, setPicking] = useState(false);
   const week = weekOf(day);
   const thisMonday = weekOf(today).from;
-  const elsewhere = day !== today;
   const year = week.from.slice(0, 4);
   const inOtherYear = !today.startsWith(year) && week.to.startsWith(year);
   const span = inOtherYear ? `${words.daySpan(week)} ${year}` : words.daySpan(week);
@@ -30,17 +44,10 @@ export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement
     onChange(monday === thisMonday ? undefined : monday);
   }
 
-  const name = (
-    <>
-      <Row gap="xs" justify="center" wrap>
-        <Text variant="heading" aria-live="polite">
-          {words.week(day)}
-        </Text>
-        {elsewhere && <Pill hue="blue" icon="undo" label={t('common.today')} />}
-      </Row>
-      <Caption>{span}</Caption>
-    </>
-  );
+  function goTo(picked: string): void {
+    setPicking(false);
+    onChange(picked === today ? undefined : picked);
+  }
 
   return (
     <Row gap="none" grow={grow}>
@@ -49,30 +56,52 @@ export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement
         label={t('mySessions.week.previous')}
         onPress={() => step(-7)}
       />
-      {elsewhere ? (
+      <Row gap="xs" justify="center" style={grow ? styles.filling : styles.fixed}>
         <Tappable
-          aria-label={`${words.week(day)}, ${span}. ${t('planning.backToToday')}`}
-          onPress={() => onChange(undefined)}
-          style={styles.name}
+          aria-label={`${words.week(day)}, ${span}. ${t('planning.goToDate')}`}
+          onPress={() => setPicking(true)}
+          style={[styles.target, styles.name]}
         >
-          {name}
+          <Row gap="none">
+            <Text variant="heading" align="center" aria-live="polite">
+              {words.week(day)}
+            </Text>
+            <Icon name="chevron-down" size="sm" tone="muted" />
+          </Row>
+          <Caption align="center">{span}</Caption>
         </Tappable>
-      ) : (
-        <View style={styles.name}>{name}</View>
-      )}
+        {day !== today && !narrow && (
+          <Tappable
+            aria-label={t('planning.backToToday')}
+            onPress={() => goTo(today)}
+            style={styles.target}
+          >
+            <Pill hue="blue" label={t('common.today')} />
+          </Tappable>
+        )}
+      </Row>
       <IconButton icon="chevron-right" label={t('mySessions.week.next')} onPress={() => step(7)} />
+      {picking && (
+        <Sheet
+          icon="calendar"
+          hue="teal"
+          title={t('planning.goToDate')}
+          onClose={() => setPicking(false)}
+          footer={
+            <Button variant="secondary" label={t('common.today')} onPress={() => goTo(today)} />
+          }
+        >
+          <MonthGrid value={day} onPick={goTo} />
+        </Sheet>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  filling: { flex: 1, minWidth: 0 },
   // Wide enough for any week, so that the arrows stay under the pointer.
-  name: {
-    ...centred,
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: layout.board.weekName,
-    minHeight: sizes.touch,
-    borderRadius: radii.sm,
-  },
+  fixed: { minWidth: layout.board.weekName },
+  target: { ...centred, minWidth: sizes.touch, minHeight: sizes.touch, borderRadius: radii.sm },
+  name: { flexShrink: 1 },
 });

@@ -70,6 +70,31 @@ describe('the week', () => {
     expect(screen.getByText('Nothing planned this week')).toBeTruthy();
   });
 
+  test('a filter narrows it and its counts, follows to the next week, and ends with its pills', async () => {
+    schedule.sessions = [
+      aSession({ coachId: hugo.id }),
+      aSession({ coachId: hugo.id, room: 'Loft' }),
+      unstaffed({ room: 'Loft' }),
+      aSession({ ...on('2027-01-19'), room: 'Attic' }),
+    ];
+    await openApp('Planning');
+
+    await tap('Filter');
+    await tap('Room: All rooms');
+    await tap('Loft', 'radio');
+    expect(screen.getByRole('radio', { name: 'All' })).toHaveTextContent('All2');
+    await tap('Coach: All coaches');
+    await tap('Hugo Ek', 'radio');
+    expect(screen.getAllByText('Spinning')).toHaveLength(1);
+    expect(nativeFaults()).toEqual([]);
+
+    await tap('Next week');
+    expect(screen.getByText('No session this week fits the filter.')).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Coach: Hugo Ek' })).toBeTruthy();
+    await tap('Stop filtering');
+    expect(screen.getByText('Attic')).toBeTruthy();
+  });
+
   test('the chosen gym is remembered when the app is opened again', async () => {
     await openApp('Planning');
     await tap('Gym: Södermalm');
@@ -211,6 +236,26 @@ test('an assigned session leaves Needs attention before the list is fetched agai
 
   expect(bodiesOf('PATCH /sessions/:id')).toEqual([{ coachId: hugo.id, scope: 'one' }]);
   expect(screen.getByText('Every class has a coach')).toBeTruthy();
+});
+
+test('a gap in a series that has a coach later on is assigned for that week alone', async () => {
+  const seriesId = randomUUID();
+  const weeks = ['2027-07-06', '2027-07-13'].map((date) => unstaffed({ ...on(date), seriesId }));
+  server.on('GET /admin/attention', () => []);
+  server.on('GET /admin/attention/later', () => [
+    { session: weeks[0], weeks, restOfSeries: false },
+  ]);
+  server.on('PATCH /sessions/:id', () => [takenBy(hugo, weeks[0])]);
+  await openApp();
+
+  await tap(/^Gaps further ahead/);
+  expect(screen.getByText('2 weeks need a coach')).toBeTruthy();
+  expect(nativeFaults()).toEqual([]);
+  await tap(/^Assign coach: Spinning, Tuesdays/);
+  await tap(/Hugo Ek/, 'radio');
+  await tap('Assign Hugo Ek');
+
+  expect(bodiesOf('PATCH /sessions/:id')).toEqual([{ coachId: hugo.id, scope: 'one' }]);
 });
 
 test("the admin's actions need a connection", async () => {

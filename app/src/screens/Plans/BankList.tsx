@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { Blank, listContent, Loading, Notice } from '@/components/common';
+import { Blank, listContent } from '@/components/common';
 import { Loaded } from '@/components/features/frame';
+import { NextPage } from '@/components/features/frame/NextPage';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { useBankSearch } from '@/hooks/plans/useBankSearch';
 import { useScrollReset } from '@/hooks/plans/useScrollReset';
@@ -29,15 +30,6 @@ export function BankList({ filter, onFilter }: FilterProps): ReactElement {
       action={{ label: t('plans.newPlan'), onPress: () => navigation.navigate('PlanEditor') }}
     />
   );
-  const nextPage = loadMore.error ? (
-    <Notice
-      kind="error"
-      text={loadMore.error}
-      action={{ label: t('common.retry'), onPress: loadMore.run }}
-    />
-  ) : (
-    <Loading spinner />
-  );
 
   return (
     <Loaded query={query} spinner>
@@ -50,7 +42,7 @@ export function BankList({ filter, onFilter }: FilterProps): ReactElement {
           {...pull}
           onEndReached={more ? () => loadMore.run() : undefined}
           ListEmptyComponent={blank}
-          ListFooterComponent={more ? nextPage : null}
+          ListFooterComponent={more ? <NextPage loadMore={loadMore} /> : null}
           renderItem={({ item }) => (
             <PlanCard
               {...item}

@@ -1,11 +1,10 @@
-import { limits } from '@inhopp/contract/limits';
 import type { Answer, Candidate, Cover } from '@inhopp/contract/swaps';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { candidateList, hasDeclined, isQualified } from './eligibility';
-import { notStarted, uncovered, visibleSession } from './storedSessions';
+import { uncovered, visibleSession } from './storedSessions';
 
 function whyNobody(candidates: Candidate[], anyQualified: boolean): Cover['whyNobody'] {
   if (!anyQualified) return 'nobody_qualified';
@@ -48,14 +47,4 @@ export async function candidatesFor(
 ): Promise<Candidate[]> {
   const [cover] = await coverWhere(db, caller, visibleSession(caller, sessionId));
   return found(cover).candidates;
-}
-
-export function needingAttention(db: Queries, caller: Member): Promise<Cover[]> {
-  return coverWhere(
-    db,
-    caller,
-    sql`
-    s.gym_id = any(${caller.gymIds}) and ${uncovered} and ${notStarted} and s.in_return_id is null
-    and s.starts_at <= now() + make_interval(days => ${limits.upcomingDays})`,
-  );
 }

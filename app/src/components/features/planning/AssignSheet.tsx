@@ -20,6 +20,7 @@ import { useWhoIsTold } from './useWhoIsTold';
 interface Props extends SessionSheetProps {
   /** Chosen from the start. */
   suggestedId?: string;
+  suggestedScope?: Scope;
 }
 
 interface Choice {
@@ -28,10 +29,18 @@ interface Choice {
   includeExceptions?: boolean;
 }
 
-export function AssignSheet({ session, suggestedId, onClose }: Props): ReactElement {
+export function AssignSheet({
+  session,
+  suggestedId,
+  suggestedScope = 'one',
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { personName } = useDirectory();
-  const [choice, setChoice] = useState<Choice>({ coachId: suggestedId ?? null, scope: 'one' });
+  const [choice, setChoice] = useState<Choice>({
+    coachId: suggestedId ?? null,
+    scope: suggestedScope,
+  });
   const { scope } = choice;
   // This session's coach is still a choice for the following ones.
   const replaced = scope === 'one' ? session.coachId : null;

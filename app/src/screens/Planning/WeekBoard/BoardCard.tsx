@@ -26,6 +26,7 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
   const { coachId, room, status } = session;
   const mine = coachId === useMe().id;
   const cancelled = isCancelled(session);
+  const tone = cancelled ? 'muted' : concept.color;
 
   return (
     <Tappable
@@ -39,17 +40,14 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
     >
       <Caption numberOfLines={maxLines}>{roomy ? dotted(hours, room) : hours}</Caption>
       <Row gap="xs">
-        <Icon
-          name={concept.icon}
-          size={roomy ? 'sm' : 'xs'}
-          tone={cancelled ? 'muted' : concept.color}
-        />
+        {/* A narrow card needs its whole width for the name, which takes the icon's colour. */}
+        {roomy && <Icon name={concept.icon} size="sm" tone={tone} />}
         <Text
           grow
           bold
           numberOfLines={maxLines}
           variant={roomy ? 'strong' : 'caption'}
-          tone={cancelled ? 'muted' : 'default'}
+          tone={roomy && !cancelled ? 'default' : tone}
           style={cancelled && styles.struck}
         >
           {concept.name}

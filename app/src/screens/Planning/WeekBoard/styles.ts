@@ -1,11 +1,24 @@
 import { StyleSheet } from 'react-native';
 import { centred, colors, hues, radii, shadows, sizes, spacing } from '@/theme';
 
+const hourWidth = sizes.icon.md;
+
 export const styles = StyleSheet.create({
-  board: { paddingHorizontal: spacing.md, paddingBottom: spacing.xl },
-  column: { flex: 1, minWidth: 0 },
+  board: { paddingLeft: spacing.sm, paddingRight: spacing.md, paddingBottom: spacing.xl },
+  columns: { flexDirection: 'row', gap: spacing.xs + spacing.xxs },
+  narrowColumns: { flexDirection: 'row', gap: spacing.xs },
+  column: { flex: 1, minWidth: 0, gap: spacing.xs },
+  indented: { paddingLeft: hourWidth },
+  band: {
+    gap: spacing.xs,
+    paddingLeft: hourWidth,
+    paddingVertical: spacing.xs,
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.borderStrong,
+  },
+  hour: { position: 'absolute', left: 0, top: spacing.list + spacing.xxs },
   dayNames: { paddingTop: spacing.list, paddingBottom: spacing.sm, backgroundColor: colors.page },
-  dayName: { paddingLeft: spacing.xs },
+  inset: { paddingLeft: spacing.xs },
   card: {
     gap: spacing.xxs,
     padding: spacing.sm,
@@ -27,6 +40,8 @@ export const styles = StyleSheet.create({
   coach: { maxWidth: '100%' },
   add: {
     ...centred,
+    flex: 1,
+    marginTop: spacing.xs,
     minHeight: sizes.touch,
     borderRadius: radii.md,
     borderWidth: sizes.outline,

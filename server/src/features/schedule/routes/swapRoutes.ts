@@ -1,8 +1,9 @@
 import { sql } from '../../../platform/database/sql';
 import { route, writeRoute, type Route } from '../../../platform/http/route';
 import { found } from '../../../platform/problem';
+import { laterGaps, upcomingGaps } from '../attention';
 import { changeSchedule } from '../change';
-import { candidatesFor, coverWhere, needingAttention } from '../cover';
+import { candidatesFor, coverWhere } from '../cover';
 import { openingsFor } from '../eligibility';
 import { ledBy, sessionList } from '../records';
 import { notStarted, requireSession } from '../storedSessions';
@@ -56,7 +57,8 @@ export const swapRoutes: Route[] = [
   route('GET /me/swaps', ({ db, caller }) =>
     sessionList(db, sql`${ledBy(caller)} and ${notStarted} and s.swap_id is not null`),
   ),
-  route('GET /admin/attention', ({ db, caller }) => needingAttention(db, caller)),
+  route('GET /admin/attention', ({ db, caller }) => upcomingGaps(db, caller)),
+  route('GET /admin/attention/later', ({ db, caller, query }) => laterGaps(db, caller, query)),
 
   route('GET /me/usual-week', ({ db, caller }) => usualWeekOf(db, caller.id)),
   writeRoute('PUT /me/usual-week', ({ tx, caller, body }) =>

@@ -1,3 +1,4 @@
+import { limits } from '@inhopp/contract/limits';
 import { describe, expect, test } from 'vitest';
 import { inDays, makeChain } from '../../../../test/chain';
 import { addPlan } from '../../../../test/plans';
@@ -298,4 +299,69 @@ test('admins see the next 14 days of gaps, soonest first, with who is free or wh
     [0, 'all_busy'],
     [1, 'all_away'],
   ]);
+});
+
+describe('gaps beyond 14 days', () => {
+  const later = (admin, query = '') => admin.get(`/admin/attention/later${query}`);
+  const datesOf = ({ weeks }) => weeks.map(({ date }) => date);
+
+  test('are grouped by series, and begin where the next 14 days end', async () => {
+    const team = await makeTeam(server);
+    const { admin, anna, addSession } = team;
+    await addSession({ date: inDays(3), repeatUntil: inDays(38) });
+    await addSession({ date: inDays(4), repeatUntil: inDays(88), coachId: anna.id });
+    const sessions = await gymSessions(team);
+    const on = (days) => sessions.find(({ date }) => date === inDays(days));
+    await admin.post(`/sessions/${on(31).id}/cancel`, {});
+    await admin.patch(`/sessions/${on(60).id}`, { coachId: null, room: 'Loft' });
+    await ask(anna, on(67));
+
+    const [vacant, summer, ...others] = await later(admin);
+
+    expect(await admin.get('/admin/attention')).toHaveLength(2);
+    expect(datesOf(vacant)).toEqual([17, 24, 38].map((days) => inDays(days)));
+    expect(vacant).toMatchObject({ session: on(17), restOfSeries: true });
+    expect(summer).toMatchObject({
+      restOfSeries: false,
+      weeks: [
+        { id: on(60).id, status: 'unstaffed' },
+        { id: on(67).id, status: 'swap_requested' },
+      ],
+    });
+    expect(others).toEqual([]);
+  });
+
+  test('without a series are grouped by weekly slot, across a change of the clocks', async () => {
+    const { admin, addSession } = await makeChain(server);
+    const weekly = [20, 111, 202, 293].map((days) => inDays(days));
+    for (const date of [...weekly, inDays(21)]) await addSession({ date });
+
+    const groups = await later(admin);
+
+    expect(groups.map(datesOf)).toEqual([weekly, [inDays(21)]]);
+    expect(groups[0].restOfSeries).toBe(false);
+  });
+
+  test('come a page at a time, also when they start together', async () => {
+    const { admin, addSession } = await makeChain(server);
+    for (let room = 0; room <= limits.gapPage; room++)
+      await addSession({ date: inDays(20), room: `Studio ${room}` });
+
+    const first = await later(admin);
+    const { start, id } = first.at(-1).session;
+    const second = await later(admin, `?after=${start}&afterId=${id}`);
+
+    expect([first.length, second.length]).toEqual([limits.gapPage, 1]);
+    expect(first).not.toContainEqual(second[0]);
+  });
+
+  test('are shown only for the gyms that the admin runs', async () => {
+    const { admin, addMember, addSession, gym, otherGym } = await makeChain(server);
+    const eva = await addMember('Eva Ek', { gymIds: [gym.id, otherGym.id] });
+    await admin.patch(`/admin/coaches/${eva.id}`, { adminGymIds: [otherGym.id] });
+    await addSession({ date: inDays(20) });
+    const session = await addSession({ date: inDays(21), gymId: otherGym.id });
+
+    expect(await later(eva)).toMatchObject([{ session: { id: session.id } }]);
+  });
 });
