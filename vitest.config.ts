@@ -4,7 +4,10 @@ const named = (suffix: string): string => `{server,contract}/**/*.${suffix}.ts`;
 
 export default defineConfig({
   test: {
-    globalSetup: ['dev/vitestCertificate.ts'],
+    globalSetup: ['dev/vitestCertificate.ts', 'dev/vitestScratch.ts'],
+    // A worker loads the server's modules once, and not for each file.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 120_000,
     hookTimeout: 180_000,
     teardownTimeout: 30_000,

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
@@ -11,6 +11,18 @@ export function findOnPath(program: string): string | undefined {
     .find((path) => existsSync(path));
 }
 
+/** Installs them where that is possible: as root, with apt and the packages at hand. */
+export function installDebianPackages(...names: string[]): void {
+  if (!isRoot || !findOnPath('apt-get')) return;
+  console.log(`Installing ${names.join(', ')}…`);
+  const options = {
+    stdio: 'inherit',
+    env: { ...process.env, DEBIAN_FRONTEND: 'noninteractive' },
+  } as const;
+  spawnSync('apt-get', ['update', '-qq'], options);
+  spawnSync('apt-get', ['install', '-qq', '--no-install-recommends', ...names], options);
+}
+
 interface SystemTool {
   name: string;
   debianPackage: string;
@@ -20,15 +32,7 @@ interface SystemTool {
 
 /** Finds a tool, installs Debian's package where that is possible, and otherwise says how to. */
 export function requireTool({ name, debianPackage, homebrewPackage, find }: SystemTool): string {
-  if (!find() && isRoot && findOnPath('apt-get')) {
-    console.log(`Installing ${name}…`);
-    const options = {
-      stdio: 'inherit',
-      env: { ...process.env, DEBIAN_FRONTEND: 'noninteractive' },
-    } as const;
-    execFileSync('apt-get', ['update', '-qq'], options);
-    execFileSync('apt-get', ['install', '-qq', '--no-install-recommends', debianPackage], options);
-  }
+  if (!find()) installDebianPackages(debianPackage);
   const path = find();
   if (path) return path;
   const command =

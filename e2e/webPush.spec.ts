@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { findChromium } from '../dev/chromium';
 import { expect, expectAccessible, nextWeek, test } from './support';
 import { write } from './support/chat';
 import { waitForInstall } from './support/offline';
@@ -13,15 +14,14 @@ test('a request reaches a closed app, and is taken in two presses', async ({
   server,
   openAs,
   playwright,
-  launchOptions,
   pageErrors,
 }) => {
   test.slow();
   const [anna, erik] = [await gym.addCoach(), await gym.addCoach({ name: 'Erik Sund' })];
   const subscription = server.webPush.subscribe();
-  // A private window shows no notifications.
+  // Neither a private window nor the headless shell shows notifications.
   await using context = await playwright.chromium.launchPersistentContext('', {
-    ...launchOptions,
+    executablePath: findChromium(),
     serviceWorkers: 'allow',
     permissions: ['notifications'],
   });

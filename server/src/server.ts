@@ -6,6 +6,7 @@ import { features } from './features';
 import { startChores } from './platform/chores';
 import { Backups } from './platform/database/backups';
 import type { Database } from './platform/database/database';
+import type { startEmbeddedDatabase } from './platform/database/embedded';
 import { openDatabase } from './platform/database/open';
 import { createApp } from './platform/http/createApp';
 import { startWorker } from './platform/jobs/worker';
@@ -56,10 +57,11 @@ async function drain(http: Server): Promise<void> {
 export async function startServer(
   settings: Settings,
   logTo?: DestinationStream,
+  openEmbedded?: typeof startEmbeddedDatabase,
 ): Promise<RunningServer> {
   const log = createLog(settings.LOG_LEVEL, logTo);
   const phoneSenders = createPhoneSenders(settings);
-  const { db, bus, stop: closeDatabase } = await openDatabase(settings, log);
+  const { db, bus, stop: closeDatabase } = await openDatabase(settings, log, openEmbedded);
   const pushSenders = { ...phoneSenders, web: await createWebPushSender(db, settings) };
   const http = createServer({ keepAliveTimeout });
   const url = await listen(http, settings).catch(async (error: unknown) => {

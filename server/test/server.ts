@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, inject } from 'vitest';
+import { startEmbeddedDatabase } from '../src/platform/database/embedded';
 import { startServer, type RunningServer } from '../src/server';
 import { readSettings } from '../src/settings';
 import { Client, secretsSeen } from './client';
+import { keepForNextFile, takeSpareEngine, type Engine } from './spareEngines';
 
 type Env = Record<string, string>;
 
 /** Settings for an empty database of the kind that this test project runs on. */
 export async function freshDatabase(): Promise<Env> {
-  const DATA_DIR = await mkdtemp(join(tmpdir(), 'inhopp-test-'));
+  const DATA_DIR = await mkdtemp(join(inject('scratchFolder'), 'data-'));
   const postgresUrl = inject('postgresUrl');
   if (!postgresUrl) return { DATA_DIR };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
@@ -26,6 +27,7 @@ export async function freshDatabase(): Promise<Env> {
 export class TestServer {
   env: Env = {};
   logs: string[] = [];
+  engine?: Engine;
   private running?: RunningServer;
 
   get url() {
@@ -44,8 +46,19 @@ export class TestServer {
   async start(env = this.env) {
     this.env = env;
     const settings = readSettings({ PORT: '0', LOG_LEVEL: 'debug', ...env });
-    this.running = await startServer(settings, { write: (line) => this.logs.push(line) });
+    const log = { write: (line: string) => this.logs.push(line) };
+    this.running = await startServer(settings, log, async (...where) => {
+      this.engine ??= await startEmbeddedDatabase(...where);
+      return { pool: this.engine.pool, stop: async () => this.detachEngine()?.stop() };
+    });
     return this;
+  }
+
+  /** The embedded database then outlives the server. */
+  detachEngine() {
+    const { engine } = this;
+    this.engine = undefined;
+    return engine;
   }
 
   async stop() {
@@ -58,11 +71,17 @@ export class TestServer {
 export function useServer(extraEnv: () => Env | Promise<Env> = () => ({})) {
   const server = new TestServer();
   beforeAll(async () => {
-    await server.start({ ...(await freshDatabase()), ...(await extraEnv()) });
+    secretsSeen.clear();
+    const spare = takeSpareEngine();
+    server.engine = spare?.engine;
+    const database = spare ? { DATA_DIR: spare.folder } : await freshDatabase();
+    await server.start({ ...database, ...(await extraEnv()) });
   });
   afterAll(async () => {
+    const engine = server.detachEngine();
     await server.stop();
-    await rm(server.env.DATA_DIR, { recursive: true, force: true });
+    if (engine) await keepForNextFile(engine, server.env.DATA_DIR);
+    else await rm(server.env.DATA_DIR, { recursive: true, force: true });
     const logs = server.logs.join('');
     // A six-digit code counts only as a word of its own, as a timestamp could hold its digits.
     const isLogged = (secret: string) =>

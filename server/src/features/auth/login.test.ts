@@ -9,7 +9,8 @@ import { digest } from '../../platform/secrets';
 import { dropExpiredCodes } from './expiry';
 import { makeTemporaryPassword, setTemporaryPassword } from './temporaryPassword';
 
-// The real Argon2, with its calls counted.
+// The real Argon2, with its calls counted. Modules that an earlier file loaded would not see it.
+vi.hoisted(() => vi.resetModules());
 vi.mock('@node-rs/argon2', async (importOriginal) => {
   const { hash, verify } = await importOriginal<typeof argon2>();
   return { hash: vi.fn(hash), verify: vi.fn(verify) };
