@@ -120,6 +120,7 @@ test('an export is edited and imported again, and that is undone', async ({ gym,
     await gym.admin.api(`PATCH /sessions/${spinning.id}`, { coachId: bo.id });
     await press(page, 'Save the changes');
     await expect(page.getByText('The schedule has just changed')).toBeVisible();
+    await choose(page, 'Changed 1');
     await expect(page.getByText(/Was: 18:00–19:00.*Bo Ek/)).toBeVisible();
   });
   await press(page, 'Save the changes');

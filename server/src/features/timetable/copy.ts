@@ -4,7 +4,7 @@ import { keyBy, sortBy } from 'es-toolkit';
 import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
 import { idsOf } from '../schedule/storedSessions';
-import { mondayOf } from './difference/pairing';
+import { mondayOf } from './clock';
 import type { Source } from './draft';
 import type { Directory } from './names';
 import type { ReadRow } from './parsing/rows';

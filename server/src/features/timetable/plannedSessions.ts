@@ -60,3 +60,7 @@ export async function plannedSessions(db: Queries, condition: Sql): Promise<Plan
 /** A session on a closed day only waits for it to reopen. */
 export const isCalledOff = ({ cancelled, gymClosed }: PlannedSession): boolean =>
   cancelled && !gymClosed;
+
+/** Whether a weekly timetable speaks of the session. One that was added by hand for a day is extra. */
+export const isTimetabled = ({ seriesId, importKey }: PlannedSession): boolean =>
+  !!(seriesId ?? importKey);

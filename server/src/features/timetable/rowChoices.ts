@@ -1,7 +1,7 @@
 import { limits } from '@inhopp/contract/limits';
 import type { RowChoice } from '@inhopp/contract/timetableReview';
 import { Problem } from '../../platform/problem';
-import { minutesOfDay } from './difference/pairing';
+import { minutesOfDay } from './clock';
 import type { Directory } from './names';
 import { rowProblem, type ReadRow } from './parsing/rows';
 import { dayMinutes } from './parsing/times';

@@ -9,7 +9,8 @@ import type { Occurrence } from '../occurrences';
 import { rowProblem, type ReadRow } from '../parsing/rows';
 import { candidatesFor } from './candidates';
 import { missingFrom, type Missing } from './missing';
-import { pairUp, type Pair } from './pairing';
+import type { Pair } from './pairing';
+import { pairUp } from './pairUp';
 import { changesOf, type WeekChange } from './rowChanges';
 
 export interface Addition extends Pick<Occurrence, 'row' | 'values'> {
@@ -45,8 +46,14 @@ export async function compareWithSchedule(
   const now = new Date().toISOString();
   const retired = new Map(concepts.filter((one) => one.retired).map(({ id, name }) => [id, name]));
   const { sessions, span, identities, takeKey } = await candidatesFor(db, occurrences);
-  const allPairs = pairUp(occurrences, sessions, identities);
+  const period = (occurrences.some(({ row }) => !row.date) && choices.term) || span;
+  const allPairs = pairUp(occurrences, sessions, identities, period);
   const isNewEdition = allPairs.some(({ moved }) => !moved);
+  /** With no change for the admin to judge, a likeness must not swallow a coming session. */
+  const isSurely = (pair: Pair): boolean =>
+    canChange(pair, now)
+      ? !pair.session.cancelled
+      : isNewEdition && pair.session.started && pair.occurrence.start <= now;
   const byRow = new Map(rows.map((row) => [row, { all: [] as Occurrence[], alike: [] as Pair[] }]));
   for (const occurrence of occurrences) byRow.get(occurrence.row)?.all.push(occurrence);
   for (const pair of allPairs) byRow.get(pair.occurrence.row)?.alike.push(pair);
@@ -61,11 +68,9 @@ export async function compareWithSchedule(
     const decision = choice?.changed ?? choices.changed ?? 'add';
     const changeable = alike.filter((pair) => canChange(pair, now));
     const possible = changesOf(row, changeable, { decision, unstaffs: choice?.coachId === null });
-    // Where the admin has no change to judge, a likeness counts only with other evidence.
-    const isSameClass =
-      row.change ??
-      alike.some(({ session }) => !session.cancelled && (isNewEdition || !session.started));
-    const pairs = decision !== 'add' && isSameClass ? alike : alike.filter(({ moved }) => !moved);
+    const pairs = alike.filter(
+      (pair) => !pair.moved || (decision !== 'add' && (row.change ?? isSurely(pair))),
+    );
     const applied = decision === 'apply' ? possible : [];
     const found = new Set(pairs.map(({ occurrence }) => occurrence));
     const lacking = all.filter((occurrence) => !found.has(occurrence));
@@ -103,6 +108,5 @@ export async function compareWithSchedule(
     }
   });
 
-  const term = occurrences.some(({ row }) => !row.date) && choices.term;
-  return { additions, changes, missing: missingFrom(rows, kept, sessions, term || span) };
+  return { additions, changes, missing: missingFrom(rows, kept, sessions, period) };
 }

@@ -3,8 +3,8 @@ import type { MissingClass } from '@inhopp/contract/timetableReview';
 import { weekdayOf } from '@inhopp/contract/days';
 import { groupBy } from 'es-toolkit';
 import type { ReadRow } from '../parsing/rows';
-import type { PlannedSession } from '../plannedSessions';
-import { isTimetabled, type Pair } from './pairing';
+import { isTimetabled, type PlannedSession } from '../plannedSessions';
+import type { Pair } from './pairing';
 
 export interface Missing extends MissingClass {
   sessions: PlannedSession[];

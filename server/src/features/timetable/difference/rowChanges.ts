@@ -75,18 +75,17 @@ export function changesOf(
   const differing = compared.filter(({ session, aspects }) => !session.cancelled && aspects[0]);
   const [first] = differing;
   if (!first) return [];
+  const changes = compared.filter((one) => differencesOf(one.held, one.becomes[sideOf(one)])[0]);
   row.change = {
     aspects: uniq(differing.flatMap(({ aspects }) => aspects)),
     was: differing.reduceRight(
       (was, { aspects, held }) => ({ ...was, ...valuesFor(aspects, held) }),
       first.held,
     ),
-    sessions: differing.length,
+    sessions: changes.length,
     kept: differing.flatMap(({ kept }) => kept),
     moved: differing.some(({ moved }) => moved),
     decision,
   };
-  return compared
-    .filter((one) => differencesOf(one.held, one.becomes[sideOf(one)]).length > 0)
-    .map(({ id, was, becomes }) => ({ id, was, becomes }));
+  return changes.map(({ id, was, becomes }) => ({ id, was, becomes }));
 }

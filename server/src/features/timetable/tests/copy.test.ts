@@ -115,6 +115,14 @@ test('a period that is partly filled gets only what it lacks, also from two pres
   expect((await gymSessions(team))[4].seriesId).toBe(series[0].seriesId);
 });
 
+test("a term that begins midweek leaves the last term's final days alone", async () => {
+  const team = await makePlanner(server);
+  for (const date of [day(0), day(0, 4)])
+    await team.addSeries({ date, repeatUntil: day(2), coachId: team.anna.id });
+  await team.copy({ term: { from: day(2, 3), to: day(3, 2) }, choices: { changed: 'apply' } });
+  expect(await team.schedule(2)).toEqual(['2.1 18:00 Anna', '2.4 18:00 Anna', '3.1 18:00 Anna']);
+});
+
 test('"all my gyms" are those that I run, and only their admin finds and undoes the copy', async () => {
   const team = await makePlanner(server);
   const { gym, otherGym } = team;

@@ -3,6 +3,7 @@ import { addPlan } from '../../../../test/plans';
 import { ask, gymSessions, inbox, placeInTime, reread, take } from '../../../../test/schedule';
 import { useServer } from '../../../../test/server';
 import { day, makePlanner, weeks } from '../../../../test/terms';
+import { sql } from '../../../platform/database/sql';
 
 const server = useServer();
 const spinning = 'Mon;18-19;Spinning;Sal 1;Anna Alm';
@@ -253,6 +254,25 @@ test('a dated row changes its one session, but does not hand it back to a coach 
   expect(await team.save(file, apply)).toMatchObject({ sessions: 0, changed: 2, existing: 1 });
   expect(await team.schedule()).toEqual(['0.4 18:00 Anna', '1.1 18:00 Bo', '2.1 18:00 Cia']);
   expect((await team.preview([spinning])).rows[0].change).toBeUndefined();
+});
+
+test('a new dated row is not taken for a like session that has been held', async () => {
+  const team = await makePlanner(server);
+  const [monday] = await team.addSeries({ coachId: team.anna.id });
+  await team.save([yoga]);
+  await server.db.run(sql`
+    update sessions set starts_at = now() - interval '2 hours', ends_at = now() where id = ${monday.id}`);
+  const file = [yoga.replace('Wed', day(0, 3)), spinning.replace('Mon', day(0, 5))];
+  expect(await team.save(file, apply)).toMatchObject({ sessions: 1, existing: 1 });
+});
+
+test('a row that moved its session does not add it again once it is cancelled', async () => {
+  const team = await makePlanner(server);
+  const file = [later.replace('Mon', day(0))];
+  await team.save([spinning.replace('Mon', day(0))]);
+  await team.save(file, apply);
+  await team.admin.post(`/sessions/${(await gymSessions(team))[0].id}/cancel`);
+  expect(await team.save(file)).toMatchObject({ sessions: 0, existing: 1 });
 });
 
 test.each(['en', 'sv'])('an export in %s imports as unchanged', async (language) => {
