@@ -2,11 +2,11 @@ import { columnRoles, type ColumnRole } from '@inhopp/contract/timetableReading'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, Notice, ToggleRow, type GlyphName } from '@/components/common';
+import { MatchRow } from '@/components/features/review/MatchRow';
 import type { Hue } from '@/theme';
 import { dotted } from '@/utils/dotted';
 import { columnName } from '@/utils/fileReading';
 import { correctedSheets, lackedByAll, withRole, type StepProps } from '@/utils/importSteps';
-import { MatchRow } from './MatchRow';
 
 const looks: Record<ColumnRole, { icon: GlyphName; hue: Hue }> = {
   date: { icon: 'calendar', hue: 'blue' },

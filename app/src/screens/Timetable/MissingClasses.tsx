@@ -2,10 +2,10 @@ import type { MissingClass } from '@inhopp/contract/timetableReview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, ChoiceRow, SectionTitle, TextLink } from '@/components/common';
+import { Paged } from '@/components/features/review/Paged';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { dotted } from '@/utils/dotted';
-import { Paged } from './Paged';
 import { useTimetableWords } from './useTimetableWords';
 
 interface Props {

@@ -3,14 +3,14 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, SectionTitle } from '@/components/common';
 import type { Choices } from '@/components/common/OptionSheet';
+import { MatchRow } from '@/components/features/review/MatchRow';
+import { Paged } from '@/components/features/review/Paged';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { coaches } from '@/store/coaches';
 import { useResource } from '@/store/loader';
 import { dotted } from '@/utils/dotted';
 import { nameKey, type StepProps } from '@/utils/importSteps';
 import { sortedByName } from '@/utils/lists';
-import { MatchRow } from './MatchRow';
-import { Paged } from './Paged';
 
 type Options = Choices<string | null>['options'];
 

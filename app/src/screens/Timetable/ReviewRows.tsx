@@ -2,10 +2,10 @@ import type { ImportChoices, TimetablePreview } from '@inhopp/contract/timetable
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, ChipRow, Segments } from '@/components/common';
+import { Paged } from '@/components/features/review/Paged';
 import { dotted } from '@/utils/dotted';
 import { hasClash, hasProblem } from '@/utils/importSteps';
 import { withChoices, withRowChoice, type ReviewRow } from '@/utils/reviewRows';
-import { Paged } from './Paged';
 import { PreviewRow } from './PreviewRow';
 import { RowSheet } from './RowSheet';
 

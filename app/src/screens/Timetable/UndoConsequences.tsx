@@ -2,10 +2,10 @@ import type { UndoPreview } from '@inhopp/contract/timetableBatches';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, CardTitle, Fact, ListRow, Notice, Pill } from '@/components/common';
+import { Paged } from '@/components/features/review/Paged';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import { dotted } from '@/utils/dotted';
-import { Paged } from './Paged';
 
 const counted = [
   { name: 'deletes', icon: 'delete', hue: 'red' },

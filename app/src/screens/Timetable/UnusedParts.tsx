@@ -10,10 +10,10 @@ import {
   TextLink,
   ToggleRow,
 } from '@/components/common';
+import { Paged } from '@/components/features/review/Paged';
 import { dotted } from '@/utils/dotted';
 import { columnName } from '@/utils/fileReading';
 import type { StepProps } from '@/utils/importSteps';
-import { Paged } from './Paged';
 
 const shownAtFirst = 3;
 

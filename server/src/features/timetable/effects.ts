@@ -1,11 +1,11 @@
 import type { ImportTotals } from '@inhopp/contract/timetable';
 import { sumBy, uniqBy } from 'es-toolkit';
 import { digest } from '../../platform/secrets';
+import { nameKey } from '../../platform/spreadsheet/nameKey';
 import type { Edit } from '../schedule/save';
 import type { SessionDraft, StoredSession } from '../schedule/storedSessions';
 import type { Addition } from './difference';
 import type { WeekChange } from './difference/rowChanges';
-import { nameKey } from './parsing/cells';
 import type { ReadRow } from './parsing/rows';
 
 /** All that an import or a copy does to the schedule. */

@@ -5,8 +5,9 @@ import type { WeekValues } from '@inhopp/contract/planning';
 import type { DateRange } from '@inhopp/contract/sessions';
 import { forEachYielding } from '../../platform/forEachYielding';
 import { Problem } from '../../platform/problem';
+import { nameKey } from '../../platform/spreadsheet/nameKey';
 import { checkRange, toPeriod, weeklyDates, type Period } from '../schedule/localTime';
-import { nameKey, tooManySessions } from './parsing/cells';
+import { tooManySessions } from './parsing/cells';
 import { rowProblem, type ReadRow } from './parsing/rows';
 
 /** One session that a row stands for. */

@@ -15,9 +15,9 @@ import {
 } from '@/components/common';
 import { Meter } from '@/components/common/Meter';
 import { Page } from '@/components/features/frame';
+import { Paged } from '@/components/features/review/Paged';
 import { useJustShown } from '@/hooks/forms/useJustShown';
 import { useGoBack } from '@/hooks/navigation/useGoBack';
-import { Paged } from '@/screens/Timetable/Paged';
 import { coaches } from '@/store/coaches';
 import { useResource } from '@/store/loader';
 import { sortedByName } from '@/utils/lists';

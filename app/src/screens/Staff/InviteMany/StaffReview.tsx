@@ -12,9 +12,9 @@ import {
   ToggleRow,
 } from '@/components/common';
 import { OnlineButton, Page } from '@/components/features/frame';
+import { Paged } from '@/components/features/review/Paged';
 import { useJustShown } from '@/hooks/forms/useJustShown';
 import { countRows, type StaffListFlow } from '@/hooks/staff/useStaffList';
-import { Paged } from '@/screens/Timetable/Paged';
 import { dotted } from '@/utils/dotted';
 import { ListedCoach } from './ListedCoach';
 import { ListTotals } from './ListTotals';

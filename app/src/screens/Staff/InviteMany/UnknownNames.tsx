@@ -3,10 +3,10 @@ import { limits } from '@inhopp/contract/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '@/components/common';
+import { MatchRow } from '@/components/features/review/MatchRow';
+import { Paged } from '@/components/features/review/Paged';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import type { StaffListFlow } from '@/hooks/staff/useStaffList';
-import { MatchRow } from '@/screens/Timetable/MatchRow';
-import { Paged } from '@/screens/Timetable/Paged';
 
 interface Props extends Pick<StaffListPreview, 'unmatched'> {
   flow: StaffListFlow;

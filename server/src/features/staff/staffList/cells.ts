@@ -1,5 +1,5 @@
 import { phone } from '@inhopp/contract/fields';
-import { nameKey } from '../../timetable/parsing/cells';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
 
 const emailPattern = /(?<![^\s<>()[\],;:"/])[^\s<>()[\],;:"/@]+@[^\s<>()[\],;:"/]+/g;
 

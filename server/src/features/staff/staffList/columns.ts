@@ -1,7 +1,7 @@
 import type { NameMatch } from '@inhopp/contract/invites';
 import { maxBy, range } from 'es-toolkit';
 import type { Line } from '../../../platform/spreadsheet/lines';
-import { nameKey } from '../../timetable/parsing/cells';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
 import { aroundEmail, hasEmail, looksLikePhone, namesIn } from './cells';
 
 export type Kind = NameMatch['kind'];

@@ -3,7 +3,7 @@ import type { StaffRow } from '@inhopp/contract/invites';
 import { staffListProblems, type StaffListProblemCode } from '@inhopp/contract/staffListProblems';
 import { uniqBy } from 'es-toolkit';
 import type { Line } from '../../../platform/spreadsheet/lines';
-import { nameKey } from '../../timetable/parsing/cells';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
 import { aroundEmail, emailsIn, givenNameFirst, hasEmail, namesIn, readPhone } from './cells';
 import type { Column, Kind, ReadOptions, Role } from './columns';
 

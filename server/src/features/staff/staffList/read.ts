@@ -6,7 +6,7 @@ import { decodeText } from '../../../platform/spreadsheet/csv';
 import type { Line, Sheet } from '../../../platform/spreadsheet/lines';
 import { readSheets } from '../../../platform/spreadsheet/sheets';
 import { isWorkbook } from '../../../platform/spreadsheet/workbook';
-import { nameKey } from '../../timetable/parsing/cells';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
 import { hasEmail } from './cells';
 import { columnsOf, isHeader, type Column, type ReadOptions } from './columns';
 import { readPerson, type Person } from './person';

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
-import { nameKey } from '../../timetable/parsing/cells';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
 import { readStaffList } from './read';
 
 const keys = (...names: string[]) => new Set(names.map(nameKey));

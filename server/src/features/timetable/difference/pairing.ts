@@ -1,9 +1,9 @@
 import type { WeekValues } from '@inhopp/contract/planning';
 import { groupBy, memoize } from 'es-toolkit';
 import { cleanCell } from '../../../platform/spreadsheet/lines';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
 import { mondayOf } from '../clock';
 import type { Occurrence } from '../occurrences';
-import { nameKey } from '../parsing/cells';
 import type { PlannedSession } from '../plannedSessions';
 
 export interface Pair {

@@ -2,6 +2,7 @@
 import type { Aspect, WeekValues } from '@inhopp/contract/planning';
 import type { Decision } from '@inhopp/contract/timetableReview';
 import { uniq } from 'es-toolkit';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
 import {
   differencesOf,
   differIn,
@@ -9,7 +10,6 @@ import {
   valuesFor,
   type Week,
 } from '../../schedule/seriesEdit';
-import { nameKey } from '../parsing/cells';
 import type { ReadRow } from '../parsing/rows';
 import type { Pair } from './pairing';
 

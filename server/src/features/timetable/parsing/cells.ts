@@ -8,13 +8,6 @@ export const maxLines = limits.sessionsPerSave * 2;
 export const tooManySessions = (): Problem =>
   new Problem('too_many_sessions', { limit: limits.sessionsPerSave });
 
-/** What two spellings of one name have in common: "Body Pump" is "BODYPUMP®". */
-export const nameKey = (name: string): string =>
-  name
-    .replace(/[\s\p{P}®™]/gu, '')
-    .normalize('NFKC')
-    .toLowerCase() || name;
-
 export const distinctValues = (cells: string[]): string[] => [...new Set(cells.filter(Boolean))];
 
 export const filledColumns = (

@@ -1,7 +1,8 @@
 import type { NameChoice } from '@inhopp/contract/timetable';
 import type { ColumnRole, TimetableSheet } from '@inhopp/contract/timetableReading';
 import type { Line } from '../../../platform/spreadsheet/lines';
-import { distinctValues, nameKey } from './cells';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
+import { distinctValues } from './cells';
 import {
   isBlankHeading,
   isHeading,

@@ -1,5 +1,5 @@
 import type { Reading } from '@inhopp/contract/timetableReading';
-import { nameKey } from './cells';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
 import { isPartOfDay, isWeek } from './headers';
 import type { SessionLine, Note } from './sessionLines';
 import { readDay, type Day } from './moments';

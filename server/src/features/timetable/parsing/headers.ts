@@ -1,5 +1,5 @@
 import type { ColumnRole } from '@inhopp/contract/timetableReading';
-import { nameKey } from './cells';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
 
 type Vocabulary = [ColumnRole, RegExp][];
 

@@ -1,7 +1,8 @@
 import { columnRoles, type ColumnRole } from '@inhopp/contract/timetableReading';
 import { toWallClock } from '../../../platform/localTime';
 import type { Line } from '../../../platform/spreadsheet/lines';
-import { distinctValues, maxLines, nameKey, tooManySessions } from './cells';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
+import { distinctValues, maxLines, tooManySessions } from './cells';
 import { isHeaderLine, type Table } from './columns';
 import { isInstant, isMoment, isTimedInstant, readDay, readMoment, type Day } from './moments';
 import { readSpan, type Span } from './times';

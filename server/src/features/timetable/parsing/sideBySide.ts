@@ -1,7 +1,8 @@
 import type { TimetableSheet } from '@inhopp/contract/timetableReading';
 import { Problem } from '../../../platform/problem';
 import type { Line } from '../../../platform/spreadsheet/lines';
-import { distinctValues, filledColumns, nameKey } from './cells';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
+import { distinctValues, filledColumns } from './cells';
 import { readChart } from './chart';
 import { findTable, isHeaderLine, linesSampled, type KnownNames, type Table } from './columns';
 import { isBlankHeading, isHeading, isIgnored, isRoom, isWeek } from './headers';

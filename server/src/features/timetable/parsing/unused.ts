@@ -1,5 +1,6 @@
 import type { TimetableSheet } from '@inhopp/contract/timetableReading';
-import { distinctValues, nameKey } from './cells';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
+import { distinctValues } from './cells';
 import type { KnownNames, Table } from './columns';
 import { monthOfWeek } from './dates';
 import { isIgnored } from './headers';
