@@ -36,7 +36,7 @@ const unticked = /^(0|no|nej|false|falskt)$/i;
 // Tor and Fred are coaches too.
 const isDayInFull = (text: string): boolean => text.length > 5 && readDay(text) !== undefined;
 
-/** What stands left of the classes, by column. A start and an end become one range. */
+/** What stands beside the classes, by column. A start and an end become one range. */
 function readSide(cells: string[], headers: Line[], known: KnownNames): (Part | undefined)[] {
   const parts = cells.map((text, column) => {
     if (!text || isPartOfDay(text)) return undefined;
@@ -81,7 +81,11 @@ export function findBoxes({ lines, known, headedBy, sideWidth = Infinity }: Char
   const labels = new Map<number, Part[]>();
   let headers: Line[] = [];
   let width = sideWidth;
+  let namedSides: number[] = [];
+  let remarks: number[] = [];
   let side: (Part | undefined)[] = [];
+
+  const isSide = (column: number): boolean => column < width || namedSides.includes(column);
 
   function add(
     { line, cells, stacked, mergedUp }: Line,
@@ -120,10 +124,9 @@ export function findBoxes({ lines, known, headedBy, sideWidth = Infinity }: Char
   }
 
   function readCell(line: Line, column: number, isNewSlot: boolean): void {
-    const [text = '', heading = ''] = [line.cells[column], headers[0]?.cells[column]];
-    const isAside = isIgnored(heading) || (isHeading(heading) && !isRoom(heading));
-    if (isAside || isWeek(text) || isPartOfDay(text)) {
-      if (line.cells.indexOf(text) >= width) notes.push(...noteOf(line.line, [text]));
+    const text = line.cells[column] ?? '';
+    if (remarks.includes(column) || isWeek(text) || isPartOfDay(text)) {
+      notes.push(...noteOf(line.line, [text]));
     } else if (isDayInFull(text) && !headers[1]) labels.set(column, [labelOf(text, known)]);
     else if (!unticked.test(text)) {
       const last = line.mergedTo?.[column];
@@ -138,7 +141,11 @@ export function findBoxes({ lines, known, headedBy, sideWidth = Infinity }: Char
     const [first] = headedBy(line, lines.slice(at + 1, at + 2));
     const isUnderHeader = previous !== undefined && previous === headers.at(-1);
     if (first !== undefined || (isUnderHeader && subdivides(line, previous, width))) {
-      if (!isUnderHeader) [headers, width, side] = [[], first ?? width, []];
+      if (!isUnderHeader) {
+        [headers, width, side] = [[], first ?? width, []];
+        namedSides = filledColumns(line, (heading) => isHeading(heading) && !isRoom(heading));
+        remarks = filledColumns(line, isIgnored);
+      }
       headers = [...headers.slice(-2), line];
       open.clear();
       labels.clear();
@@ -148,11 +155,19 @@ export function findBoxes({ lines, known, headedBy, sideWidth = Infinity }: Char
           line.cells.slice(0, width).filter((cell) => !isHeading(cell)),
         ),
       );
-      margins.push(...noteOf(line.line, line.cells.slice(width)));
+      margins.push(
+        ...noteOf(
+          line.line,
+          line.cells.filter((_, column) => !isSide(column)),
+        ),
+      );
       continue;
     }
-    const beside = line.cells.slice(0, width);
-    const filled = filledColumns(line).filter((column) => column >= width);
+    // A wide chart repeats its times on the right.
+    const beside = line.cells.map((cell, column) =>
+      isSide(column) && (column < width || line.cells.indexOf(cell) >= width) ? cell : '',
+    );
+    const filled = filledColumns(line).filter((column) => !isSide(column));
     const own = readSide(beside, headers, known);
     const isNewSlot = beside.some((cell, column) => cell && !line.mergedUp?.includes(column));
     const keepsTime = !isNewSlot && previous?.line === line.line - 1;

@@ -62,7 +62,7 @@ export const partsOf = (cell: string, known: KnownNames): Part[] =>
     .split('\n')
     .flatMap((line) => line.split(timeInText.test(line) ? timeInText : bareRange))
     .flatMap((piece) => (known.concept.has(nameKey(piece)) ? piece : piece.split(divider)))
-    .map((piece) => piece.replace(/^[\s,:/–—-]+|^(with|med|w\/) |[\s,:*/–—-]+$/g, ''))
+    .map((piece) => piece.replace(/^[\s,:/–—-]+|^\*+(?=[^ *])|^(with|med|w\/) |[\s,:*/–—-]+$/g, ''))
     .filter((text) => text && !tick.test(text))
     .flatMap((text) => apartFromCoach(text, known))
     .map((text) => ({ text, role: roleOf(text, known) }));

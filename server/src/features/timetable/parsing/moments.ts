@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { readDate, type WrittenDate } from './dates';
 import { readTimes } from './times';
 
@@ -50,8 +51,8 @@ function readWeekdays(text: string): number[] | undefined {
   return weekdays.size > 0 ? [...weekdays] : undefined;
 }
 
-/** Weekdays, a date, or both, as in "tisdag 12 januari". */
-export function readDay(text: string): Day | undefined {
+/** Weekdays, a date, or both, as in "tisdag 12 januari". A file repeats its cells a lot. */
+export const readDay = memoize((text: string): Day | undefined => {
   if (!text) return undefined;
   const plain = text.toLowerCase().replace(/[\p{Pd}−]/gu, '-');
   if (!/\d/.test(plain)) {
@@ -62,7 +63,7 @@ export function readDay(text: string): Day | undefined {
   const weekday = weekdayByName.get(word);
   const date = readDate(plain.replace(word, '').replace(/^[ .,:()-]+|[ .,:()-]+$/g, ''));
   return date && { text, weekdays: weekday ? [weekday] : [], date };
-}
+});
 
 const timeAfterDay = /(?: |(?<=\d)T)((?:kl\.? ?|at )?\d\d?(?:[:.]\d\d(?!\.\d)| ?[ap]\.?m\b).*)$/i;
 

@@ -158,7 +158,8 @@ export function layoutOf(lines: Line[], known: KnownNames): Layout {
     return { across: 'classes', ...readChart({ lines, known, headedBy: dayColumns, sideWidth }) };
   }
   const chart = lines.find(
-    (line) => !line.cells.some((cell) => /\d[:.]\d/.test(cell)) && dayColumns(line).length > 2,
+    (line) =>
+      !line.cells.some((cell) => /\d[:.]\d|^\d{3,4}$/.test(cell)) && dayColumns(line).length > 2,
   );
   const refusal = chart && new Problem('timetable_is_mixed', { line: chart.line });
   return { across: null, lines, table: findTable(lines, known), notes: [], refusal };

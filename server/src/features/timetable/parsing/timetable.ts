@@ -10,7 +10,7 @@ import { guessCalendar } from './dateGuesses';
 import { fillDown } from './fillDown';
 import { guessClock, guessLength, guessRepeat } from './guesses';
 import { isWeek } from './headers';
-import { hasTime } from './moments';
+import { hasTime, readDay } from './moments';
 import { readRows, type ReadRow } from './rows';
 import { readSessionLines, type SessionLine } from './sessionLines';
 import { layoutOf, type Layout } from './sideBySide';
@@ -123,6 +123,7 @@ function asDateQuestion({ example, options }: Guess): Reading['dateQuestion'] {
 /** A CSV or xlsx file as rows of a timetable. It needs no database. */
 export async function readTimetable(file: Buffer, options: ParseOptions): Promise<ParsedTimetable> {
   const { today, choices } = options;
+  readDay.cache.clear();
   const { sessions, reading } = await findSessions(file, options);
   const titles = [
     ...reading.sheets.map(({ name }) => name),

@@ -242,6 +242,16 @@ const sideBySide: [string, string[], string[]][] = [
     ],
   ],
   [
+    'days, with the times on the right,',
+    ['Mån,Tis,Tid', '*Box,Core,18-19'],
+    ['1 18:00-19:00 Box', '2 18:00-19:00 Core'],
+  ],
+  [
+    'days, with the times on both sides,',
+    ['Tid,Mån,Tis,Tid', '18-19,Box,,18-19'],
+    ['1 18:00-19:00 Box'],
+  ],
+  [
     'hours',
     [',1700,1800,1900', 'Måndag,Rodd,,Dans', 'Onsdag,Yoga,Core,', 'Fredag,Box,,Rodd'],
     [
