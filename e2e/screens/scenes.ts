@@ -42,7 +42,7 @@ const staffList = upload('invites.source.choose', 'team.csv', [
 ]);
 const wallChart = upload('timetable.file.choose', 'wall.csv', [
   'Spring timetable',
-  'Time,5 May,6 May,7 May',
+  `Time,${[120, 121, 122].map((days) => new Date(inDays(days)).toUTCString().slice(5, 11))}`,
   '7:00,Spinning (Hugo Ek),,Yoga',
   '5:30,Yoga,"11:20-12:05am Spinning",',
   '',
@@ -282,6 +282,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     chart: ['admin', 'import', wallChart],
     questions: ['admin', 'import', ...answers],
     reading: ['admin', 'import', ...answers, next],
+    unused: ['admin', 'import', ...answers, next, tap('reading.skipDoubtful')],
   },
   CopyWeek: {
     fields: ['admin', 'copy-week', fourWeeks],

@@ -29,6 +29,7 @@ export const reading = {
     inOrder: 'Each day runs from morning to evening',
   },
   readAs: '“{{example}}” is {{meaning}}',
+  suchAs: 'For example “{{example}}”',
   length: 'Sessions with no end last {{duration}}',
   yearless: 'The file gives no year',
   carried: {

@@ -31,6 +31,7 @@ export const reading: typeof english = {
     inOrder: 'Varje dag går från morgon till kväll',
   },
   readAs: '”{{example}}” är {{meaning}}',
+  suchAs: 'Gäller till exempel ”{{example}}”',
   length: 'Pass utan sluttid är {{duration}}',
   yearless: 'Filen anger inget år',
   carried: {

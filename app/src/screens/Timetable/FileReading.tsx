@@ -35,7 +35,7 @@ export function FileReading({ onRevise, ...props }: Props): ReactElement {
     const { meaning, rule } = wordsFor(guess, value);
     const texts = meaning
       ? { title: t('reading.readAs', { example, meaning }), detail: rule || t('reading.yearless') }
-      : { title: rule, detail: example };
+      : { title: rule, detail: t('reading.suchAs', { example }) };
     const length = about === 'minutes' && { title: t('reading.length', { duration: meaning }) };
     return <ListRow key={about} {...looks[about]} {...(length || texts)} />;
   });

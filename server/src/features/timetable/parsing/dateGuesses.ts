@@ -108,11 +108,11 @@ function guessYear(
   const isSure = calendars.some((calendar) => weekdaysFit(open, calendar))
     ? weekdaysFit(open, nearest)
     : (isNamed ?? daysAway(open, nearest) <= nearDays);
-  const year = chosen ?? (isSure ? nearest.year : undefined);
   const options = calendars.flatMap((calendar) => {
     const reads = dateOf(first, calendar);
     return reads && calendar.year ? { value: calendar.year, reads } : [];
   });
+  const year = chosen ?? (isSure || options.length === 1 ? nearest.year : undefined);
   const example = [first.day?.text, !first.day?.date && first.text.week].filter(Boolean).join(', ');
   return [
     { ...nearest, year },

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, weekdayOf } from '@inhopp/contract/days';
+import { addDays, weekdayOf } from '@inhopp/contract/days';
 import { dateOrders, type DateOrder } from '@inhopp/contract/timetableReading';
 
 type Parts = [year: string | undefined, month: string | number, day: string];
