@@ -94,13 +94,19 @@ test('unread messages get a badge and a line, and reading clears every device', 
   await expect(phone.getByRole('dialog')).toContainText('Hugo Ek');
 });
 
-test('Enter sends, Shift+Enter breaks the line, and a draft is kept', async ({ gym, openAs }) => {
+test('on a laptop the channels stand beside the conversation, Enter sends, and a draft is kept', async ({
+  gym,
+  openAs,
+}) => {
   const page = await openAs(gym.admin, `chat/${gym.id}`, { width: 1440 });
   await messageField(page).fill('First line');
   await messageField(page).press('Shift+Enter');
   await messageField(page).pressSequentially('second');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(chatTab(page)).toHaveAttribute('aria-selected', 'true');
+  await page.getByRole('button', { name: /^Yoga/ }).click();
+  await expect(page.getByRole('heading', { name: 'Yoga', level: 1 })).toBeVisible();
+  await expect(messageField(page)).toHaveValue('');
   await page.goto('/app/chat');
   await page.getByRole('button', { name: 'Draft: First line second' }).click();
   await expect(messageField(page)).toHaveValue('First line\nsecond');

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, type Member, test } from './support';
 
 async function signIn(page: Page, { email, password }: Member) {
@@ -21,7 +21,7 @@ test('a link survives sign-in and reload, and has a way back', async ({ gym, pag
   await page.reload();
   await expect(page).toHaveTitle('Change password · Inhopp');
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'More', selected: true })).toBeVisible();
 });
 
 test("the browser's back and forward follow the screens, beside the rail", async ({
@@ -39,6 +39,15 @@ test("the browser's back and forward follow the screens, beside the rail", async
   await expect(heading(page, 'Account')).toBeVisible();
   await page.getByRole('tab', { name: 'More' }).click();
   await expect(page).toHaveURL(/\/app\/more$/);
+
+  await page.getByRole('link', { name: 'Coaches' }).click();
+  await page.getByRole('button', { name: 'Invite coach' }).click();
+  await expect(page.getByRole('link', { name: 'Coaches' })).toHaveAttribute('aria-current', 'page');
+  await expect(page.getByRole('tab', { name: 'More', selected: false })).toBeVisible();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Maja');
+  await page.getByRole('link', { name: 'Hours' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page).toHaveURL(/\/app\/hours$/);
   await expectAccessible(page);
 });
 
@@ -100,4 +109,40 @@ test("the browser's back asks before unsaved changes are lost", async ({ gym, op
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(heading(page, 'More')).toBeVisible();
   await expect(page).toHaveURL(/\/app\/more$/);
+});
+
+test('a toast covers no title, tab or main action, of a page or a sheet', async ({
+  gym,
+  openAs,
+}) => {
+  const page = await openAs(gym.admin, 'account');
+  const toast = page.getByRole('status').filter({ hasText: 'Name saved' });
+  async function expectAbove(upper: Locator, lower: Locator) {
+    const edges = (part: Locator) => part.evaluate((node) => node.getBoundingClientRect().toJSON());
+    const gap = async () => (await edges(lower)).top - (await edges(upper)).bottom;
+    await expect.poll(gap).toBeGreaterThan(0);
+  }
+  // Long timers never fire, so the toast stays for as long as the test needs it.
+  await page.getByRole('textbox', { name: 'Name' }).waitFor();
+  await page.evaluate(() => {
+    const later = setTimeout;
+    window.setTimeout = (work, ms, ...rest) => (ms > 2_000 ? 0 : later(work, ms, ...rest));
+  });
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Maja Berg');
+  await page.getByRole('textbox', { name: 'Name' }).press('Enter');
+  await expectAbove(page.getByRole('button', { name: 'Back' }), toast);
+
+  await page.getByRole('button', { name: /^Phone/ }).click();
+  const sheet = page.getByRole('dialog');
+  await expectAbove(toast, sheet.getByRole('heading'));
+  await page.setViewportSize({ width: 390, height: 400 });
+  await expectAbove(sheet.getByRole('heading'), toast);
+  await expectAbove(toast, sheet.getByRole('button', { name: 'Save' }));
+
+  await sheet.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.context().setOffline(true);
+  await expectAbove(offlineBar(page), toast);
+  await expectAbove(toast, page.getByRole('tablist'));
 });

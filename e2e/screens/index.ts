@@ -2,7 +2,7 @@
 import { languages } from '@inhopp/contract/choices';
 import { chromium } from '@playwright/test';
 import { Option, program } from 'commander';
-import { findChromium } from '../../dev/chromium';
+import { findHeadlessShell } from '../../dev/chromium';
 import { startTestServer } from '../support/server';
 import { demoCast } from './casts';
 import { frames } from './frames';
@@ -35,7 +35,7 @@ if (selection.scenes.length === 0)
   program.error(`No scene matches. They are ${scenes.map(({ name }) => name).join(', ')}`);
 if (!(selection.workers >= 1)) program.error('--workers takes a number, 1 or more');
 
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch({ executablePath: findHeadlessShell() });
 const server = await startTestServer();
 try {
   if (program.opts().readme) {

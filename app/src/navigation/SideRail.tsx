@@ -1,39 +1,38 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CountBadge, Icon, Mark, Row, Stack, Tappable, Text } from '@/components/common';
-import { colors, layout, radii, row, sizes, spacing } from '@/theme';
+import { CountBadge, Mark, Row, Stack, Text } from '@/components/common';
+import { useIsAdmin } from '@/store/signIn';
+import { colors, layout, sizes, spacing } from '@/theme';
+import { RailItem } from './RailItem';
 import { openScreen } from './ref';
 import { shownTabs } from './registry/tabs';
+import { AdminRail } from './screenComponents';
 import { type TabItemProps, useTab } from './useTab';
 
-function RailItem(props: TabItemProps): ReactElement {
-  const { title, spoken, badge, icon, ink, ground } = useTab(props);
+function RailTab({ tab, active }: TabItemProps): ReactElement {
+  const { title, spoken, badge, icon } = useTab({ tab, active });
 
   return (
-    <Tappable
+    <RailItem
       role="tab"
       aria-label={spoken}
-      aria-selected={props.active}
-      onPress={() => openScreen(props.tab.name)}
-      style={[styles.item, { backgroundColor: ground }]}
+      aria-selected={active}
+      title={title}
+      icon={icon}
+      hue={tab.hue}
+      active={active}
+      onPress={() => openScreen(tab.name)}
     >
-      <Icon name={icon} size="lg" color={ink} />
-      <Text variant="medium" color={ink} grow>
-        {title}
-      </Text>
       <CountBadge count={badge} />
-    </Tappable>
+    </RailItem>
   );
 }
 
-export const SideRail = memo(function SideRail({
-  activeTab = shownTabs[0]?.name,
-}: {
-  activeTab?: string;
-}): ReactElement {
+export const SideRail = memo(function SideRail({ place }: { place: string }): ReactElement {
   const { t } = useTranslation();
+  const isAdmin = useIsAdmin();
 
   return (
     <Stack
@@ -45,11 +44,14 @@ export const SideRail = memo(function SideRail({
         <Mark />
         <Text variant="display">{t('common.appName')}</Text>
       </Row>
-      <Stack role="tablist" gap="none">
-        {shownTabs.map((tab) => (
-          <RailItem key={tab.name} tab={tab} active={tab.name === activeTab} />
-        ))}
-      </Stack>
+      <ScrollView>
+        <Stack role="tablist" gap="none">
+          {shownTabs.map((tab) => (
+            <RailTab key={tab.name} tab={tab} active={tab.name === place} />
+          ))}
+        </Stack>
+        {isAdmin && <AdminRail place={place} />}
+      </ScrollView>
     </Stack>
   );
 });
@@ -57,16 +59,10 @@ export const SideRail = memo(function SideRail({
 const styles = StyleSheet.create({
   rail: {
     minWidth: layout.rail,
-    paddingHorizontal: spacing.list,
+    paddingHorizontal: spacing.sm,
     backgroundColor: colors.surface,
     borderRightWidth: sizes.hairline,
     borderColor: colors.border,
   },
-  brand: { paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
-  item: {
-    ...row(spacing.sm),
-    minHeight: spacing.xxl,
-    paddingHorizontal: spacing.list,
-    borderRadius: radii.md,
-  },
+  brand: { paddingHorizontal: spacing.list, paddingVertical: spacing.lg },
 });

@@ -1,8 +1,4 @@
-import {
-  DefaultTheme,
-  getFocusedRouteNameFromRoute,
-  NavigationContainer,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +18,7 @@ import { currentUser, identification, useSignIn } from '@/store/signIn';
 import { colors, hues } from '@/theme';
 import { dotted } from '@/utils/dotted';
 import { linkingFor, takeWaitingLink } from './linking';
+import { currentPlace } from './places';
 import { navigationRef } from './ref';
 import { screenForEachRecord } from './router';
 import { type Audience, stackScreensOf } from './routes';
@@ -100,12 +97,12 @@ function Screens(): ReactElement {
         layout={({
           children,
           state: {
-            routes: [first],
+            routes: [first, ...above],
           },
         }) => (
           <View style={styles.besideRail}>
             {wide && !fullScreen && first?.name === 'Tabs' && (
-              <SideRail activeTab={getFocusedRouteNameFromRoute(first)} />
+              <SideRail place={currentPlace(first, above)} />
             )}
             <View style={styles.fill}>{children}</View>
           </View>

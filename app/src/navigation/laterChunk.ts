@@ -2,3 +2,4 @@
 // into a script that the first screen waits for.
 export * as screens from './registry/laterScreens';
 export { PushHost } from '@/components/features/inbox/PushHost';
+export { AdminRail } from './AdminRail';

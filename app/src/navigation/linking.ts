@@ -5,6 +5,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { isDay } from '@/utils/days';
+import { tabOf } from './places';
 import { stackRoutes, tabPaths } from './routes';
 import type { RootParams } from './types';
 
@@ -37,13 +38,14 @@ const config = {
 /** The last link that could not be opened, such as one to a session before sign-in. */
 let waiting: LinkedState | undefined;
 
-/** The linked screen on top of the first one, so that there is somewhere to go back to. */
+/** The linked screen on top of its tab or the first screen, so that there is somewhere to go back to. */
 function openable(state: LinkedState, [first, ...others]: string[]): LinkedState | undefined {
   const target = state.routes[0]?.name ?? '';
   if (target === first) return state;
-  return first && others.includes(target)
-    ? { index: 1, routes: [{ name: first }, ...state.routes] }
-    : undefined;
+  if (!first || !others.includes(target)) return undefined;
+  const tab = tabOf(target);
+  const below = { name: first, state: tab && { routes: [{ name: tab }] } };
+  return { index: 1, routes: [below, ...state.routes] };
 }
 
 export function takeWaitingLink(routeNames: string[]): LinkedState | undefined {

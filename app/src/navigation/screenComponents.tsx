@@ -25,3 +25,4 @@ export const screenComponents = Object.fromEntries([
 ]) as Record<ScreenName, ComponentType>;
 
 export const PushHost = deferred(async () => (await import('./laterChunk')).PushHost, Unseen);
+export const AdminRail = deferred(async () => (await import('./laterChunk')).AdminRail, Unseen);

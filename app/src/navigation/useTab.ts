@@ -15,7 +15,6 @@ interface TabLook {
   badge: number;
   icon: GlyphName;
   iconColor: string;
-  ink: string;
   ground: string | undefined;
 }
 
@@ -33,7 +32,6 @@ export function useTab({ tab, active }: TabItemProps): TabLook {
     spoken: badge ? t('frame.tabWithUnread', { title, count: badge }) : title,
     icon: active ? `${icon}-fill` : icon,
     iconColor: active ? hues[hue].fill : colors.muted,
-    ink: active ? hues[hue].edge : colors.muted,
     ground: active ? hues[hue].tint : undefined,
   };
 }

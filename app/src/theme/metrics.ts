@@ -47,7 +47,8 @@ export const layout = {
   twoColumns: 960,
   dialog: 480,
   table: { allColumnsFrom: 1280, search: { min: 200, max: 300 } },
-  rail: 200,
+  rail: 216,
+  sidePane: 340,
   board: {
     roomyColumnsFrom: 1360,
     oneRowHeaderFrom: 1420,

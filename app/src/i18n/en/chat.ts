@@ -1,4 +1,6 @@
 export const chat = {
+  channels: 'Channels',
+  choose: 'Choose a channel',
   gyms: 'Whole gym',
   concepts: 'Concepts',
   none: {

@@ -1,6 +1,8 @@
 import type { chat as english } from '../en/chat';
 
 export const chat: typeof english = {
+  channels: 'Kanaler',
+  choose: 'Välj en kanal',
   gyms: 'Hela gymmet',
   concepts: 'Koncept',
   none: {

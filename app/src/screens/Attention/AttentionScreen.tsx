@@ -40,7 +40,7 @@ export function AttentionScreen({ route, navigation }: RouteProps<'Attention'>):
   );
 
   return (
-    <Page scroll={false} belowHeader={periods}>
+    <Page topLevelWhenWide scroll={false} belowHeader={periods}>
       {show === 'later' ? (
         <LaterList
           onAssign={({ session, restOfSeries }) =>

@@ -1,5 +1,5 @@
 import type { Channel, Message } from '@inhopp/contract/chat';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Card, CountBadge, IconCircle, Row, Stack, Text } from '@/components/common';
@@ -30,8 +30,10 @@ function usePreview(message: Message | null): string {
 
 export const ChannelRow = memo(function ChannelRow({
   channel,
+  openId,
 }: {
   channel: Channel;
+  openId?: string;
 }): ReactElement {
   const { id, name, conceptId, unread, lastMessage } = channel;
   const { t } = useTranslation();
@@ -64,9 +66,14 @@ export const ChannelRow = memo(function ChannelRow({
   return (
     <Card
       compact
-      animated
+      animated={!openId}
+      outline={id === openId ? 'green' : undefined}
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Channel', { id })}
+      onPress={() =>
+        navigation.dispatch(
+          openId ? CommonActions.replaceParams({ id }) : CommonActions.navigate('Channel', { id }),
+        )
+      }
     >
       <Row>
         <IconCircle icon={icon} hue={color} />

@@ -5,6 +5,7 @@ import type { RouteProps } from '@/navigation/types';
 import { useChannel } from '@/store/chat/channels';
 import { transcripts } from '@/store/chat/messages';
 import { useResource } from '@/store/loader';
+import { BesideChannels } from './BesideChannels';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
 import { Members } from './Members';
@@ -18,26 +19,29 @@ export function ChannelScreen({ route }: RouteProps<'Channel'>): ReactElement {
   const scroller = useRef<ScrollerHandle>(null);
 
   return (
-    <Page
-      key={id}
-      scroll={false}
-      title={channel?.name ?? t('titles.Channel')}
-      actions={<Members channelId={id} />}
-      footer={
-        !query.error?.gone && <Composer channelId={id} onSent={() => scroller.current?.toEnd()} />
-      }
-    >
-      <Loaded spinner query={query}>
-        {(transcript) => (
-          <Conversation
-            key={position}
-            channelId={id}
-            transcript={transcript}
-            linked={position}
-            scroller={scroller}
-          />
-        )}
-      </Loaded>
-    </Page>
+    <BesideChannels openId={id}>
+      <Page
+        key={id}
+        topLevelWhenWide
+        scroll={false}
+        title={channel?.name ?? t('titles.Channel')}
+        actions={<Members channelId={id} />}
+        footer={
+          !query.error?.gone && <Composer channelId={id} onSent={() => scroller.current?.toEnd()} />
+        }
+      >
+        <Loaded spinner query={query}>
+          {(transcript) => (
+            <Conversation
+              key={position}
+              channelId={id}
+              transcript={transcript}
+              linked={position}
+              scroller={scroller}
+            />
+          )}
+        </Loaded>
+      </Page>
+    </BesideChannels>
   );
 }

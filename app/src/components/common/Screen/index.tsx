@@ -3,9 +3,10 @@ import { RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/layout/useBottomInset';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
-import { hues, layout } from '@/theme';
+import { hues, layout, sizes, spacing } from '@/theme';
 import { FormScroll } from '../FormScroll';
 import { KeyboardSafe } from '../KeyboardSafe';
+import { Body } from './Body';
 import { styles } from './styles';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
@@ -75,7 +76,11 @@ export function Screen({
         </View>
       </View>
       {banner}
-      <View style={styles.body}>
+      <Body
+        bottomInset={
+          (footer ? 0 : clearOfHomeBar.paddingBottom) + (fab ? sizes.fab + spacing.md : 0)
+        }
+      >
         {scroll ? (
           <FormScroll
             ref={scrollRef}
@@ -93,7 +98,7 @@ export function Screen({
             <View style={[styles.fab, column]}>{fab}</View>
           </View>
         )}
-      </View>
+      </Body>
       {!!footer && (
         <View style={[styles.footer, clearOfHomeBar]}>
           <View style={[styles.footerContent, column]}>{footer}</View>

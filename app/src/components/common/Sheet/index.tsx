@@ -17,6 +17,7 @@ import { Title } from '../Text';
 import { Layer } from './Layer';
 import { styles } from './styles';
 import { useSwipeDown } from './useSwipeDown';
+import { useToastPlace } from './useToastPlace';
 
 interface Props {
   visible?: boolean;
@@ -52,6 +53,7 @@ function Panel({
   const bottom = useBottomInset();
   const { opacity, transform } = useEntrance(spacing.xxl);
   const swipe = useSwipeDown(onClose);
+  const onLayoutOf = useToastPlace({ top, bottom, centred: wide });
 
   // A field behind the sheet gives up the keyboard, while one inside may ask for it.
   const [fieldBehind] = useState(
@@ -63,9 +65,13 @@ function Panel({
 
   return (
     <KeyboardSafe>
-      <Animated.View style={[styles.stage, wide && styles.centred, { marginTop: top, transform }]}>
+      <Animated.View
+        onLayout={onLayoutOf('stage')}
+        style={[styles.stage, wide && styles.centred, { marginTop: top, transform }]}
+      >
         <Animated.View
           tabIndex={-1}
+          onLayout={onLayoutOf('panel')}
           style={[
             styles.panel,
             wide ? styles.dialog : { paddingBottom: bottom },
@@ -101,7 +107,11 @@ function Panel({
           ) : (
             <View style={[styles.content, styles.fitted]}>{children}</View>
           )}
-          {!!footer && <View style={[styles.footer, tall && styles.underList]}>{footer}</View>}
+          {!!footer && (
+            <View onLayout={onLayoutOf('footer')} style={[styles.footer, tall && styles.underList]}>
+              {footer}
+            </View>
+          )}
         </Animated.View>
       </Animated.View>
       {/* Last in the tree, so that the focus starts in the panel. */}

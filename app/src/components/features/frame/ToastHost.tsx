@@ -3,17 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast } from '@/components/common';
 import { AboveSheets } from '@/components/common/Sheet/AboveSheets';
+import { useKeyboardTop } from '@/hooks/layout/useKeyboardTop';
+import { useToastFloor } from '@/hooks/layout/useToastFloor';
 import { dismissToast, useFeedback } from '@/store/feedback';
 import { spacing } from '@/theme';
 
 // react-native-web puts modals at 9999.
 const aboveModals = 10_000;
 
-/** Toasts stand at the top, clear of the keyboard, sheets and the main action. */
+/** Toasts stand low, clear of titles, the Offline bar, the keyboard and the main action. */
 export function ToastHost(): ReactElement | null {
   const shown = useFeedback((state) => state.toast);
-  const { top } = useSafeAreaInsets();
+  const floor = useToastFloor();
+  const keyboardTop = useKeyboardTop();
+  const { bottom } = useSafeAreaInsets();
   if (!shown) return null;
+  const height = floor ?? keyboardTop;
   const { id, action, ...toast } = shown;
 
   function act(): void {
@@ -23,7 +28,7 @@ export function ToastHost(): ReactElement | null {
 
   return (
     <AboveSheets>
-      <View key={id} style={[styles.place, { top }]}>
+      <View key={id} style={[styles.place, height ? { height } : { bottom }]}>
         <Toast {...toast} action={action && { ...action, onPress: act }} />
       </View>
     </AboveSheets>
@@ -33,10 +38,12 @@ export function ToastHost(): ReactElement | null {
 const styles = StyleSheet.create({
   place: {
     position: 'absolute',
+    top: 0,
     left: 0,
     right: 0,
     zIndex: aboveModals,
     alignItems: 'center',
+    justifyContent: 'flex-end',
     padding: spacing.sm,
     pointerEvents: 'box-none',
   },
