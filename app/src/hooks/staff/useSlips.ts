@@ -17,10 +17,11 @@ export function useSlips(coachIds: string[]): Slips {
   const [made, setMade] = useState({ slips: [] as Slip[], answered: 0 });
   // After a lost answer, it is the first render's action that runs again.
   const latest = useRef(made);
+  const isShown = useRef(false);
   const action = useAction(
     async () => {
       let { slips, answered } = latest.current;
-      while (answered < coachIds.length) {
+      while (isShown.current && answered < coachIds.length) {
         const some = coachIds.slice(answered, answered + limits.slipsPerCall);
         slips = [...slips, ...(await fetchSlips(some))];
         answered += some.length;
@@ -31,7 +32,11 @@ export function useSlips(coachIds: string[]): Slips {
     { inline: true },
   );
   const start = useEffectEvent(() => void action.run());
-  useEffect(() => start(), []);
+  useEffect(() => {
+    isShown.current = true;
+    start();
+    return () => void (isShown.current = false);
+  }, []);
 
   return { ...made, error: action.error, retry: () => action.run() };
 }

@@ -57,18 +57,20 @@ export function useUnusedInvites(coaches: Coach[]): { card?: ReactElement; sheet
             )}
           </Stack>
         </Row>
-        {stuck.length > 0 && (
+        <Row gap="md" wrap style={styles.actions}>
+          {stuck.length > 0 && (
+            <TextLink
+              label={t('invites.slips.make')}
+              disabled={!online}
+              onPress={() => setSlipsFor(sortedByName(stuck).map(({ id }) => id))}
+            />
+          )}
           <TextLink
-            label={t('invites.slips.make')}
-            disabled={!online}
-            onPress={() => setSlipsFor(sortedByName(stuck).map(({ id }) => id))}
+            label={t('invites.remind.action')}
+            disabled={!online || reminder.busy || count === 0}
+            onPress={() => reminder.run()}
           />
-        )}
-        <TextLink
-          label={t('invites.remind.action')}
-          disabled={!online || reminder.busy || count === 0}
-          onPress={() => reminder.run()}
-        />
+        </Row>
       </Row>
     </Card>
   );
@@ -80,5 +82,6 @@ export function useUnusedInvites(coaches: Coach[]): { card?: ReactElement; sheet
 
 const styles = StyleSheet.create({
   row: { columnGap: spacing.md },
+  actions: { marginLeft: 'auto', maxWidth: '100%' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.field * 3.5 },
 });

@@ -73,7 +73,7 @@ test('the review says what becomes of each row, and saving does just that', asyn
     sharesPhone: false,
     language: 'sv',
     role: 'coach',
-    gymIds: [gym.id, otherGym.id],
+    gymIds: [otherGym.id],
     conceptIds: [yoga.id, spinning.id],
   });
   expect(await joins.get('/me')).toMatchObject({
@@ -157,6 +157,7 @@ test('a refused address shows on its row, until Resend corrects it', async () =>
 
   const { slips } = await admin.post('/admin/team/slips', { coachIds });
   expect(slips).toMatchObject([{ email: bad }]);
+  expect([(await coach(bad)).reach, (await coach(good)).reach]).toEqual(['none', 'email']);
 
   const resend = `/admin/coaches/${slips[0].id}/temporary-password`;
   await admin.post(resend);

@@ -8,11 +8,11 @@ import { eraseStoredAnswers } from '../../platform/http/idempotency';
 import { found, Problem } from '../../platform/problem';
 import type { Services } from '../../platform/services';
 import { clearFailures, deleteAttempts } from '../auth/lock';
-import { trySending } from '../auth/mails/send';
 import { temporaryPasswordUntil } from '../auth/passwords';
 import { composePasswordMail } from '../auth/temporaryPassword';
 import { requireConcepts } from '../directory/concepts';
 import { publishToAdmins, userColumns } from '../directory/users';
+import { sendToUser } from '../notifications/mail/send';
 import { followArrivals } from '../schedule/people';
 import { editCoach } from './editCoach';
 import { addMembers, extendMemberships } from './members';
@@ -83,7 +83,7 @@ export async function sendPassword(
 ): Promise<PasswordDelivery> {
   if (!services.mailer) return { user, delivery: 'no_mail', temporaryPassword: password };
   const mail = await composePasswordMail(services, user, password);
-  if (await trySending(services, mail)) return { user, delivery: 'mailed' };
+  if (await sendToUser(services, user.id, mail)) return { user, delivery: 'mailed' };
   await services.db.transaction(async (tx) => {
     await markMailFailed(tx, user.id);
     publishToAdmins(tx, user);

@@ -8,6 +8,7 @@ import type { Services } from '../../platform/services';
 import { lockIfUnchanged } from '../auth/passwords';
 import { composePasswordMail } from '../auth/temporaryPassword';
 import { userColumns } from '../directory/users';
+import { recordDelivery } from '../notifications/mail/send';
 import {
   isUnusedInvite,
   makePasswordInTurn,
@@ -54,7 +55,7 @@ async function recordFailure(tx: Transaction, coach: Claimed, error: Error): Pro
   await tx.run(sql`
     update waiting_invites set mail_failed = true, mail_at = ${isFinal ? null : retryIn(5)}
     where user_id = ${coach.id}`);
-  if (isRecipientRefused(error)) return;
+  if (isRecipientRefused(error)) return recordDelivery(tx, coach.id, coach.email);
   // The mail server is down, or has had enough for now, so the rest wait too.
   await tx.run(sql`
     update waiting_invites set mail_failed = true, mail_at = ${retryIn(1)}
@@ -73,8 +74,9 @@ async function mailNext(services: Services, mailer: Mailer): Promise<User | unde
   if (err) log.warn({ err }, 'An invite could not be mailed');
   await db.transaction(async (tx) => {
     if (!(await lockIfUnchanged(tx, { userId: coach.id, passwordHash: hash }))) return;
-    if (err) await recordFailure(tx, coach, err);
-    else await tx.run(sql`delete from waiting_invites where user_id = ${coach.id}`);
+    if (err) return recordFailure(tx, coach, err);
+    await recordDelivery(tx, coach.id, null);
+    await tx.run(sql`delete from waiting_invites where user_id = ${coach.id}`);
   });
   return coach;
 }

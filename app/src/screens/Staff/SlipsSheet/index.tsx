@@ -69,6 +69,7 @@ export function SlipsSheet({ coachIds, onClose }: Props): ReactElement {
         <>
           <Notice kind="error" text={error} action={{ label: t('common.retry'), onPress: retry }} />
           <Button
+            icon="print"
             label={t('invites.slips.print', { count: isMaking ? total : slips.length })}
             disabled={isMaking || slips.length === 0}
             busy={printing.busy}

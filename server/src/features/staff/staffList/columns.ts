@@ -58,7 +58,8 @@ export function isHeader({ cells }: Line, isAtTop: boolean): boolean {
 const mostly = ({ values }: Column, test: (cell: string) => unknown): boolean =>
   values.filter(test).length > values.length / 2;
 
-const isWords = (cell: string): boolean => /^(\d+[.)] )?[^\d@]+$/.test(cell) && cell.length > 1;
+/** "Anna Berg 2" is a name, and "AB1002" is not. */
+const isWords = (cell: string): boolean => /^(\d+[.)] )?[^\d@]{2,}( [^\s@]+)?$/.test(cell);
 
 function guessNames(columns: Column[], { lastNameFirst }: ReadOptions): void {
   const worded = columns.filter((column) => !column.role && mostly(column, isWords));

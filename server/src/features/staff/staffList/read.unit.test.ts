@@ -115,6 +115,10 @@ test('concepts and gyms are found without headings, and as ticks under their own
   expect(await people(ticked)).toMatchObject([{ name: 'Bo Ek', names }]);
 });
 
+test('without headings, a numbered name is told from an employee number', async () => {
+  expect(await people('AB1002;Bo Ek 2;bo@example.com')).toMatchObject([{ name: 'Bo Ek 2' }]);
+});
+
 test('two name columns without headings can be turned round', async () => {
   expect(await read('Ek;Bo;bo@example.com', { lastNameFirst: true })).toMatchObject({
     people: [{ name: 'Bo Ek' }],

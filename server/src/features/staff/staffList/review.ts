@@ -28,7 +28,7 @@ const maxProblemsInRow = 10;
 // The coach can put these right once they have signed in.
 const harmless = ['half_name', 'bad_phone'];
 
-function matchNames({ list, gymId, choices }: Upload, choosable: Choosable): Matched {
+function matchNames({ list, choices }: Upload, choosable: Choosable): Matched {
   const keyOf = (kind: Kind, name: string): string => `${kind} ${nameKey(name)}`;
   const chosen = new Map(
     choices.names?.map(({ kind, name, id }) => [
@@ -63,10 +63,10 @@ function matchNames({ list, gymId, choices }: Upload, choosable: Choosable): Mat
         if (!id) problems.push(rowProblem(`unknown_${kind}`, name));
         return id ?? [];
       });
-    const gymIds = names.gym.length > 0 ? uniq(idsOf('gym')) : [gymId];
+    const gymIds = uniq(idsOf('gym'));
     const conceptIds = uniq(idsOf('concept'));
-    const isSound =
-      gymIds.length > 0 && person.problems.every(({ code }) => harmless.includes(code));
+    const isElsewhere = names.gym.length > 0 && gymIds.length === 0;
+    const isSound = !isElsewhere && person.problems.every(({ code }) => harmless.includes(code));
     return {
       ...person,
       gymIds,
@@ -145,6 +145,7 @@ export async function reviewStaffList(
     concept: (await conceptsOf(db, chainId)).filter(({ retired }) => !retired),
   });
   mergeDuplicates(rows);
+  for (const row of stillNew(rows)) if (row.gymIds.length === 0) row.gymIds = [upload.gymId];
   await findAccounts(db, chainId, rows);
   await findNamesakes(db, chainId, rows);
   const { notes, unusedColumns, guessedNameOrder } = upload.list;
