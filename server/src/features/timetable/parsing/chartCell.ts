@@ -25,7 +25,8 @@ export const chartRoles = [
 ] as const;
 
 const divider = /[()[\]|•·;]|,(?!\d)| [-–—/@] | (?:with|med|w\/) (?=\p{Lu})/u;
-const bareRange = /^((?:kl\.? ?)?\d{1,4} ?[-–] ?\d{1,4})(?!\d| ?(?:år|y(?:ea)?rs))/i;
+const bareRange =
+  /((?:^|\bkl\.? ?|\b(?=\d\d[0-5][05] ?[-–] ?\d\d[0-5][05]))\d{1,4} ?[-–] ?\d{1,4})(?!\d| ?(?:år|y(?:ea)?rs))/i;
 const tick = /^(x|✓|✔|ja|yes|1|true|sant)$/i;
 const remark = /^\*|=|^(\S+ ){5}|^\P{L}*$/u;
 
@@ -61,7 +62,9 @@ export const partsOf = (cell: string, known: KnownNames): Part[] =>
   cell
     .split('\n')
     .flatMap((line) => line.split(timeInText.test(line) ? timeInText : bareRange))
-    .flatMap((piece) => (known.concept.has(nameKey(piece)) ? piece : piece.split(divider)))
+    .flatMap((piece) =>
+      readTimes(piece) || known.concept.has(nameKey(piece)) ? piece : piece.split(divider),
+    )
     .map((piece) => piece.replace(/^[\s,:/–—-]+|^\*+(?=[^ *])|^(with|med|w\/) |[\s,:*/–—-]+$/g, ''))
     .filter((text) => text && !tick.test(text))
     .flatMap((text) => apartFromCoach(text, known))

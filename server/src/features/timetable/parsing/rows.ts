@@ -15,8 +15,6 @@ export interface ReadRow extends TimetableRow {
 type Report = (code: RowProblemCode, value?: string) => undefined;
 type Days = Pick<TimetableRow, 'date' | 'weekday'>[];
 
-// 23:30–00:30 passes midnight, while 18:00–17:00 is a slip.
-const longestOvernight = 6 * 60;
 const longestUsual = 4 * 60;
 
 export const rowProblem = (code: RowProblemCode, value = ''): TimetableRow['problems'][number] => ({
@@ -74,7 +72,7 @@ function timesOf(
     return [start];
   }
   const length = (end - start + dayMinutes) % dayMinutes;
-  if (length === 0 || (end < start && length > longestOvernight)) report('end_before_start');
+  if (length === 0 || (end < start && length > limits.overnightMinutes)) report('end_before_start');
   else if (duration && duration !== length) report('wrong_duration', text.duration);
   return [start, start + length];
 }

@@ -42,8 +42,8 @@ function readClock(text: string): Clock | undefined {
 
 export const rangeDash = / ?(?:[\p{Pd}−→]+|\b(?:to|till|until)\b) ?/iu;
 
-const amOrPm = String.raw` ?[ap]\.?m\b\.?`;
-const anyClock = String.raw`\d\d?(?:[:.]\d\d)?(?:${amOrPm})?`;
+const amOrPm = String.raw`(?: ?[ap]\.?m\b\.?|[ap]\b)`;
+const anyClock = String.raw`(?:2[0-4]|[01]?\d)(?:[:.]\d\d)?(?:${amOrPm})?`;
 const clearClock = String.raw`\d\d?(?:[:.]\d\d(?:${amOrPm})?|${amOrPm})`;
 const dash = rangeDash.source;
 

@@ -21,7 +21,7 @@ export interface ParsedTimetable extends Reading {
   rows: ReadRow[];
 }
 
-export interface ParseOptions {
+interface ParseOptions {
   known: KnownNames;
   today: string;
   /** The one that all the admin's gyms are in, if there is one. */

@@ -252,6 +252,16 @@ const sideBySide: [string, string[], string[]][] = [
     ['1 18:00-19:00 Box'],
   ],
   [
+    'days, with the classes down the side,',
+    ['Class,Mon,Tue', 'Box,"7:00am - 8:00am\n5 to 6pm",kl. 18 – 19'],
+    ['1 07:00-08:00 Box', '1 17:00-18:00 Box', '2 18:00-19:00 Box'],
+  ],
+  [
+    'days, with the times after the names,',
+    ['Mon,Tue,Wed,Thu', 'Box kl 18-19,Core 30 - 12:00-12:30,Pump 6:30-7:15p,BJJ 1800-1930'],
+    ['1 18:00-19:00 Box', '2 12:00-12:30 Core 30', '3 18:30-19:15 Pump', '4 18:00-19:30 BJJ'],
+  ],
+  [
     'hours',
     [',1700,1800,1900', 'Måndag,Rodd,,Dans', 'Onsdag,Yoga,Core,', 'Fredag,Box,,Rodd'],
     [
