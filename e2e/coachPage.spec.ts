@@ -37,7 +37,10 @@ test("two weeks' illness takes six presses, and can be shortened and ended", asy
   await expect(mainOf(page)).not.toContainText('Swap requested');
   await expect(mainOf(annasPhone)).not.toContainText('Entered by an admin');
 
-  await press(page, /Spinning.* until /);
+  await page
+    .getByRole('button', { name: /18:00 Spinning/ })
+    .first()
+    .click();
   await press(page, 'Take coach off');
   await press(page, /^Away for longer/);
   await choose(page, '3 days');

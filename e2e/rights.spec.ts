@@ -111,7 +111,6 @@ test('an open list follows invites, sign-ins and locks, and a late Resend is ref
   await expectAccessible(page);
 
   await button(page, 'Invite expired').click();
-  await page.getByText('Gyms and account').click();
   await button(page, 'Remove invite').click();
   await confirm(page, 'Remove');
   await expect(button(page, '@example.com')).toHaveCount(2);

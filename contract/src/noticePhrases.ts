@@ -44,19 +44,19 @@ const en: Phrases = {
     },
     away_entered: {
       title: 'You are marked as away {days}',
-      body: '{actor} entered it, and cover is asked for at their gyms. Any other gym of yours is told.',
+      body: 'An admin entered it, and asks for cover at their gyms. Any other gym of yours is told.',
     },
     away_ended: {
       title: 'You are no longer marked as away {days}',
-      body: '{actor} ended it. Sessions that colleagues have taken stay theirs.',
+      body: 'An admin ended it. Sessions that colleagues have taken stay theirs.',
     },
     coach_away: {
       title: '{coach} is away {days}',
-      body: '{actor} entered it at another gym. See if sessions at yours need cover.',
+      body: 'Another gym entered it. See if sessions at yours need cover.',
     },
     coach_back: {
       title: '{coach} is no longer away {days}',
-      body: '{actor} ended it. Any requests at your gym are still open.',
+      body: 'Another gym ended it. Any requests at your gym are still open.',
     },
     two_step_off: {
       title: 'Two-step verification is off',
@@ -160,19 +160,19 @@ const sv: Phrases = {
     },
     away_entered: {
       title: 'Du står som borta {days}',
-      body: '{actor} lade in frånvaron och söker vikarier på sina gym. Har du fler gym får de besked.',
+      body: 'En admin lade in frånvaron och söker vikarier på sina gym. Har du fler gym får de besked.',
     },
     away_ended: {
       title: 'Du står inte längre som borta {days}',
-      body: '{actor} avslutade frånvaron. Pass som kollegor redan har tagit förblir deras.',
+      body: 'En admin avslutade frånvaron. Pass som kollegor redan har tagit förblir deras.',
     },
     coach_away: {
       title: '{coach} är borta {days}',
-      body: '{actor} lade in frånvaron på ett annat gym. Se om pass hos dig behöver vikarie.',
+      body: 'Ett annat gym lade in frånvaron. Se om pass hos dig behöver vikarie.',
     },
     coach_back: {
       title: '{coach} är inte längre borta {days}',
-      body: '{actor} avslutade frånvaron. Vikarieförfrågningar på ditt gym ligger kvar.',
+      body: 'Ett annat gym avslutade frånvaron. Vikarieförfrågningar på ditt gym ligger kvar.',
     },
     two_step_off: {
       title: 'Tvåstegsverifieringen är avstängd',

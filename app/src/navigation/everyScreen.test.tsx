@@ -39,6 +39,13 @@ const event = {
   place: '',
   description: '',
 };
+const weekly = {
+  ...mine,
+  nextSessionId: mine.id,
+  startTime: '18:00',
+  weeks: 3,
+  lastDate: mine.date,
+};
 const coverOf = (session) => ({ session, candidates: [aCandidate(hugo)] });
 const late = { correctedAt: '2027-01-04T10:00:00.000Z', addedAt: null };
 const entry = { session: mine, part: 'stepped_in', minutes: 45, forCoachId: hugo.id, ...late };
@@ -50,9 +57,7 @@ const answers = {
   'GET /admin/chain/usage': { unusedGymIds: [], unusedConceptIds: [], gymIdsWithoutAdmin: [] },
   'GET /admin/coaches': [admin, hugo].map((coach) => ({ ...coach, reach: 'none' })),
   'GET /admin/coaches/:id/overview': {
-    regularClasses: [
-      { ...mine, nextSessionId: mine.id, startTime: '18:00', weeks: 3, lastDate: mine.date },
-    ],
+    regularClasses: [weekly],
     sessions: [swap],
     timeAway: [
       {
@@ -218,3 +223,16 @@ test.each(Object.keys({ ...tabPaths, ...stackRoutes }))(
     expect(logged).not.toHaveBeenCalled();
   },
 );
+
+test("a coach's account, and the choice of a successor, hold nothing that a phone cannot draw", async () => {
+  server.on('POST /admin/coaches/:id/workload', () => ({ futureSessions: 3, series: [weekly] }));
+  server.on('GET /sessions/:id/successors', () => ({ count: 3, coaches: [] }));
+  await server.signIn(admin);
+  await openApp('Coach', { id: hugo.id, view: 'settings' });
+
+  for (const button of ['Correct the name', 'Close', 'Deactivate', /^Successor/]) {
+    await tap(button);
+    expect(nativeFaults()).toEqual([]);
+  }
+  expect(screen.getByRole('radio', { name: 'Offer to colleagues' })).toBeChecked();
+});

@@ -72,7 +72,7 @@ export function CoachTable({ coaches, onOpen }: Props): ReactElement {
     {
       key: 'concepts',
       title: t('coachPage.columns.concepts'),
-      share: 17,
+      share: roomy ? 17 : 15,
       sortBy: (coach) => namesOf(conceptsOf(coach)) || null,
       render: (coach) =>
         conceptsOf(coach).length > 0 ? <ConceptPills concepts={conceptsOf(coach)} /> : nothing,
@@ -80,7 +80,7 @@ export function CoachTable({ coaches, onOpen }: Props): ReactElement {
     {
       key: 'phone',
       title: t('coachPage.columns.phone'),
-      share: 11,
+      share: roomy ? 11 : 13,
       sortBy: ({ phone }) => phone,
       render: ({ phone }) => phone ?? nothing,
     },

@@ -6,7 +6,7 @@ import { Button, listContent, NoMatches, Row, Stack, Text } from '@/components/c
 import { Loaded, OnlineButton, Page } from '@/components/features/frame';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import type { RouteProps } from '@/navigation/types';
-import { coaches } from '@/store/coaches';
+import { coaches, statusOf } from '@/store/coaches';
 import { useResource } from '@/store/loader';
 import { layout } from '@/theme';
 import { CoachList } from './CoachList';
@@ -20,7 +20,12 @@ export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactEleme
   const query = useResource(coaches);
   const { searchField, pills, matches } = useCoachFilters();
   const invites = useUnusedInvites(query.data ?? []);
-  const open = ({ id }: Coach): void => navigation.navigate('Coach', { id });
+  // For someone who is invited or has left, what there is to do concerns the account.
+  const open = (coach: Coach): void =>
+    navigation.navigate('Coach', {
+      id: coach.id,
+      ...(statusOf(coach) !== 'active' && { view: 'settings' }),
+    });
   const empty = <NoMatches text={t('coachPage.noMatches')} />;
   const invite = (
     <>

@@ -9,7 +9,6 @@ import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
-import { removeNotices } from '../notifications/storeNotices';
 import type { ScheduleChange } from './change';
 import { checkRange } from './localTime';
 import { openToEveryone } from './openToEveryone';
@@ -17,7 +16,14 @@ import { ledBy } from './records';
 import { idsOf, notStarted, sessionsWhere } from './storedSessions';
 import { storeTimeAway } from './storeTimeAway';
 import { openSwaps, withdrawSwaps } from './swaps';
-import { coachIsAway, couldTake, ledDuring, publishTimeAway, todayFor } from './timeAway';
+import {
+  coachIsAway,
+  couldTake,
+  ledDuring,
+  publishTimeAway,
+  takeBackNews,
+  todayFor,
+} from './timeAway';
 
 export type Leave = DateRange & { id: string };
 
@@ -89,11 +95,7 @@ async function tellOtherGyms(
   kind: 'coach_away' | 'coach_back',
   leave: Leave,
 ): Promise<void> {
-  await removeNotices(
-    change.tx,
-    sql`n.away ->> 'id' = ${leave.id} and n.session is null and n.user_id = any(array(
-      select id from users where chain_id = ${coach.chainId} and (role = 'admin' or id = ${coach.id})))`,
-  );
+  await takeBackNews(change.tx, coach, leave.id);
   const away = { ...leave, coachId: coach.id };
   for (const gymId of difference(coach.gymIds, admin.gymIds))
     change.outbox.tellOfTimeAway(await change.adminsOf(gymId), { kind, away });
@@ -133,7 +135,10 @@ export async function enterLeave(
   change.gapsToReview.push(couldTake(coach, days));
   const asked = await askForCover(change, atAdminsGyms(parties), days);
 
-  const isNews = !known.some(({ from, to }) => from === leave.from && to === leave.to);
+  const isAbsorbed = !!corrected && corrected.id !== leave.id;
+  if (isAbsorbed) await takeBackNews(tx, coach, corrected.id);
+  const isNews =
+    isAbsorbed || !known.some(({ from, to }) => from === leave.from && to === leave.to);
   if (isNews) await tellOtherGyms(change, parties, 'coach_away', leave);
   if (isNews || asked > 0) tellCoach(change, coach, 'away_entered', leave);
   const [stored] = await timeAwaySeenBy(tx, parties, sql`a.id = ${leave.id}`);

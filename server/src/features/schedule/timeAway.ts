@@ -9,6 +9,7 @@ import { toWallClock } from '../../platform/localTime';
 import { found, Problem } from '../../platform/problem';
 import { gymsOf } from '../directory/gyms';
 import { publishToAdmins } from '../directory/users';
+import { removeNotices } from '../notifications/storeNotices';
 import type { ScheduleChange } from './change';
 import { isAway, isQualified } from './eligibility';
 import { checkRange } from './localTime';
@@ -60,6 +61,14 @@ export function publishTimeAway(tx: Transaction, coach: Member): void {
   publishToAdmins(tx, coach);
 }
 
+/** Removes the notifications that say nothing but that an admin entered the period. */
+export const takeBackNews = (tx: Transaction, coach: Member, id: string): Promise<void> =>
+  removeNotices(
+    tx,
+    sql`n.away ->> 'id' = ${id} and n.session is null and n.user_id = any(array(
+      select id from users where chain_id = ${coach.chainId} and (role = 'admin' or id = ${coach.id})))`,
+  );
+
 export async function addTimeAway(
   change: ScheduleChange,
   caller: Member,
@@ -92,6 +101,7 @@ export async function removeTimeAway(
   );
   change.gapsToReview.push(couldTake(caller, range));
   publishTimeAway(change.tx, caller);
+  await takeBackNews(change.tx, caller, id);
   if (!withdraw) return;
   const open = sql`${ledDuring(caller, range)} and s.swap_id is not null and not ${coachIsAway}`;
   await withdrawSwaps(change, await sessionsWhere(change.tx, open));

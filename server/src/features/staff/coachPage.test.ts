@@ -147,6 +147,14 @@ describe('sick leave', () => {
     expect((await gustav.refusal('DELETE', `/admin/time-away/${holiday.id}`)).status).toBe(404);
   });
 
+  test('can be ended by the coach, who then leads their sessions again', async () => {
+    const { gustav, klara, eva, here, at, now } = await twoGyms();
+    const { id } = await gustav.post(`${at}/time-away`, days(2, 15));
+    await eva.delete(`/me/time-away/${id}`);
+    expect(await now(here)).not.toContain(asked);
+    expect(await inbox(klara)).toEqual([]);
+  });
+
   test('is refused for bad days, a stranger or a deactivated coach', async () => {
     const { admin, gustav, klara, anna, at } = await twoGyms();
     const codeOf = async (who, path, range) =>

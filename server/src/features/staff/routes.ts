@@ -11,7 +11,6 @@ import { createGym, deleteGym, editGym, takeOverGym } from './gyms';
 import { inviteRoutes } from './inviteRoutes';
 import { removeInvite } from './invites';
 import { mailInvites } from './mailInvites';
-import { findCoach } from './permissions';
 import { removeTwoStep } from './recovery';
 import { firstSteps, setUpChain } from './setup';
 

@@ -60,6 +60,7 @@ export function LeavingSheet({
       icon="user-remove"
       hue="red"
       title={title}
+      tall={series.length > 2}
       onClose={close}
       footer={
         <>

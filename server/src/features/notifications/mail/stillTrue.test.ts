@@ -71,3 +71,13 @@ test('a concept that is given back is not mailed as removed', async () => {
   expect(await bo.get('/notifications')).toMatchObject([{ kind: 'concepts_lost' }]);
   expect(await subjectsTo(bo)).toEqual([]);
 });
+
+test('time away that an admin ends is mailed as ended, with the requests that it withdrew', async () => {
+  const { admin, anna } = await setUp();
+  const days = { from: inDays(1), to: inDays(9) };
+  const { id } = await admin.post(`/admin/coaches/${anna.id}/time-away`, days);
+  await admin.delete(`/admin/time-away/${id}`);
+  expect(await subjectsTo(anna)).toEqual([expect.stringMatching(/withdrew your request/)]);
+  expect(mailsTo(anna)[0].text).toMatch(/no longer marked as away/i);
+  expect(mailsTo(anna)[0].text).not.toMatch(/are marked as away/i);
+});
