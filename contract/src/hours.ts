@@ -29,7 +29,9 @@ export type CoachHours = z.infer<typeof coachHoursSchema>;
 
 const hoursEntrySchema = z.object({
   session: sessionSchema,
-  part: z.enum(['led', 'stepped_in', 'gave_away', 'cancelled']).describe("The coach's part in it"),
+  part: z
+    .enum(['led', 'stepped_in', 'gave_away', 'cancelled', 'unsettled'])
+    .describe("The coach's part in it. Unsettled: they had it last, and it ended with no coach"),
   minutes: z.int().describe('What it adds to their hours'),
   forCoachId: id.nullable().describe('Who had it first, if someone stepped in'),
   ...lateChangesSchema.shape,

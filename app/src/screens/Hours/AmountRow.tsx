@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable, Text } from '@/components/common';
 import { RowContent, type RowContentProps } from '@/components/common/ListRow/RowContent';
 import { styles as listRow } from '@/components/common/ListRow/styles';
-import { sizes } from '@/theme';
+import { spacing } from '@/theme';
 
 interface Props extends RowContentProps {
   /** Without one, a dash. */
@@ -36,4 +36,4 @@ export function AmountRow({ amount, onPress, ...content }: Props): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ amount: { flexShrink: 0, minWidth: sizes.touch } });
+const styles = StyleSheet.create({ amount: { flexShrink: 0, minWidth: spacing.lg } });

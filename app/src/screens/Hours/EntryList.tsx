@@ -40,7 +40,7 @@ export function EntryList({ query, ...stepper }: Props): ReactElement {
             { value: null, label: t('common.all') },
             ...choices.map((value) => ({
               value,
-              label: `${t(`hours.${value}`)} ${totals[value]}`,
+              label: `${t(`hours.${value === 'sessions' ? 'led' : value}`)} ${totals[value]}`,
             })),
           ]}
           value={chosen}

@@ -53,6 +53,7 @@ export function EntryRow({
             <Pill hue="orange" label={t('hours.ledIt', { name: shortName(session.coachId) })} />
           )}
           {part === 'cancelled' && <Pill label={t('hours.wasCancelled')} />}
+          {part === 'unsettled' && <Pill hue="yellow" label={t('hours.notSettled')} />}
           <LateChangePill changes={entry} gymId={gym.id} />
         </>
       }

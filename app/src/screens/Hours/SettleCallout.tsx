@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconCircle, Row, Text } from '@/components/common';
-import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
+import { useNarrowLayout, useWideLayout } from '@/hooks/layout/useWideLayout';
 import { unsettled } from '@/store/hours';
 import { useResource } from '@/store/loader';
 import { hues } from '@/theme';
@@ -12,6 +12,7 @@ export function SettleCallout({ scope }: { scope: HoursQuery }): ReactElement | 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const narrow = useNarrowLayout();
+  const wide = useWideLayout();
   const count = useResource(unsettled, scope).data?.count;
   if (!count) return null;
 
@@ -20,7 +21,8 @@ export function SettleCallout({ scope }: { scope: HoursQuery }): ReactElement | 
       <Row>
         {!narrow && <IconCircle icon="question" hue="orange" size="sm" ground="white" />}
         <Text grow>
-          <Text bold>{t('hours.settle.count', { count })}</Text> {t('hours.settle.hint', { count })}
+          <Text bold>{t('hours.settle.count', { count })}</Text>
+          {wide && ` ${t('hours.settle.hint', { count })}`}
         </Text>
         <Text variant="strong" color={hues.blue.edge}>
           {t('hours.settle.action')}

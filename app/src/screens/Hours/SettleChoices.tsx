@@ -23,6 +23,7 @@ export function SettleChoices({ session, formerCoachId, onChoose }: Props): Reac
       {formerCoachId && (
         <SteadyButton
           {...answer}
+          style={styles.suggestion}
           label={t('hours.ledIt', { name: personName(formerCoachId) })}
           busy={led.busy}
           disabled={cancelled.busy}
@@ -49,4 +50,7 @@ export function SettleChoices({ session, formerCoachId, onChoose }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({ choice: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  suggestion: { width: '100%' },
+  choice: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -252,6 +252,9 @@ describe('settling', () => {
     const [expired, gap] = [await annas(), await addSession({ date: inDays(8) })];
     await ask(anna, expired);
     await letEnd(expired, gap);
+    expect(await anna.get(`/me/hours?${lately}`)).toMatchObject([
+      { part: 'unsettled', minutes: 0, correctedAt: null },
+    ]);
     await admin.patch(`/admin/coaches/${anna.id}`, { active: false });
     expect(await hours()).toEqual({});
     expect(await admin.get(`/admin/hours/unsettled?${lately}`)).toMatchObject({

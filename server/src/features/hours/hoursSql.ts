@@ -16,10 +16,15 @@ const endedIn = (scope: HoursScope): Sql =>
 
 const steppedIn = sql`(not s.cancelled and s.former_coach_ids[1] <> s.coach_id)`;
 const coachsPart = sql`
-  case when s.cancelled then 'cancelled' when ${steppedIn} then 'stepped_in' else 'led' end`;
+  case when s.cancelled then 'cancelled' when s.coach_id is null then 'unsettled'
+    when ${steppedIn} then 'stepped_in' else 'led' end`;
 /** Each once. Null if the session is back with the coach who had it first. */
 const giverIds = sql`(case when ${steppedIn} then s.former_coach_ids[1]
   || array_remove(array_remove(s.former_coach_ids, s.former_coach_ids[1]), s.coach_id) end)`;
+const lastCoachId = sql`s.former_coach_ids[cardinality(s.former_coach_ids)]`;
+/** The first half lets the planner use the partial index. */
+const wasHadBy = (coachId: string): Sql =>
+  sql`(s.former_coach_ids <> '{}' and s.former_coach_ids @> ${[coachId]})`;
 const addedAt = sql`case when s.created_at >= s.ends_at then s.created_at end`;
 const length = sql`s.ends_at - s.starts_at`;
 
@@ -57,13 +62,13 @@ export function entriesOf(
     select s.record as session, part, ${inMinutes(sql`case when ${isLed} then ${length} end`)} as minutes,
       ${giverIds}[1] as for_coach_id, s.corrected_at, ${addedAt} as added_at
     from sessions s, lateral (
-      select case when s.coach_id = ${coachId} then ${coachsPart} else 'gave_away' end
+      select case when s.coach_id <> ${coachId} then 'gave_away' else ${coachsPart} end
     ) share (part)
     where ${endedOn(period)} and ${gymIds ? sql`array[s.gym_id] <@ ${gymIds}` : sql`true`}
       and s.starts_at
         between (${period.from}::date - 2)::timestamptz and (${period.to}::date + 3)::timestamptz
-      and (s.coach_id = ${coachId} or (
-        s.former_coach_ids <> '{}' and s.former_coach_ids @> ${[coachId]} and ${steppedIn}))
+      and (s.coach_id = ${coachId} or (${wasHadBy(coachId)}
+        and (${steppedIn} or (s.status = 'unstaffed' and ${lastCoachId} = ${coachId}))))
     order by s.starts_at, s.id`);
 }
 
@@ -76,8 +81,8 @@ export async function isKnownCoach(
   const matches = await db.run(sql`
     select from users where id = ${coachId} and chain_id = ${chainId}
     union all
-    select from sessions s where array[s.gym_id] <@ ${gymIds} and (s.coach_id = ${coachId}
-      or (s.former_coach_ids <> '{}' and s.former_coach_ids @> ${[coachId]}))
+    select from sessions s where array[s.gym_id] <@ ${gymIds}
+      and (s.coach_id = ${coachId} or ${wasHadBy(coachId)})
     limit 1`);
   return matches > 0;
 }
@@ -85,7 +90,7 @@ export async function isKnownCoach(
 export async function unsettledIn(db: Queries, scope: HoursScope): Promise<Unsettled> {
   const rows = await db.all<Unsettled['rows'][number] & { count: number }>(sql`
     select s.record as session, count(*) over () as count,
-      s.former_coach_ids[cardinality(s.former_coach_ids)] as former_coach_id
+      ${lastCoachId} as former_coach_id
     from sessions s where ${endedIn(scope)} and s.status = 'unstaffed'
     order by s.starts_at, s.id limit ${limits.unsettledPage}`);
   return {
@@ -118,8 +123,6 @@ export function endedSessions(db: Queries, scope: HoursScope): Promise<EndedSess
       iso(s.ends_at) as end, s.coach_id, part as outcome, ${giverIds} as giver_ids,
       ${inMinutes(sql`case when ${isLed} then ${length} end`)} as minutes,
       s.cancel_reason, s.corrected_at, ${addedAt} as added_at
-    from sessions s, lateral (
-      select case when s.status = 'unstaffed' then 'unsettled' else ${coachsPart} end
-    ) share (part)
+    from sessions s, lateral (select ${coachsPart}) share (part)
     where ${endedIn(scope)} order by s.local_date, s.starts_at, s.id`);
 }
