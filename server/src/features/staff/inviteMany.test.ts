@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { limits } from '@inhopp/contract/limits';
+import { omit } from 'es-toolkit';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { passwordIn } from '../../../../dev/mailedPassword';
 import { publicCalls, useServerWithMail } from '../../../test/auth';
@@ -189,9 +190,8 @@ test('a reminder waits for the mail server, and costs nobody a password that wor
 
 describe('without mail', () => {
   test.beforeAll(async () => {
-    const { SMTP_URL: _, ...env } = server.env;
     await server.stop();
-    await server.start(env);
+    await server.start(omit(server.env, ['SMTP_URL']));
   });
 
   test('slips are given once, again only to a repeat, and are stored nowhere', async () => {
