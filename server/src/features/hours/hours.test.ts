@@ -21,10 +21,12 @@ async function setUp() {
   async function hours(query = lately, reader = admin) {
     const rows: any[] = await reader.get(`/admin/hours?${query}`);
     return Object.fromEntries(
-      rows.map(({ coachId, addedAt, correctedAt, ...figures }) => [
+      rows.map(({ coachId, correctedAt, ...figures }) => [
         nameOf(coachId),
         Object.fromEntries(
-          Object.entries({ ...figures, corrected: !!correctedAt }).filter(([, figure]) => figure),
+          Object.entries({ ...figures, addedAt: null, corrected: !!correctedAt }).filter(
+            ([, figure]) => figure,
+          ),
         ),
       ]),
     );

@@ -33,7 +33,10 @@ const inMinutes = (interval: Sql): Sql =>
   sql`coalesce(extract(epoch from ${interval}) / 60, 0)::integer`;
 const countOf = (condition: Sql): Sql => sql`coalesce(sum(count) filter (where ${condition}), 0)`;
 
-/** Sessions that count alike are summed first, so the rest of the work grows only with the coaches. */
+/**
+ * Sessions that count alike are summed first. That is done a gym at a time, since for many gyms
+ * the planner would read every session there is.
+ */
 export function hoursByCoach(db: Queries, scope: HoursScope): Promise<CoachHours[]> {
   return db.all(sql`
     select share.coach_id, ${countOf(isLed)} as sessions,
@@ -42,10 +45,11 @@ export function hoursByCoach(db: Queries, scope: HoursScope): Promise<CoachHours
       ${countOf(sql`part = 'gave_away'`)} as gave_away,
       ${countOf(sql`part = 'cancelled'`)} as cancelled,
       max(corrected_at) as corrected_at, max(added_at) as added_at
-    from (
+    from unnest(${scope.gymIds}::uuid[]) gym (id), lateral (
       select s.coach_id, s.cancelled, s.former_coach_ids, count(*)::integer as count,
         sum(${length}) as length, max(s.corrected_at) as corrected_at, max(${addedAt}) as added_at
-      from sessions s where ${endedIn(scope)} and s.coach_id is not null group by 1, 2, 3
+      from sessions s where s.gym_id = gym.id and ${endedOn(scope)} and s.coach_id is not null
+      group by 1, 2, 3
     ) s, lateral (
       select s.coach_id, ${coachsPart} union all select unnest(${giverIds}), 'gave_away'
     ) share (coach_id, part)
