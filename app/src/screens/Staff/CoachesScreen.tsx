@@ -78,7 +78,9 @@ export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactEleme
       belowHeader={
         <>
           {searchField}
-          <Row gap="sm">{pills}</Row>
+          <Row gap="sm" wrap>
+            {pills}
+          </Row>
         </>
       }
       footer={invite}
