@@ -20,6 +20,7 @@ export const terms = {
     fileName: 'timetable-{{from}}-{{to}}.xlsx',
   },
   row: {
+    title: 'In the file',
     hint: 'Press a row to leave it out, or to give it another time or coach.',
     include: 'Include this class',
     leftOut: 'Left out',
@@ -52,7 +53,7 @@ export const terms = {
   },
   missing: {
     title: 'No longer in the file',
-    hint: 'Tick the classes to remove from the schedule. The others stay.',
+    hint: 'Tick the classes to remove. The others stay.',
     all: 'Tick all',
     days_one: '{{day}}',
     days_other: '{{count}} sessions from {{day}}',

@@ -22,6 +22,7 @@ export const terms: typeof english = {
     fileName: 'schema-{{from}}-{{to}}.xlsx',
   },
   row: {
+    title: 'I filen',
     hint: 'Tryck på en rad för att hoppa över den eller byta tid eller instruktör.',
     include: 'Ta med passet',
     leftOut: 'Tas inte med',
@@ -54,7 +55,7 @@ export const terms: typeof english = {
   },
   missing: {
     title: 'Inte längre med i filen',
-    hint: 'Markera de pass som ska tas bort från schemat. Övriga ligger kvar.',
+    hint: 'Markera de pass som ska tas bort. Övriga ligger kvar.',
     all: 'Markera alla',
     days_one: '{{day}}',
     days_other: '{{count}} pass från {{day}}',

@@ -1,7 +1,7 @@
 import type { ImportChoices, TimetablePreview } from '@inhopp/contract/timetable';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, ChipRow, Segments } from '@/components/common';
+import { Caption, ChipRow, SectionTitle, Segments } from '@/components/common';
 import { Paged } from '@/components/features/review/Paged';
 import { dotted } from '@/utils/dotted';
 import { hasClash, hasProblem } from '@/utils/importSteps';
@@ -28,7 +28,7 @@ const mostSegments = 4;
 
 export function ReviewRows({ preview, choices, onRevise }: Props): ReactElement {
   const { t } = useTranslation();
-  const { sheets, totals } = preview;
+  const { sheets, missing, totals } = preview;
   const rows = useMemo(() => withChoices(preview, choices), [preview, choices]);
   const lists = {
     problems: rows.filter(hasProblem),
@@ -61,6 +61,7 @@ export function ReviewRows({ preview, choices, onRevise }: Props): ReactElement 
 
   return (
     <>
+      {missing.length > 0 && <SectionTitle title={t('terms.row.title')} />}
       {options.length > mostSegments ? (
         <ChipRow
           {...picker}

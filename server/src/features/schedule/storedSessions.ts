@@ -144,7 +144,12 @@ export function insertSessions(
     returning record`);
 }
 
+const mostIdsListed = 200;
+
 export function updateSessions(db: Queries, sessions: StoredSession[]): Promise<Session[]> {
+  // The list steers the planner to the index, but may be gone through again for every row.
+  const isListed =
+    sessions.length > mostIdsListed ? sql`true` : sql`s.id = any(${idsOf(sessions)})`;
   return db.column(prepared`
     with saved as (
       update sessions s set gym_id = n."gymId", concept_id = n."conceptId", room = n.room,
@@ -162,7 +167,7 @@ export function updateSessions(db: Queries, sessions: StoredSession[]): Promise<
         "planId" uuid, "planContentId" uuid, "askedIds" uuid[], "nobodyLeft" boolean,
         "adminsAlerted" boolean, "chosenIds" uuid[], "inReturnId" uuid,
         "formerCoachIds" uuid[], "correctedAt" timestamptz)
-      where s.id = n.id and s.id = any(${idsOf(sessions)})
+      where s.id = n.id and ${isListed}
       returning s.record, s.starts_at, s.id
     )
     select record from saved order by starts_at, id`);
