@@ -5,6 +5,7 @@ import { Caption, ChoiceRow, SectionTitle, TextLink } from '@/components/common'
 import { Paged } from '@/components/features/review/Paged';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
+import { capitalised } from '@/utils/dateWords';
 import { dotted } from '@/utils/dotted';
 import { useTimetableWords } from './useTimetableWords';
 
@@ -40,7 +41,7 @@ export function MissingClasses({ missing, value, onChange }: Props): ReactElemen
         icon={ticked.has(id) ? 'delete' : icon}
         hue={ticked.has(id) ? 'red' : color}
         title={dotted(said.concept, said.time)}
-        detail={dotted(days, said.gym, values.room, said.coach)}
+        detail={dotted(capitalised(days), said.gym, values.room, said.coach)}
         checked={ticked.has(id)}
         onPress={() =>
           onChange(ticked.has(id) ? value.filter((other) => other !== id) : [...value, id])

@@ -18,7 +18,8 @@ import {
 } from './plannedSessions';
 
 /** Those that lie after the end of their series: in a run of cancelled weeks that nothing follows. */
-function afterTheEnd(db: Queries, calledOff: PlannedSession[]): Promise<string[]> {
+async function afterTheEnd(db: Queries, calledOff: PlannedSession[]): Promise<string[]> {
+  if (calledOff.length === 0) return [];
   return db.column(sql`
     select s.id from sessions s, lateral (
       select coalesce(max(starts_at), '-infinity') as start from sessions

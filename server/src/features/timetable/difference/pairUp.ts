@@ -50,12 +50,20 @@ function pairByLikeness(
 
 /** `identities` gives the occurrence that each import key was made for. */
 export function pairUp(
-  occurrences: Occurrence[],
+  all: Occurrence[],
   sessions: PlannedSession[],
   identities: Map<string | null, string>,
   { from, to }: DateRange,
 ): Pair[] {
   const pairing = new Pairing();
+  // Most of a new term is empty, and needs no rule tried.
+  const weeks = new Set(
+    sessions.flatMap(({ own, regular }) => [own, regular].map(({ date }) => pairing.weekOf(date))),
+  );
+  const known = new Set(sessions.map(({ importKey }) => identities.get(importKey)));
+  const occurrences = all.filter(
+    ({ date, identity }) => weeks.has(pairing.weekOf(date)) || known.has(identity),
+  );
   const valid = occurrences.filter(({ row }) => row.problems.length === 0);
   const [weekly, dated] = partition(valid, ({ row }) => !row.date);
   const standing = sessions.filter(({ cancelled }) => !cancelled);

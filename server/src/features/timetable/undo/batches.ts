@@ -9,7 +9,7 @@ import type { WeekChange } from '../difference/rowChanges';
 import type { RemovedSession } from './removedSessions';
 
 /** What an import or a copy did. All three are empty once it has been undone. */
-export interface BatchContent {
+interface BatchContent {
   addedIds: string[];
   changed: ChangedSession[];
   removed: RemovedSession[];
