@@ -76,7 +76,7 @@ export function entriesOf(
     order by s.starts_at, s.id`);
 }
 
-/** Whether they are in the chain, or a deleted account with sessions at those gyms. */
+/** Whether they are on an admin's list of coaches, or have had sessions at the admin's gyms. */
 export async function isKnownCoach(
   db: Queries,
   coachId: string,
@@ -84,6 +84,7 @@ export async function isKnownCoach(
 ): Promise<boolean> {
   const matches = await db.run(sql`
     select from users where id = ${coachId} and chain_id = ${chainId}
+      and (gym_ids && ${gymIds} or gym_ids = '{}')
     union all
     select from sessions s where array[s.gym_id] <@ ${gymIds}
       and (s.coach_id = ${coachId} or ${wasHadBy(coachId)})
