@@ -223,7 +223,11 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     form: ['coach', 'account/delete'],
     lastAdmin: ['admin', 'account/delete'],
   },
-  Coaches: { list: ['admin', 'coaches'], filter: ['admin', 'coaches', tap(/^[CK]oncept:/)] },
+  Coaches: {
+    list: ['admin', 'coaches'],
+    remind: ['admin', 'coaches', tap('invites.remind.action')],
+    filter: ['admin', 'coaches', tap(/^[CK]oncept:/)],
+  },
   Coach: {
     page: ['admin', 'coach/:coach'],
     away: ['admin', 'coach/:sick'],
@@ -262,7 +266,6 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     list: ['admin', 'invite-many'],
     review: ['admin', 'invite-many', staffList],
     rows: ['admin', 'invite-many', staffList, tap('invites.review.all')],
-    remind: ['admin', 'coaches', tap('invites.remind.action')],
   },
   Gyms: {
     list: ['admin', 'gyms'],
