@@ -1,5 +1,6 @@
 export { blockHue, colors, darkColors, gradients, hues, personHue, type Hue } from './colors';
 export { layout, radii, shadows, sizes, spacing, type Scale, type Space } from './metrics';
-export { motion } from './motion';
-export { centred, circle, row } from './shapes';
+export { cssMotion, motion } from './motion';
+export { centred, circle, gaps, grounds, row } from './shapes';
 export { fontFiles, fonts, italicFontFiles, textStyles, type TextVariant } from './typography';
+export { stylesFor } from './stylesFor';

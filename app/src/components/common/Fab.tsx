@@ -1,11 +1,17 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { centred, hues, radii, shadows, sizes } from '@/theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 /** The floating add button, for a screen's `fab`. */
-export function Fab({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+export const Fab = memo(function Fab({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}): ReactElement {
   return (
     <Tappable aria-label={label} onPress={onPress} style={styles.edge}>
       <View style={styles.face}>
@@ -13,7 +19,7 @@ export function Fab({ label, onPress }: { label: string; onPress: () => void }):
       </View>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   edge: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { circle, colors, hues, sizes, spacing, type Hue } from '@/theme';
 import { CountBadge } from './CountBadge';
@@ -19,7 +19,7 @@ interface Props {
   disabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -47,7 +47,7 @@ export function IconButton({
       <CountBadge count={count} style={styles.count} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: circle(sizes.touch),

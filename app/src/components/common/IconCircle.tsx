@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { circle, colors, hues, sizes, type Hue, type Scale } from '@/theme';
+import { circle, colors, grounds, hues, sizes, stylesFor, type Hue, type Scale } from '@/theme';
 import { Icon, type GlyphName } from './Icon';
 import { Text } from './Text';
 
@@ -20,18 +20,16 @@ export function IconCircle({
   size = 'md',
   ground = 'tint',
 }: Props): ReactElement {
-  const { tint, fill, edge } = hues[hue];
-  const backgroundColor = { tint, white: colors.surface, solid: fill }[ground];
   const solid = ground === 'solid';
 
   return (
-    <View aria-hidden style={[circle(sizes.circle[size]), { backgroundColor }]}>
+    <View aria-hidden style={[circles[size], grounds[ground][hue]]}>
       {icon ? (
         <Icon name={icon} size={size} tone={solid ? 'inverse' : hue} />
       ) : (
         <Text
           variant={size === 'xs' ? 'badge' : 'initials'}
-          color={solid ? colors.inverse : edge}
+          color={solid ? colors.inverse : hues[hue].edge}
           allowFontScaling={false}
         >
           {text}
@@ -40,3 +38,5 @@ export function IconCircle({
     </View>
   );
 }
+
+const circles = stylesFor(sizes.circle, circle);

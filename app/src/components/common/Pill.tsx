@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, hues, radii, row, sizes, spacing, type Hue } from '@/theme';
+import { colors, grounds, hues, radii, row, sizes, spacing, type Hue } from '@/theme';
 import { Icon, type GlyphName } from './Icon';
 import { Text } from './Text';
 
@@ -20,12 +20,12 @@ interface Props {
 }
 
 export function Pill({ label, hue = 'grey', solid = false, icon, oneLine }: Props): ReactElement {
-  const { backgroundColor, ink } = pillPaint(hue, solid);
+  const { ink } = pillPaint(hue, solid);
 
   // The outer view keeps the pill as wide as its text, in a column as in a row.
   return (
     <View style={[styles.holder, oneLine && styles.yielding]}>
-      <View style={[styles.pill, { backgroundColor }]}>
+      <View style={[styles.pill, grounds[solid ? 'solid' : 'tint'][hue]]}>
         {icon && <Icon name={icon} size="xs" color={ink} />}
         <Text variant="badge" color={ink} numberOfLines={oneLine ? 1 : undefined}>
           {label}

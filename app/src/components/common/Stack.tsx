@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { spacing, type Space } from '@/theme';
+import { gaps, type Space } from '@/theme';
 
 interface Props extends ViewProps {
   gap?: Space;
@@ -16,7 +16,7 @@ export function Stack({ gap = 'list', align, justify, grow, style, ...rest }: Pr
     <View
       {...rest}
       style={[
-        gap !== 'none' && { gap: spacing[gap] },
+        gap !== 'none' && gaps[gap],
         align && alignments[align],
         justify && justifications[justify],
         grow && styles.grow,

@@ -1,14 +1,19 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { Children, createContext, use, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { colors, fonts, hues, textStyles, type Hue, type TextVariant } from '@/theme';
+import { colors, fonts, hues, stylesFor, textStyles, type Hue, type TextVariant } from '@/theme';
 import { Announcement } from './Announcement';
 
 export type Tone = 'default' | 'muted' | 'inverse' | Hue;
 
-export function toneColor(tone: Tone): string {
-  if (tone === 'default') return colors.text;
-  return tone === 'muted' || tone === 'inverse' ? colors[tone] : hues[tone].fill;
-}
+const toneColors: Record<Tone, string> = {
+  ...mapValues(hues, ({ fill }) => fill),
+  default: colors.text,
+  muted: colors.muted,
+  inverse: colors.inverse,
+};
+
+export const toneColor = (tone: Tone): string => toneColors[tone];
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -42,7 +47,6 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const nested = use(InsideText);
-  const ink = color ?? (tone && toneColor(tone));
 
   const text = (
     <NativeText
@@ -54,7 +58,7 @@ export function Text({
         bold && styles.bold,
         align && styles[align],
         grow && styles.grow,
-        ink !== undefined && { color: ink },
+        color ? { color } : tone && inks[tone],
         style,
       ]}
     >
@@ -87,3 +91,5 @@ const styles = StyleSheet.create({
   // Without the minimum width, a browser lets a long word push its row off the screen.
   grow: { flex: 1, minWidth: 0 },
 });
+
+const inks = stylesFor(toneColors, (color) => ({ color }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type GlyphName } from '../Icon';
 import { Text } from '../Text';
@@ -19,7 +19,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+export const Button = memo(function Button({
   label,
   onPress,
   variant = 'main',
@@ -71,4 +71,4 @@ export function Button({
       )}
     </Pressable>
   );
-}
+});

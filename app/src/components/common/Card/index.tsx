@@ -1,15 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import {
-  Animated,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewProps,
-  type ViewStyle,
-} from 'react-native';
-import { useEntrance } from '@/hooks/layout/useEntrance';
-import { colors, hues, radii, shadows, sizes, spacing, type Hue, type Space } from '@/theme';
-import { Tappable } from './Tappable';
+  colors,
+  gaps,
+  hues,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  stylesFor,
+  type Hue,
+  type Space,
+} from '@/theme';
+import { Tappable } from '../Tappable';
+import { RisingView } from './RisingView';
 
 const oneThirdOpaque = '55';
 
@@ -24,6 +28,7 @@ function outlinedIn(hue: Hue): ViewStyle {
 
 interface Props {
   onPress?: () => void;
+  onPressIn?: () => void;
   /** Names a pressable card, whose text is otherwise its name. */
   'aria-label'?: string;
   /** A control of its own to the right, outside the pressable part. */
@@ -43,10 +48,6 @@ interface Props {
   children: ReactNode;
 }
 
-function RisingView({ style, ...rest }: ViewProps): ReactElement {
-  return <Animated.View {...rest} style={[style, useEntrance(spacing.list)]} />;
-}
-
 export function Card({
   onPress,
   action,
@@ -60,17 +61,15 @@ export function Card({
   style,
   onLayout,
   children,
-  ...name
+  ...pressable
 }: Props): ReactElement {
   const Frame = animated ? RisingView : View;
   const inside = [
     styles.inside,
-    {
-      gap: spacing[gap],
-      paddingVertical: spacing[compact ? 'list' : padding],
-      paddingLeft: spacing[padding],
-      paddingRight: spacing[action ? 'sm' : padding],
-    },
+    gaps[gap],
+    paddings.vertical[compact ? 'list' : padding],
+    paddings.left[padding],
+    paddings.right[action ? 'sm' : padding],
   ];
 
   return (
@@ -85,7 +84,7 @@ export function Card({
     >
       <View style={styles.row}>
         {onPress ? (
-          <Tappable {...name} onPress={onPress} style={inside}>
+          <Tappable {...pressable} onPress={onPress} style={inside}>
             {children}
           </Tappable>
         ) : (
@@ -106,3 +105,9 @@ const styles = StyleSheet.create({
   action: { justifyContent: 'center', paddingRight: spacing.list, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.list },
 });
+
+const paddings = {
+  vertical: stylesFor(spacing, (paddingVertical) => ({ paddingVertical })),
+  left: stylesFor(spacing, (paddingLeft) => ({ paddingLeft })),
+  right: stylesFor(spacing, (paddingRight) => ({ paddingRight })),
+};

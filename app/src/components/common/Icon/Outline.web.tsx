@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import type { OutlineProps } from './types';
+
+const style = { flexShrink: 0, pointerEvents: 'none' } as const;
+
+/** The browser's own elements cost a fraction of react-native-svg's, and a screen has dozens. */
+export const Outline = ({ path, side, color }: OutlineProps): ReactElement => (
+  <svg aria-hidden width={side} height={side} viewBox="0 0 24 24" style={style}>
+    <path d={path} fill={color} />
+  </svg>
+);

@@ -1,0 +1,5 @@
+export interface OutlineProps {
+  path: string;
+  side: number;
+  color: string;
+}
