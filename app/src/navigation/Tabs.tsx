@@ -1,21 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { CrashGuard } from '@/components/features/frame/CrashGuard';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import { shownTabs } from './registry/tabs';
 import { screenComponents } from './screenComponents';
+import { ShownWhenFocused } from './ShownWhenFocused';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParams>();
-
-/** In a browser the other tabs lie behind the open one, where the keyboard would still reach them. */
-function ShownWhenFocused({ children }: { children: ReactNode }): ReactElement {
-  const behind = !useIsFocused() && Platform.OS === 'web';
-  return <View style={[styles.fill, behind && styles.behind]}>{children}</View>;
-}
 
 export function Tabs(): ReactElement {
   const wide = useWideLayout();
@@ -37,9 +31,3 @@ export function Tabs(): ReactElement {
     </Navigator>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1, minWidth: 0 },
-  // Unlike `display: none`, this keeps a list's size and scroll position.
-  behind: { visibility: 'hidden' } as ViewStyle,
-});

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { preloadDeferred } from '@/components/common/deferred';
 import { Loaded } from '@/components/features/frame';
 import { ConfirmHost } from '@/components/features/frame/ConfirmHost';
@@ -23,6 +23,7 @@ import { navigationRef } from './ref';
 import { screenForEachRecord } from './router';
 import { type Audience, stackScreensOf } from './routes';
 import { PushHost, screenComponents } from './screenComponents';
+import { ShownWhenFocused } from './ShownWhenFocused';
 import { SideRail } from './SideRail';
 import { Tabs } from './Tabs';
 import type { RootParams, ScreenName } from './types';
@@ -38,6 +39,12 @@ const theme = {
     text: colors.text,
   },
 };
+
+const screenOptions = {
+  headerShown: false,
+  // A browser would otherwise drop the covered screen's layout, and redo it on the way back.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 function viewer(): Audience {
   const me = currentUser();
@@ -88,11 +95,13 @@ function Screens(): ReactElement {
       <Navigator
         initialRouteName={serverAddress() ? undefined : 'ServerAddress'}
         UNSTABLE_router={screenForEachRecord}
-        screenOptions={{ headerShown: false }}
+        screenOptions={screenOptions}
         screenLayout={({ children, navigation }) => (
-          <CrashGuard onRestart={() => navigation.canGoBack() && navigation.goBack()}>
-            {children}
-          </CrashGuard>
+          <ShownWhenFocused>
+            <CrashGuard onRestart={() => navigation.canGoBack() && navigation.goBack()}>
+              {children}
+            </CrashGuard>
+          </ShownWhenFocused>
         )}
         layout={({
           children,
