@@ -1,6 +1,6 @@
 import { aSession } from '../../test/records';
 import { hourBands } from './hourBands';
-import { countMatching, foldsBefore, plannedDays, slotOf } from './planningWeek';
+import { countByFilter, foldsBefore, plannedDays, slotOf } from './planningWeek';
 
 const week = { from: '2027-01-11', to: '2027-01-17' };
 const staffed = aSession({ start: '2027-01-12T06:00:00.000Z' });
@@ -45,8 +45,7 @@ test('equal starts share a row, whatever else starts in their hour', () => {
 });
 
 test('cancelled sessions are not counted', () => {
-  const filters = ['all', 'unstaffed', 'swap_requested'];
-  expect(filters.map((filter) => countMatching(sessions, filter))).toEqual([2, 1, 0]);
+  expect(countByFilter(sessions)).toEqual({ all: 2, unstaffed: 1, swap_requested: 0 });
 });
 
 test('earlier days are folded only when they are in the way of something', () => {

@@ -47,8 +47,15 @@ export const isFiltered = ({ filter, criteria }: WeekView): boolean =>
   filter !== 'all' || hasCriteria(criteria);
 
 /** Cancelled sessions are shown, but not counted. */
-export const countMatching = (sessions: Session[], filter: WeekFilter): number =>
-  sessions.filter((session) => passesFilter(session, filter) && !isCancelled(session)).length;
+export function countByFilter(sessions: Session[]): Record<WeekFilter, number> {
+  const count = (filter: WeekFilter): number =>
+    sessions.filter((session) => passesFilter(session, filter) && !isCancelled(session)).length;
+  return {
+    all: count('all'),
+    unstaffed: count('unstaffed'),
+    swap_requested: count('swap_requested'),
+  };
+}
 
 export function plannedDays(
   range: DateRange,

@@ -72,8 +72,9 @@ export function nextToLead(sessions: Session[], day: string, now: number): Sessi
   return ahead.find(({ date }) => date > day) ?? ahead[0];
 }
 
+/** Instants are in UTC, so they sort as text. */
 export const byStart = (a: Session, b: Session): number =>
-  Date.parse(a.start) - Date.parse(b.start) || (a.id < b.id ? -1 : 1);
+  (a.start === b.start ? a.id < b.id : a.start < b.start) ? -1 : 1;
 
 /** Those who are away or usually busy are asked only by name. */
 export const wouldBeAsked = ({ away, usuallyBusy }: Candidate): boolean => !away && !usuallyBusy;

@@ -1,9 +1,8 @@
-import { addDays } from '@inhopp/contract/days';
 import type { Session } from '@inhopp/contract/sessions';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { closedDays } from '@/store/closedDays';
 import { type QueryResult, useResource } from '@/store/loader';
-import { useGymPrefetch, useGymSessions } from '@/store/sessions';
+import { useGymSessions } from '@/store/sessions';
 import { weekOf } from '@/utils/days';
 import {
   isBlank,
@@ -33,11 +32,6 @@ export function usePlanningWeek(view: WeekView): PlanningWeek {
   const closed = useResource(closedDays, gymId).data;
   const sessions = query.data;
   const shown = useSteadyFilter(sessions, view);
-
-  // The neighbours are fetched once this week shows, so that changing week waits for nothing.
-  const shownDay = useDeferredValue(day);
-  useGymPrefetch(sessions && gymId, weekOf(addDays(shownDay, 7)));
-  useGymPrefetch(sessions && gymId, weekOf(addDays(shownDay, -7)));
 
   const data = useMemo(() => {
     const closures = (!filtered && closed?.map((each) => ({ ...each, gymId }))) || [];

@@ -1,7 +1,9 @@
 import type { Session } from '@inhopp/contract/sessions';
-import { useMemo, useState } from 'react';
-import { useScreenFocused } from '@/hooks/navigation/useScreenFocused';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 import { isFiltered, meetsCriteria, passesFilter, type WeekView } from '@/utils/planningWeek';
+
+const noneSeen = { view: '', ids: new Set<string>() };
 
 /**
  * The sessions that pass the filter, or have done so while this view has been on screen. If one
@@ -12,8 +14,10 @@ export function useSteadyFilter(
   weekView: WeekView,
 ): Session[] | undefined {
   const { filter, criteria } = weekView;
-  const view = JSON.stringify([weekView, useScreenFocused()]);
-  const [seen, setSeen] = useState({ view, ids: new Set<string>() });
+  const view = JSON.stringify(weekView);
+  const [seen, setSeen] = useState(noneSeen);
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('focus', () => setSeen(noneSeen)), [navigation]);
 
   const shown = useMemo(
     () =>

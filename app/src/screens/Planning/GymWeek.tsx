@@ -1,28 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  Button,
-  Fab,
-  IconButton,
-  listContent,
-  Loading,
-  NoMatches,
-  Row,
-  type ScreenProps,
-} from '@/components/common';
+import { Button, Fab, IconButton, NoMatches, Row, type ScreenProps } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
-import { Loaded, Page, DeferredRender } from '@/components/features/frame';
+import { Loaded, Page } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
+import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import { usePlanningWeek } from '@/hooks/planning/usePlanningWeek';
 import { useToday } from '@/hooks/time/useNow';
 import { useRunsGym } from '@/store/signIn';
 import {
+  countByFilter,
   type Criteria,
   hasCriteria,
-  isFiltered,
   meetsCriteria,
   type PlannedDay,
   type WeekFilter,
@@ -30,6 +21,7 @@ import {
 import { BoardHeader } from './BoardHeader';
 import { CriteriaPills } from './CriteriaPills';
 import { EmptyWeek } from './EmptyWeek';
+import { NeighbourWeeks } from './NeighbourWeeks';
 import { PlanningMenu } from './PlanningMenu';
 import { usePrintWeek } from './usePrintWeek';
 import { WeekBoard } from './WeekBoard';
@@ -47,12 +39,6 @@ interface Props {
 
 const noCriteria: Criteria = {};
 
-const skeleton = (
-  <View style={listContent}>
-    <Loading />
-  </View>
-);
-
 /** The same week and controls as a list on a phone, and as a board on a wide screen. */
 export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): ReactElement {
   const { t } = useTranslation();
@@ -67,7 +53,6 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
   const criteria = chosen ?? noCriteria;
   const view = { gymId, day, filter, criteria };
   const { sessions, days } = usePlanningWeek(view);
-  const print = usePrintWeek(view, days.data);
   const hasEntries = !!days.data?.length;
 
   function showAll(): void {
@@ -76,30 +61,28 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
   }
 
   const addOn = (on?: string): void => navigation.navigate('SessionForm', { gymId, date: on });
-  const add = { label: t('planning.add'), onPress: () => addOn(date) };
-  const openImport = (): void => navigation.navigate('ImportTimetable', { gymId });
+  // These stay the same, so that a change of week leaves their buttons alone.
+  const add = { label: t('planning.add'), onPress: useStableCallback(() => addOn(date)) };
+  const openImport = useStableCallback(() => navigation.navigate('ImportTimetable', { gymId }));
+  const print = useStableCallback(usePrintWeek(view, days.data).run);
+  const togglePills = useStableCallback(() => setChosen(chosen ? undefined : noCriteria));
 
   const gymPicker = <GymPicker value={gymId} onChange={onGymChange} />;
   const stepper = <WeekStepper day={day} today={today} onChange={onDateChange} grow={!wide} />;
   const counted = sessions.filter((session) => meetsCriteria(session, criteria));
-  const filters = <WeekFilters sessions={counted} value={filter} onChange={setFilter} />;
+  const filters = <WeekFilters {...countByFilter(counted)} value={filter} onChange={setFilter} />;
   const filterButton = (
     <IconButton
       icon={chosen ? 'filter-off' : 'filter'}
       hue={chosen && 'blue'}
       label={t(chosen ? 'planning.stopFiltering' : 'planning.filter')}
-      onPress={() => setChosen(chosen ? undefined : noCriteria)}
+      onPress={togglePills}
     />
   );
   const pills = chosen && (
-    <CriteriaPills
-      sessions={sessions}
-      value={chosen}
-      onChange={setChosen}
-      onClear={() => setChosen(undefined)}
-    />
+    <CriteriaPills sessions={sessions} value={chosen} onChange={setChosen} onClear={togglePills} />
   );
-  const menu = <PlanningMenu gymId={gymId} onPrint={hasEntries ? print.run : undefined} />;
+  const menu = <PlanningMenu gymId={gymId} onPrint={hasEntries ? print : undefined} />;
   const adminButtons = (
     <>
       <Button {...add} compact icon="add" />
@@ -175,13 +158,9 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
       );
     return (
       <WeekList
-        // Another view starts from its top.
-        key={JSON.stringify(view)}
-        gymId={gymId}
+        view={view}
         days={planned}
-        opening={day}
         today={today}
-        filtered={isFiltered(view)}
         hasFab={isAdmin}
         onRefresh={days.refresh}
       />
@@ -190,9 +169,8 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
 
   return (
     <Page {...(wide ? aroundBoard : aroundList)} scroll={!hasEntries} onRefresh={days.refresh}>
-      <DeferredRender fallback={hasEntries ? skeleton : undefined}>
-        <Loaded query={days}>{draw}</Loaded>
-      </DeferredRender>
+      <Loaded query={days}>{draw}</Loaded>
+      {days.data && <NeighbourWeeks gymId={gymId} day={day} />}
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, Sheet, Stack } from '@/components/common';
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** The admin's ways to work on many sessions at once. */
-export function PlanningMenu({ gymId, onPrint }: Props): ReactElement {
+export const PlanningMenu = memo(function PlanningMenu({ gymId, onPrint }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [open, setOpen] = useState(false);
@@ -64,4 +64,4 @@ export function PlanningMenu({ gymId, onPrint }: Props): ReactElement {
       </Sheet>
     </>
   );
-}
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank } from '@/components/common';
 import { Page } from '@/components/features/frame';
+import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { usePlanningGym } from '@/hooks/planning/usePlanningGym';
 import type { RouteProps } from '@/navigation/types';
 import { setPlanningDefaults } from '@/store/planning';
@@ -11,10 +12,10 @@ export function PlanningScreen({ route, navigation }: RouteProps<'Planning'>): R
   const { t } = useTranslation();
   const gymId = usePlanningGym(route.params?.gymId);
 
-  function chooseGym(id: string): void {
+  const chooseGym = useStableCallback((id: string) => {
     setPlanningDefaults({ gymId: id });
     navigation.setParams({ gymId: id });
-  }
+  });
 
   if (!gymId) {
     return (

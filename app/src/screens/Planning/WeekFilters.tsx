@@ -1,14 +1,13 @@
-import type { Session } from '@inhopp/contract/sessions';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Segments } from '@/components/common';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import { layout } from '@/theme';
-import { countMatching, type WeekFilter } from '@/utils/planningWeek';
+import type { WeekFilter } from '@/utils/planningWeek';
 
-interface Props {
-  sessions: Session[];
+/** Each filter's count is a prop of its own, which lets `memo` compare them. */
+interface Props extends Record<WeekFilter, number> {
   value: WeekFilter;
   onChange: (filter: WeekFilter) => void;
 }
@@ -19,24 +18,29 @@ const filters = [
   { value: 'swap_requested', hue: 'orange', name: 'planning.swaps' },
 ] as const;
 
-export function WeekFilters({ sessions, ...choice }: Props): ReactElement {
+export const WeekFilters = memo(function WeekFilters({
+  value,
+  onChange,
+  ...counts
+}: Props): ReactElement {
   const { t } = useTranslation();
   const wide = useWideLayout();
   const options = filters.map(({ name, ...filter }) => ({
     ...filter,
     label: t(name),
-    count: countMatching(sessions, filter.value),
+    count: counts[filter.value],
   }));
 
   return (
     <Segments
-      {...choice}
+      value={value}
+      onChange={onChange}
       label={t('planning.show')}
       options={options}
       style={wide && styles.inHeaderRow}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   inHeaderRow: { flexGrow: 1, maxWidth: layout.board.filters },

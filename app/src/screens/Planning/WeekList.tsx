@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { weekdayOf } from '@inhopp/contract/days';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { Caption, listContent, listContentWithFab, Stack, TextLink } from '@/components/common';
@@ -11,49 +12,51 @@ import {
   type DayItem,
   foldsBefore,
   isBlank,
+  isFiltered,
   isSession,
   type PlannedDay,
+  slotOf,
+  type WeekView,
 } from '@/utils/planningWeek';
 import { ClosedCard } from './ClosedCard';
 import { EventRow } from './EventRow';
 
 interface Props {
-  gymId: string;
+  /** The list starts at its day. Earlier days are one tap away. */
+  view: WeekView;
   days: PlannedDay[];
-  /** The list starts here. Earlier days are one tap away. */
-  opening: string;
   today: string;
-  /** A filtered list shows all that its filter counts, and no empty days. */
-  filtered: boolean;
   hasFab: boolean;
   onRefresh: () => Promise<void>;
 }
 
 /** Without an entry, the title of its day. */
 interface WeekRow {
+  key: string;
   day: string;
   empty?: boolean;
   closed?: PlannedDay['closed'];
   entry?: DayItem;
 }
 
-const rowsOnScreen = 14;
-const rowsPerBatch = 4;
-const screensDrawn = 5;
+const rowsOnScreen = 10;
+const screensDrawn = 3;
 
-/** The week on a phone. */
-export function WeekList({
-  gymId,
-  days,
-  opening,
-  today,
-  filtered,
-  hasFab,
-  onRefresh,
-}: Props): ReactElement {
+/** The week on a phone. Weeks are much alike, so the next reuses its rows. */
+export function WeekList({ view, days, today, hasFab, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const pull = usePullToRefresh(onRefresh);
-  const [unfolded, setUnfolded] = useState(false);
+  const { gymId, day: opening } = view;
+  // A filtered list shows all that its filter counts, and no empty days.
+  const filtered = isFiltered(view);
+
+  // Another view starts folded, and from its top.
+  const viewKey = JSON.stringify(view);
+  const list = useRef<FlatList<WeekRow>>(null);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [viewKey]);
+  const [unfolded, setUnfolded] = useState<string>();
+  if (unfolded && unfolded !== viewKey) setUnfolded(undefined);
+
   const folded = !filtered && !unfolded && foldsBefore(days, opening);
   const overnight = useOvernightSessions(today, gymId);
   // A class that is still going on stands under Today whenever its own day is out of view.
@@ -68,8 +71,12 @@ export function WeekList({
       isBlank(planned) ? !filtered && planned.day >= opening : !folded || planned.day >= opening,
     )
     .flatMap(({ day, entries, closed }): WeekRow[] => [
-      { day, closed, empty: entries.length === 0 && !closed },
-      ...entries.map((entry) => ({ day, entry })),
+      { key: `${weekdayOf(day)}`, day, closed, empty: entries.length === 0 && !closed },
+      ...entries.map((entry) => ({
+        key: `${weekdayOf(day)} ${slotOf(entry, entries)}`,
+        day,
+        entry,
+      })),
     ]);
 
   function renderItem({
@@ -80,7 +87,7 @@ export function WeekList({
     return (
       <Stack gap={closed ? 'list' : 'none'}>
         <DayTitle day={day} today={today} />
-        {closed && <ClosedCard closed={closed} />}
+        {closed && <ClosedCard key={day} closed={closed} />}
         {empty && <Caption>{t('planning.freeDay')}</Caption>}
       </Stack>
     );
@@ -88,13 +95,10 @@ export function WeekList({
 
   return (
     <FlatList
+      ref={list}
       data={rows}
-      // An event can lie on several days.
-      keyExtractor={({ day, entry }) => `${day} ${entry?.id}`}
       renderItem={renderItem}
       initialNumToRender={rowsOnScreen}
-      maxToRenderPerBatch={rowsPerBatch}
-      updateCellsBatchingPeriod={0}
       windowSize={screensDrawn}
       contentContainerStyle={hasFab ? listContentWithFab : listContent}
       {...pull}
@@ -104,7 +108,7 @@ export function WeekList({
           <TextLink
             icon="chevron-up"
             label={t('planning.earlierDays')}
-            onPress={() => setUnfolded(true)}
+            onPress={() => setUnfolded(viewKey)}
           />
         ) : null
       }

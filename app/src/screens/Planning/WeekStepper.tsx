@@ -14,6 +14,7 @@ import {
   Text,
 } from '@/components/common';
 import { MonthGrid } from '@/components/common/DateField/MonthGrid';
+import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { centred, layout, radii, sizes } from '@/theme';
@@ -43,6 +44,8 @@ export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement
     const monday = addDays(week.from, days);
     onChange(monday === thisMonday ? undefined : monday);
   }
+  const stepBack = useStableCallback(() => step(-7));
+  const stepOn = useStableCallback(() => step(7));
 
   function goTo(picked: string): void {
     setPicking(false);
@@ -51,11 +54,7 @@ export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement
 
   return (
     <Row gap="none" grow={grow}>
-      <IconButton
-        icon="chevron-left"
-        label={t('mySessions.week.previous')}
-        onPress={() => step(-7)}
-      />
+      <IconButton icon="chevron-left" label={t('mySessions.week.previous')} onPress={stepBack} />
       <Row gap="xs" justify="center" style={grow ? styles.filling : styles.fixed}>
         <Tappable
           aria-label={`${words.week(day)}, ${span}. ${t('planning.goToDate')}`}
@@ -80,7 +79,7 @@ export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement
           </Tappable>
         )}
       </Row>
-      <IconButton icon="chevron-right" label={t('mySessions.week.next')} onPress={() => step(7)} />
+      <IconButton icon="chevron-right" label={t('mySessions.week.next')} onPress={stepOn} />
       {picking && (
         <Sheet
           icon="calendar"

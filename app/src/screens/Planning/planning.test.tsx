@@ -9,6 +9,7 @@ import { aFit, anAvailability } from '../../../test/planning';
 import { aSession, chainDirectory, gym, hugo, maja } from '../../../test/records';
 import {
   aCandidate,
+  aimAndTap,
   fakeSchedule,
   on,
   openApp,
@@ -93,6 +94,51 @@ describe('the week', () => {
     expect(screen.getByRole('button', { name: 'Coach: Hugo Ek' })).toBeTruthy();
     await tap('Stop filtering');
     expect(screen.getByText('Attic')).toBeTruthy();
+  });
+
+  describe('a row that is reused for the next week', () => {
+    const seriesId = randomUUID();
+    const weeksOf = (fields) =>
+      ['2027-01-12', '2027-01-19'].map((date) => aSession({ ...on(date), seriesId, ...fields }));
+
+    test('opens that week, but not by a press that began the week before', async () => {
+      schedule.sessions = weeksOf({ coachId: hugo.id });
+      const opened = () => server.calls('GET /sessions/:id').map(({ params }) => params.id);
+      await openApp('Planning');
+
+      fireEvent(screen.getByRole('button', { name: /Hugo Ek/ }), 'pressIn');
+      await tap('Next week');
+      await tap(/Hugo Ek/);
+      expect(opened()).toEqual([]);
+
+      await tap(/Hugo Ek/);
+      expect(opened()).toEqual([schedule.sessions[1].id]);
+    });
+
+    test('has a Take that must be aimed at afresh', async () => {
+      schedule.sessions = weeksOf({ coachId: null, status: 'unstaffed' });
+      const next = schedule.sessions[1];
+      server.on('POST /sessions/:id/take', () => takenBy(maja, next));
+      await openApp('Planning');
+      await settle(timing.aim);
+
+      await tap('Next week');
+      expect(screen.getByRole('button', { name: /^Take / })).toBeDisabled();
+      await aimAndTap(/^Take /);
+
+      expect(server.calls('POST /sessions/:id/take')).toMatchObject([{ params: { id: next.id } }]);
+    });
+
+    test('does not call it taken because the week before was open', async () => {
+      const [first, second] = weeksOf({ coachId: null, status: 'unstaffed' });
+      schedule.sessions = [first, takenBy(hugo, second)];
+      await openApp('Planning');
+
+      await tap('Next week');
+
+      expect(screen.getByText('Hugo Ek · Studio 1')).toBeTruthy();
+      expect(screen.queryByText('Taken')).toBeNull();
+    });
   });
 
   test('the chosen gym is remembered when the app is opened again', async () => {

@@ -2,7 +2,7 @@ import { runsGym } from '@inhopp/contract/rights';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconButton } from '@/components/common';
-import { Loaded, Page, DeferredRender } from '@/components/features/frame';
+import { Loaded, Page } from '@/components/features/frame';
 import { useNow } from '@/hooks/time/useNow';
 import type { RouteProps } from '@/navigation/types';
 import { reportSeen } from '@/store/seenRequests';
@@ -48,7 +48,7 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
     >
       <Loaded query={query} cards={2}>
         {(session) => (
-          <DeferredRender fallback={null}>
+          <>
             <SessionFacts session={session} />
             <SessionNotice session={session} />
             <AdminActions session={session} />
@@ -67,7 +67,7 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
             {showsHistory && (
               <HistorySheet session={session} onClose={() => setShowsHistory(false)} />
             )}
-          </DeferredRender>
+          </>
         )}
       </Loaded>
     </Page>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, OptionSheet, Pill, SelectField } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
@@ -15,7 +15,12 @@ interface Props {
 }
 
 /** Chooses among my gyms. */
-export function GymPicker({ asField, admin, error, ...choice }: Props): ReactElement | null {
+export const GymPicker = memo(function GymPicker({
+  asField,
+  admin,
+  error,
+  ...choice
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const { myGyms, adminGyms } = useDirectory();
   const [open, setOpen] = useState(false);
@@ -58,4 +63,4 @@ export function GymPicker({ asField, admin, error, ...choice }: Props): ReactEle
       />
     </>
   );
-}
+});

@@ -2,4 +2,3 @@ export { LanguageSwitch } from './LanguageSwitch';
 export { Loaded } from './Loaded';
 export { OnlineButton } from './OnlineButton';
 export { Page } from './Page';
-export { DeferredRender } from './DeferredRender';

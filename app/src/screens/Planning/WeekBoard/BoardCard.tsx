@@ -1,43 +1,41 @@
+import type { Concept } from '@inhopp/contract/directory';
 import type { Session } from '@inhopp/contract/sessions';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Icon, Pill, Row, Tappable, Text } from '@/components/common';
 import { StatusPill } from '@/components/features/schedule/StatusPill';
-import { useDirectory } from '@/hooks/common/useDirectory';
-import { useOpenSession } from '@/hooks/navigation/useOpenSession';
-import { useSessionWords } from '@/hooks/schedule/useSessionWords';
-import { useMe } from '@/store/signIn';
+import type { SessionPress } from '@/hooks/navigation/useSessionPress';
 import { dotted } from '@/utils/dotted';
-import { isCancelled } from '@/utils/sessionRules';
 import { styles } from './styles';
 
-interface Props {
-  session: Session;
-  roomy: boolean;
+/** Only what a card shows, so that a session which looks like last week's is not drawn again. */
+export interface CardFacts extends Pick<Session, 'room' | 'status'> {
+  slot: string;
+  hours: string;
+  concept: Concept;
+  coachName: string | null;
+  mine: boolean;
 }
 
 const maxLines = 3;
 
-export const BoardCard = memo(function BoardCard({ session, roomy }: Props): ReactElement {
-  const { t } = useTranslation();
-  const open = useOpenSession();
-  const { personName } = useDirectory();
-  const { concept, hours } = useSessionWords()(session);
-  const { coachId, room, status } = session;
-  const mine = coachId === useMe().id;
-  const cancelled = isCancelled(session);
+interface HeadingProps extends Pick<CardFacts, 'hours' | 'concept' | 'room'> {
+  cancelled: boolean;
+  roomy: boolean;
+}
+
+/** Stays as it is when only the coach differs, which is how most weeks do. */
+const Heading = memo(function Heading({
+  hours,
+  concept,
+  room,
+  cancelled,
+  roomy,
+}: HeadingProps): ReactElement {
   const tone = cancelled ? 'muted' : concept.color;
 
   return (
-    <Tappable
-      onPress={() => open(session)}
-      style={[
-        styles.card,
-        !roomy && styles.narrowCard,
-        status === 'unstaffed' && styles.unstaffed,
-        cancelled && styles.cancelled,
-      ]}
-    >
+    <>
       <Caption numberOfLines={maxLines}>{roomy ? dotted(hours, room) : hours}</Caption>
       <Row gap="xs">
         {/* A narrow card needs its whole width for the name, which takes the icon's colour. */}
@@ -54,8 +52,39 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
         </Text>
       </Row>
       {!roomy && <Caption numberOfLines={maxLines}>{room}</Caption>}
+    </>
+  );
+});
+
+export const BoardCard = memo(function BoardCard({
+  slot,
+  hours,
+  concept,
+  coachName,
+  mine,
+  room,
+  status,
+  roomy,
+  onPressIn,
+  onPress,
+}: CardFacts & SessionPress<string> & { roomy: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const cancelled = status === 'cancelled';
+
+  return (
+    <Tappable
+      onPressIn={() => onPressIn(slot)}
+      onPress={() => onPress(slot)}
+      style={[
+        styles.card,
+        !roomy && styles.narrowCard,
+        status === 'unstaffed' && styles.unstaffed,
+        cancelled && styles.cancelled,
+      ]}
+    >
+      <Heading hours={hours} concept={concept} room={room} cancelled={cancelled} roomy={roomy} />
       <Row gap="none" wrap style={styles.staffing}>
-        {!!coachId && !cancelled && (
+        {!!coachName && !cancelled && (
           <Text
             variant="caption"
             bold={mine}
@@ -63,13 +92,13 @@ export const BoardCard = memo(function BoardCard({ session, roomy }: Props): Rea
             numberOfLines={maxLines}
             style={styles.coach}
           >
-            {mine ? t('common.you') : personName(coachId)}
+            {mine ? t('common.you') : coachName}
           </Text>
         )}
         {status === 'swap_requested' ? (
           <Pill hue="orange" label={t('planning.swap')} />
         ) : (
-          <StatusPill status={status} />
+          status !== 'staffed' && <StatusPill status={status} />
         )}
       </Row>
     </Tappable>

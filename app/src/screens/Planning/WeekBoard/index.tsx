@@ -1,25 +1,30 @@
+import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Icon, Tappable, Text } from '@/components/common';
+import { Text } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
+import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useTextWidth } from '@/hooks/layout/useWideLayout';
+import { useSessionPress } from '@/hooks/navigation/useSessionPress';
 import { useDateWords } from '@/hooks/time/useDateWords';
+import { useMe } from '@/store/signIn';
 import { layout } from '@/theme';
 import { capitalised } from '@/utils/dateWords';
 import { hourBands } from '@/utils/hourBands';
 import { type DayItem, isSession, type PlannedDay, slotOf } from '@/utils/planningWeek';
 import { ClosedCard } from '../ClosedCard';
 import { EventRow } from '../EventRow';
-import { BoardCard } from './BoardCard';
-import { styles } from './styles';
+import { AddButton } from './AddButton';
+import { Band, type CellFacts } from './Band';
+import type { CardFacts } from './BoardCard';
+import { columnsFor, styles } from './styles';
 
 interface Props {
   gymId: string;
   days: PlannedDay[];
   today: string;
   /** Given for an admin. */
-  onAdd?: (day: string) => void;
+  onAdd?: (day?: string) => void;
 }
 
 /**
@@ -27,27 +32,37 @@ interface Props {
  * Weeks are much alike, so the next reuses its cards.
  */
 export function WeekBoard({ gymId, days, today, onAdd }: Props): ReactElement {
-  const { t } = useTranslation();
   const words = useDateWords();
-  const { timezone } = useDirectory().gym(gymId);
+  const me = useMe();
+  const { gym, concept, personName } = useDirectory();
+  const { timezone } = gym(gymId);
   const roomy = useTextWidth() >= layout.board.roomyColumnsFrom;
-  const columns = roomy ? styles.columns : styles.narrowColumns;
-
-  const drawCell = (entries: DayItem[], weekday: string): ReactElement => (
-    <View
-      key={weekday}
-      {...(entries.length > 0 && { role: 'group', 'aria-label': weekday })}
-      style={styles.column}
-    >
-      {entries.map((entry) =>
-        isSession(entry) ? (
-          <BoardCard key={slotOf(entry, entries)} session={entry} roomy={roomy} />
-        ) : (
-          <EventRow key={entry.id} event={entry} compact />
-        ),
-      )}
-    </View>
+  const columns = columnsFor(roomy);
+  const weekdays = days.map(({ day }) => words.longWeekday(day));
+  const slots = new Map(
+    days.flatMap(({ entries }, column) =>
+      entries
+        .filter(isSession)
+        .map((each) => [each, `${column} ${slotOf(each, entries)}`] as const),
+    ),
   );
+  const press = useSessionPress((slot: string) => [...slots].find(([, its]) => its === slot)?.[0]);
+  const addIn = useStableCallback((column: number) => onAdd?.(days[column]?.day));
+
+  const factsOf = (session: Session): CardFacts => ({
+    slot: slots.get(session) ?? session.id,
+    hours: words.timeSpan(session, timezone),
+    concept: concept(session.conceptId),
+    room: session.room,
+    status: session.status,
+    coachName: session.coachId && personName(session.coachId),
+    mine: session.coachId === me.id,
+  });
+  const cellsOf = (row: DayItem[][]): CellFacts[] =>
+    weekdays.map((weekday, column) => ({
+      weekday,
+      items: row[column]?.map((entry) => (isSession(entry) ? factsOf(entry) : entry)) ?? [],
+    }));
 
   return (
     <ScrollView stickyHeaderIndices={[0]} contentContainerStyle={styles.board}>
@@ -76,34 +91,12 @@ export function WeekBoard({ gymId, days, today, onAdd }: Props): ReactElement {
         </View>
       )}
       {hourBands(days, timezone).map(({ hour, rows }) => (
-        <View key={hour} style={styles.band}>
-          <Text
-            aria-hidden
-            variant="badge"
-            tone="muted"
-            maxFontSizeMultiplier={1}
-            style={styles.hour}
-          >
-            {hour}
-          </Text>
-          {rows.map((row, index) => (
-            <View key={index} style={columns}>
-              {days.map(({ day }, weekday) => drawCell(row[weekday] ?? [], words.longWeekday(day)))}
-            </View>
-          ))}
-        </View>
+        <Band key={hour} hour={hour} rows={rows.map(cellsOf)} roomy={roomy} {...press} />
       ))}
       {onAdd && (
         <View style={[columns, styles.indented]}>
-          {days.map(({ day }, weekday) => (
-            <Tappable
-              key={weekday}
-              aria-label={t('planning.addOn', { day: words.longDay(day) })}
-              onPress={() => onAdd(day)}
-              style={styles.add}
-            >
-              <Icon name="add" tone="muted" />
-            </Tappable>
+          {weekdays.map((weekday, column) => (
+            <AddButton key={column} weekday={weekday} column={column} onAdd={addIn} />
           ))}
         </View>
       )}

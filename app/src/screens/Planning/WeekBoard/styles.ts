@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { centred, colors, hues, radii, shadows, sizes, spacing } from '@/theme';
 
 const hourWidth = sizes.icon.md;
@@ -49,3 +49,6 @@ export const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
   },
 });
+
+export const columnsFor = (roomy: boolean): ViewStyle =>
+  roomy ? styles.columns : styles.narrowColumns;
