@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface CaughtMail {
   /** The envelope's recipients, in lower case. */
@@ -29,7 +29,7 @@ export interface MailSink {
 const WAIT_MS = 30_000;
 
 /** A real SMTP server that keeps what it is sent and delivers nothing. It refuses `.invalid`. */
-export async function startMailSink(port = 0): Promise<MailSink> {
+export async function startMailSink(port = 0, options: SMTPServerOptions = {}): Promise<MailSink> {
   const messages: CaughtMail[] = [];
   const returned = new WeakSet<CaughtMail>();
   const arrivals = new EventEmitter().setMaxListeners(0);
@@ -52,6 +52,7 @@ export async function startMailSink(port = 0): Promise<MailSink> {
         done();
       }, done);
     },
+    ...options,
   });
   // A sender that is stopped in mid-conversation is no fault of the sink's.
   smtp.on('error', () => {});

@@ -1,8 +1,16 @@
 import { addDays } from '@inhopp/contract/days';
-import { expect, expectAccessible, type Member, nextWeek, test, type TestGym } from './support';
+import {
+  countPresses,
+  expect,
+  expectAccessible,
+  type Member,
+  nextWeek,
+  test,
+  type TestGym,
+} from './support';
 import { swapCard } from './support/chat';
 import { newsOf } from './support/planning';
-import { countTaps, mainOf, press } from './support/schedule';
+import { mainOf, press } from './support/schedule';
 
 const threeCoaches = (gym: TestGym) =>
   Promise.all(['Anna Berg', 'Bo Ek', 'Cleo Dahl'].map((name) => gym.addCoach({ name })));
@@ -23,7 +31,7 @@ test('a handover is three taps to ask and one to take, and nobody else can snatc
     await openAs(bo, 'openings'),
     await openAs(cleo, `chat/${gym.concepts.Spinning.chatChannelId}`),
   ];
-  const [asks, takes] = await Promise.all([a, b].map(countTaps));
+  const [asks, takes] = await Promise.all([a, b].map(countPresses));
 
   await press(a, 'Request swap');
   await a.getByRole('checkbox', { name: 'Bo Ek' }).click();
@@ -49,7 +57,7 @@ test('a trade is five taps to offer and one to accept, and Undo puts both back',
   const annas = await gym.addSession({ coach: anna });
   const bos = await gym.addSession({ coach: bo, date: nextWeek(4), startTime: '17:30' });
   const [a, b] = [await openAs(anna, `sessions/${annas.id}`), await openAs(bo, 'openings')];
-  const [offers, accepts] = await Promise.all([a, b].map(countTaps));
+  const [offers, accepts] = await Promise.all([a, b].map(countPresses));
 
   await press(a, 'Request swap');
   await a.getByRole('checkbox', { name: 'Bo Ek' }).click();
@@ -82,7 +90,7 @@ test('a no is one tap, and the last one alerts the admins and the requester', as
   await expect(mainOf(admin)).toContainText(/2 coaches were asked.*1 can’t make it/);
   await expect(admin.getByRole('button', { name: 'Call Cleo Dahl' })).toBeVisible();
   await expectAccessible(admin);
-  const taps = await countTaps(c);
+  const taps = await countPresses(c);
 
   await press(c, /^Can’t make it/);
 
@@ -109,7 +117,7 @@ test('a vacant term is one card: one tap takes it all, and three take one week',
   await expect(mainOf(page)).toContainText(/Fridays, 18:00–19:00.*21 weeks need a coach/);
   await expect(page.getByRole('button', { name: /^Take/ })).toHaveCount(1);
   await expectAccessible(page);
-  const taps = await countTaps(page);
+  const taps = await countPresses(page);
 
   await press(page, /^Take all 21/);
   await expect(mainOf(page)).toContainText('21 weeks are yours');
@@ -120,7 +128,7 @@ test('a vacant term is one card: one tap takes it all, and three take one week',
   ]);
   await press(page, /^Undo/);
 
-  const moreTaps = await countTaps(page);
+  const moreTaps = await countPresses(page);
   await press(page, /^Choose weeks/);
   await page
     .getByRole('checkbox', { name: /^Friday/ })

@@ -1,6 +1,6 @@
-import { expect, expectAccessible, inDays, test } from './support';
+import { countPresses, expect, expectAccessible, inDays, test } from './support';
 import { choose, newsOf, sessionsAt } from './support/planning';
-import { countTaps, mainOf, press } from './support/schedule';
+import { mainOf, press } from './support/schedule';
 
 test('a sick call takes two taps, and the coach who steps in takes one', async ({
   gym,
@@ -12,7 +12,7 @@ test('a sick call takes two taps, and the coach who steps in takes one', async (
   const session = await gym.addSession({ coach: anna });
   const substitute = await openAs(bo, 'openings');
   const page = await openAs(gym.admin, `sessions/${session.id}`);
-  const [adminTaps, substituteTaps] = await Promise.all([page, substitute].map(countTaps));
+  const [adminTaps, substituteTaps] = await Promise.all([page, substitute].map(countPresses));
 
   await press(page, 'Take coach off');
   const sheet = page.getByRole('dialog');
@@ -56,7 +56,7 @@ test('a free coach is put in with three taps, and stands first in the list', asy
   const session = await gym.addSession({ coach: anna });
   await gym.addSession({ concept: 'Yoga', coach: busy, startTime: '17:30', endTime: '18:30' });
   const page = await openAs(gym.admin, `sessions/${session.id}`);
-  const taps = await countTaps(page);
+  const taps = await countPresses(page);
 
   await press(page, 'Change coach');
   await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([

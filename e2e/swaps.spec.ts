@@ -1,6 +1,6 @@
-import { expect, expectAccessible, test } from './support';
+import { countPresses, expect, expectAccessible, test } from './support';
 import { addPlan } from './support/plans';
-import { countTaps, mainOf, press } from './support/schedule';
+import { mainOf, press } from './support/schedule';
 
 test('a session and its plan pass from A to B to C, with two taps to ask and one to take', async ({
   gym,
@@ -19,7 +19,7 @@ test('a session and its plan pass from A to B to C, with two taps to ask and one
     [a, b, bo],
     [b, c, cleo],
   ] as const) {
-    const [asks, takes] = [await countTaps(giver), await countTaps(taker)];
+    const [asks, takes] = [await countPresses(giver), await countPresses(taker)];
     await press(giver, 'Request swap');
     await expect(giver.getByRole('dialog')).toContainText(name);
     await expectAccessible(giver);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { Temporal } from 'temporal-polyfill';
-import { expect, expectAccessible, inDays, test } from './support';
-import { countTaps, mainOf, press } from './support/schedule';
+import { countPresses, expect, expectAccessible, inDays, test } from './support';
+import { mainOf, press } from './support/schedule';
 
 const nextMonth = (day: number) =>
   Temporal.PlainDate.from(inDays(0)).with({ day }).add({ months: 1 }).toString();
@@ -24,7 +24,7 @@ test('a holiday with ten sessions is five taps, and one notification for each co
   await page.goto('/app/more');
   await press(page, 'When I can work');
 
-  const taps = await countTaps(page);
+  const taps = await countPresses(page);
   for (const [field, day] of [10, 23].entries()) {
     await page.getByRole('button', { name: 'Pick a day' }).nth(field).click();
     await page.getByRole('dialog').getByText(String(day), { exact: true }).click();

@@ -1,7 +1,8 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { findChromium } from '../dev/chromium';
+import { findChromium, findHeadlessShell } from '../dev/chromium';
 import { findPostgres } from '../dev/postgres';
+import { installWebKit } from '../dev/webkit';
 import { packageRoot } from '../server/src/platform/paths';
 import { CHECKS, REPORTS, SUITES, type Check, type Tally } from './checks/list';
 import { runSideBySide, runSuite } from './checks/runChecks';
@@ -12,11 +13,13 @@ const isWanted = (check: Check): boolean => check.quick || !quick;
 // A missing tool is named now, and not after minutes of other checks.
 try {
   findPostgres();
-  if (!quick) findChromium();
+  if (!quick) for (const find of [findChromium, findHeadlessShell]) find();
 } catch (error) {
   console.error((error as Error).message);
   process.exit(1);
 }
+
+const lacksWebKit = !quick && !installWebKit();
 
 await mkdir(join(packageRoot, REPORTS), { recursive: true });
 const checks = CHECKS.filter(isWanted);
@@ -29,6 +32,7 @@ for (const { name, passed, failed, seconds } of outcomes) {
   const score = `${passed}/${passed + failed}`;
   console.log(`${failed ? '✗' : '✓'} ${name.padEnd(36)}${score.padStart(10)}  ${seconds} s`);
 }
+if (lacksWebKit) console.log('– The journey in WebKit was left out: WebKit could not be installed');
 const total = (key: keyof Tally): number => outcomes.reduce((sum, each) => sum + each[key], 0);
 console.log(`\n${total('passed')} passed, ${total('failed')} failed`);
 process.exitCode = total('failed') > 0 ? 1 : 0;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import pg from 'pg';
-import { afterAll, beforeAll, expect, inject } from 'vitest';
+import { afterAll, beforeAll, expect, inject, onTestFinished } from 'vitest';
 import { startEmbeddedDatabase } from '../src/platform/database/embedded';
 import { startServer, type RunningServer } from '../src/server';
 import { readSettings } from '../src/settings';
@@ -52,6 +52,19 @@ export class TestServer {
       return { pool: this.engine.pool, stop: async () => this.detachEngine()?.stop() };
     });
     return this;
+  }
+
+  /** Runs with other settings until the test ends. The database stays up. */
+  async restartWith(changes: Env) {
+    const restart = async (env: Env) => {
+      const engine = this.detachEngine();
+      await this.stop();
+      this.engine = engine;
+      await this.start(env);
+    };
+    const usual = this.env;
+    onTestFinished(() => restart(usual));
+    await restart({ ...usual, ...changes });
   }
 
   /** The embedded database then outlives the server. */

@@ -1,6 +1,6 @@
 import { limits } from '@inhopp/contract/limits';
 import { jwtVerify } from 'jose';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { inDays } from '../../../test/chain';
 import { jobDelays, jobsDone, noticeFor, say, tell } from '../../../test/notices';
 import { useRoutes } from '../../../test/reach';
@@ -17,14 +17,6 @@ async function setUp() {
     await jobsDone(server);
   }
   return { ...team, assign, browser: await subscribe(team.bo) };
-}
-
-async function restartWith(changes: Record<string, string>) {
-  const usual = server.env;
-  const restart = (settings: Record<string, string>) =>
-    server.stop().then(() => server.start(settings));
-  onTestFinished(async () => void (await restart(usual)));
-  await restart({ ...usual, ...changes });
 }
 
 const webPushKey = async () => (await server.client().get('/about')).webPushKey;
@@ -226,7 +218,7 @@ test('a subscription that cannot or may not be pushed to is refused, and the old
 
 test('WEB_PUSH_HOSTS=none turns it off, also for those who have subscribed', async () => {
   const { bo, browser, assign } = await setUp();
-  await restartWith({ WEB_PUSH_HOSTS: 'none', SMTP_URL: '' });
+  await server.restartWith({ WEB_PUSH_HOSTS: 'none', SMTP_URL: '' });
 
   await assign();
 
@@ -242,7 +234,7 @@ test('WEB_PUSH_HOSTS=none turns it off, also for those who have subscribed', asy
 });
 
 test('a server with only a local address names an admin as its contact', async () => {
-  await restartWith({ PUBLIC_URL: '' });
+  await server.restartWith({ PUBLIC_URL: '' });
   const { admin, browser, assign } = await setUp();
   await assign();
   expect(await claimsOf(browser.accepted[0].headers.authorization)).toMatchObject({

@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { readFileSync } from 'node:fs';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { loopbackCertificate } from '../../../../dev/loopbackCertificate';
 import { startMailSink } from '../../../../dev/mailSink';
 import { makeChain, password } from '../../../test/chain';
 import { useServer } from '../../../test/server';
@@ -10,13 +12,6 @@ import { sql } from '../../platform/database/sql';
 const sink = await startMailSink();
 const server = useServer(() => ({ SMTP_URL: sink.url }));
 afterAll(() => sink.stop());
-
-async function restartWith(settings: object) {
-  const { env } = server;
-  const restart = (next) => server.stop().then(() => server.start(next));
-  await restart({ ...env, ...settings });
-  onTestFinished(async () => void (await restart(env)));
-}
 
 /** As the app does when it opens. `fetch` cannot set `Host`. */
 async function openApp({ token }: { token?: string }, headers: object) {
@@ -68,7 +63,7 @@ test("links lead to where the chain's admins reach the app, and nobody else can 
   expect(await admin.post('/admin/status/test-mail')).toEqual({ outcome: 'sent' });
   expect((await sink.waitFor(admin.email)).text).toContain('https://puls.example/app/');
 
-  await restartWith({ PUBLIC_URL: 'https://set.example' });
+  await server.restartWith({ PUBLIC_URL: 'https://set.example' });
   expect(await address()).toBe('https://set.example');
 });
 
@@ -103,7 +98,7 @@ test('a mail login is never sent in the clear unless the address says so', async
   const SMTP_URL = `smtp://gym:p%40ss@127.0.0.1:${port}`;
   const outcome = async () => (await admin.post('/admin/status/test-mail')).outcome;
 
-  await restartWith({ SMTP_URL });
+  await server.restartWith({ SMTP_URL });
   const invite = { name: 'Sara', email: 'sara@example.com', gymIds: [gym.id] };
   expect(await admin.post('/admin/coaches', invite)).toMatchObject({ delivery: 'mail_failed' });
   expect((await admin.get('/admin/status')).mail).toBe('failing');
@@ -118,3 +113,31 @@ test('a mail login is never sent in the clear unless the address says so', async
   await new Promise((closed) => smtp.close(() => closed(undefined)));
   expect(await outcome()).toBe('unreachable');
 });
+
+test.each([
+  ['smtp', false],
+  ['smtps', true],
+])(
+  'an invite reaches a mail server that requires TLS and a login, by %s://',
+  async (scheme, secure) => {
+    const { admin, gym } = await makeChain(server);
+    const pem = readFileSync(loopbackCertificate());
+    const strict = await startMailSink(0, {
+      secure,
+      key: pem,
+      cert: pem,
+      disabledCommands: [],
+      onAuth: ({ username, password }, session, done) =>
+        done(null, { user: session.secure && password === 'p@ss:1' && username }),
+    });
+    onTestFinished(strict.stop);
+    const email = `${scheme}@example.com`;
+    await server.restartWith({
+      SMTP_URL: strict.url.replace('smtp://', `${scheme}://gym%40puls.example:p%40ss%3A1@`),
+    });
+
+    await admin.post('/admin/coaches', { name: 'Sara', email, gymIds: [gym.id] });
+
+    expect((await strict.waitFor(email)).from).toContain('gym@puls.example');
+  },
+);
