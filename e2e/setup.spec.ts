@@ -88,10 +88,10 @@ test.describe('on a Swedish phone in Finland', () => {
   test("set-up starts from the device's language and time zone", async ({ page, server }) => {
     await page.goto(await server.setupLink());
 
-    await page.getByRole('button', { name: 'Tidszon: Helsinki (Europe)' }).click();
+    await page.getByRole('button', { name: 'Tidszon: Helsingfors (Europa)' }).click();
     await page.getByRole('dialog').getByLabel('Sök').fill('stockh');
     await page.getByRole('radio', { name: 'Stockholm' }).click();
 
-    await expect(page.getByRole('button', { name: 'Tidszon: Stockholm (Europe)' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Tidszon: Stockholm (Europa)' })).toBeVisible();
   });
 });

@@ -63,8 +63,8 @@ test('after 17–18, a session at 17:59 is refused and one at 18:00 is marked an
   await press(page, 'Back');
   await press(page, /^2 sessions you can take/);
   const row = (room: string) => mainOf(page).getByRole('button', { name: room });
-  await expect(row('Studio 1')).toContainText('Next to your session');
-  await expect(row('Studio 2')).not.toContainText('Next to your session');
+  await expect(row('Studio 1')).toContainText('Just after your session');
+  await expect(row('Studio 2')).not.toContainText('your session');
   await expectAccessible(page);
 
   await press(page, /^Take Spinning, .* 18:00/);

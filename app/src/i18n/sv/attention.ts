@@ -18,7 +18,7 @@ export const attention: typeof english = {
   atGym: '{{name}} · på plats',
   why: {
     nobody_qualified: 'Gymmet har ingen instruktör i {{concept}} att fråga.',
-    all_busy: 'Alla som har konceptet {{concept}} leder ett annat pass då.',
+    all_busy: 'Alla som har behörighet i {{concept}} leder ett annat pass då.',
     all_declined: 'De som hade kunnat leda {{concept}} har tackat nej, är borta eller är upptagna.',
     all_away: 'De som hade kunnat leda {{concept}} är borta eller brukar inte kunna då.',
   },

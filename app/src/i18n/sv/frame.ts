@@ -17,9 +17,9 @@ export const frame: typeof english = {
     text: 'Det kan ha tagits bort eller höra till ett annat gym än ditt.',
   },
   leave: {
-    title: 'Slänga ändringarna?',
+    title: 'Lämna utan att spara?',
     text: 'Det du har ändrat är inte sparat.',
-    discard: 'Släng',
+    discard: 'Lämna',
     stay: 'Fortsätt redigera',
   },
   crash: {

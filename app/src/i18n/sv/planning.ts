@@ -14,7 +14,7 @@ export const planning: typeof english = {
   print: 'Skriv ut veckan',
   printHint: 'Så som den visas, på en sida',
   show: 'Visa',
-  swaps: 'Vikarie',
+  swaps: 'Vikarie söks',
   swap: 'Vikarie söks',
   earlierDays: 'Tidigare i veckan',
   freeDay: 'Inga pass',

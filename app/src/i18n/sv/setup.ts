@@ -20,7 +20,7 @@ export const setup: typeof english = {
     title: 'Skapa en ny kedja?',
     text: 'Du är inloggad som {{name}}. En ny kedja får ett eget adminkonto, så du behöver logga ut först.',
     signOut: 'Logga ut först',
-    stay: 'Förbli inloggad',
+    stay: 'Fortsätt vara inloggad',
     goOn: 'Gå till Mina pass',
   },
   linkSpent: 'Länken är redan använd eller har gått ut',

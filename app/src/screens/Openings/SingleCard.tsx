@@ -74,7 +74,7 @@ export const SingleCard = memo(function SingleCard({
       <Row gap="xs" wrap>
         {state()}
         {!closed && !!(atGymUntil ?? atGymFrom) && (
-          <Pill hue="green" label={t('openings.nextToMine')} />
+          <Pill hue="green" label={t(atGymUntil ? 'openings.afterMine' : 'openings.beforeMine')} />
         )}
         {!closed && away && <AwayPill />}
       </Row>

@@ -6,11 +6,11 @@ import { Loaded, Page } from '@/components/features/frame';
 import { OnlineRow } from '@/components/features/frame/OnlineRow';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useConfirmedAction } from '@/hooks/forms/useConfirmedAction';
+import { zoneName } from '@/i18n/zoneName';
 import { directory } from '@/store/directory';
 import { toast } from '@/store/feedback';
 import { chainUsage, renameChain, takeOverGym } from '@/store/gyms';
 import { useResource } from '@/store/loader';
-import { zoneName } from '@/utils/timeZones';
 import { ConceptSheet } from './ConceptSheet';
 import { GymSheet } from './GymSheet';
 import { RenameSheet } from './RenameSheet';
@@ -53,7 +53,7 @@ function OtherGymRow({
 }
 
 export function GymsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const query = useResource(directory);
   const usage = useResource(chainUsage);
   const { chainName, gyms, adminGyms, concepts, retiredConcepts } = useDirectory();
@@ -110,7 +110,7 @@ export function GymsScreen(): ReactElement {
                   icon="gym"
                   hue="teal"
                   title={gym.name}
-                  detail={zoneName(gym.timezone)}
+                  detail={zoneName(gym.timezone, i18n.language)}
                   onPress={() => open({ kind: 'gym', gym })}
                 />
               ))}

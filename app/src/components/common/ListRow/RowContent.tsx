@@ -7,6 +7,9 @@ import { IconCircle } from '../IconCircle';
 import { Text, type Tone } from '../Text';
 import { styles } from './styles';
 
+// A longer title needs the row's width, and sends what trails it to a line of its own.
+const shortTitle = 20;
+
 export interface RowContentProps {
   title: string;
   detail?: string;
@@ -34,7 +37,7 @@ export function RowContent({
     <>
       {icon ? <IconCircle icon={icon} hue={hue} /> : leading}
       <View style={styles.middle}>
-        <View style={[styles.texts, !!detail && styles.wrapping]}>
+        <View style={[styles.texts, !!detail && title.length <= shortTitle && styles.wrapping]}>
           <Text variant={bold ? 'strong' : 'medium'} tone={tone}>
             {title}
           </Text>

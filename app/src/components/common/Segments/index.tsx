@@ -29,7 +29,11 @@ export function Segments<T extends string>({
   const narrow = useNarrowLayout();
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, narrow && styles.wrapping, style]}
+    >
       {options.map(({ count = 0, hue = 'blue', ...option }) => {
         const selected = option.value === value;
         return (
@@ -39,7 +43,10 @@ export function Segments<T extends string>({
             aria-checked={selected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.target, narrow && option.label.includes(' ') && styles.twoLines]}
+            style={[
+              styles.target,
+              option.label.includes(' ') && (narrow ? styles.twoLines : styles.shrinking),
+            ]}
           >
             <View style={[styles.segment, selected && styles.selected]}>
               <Text variant="control" tone={selected ? 'inverse' : 'default'} align="center">

@@ -2,10 +2,8 @@ import { StyleSheet } from 'react-native';
 import { colors, hues, radii, row, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
-  // Segments that do not fit move to a second line, so no label is ever cut.
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     maxWidth: '100%',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.md,
@@ -18,6 +16,9 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
   },
+  // Words and then segments that do not fit move to a second line, so no label is ever cut.
+  shrinking: { flexShrink: 1 },
+  wrapping: { flexWrap: 'wrap' },
   twoLines: { flexBasis: '40%' },
   segment: {
     ...row(spacing.xs),

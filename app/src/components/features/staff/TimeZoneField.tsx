@@ -1,9 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '@/components/common';
+import { zoneName } from '@/i18n/zoneName';
 import { timeZones } from '@/store/gyms';
 import { useResource } from '@/store/loader';
-import { deviceTimeZone, zoneName } from '@/utils/timeZones';
+import { collator } from '@/utils/lists';
+import { deviceTimeZone } from '@/utils/timeZones';
 
 interface Props {
   value: string;
@@ -13,14 +15,14 @@ interface Props {
 }
 
 export function TimeZoneField({ value, ...field }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { data } = useResource(timeZones);
   const options = useMemo(
     () =>
       [...new Set([value, deviceTimeZone(), ...(data ?? [])])]
-        .map((zone) => ({ value: zone, label: zoneName(zone) }))
-        .sort((a, b) => (a.label < b.label ? -1 : 1)),
-    [data, value],
+        .map((zone) => ({ value: zone, label: zoneName(zone, i18n.language) }))
+        .sort((a, b) => collator.compare(a.label, b.label)),
+    [data, value, i18n.language],
   );
 
   return (
