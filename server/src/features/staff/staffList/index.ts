@@ -11,7 +11,7 @@ import { gymsOf } from '../../directory/gyms';
 import { inviteCoaches } from '../invites';
 import { lockAsAdmin } from '../permissions';
 import { queueInvites } from '../waitingInvites';
-import { readStaffList } from './read';
+import { readStaffList, refuseLongText } from './read';
 import { reviewStaffList, type Upload } from './review';
 
 const read = boundedReader(import.meta.url, 'staffListProcess', readStaffList);
@@ -26,6 +26,7 @@ export async function readUpload(
   { gymId, choices = {} }: { gymId: string; choices?: StaffListChoices },
 ): Promise<Upload> {
   requireGym(caller, gymId);
+  refuseLongText(file);
   const gyms = await gymsOf(db, caller.chainId);
   const list = await read(file, {
     known: { gym: keysOf(gyms), concept: keysOf(await conceptsOf(db, caller.chainId)) },

@@ -29,6 +29,12 @@ const maxNames = limits.staffListRows * 50;
 
 const tooManyRows = (): Problem => new Problem('too_many_rows', { limit: limits.staffListRows });
 
+/** Counts a text's lines with an email, which takes far less time than starting the reader. */
+export function refuseLongText(file: Buffer): void {
+  const lines = file.toString('latin1').match(/@[\w.-]+\.[a-z]{2}.*/gi) ?? [];
+  if (lines.length > limits.staffListRows) throw tooManyRows();
+}
+
 async function sheetsOf(file: Buffer): Promise<Sheet[]> {
   const text = isWorkbook(file) ? '' : decodeText(file);
   if (hasEmail(text) && isAddressList(text)) {
@@ -95,9 +101,10 @@ function readSheet(sheet: Sheet, label: string, options: ReadOptions, list: Staf
 
 /** It blocks, so it belongs inside a `boundedReader`. */
 export async function readStaffList(file: Buffer, options: ReadOptions): Promise<StaffList> {
-  const sheets = (await sheetsOf(file)).filter(({ lines }) =>
-    lines.some(({ cells }) => cells.some(hasEmail)),
-  );
+  const countEmails = ({ lines }: Sheet): number =>
+    lines.filter(({ cells }) => cells.some(hasEmail)).length;
+  const sheets = (await sheetsOf(file)).filter(countEmails);
+  if (sumBy(sheets, countEmails) > limits.staffListRows) throw tooManyRows();
   if (sumBy(sheets, ({ lines }) => lines.length) > maxLines) throw tooManyRows();
 
   const list: StaffList = { people: [], notes: [], unusedColumns: [], guessedNameOrder: false };

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { nameKey } from '../../../platform/spreadsheet/nameKey';
-import { readStaffList } from './read';
+import { readStaffList, refuseLongText } from './read';
 
 const keys = (...names: string[]) => new Set(names.map(nameKey));
 const known = {
@@ -148,4 +148,10 @@ test('2,000 people are read, and more are refused', async () => {
     });
   }
   await expect(read('Namn\nBo Ek')).rejects.toMatchObject({ body: { code: 'no_staff_list' } });
+});
+
+test('a long text is refused by its lines, however many emails each holds', () => {
+  const text = (count: number) => Buffer.from('Bo;bo@example.com;ek@example.com\r\n'.repeat(count));
+  expect(() => refuseLongText(text(2000))).not.toThrow();
+  expect(() => refuseLongText(text(2001))).toThrow('more than 2000 rows');
 });
