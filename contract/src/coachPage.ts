@@ -33,6 +33,7 @@ const coachOverviewSchema = z.object({
       unasked: z.int().describe('Their sessions in it that no cover is asked for'),
     }),
   ),
+  needlessSwaps: z.int().describe('Open requests that an admin made for time away that has ended'),
   usualWeek: usualWeekSchema,
 });
 export type CoachOverview = z.infer<typeof coachOverviewSchema>;
@@ -64,6 +65,10 @@ export const coachPageCalls = {
   },
   'DELETE /admin/time-away/:id': {
     summary: "End time away that an admin entered, and withdraw its requests at the caller's gyms",
+    access: 'admin',
+  },
+  'DELETE /admin/coaches/:id/needless-swaps': {
+    summary: "Withdraw the requests at the caller's gyms that are left from a coach's time away",
     access: 'admin',
   },
   'GET /sessions/:id/successors': {

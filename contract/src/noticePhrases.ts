@@ -56,7 +56,7 @@ const en: Phrases = {
     },
     coach_back: {
       title: '{coach} is no longer away {days}',
-      body: 'Another gym ended it. Any requests at your gym are still open.',
+      body: '{actor} ended it. See if requests for cover are still open at your gym.',
     },
     two_step_off: {
       title: 'Two-step verification is off',
@@ -172,7 +172,7 @@ const sv: Phrases = {
     },
     coach_back: {
       title: '{coach} är inte längre borta {days}',
-      body: 'Ett annat gym avslutade frånvaron. Vikarieförfrågningar på ditt gym ligger kvar.',
+      body: '{actor} avslutade frånvaron. Se om vikarieförfrågningar ligger kvar på ditt gym.',
     },
     two_step_off: {
       title: 'Tvåstegsverifieringen är avstängd',

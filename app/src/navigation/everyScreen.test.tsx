@@ -69,6 +69,7 @@ const answers = {
         byAdmin: true,
       },
     ],
+    needlessSwaps: 2,
     usualWeek: { busy: [{ weekday: 1, part: 'lunch' }] },
   },
   'GET /admin/coaches/:id/time-away/preview': [coverOf(swap)],

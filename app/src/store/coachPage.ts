@@ -39,3 +39,6 @@ export const changeLeave = (id: string, days: DateRange, key: string): Promise<v
 
 export const endLeave = (id: string, key: string): Promise<void> =>
   coachPageApi.endLeave(id, key).then(invalidateTeam);
+
+export const withdrawNeedless = (coachId: string, key: string): Promise<void> =>
+  coachPageApi.withdrawNeedless(coachId, key).then(invalidateTeam);

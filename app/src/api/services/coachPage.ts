@@ -15,6 +15,8 @@ export const coachPageApi = {
     request('PUT /admin/time-away/:id', { params: { id }, body, idempotencyKey }),
   endLeave: (id: string, idempotencyKey: string): Promise<void> =>
     request('DELETE /admin/time-away/:id', { params: { id }, idempotencyKey }),
+  withdrawNeedless: (id: string, idempotencyKey: string): Promise<void> =>
+    request('DELETE /admin/coaches/:id/needless-swaps', { params: { id }, idempotencyKey }),
   successors: (id: string): Promise<Availability> =>
     request('GET /sessions/:id/successors', { params: { id } }),
 };

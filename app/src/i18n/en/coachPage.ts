@@ -51,6 +51,10 @@ export const coachPage = {
     unasked_one: '{{count}} session on these days has no request for cover.',
     unasked_other: '{{count}} sessions on these days have no request for cover.',
     ask: 'Ask for cover',
+    needless_one: 'Cover is still asked for on a day when {{name}} is no longer away.',
+    needless_other: 'Cover is still asked for on days when {{name}} is no longer away.',
+    withdrawn_one: '{{name}} keeps the session, and is told',
+    withdrawn_other: '{{name}} keeps the sessions, and is told',
     ended: 'The time away has ended',
     endQuestion: 'Is {{name}} back?',
     endEffect:

@@ -53,6 +53,10 @@ export const coachPage: typeof english = {
     unasked_one: '{{count}} pass de här dagarna saknar vikarieförfrågan.',
     unasked_other: '{{count}} pass de här dagarna saknar vikarieförfrågan.',
     ask: 'Sök vikarie',
+    needless_one: 'Vikarie söks fortfarande en dag då {{name}} inte längre är borta.',
+    needless_other: 'Vikarie söks fortfarande dagar då {{name}} inte längre är borta.',
+    withdrawn_one: '{{name}} behåller passet och får besked',
+    withdrawn_other: '{{name}} behåller passen och får besked',
     ended: 'Frånvaron är avslutad',
     endQuestion: 'Är {{name}} tillbaka?',
     endEffect:

@@ -10,22 +10,19 @@ import type { Queries } from '../../platform/database/queries';
 import { sql, type Sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
 import type { ScheduleChange } from './change';
+import { askForCover, stopAsking, withdrawNeedless } from './leaveRequests';
 import { checkRange } from './localTime';
-import { openToEveryone } from './openToEveryone';
 import { ledBy } from './records';
-import { idsOf, notStarted, sessionsWhere } from './storedSessions';
+import { notStarted } from './storedSessions';
 import { storeTimeAway } from './storeTimeAway';
-import { openSwaps, withdrawSwaps } from './swaps';
 import {
-  coachIsAway,
   couldTake,
-  ledDuring,
   publishTimeAway,
   takeBackNews,
+  tellAdmins,
   todayFor,
+  type Leave,
 } from './timeAway';
-
-export type Leave = DateRange & { id: string };
 
 export interface Parties {
   admin: Member;
@@ -54,52 +51,10 @@ export function timeAwaySeenBy(
     where a.user_id = ${parties.coach.id} and ${condition} order by a.first_day, a.id`);
 }
 
-/** Puts each of their sessions to everyone who can take it. Returns how many got a new request. */
-async function askForCover(change: ScheduleChange, coach: User, days: DateRange): Promise<number> {
-  const { tx } = change;
-  // A trade is no request for cover, and may even give them a session on those days.
-  const offers = await sessionsWhere(
-    tx,
-    sql`${ledBy(coach)} and ${notStarted} and s.in_return_id is not null and exists (
-      select from sessions o
-      where o.id in (s.id, s.in_return_id) and o.local_date between ${days.from} and ${days.to})`,
-  );
-  await withdrawSwaps(change, offers);
-  change.gapsToReview.push(sql`s.id = any(${idsOf(offers)})`);
-
-  const missed = await sessionsWhere(tx, ledDuring(coach, days));
-  const unasked = missed.filter(({ swapId }) => !swapId);
-  await openToEveryone(
-    change,
-    missed.filter(({ chosenIds }) => chosenIds.length > 0),
-  );
-  await openSwaps(change, unasked, { note: '', includePlan: true, byAdmin: true });
-  return unasked.length;
-}
-
-const askedByAdmin = sql`(
-  select coach_id is not null from session_history
-  where session_id = s.id and action = 'asked' order by id desc limit 1)`;
-
-/** A request that the coach made for a reason of their own stays open. */
-async function withdrawCover(change: ScheduleChange, coach: User, days: DateRange): Promise<void> {
-  const needless = sql`
-    ${ledDuring(coach, days)} and s.swap_id is not null and ${askedByAdmin} and not ${coachIsAway}`;
-  await withdrawSwaps(change, await sessionsWhere(change.tx, needless));
-}
-
-/** Takes back what was said of the period before, and tells the admins of the coach's other gyms. */
-async function tellOtherGyms(
-  change: ScheduleChange,
-  { admin, coach }: Parties,
-  kind: 'coach_away' | 'coach_back',
-  leave: Leave,
-): Promise<void> {
-  await takeBackNews(change.tx, coach, leave.id);
-  const away = { ...leave, coachId: coach.id };
-  for (const gymId of difference(coach.gymIds, admin.gymIds))
-    change.outbox.tellOfTimeAway(await change.adminsOf(gymId), { kind, away });
-}
+const atOtherGyms = ({ admin, coach }: Parties): User => ({
+  ...coach,
+  gymIds: difference(coach.gymIds, admin.gymIds),
+});
 
 function tellCoach(
   { tx, outbox }: ScheduleChange,
@@ -129,17 +84,17 @@ export async function enterLeave(
     await tx.run(sql`
       update time_away set first_day = ${days.from}, last_day = ${days.to} where id = ${corrected.id}`);
     change.gapsToReview.push(couldTake(coach, corrected));
-    await withdrawCover(change, atAdminsGyms(parties), corrected);
+    await withdrawNeedless(change, atAdminsGyms(parties), corrected);
   }
   const leave = await storeTimeAway(tx, coach.id, days, true);
-  change.gapsToReview.push(couldTake(coach, days));
+  await stopAsking(change, coach, days);
   const asked = await askForCover(change, atAdminsGyms(parties), days);
 
   const isAbsorbed = !!corrected && corrected.id !== leave.id;
   if (isAbsorbed) await takeBackNews(tx, coach, corrected.id);
   const isNews =
     isAbsorbed || !known.some(({ from, to }) => from === leave.from && to === leave.to);
-  if (isNews) await tellOtherGyms(change, parties, 'coach_away', leave);
+  if (isNews) await tellAdmins(change, atOtherGyms(parties), 'coach_away', leave);
   if (isNews || asked > 0) tellCoach(change, coach, 'away_entered', leave);
   const [stored] = await timeAwaySeenBy(tx, parties, sql`a.id = ${leave.id}`);
   return omit(found(stored), ['unasked']);
@@ -152,7 +107,7 @@ export async function endLeave(
 ): Promise<void> {
   await change.tx.run(sql`delete from time_away where id = ${leave.id}`);
   change.gapsToReview.push(couldTake(parties.coach, leave));
-  await withdrawCover(change, atAdminsGyms(parties), leave);
-  await tellOtherGyms(change, parties, 'coach_back', leave);
+  await withdrawNeedless(change, atAdminsGyms(parties), leave);
+  await tellAdmins(change, atOtherGyms(parties), 'coach_back', leave);
   tellCoach(change, parties.coach, 'away_ended', leave);
 }

@@ -18,6 +18,8 @@ import { notStarted, sessionsWhere } from './storedSessions';
 import { storeTimeAway } from './storeTimeAway';
 import { openSwaps, withdrawSwaps } from './swaps';
 
+export type Leave = DateRange & { id: string };
+
 export function timeAwayWhere(db: Queries, condition: Sql): Promise<TimeAway[]> {
   return db.all(sql`
     select a.id, a.first_day as from, a.last_day as to, a.by_admin, (
@@ -69,6 +71,19 @@ export const takeBackNews = (tx: Transaction, coach: Member, id: string): Promis
       select id from users where chain_id = ${coach.chainId} and (role = 'admin' or id = ${coach.id})))`,
   );
 
+/** Tells the admins of the coach's gyms, in place of what was said of the period before. */
+export async function tellAdmins(
+  change: ScheduleChange,
+  coach: Member,
+  kind: 'coach_away' | 'coach_back',
+  leave: Leave,
+): Promise<void> {
+  await takeBackNews(change.tx, coach, leave.id);
+  const away = { ...leave, coachId: coach.id };
+  for (const gymId of coach.gymIds)
+    change.outbox.tellOfTimeAway(await change.adminsOf(gymId), { kind, away });
+}
+
 export async function addTimeAway(
   change: ScheduleChange,
   caller: Member,
@@ -94,14 +109,14 @@ export async function removeTimeAway(
   id: string,
   withdraw: boolean,
 ): Promise<void> {
-  const range = found(
-    await change.tx.optional<DateRange>(sql`
+  const { byAdmin, ...range } = found(
+    await change.tx.optional<DateRange & { byAdmin: boolean }>(sql`
       delete from time_away where id = ${id} and user_id = ${caller.id}
-      returning first_day as from, last_day as to`),
+      returning first_day as from, last_day as to, by_admin`),
   );
   change.gapsToReview.push(couldTake(caller, range));
   publishTimeAway(change.tx, caller);
-  await takeBackNews(change.tx, caller, id);
+  if (byAdmin) await tellAdmins(change, caller, 'coach_back', { ...range, id });
   if (!withdraw) return;
   const open = sql`${ledDuring(caller, range)} and s.swap_id is not null and not ${coachIsAway}`;
   await withdrawSwaps(change, await sessionsWhere(change.tx, open));

@@ -2,6 +2,7 @@ import type { CoachOverview } from '@inhopp/contract/coachPage';
 import { limits } from '@inhopp/contract/limits';
 import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
+import { isNeedless } from '../schedule/leaveRequests';
 import { ledBy } from '../schedule/records';
 import { atAdminsGyms, timeAwaySeenBy, type Parties } from '../schedule/sickLeave';
 import { notStarted } from '../schedule/storedSessions';
@@ -21,6 +22,7 @@ export async function overviewOf(db: Queries, parties: Parties): Promise<CoachOv
       sql`select record from sessions s where ${ledBy(coach)} and ${inOutlook} order by s.starts_at`,
     ),
     timeAway: await timeAwaySeenBy(db, parties, sql`a.last_day >= ${await todayFor(db, coach)}`),
+    needlessSwaps: await db.run(sql`select from sessions s where ${isNeedless(coach)}`),
     usualWeek: await usualWeekOf(db, coach.id),
   };
 }

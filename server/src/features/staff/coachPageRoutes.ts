@@ -5,16 +5,11 @@ import { route, writeRoute, type Route } from '../../platform/http/route';
 import { found } from '../../platform/problem';
 import { changeSchedule } from '../schedule/change';
 import { coverWhere } from '../schedule/cover';
+import { withdrawNeedless } from '../schedule/leaveRequests';
 import { countFutureSessions } from '../schedule/people';
-import {
-  atAdminsGyms,
-  endLeave,
-  enterLeave,
-  type Leave,
-  type Parties,
-} from '../schedule/sickLeave';
+import { atAdminsGyms, endLeave, enterLeave, type Parties } from '../schedule/sickLeave';
 import { successorsFor } from '../schedule/succession';
-import { ledDuring } from '../schedule/timeAway';
+import { ledDuring, type Leave } from '../schedule/timeAway';
 import { seriesLedBy } from '../schedule/weeklyClasses';
 import { overviewOf } from './coachOverview';
 import { findCoach, lockAsAdmin } from './permissions';
@@ -54,6 +49,12 @@ export const coachPageRoutes: Route[] = [
   writeRoute('DELETE /admin/time-away/:id', async ({ tx, caller, params }) => {
     const [parties, leave] = await findLeave(tx, caller, params.id);
     await changeSchedule(tx, caller, (change) => endLeave(change, parties, leave));
+  }),
+
+  writeRoute('DELETE /admin/coaches/:id/needless-swaps', async ({ tx, caller, params }) => {
+    const admin = await lockAsAdmin(tx, caller);
+    const coach = atAdminsGyms({ admin, coach: await findCoach(tx, admin, params.id) });
+    await changeSchedule(tx, admin, (change) => withdrawNeedless(change, coach));
   }),
 
   route('POST /admin/coaches/:id/workload', async ({ db, caller, params, body: { gymIds } }) => {

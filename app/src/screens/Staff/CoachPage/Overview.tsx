@@ -13,6 +13,7 @@ import { firstName } from '@/utils/firstName';
 import { ClassRow } from '../ClassRow';
 import { ComingSessions } from './ComingSessions';
 import { LeaveCard } from './LeaveCard';
+import { NeedlessSwaps } from './NeedlessSwaps';
 
 function RegularClasses({ regularClasses }: CoachOverview): ReactElement {
   const { t } = useTranslation();
@@ -77,6 +78,9 @@ export function Overview({
             {overview.timeAway.map((period) => (
               <LeaveCard key={period.id} coach={coach} period={period} />
             ))}
+            {overview.needlessSwaps > 0 && (
+              <NeedlessSwaps coach={coach} count={overview.needlessSwaps} />
+            )}
             <RegularClasses {...overview} />
             <ComingSessions sessions={overview.sessions} />
           </Stack>
