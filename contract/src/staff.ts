@@ -42,6 +42,10 @@ export type Invite = z.infer<typeof inviteSchema>;
 const successorSchema = z.object({ seriesId: id, gymId: id, coachId: id });
 export type Successor = z.infer<typeof successorSchema>;
 
+const successors = list(successorSchema, limits.successors).describe(
+  'Who gets their weeks of a series at a gym that they leave, where free and not away',
+);
+
 const coachEditSchema = z
   .object({
     name,
@@ -52,9 +56,7 @@ const coachEditSchema = z
     adminGymIds: ids.describe("Which of their gyms they run. Only the caller's own gyms change"),
     add: membershipSchema.partial().describe('Changes the lists without replacing them'),
     remove: membershipSchema.partial(),
-    successors: list(successorSchema, limits.successors).describe(
-      'Who gets their weeks of a series at a gym that they leave, where free and not away',
-    ),
+    successors,
   })
   .partial();
 export type CoachEdit = z.infer<typeof coachEditSchema>;
@@ -135,6 +137,7 @@ export const staffCalls = {
   'DELETE /admin/coaches/:id': {
     summary: "Withdraw an unused invite from the caller's gyms. With no other gym, it is erased",
     access: 'admin',
+    body: z.object({ successors }).partial(),
   },
   'POST /admin/coaches/:id/workload': {
     summary: 'What would lose this coach if they left these gyms. Writes nothing',

@@ -1,5 +1,12 @@
 import type { User } from '@inhopp/contract/directory';
-import type { CoachEdit, Invite, PasswordDelivery, PasswordRenewal } from '@inhopp/contract/staff';
+import { mayResendInvite } from '@inhopp/contract/rights';
+import type {
+  CoachEdit,
+  Invite,
+  PasswordDelivery,
+  PasswordRenewal,
+  Successor,
+} from '@inhopp/contract/staff';
 import { coachesApi } from '@/api/services/coaches';
 import { withoutId } from '@/utils/lists';
 import { putPerson } from './directory';
@@ -14,6 +21,9 @@ export function statusOf({ active, hasSignedIn }: User): (typeof coachStatuses)[
   if (!active) return 'deactivated';
   return hasSignedIn ? 'active' : 'invited';
 }
+
+export const canResend = (me: User, coach: User): boolean =>
+  statusOf(coach) === 'invited' && mayResendInvite(me, coach);
 
 function putCoach(coach: User): void {
   coaches.patch((held) => held.map((row) => (row.id === coach.id ? { ...row, ...coach } : row)));
@@ -43,12 +53,9 @@ export async function editCoach(id: string, edit: CoachEdit): Promise<void> {
   putCoach(await coachesApi.edit(id, edit));
 }
 
-export const countFutureSessions = async (id: string, gymIds: string[]): Promise<number> =>
-  (await coachesApi.workload(id, gymIds)).futureSessions;
-
 export const dropCoach = (id: string): void => coaches.patch((held) => withoutId(held, id));
 
-export async function removeInvite(id: string): Promise<void> {
-  await coachesApi.removeInvite(id);
+export async function removeInvite(id: string, successors: Successor[]): Promise<void> {
+  await coachesApi.removeInvite(id, successors);
   dropCoach(id);
 }

@@ -5,6 +5,7 @@ import type {
   Invite,
   PasswordDelivery,
   PasswordRenewal,
+  Successor,
   Workload,
 } from '@inhopp/contract/staff';
 import { request } from '../client';
@@ -15,8 +16,8 @@ export const coachesApi = {
     request('POST /admin/coaches', { body, idempotencyKey }),
   edit: (id: string, body: CoachEdit): Promise<User> =>
     request('PATCH /admin/coaches/:id', { params: { id }, body }),
-  removeInvite: (id: string): Promise<void> =>
-    request('DELETE /admin/coaches/:id', { params: { id } }),
+  removeInvite: (id: string, successors: Successor[]): Promise<void> =>
+    request('DELETE /admin/coaches/:id', { params: { id }, body: { successors } }),
   workload: (id: string, gymIds: string[]): Promise<Workload> =>
     request('POST /admin/coaches/:id/workload', { params: { id }, body: { gymIds }, once: true }),
   renewPassword: (id: string, body: PasswordRenewal): Promise<PasswordDelivery> =>

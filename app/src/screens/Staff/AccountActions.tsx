@@ -1,5 +1,5 @@
 import type { User } from '@inhopp/contract/directory';
-import { managesAccount, mayResendInvite } from '@inhopp/contract/rights';
+import { managesAccount, mayResendInvite, runsGym } from '@inhopp/contract/rights';
 import type { Successor } from '@inhopp/contract/staff';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { ListCard } from '@/components/common';
 import { OnlineRow } from '@/components/features/frame/OnlineRow';
 import { useAction } from '@/hooks/forms/useAction';
 import { useConfirmedAction } from '@/hooks/forms/useConfirmedAction';
-import { countFutureSessions, editCoach, removeInvite, removeTwoStep } from '@/store/coaches';
+import { editCoach, removeInvite, removeTwoStep } from '@/store/coaches';
 import { toast } from '@/store/feedback';
 import { useMe } from '@/store/signIn';
 import { LeavingSheet } from './LeavingSheet';
@@ -27,7 +27,7 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
   const isShared = !managesAccount(me, coach);
   const mayResend = mayResendInvite(me, coach);
   const [renaming, setRenaming] = useState(false);
-  const [leaving, setLeaving] = useState(false);
+  const [leaving, setLeaving] = useState<'deactivate' | 'removeInvite'>();
   const row = { disabled: isShared, chevron: false };
   const instead = (action: 'newPassword' | 'twoStepOff' | 'deactivate'): string | undefined =>
     isShared ? t(`coaches.instead.${action}`) : undefined;
@@ -49,7 +49,7 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
   async function deactivate(successors: Successor[]): Promise<void> {
     await editCoach(id, { active: false, successors });
     toast.success(t('coaches.deactivate.done', { name }));
-    setLeaving(false);
+    setLeaving(undefined);
   }
 
   const reactivation = useAction(async () => {
@@ -57,23 +57,11 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
     toast.success(t('coaches.reactivate.done', { name }));
   });
 
-  const removal = useConfirmedAction(
-    async () => {
-      const count = await countFutureSessions(id, me.adminGymIds);
-      const outcome = t(isShared ? 'coaches.removeInvite.shared' : 'coaches.removeInvite.text');
-      return {
-        title: t('coaches.removeInvite.title', { name }),
-        text: `${outcome} ${t('coaches.sessionsFreed', { count })}`,
-        confirmLabel: t('common.remove'),
-        danger: true,
-      };
-    },
-    async () => {
-      await removeInvite(id);
-      toast.success(t('coaches.removeInvite.done'));
-      onRemoved();
-    },
-  );
+  async function remove(successors: Successor[]): Promise<void> {
+    await removeInvite(id, successors);
+    toast.success(t('coaches.removeInvite.done'));
+    onRemoved();
+  }
 
   return (
     <>
@@ -131,7 +119,7 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
             tone="red"
             title={t('coaches.deactivate.action')}
             detail={instead('deactivate')}
-            onPress={() => setLeaving(true)}
+            onPress={() => setLeaving('deactivate')}
           />
         )}
         {!active && (
@@ -151,8 +139,7 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
             tone="red"
             title={t('coaches.removeInvite.action')}
             chevron={false}
-            busy={removal.busy}
-            onPress={removal.run}
+            onPress={() => setLeaving('removeInvite')}
           />
         )}
       </ListCard>
@@ -169,12 +156,20 @@ export function AccountActions({ coach, onRemoved }: Props): ReactElement {
       {leaving && (
         <LeavingSheet
           coachId={id}
-          gymIds={coach.gymIds}
-          title={t('coaches.deactivate.title', { name })}
-          text={t('coaches.deactivate.text', { name })}
-          confirmLabel={t('coaches.deactivate.action')}
-          onConfirm={deactivate}
-          onClose={() => setLeaving(false)}
+          gymIds={coach.gymIds.filter((gymId) => runsGym(me, gymId))}
+          title={t(`coaches.${leaving}.title`, { name })}
+          {...(leaving === 'deactivate'
+            ? {
+                text: t('coaches.deactivate.text', { name }),
+                confirmLabel: t('coaches.deactivate.action'),
+                onConfirm: deactivate,
+              }
+            : {
+                text: t(`coaches.removeInvite.${isShared ? 'shared' : 'text'}`),
+                confirmLabel: t('common.remove'),
+                onConfirm: remove,
+              })}
+          onClose={() => setLeaving(undefined)}
         />
       )}
       {newPassword.sheet}

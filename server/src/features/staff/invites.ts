@@ -1,5 +1,5 @@
 import type { User } from '@inhopp/contract/directory';
-import type { Invite, Membership, PasswordDelivery } from '@inhopp/contract/staff';
+import type { Invite, Membership, PasswordDelivery, Successor } from '@inhopp/contract/staff';
 import { intersection, uniq } from 'es-toolkit';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
@@ -64,10 +64,15 @@ export async function inviteCoaches(
 }
 
 /** Another gym's invite to the same person stands. Without one, nothing of them is kept. */
-export async function removeInvite(tx: Transaction, caller: Member, id: string): Promise<void> {
+export async function removeInvite(
+  tx: Transaction,
+  caller: Member,
+  id: string,
+  successors?: Successor[],
+): Promise<void> {
   const admin = await lockAsAdmin(tx, caller);
   if ((await findCoach(tx, admin, id)).hasSignedIn) throw new Problem('invite_used');
-  const { gymIds, email } = await editCoach(tx, admin, id, { gymIds: [] });
+  const { gymIds, email } = await editCoach(tx, admin, id, { gymIds: [], successors });
   if (gymIds.length > 0) return;
   await deleteAttempts(tx, email);
   await eraseStoredAnswers(tx, admin.chainId);

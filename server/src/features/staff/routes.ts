@@ -35,8 +35,8 @@ export const staff: Feature = {
       editCoach(tx, caller, params.id, body),
     ),
 
-    writeRoute('DELETE /admin/coaches/:id', ({ tx, caller, params }) =>
-      removeInvite(tx, caller, params.id),
+    writeRoute('DELETE /admin/coaches/:id', ({ tx, caller, params, body }) =>
+      removeInvite(tx, caller, params.id, body.successors),
     ),
 
     ...coachPageRoutes,
