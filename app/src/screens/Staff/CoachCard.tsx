@@ -1,15 +1,13 @@
-import { mayResendInvite } from '@inhopp/contract/rights';
 import type { Coach } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Avatar, Caption, Card, Icon, Pill, Row, Stack, Text, TextLink } from '@/components/common';
+import { Avatar, Caption, Card, Icon, Pill, Row, Stack, Text } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
-import { useOnline } from '@/hooks/common/useOnline';
 import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
-import { statusOf } from '@/store/coaches';
+import { canResend } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
 import { CoachMarks } from './CoachMarks';
 import { ReachLine } from './Reach';
+import { ResendLink } from './ResendLink';
 
 interface Props {
   coach: Coach;
@@ -18,19 +16,10 @@ interface Props {
 }
 
 export function CoachCard({ coach, onPress, onResend }: Props): ReactElement {
-  const { t } = useTranslation();
-  const online = useOnline();
   const narrow = useNarrowLayout();
   const me = useMe();
   const concepts = useDirectory().concepts.filter(({ id }) => coach.conceptIds.includes(id));
-  const resend = statusOf(coach) === 'invited' && mayResendInvite(me, coach) && (
-    <TextLink
-      label={t('coaches.resend.confirm')}
-      aria-label={`${t('coaches.resend.confirm')}: ${coach.name}`}
-      disabled={!online}
-      onPress={onResend}
-    />
-  );
+  const resend = canResend(me, coach) && <ResendLink coach={coach} onPress={onResend} />;
 
   return (
     <Card compact onPress={onPress} action={!narrow && resend} footer={narrow && resend}>

@@ -7,7 +7,6 @@ import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { coachStatuses, statusOf } from '@/store/coaches';
 import { sortedByName } from '@/utils/lists';
 import { CoachCard } from './CoachCard';
-import { useNewPassword } from './useNewPassword';
 
 interface Heading {
   id: ReturnType<typeof statusOf>;
@@ -19,6 +18,7 @@ interface Props {
   above?: ReactElement;
   empty: ReactElement;
   onOpen: (coach: Coach) => void;
+  onResend: (coach: Coach) => void;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -28,33 +28,32 @@ const underHeadings = (coaches: Coach[]): (Heading | Coach)[] =>
     return group.length > 0 ? [{ id: status, count: group.length }, ...group] : [];
   });
 
-export function CoachList({ coaches, above, empty, onOpen, onRefresh }: Props): ReactElement {
+export function CoachList({
+  coaches,
+  above,
+  empty,
+  onOpen,
+  onResend,
+  onRefresh,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const pull = usePullToRefresh(onRefresh);
-  const newPassword = useNewPassword();
 
   return (
-    <>
-      <FlatList
-        data={underHeadings(coaches)}
-        contentContainerStyle={listContent}
-        keyboardShouldPersistTaps="handled"
-        {...pull}
-        ListHeaderComponent={above}
-        ListEmptyComponent={empty}
-        renderItem={({ item }) =>
-          'count' in item ? (
-            <SectionTitle title={t(`coaches.groups.${item.id}`)} detail={String(item.count)} />
-          ) : (
-            <CoachCard
-              coach={item}
-              onPress={() => onOpen(item)}
-              onResend={() => newPassword.ask(item)}
-            />
-          )
-        }
-      />
-      {newPassword.sheet}
-    </>
+    <FlatList
+      data={underHeadings(coaches)}
+      contentContainerStyle={listContent}
+      keyboardShouldPersistTaps="handled"
+      {...pull}
+      ListHeaderComponent={above}
+      ListEmptyComponent={empty}
+      renderItem={({ item }) =>
+        'count' in item ? (
+          <SectionTitle title={t(`coaches.groups.${item.id}`)} detail={String(item.count)} />
+        ) : (
+          <CoachCard coach={item} onPress={() => onOpen(item)} onResend={() => onResend(item)} />
+        )
+      }
+    />
   );
 }

@@ -7,15 +7,18 @@ import { Table, type Column } from '@/components/common/Table';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useTextWidth } from '@/hooks/layout/useWideLayout';
 import { useToday } from '@/hooks/time/useNow';
-import { statusOf } from '@/store/coaches';
+import { canResend, statusOf } from '@/store/coaches';
+import { useMe } from '@/store/signIn';
 import { layout } from '@/theme';
 import { namesOf, sortedByName } from '@/utils/lists';
 import { awaySoon, CoachMarks } from './CoachMarks';
 import { ReachCell } from './Reach';
+import { ResendLink } from './ResendLink';
 
 interface Props {
   coaches: Coach[];
   onOpen: (coach: Coach) => void;
+  onResend: (coach: Coach) => void;
 }
 
 const nothing = '–';
@@ -36,9 +39,10 @@ function ConceptPills({ concepts }: { concepts: Concept[] }): ReactElement {
   );
 }
 
-export function CoachTable({ coaches, onOpen }: Props): ReactElement {
+export function CoachTable({ coaches, onOpen, onResend }: Props): ReactElement {
   const { t } = useTranslation();
   const { adminGyms, concepts } = useDirectory();
+  const me = useMe();
   const today = useToday();
   const roomy = useTextWidth() >= layout.table.allColumnsFrom;
   const gymsOf = ({ gymIds }: Coach): string =>
@@ -103,7 +107,7 @@ export function CoachTable({ coaches, onOpen }: Props): ReactElement {
     {
       key: 'status',
       title: t('coachPage.columns.status'),
-      share: 15,
+      share: roomy ? 21 : 15,
       sortBy: (coach) => statusOrder.indexOf(awaySoon(coach, today) ? 'away' : statusOf(coach)),
       render: (coach) => (
         <Row gap="xs" wrap>
@@ -112,6 +116,7 @@ export function CoachTable({ coaches, onOpen }: Props): ReactElement {
           ) : (
             <Pill label={t('coaches.status.deactivated')} />
           )}
+          {canResend(me, coach) && <ResendLink coach={coach} onPress={() => onResend(coach)} />}
         </Row>
       ),
     },

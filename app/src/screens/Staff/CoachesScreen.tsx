@@ -12,6 +12,7 @@ import { layout } from '@/theme';
 import { CoachList } from './CoachList';
 import { CoachTable } from './CoachTable';
 import { useCoachFilters } from './useCoachFilters';
+import { useNewPassword } from './useNewPassword';
 import { useUnusedInvites } from './useUnusedInvites';
 
 export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactElement {
@@ -20,6 +21,7 @@ export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactEleme
   const query = useResource(coaches);
   const { searchField, pills, matches } = useCoachFilters();
   const invites = useUnusedInvites(query.data ?? []);
+  const newPassword = useNewPassword();
   // For someone who is invited or has left, what there is to do concerns the account.
   const open = (coach: Coach): void =>
     navigation.navigate('Coach', {
@@ -64,11 +66,20 @@ export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactEleme
           {invites.card}
           <Loaded query={query}>
             {(all) =>
-              all.some(matches) ? <CoachTable coaches={all.filter(matches)} onOpen={open} /> : empty
+              all.some(matches) ? (
+                <CoachTable
+                  coaches={all.filter(matches)}
+                  onOpen={open}
+                  onResend={newPassword.ask}
+                />
+              ) : (
+                empty
+              )
             }
           </Loaded>
         </Stack>
         {invites.sheet}
+        {newPassword.sheet}
       </Page>
     );
 
@@ -92,11 +103,13 @@ export function CoachesScreen({ navigation }: RouteProps<'Coaches'>): ReactEleme
             above={invites.card}
             empty={empty}
             onOpen={open}
+            onResend={newPassword.ask}
             onRefresh={query.refresh}
           />
         )}
       </Loaded>
       {invites.sheet}
+      {newPassword.sheet}
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SearchField } from '@/components/common';
 import { FilterPill } from '@/components/common/FilterPill';
 import { useDirectory, type Names } from '@/hooks/common/useDirectory';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 
 interface CoachFilters {
   searchField: ReactElement;
@@ -25,6 +26,7 @@ function isFound(coach: Coach, search: string, names: Names): boolean {
 export function useCoachFilters(): CoachFilters {
   const { t } = useTranslation();
   const names = useDirectory();
+  const narrow = useNarrowLayout();
   const [search, setSearch] = useState('');
   const sought = useDeferredValue(search);
   const [chosenGymId, setGymId] = useState<string | null>(null);
@@ -45,6 +47,7 @@ export function useCoachFilters(): CoachFilters {
       <>
         {names.adminGyms.length > 1 && (
           <FilterPill
+            brief={narrow}
             label={t('gyms.gym')}
             allLabel={t('coachPage.allGyms')}
             icon="gym"
@@ -55,6 +58,7 @@ export function useCoachFilters(): CoachFilters {
           />
         )}
         <FilterPill
+          brief={narrow}
           label={t('coachPage.concept')}
           allLabel={t('coachPage.allConcepts')}
           icon="star"

@@ -1,4 +1,3 @@
-import { mayResendInvite } from '@inhopp/contract/rights';
 import type { Coach } from '@inhopp/contract/staff';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card, IconCircle, Row, Stack, Text, TextLink } from '@/components/common';
 import { useOnline } from '@/hooks/common/useOnline';
 import { useConfirmedAction } from '@/hooks/forms/useConfirmedAction';
-import { statusOf } from '@/store/coaches';
+import { canResend } from '@/store/coaches';
 import { toast } from '@/store/feedback';
 import { remindAll } from '@/store/invites';
 import { useMe } from '@/store/signIn';
@@ -23,9 +22,7 @@ export function useUnusedInvites(coaches: Coach[]): { card?: ReactElement; sheet
   const me = useMe();
   const online = useOnline();
   const [slipsFor, setSlipsFor] = useState<string[]>();
-  const unused = coaches.filter(
-    (each) => statusOf(each) === 'invited' && mayResendInvite(me, each),
-  );
+  const unused = coaches.filter((each) => canResend(me, each));
   const stuck = unused.filter(({ inviteState }) => inviteState && inviteState !== 'sending');
   const count = unused.filter(({ inviteState }) => inviteState !== 'sending').length;
 

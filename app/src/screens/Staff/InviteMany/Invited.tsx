@@ -33,13 +33,20 @@ export function Invited({ saved }: { saved: SavedStaffList }): ReactElement {
   const { coachIds, byMail, joined, leftOut } = saved;
   const total = coachIds.length;
   const [slipsFor, setSlipsFor] = useState(byMail || total === 0 ? undefined : coachIds);
+  const [onPaper, setOnPaper] = useState<string[]>([]);
 
   const ids = new Set(coachIds);
   const invited = useResource(coaches).data?.filter(({ id }) => ids.has(id)) ?? [];
   const inState = (state: Coach['inviteState']): Coach[] =>
     invited.filter(({ inviteState }) => inviteState === state);
-  const sent = inState(null).length;
+  const reached = inState(null);
+  const sent = reached.filter(({ id }) => !onPaper.includes(id)).length;
   const failed = sortedByName(inState('failed'));
+
+  function makeSlips(stuck: string[]): void {
+    setOnPaper([...onPaper, ...stuck]);
+    setSlipsFor(stuck);
+  }
 
   return (
     <Page footer={<Button label={t('common.done')} paused={justShown} onPress={goBack} />}>
@@ -70,7 +77,7 @@ export function Invited({ saved }: { saved: SavedStaffList }): ReactElement {
       {byMail && total > 0 && (
         <Card gap="sm">
           <Meter label={t('invites.done.sent', { sent, count: total })} done={sent} total={total} />
-          <Caption>{sent + failed.length < total && t('invites.done.mayLeave')}</Caption>
+          <Caption>{reached.length + failed.length < total && t('invites.done.mayLeave')}</Caption>
         </Card>
       )}
       {(['delayed', 'needs_slip', 'failed'] as const).map((state) => {
@@ -82,7 +89,7 @@ export function Invited({ saved }: { saved: SavedStaffList }): ReactElement {
               key={state}
               kind={state === 'failed' ? 'error' : 'warning'}
               text={t(`invites.done.${state}`, { count: stuck.length })}
-              action={{ label: t('invites.slips.make'), onPress: () => setSlipsFor(stuck) }}
+              action={{ label: t('invites.slips.make'), onPress: () => makeSlips(stuck) }}
             />
           )
         );
