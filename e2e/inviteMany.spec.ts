@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { callerFor } from '../dev/caller';
 import { countPresses, expect, expectAccessible, passwordIn, test } from './support';
+import { choose } from './support/planning';
+import { press } from './support/schedule';
 
 const teamOf = (count: number) =>
   range(count).map((index) => ({
@@ -81,4 +83,42 @@ test('without mail, a file gives slips, even when an answer is lost', async ({
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await page.close();
   });
+});
+
+test('the review turns names round, matches an unknown gym and adds a concept', async ({
+  gym,
+  openAs,
+}) => {
+  const [{ email }, other] = teamOf(2);
+  const page = await openAs(gym.admin, 'invite-many');
+  await page
+    .getByRole('textbox', { name: 'Or paste the rows' })
+    .fill(
+      `;;Email;Concepts;Gym\nBerg;Åsa;${email};Boxfit, Cykel;Söder\nEk;Bo;${other.email};Yoga;`,
+    );
+  await press(page, 'Review the list');
+  await expect(page.getByText('1 row has a problem')).toBeVisible();
+
+  await page.getByRole('switch', { name: 'The list has last names first' }).click();
+  await expect(page.getByText('The first row is read as Åsa Berg')).toBeVisible();
+  await press(page, /^Söder/);
+  await choose(page, gym.name);
+  await press(page, /^Cykel/);
+  await choose(page, 'Spinning');
+  await press(page, /^Boxfit/);
+  await choose(page, 'Add it as a concept now');
+  await expect(page.getByRole('button', { name: /^Boxfit/ })).toHaveCount(0);
+  await press(page, 'Invite 2 coaches');
+
+  await expect(page.getByText('2 coaches added')).toBeVisible();
+  const { concepts } = await gym.admin.api('GET /directory');
+  const idOf = (wanted: string) => concepts.find(({ name }) => name === wanted).id;
+  expect(await gym.admin.api('GET /admin/coaches')).toContainEqual(
+    expect.objectContaining({
+      email,
+      name: 'Åsa Berg',
+      gymIds: [gym.id],
+      conceptIds: [idOf('Boxfit'), idOf('Spinning')],
+    }),
+  );
 });

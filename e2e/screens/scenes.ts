@@ -5,7 +5,7 @@ import { conversation } from '../support/chat';
 import { inDays } from '../support/days';
 import { android, iPhone, offerInstall } from '../support/webPush';
 import type { Viewer } from './casts';
-import { reopenOn, select, tap, type, upload, type Step } from './steps';
+import { reopenOn, select, shown, tap, type, upload, type Step } from './steps';
 import { texts } from './wording';
 
 /** A `:name` in the path is an id from casts.ts. */
@@ -40,6 +40,16 @@ const staffList = upload('invites.source.choose', 'team.csv', [
   'Eva Lind;eva.example.com;;;1979',
   `Omar Haddad;${emailOf('Omar')};;;1990`,
 ]);
+// Nobody is added twice, and the mail server refuses the second address.
+const inviteTwo: Step[] = [
+  (...visit) =>
+    upload('invites.source.choose', 'team.csv', [
+      `Ylva Sjöberg;ylva${randomInt(1e6)}@example.com`,
+      `Örjan Öst;orjan${randomInt(1e6)}@example.invalid`,
+    ])(...visit),
+  tap(/^(Invite|Bjud in) 2/),
+  shown('invites.slips.make'),
+];
 const wallChart = upload('timetable.file.choose', 'wall.csv', [
   'Spring timetable',
   `Time,${[120, 121, 122].map((days) => new Date(inDays(days)).toUTCString().slice(5, 11))}`,
@@ -266,6 +276,9 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     list: ['admin', 'invite-many'],
     review: ['admin', 'invite-many', staffList],
     rows: ['admin', 'invite-many', staffList, tap('invites.review.all')],
+    unknown: ['admin', 'invite-many', staffList, tap(/^Boxfit/)],
+    added: ['admin', 'invite-many', ...inviteTwo],
+    slips: ['admin', 'invite-many', ...inviteTwo, tap('invites.slips.make')],
   },
   Gyms: {
     list: ['admin', 'gyms'],

@@ -33,6 +33,12 @@ export const type =
     await field.blur();
   };
 
+/** Waits for what the server does in the background. */
+export const shown =
+  (label: Label): Step =>
+  (page, language) =>
+    page.getByText(wording(label, language)).waitFor();
+
 export const upload =
   (label: Label, name: string, lines: string[]): Step =>
   async (page, language) => {
