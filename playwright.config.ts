@@ -3,13 +3,17 @@ import { defineConfig } from '@playwright/test';
 import { findHeadlessShell } from './dev/chromium';
 import { REPORTS } from './scripts/checks/list';
 
+const allScenes = 'screens.spec.ts';
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // Each worker has a browser, a server and a database.
-  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
+  workers: Math.max(2, availableParallelism()),
+  // The longest test starts first, so that the others run beside it.
+  projects: [{ name: 'scenes', testMatch: allScenes }, { testIgnore: allScenes }],
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: [['list'], ['json', { outputFile: `${REPORTS}/browser.json` }]],

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 const named = (suffix: string): string => `{server,contract}/**/*.${suffix}.ts`;
@@ -7,6 +8,8 @@ export default defineConfig({
     globalSetup: ['dev/vitestCertificate.ts', 'dev/vitestScratch.ts'],
     // A worker loads the server's modules once, and not for each file.
     isolate: false,
+    // Many tests wait for a timer or another process.
+    maxWorkers: availableParallelism() + 1,
     restoreMocks: true,
     testTimeout: 120_000,
     hookTimeout: 180_000,

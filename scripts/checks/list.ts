@@ -25,6 +25,7 @@ const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-
 export const CHECKS: Check[] = [
   { name: 'Lint', command: 'npm run -s lint', quick: true },
   { name: 'Types', command: 'npm run -s types', quick: true },
+  { name: 'Build', command: 'tsx scripts/build.ts --quick', quick: false },
   { name: 'Import rules', command: 'npm run -s imports', quick: true },
   { name: 'Unused code', command: 'npm run -s unused', quick: true },
   ...['ios', 'android'].map((platform) => ({
@@ -48,7 +49,7 @@ export const SUITES: Suite[] = [
   serverSuite('Server on the embedded database', 'embedded', false),
   {
     name: 'App on the iOS and Android presets',
-    command: `jest --json --outputFile=../${REPORTS}/app.json`,
+    command: `jest --maxWorkers=100% --json --outputFile=../${REPORTS}/app.json`,
     cwd: 'app',
     report: 'app.json',
     quick: false,
