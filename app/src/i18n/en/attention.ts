@@ -19,6 +19,6 @@ export const attention = {
     all_declined: 'Everyone who could lead {{concept}} then has said no, or is away or busy.',
     all_away: 'Everyone who could lead {{concept}} then is away or usually busy.',
   },
-  none: 'Every class has a coach',
-  noneHint: 'Nothing in the next {{days}} days is unstaffed or waiting for a swap.',
+  none: 'The next {{days}} days are covered',
+  noneHint: 'No session in them is unstaffed or waiting for a swap.',
 };

@@ -22,6 +22,6 @@ export const attention: typeof english = {
     all_declined: 'De som hade kunnat leda {{concept}} har tackat nej, är borta eller är upptagna.',
     all_away: 'De som hade kunnat leda {{concept}} är borta eller brukar inte kunna då.',
   },
-  none: 'Alla pass har en instruktör',
-  noneHint: 'Inget pass de närmaste {{days}} dagarna saknar instruktör eller väntar på vikarie.',
+  none: 'Inga luckor inom {{days}} dagar',
+  noneHint: 'Inget av de passen saknar instruktör eller väntar på vikarie.',
 };

@@ -7,6 +7,8 @@ import { AssignSheet } from '@/components/features/planning/AssignSheet';
 import { DayList } from '@/components/features/schedule/DayList';
 import { useAttention } from '@/hooks/planning/useAttention';
 import type { RouteProps } from '@/navigation/types';
+import { laterGaps } from '@/store/attention';
+import { useResource } from '@/store/loader';
 import { useHeldSession } from '@/store/sessions';
 import { CoverRow } from './CoverRow';
 import { LaterList } from './LaterList';
@@ -21,6 +23,7 @@ export function AttentionScreen({ route, navigation }: RouteProps<'Attention'>):
   const [assigning, setAssigning] = useState<Assigning>();
   const held = useHeldSession(assigning?.session.id);
   const days = limits.upcomingDays;
+  const later = useResource(laterGaps, query.data?.length === 0 ? undefined : null).data?.items[0];
 
   const periods = (
     <Segments
@@ -54,8 +57,12 @@ export function AttentionScreen({ route, navigation }: RouteProps<'Attention'>):
           empty={{
             icon: 'check-circle',
             hue: 'green',
-            title: t('attention.none'),
-            text: t('attention.noneHint', { days }),
+            title: t('attention.none', { days }),
+            text: t('attention.noneHint'),
+            action: later && {
+              label: t('attention.gapsLater'),
+              onPress: () => navigation.setParams({ show: 'later' }),
+            },
           }}
         >
           {(cover) => (

@@ -273,6 +273,7 @@ test('an assigned session leaves Needs attention before the list is fetched agai
   server.on('GET /admin/attention', () => [
     { session, candidates: [aCandidate(hugo)], whyNobody: null },
   ]);
+  server.on('GET /admin/attention/later', () => []);
   server.on('PATCH /sessions/:id', () => [takenBy(hugo, session)]);
   await openApp('Attention');
   server.hold('GET /admin/attention');
@@ -281,7 +282,7 @@ test('an assigned session leaves Needs attention before the list is fetched agai
   await tap('Assign Hugo Ek');
 
   expect(bodiesOf('PATCH /sessions/:id')).toEqual([{ coachId: hugo.id, scope: 'one' }]);
-  expect(screen.getByText('Every class has a coach')).toBeTruthy();
+  expect(screen.getByText('The next 14 days are covered')).toBeTruthy();
 });
 
 test('a gap in a series that has a coach later on is assigned for that week alone', async () => {
