@@ -11,6 +11,7 @@ import { planSchema } from './plans';
 import { sessionsSchema } from './sessions';
 import { answerSchema, swapSchema, timeAwaySchema } from './swaps';
 import { usualWeekSchema } from './usualWeek';
+import { batchSchema } from './timetableBatches';
 
 export const profileSchema = z
   .object({ name, language: z.enum(languages), phone: phone.nullable(), sharesPhone: z.boolean() })
@@ -53,6 +54,7 @@ const ownDataSchema = z.object({
   notificationPrefs: notificationCalls['GET /me/notification-prefs'].answer,
   devices: z.array(z.object({ platform: z.string(), updatedAt: instant })),
   calendarLinks: z.array(calendarLinkSchema.omit({ url: true })),
+  timetableBatches: z.array(batchSchema).describe('The imports and copies that I have made'),
   gyms: z.array(gymSchema).describe('The names behind the ids above'),
   concepts: z.array(conceptSchema),
 });

@@ -7,7 +7,7 @@ import { workbookType } from './mediaTypes';
 import { rowProblems, type RowProblemCode } from './rowProblems';
 import { dateRangeSchema } from './sessions';
 import { place, readingChoices, readingSchema } from './timetableReading';
-import { missingSchema, reviewChoices, rowChangeSchema } from './timetableReview';
+import { missingSchema, reviewChoices, rowChangeSchema, rowKeepsSchema } from './timetableReview';
 
 export const rowWarnings = [
   'closed',
@@ -87,10 +87,12 @@ const rowSchema = z.object({
     }),
   ),
   change: rowChangeSchema.optional(),
+  keeps: rowKeepsSchema.optional(),
+  cancelled: z.array(localDate).optional().describe('Those of `existing` that stay cancelled'),
   leftOut: z.boolean().optional(),
   sessionId: id.optional().describe('In a copy, the session that the row is made from'),
   note: z
-    .enum(['retired', 'ended', 'cancelled', 'coachLeft', 'single'])
+    .enum(['retired', 'ended', 'cancelled', 'coachLeft', 'takenOver', 'single'])
     .optional()
     .describe('In a copy, what is unusual about that session. The first three leave the row out'),
 });

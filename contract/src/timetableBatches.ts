@@ -4,7 +4,7 @@ import { id, instant } from './fields';
 import { dateRangeSchema, sessionSchema } from './sessions';
 import { reviewedVersion } from './timetableReview';
 
-const batchSchema = dateRangeSchema.extend({
+export const batchSchema = dateRangeSchema.extend({
   id,
   kind: z.enum(['import', 'copy']),
   gymIds: z.array(id),
@@ -28,8 +28,15 @@ const undoPreviewSchema = z.object({
   superseded: z
     .int()
     .describe('Those that stay as they are, since a later change stands in the way'),
+  conceptIds: z.array(id).describe('Those that it added. They are deleted unless they are in use'),
   touched: z
-    .array(z.object({ session: sessionSchema, how: z.enum(['taken', 'asked', 'changed', 'plan']) }))
+    .array(
+      z.object({
+        session: sessionSchema,
+        how: z.enum(['taken', 'asked', 'changed', 'plan']),
+        lost: z.boolean().describe('Undoing takes it away'),
+      }),
+    )
     .describe('The coming sessions that someone has done something with since'),
   version: z.string(),
 });

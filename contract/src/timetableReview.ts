@@ -45,12 +45,30 @@ export const rowChangeSchema = z
       .array(localDate)
       .describe('The weeks that keep a substitute, time or room of their own'),
     moved: z.boolean().describe('It was matched by likeness, and may be another class'),
+    lasting: z
+      .boolean()
+      .optional()
+      .describe('Dated rows make the same change to the rest of the series, so it becomes regular'),
     decision: decisionSchema,
   })
   .describe('How the schedule differs from the row');
 
+export const rowKeepsSchema = z
+  .object({
+    aspects: aspectsSchema,
+    values: weekValuesSchema,
+    dates: z.array(localDate).describe('Empty if it goes for every week'),
+  })
+  .describe(
+    'Where the schedule differs from the row and stays so: the cell is empty, the coach has ' +
+      'given the session away, or it has started',
+  );
+
 export const missingSchema = weekValuesSchema.extend({
   id: id.describe('Of the series, or of a single session'),
   dates: z.array(localDate),
+  covered: z
+    .boolean()
+    .describe('The file has its room, its concept and all its days. Else it may be only a part'),
 });
 export type MissingClass = z.infer<typeof missingSchema>;

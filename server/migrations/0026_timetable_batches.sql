@@ -6,8 +6,9 @@ create table timetable_batches (
   gym_ids uuid[] not null,
   first_day date not null,
   last_day date not null,
-  -- Undoing it empties these three.
+  -- Undoing it empties these four.
   added_ids uuid[] not null,
+  added_concept_ids uuid[] not null default '{}',
   -- Each session's own and regular values, before and after.
   changed jsonb not null,
   -- Each session as it was, with its history.

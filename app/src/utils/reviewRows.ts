@@ -21,3 +21,7 @@ export const withRowChoice = ({ rows = [] }: ImportChoices, choice: RowChoice): 
 export const hasUndecidedChange = (preview: TimetablePreview, choices: ImportChoices): boolean =>
   !choices.changed &&
   withChoices(preview, choices).some(({ change, choice }) => change && !choice.changed);
+
+/** Many files name no rooms, so a room that is kept is no reason to look at a row. */
+export const hasWarning = ({ warnings, note, keeps, cancelled }: TimetableRow): boolean =>
+  warnings.length > 0 || !!note || !!cancelled || !!keeps?.aspects.some((one) => one !== 'room');

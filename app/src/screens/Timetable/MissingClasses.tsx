@@ -16,8 +16,12 @@ interface Props {
   onChange: (ids: string[]) => void;
 }
 
-/** What the schedule has and the file lacks. Each stays unless it is ticked. */
-export function MissingClasses({ missing, value, onChange }: Props): ReactElement | null {
+function Group({
+  name,
+  missing,
+  value,
+  onChange,
+}: Props & { name: 'covered' | 'outside' }): ReactElement | null {
   const { t } = useTranslation();
   const { shortDay } = useDateWords();
   const { aspects } = useTimetableWords();
@@ -25,6 +29,8 @@ export function MissingClasses({ missing, value, onChange }: Props): ReactElemen
   if (missing.length === 0) return null;
 
   const ticked = new Set(value);
+  const ids = new Set(missing.map(({ id }) => id));
+  const others = value.filter((id) => !ids.has(id));
   const allTicked = missing.every(({ id }) => ticked.has(id));
 
   function draw({ id, dates, ...values }: MissingClass): ReactElement {
@@ -53,18 +59,28 @@ export function MissingClasses({ missing, value, onChange }: Props): ReactElemen
   return (
     <>
       <SectionTitle
-        title={t('terms.missing.title')}
+        title={t(`terms.missing.${name}`)}
         action={
           missing.length > 1 && (
             <TextLink
               label={t(allTicked ? 'common.clear' : 'terms.missing.all')}
-              onPress={() => onChange(allTicked ? [] : missing.map(({ id }) => id))}
+              onPress={() => onChange(allTicked ? others : [...others, ...ids])}
             />
           )
         }
       />
-      <Caption>{t('terms.missing.hint')}</Caption>
+      <Caption>{t(`terms.missing.${name}Hint`)}</Caption>
       <Paged items={missing}>{draw}</Paged>
+    </>
+  );
+}
+
+/** What the schedule has and the file lacks. Each stays unless it is ticked. */
+export function MissingClasses({ missing, ...ticks }: Props): ReactElement {
+  return (
+    <>
+      <Group {...ticks} name="covered" missing={missing.filter(({ covered }) => covered)} />
+      <Group {...ticks} name="outside" missing={missing.filter(({ covered }) => !covered)} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { limits } from '@inhopp/contract/limits';
+import type { Aspect, WeekValues } from '@inhopp/contract/planning';
 import type { TimetableRow } from '@inhopp/contract/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +40,9 @@ function Remarks({ row }: Pick<Props, 'row'>): ReactElement {
   const dayList = useDayList();
   const { aspects } = useTimetableWords();
   const { concept, personName } = useDirectory();
-  const { change, note } = row;
+  const { change, keeps, cancelled, note } = row;
+  const spell = (some: Aspect[], values: WeekValues): string =>
+    dotted(...some.map((aspect) => aspects(values)[aspect]));
 
   function sentenceOf({ code, dates: days, coachId }: TimetableRow['warnings'][number]): string {
     const dates = dayList(days);
@@ -64,12 +67,23 @@ function Remarks({ row }: Pick<Props, 'row'>): ReactElement {
       {change && (
         <Text variant="medium" tone="purple">
           {t(change.decision === 'apply' ? 'terms.row.was' : 'terms.row.has', {
-            values: dotted(...change.aspects.map((aspect) => aspects(change.was)[aspect])),
+            values: spell(change.aspects, change.was),
           })}
         </Text>
       )}
       {change?.decision === 'apply' && change.kept.length > 0 && (
         <Text tone="muted">{t('terms.row.kept', { dates: dayList(change.kept) })}</Text>
+      )}
+      {change?.lasting && <Text tone="muted">{t('terms.row.lasting')}</Text>}
+      {keeps && (
+        <Text tone="yellow">
+          {t('terms.row.has', {
+            values: dotted(spell(keeps.aspects, keeps.values), dayList(keeps.dates)),
+          })}
+        </Text>
+      )}
+      {cancelled && (
+        <Text tone="yellow">{t('terms.row.cancelled', { dates: dayList(cancelled) })}</Text>
       )}
       {note && <Text tone="yellow">{t(`terms.notes.${note}`)}</Text>}
       {hasClash(row) && (

@@ -5,7 +5,7 @@ import { Caption, ChipRow, SectionTitle, Segments } from '@/components/common';
 import { Paged } from '@/components/features/review/Paged';
 import { dotted } from '@/utils/dotted';
 import { hasClash, hasProblem } from '@/utils/importSteps';
-import { withChoices, withRowChoice, type ReviewRow } from '@/utils/reviewRows';
+import { hasWarning, withChoices, withRowChoice, type ReviewRow } from '@/utils/reviewRows';
 import { PreviewRow } from './PreviewRow';
 import { RowSheet } from './RowSheet';
 
@@ -34,7 +34,7 @@ export function ReviewRows({ preview, choices, onRevise }: Props): ReactElement 
     problems: rows.filter(hasProblem),
     clashes: rows.filter(hasClash),
     changed: rows.filter(({ change }) => change),
-    warnings: rows.filter(({ warnings, note }) => warnings.length > 0 || note),
+    warnings: rows.filter(hasWarning),
     new:
       totals.existing + totals.changed > 0
         ? rows.filter(({ sessions, leftOut }) => sessions > 0 || leftOut)

@@ -29,7 +29,8 @@ export function RowSheet({ row, onDone, onClose }: Props): ReactElement {
   const [choice, setChoice] = useState(row.choice);
   const set = (change: Partial<RowChoice>): void => setChoice({ ...choice, ...change });
 
-  const { leftOut = !!row.leftOut, coachId = row.coachId } = choice;
+  const held = row.keeps?.aspects.includes('coach') ? row.keeps.values : row;
+  const { leftOut = !!row.leftOut, coachId = held.coachId } = choice;
   const { startTime = row.startTime ?? '', endTime = row.endTime ?? '' } = choice;
   const hours = { startTime, endTime, endsNextDay: endTime <= startTime };
   const endsEarly = hours.endsNextDay && lengthOf(hours) > limits.overnightMinutes;

@@ -18,11 +18,46 @@ const counted = [
 
 const hues = { taken: 'green', asked: 'orange', changed: 'purple', plan: 'blue' } as const;
 
-export function UndoConsequences({ preview }: { preview: UndoPreview }): ReactElement {
+interface TouchedProps extends Pick<UndoPreview, 'touched'> {
+  fate: 'lost' | 'kept';
+}
+
+function Touched({ fate, touched }: TouchedProps): ReactElement | null {
   const { t } = useTranslation();
   const { personName } = useDirectory();
   const wordsOf = useSessionWords();
-  const { touched } = preview;
+  if (touched.length === 0) return null;
+
+  return (
+    <>
+      <Notice
+        kind={fate === 'lost' ? 'warning' : 'neutral'}
+        title={t('terms.undo.touched', { count: touched.length })}
+        text={t(`terms.undo.${fate}`)}
+      />
+      <Paged items={touched}>
+        {({ session, how }) => {
+          const { concept, when, place } = wordsOf(session);
+          return (
+            <ListRow
+              bold
+              icon={concept.icon}
+              hue={concept.color}
+              title={dotted(concept.name, when)}
+              detail={dotted(place, session.coachId && personName(session.coachId))}
+              trailing={<Pill hue={hues[how]} label={t(`terms.undo.how.${how}`)} />}
+            />
+          );
+        }}
+      </Paged>
+    </>
+  );
+}
+
+export function UndoConsequences({ preview }: { preview: UndoPreview }): ReactElement {
+  const { t } = useTranslation();
+  const { concept } = useDirectory();
+  const { touched, conceptIds } = preview;
 
   return (
     <>
@@ -43,34 +78,23 @@ export function UndoConsequences({ preview }: { preview: UndoPreview }): ReactEl
               text={t(`terms.undo.${name}`, { count: preview[name] })}
             />
           ))}
+        {conceptIds.length > 0 && (
+          <Fact
+            icon="delete"
+            hue="red"
+            size="sm"
+            text={t('terms.undo.concepts', {
+              count: conceptIds.length,
+              names: conceptIds.map((id) => concept(id).name).join(', '),
+            })}
+          />
+        )}
         {touched.length === 0 && (
           <Fact icon="check" hue="green" size="sm" text={t('terms.undo.untouched')} />
         )}
       </Card>
-      {touched.length > 0 && (
-        <>
-          <Notice
-            kind="warning"
-            title={t('terms.undo.touched', { count: touched.length })}
-            text={t(preview.deletes > 0 ? 'terms.undo.lost' : 'terms.undo.kept')}
-          />
-          <Paged items={touched}>
-            {({ session, how }) => {
-              const { concept, when, place } = wordsOf(session);
-              return (
-                <ListRow
-                  bold
-                  icon={concept.icon}
-                  hue={concept.color}
-                  title={dotted(concept.name, when)}
-                  detail={dotted(place, session.coachId && personName(session.coachId))}
-                  trailing={<Pill hue={hues[how]} label={t(`terms.undo.how.${how}`)} />}
-                />
-              );
-            }}
-          </Paged>
-        </>
-      )}
+      <Touched fate="lost" touched={touched.filter(({ lost }) => lost)} />
+      <Touched fate="kept" touched={touched.filter(({ lost }) => !lost)} />
     </>
   );
 }

@@ -17,6 +17,7 @@ import { plansOf } from '../plans/planSql';
 import { exportSchedule } from '../schedule/people';
 import { answersOf } from '../schedule/storedAnswers';
 import { usualWeekOf } from '../schedule/usualWeek';
+import { batchesMadeBy } from '../timetable/undo/batches';
 import { ownProfile } from './profile';
 
 async function ownRecords(db: Queries, caller: Caller): Promise<Omit<OwnData, 'images'>> {
@@ -42,6 +43,7 @@ async function ownRecords(db: Queries, caller: Caller): Promise<Omit<OwnData, 'i
     notificationPrefs: await readPrefs(db, id),
     devices: await exportDevices(db, id),
     calendarLinks: await exportLinks(db, id),
+    timetableBatches: await batchesMadeBy(db, caller),
     gyms: await gymsOf(db, chainId),
     concepts: await conceptsOf(db, chainId),
   };

@@ -5,13 +5,13 @@ import { nameKey } from '../../platform/spreadsheet/nameKey';
 import type { Edit } from '../schedule/save';
 import type { SessionDraft, StoredSession } from '../schedule/storedSessions';
 import type { Addition } from './difference';
-import type { WeekChange } from './difference/rowChanges';
+import type { RowChange } from './difference/rowChanges';
 import type { ReadRow } from './parsing/rows';
 
 /** All that an import or a copy does to the schedule. */
 export interface Effects {
   additions: Addition[];
-  edits: (WeekChange & Edit & { row: ReadRow })[];
+  edits: (RowChange & Edit)[];
   removals: StoredSession[];
 }
 

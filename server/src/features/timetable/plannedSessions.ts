@@ -12,7 +12,7 @@ export interface PlannedSession
   importKey: string | null;
   started: boolean;
   /** Those who gave it away in a swap or a trade, the first one first. */
-  formerCoachIds: string[];
+  giverIds: string[];
 }
 
 type Row = Omit<PlannedSession, 'regular'> & { regular: WeekValues | null };
@@ -49,9 +49,10 @@ export async function plannedSessions(db: Queries, condition: Sql): Promise<Plan
           select requester_id as coach_id, created_at as at from swaps
           where session_id = s.id and (status in ('taken', 'expired') or reason = 'unassigned')
           union all
-          select coach_id, at from session_history where session_id = s.id and action = 'traded'
+          select coach_id, at from session_history
+          where session_id = s.id and action in ('took', 'traded') and coach_id is not null
         ) former where s.revision > 1 order by at
-      ) as former_coach_ids
+      ) as giver_ids
     from sessions s join gyms g on g.id = s.gym_id
     where ${condition} order by s.starts_at, s.id`);
   return rows.map((row) => Object.assign(row, { regular: row.regular ?? row.own }));

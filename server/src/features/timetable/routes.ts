@@ -13,7 +13,7 @@ import { sampleFile } from './sample';
 import { saveImport } from './save';
 import { analyseAfterImport, plannedWeeks } from './timetableSql';
 import { undoBatch } from './undo';
-import { latestBatches } from './undo/batches';
+import { dropOldBatches, latestBatches } from './undo/batches';
 import { draftUndo } from './undo/draft';
 import { readUpload } from './upload';
 
@@ -91,4 +91,5 @@ export const timetable: Feature = {
       changeSchedule(tx, caller, (change) => undoBatch(change, caller, params.id, query.version)),
     ),
   ],
+  chores: [{ name: 'drop old imports', everySeconds: 3600, run: dropOldBatches }],
 };

@@ -35,13 +35,13 @@ function refuseOpenQuestions(preview: TimetablePreview, choices: ImportChoices):
   }
 }
 
-/** Creates the concepts, and puts their ids wherever one was waited for. */
+/** Creates the concepts, puts their ids wherever one was waited for, and returns those. */
 async function createConcepts(
   { tx, actor }: ScheduleChange,
   names: string[],
   { additions, edits }: Effects,
-): Promise<void> {
-  if (names.length === 0) return;
+): Promise<string[]> {
+  if (names.length === 0) return [];
   const created = await addConcepts(
     tx,
     actor.chainId,
@@ -55,6 +55,7 @@ async function createConcepts(
     for (const holder of holders.filter(({ conceptId }) => conceptId === unsavedConceptId))
       holder.conceptId = found(ids.get(nameKey(row.concept)));
   }
+  return [...ids.values()];
 }
 
 /** Sessions go before others change, and change before others come, so that each finds its coach free. */
@@ -75,10 +76,7 @@ async function write(
       regular: values,
     })),
   ]);
-  await applyEdits(
-    change,
-    edits.map(({ before, after }) => ({ before, after })),
-  );
+  await applyEdits(change, edits);
   await saveAssigned(
     change,
     additions.map(({ session }) => session),
@@ -92,18 +90,18 @@ export async function saveImport(
   source: Source,
 ): Promise<SavedImport> {
   const { kind, choices } = source;
-  const { draft, removed } = await changeSchedule(tx, caller, async (change) => {
+  const { draft, ...forUndo } = await changeSchedule(tx, caller, async (change) => {
     const drafted = await draftImport(tx, caller, source);
     const { preview, clashing, removals } = drafted;
     if (choices.version && choices.version !== preview.version)
       throw new Problem('review_outdated');
     refuseOpenQuestions(preview, choices);
 
-    const kept = await keepForUndo(tx, removals);
+    const removed = await keepForUndo(tx, removals);
     for (const session of clashing) session.coachId = null;
-    await createConcepts(change, preview.totals.newConcepts, drafted);
+    const addedConceptIds = await createConcepts(change, preview.totals.newConcepts, drafted);
     await write(change, drafted);
-    return { draft: drafted, removed: kept };
+    return { draft: drafted, removed, addedConceptIds };
   });
 
   const { totals } = draft.preview;
@@ -122,7 +120,7 @@ export async function saveImport(
         lostPlanId: changesConcept({ before, after }) && !after.planId ? before.planId : null,
         wasOffered: isOffered(before),
       })),
-      removed,
+      ...forUndo,
     }));
   return { ...totals, batchId };
 }

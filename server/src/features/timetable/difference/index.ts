@@ -8,10 +8,12 @@ import type { Directory } from '../names';
 import type { Occurrence } from '../occurrences';
 import { rowProblem, type ReadRow } from '../parsing/rows';
 import { candidatesFor } from './candidates';
+import { withLastingChanges } from './lastingChanges';
+import { leftAsItIs } from './leftAsItIs';
 import { missingFrom, type Missing } from './missing';
 import type { Pair } from './pairing';
 import { pairUp } from './pairUp';
-import { changesOf, type WeekChange } from './rowChanges';
+import { changesOf, type RowChange } from './rowChanges';
 
 export interface Addition extends Pick<Occurrence, 'row' | 'values'> {
   session: SessionDraft;
@@ -19,7 +21,7 @@ export interface Addition extends Pick<Occurrence, 'row' | 'values'> {
 
 interface Difference {
   additions: Addition[];
-  changes: (WeekChange & { row: ReadRow })[];
+  changes: RowChange[];
   missing: Missing[];
 }
 
@@ -67,7 +69,8 @@ export async function compareWithSchedule(
     const choice = rowChoices.get(row);
     const decision = choice?.changed ?? choices.changed ?? 'add';
     const changeable = alike.filter((pair) => canChange(pair, now));
-    const possible = changesOf(row, changeable, { decision, unstaffs: choice?.coachId === null });
+    const isCoachChosen = choice?.coachId !== undefined;
+    const possible = changesOf(row, changeable, { decision, isCoachChosen });
     const pairs = alike.filter(
       (pair) => !pair.moved || (decision !== 'add' && (row.change ?? isSurely(pair))),
     );
@@ -84,6 +87,7 @@ export async function compareWithSchedule(
 
     row.sessions = lacking.length;
     row.existing = pairs.length - applied.length;
+    Object.assign(row, leftAsItIs(pairs));
     changes.push(...applied.map((change) => ({ ...change, row })));
     // A longer term continues the series that the row began.
     const begun = pairs.findLast(({ session }) => session.seriesId)?.session.seriesId;
@@ -108,5 +112,9 @@ export async function compareWithSchedule(
     }
   });
 
-  return { additions, changes, missing: missingFrom(rows, kept, sessions, period) };
+  return {
+    additions,
+    changes: await withLastingChanges(db, changes),
+    missing: missingFrom({ rows, occurrences }, kept, sessions, period),
+  };
 }

@@ -1,7 +1,10 @@
+import type { WeekValues } from '@inhopp/contract/planning';
 import type { DateRange } from '@inhopp/contract/sessions';
 import type { MissingClass } from '@inhopp/contract/timetableReview';
 import { weekdayOf } from '@inhopp/contract/days';
-import { groupBy } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
+import { nameKey } from '../../../platform/spreadsheet/nameKey';
+import type { Occurrence } from '../occurrences';
 import type { ReadRow } from '../parsing/rows';
 import { isTimetabled, type PlannedSession } from '../plannedSessions';
 import type { Pair } from './pairing';
@@ -25,12 +28,24 @@ function faultyRowFinder(rows: ReadRow[]): (session: PlannedSession) => boolean 
     );
 }
 
+/** Whether the file has any class in the session's room, any of its concept and any on its day. */
+function coverageOf(classes: WeekValues[]): (session: PlannedSession) => boolean {
+  const roomKey = memoize(nameKey);
+  const partsOf = ({ gymId, date, conceptId, room }: WeekValues): string[] => [
+    `${gymId} ${date}`,
+    `${gymId} ${conceptId}`,
+    `${gymId} in ${roomKey(room)}`,
+  ];
+  const parts = new Set(classes.flatMap(partsOf));
+  return ({ own }) => partsOf(own).every((part) => parts.has(part));
+}
+
 /**
  * The coming sessions that no row stands for, by series. A file that has nothing in common with a
  * gym's schedule only adds to it, so nothing is missing there.
  */
 export function missingFrom(
-  rows: ReadRow[],
+  { rows, occurrences }: { rows: ReadRow[]; occurrences: Occurrence[] },
   pairs: Pair[],
   sessions: PlannedSession[],
   { from, to }: DateRange,
@@ -43,7 +58,16 @@ export function missingFrom(
     .filter(({ id, started }) => !paired.has(id) && !started)
     .filter(({ own }) => gymIds.has(own.gymId) && own.date >= from && own.date <= to)
     .filter((session) => (!isWeekly || isTimetabled(session)) && !hasFaultyRow(session));
+  if (lacking.length === 0) return [];
 
+  const isCovered = coverageOf([
+    ...occurrences.map(({ values }) => values),
+    // A row that names no room is in the room of its session.
+    ...pairs.map(({ occurrence, session }) => ({
+      ...occurrence.values,
+      room: session.regular.room,
+    })),
+  ]);
   return Object.entries(groupBy(lacking, ({ id, seriesId }) => seriesId ?? id)).flatMap(
     ([id, weeks]) => {
       const standing = weeks.filter(({ cancelled }) => !cancelled);
@@ -53,6 +77,7 @@ export function missingFrom(
         ...(second ? first.regular : first.own),
         id,
         dates: standing.map(({ own }) => own.date),
+        covered: standing.every(isCovered),
         // A class that goes takes its cancelled weeks along, or reopening a day would bring one back.
         sessions: paired.has(id) ? standing : weeks,
       };

@@ -95,6 +95,13 @@ export function pairUp(
   pairing.pair(valid, sessions, { ...byKey, fits: hasCoach });
   pairing.pair(valid, sessions, byKey);
   pairBySlot(valid, sessions.filter(isTimetabled), 'own');
+  // An empty room is not another room.
+  const anyRoom = (side: 'own' | 'regular'): Rule => ({
+    ...pairing.sharing(['date', 'startTime', 'conceptId'], side),
+    fits: ({ values }, one) => !values.room && [null, one[side].coachId].includes(values.coachId),
+  });
+  pairing.pair(weekly, inSeries, anyRoom('regular'));
+  pairing.pair(valid, held, anyRoom('own'));
   pairBySeries(pairing, weekly, inSeries);
 
   const found = pairing.pairs.filter((pair) => !pair.occurrence.row.date && pair.session.seriesId);

@@ -20,6 +20,10 @@ export interface WeekChange {
   becomes: Week;
 }
 
+export interface RowChange extends WeekChange {
+  row: ReadRow;
+}
+
 interface Comparison extends WeekChange {
   /** What the row was compared with. */
   held: WeekValues;
@@ -29,16 +33,16 @@ interface Comparison extends WeekChange {
 }
 
 /** A weekly row speaks of its series' regular values, and any other of the session as it is. */
-const sideOf = ({ occurrence, session }: Pair): keyof Week =>
+export const sideOf = ({ occurrence, session }: Pair): keyof Week =>
   !occurrence.row.date && session.seriesId ? 'regular' : 'own';
 
 /** The row's values, with the schedule's wherever the row says nothing new. */
-function wantedBy(pair: Pair, unstaffs: boolean): WeekValues {
+function wantedBy(pair: Pair, isCoachChosen: boolean): WeekValues {
   const { row, values } = pair.occurrence;
   const side = sideOf(pair);
   const held = pair.session[side];
-  const gaveItAway = side === 'own' && pair.session.formerCoachIds.includes(values.coachId ?? '');
-  const namesCoach = values.coachId ? !gaveItAway : unstaffs;
+  const gaveItAway = side === 'own' && pair.session.giverIds.includes(values.coachId ?? '');
+  const namesCoach = isCoachChosen || (values.coachId && !gaveItAway);
   // Found by its key under a name that no concept has: the concept has been renamed since.
   const namesConcept = row.conceptId || pair.moved;
   return {
@@ -50,11 +54,11 @@ function wantedBy(pair: Pair, unstaffs: boolean): WeekValues {
   };
 }
 
-function compare(pair: Pair, unstaffs: boolean): Comparison {
+function compare(pair: Pair, isCoachChosen: boolean): Comparison {
   const { id, own, regular } = pair.session;
   const was = { own, regular };
   const held = was[sideOf(pair)];
-  const wanted = wantedBy(pair, unstaffs);
+  const wanted = wantedBy(pair, isCoachChosen);
   const differing = differencesOf(held, wanted);
   const given = valuesFor(differing, wanted);
   const { differences, ...becomes } =
@@ -69,9 +73,9 @@ function compare(pair: Pair, unstaffs: boolean): Comparison {
 export function changesOf(
   row: ReadRow,
   pairs: Pair[],
-  { decision, unstaffs }: { decision: Decision; unstaffs: boolean },
+  { decision, isCoachChosen }: { decision: Decision; isCoachChosen: boolean },
 ): WeekChange[] {
-  const compared = pairs.map((pair) => ({ ...pair, ...compare(pair, unstaffs) }));
+  const compared = pairs.map((pair) => ({ ...pair, ...compare(pair, isCoachChosen) }));
   const differing = compared.filter(({ session, aspects }) => !session.cancelled && aspects[0]);
   const [first] = differing;
   if (!first) return [];

@@ -3,6 +3,7 @@ import { ask, gymSessions, inbox, placeInTime, take } from '../../../../test/sch
 import { addPlan } from '../../../../test/plans';
 import { useServer } from '../../../../test/server';
 import { day, makePlanner, weeks } from '../../../../test/terms';
+import { dropOldBatches } from '../undo/batches';
 
 const server = useServer();
 
@@ -202,4 +203,37 @@ test('undo says what has happened since, leaves what has started, and tells once
   expect((await inbox(anna)).filter((kind) => kind.startsWith('removed'))).toEqual(['removed ×4']);
   expect((await inbox(bo)).at(-1)).toBe('removed');
   expect(await admin.get('/admin/timetable/batches')).toEqual([]);
+});
+
+test('a vacant series goes to the coach who took its weeks, but not to one who stepped in', async () => {
+  const team = await makePlanner(server);
+  const { anna, bo, cia } = team;
+  const repeatUntil = day(3, 7);
+  const taken = await team.addSeries({ repeatUntil });
+  const [helpedOut] = await team.addSeries({ date: day(0, 2), repeatUntil });
+  const left = await team.addSeries({ date: day(0, 3), repeatUntil, coachId: anna.id });
+  await team.admin.patch(`/admin/coaches/${anna.id}`, { active: false });
+  for (const session of [...taken, helpedOut, ...left]) await take(bo, session);
+  for (const session of [taken[0], taken[3]]) await take(cia, session, (await ask(bo, session)).id);
+
+  const { rows } = await team.previewCopy();
+  await team.copy({ term: weeks(10, 10) });
+
+  expect(rows.map(({ note }: any) => note)).toEqual(['takenOver', undefined, 'takenOver']);
+  expect(await team.schedule(10)).toEqual([
+    '10.1 18:00 Bo',
+    '10.2 18:00 unstaffed',
+    '10.3 18:00 Bo',
+  ]);
+});
+
+test("a copy is in its admin's own data, and is forgotten once its last day has passed", async () => {
+  const team = await makePlanner(server);
+  await team.addSeries();
+  const ids = [(await team.copy({ term: weeks(-6, -5) })).batchId, (await team.copy()).batchId];
+  const exported = async () =>
+    (await team.admin.get('/me/export')).timetableBatches.map(({ id }: any) => id);
+  expect(await exported()).toEqual(ids);
+  await dropOldBatches(server);
+  expect(await exported()).toEqual(ids.slice(1));
 });

@@ -1,5 +1,6 @@
 import { hasDoubts } from '@inhopp/contract/doubts';
 import { expect, test } from 'vitest';
+import { password } from '../../../../test/chain';
 import { addPlan } from '../../../../test/plans';
 import { ask, gymSessions, inbox, placeInTime, reread, take } from '../../../../test/schedule';
 import { useServer } from '../../../../test/server';
@@ -274,6 +275,185 @@ test('a row that moved its session does not add it again once it is cancelled', 
   await team.save(file, apply);
   await team.admin.post(`/sessions/${(await gymSessions(team))[0].id}/cancel`);
   expect(await team.save(file)).toMatchObject({ sessions: 0, existing: 1 });
+});
+
+test('a row says what the schedule keeps in spite of it, until the admin chooses a coach', async () => {
+  const team = await makeLivedInTerm();
+  const { anna, bo } = team;
+  const firstRow = async (line: string) => (await team.preview([line], apply)).rows[0];
+  const givenAway = spinning.replace('Mon', day(1));
+  expect((await firstRow(spinning)).keeps).toBeUndefined();
+  expect((await firstRow('Mon;18-19;Spinning;;')).keeps).toMatchObject({
+    aspects: ['room', 'coach'],
+    values: { room: 'Sal 1', coachId: anna.id },
+    dates: [],
+  });
+  expect((await firstRow(givenAway)).keeps).toMatchObject({
+    aspects: ['coach'],
+    values: { coachId: bo.id },
+  });
+
+  await team.save([givenAway], { ...apply, rows: [{ row: 0, coachId: anna.id }] });
+  await team.admin.post(`/sessions/${team.mondays[2].id}/cancel`);
+  await team.save([spinning], apply);
+
+  expect((await firstRow(spinning)).cancelled).toEqual([day(2)]);
+  expect(await team.schedule(1)).toEqual(['1.1 18:00 Anna', '2.1 18:00 cancelled']);
+});
+
+test("a file with only some rooms, concepts or days does not say that the others' classes are gone", async () => {
+  const team = await makePlanner(server);
+  const kept = [spinning, 'Mon;06-07;Yoga;Sal 1;Dina Dahl'];
+  await team.save([
+    ...kept,
+    'Mon;10-11;Spinning;Sal 1;Bo Berg',
+    'Mon;12-13;Spinning;Sal 2;Bo Berg',
+    'Mon;14-15;Core;Sal 1;Bo Berg',
+    'Tue;16-17;Spinning;Sal 1;Bo Berg',
+  ]);
+  await team.addSeries({ gymId: team.otherGym.id });
+  for (const file of [kept, kept.map((line) => line.replace('Sal 1', ''))]) {
+    const { missing, totals } = await team.preview(file);
+    expect(totals).toMatchObject({ sessions: 0, existing: 6 });
+    expect(missing.map(({ startTime, covered }: any) => [startTime, covered])).toEqual([
+      ['10:00', true],
+      ['12:00', false],
+      ['14:00', false],
+      ['16:00', false],
+    ]);
+  }
+});
+
+test('dated rows that change the rest of a series change what is regular, and so the next term', async () => {
+  const team = await makePlanner(server);
+  const { admin, anna, bo } = team;
+  const series = await team.addSeries({ coachId: anna.id, room: 'Sal 1', repeatUntil: day(4) });
+  await take(bo, series[2], (await ask(anna, series[2])).id);
+  await admin.post(`/sessions/${series[4].id}/cancel`);
+  const file = (...numbers: number[]) =>
+    numbers.map(
+      (week) => `${day(week)};19-20;Spinning;Sal 1;${week === 2 ? 'Bo Berg' : 'Cia Cederberg'}`,
+    );
+  const regularIn = async (week: number) => {
+    const [{ weekday, startTime, coach, concept }] = (await team.previewCopy({ weekOf: day(week) }))
+      .rows;
+    return `${weekday} ${startTime} ${concept} ${coach}`;
+  };
+  const regulars = () => Promise.all([0, 1, 2, 4].map(regularIn));
+  const old = '1 18:00 Spinning Anna Alm';
+
+  const forTwoWeeks = await team.save(file(0, 1), apply);
+  expect(await regulars()).toEqual([old, old, old, old]);
+  await admin.delete(team.batch(forTwoWeeks));
+
+  expect((await team.preview(file(1, 2, 3), apply)).rows[0].change.lasting).toBe(true);
+  const forGood = await team.save(file(1, 2, 3), apply);
+  expect(await regulars()).toEqual([old, ...Array(3).fill('1 19:00 Spinning Cia Cederberg')]);
+  expect(await team.schedule(2)).toEqual(['2.1 19:00 Bo', '3.1 19:00 Cia', '4.1 19:00 cancelled']);
+  await admin.delete(team.batch(forGood));
+  expect(await regulars()).toEqual([old, old, old, old]);
+
+  const asRows = (weekday: number, concept: string) =>
+    [2, 3].map(
+      (week) =>
+        `${day(week, weekday)};18-19;${concept};Sal 1;${week === 2 ? 'Bo Berg' : 'Anna Alm'}`,
+    );
+  await team.save(asRows(1, 'Core'), apply);
+  await team.save([spinning.replace('Mon', day(1)), ...asRows(2, 'Core')], apply);
+  expect(await regulars()).toEqual([old, old, ...Array(2).fill('2 18:00 Core Anna Alm')]);
+});
+
+test('undo deletes the concepts that the import added, unless they have come into use', async () => {
+  const team = await makePlanner(server);
+  const { admin, anna } = team;
+  const file = ['Mon;18-19;Spining', 'Tue;18-19;Core', 'Wed;18-19;Step'];
+  const path = team.batch(await team.save(file));
+  const [, core, step] = await gymSessions(team);
+  await admin.patch(`/admin/coaches/${anna.id}`, { conceptIds: [core.conceptId] });
+  await team.addSession({ date: day(5), conceptId: step.conceptId });
+  expect((await admin.get(path)).conceptIds).toHaveLength(3);
+  await admin.delete(path);
+  expect((await team.preview(file)).totals.newConcepts).toEqual(['Spining']);
+});
+
+test('undo gives no session back to a coach who has since fallen ill or deleted their account', async () => {
+  const team = await makePlanner(server);
+  const { admin, anna, dina } = team;
+  await team.save([spinning, yoga, 'Fri;12-13;Core;Pool;Anna Alm'], { term: weeks(0, 1) });
+  const [, wednesday, friday] = await gymSessions(team);
+  const saved = await team.save([spinning.replace('Anna Alm', 'Cia Cederberg')], {
+    ...apply,
+    term: weeks(0, 1),
+    remove: [wednesday.seriesId, friday.seriesId],
+  });
+  await admin.post(`/admin/coaches/${anna.id}/time-away`, weeks(1, 1));
+  await dina.delete('/me', { password, confirmation: 'DELETE' });
+
+  expect(await admin.get(team.batch(saved))).toMatchObject({ unstaffed: 4 });
+  await admin.delete(team.batch(saved));
+
+  expect(await team.schedule()).toEqual([
+    '0.1 18:00 Anna',
+    '0.3 07:00 unstaffed',
+    '0.5 12:00 Anna',
+    '1.1 18:00 unstaffed',
+    '1.3 07:00 unstaffed',
+    '1.5 12:00 unstaffed',
+  ]);
+});
+
+test('undo says which later takes, requests and plans it costs, and which it keeps', async () => {
+  const team = await makePlanner(server);
+  const { admin, bo, cia, dina } = team;
+  await team.save([spinning, yoga.replace('Yoga', 'Spinning')]);
+  const saved = await team.save([spinning.replace('Anna Alm', 'Cia Cederberg'), yoga], apply);
+  const [asked, planned, taken] = await gymSessions(team);
+  await ask(cia, asked);
+  const plan = await addPlan(dina, { conceptId: team.yoga.id });
+  await dina.put(`/sessions/${planned.id}/plan`, { planId: plan.id });
+  await take(bo, taken, (await ask(cia, taken)).id);
+
+  expect((await admin.get(team.batch(saved))).touched).toMatchObject([
+    { how: 'asked', lost: true },
+    { how: 'plan', lost: true },
+    { how: 'taken', lost: false },
+  ]);
+});
+
+test('undo ends an offer to trade for a session that it deletes, and names one that was traded', async () => {
+  const team = await makePlanner(server);
+  const { admin, anna, bo } = team;
+  const bos = await team.addSeries({ date: day(0, 2), coachId: bo.id });
+  const path = team.batch(await team.save([spinning]));
+  const annas = (await gymSessions(team)).filter(({ coachId }) => coachId === anna.id);
+  const offer = (week: number) =>
+    ask(bo, bos[week], { toUserIds: [anna.id], inReturnId: annas[week].id });
+  await take(anna, bos[0], (await offer(0)).id);
+  await offer(1);
+
+  expect((await admin.get(path)).touched).toMatchObject([{ how: 'taken', lost: true }]);
+  await admin.delete(path);
+
+  expect(await team.schedule()).toEqual(['0.2 18:00 Anna', '1.2 18:00 Bo', '2.2 18:00 Bo']);
+  expect((await reread(admin, bos[1])).status).toBe('staffed');
+});
+
+test('neither an undo nor a new regular coach changes who has stepped in for whom', async () => {
+  const team = await makeLivedInTerm(yoga);
+  const { admin, mondays } = team;
+  const formerCoaches = () =>
+    server.db.column(
+      sql`select former_coach_ids from sessions where gym_id = ${team.gym.id} order by starts_at`,
+    );
+  const before = await formerCoaches();
+  expect(before).toContainEqual([team.anna.id]);
+  await admin.delete(team.batch(await team.save([yoga], { remove: [mondays[0].seriesId] })));
+  await admin.delete(
+    team.batch(await team.save([`${day(0)};18-19;Spinning;Sal 1;Cia Cederberg`], apply)),
+  );
+  expect(await formerCoaches()).toEqual(before);
+  await team.save([spinning.replace('Anna Alm', 'Cia Cederberg')], apply);
+  expect(await formerCoaches()).toEqual(before);
 });
 
 test.each(['en', 'sv'])('an export in %s imports as unchanged', async (language) => {

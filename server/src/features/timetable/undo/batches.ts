@@ -8,9 +8,10 @@ import { found } from '../../../platform/problem';
 import type { WeekChange } from '../difference/rowChanges';
 import type { RemovedSession } from './removedSessions';
 
-/** What an import or a copy did. All three are empty once it has been undone. */
+/** What an import or a copy did. It is empty once it has been undone. */
 interface BatchContent {
   addedIds: string[];
+  addedConceptIds: string[];
   changed: ChangedSession[];
   removed: RemovedSession[];
 }
@@ -31,7 +32,7 @@ const runBy = ({ chainId, gymIds }: Member): Sql =>
 export async function insertBatch(
   db: Queries,
   { id: userId, chainId }: Member,
-  { kind, gymIds, span, addedIds, changed, removed }: NewBatch,
+  { kind, gymIds, span, addedIds, addedConceptIds, changed, removed }: NewBatch,
 ): Promise<string> {
   const { id } = await db.one<{ id: string }>(sql`
     with outdated as (
@@ -40,32 +41,50 @@ export async function insertBatch(
         order by created_at desc offset ${limits.timetableBatches - 1})
     )
     insert into timetable_batches (
-      chain_id, kind, gym_ids, first_day, last_day, added_ids, changed, removed, created_by)
+      chain_id, kind, gym_ids, first_day, last_day, added_ids, added_concept_ids, changed, removed,
+      created_by)
     values (${chainId}, ${kind}, ${gymIds}, ${span.from}, ${span.to}, ${addedIds},
-      ${jsonb(changed)}, ${jsonb(removed)}, ${userId})
+      ${addedConceptIds}, ${jsonb(changed)}, ${jsonb(removed)}, ${userId})
     returning id`);
   return id;
 }
 
+const batchColumns = sql`
+  id, kind, gym_ids, first_day as from, last_day as to, created_by, created_at,
+  cardinality(added_ids) as added, jsonb_array_length(changed) as changed,
+  jsonb_array_length(removed) as removed`;
+
+/** Its last day has passed in every time zone. */
+const isOver = sql`last_day < current_date - 1`;
+
 export function latestBatches(db: Queries, caller: Member): Promise<Batch[]> {
   return db.all(sql`
-    select id, kind, gym_ids, first_day as from, last_day as to, created_by, created_at,
-      cardinality(added_ids) as added, jsonb_array_length(changed) as changed,
-      jsonb_array_length(removed) as removed
-    from timetable_batches where ${runBy(caller)} and not undone and last_day >= current_date - 1
+    select ${batchColumns} from timetable_batches
+    where ${runBy(caller)} and not undone and not ${isOver}
     order by created_at desc limit ${limits.timetableBatches}`);
+}
+
+export const batchesMadeBy = (db: Queries, { id, chainId }: Member): Promise<Batch[]> =>
+  db.all(sql`
+    select ${batchColumns} from timetable_batches
+    where chain_id = ${chainId} and created_by = ${id} order by created_at`);
+
+/** They hold the history of deleted sessions, which is kept only while it can be put back. */
+export async function dropOldBatches({ db }: { db: Queries }): Promise<void> {
+  await db.run(sql`delete from timetable_batches where ${isOver}`);
 }
 
 export async function batchContent(db: Queries, caller: Member, id: string): Promise<BatchContent> {
   return found(
     await db.optional<BatchContent>(sql`
-      select added_ids, changed, removed from timetable_batches
+      select added_ids, added_concept_ids, changed, removed from timetable_batches
       where id = ${id} and ${runBy(caller)}`),
   );
 }
 
 export async function markBatchUndone(db: Queries, id: string): Promise<void> {
   await db.run(sql`
-    update timetable_batches set undone = true, added_ids = '{}', changed = '[]', removed = '[]'
+    update timetable_batches
+    set undone = true, added_ids = '{}', added_concept_ids = '{}', changed = '[]', removed = '[]'
     where id = ${id}`);
 }

@@ -7,15 +7,23 @@ import { sql } from '../../../platform/database/sql';
 import { digest } from '../../../platform/secrets';
 import { conceptsOf } from '../../directory/concepts';
 import { dropUnavailableCoaches, resolveClashes } from '../../schedule/clashes';
-import type { Edit } from '../../schedule/save';
+import { standingAfter, type Edit } from '../../schedule/save';
 import { gymClocks } from '../../schedule/series';
 import { differencesOf, differIn, valuesFor, type Week } from '../../schedule/seriesEdit';
-import { findSessions, idsOf, type StoredSession } from '../../schedule/storedSessions';
+import {
+  draftRows,
+  findSessions,
+  idsOf,
+  type SessionDraft,
+  type StoredSession,
+} from '../../schedule/storedSessions';
+import { coachIsAway } from '../../schedule/timeAway';
 import { asVacated } from '../effects';
 import { plannedSessions } from '../plannedSessions';
 import { withEdits } from '../weekEdits';
 import { batchContent, type ChangedSession } from './batches';
 import { asReturning, replacedAmong, type Returning } from './removedSessions';
+import { touchedSince } from './touched';
 
 interface UndoDraft {
   deletions: StoredSession[];
@@ -36,28 +44,19 @@ function reversed(change: ChangedSession, now: Week, conceptIds: Set<string>): C
   return { ...change, was: now, becomes: { own: back('own'), regular: back('regular') } };
 }
 
-function touchedSince(
-  db: Queries,
-  batchId: string,
-  added: string[],
-  changed: string[],
-): Promise<UndoPreview['touched']> {
-  return db.all(sql`
-    with since as (
-      select session_id as id, bool_or(action in ('took', 'traded')) as taken from session_history
-      where session_id = any(${[...added, ...changed]}) and action not in ('asked', 'withdrew', 'undid')
-        and at > (select created_at from timetable_batches where id = ${batchId})
-      group by session_id
-    ), in_use as (
-      select id from sessions where id = any(${added}) and (swap_id is not null or plan_id is not null)
-    )
-    select s.record as session, case
-        when since.taken then 'taken' when not since.taken then 'changed'
-        when s.swap_id is not null then 'asked' else 'plan'
-      end as how
-    from since full join in_use using (id) join sessions s using (id)
-    order by s.starts_at, s.id`);
+/** Nobody would ask for a substitute for these: their coach went away while they did not have them. */
+async function dropCoachesAway(db: Queries, sessions: SessionDraft[]): Promise<void> {
+  if (sessions.length === 0) return;
+  const away = new Set(
+    await db.column<string>(
+      sql`select s.id from ${draftRows(sessions)} s where not s.cancelled and ${coachIsAway}`,
+    ),
+  );
+  for (const session of sessions) if (away.has(session.id)) session.coachId = null;
 }
+
+const isNewToItsCoach = ({ before, after }: Edit): boolean =>
+  after.coachId !== before.coachId || (after.date !== before.date && !before.swapId);
 
 /** What undoing would do. The preview and the undo both go by this. */
 export async function draftUndo(
@@ -66,12 +65,15 @@ export async function draftUndo(
   batchId: string,
   now: string,
 ): Promise<UndoDraft> {
-  const { addedIds, changed, removed } = await batchContent(db, caller, batchId);
+  const { addedIds, addedConceptIds, changed, removed } = await batchContent(db, caller, batchId);
   const concepts = await conceptsOf(db, caller.chainId);
   const conceptIds = new Set(idsOf(concepts.filter(({ retired }) => !retired)));
   const isComing = ({ start }: { start: string }): boolean => start > now;
 
   const [deletions, held] = partition(await findSessions(db, caller, addedIds), isComing);
+  // Some may have been moved to a gym that the caller does not run.
+  const added = await db.run(sql`select from sessions where id = any(${addedIds})`);
+  const elsewhere = added - deletions.length - held.length;
 
   const current = keyBy(
     await plannedSessions(db, sql`s.id = any(${idsOf(changed)})`),
@@ -86,8 +88,12 @@ export async function draftUndo(
     ({ before, after }) => isComing(before) && isComing(after),
   );
   const [overtaken, edits] = partition(reversible, ({ was, becomes }) => isEqual(was, becomes));
-  for (const { before, after, wasOffered } of edits)
+  for (const edit of edits) {
+    const { before, after, becomes, wasOffered } = edit;
     if (wasOffered && after.coachId !== before.coachId) after.coachId = null;
+    // A coach who had it only through the import has not given it away.
+    if (before.formerCoachIds.every((id) => id === becomes.own.coachId)) edit.handedOver = true;
+  }
 
   const [due, passed] = partition(
     await asReturning(db, await gymClocks(db, caller.chainId), removed),
@@ -98,8 +104,10 @@ export async function draftUndo(
     ({ session }) => !replaced.has(session.id) && conceptIds.has(session.conceptId),
   );
 
-  const sessions = [...edits.map(({ after }) => after), ...returning.map(({ session }) => session)];
+  const restored = returning.map(({ session }) => session);
+  const sessions = [...edits.map(({ after }) => after), ...restored];
   await dropUnavailableCoaches(db, sessions);
+  await dropCoachesAway(db, [...standingAfter(edits.filter(isNewToItsCoach)), ...restored]);
   await resolveClashes(db, [...sessions, ...deletions.map(asVacated)], true);
   const unstaffed = [
     ...edits.filter(({ becomes }) => becomes.own.coachId).map(({ after }) => after),
@@ -112,10 +120,19 @@ export async function draftUndo(
     restores: returning.length,
     unstaffed: unstaffed.length,
     started: held.length + begun.length + passed.length,
-    superseded: overtaken.length + due.length - returning.length,
+    superseded: elsewhere + overtaken.length + due.length - returning.length,
   };
-  const touched = await touchedSince(db, batchId, idsOf(deletions), idsOf(reversible));
+  const touched = await touchedSince(db, batchId, [
+    ...deletions.map((before) => ({ before })),
+    ...reversible,
+  ]);
   const seen = touched.map(({ session, how }) => [session.id, session.coachId, session.start, how]);
   const version = digest(JSON.stringify([counts, seen]));
-  return { deletions, edits, returning, preview: { ...counts, touched, version } };
+  const created = idsOf(concepts).filter((id) => addedConceptIds.includes(id));
+  return {
+    deletions,
+    edits,
+    returning,
+    preview: { ...counts, conceptIds: created, touched, version },
+  };
 }

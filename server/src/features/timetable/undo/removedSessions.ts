@@ -19,7 +19,7 @@ import { isCalledOff, plannedSessions, type PlannedSession } from '../plannedSes
 
 /** A session that an import deleted, with all that it takes to put it back. */
 export interface RemovedSession
-  extends PlannedSession, Pick<StoredSession, 'cancelReason' | 'planId'> {
+  extends PlannedSession, Pick<StoredSession, 'cancelReason' | 'planId' | 'formerCoachIds'> {
   wasOffered: boolean;
   createdBy: string;
   createdAt: string;
@@ -59,6 +59,7 @@ export async function keepForUndo(
     ...found(planned[session.id]),
     ...found(originOf[session.id]),
     cancelReason: session.cancelReason,
+    formerCoachIds: session.formerCoachIds,
     wasOffered: isOffered(session),
     history: historyOf[session.id] ?? [],
   }));
@@ -112,17 +113,18 @@ export async function putBack(change: ScheduleChange, returning: Returning[]): P
   if (returning.length === 0) return;
   const { tx } = change;
   const rest = returning.map(({ was }) => ({
-    ...pick(was, ['id', 'planId', 'createdBy', 'createdAt', 'revision']),
+    ...pick(was, ['id', 'planId', 'formerCoachIds', 'createdBy', 'createdAt', 'revision']),
     regularDate: was.regular.date === was.own.date ? null : was.regular.date,
   }));
   const sessions = await tx.column<Session>(sql`
     insert into sessions (${draftColumns},
-      regular_date, plan_id, plan_content_id, created_by, created_at, revision)
-    select draft.*, "regularDate", p.id, p.content_id, "createdBy", "createdAt", was.revision + 1
+      regular_date, plan_id, plan_content_id, former_coach_ids, created_by, created_at, revision)
+    select draft.*, "regularDate", p.id, p.content_id, "formerCoachIds", "createdBy", "createdAt",
+      was.revision + 1
     from ${draftRows(returning.map(({ session }) => session))} draft
     join jsonb_to_recordset(${jsonb(rest)}) as was (
       id uuid, "regularDate" date, "planId" uuid, "createdBy" uuid, "createdAt" timestamptz,
-      revision integer) on was.id = draft.id
+      "formerCoachIds" uuid[], revision integer) on was.id = draft.id
     left join plans p on p.id = "planId"
     returning record`);
   await followInsert(change, sessions);
