@@ -157,6 +157,17 @@ test('a wall chart is imported once its questions are answered', async ({ gym, o
   await expect(page.getByText('4 sessions added')).toBeVisible();
 });
 
+test('a list that is taken for rooms side by side is put right on screen', async ({
+  gym,
+  openAs,
+}) => {
+  const list = 'Day,Time,Offering,Guide,Space\nMonday,09:00-10:00,Hatha,Sue,Loft';
+  const page = await openAs(gym.admin, 'import');
+  await upload(page, 'Choose file', 'list.csv', Buffer.from(list));
+  await page.getByRole('switch', { name: 'The rooms stand side by side', checked: true }).click();
+  await expect(page.getByRole('button', { name: 'Offering: Concept' })).toBeVisible();
+});
+
 test('a wrong file is refused by its cause, and the sample file is read', async ({
   gym,
   openAs,

@@ -116,7 +116,7 @@ export const problems = {
   ],
   timetable_is_mixed: [
     400,
-    'A chart with days side by side begins on line {line}, below a list. Give each a sheet of its own',
+    'A chart with days side by side begins on line {line}, on a sheet with a list. Give each a sheet of its own',
   ],
   too_many_rows: [413, 'There are more than {limit} rows'],
   doubtful_cells: [

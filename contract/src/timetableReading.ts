@@ -38,6 +38,7 @@ export const readingChoices = {
     z.object({ sheet: position, index: position, role }),
     limits.timetableSheets * limits.timetableColumns,
   ),
+  roomsAcross: z.boolean().describe('Whether the headings of a sheet that `mayBeRooms` are rooms'),
   dateOrder: z.enum(dateOrders),
   year: z.int().min(2000).max(2099).describe('Of the first date or week that is written with none'),
   clock: z
@@ -59,6 +60,7 @@ const sheetSchema = z.object({
     .enum(['days', 'rooms', 'hours', 'lists', 'classes'])
     .nullable()
     .describe('What stands side by side. The columns are then those of the rows made from it'),
+  mayBeRooms: z.boolean().describe('It can be read as a list, or as rooms side by side'),
   columns: z.array(
     z.object({
       index: position,

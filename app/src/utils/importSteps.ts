@@ -19,6 +19,11 @@ export interface StepProps {
   onChoose: (change: ImportChoices) => void;
 }
 
+export interface RevisingProps extends StepProps {
+  /** For a choice after which the file is read again. */
+  onRevise: (change: ImportChoices) => void;
+}
+
 /** The steps that have something to ask about this file. */
 export function stepsFor(preview: TimetablePreview): ImportStep[] {
   const { needsTerm, unmatched } = preview;
@@ -67,7 +72,7 @@ export function correctedSheets(
       const choice = choices.columns?.find(
         (one) => one.sheet === sheet && one.index === column.index,
       );
-      return { ...column, role: (choice ?? column).role };
+      return choice ? { ...column, role: choice.role, doubtful: false } : column;
     }),
   }));
 }

@@ -7,8 +7,10 @@ export const reading = {
     lists: 'Several lists stand side by side',
     classes: 'Each cell holds a class and its time',
     asRows: 'Each class has become a row, with the parts below.',
-    notRooms: 'If it is really a list, head its columns Class, Room and Coach.',
+    roomsHint: 'Each heading is a room, with its classes below. Turn off for an ordinary list.',
   },
+  whatIs: 'What is “{{example}}”?',
+  whatIsHint: 'Its column is not used. If it should be, say below what it holds.',
   question: {
     dateOrder: 'Which date is {{example}}?',
     year: 'Which year is “{{example}}”?',

@@ -99,7 +99,7 @@ export const refusals = {
   timetable_is_calendar:
     'The file is a calendar with numbered days. Write whole dates over the columns, or give each session a row',
   timetable_is_mixed:
-    'A chart with days side by side begins on line {{line}}, below a list. Give each a sheet of its own',
+    'A chart with days side by side begins on line {{line}}, on a sheet with a list. Give each a sheet of its own',
   too_many_rows: 'There are more than {{limit, number}} rows',
   doubtful_cells:
     'Parts of the file look like sessions and are not used. Correct the file or its columns, or leave them out',

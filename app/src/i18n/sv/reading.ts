@@ -9,8 +9,10 @@ export const reading: typeof english = {
     lists: 'Flera listor står bredvid varandra',
     classes: 'Varje cell har ett pass och dess tid',
     asRows: 'Varje pass har blivit en rad med delarna nedan.',
-    notRooms: 'Är det egentligen en lista? Ge då kolumnerna rubrikerna Pass, Sal och Instruktör.',
+    roomsHint: 'Varje rubrik är en sal med sina pass under. Stäng av för en vanlig lista.',
   },
+  whatIs: 'Vad är ”{{example}}”?',
+  whatIsHint: 'Den kolumnen används inte. Ska den vara med anger du nedan vad den innehåller.',
   question: {
     dateOrder: 'Vilket datum är {{example}}?',
     year: 'Vilket år gäller ”{{example}}”?',

@@ -99,7 +99,7 @@ export const refusals: typeof english = {
   timetable_is_calendar:
     'Filen är en kalender med numrerade dagar. Skriv hela datum över kolumnerna eller ge varje pass en egen rad',
   timetable_is_mixed:
-    'På rad {{line}} börjar ett schema med dagarna bredvid varandra, under en lista. Lägg dem på var sitt blad',
+    'På rad {{line}} börjar ett schema med dagarna bredvid varandra, på samma blad som en lista. Lägg dem på var sitt blad',
   too_many_rows: 'Det är fler än {{limit, number}} rader',
   doubtful_cells:
     'Delar av filen ser ut som pass men används inte. Rätta filen eller kolumnerna, eller hoppa över delarna',

@@ -6,7 +6,7 @@ import { MatchRow } from '@/components/features/review/MatchRow';
 import type { Hue } from '@/theme';
 import { dotted } from '@/utils/dotted';
 import { columnName } from '@/utils/fileReading';
-import { correctedSheets, lackedByAll, withRole, type StepProps } from '@/utils/importSteps';
+import { correctedSheets, lackedByAll, withRole, type RevisingProps } from '@/utils/importSteps';
 
 const looks: Record<ColumnRole, { icon: GlyphName; hue: Hue }> = {
   date: { icon: 'calendar', hue: 'blue' },
@@ -22,11 +22,14 @@ const looks: Record<ColumnRole, { icon: GlyphName; hue: Hue }> = {
   gym: { icon: 'gym', hue: 'teal' },
 };
 
-export function ColumnsStep({ preview, choices, onChoose }: StepProps): ReactElement {
+export function ColumnsStep({ preview, choices, onChoose, onRevise }: RevisingProps): ReactElement {
   const { t } = useTranslation();
   const sheets = correctedSheets(preview, choices);
   const lacking = choices.columns ? [] : lackedByAll(preview);
   const across = sheets.find((sheet) => sheet.chosen && sheet.across)?.across;
+  const unplaced = sheets
+    .flatMap(({ chosen, columns }) => (chosen ? columns : []))
+    .find(({ doubtful }) => doubtful);
   const options = [
     { value: null, label: t('timetable.columns.unused'), icon: 'forbid', hue: 'grey' } as const,
     ...columnRoles.map((value) => ({
@@ -50,10 +53,31 @@ export function ColumnsStep({ preview, choices, onChoose }: StepProps): ReactEle
           text={t('timetable.columns.lacking')}
         />
       )}
-      {across && (
+      {across && across !== 'rooms' && (
+        <Notice title={t(`reading.across.${across}`)} text={t('reading.across.asRows')} />
+      )}
+      {sheets.some(({ chosen, mayBeRooms }) => chosen && mayBeRooms) && (
+        <ListCard>
+          <ToggleRow
+            {...looks.room}
+            title={t('reading.across.rooms')}
+            detail={t('reading.across.roomsHint')}
+            value={
+              choices.roomsAcross ??
+              sheets.some((sheet) => sheet.chosen && sheet.across === 'rooms')
+            }
+            // The columns become others, so what was said of them no longer holds.
+            onChange={(roomsAcross) =>
+              onRevise({ roomsAcross, columns: undefined, rows: undefined })
+            }
+          />
+        </ListCard>
+      )}
+      {unplaced && (
         <Notice
-          title={t(`reading.across.${across}`)}
-          text={t(`reading.across.${across === 'rooms' ? 'notRooms' : 'asRows'}`)}
+          kind="warning"
+          title={t('reading.whatIs', { example: unplaced.examples[0] ?? unplaced.header })}
+          text={t('reading.whatIsHint')}
         />
       )}
       {sheets.map(({ name, chosen, columns, ...layout }, sheet) => (

@@ -1,14 +1,9 @@
-import type { ImportChoices } from '@inhopp/contract/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, SectionTitle, ToggleRow } from '@/components/common';
-import type { StepProps } from '@/utils/importSteps';
+import type { RevisingProps } from '@/utils/importSteps';
 import { UnusedParts } from './UnusedParts';
 import { useGuessWords } from './useGuessWords';
-
-interface Props extends StepProps {
-  onRevise: (change: ImportChoices) => void;
-}
 
 const looks = {
   dateOrder: { icon: 'calendar', hue: 'blue' },
@@ -21,7 +16,7 @@ const looks = {
 const linesNamed = 8;
 
 /** What the reader guessed, what it wants confirmed and what it did not use. */
-export function FileReading({ onRevise, ...props }: Props): ReactElement {
+export function FileReading({ onRevise, ...props }: RevisingProps): ReactElement {
   const { t } = useTranslation();
   const wordsFor = useGuessWords();
   const { guesses, carried, rows } = props.preview;

@@ -65,7 +65,7 @@ export function ImportTimetableScreen({
           onPickFile={flow.pickFile}
         />
       )}
-      {asking && step === 'columns' && <ColumnsStep {...asking} />}
+      {asking && step === 'columns' && <ColumnsStep {...asking} onRevise={flow.revise} />}
       {asking && step === 'dates' && <DatesStep {...asking} />}
       {asking && step === 'names' && <NamesStep {...asking} />}
       {asking && step === 'review' && (

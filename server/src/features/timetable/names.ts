@@ -42,7 +42,11 @@ export async function directoryOf(db: Queries, caller: Member): Promise<Director
 
 export function knownNames({ chainGyms, concepts, coaches }: Directory): KnownNames {
   const keysOf = (list: Named[]): Set<string> => new Set(list.map(({ name }) => nameKey(name)));
-  return { gym: keysOf(chainGyms), concept: keysOf(concepts), coach: keysOf(coaches) };
+  // A first name picks no coach, but tells that a cell holds one.
+  const coach = new Set(
+    coaches.flatMap(({ name }) => [name, name.replace(/ .*/, '')].map(nameKey)),
+  );
+  return { gym: keysOf(chainGyms), concept: keysOf(concepts), coach };
 }
 
 function finderOf<Item extends Named>(items: Item[]): (name: string) => Item[] {

@@ -1,8 +1,6 @@
 import { findBoxes, type Box, type Chart } from './chartBoxes';
 import { cellsOf, chartRoles, splitClasses, type Part } from './chartCell';
 import type { Table } from './columns';
-import { isPartOfDay, isWeek } from './headers';
-import { isWords } from './moments';
 import { noteOf, type ChartLine, type Note } from './sessionLines';
 import { noon, rangeDash, readTimes } from './times';
 
@@ -32,9 +30,40 @@ function slotParts({ slots }: Box, parts: Part[]): Part[] {
   ];
 }
 
+/**
+ * An unknown name after a class may be a coach, a room, a level or a second class. They are coaches
+ * if half the classes have one in place of a known coach. Otherwise the admin is asked.
+ */
+function columnsOf(lines: ChartLine[]): Table['columns'] {
+  const having = (part: (typeof chartRoles)[number], some = lines): ChartLine[] =>
+    some.filter(({ cells }) => cells[chartRoles.indexOf(part)]);
+  const named = having('name');
+  const areCoaches = named.length >= lines.length / 2 && having('coach', named).length === 0;
+  const ofNames = areCoaches ? 'coach' : null;
+  return chartRoles.flatMap((part, index) => {
+    const role = part === 'name' ? ofNames : part === 'other' ? null : part;
+    const values = having(part).flatMap(({ cells }) => cells[index]?.split(' · ') ?? []);
+    const doubtful = !role && values.some((value) => /^\p{Lu}\D*$/u.test(value));
+    return values.length > 0 ? { index, header: '', examples: [], role, doubtful } : [];
+  });
+}
+
+/** Where most boxes hold only times, it is the class that stands beside them. */
+function nameFromSide(boxes: Box[]): void {
+  const bare = boxes.filter(({ paragraphs }) =>
+    paragraphs.flat().every(({ role }) => role === 'start'),
+  );
+  if (bare.length <= boxes.length / 2) return;
+  for (const { labels } of boxes) {
+    const name = labels.find(({ role }) => role === 'concept') ?? labels.find(({ role }) => !role);
+    if (name) name.role = 'concept';
+  }
+}
+
 /** A wall chart as a list: a row for each class, with what stands above and beside it. */
 export function readChart(chart: Chart): { lines: ChartLine[]; table: Table; notes: Note[] } {
   const { boxes, notes, margins } = findBoxes(chart);
+  nameFromSide(boxes);
   const lastLine = boxes.findLast((box) => isTimed(box, box.paragraphs.flat()))?.line ?? 0;
   const lines = boxes.flatMap((box) =>
     splitClasses(box.paragraphs).flatMap((parts) => {
@@ -55,17 +84,12 @@ export function readChart(chart: Chart): { lines: ChartLine[]; table: Table; not
   );
   const used = new Set(lines.flatMap(({ cells }) => cells.flatMap((cell) => cell.split(' · '))));
   for (const { line, cells } of margins) {
-    const unused = cells.filter(
-      (cell) => !used.has(cell) && isWords(cell) && !isPartOfDay(cell) && !isWeek(cell),
-    );
+    const unused = cells.filter((cell) => !used.has(cell));
     notes.push(...noteOf(line, unused));
   }
-  const columns = chartRoles.flatMap((name, index) => {
-    const values = lines.map(({ cells }) => cells[index] ?? '');
-    const role = name === 'other' ? null : name;
-    // A name that found no place may be a second class.
-    const doubtful = !role && values.some((value) => /(^|· )\p{Lu}/u.test(value));
-    return values.some(Boolean) ? { index, header: '', examples: [], role, doubtful } : [];
-  });
-  return { lines, table: { top: 0, columns }, notes };
+  return {
+    lines,
+    table: { top: boxes.find(({ top }) => top)?.top ?? 0, columns: columnsOf(lines) },
+    notes,
+  };
 }

@@ -1,7 +1,7 @@
 import type { ColumnRole } from '@inhopp/contract/timetableReading';
 import { nameKey } from '../../../platform/spreadsheet/nameKey';
 import type { KnownNames } from './columns';
-import { isRoom, isWeek } from './headers';
+import { isRoom, isWeek, mayBePerson } from './headers';
 import { readDay } from './moments';
 import { readDuration, readTimes, timeInText } from './times';
 
@@ -21,12 +21,15 @@ export const chartRoles = [
   'room',
   'coach',
   'gym',
+  'name',
   'other',
 ] as const;
 
-const divider = /[()[\]|•·;]|,(?!\d)| [-–—/@] | (?:with|med|w\/) (?=\p{Lu})/u;
+const divider =
+  /[()[\]|•·;]|,(?!\d)| [-–—/@] | (?=(?:with|med|w\/) \p{Lu})|(?<=\p{L}{4}) (?=\d+ ?min)|(?<=\d ?min)\b/u;
 const bareRange =
   /((?:^|\bkl\.? ?|\b(?=\d\d[0-5][05] ?[-–] ?\d\d[0-5][05]))\d{1,4} ?[-–] ?\d{1,4})(?!\d| ?(?:år|y(?:ea)?rs))/i;
+const withCoach = /^(with|med|w\/) (?=\p{Lu})/u;
 const tick = /^(x|✓|✔|ja|yes|1|true|sant)$/i;
 const remark = /^\*|=|^(\S+ ){5}|^\P{L}*$/u;
 
@@ -65,10 +68,13 @@ export const partsOf = (cell: string, known: KnownNames): Part[] =>
     .flatMap((piece) =>
       readTimes(piece) || known.concept.has(nameKey(piece)) ? piece : piece.split(divider),
     )
-    .map((piece) => piece.replace(/^[\s,:/–—-]+|^\*+(?=[^ *])|^(with|med|w\/) |[\s,:*/–—-]+$/g, ''))
+    .map((piece) => piece.replace(/^[\s,:/–—-]+|^\*+(?=[^ *])|[\s,:*/–—-]+$/g, ''))
     .filter((text) => text && !tick.test(text))
-    .flatMap((text) => apartFromCoach(text, known))
-    .map((text) => ({ text, role: roleOf(text, known) }));
+    .flatMap((piece): Part | Part[] =>
+      withCoach.test(piece)
+        ? { text: piece.replace(withCoach, ''), role: 'coach' }
+        : apartFromCoach(piece, known).map((text) => ({ text, role: roleOf(text, known) })),
+    );
 
 /** Several classes are written alike, so each begins as far before its time as the first does. */
 export function splitClasses(paragraphs: Part[][]): Part[][] {
@@ -84,9 +90,9 @@ export function splitClasses(paragraphs: Part[][]): Part[][] {
 
 /** The cells of a row, in the order of `chartRoles`. What the class says goes before its headings. */
 export function cellsOf(own: Part[], labels: Part[]): string[] {
-  const cells = new Map<Part['role'], string>();
+  const cells = new Map<string, string>();
   const other: string[] = [];
-  function place({ text }: Part, roles: Part['role'][]): void {
+  function place({ text }: Part, roles: string[]): void {
     const free = roles.find((role) => role !== 'other' && !cells.has(role));
     if (free) cells.set(free, text);
     else other.push(text);
@@ -100,7 +106,7 @@ export function cellsOf(own: Part[], labels: Part[]): string[] {
   for (const part of [...own, ...headings])
     if (part.role && part !== concept) place(part, [part.role]);
   for (const part of own)
-    if (!part.role && part !== concept) place(part, /\d/.test(part.text) ? [] : ['coach']);
+    if (!part.role && part !== concept) place(part, mayBePerson(part.text) ? ['name'] : []);
   for (const part of headings) if (!part.role) place(part, ['concept', 'room']);
   return chartRoles.map((role) => (role === 'other' ? other.join(' · ') : (cells.get(role) ?? '')));
 }

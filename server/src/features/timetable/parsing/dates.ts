@@ -1,5 +1,6 @@
 import { addDays, weekdayOf } from '@inhopp/contract/days';
 import { dateOrders, type DateOrder } from '@inhopp/contract/timetableReading';
+import { readTimes } from './times';
 
 type Parts = [year: string | undefined, month: string | number, day: string];
 
@@ -60,7 +61,8 @@ function inFigures(text: string): WrittenDate | undefined {
     /^(\d\d?)[-/.] ?(\d\d?)(?:[-/.] ?| -?)(\d\d|\d{4})$/.exec(text) ??
     /^(\d\d?)\/(\d\d?)$/.exec(text) ??
     [];
-  if (!first || !second) return undefined;
+  // 10-11.30 is a range of times.
+  if (!first || !second || readTimes(text)?.end) return undefined;
   return {
     dayFirst: [third, second, first],
     monthFirst: [third, first, second],

@@ -26,7 +26,8 @@ export function fillDown(
   hasWeeks: boolean,
 ): { sessions: SessionLine[]; notes: Note[]; carried: Reading['carried'] } {
   const sessions = items.filter((item) => 'time' in item);
-  const notes: Note[] = [];
+  const notes = new Set<Note>();
+  const headings = new Map<string, Note>();
   const carried: Reading['carried'] = [];
   const daysCarry = writesDaysOnce(sessions);
   const sheetDay = readDay(sheetName);
@@ -54,6 +55,10 @@ export function fillDown(
     text.week ||= week;
     week = text.week;
     above = session;
+    for (const [said, note] of headings) {
+      if ([session.day?.text, text.week, text.gym].includes(said)) notes.delete(note);
+    }
+    headings.clear();
   }
 
   function follow(note: Note): void {
@@ -62,16 +67,21 @@ export function fillDown(
     else if (hasWeeks && isWeek(note.text)) [week, isFromRow.week] = [note.text, false];
     else if (gymNames.has(nameKey(note.text))) heading.gym = note.text;
     else {
-      notes.push(note);
+      notes.add(note);
       // It may be a misspelt day or gym, and what follows must not go to the one before it.
       if (above && !isPartOfDay(note.text.replace(/ .*/, '')))
         heading = { day: sheetDay, gym: heading.gym && note.text };
+      return;
     }
+    // A heading stays a note until a row takes it, but a day with no classes raises no doubt.
+    const idle = headings.get(note.text) ?? { ...note, cells: [] };
+    headings.set(note.text, idle);
+    notes.add(idle);
   }
 
   for (const item of items) {
     if ('time' in item) fill(item);
     else follow(item);
   }
-  return { sessions, notes, carried };
+  return { sessions, notes: [...notes], carried };
 }

@@ -6,6 +6,8 @@ import { clockText, earliestUsualStart, latestUsualStart, noon } from './times';
 const usualLengths = [30, 40, 45, 50, 55, 60, 75, 90];
 // Few classes start at eight in the evening or later, and many at six or seven.
 const surelyMorning = 8 * 60;
+// Swedish is written with the 24-hour clock alone.
+const swedish = /dag|datum|tid$|^(slut|mån|tis|ons|tor|fre|lör|sön)s?\b/i;
 
 /** A weekday beside a first and a last date is weekly. Beside one date it may be, so that is asked. */
 export function guessRepeat(sessions: SessionLine[], { repeat }: ImportChoices): Guess | undefined {
@@ -34,7 +36,11 @@ const spansDays = ({ day, until, span }: SessionLine): boolean =>
   day?.text !== until?.text && (span?.end === undefined || span.end > span.start);
 
 /** Whether 5:30 is morning or afternoon, in a file that does not keep a 24-hour clock. */
-export function guessClock(sessions: SessionLine[], { clock }: ImportChoices): Guess | undefined {
+export function guessClock(
+  sessions: SessionLine[],
+  headings: string[],
+  { clock }: ImportChoices,
+): Guess | undefined {
   const count = (half: string): number => sessions.filter(({ span }) => span?.half === half).length;
   const isOpen = ({ span }: SessionLine): boolean =>
     span?.half === 'open' && span.start + noon <= latestUsualStart;
@@ -42,6 +48,9 @@ export function guessClock(sessions: SessionLine[], { clock }: ImportChoices): G
   const early = open.find(({ span }) => span && span.start < surelyMorning);
   const example = early ?? open[0];
   if (!example?.span || count('none') > count('stated')) return undefined;
+  const isSwedish = [...headings, example.day?.text ?? ''].some((text) => swedish.test(text));
+  const isAtNight = open.some(({ span }) => span && span.start < earliestUsualStart);
+  if (isSwedish && !isAtNight && count('stated') === 0) return undefined;
 
   const value = clock ?? (early || count('stated') > 0 ? null : 'asWritten');
   const options: Guess['options'] = [

@@ -21,7 +21,7 @@ const sure: Vocabulary = [
   ['room', /^(room(name)?|sal|lokal|rum|hall)$/],
   [
     'coach',
-    /^(coach(es)?|instructors?|instrukt[öo]r(er)?|trainer|tränare|teacher|leader|ledare)(name|s?namn)?$/,
+    /^(coach(es)?|instr|instructors?|instrukt[öo]r(er)?|trainer|tränare|teacher|leader|ledare)(name|s?namn)?$/,
   ],
   ['gym', /^(gym|club|klubb|anläggning|cent(er|re)|branch|site)(name|namn)?$/],
 ];
@@ -44,7 +44,7 @@ const likely: Vocabulary = [
 
 const partOfCoach = /(e?mail|epost|mejl)(add?ress)?$|(first|last|sur)name$|^(för|efter)namn$/;
 const ignored =
-  /^(id|nr|notes?|comments?|kommentar|anteckning|max|capacity|spots|platser|antal|price|pris|level|nivå|status|substitute|vikarie|reserv|created|updated|skapad|uppdaterad|ändrad|export|generated|printed|utskriv)/;
+  /^(id$|nr$|notes?|comments?|description|kommentar|anteckning|beskrivning|max|capacity|spots|booked|platser|bokade|antal|price|pris|level|nivå|status|substitute|vikarie|reserv|reception|opening|öppettid|(last|senast)?(created|updated|modified|skapad|uppdaterad|ändrad)|export|generated|printed|utskriv)/;
 const blank = /^((col(umn)?|kolumn|field|fält|unnamed)?\d*|[a-z]\d*)$/;
 // "Instructor 1" is an instructor.
 const numbered = /(?<=\p{L}{3})[ _#]*\d$/u;
@@ -79,6 +79,8 @@ export const isBlankHeading = (heading: string): boolean => says(heading, blank)
 
 export const isRoom = (text: string): boolean =>
   /(sal(en)?|studio|room|hall(en)?|rum(met)?|pool(en)?|bassäng(en)?|suite|dojo)(\b|\d)/i.test(text);
+export const mayBePerson = (text: string): boolean =>
+  /^\p{Lu}[\p{L}.'’-]*([ /]\p{Lu}[\p{L}.'’-]*){0,2}$/u.test(text);
 export const isWeek = (text: string): boolean =>
   /^(\D* )?(v|vecka|week)\.? ?\d\d?(,? \d{4})?$/i.test(text);
 export const isPartOfDay = (text: string): boolean =>

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 import { readDate, type WrittenDate } from './dates';
-import { readTimes } from './times';
+import { listedTimes, readTimes, timeInText } from './times';
 
 export interface Day {
   text: string;
@@ -90,8 +90,10 @@ export function readMoment(cell: string): { day?: Day; time: string } {
 /** Whether a cell is clearly a time. A bare number is not. */
 export function hasTime(cell: string): boolean {
   if (!/\d/.test(cell) || /^\d+$/.test(cell)) return false;
-  return isTimedInstant(cell) || readTimes(readMoment(cell).time) !== undefined;
+  return isTimedInstant(cell) || Boolean(readTimes(readMoment(cell).time) ?? listedTimes(cell)[0]);
 }
+
+export const holdsTime = (cell: string): boolean => timeInText.test(cell) || hasTime(cell);
 
 export const isMoment = (cell: string): boolean => hasTime(cell) || readDay(cell) !== undefined;
 

@@ -5,7 +5,14 @@ import type { ImportChoices, TimetableRow } from '@inhopp/contract/timetable';
 import { dateIn, dateInWeek, monthOfWeek, type Calendar } from './dates';
 import type { SessionLine } from './sessionLines';
 import type { Day } from './moments';
-import { clockText, dayMinutes, earliestUsualStart, latestUsualStart, readDuration } from './times';
+import {
+  clockText,
+  dayMinutes,
+  earliestUsualStart,
+  latestUsualStart,
+  longestUsual,
+  readDuration,
+} from './times';
 
 export interface ReadRow extends TimetableRow {
   /** The coach's, where the file gives it beside the name or in its place. */
@@ -14,8 +21,6 @@ export interface ReadRow extends TimetableRow {
 
 type Report = (code: RowProblemCode, value?: string) => undefined;
 type Days = Pick<TimetableRow, 'date' | 'weekday'>[];
-
-const longestUsual = 4 * 60;
 
 export const rowProblem = (code: RowProblemCode, value = ''): TimetableRow['problems'][number] => ({
   code,
@@ -103,8 +108,10 @@ export function readRows(
     if (!fits) report('several_days', session.until?.text);
   }
   if (start !== undefined && end !== undefined && problems.length === 0 && !choices.confirmTimes) {
-    if (start < earliestUsualStart || start > latestUsualStart) report('at_night');
-    else if (end - start > longestUsual) report('very_long');
+    // A late evening on the 24-hour clock cannot be a slip of AM for PM.
+    const isPlain = session.span?.half === 'none';
+    if (start < earliestUsualStart || (start > latestUsualStart && !isPlain)) report('at_night');
+    else if (end - start > (isPlain ? limits.overnightMinutes : longestUsual)) report('very_long');
   }
   if (!concept) report('missing_concept');
   if (room.length > limits.room) report('long_room');

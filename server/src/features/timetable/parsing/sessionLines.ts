@@ -1,11 +1,12 @@
 import { columnRoles, type ColumnRole } from '@inhopp/contract/timetableReading';
+import { unzip } from 'es-toolkit';
 import { toWallClock } from '../../../platform/localTime';
 import type { Line } from '../../../platform/spreadsheet/lines';
 import { nameKey } from '../../../platform/spreadsheet/nameKey';
 import { distinctValues, maxLines, tooManySessions } from './cells';
 import { isHeaderLine, type Table } from './columns';
 import { isInstant, isMoment, isTimedInstant, readDay, readMoment, type Day } from './moments';
-import { readSpan, type Span } from './times';
+import { listedTimes, readSpan, type Span } from './times';
 
 export interface ChartLine extends Line {
   /** The same for classes that take their times from one column at the side of a chart. */
@@ -109,16 +110,25 @@ function toSessionLine(
 const isDayHeading = ([first = '', ...rest]: string[]): boolean =>
   readDay(first) !== undefined && rest.every(isMoment);
 
-/** A line with dates in several columns stands for a session on each. */
-function oneForEachDate(line: ChartLine, { columns }: Table): ChartLine[] {
-  const dated = columns.flatMap(({ role, index }) =>
-    role === 'date' && line.cells[index] ? index : [],
+/** A line stands for a session on each of its dates, at each of its times. */
+function oneForEachSession(line: ChartLine, { columns }: Table): ChartLine[] {
+  const { cells } = line;
+  const filled = (...roles: ColumnRole[]): number[] =>
+    columns.flatMap(({ role, index }) =>
+      role && roles.includes(role) && cells[index] ? index : [],
+    );
+  const [dated, timed] = [filled('date'), filled('start', 'end')];
+  const lists = timed.map((index) => listedTimes(cells[index] ?? ''));
+  const times = lists.every(({ length }) => length === lists[0]?.length) ? unzip(lists) : [];
+  if (dated.length < 2 && times.length === 0) return [line];
+  return (dated.length > 0 ? dated : [-1]).flatMap((date) =>
+    (times.length > 0 ? times : [[]]).map((time) => ({
+      ...line,
+      cells: cells.map((cell, index) =>
+        dated.includes(index) && index !== date ? '' : (time[timed.indexOf(index)] ?? cell),
+      ),
+    })),
   );
-  if (dated.length < 2) return [line];
-  return dated.map((kept) => ({
-    ...line,
-    cells: line.cells.map((cell, index) => (index !== kept && dated.includes(index) ? '' : cell)),
-  }));
 }
 
 /** A line with a mistake in it is still a session, so that the mistake gets named. */
@@ -162,7 +172,7 @@ export function readSessionLines(
   for (const line of lines) {
     if (line === firstTable.header) continue;
     const values = distinctValues(line.cells);
-    const sessions = oneForEachDate(line, table).map((each) =>
+    const sessions = oneForEachSession(line, table).map((each) =>
       toSessionLine(each, table, sheet, timezone),
     );
     if (!sessions[0]?.day && line.line >= table.top && isHeaderLine(line)) {

@@ -1,12 +1,12 @@
-import type { TimetableSheet } from '@inhopp/contract/timetableReading';
+import type { ColumnRole, TimetableSheet } from '@inhopp/contract/timetableReading';
 import { Problem } from '../../../platform/problem';
 import type { Line } from '../../../platform/spreadsheet/lines';
 import { nameKey } from '../../../platform/spreadsheet/nameKey';
 import { distinctValues, filledColumns } from './cells';
 import { readChart } from './chart';
 import { findTable, isHeaderLine, linesSampled, type KnownNames, type Table } from './columns';
-import { isBlankHeading, isHeading, isIgnored, isRoom, isWeek } from './headers';
-import { hasTime, isMoment, isWords, readDay } from './moments';
+import { isBlankHeading, isHeading, isIgnored, isRoom, isWeek, roleByHeading } from './headers';
+import { hasTime, holdsTime, isMoment, isWords, readDay } from './moments';
 import { noteOf, type Note } from './sessionLines';
 import { readTimes, timeInText } from './times';
 
@@ -16,12 +16,24 @@ export interface Layout {
   lines: Line[];
   table: Table;
   notes: Note[];
+  mayBeRooms?: boolean;
   /** Why it cannot be read. */
   refusal?: Problem;
 }
 
 const hasSeveral = ({ cells }: Line, columns: number[], least = 2): boolean =>
   new Set(columns.map((column) => cells[column])).size >= least;
+
+const headsWith = ({ cells }: Line, ...roles: ColumnRole[]): boolean =>
+  cells.some((cell) => roles.some((role) => role === roleByHeading(cell)));
+
+/** The header of a list that needs nothing above it to tell its days. */
+const headsWholeList = (line: Line): boolean =>
+  isHeaderLine(line) &&
+  headsWith(line, 'date', 'weekday') &&
+  headsWith(line, 'concept') &&
+  distinctValues(line.cells).length === filledColumns(line).length &&
+  !line.cells.some((cell) => readDay(cell) || isWeek(cell));
 
 const isTimedClass = (cell: string): boolean => timeInText.test(cell) && isWords(cell);
 
@@ -46,24 +58,29 @@ function hourColumns(line: Line, [next]: Line[]): number[] {
   return isBare && headsClasses && !isList && hasSeveral(line, columns) ? columns : [];
 }
 
-/** Names that are not a list's headings, beside a column of times and over columns of classes. */
-function roomColumns(line: Line, below: Line[], known: KnownNames): number[] {
-  const timed = below.filter(({ cells }) =>
-    cells.some((cell) => hasTime(cell) || isTimedClass(cell)),
-  );
+/** Names that are not a list's headings, beside a column of times. They may be rooms. */
+function roomColumns(
+  line: Line,
+  below: Line[],
+  known: KnownNames,
+): { columns: number[]; isLikely: boolean } | undefined {
+  const timed = below.filter(({ cells }) => cells.some(holdsTime));
   const side = timed[0]?.cells.findLastIndex(isMoment) ?? -1;
   const columns = filledColumns(line, (cell) => !isIgnored(cell)).filter((column) => column > side);
   const names = columns.map((column) => line.cells[column] ?? '');
-  if (line.cells.some(hasTime) || !hasSeveral(line, columns)) return [];
-  if (names.every(isRoom)) return columns;
+  if (line.cells.some(hasTime) || headsWith(line, 'concept') || !hasSeveral(line, columns))
+    return undefined;
+  if (names.every(isRoom)) return { columns, isLikely: true };
   const holding = (test: (cell: string) => boolean): number =>
     columns.filter((column) => timed.some(({ cells }) => test(cells[column] ?? ''))).length;
   const isList = names.some((name) => (isHeading(name) && !isRoom(name)) || isBlankHeading(name));
   if (isList || below.some((other) => isHeaderLine(other) && !other.cells.includes(names[0] ?? '')))
-    return [];
-  if (holding((cell) => known.concept.has(nameKey(cell))) > 1) return columns;
+    return undefined;
   const hasDetails = holding((cell) => isRoom(cell) || known.coach.has(nameKey(cell))) > 0;
-  return names.length > 2 && !hasDetails && isHeading(line.cells[side] ?? '') ? columns : [];
+  const isLikely =
+    holding((cell) => known.concept.has(nameKey(cell))) > 1 ||
+    (holding(isWords) > 2 && !hasDetails && isHeading(line.cells[side] ?? ''));
+  return { columns, isLikely };
 }
 
 /** Where each list begins, on a line that has the same headings several times. */
@@ -111,11 +128,16 @@ function countsDays({ cells }: Line): boolean {
 }
 
 /** Finds what a sheet has side by side, if anything, and turns that into rows. */
-export function layoutOf(lines: Line[], known: KnownNames): Layout {
+export function layoutOf(lines: Line[], known: KnownNames, roomsAcross?: boolean): Layout {
   const sample = lines.slice(0, linesSampled);
+  let mayBeRooms = false;
   for (const [at, line] of sample.entries()) {
     const below = sample.slice(at + 1);
     const days = dayColumns(line);
+    const list = below.find((other) => headsWholeList(other) && other.cells[days[0] ?? -1]);
+    // Days just above such a list are its title's first and last.
+    if (list && !below.some((other) => other.line < list.line && other.cells.some(holdsTime)))
+      continue;
     const lists = listColumns(line);
     const underTitles = below[0] ? listColumns(below[0]) : [];
     const isTitles = filledColumns(line).some((column) => column >= (underTitles[1] ?? Infinity));
@@ -123,11 +145,13 @@ export function layoutOf(lines: Line[], known: KnownNames): Layout {
       return stackLists(lines, line.line, isTitles ? underTitles : lists, known);
     const hasOwnTimes = below.some(({ cells }) => {
       const own = cells.slice(days[0], days[1]);
-      return own.some(hasTime) && own.some(isWords);
+      return own.some(hasTime) && own.some(isWords) && !hasTime(cells[(days[0] ?? 0) - 1] ?? '');
     });
-    if (days[1] && hasOwnTimes) return stackLists(lines, line.line, days, known);
+    if (days[1] && hasOwnTimes && !list) return stackLists(lines, line.line, days, known);
 
-    const rooms = roomColumns(line, below, known);
+    const named = days[1] ? undefined : roomColumns(line, below, known);
+    const rooms = named && (roomsAcross ?? named.isLikely) ? named.columns : [];
+    mayBeRooms ||= named !== undefined;
     const isRoomName = (cell: string): boolean =>
       isRoom(cell) || line.cells.includes(cell, rooms[0]);
     const finders = {
@@ -143,9 +167,15 @@ export function layoutOf(lines: Line[], known: KnownNames): Layout {
       (kind) => finders[kind](line, below)[1],
     );
     if (across) {
-      const chart = { across, ...readChart({ lines, known, headedBy: finders[across] }) };
+      const chart = {
+        across,
+        mayBeRooms: across === 'rooms',
+        ...readChart({ lines, known, headedBy: finders[across] }),
+      };
       if (across === 'days' && below.some(countsDays))
         return { ...chart, refusal: new Problem('timetable_is_calendar') };
+      if (list)
+        return { ...chart, refusal: new Problem('timetable_is_mixed', { line: line.line }) };
       if (chart.lines.length > 0) return chart;
       if (across === 'days') return { ...chart, refusal: new Problem('timetable_is_grid') };
     }
@@ -162,5 +192,5 @@ export function layoutOf(lines: Line[], known: KnownNames): Layout {
       !line.cells.some((cell) => /\d[:.]\d|^\d{3,4}$/.test(cell)) && dayColumns(line).length > 2,
   );
   const refusal = chart && new Problem('timetable_is_mixed', { line: chart.line });
-  return { across: null, lines, table: findTable(lines, known), notes: [], refusal };
+  return { across: null, mayBeRooms, lines, table: findTable(lines, known), notes: [], refusal };
 }

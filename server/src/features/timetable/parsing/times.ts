@@ -2,6 +2,7 @@ export const dayMinutes = 24 * 60;
 export const noon = dayMinutes / 2;
 export const earliestUsualStart = 5 * 60;
 export const latestUsualStart = 22 * 60 - 1;
+export const longestUsual = 4 * 60;
 
 interface Clock {
   /** Since midnight. */
@@ -59,6 +60,17 @@ export function readTimes(text: string): { start: Clock; end?: Clock } | undefin
   if (parts.length > 2) return undefined;
   const [start, end] = parts.map(readClock);
   return start && (end || !parts[1]) ? { start, end } : undefined;
+}
+
+/** Each time of "07:00, 12:00 and 18:00". "18:00/19:00" may be a start and an end. */
+export function listedTimes(text: string): string[] {
+  const pieces = text.split(timeInText);
+  const times = pieces.filter((_, at) => at % 2 === 1);
+  const between = pieces.filter((_, at) => at % 2 === 0).join('');
+  if (!times[1] || !/^([ ,;/&+]|and|och)*$/i.test(between)) return [];
+  const [first = 0, second = 0] = times.map((time) => readTimes(time)?.start.minutes);
+  const isBarePair = !times[2] && !rangeDash.test(text) && /^[ /]*$/.test(between);
+  return isBarePair && second - first <= longestUsual ? [] : times;
 }
 
 /** One AM or PM serves both ends of a range, which then lasts under twelve hours. */

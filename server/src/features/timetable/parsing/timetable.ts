@@ -9,13 +9,13 @@ import type { KnownNames } from './columns';
 import { guessCalendar } from './dateGuesses';
 import { fillDown } from './fillDown';
 import { guessClock, guessLength, guessRepeat } from './guesses';
-import { isWeek } from './headers';
+import { isIgnored, isWeek } from './headers';
 import { hasTime, readDay } from './moments';
 import { readRows, type ReadRow } from './rows';
 import { readSessionLines, type SessionLine } from './sessionLines';
 import { layoutOf, type Layout } from './sideBySide';
 import { timeInText } from './times';
-import { describeColumns, lookLikeSessions, unreadCells } from './unused';
+import { describeColumns, isDoubtful, unreadCells } from './unused';
 
 export interface ParsedTimetable extends Reading {
   rows: ReadRow[];
@@ -51,7 +51,7 @@ async function findSessions(
 ): Promise<{ sessions: SessionLine[]; reading: Reading }> {
   const sheets = (await readSheets(file, { maxLines, withHidden: true })).map((source, sheet) => {
     expandDittos(source.lines);
-    const layout = layoutOf(source.lines, known);
+    const layout = layoutOf(source.lines, known, choices.roomsAcross);
     const chosen = choices.sheets?.includes(sheet) ?? (!source.hidden && holdsTimetable(layout));
     if (chosen && layout.refusal) throw layout.refusal;
     const corrections = choices.columns?.filter((column) => column.sheet === sheet) ?? [];
@@ -86,18 +86,15 @@ async function findSessions(
           isPassedOver &&
           (!!layout.refusal || lines.some(({ cells }) => timeInText.test(cells.join(' ')))),
         across: layout.across,
+        mayBeRooms: !!layout.mayBeRooms,
         columns: describeColumns(layout.table, rows, known, isDecided),
       });
-      for (const { line, text, cells, isMisplaced } of uniqBy(
+      for (const note of uniqBy(
         [...filled.notes, ...filled.sessions.flatMap(unreadCells)],
         (note) => `${note.line} ${note.text}`,
       )) {
-        reading.notes.push({
-          sheet,
-          line,
-          text,
-          doubtful: isMisplaced || lookLikeSessions(cells, known),
-        });
+        const doubtful = isDoubtful(note, layout.table, known);
+        reading.notes.push({ sheet, line: note.line, text: note.text, doubtful });
       }
       reading.carried = reading.carried.concat(filled.carried);
       return filled.sessions;
@@ -127,8 +124,9 @@ export async function readTimetable(file: Buffer, options: ParseOptions): Promis
   const { sessions, reading } = await findSessions(file, options);
   const titles = [
     ...reading.sheets.map(({ name }) => name),
-    ...reading.notes.map(({ text }) => text),
+    ...reading.notes.map(({ text }) => text).filter((text) => !isIgnored(text)),
   ];
+  const headings = reading.sheets.flatMap(({ columns }) => columns.map(({ header }) => header));
   const hasChart = reading.sheets.some(({ chosen, across }) => chosen && across);
 
   const repeat = guessRepeat(sessions, choices);
@@ -140,7 +138,7 @@ export async function readTimetable(file: Buffer, options: ParseOptions): Promis
     order,
     year,
     repeat,
-    guessClock(sessions, choices),
+    guessClock(sessions, headings, choices),
     guessLength(sessions, choices, hasChart),
   ];
   const rows = sessions.flatMap((session) => readRows(session, calendar, choices));

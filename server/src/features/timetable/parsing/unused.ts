@@ -4,31 +4,37 @@ import { distinctValues } from './cells';
 import type { KnownNames, Table } from './columns';
 import { monthOfWeek } from './dates';
 import { isIgnored } from './headers';
-import { hasTime, readDay } from './moments';
+import { holdsTime, isWords, readDay } from './moments';
 import { noteOf, type Note, type SessionLine } from './sessionLines';
-import { readDuration, timeInText } from './times';
+import { readDuration } from './times';
 
 const examplesShown = 3;
 
 const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
-/** Whether cells look like dates, times or classes. "Updated" and the like say that they are not. */
-export const lookLikeSessions = (cells: string[], known: KnownNames): boolean =>
-  !isIgnored(cells[0] ?? '') &&
-  cells
-    .flatMap((cell) => cell.split(' · '))
-    .some(
-      (cell) =>
-        known.concept.has(nameKey(cell)) ||
-        timeInText.test(cell) ||
-        hasTime(cell) ||
-        readDay(cell)?.date,
-    );
+const someWeeks =
+  /\b(v|w|vecka|weeks?)\.? ?\d|(jämna|udda) v|varannan|(odd|even|other|alternate) week|fortnight|(?<![\d/])\d\d?\/\d\d?\b|\d{4}-\d\d-\d\d|\d(st|nd|rd|th)? (jan|feb|mar|apr|ma[jy]|ju[nl]|aug|sep|o[ck]t|nov|dec)/i;
+
+const looksLikeSession = (cell: string, known: KnownNames): boolean =>
+  cell
+    .split(' · ')
+    .some((part) => known.concept.has(nameKey(part)) || holdsTime(part) || readDay(part)?.date);
+
+/** A title may name a date or a class. "Updated" and the like say that a line is no session. */
+export function isDoubtful(
+  { line, cells, isMisplaced }: Note,
+  { top }: Table,
+  known: KnownNames,
+): boolean {
+  if (isMisplaced) return true;
+  if (isIgnored(cells[0] ?? '')) return false;
+  return cells.some((cell) => (line < top ? holdsTime(cell) : looksLikeSession(cell, known)));
+}
 
 /** The columns as the admin is shown them. One that only repeats the used ones raises no doubt. */
 export function describeColumns(
   { columns }: Table,
-  rows: { cells: string[] }[],
+  rows: Pick<SessionLine, 'cells' | 'day'>[],
   known: KnownNames,
   isDecided: (index: number) => boolean,
 ): TimetableSheet['columns'] {
@@ -40,16 +46,24 @@ export function describeColumns(
   }
   return columns.flatMap((column) => {
     const { index, header, role } = column;
+    const isRemark = isIgnored(header);
     const valuesIn = (some: typeof rows): string[] =>
       distinctValues(some.map(({ cells }) => cells[index] ?? ''));
-    const examples = valuesIn(rows).slice(0, examplesShown);
+    // A remark such as "odd weeks" changes when a weekly class is held, under any heading.
+    const suspect = valuesIn(
+      role
+        ? []
+        : rows.filter(({ cells, day }) => {
+            const cell = cells[index];
+            if (!cell) return false;
+            if (!day?.date && someWeeks.test(cell) && isWords(cell)) return true;
+            return !isRemark && looksLikeSession(cell, known) && saysMore(cells, index);
+          }),
+    );
+    const examples = distinctValues([...suspect, ...valuesIn(rows)]).slice(0, examplesShown);
     const doubtful =
-      !role &&
       !isDecided(index) &&
-      lookLikeSessions(
-        [header, ...valuesIn(rows.filter(({ cells }) => cells[index] && saysMore(cells, index)))],
-        known,
-      );
+      (column.doubtful || (!role && looksLikeSession(header, known)) || suspect.length > 0);
     return header || role || examples.length > 0 ? { ...column, examples, doubtful } : [];
   });
 }

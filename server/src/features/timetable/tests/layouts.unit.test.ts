@@ -124,6 +124,7 @@ test.each([
   ['timetable_is_grid', ['Måndag;Tisdag;Onsdag', 'Yoga;Spinning;Yoga']],
   ['timetable_is_calendar', ['Mon,Tue,Wed', '1,2,3', '6-7pm Yoga,,7-8pm Box']],
   ['timetable_is_mixed', [header, ...body, 'Tid;Mån;Tis;Ons', '18-19;Yoga;Box;Core']],
+  ['timetable_is_mixed', ['Tid;Mån;Tis;Ons', '18-19;Yoga;Box;Core', header, ...body]],
   ['stray_quote', [header, 'Måndag;18:00;19:00;"Yoga;Sal 1;', ...body]],
   ['unreadable_file', ['%PDF-1.7']],
   ['too_many_sessions', [header, ...Array(20_001).fill(body[1])]],

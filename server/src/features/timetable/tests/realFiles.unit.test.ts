@@ -1,11 +1,7 @@
 import { hasDoubts } from '@inhopp/contract/doubts';
-import { readingSchema } from '@inhopp/contract/timetableReading';
-import fc from 'fast-check';
 import iconv from 'iconv-lite';
-import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { read, readBriefly } from '../../../../test/timetable';
-import { Problem } from '../../../platform/problem';
 
 const guessesIn = async (...input: Parameters<typeof read>) =>
   Object.fromEntries((await read(...input)).guesses.map(({ about, value }) => [about, value]));
@@ -203,6 +199,9 @@ describe('nothing is dropped in silence', () => {
     ['Udda', 'Spinning', true],
     ['Uppdaterad', '2027-01-02', false],
     ['Musik', 'Rock', false],
+    ['Kommentar', 'Jämna veckor', true],
+    ['Kommentar', 'Ej v. 9', true],
+    ['Kommentar', 'Kom 17.45', false],
   ])('an unused column %s with %s raises a doubt: %s', async (heading, value, isDoubtful) => {
     const lines = [`Dag;Start;Slut;Pass;${heading}`, `Måndag;18:00;19:00;Yoga;${value}`];
     expect(hasDoubts(await read(lines))).toBe(isDoubtful);
@@ -212,217 +211,38 @@ describe('nothing is dropped in silence', () => {
   });
 });
 
-const sideBySide: [string, string[], string[]][] = [
-  [
-    'days',
-    [
-      'Tid,Måndag,Tisdag,Onsdag',
-      '07:00-07:45,"Core\nAlva",,"Yoga\nBo"',
-      '17:30-18:25,"Dans\nCia","Rodd\nAlva",',
-    ],
-    [
-      '1 07:00-07:45 Core||Alva',
-      '3 07:00-07:45 Yoga||Bo',
-      '1 17:30-18:25 Dans||Cia',
-      '2 17:30-18:25 Rodd||Alva',
-    ],
-  ],
-  [
-    'days, with the times in the cells,',
-    [
-      'Monday,Tuesday,Saturday',
-      '06:30-07:15 Rodd (Alva),12:00-12:30 Core (Bo),10:00-11:00 Yoga (Cia)',
-      '18:00-19:00 Dans (Cia),,',
-    ],
-    [
-      '1 06:30-07:15 Rodd||Alva',
-      '2 12:00-12:30 Core||Bo',
-      '6 10:00-11:00 Yoga||Cia',
-      '1 18:00-19:00 Dans||Cia',
-    ],
-  ],
-  [
-    'days, with the times on the right,',
-    ['Mån,Tis,Tid', '*Box,Core,18-19'],
-    ['1 18:00-19:00 Box', '2 18:00-19:00 Core'],
-  ],
-  [
-    'days, with the times on both sides,',
-    ['Tid,Mån,Tis,Tid', '18-19,Box,,18-19'],
-    ['1 18:00-19:00 Box'],
-  ],
-  [
-    'days, with the classes down the side,',
-    ['Class,Mon,Tue', 'Box,"7:00am - 8:00am\n5 to 6pm",kl. 18 – 19'],
-    ['1 07:00-08:00 Box', '1 17:00-18:00 Box', '2 18:00-19:00 Box'],
-  ],
-  [
-    'days, with the times after the names,',
-    ['Mon,Tue,Wed,Thu', 'Box kl 18-19,Core 30 - 12:00-12:30,Pump 6:30-7:15p,BJJ 1800-1930'],
-    ['1 18:00-19:00 Box', '2 12:00-12:30 Core 30', '3 18:30-19:15 Pump', '4 18:00-19:30 BJJ'],
-  ],
-  [
-    'hours',
-    [',1700,1800,1900', 'Måndag,Rodd,,Dans', 'Onsdag,Yoga,Core,', 'Fredag,Box,,Rodd'],
-    [
-      '1 17:00-17:50 Rodd',
-      '1 19:00-19:50 Dans',
-      '3 17:00-17:50 Yoga',
-      '3 18:00-18:50 Core',
-      '5 17:00-17:50 Box',
-      '5 19:00-19:50 Rodd',
-    ],
-  ],
-  [
-    'two lists',
-    [
-      'MONDAY,,,,THURSDAY,,,',
-      '07:00-07:45,Rodd,Sal 1,Alva,09:00-09:45,Yoga,Sal 2,Bo',
-      '17:00-17:45,Dans,Sal 1,Cia,18:00-19:00,Core,Sal 2,Alva',
-      'TUESDAY,,,,19:15-20:00,Box,Sal 1,Bo',
-      '12:00-12:45,Stretch,Sal 2,Bo,,,,',
-    ],
-    [
-      '1 07:00-07:45 Rodd|Sal 1|Alva',
-      '1 17:00-17:45 Dans|Sal 1|Cia',
-      '2 12:00-12:45 Stretch|Sal 2|Bo',
-      '4 09:00-09:45 Yoga|Sal 2|Bo',
-      '4 18:00-19:00 Core|Sal 2|Alva',
-      '4 19:15-20:00 Box|Sal 1|Bo',
-    ],
-  ],
-  [
-    'lists that share their times',
-    [
-      'Tid,Måndag,,Tisdag,',
-      ',Pass,Ledare,Pass,Ledare',
-      '17-18,Yoga,Alva,Box,Bo',
-      '18-19,,,Dans,Cia',
-    ],
-    ['1 17:00-18:00 Yoga||Alva', '2 17:00-18:00 Box||Bo', '2 18:00-19:00 Dans||Cia'],
-  ],
-  [
-    'days divided into rooms',
-    [
-      'Tid,Måndag,,Tisdag,',
-      ',Sal 1,Sal 2,Sal 1,Sal 2',
-      '17:00-18:00,Yoga Åsa Öberg,Rodd med Bo,,Box',
-    ],
-    [
-      '1 17:00-18:00 Yoga|Sal 1|Åsa Öberg',
-      '1 17:00-18:00 Rodd|Sal 2|Bo',
-      '2 17:00-18:00 Box|Sal 2',
-    ],
-  ],
-  [
-    'days, with a class over three rows,',
-    [
-      ',MÅNDAG,TISDAG',
-      'Kväll,17.30-18.25,17.30-18.00',
-      ',Dans,Futsal',
-      ',Cia,Bo',
-      ',18.30-19.15,',
-      ',Rodd,',
-      '',
-      ',* = föranmälan,',
-    ],
-    ['1 17:30-18:25 Dans||Cia', '1 18:30-19:15 Rodd', '2 17:30-18:00 Futsal||Bo'],
-  ],
-  [
-    'days, with two classes in a cell,',
-    [',Mon,Sun', '6pm,"Pump (45 mins)\nStudio 1\nDan\n\nAqua\nPool\nKim",CLOSED'],
-    ['1 18:00-18:45 Pump|Studio 1|Dan', '1 18:00-18:50 Aqua|Pool|Kim'],
-  ],
-  [
-    'days, week under week,',
-    ['Vecka 2,Mån,Tis', '18-19,Yoga,', 'Vecka 3,Mån,Tis', '18-19,,Box'],
-    ['2027-01-11 18:00-19:00 Yoga', '2027-01-19 18:00-19:00 Box'],
-  ],
-  [
-    'days that change further down',
-    ['Monday,Thursday', '18:00 Yoga,18:00 Box', 'Tuesday,19:00 Core', '17:00 Dans,'],
-    ['1 18:00-18:50 Yoga', '4 18:00-18:50 Box', '4 19:00-19:50 Core', '2 17:00-17:50 Dans'],
-  ],
-  [
-    'weeks of a roster',
-    ['Dag,Tid,Pass,v.2,v.3', 'Måndag,18-19,Yoga,Alva,Inställt', ',19-20,Core,,Bo'],
-    ['2027-01-11 18:00-19:00 Yoga||Alva', 'marked_cancelled', '2027-01-18 19:00-20:00 Core||Bo'],
-  ],
-  [
-    'ticked days',
-    ['Class,Start,End,Instructor,Mon,Tue,Wed', 'Box,18:00,19:00,Kim,x,FALSE,1'],
-    ['1 18:00-19:00 Box||Kim', '3 18:00-19:00 Box||Kim'],
-  ],
-  [
-    "a day's classes",
-    ['Måndag,17.00-18.00 Yoga,18.00-19.00 Rodd', 'Tisdag,18.00-19.00 Box (Bo),'],
-    ['1 17:00-18:00 Yoga', '1 18:00-19:00 Rodd', '2 18:00-19:00 Box||Bo'],
-  ],
-];
-
-test.each(sideBySide)('%s side by side become rows', async (_, lines, meant) => {
-  expect(await readBriefly(lines, { minutes: 50 })).toEqual(meant);
-  expect(hasDoubts(await read(lines))).toBe(false);
+test.each([
+  ['06:30, 12:00 och 17:30;', ['06:30-07:15', '12:00-12:45', '17:30-18:15']],
+  ['07:00 / 18:00;', ['07:00-07:45', '18:00-18:45']],
+  ['6-7am & 5:30-6:30pm;', ['06:00-07:00', '17:30-18:30']],
+  ['06:30, 12:00;07:00, 13:00', ['06:30-07:00', '12:00-13:00']],
+  ['06:30, 12:00;13:00', ['unreadable_time']],
+  ['18:00/19:00;', ['unreadable_time']],
+])('several times in one cell, %s, are %s', async (times, meant) => {
+  const rows = await readBriefly(['Dag;Start;Slut;Pass', `Mån;${times};Box`], { minutes: 45 });
+  expect(rows.map((row) => row.replace(/^1 | Box/g, ''))).toEqual(meant);
 });
 
-test('no file crashes the reader, and a filled cell is used or reported wherever it stands', async () => {
-  const list = [
-    'Datum,Vecka,Start,Slut,Längd,Pass,Sal,Ledare',
-    '2027-02-01,5,18:00,19:00,60,Yoga,Sal 1,Bo',
-    '2027-02-02,5,07:00,07:45,45,Box,Sal 2,',
-  ];
-  const files = [list, ...sideBySide.map(([, lines]) => lines)];
-  const likely = fc.constantFrom(
-    '',
-    'Fredag',
-    '18:00',
-    '5:30-6:15',
-    '3/4',
-    '29 feb',
-    'v. 53',
-    'Tid',
-    'Pass',
-    'Yoga',
-    'Sal 2',
-    'Solna',
-    '1\n\n2',
-  );
-  const place = fc.tuple(fc.nat(6), fc.nat(8));
-  const edits = fc.array(
-    fc.tuple(place, fc.oneof(likely, likely, fc.string({ unit: 'grapheme' }))),
-    { maxLength: 6 },
-  );
-  let traced = 0;
-  await fc.assert(
-    fc.asyncProperty(fc.constantFrom(...files), edits, place, async (lines, changes, marked) => {
-      const { data } = Papa.parse<string[]>(lines.join('\n'), { delimiter: ',' });
-      const grid = Array.from({ length: 8 }, (_, row) =>
-        Array.from({ length: 9 }, (_, column) => data[row]?.[column] ?? ''),
-      );
-      for (const [[row, column], text] of [...changes, [marked, 'Zebra'] as const])
-        grid[row][column] = text;
-      const parsed = await read([Papa.unparse(grid)]).catch((error) => {
-        if (!(error instanceof Problem) || error.cause) throw error;
-      });
-      if (!parsed) return;
-      readingSchema.parse(parsed);
-      // A faulty row is reported whole, and an unused column by its first three values.
-      const isFaulty = parsed.rows.some(
-        ({ line, problems }) =>
-          line === marked[0] + 1 && problems.some(({ code }) => code !== 'missing_end'),
-      );
-      const isCutShort = parsed.sheets[0].columns.some(
-        ({ role, examples }) => !role && examples[2],
-      );
-      const columns = parsed.sheets[0].columns.map(({ role, header, examples }) => [
-        header,
-        role ?? examples,
-      ]);
-      if (isFaulty || isCutShort) return;
-      traced++;
-      expect(JSON.stringify([parsed.rows, parsed.notes, columns])).toContain('Zebra');
-    }),
-    { seed: 2027, numRuns: 400 },
-  );
-  expect(traced).toBeGreaterThan(200);
+test.each([
+  ['a late evening', ['Day,Start,End,Class', 'Fri,23:00,04:00,Box'], '5 23:00-04:00 Box'],
+  ['a Swedish morning', ['Dag;Start;Slut;Idrott', 'Mån;6:30;7:15;Box'], '1 06:30-07:15 Box'],
+  ['a range that looks like a date', ['Dag;Tid;Pass', 'Lör;10-11.30;Box'], '6 10:00-11:30 Box'],
+  [
+    'days in its title',
+    ['Period;måndag 11 jan;söndag 30 maj', 'Dag;Tid;Pass', 'Mån;18-19;Box'],
+    '1 18:00-19:00 Box',
+  ],
+  [
+    'footers',
+    [...onDays('12 jan'), 'Uppdaterad 2026-12-15', 'Receptionen har öppet 08.00-20.00'],
+    '2027-01-12 18:00-19:00 Rodd',
+  ],
+  [
+    "a booking system's columns",
+    ['Class,Day,Start,End,Signed up,Attended,No-shows', 'Box,Mon,18:00,19:00,12,10,2'],
+    '1 18:00-19:00 Box',
+  ],
+])('a tidy list with %s raises no question', async (_, lines, meant) => {
+  expect(await readBriefly(lines)).toEqual([meant]);
+  expect(hasDoubts(await read(lines))).toBe(false);
 });
