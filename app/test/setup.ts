@@ -63,3 +63,6 @@ const notOnHermes: [object, string[]][] = [
 ];
 for (const [owner, names] of notOnHermes)
   names.forEach((name) => Reflect.deleteProperty(owner, name));
+
+// Tests draw later screens without loading their chunk, which would bring these.
+jest.requireActual('@/i18n/allTexts');

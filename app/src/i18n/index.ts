@@ -3,12 +3,13 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
-import * as en from './en';
-import * as sv from './sv';
+import type * as allTexts from './en';
+import * as en from './en/first';
+import * as sv from './sv/first';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof allTexts };
   }
 }
 
@@ -34,6 +35,11 @@ void i18next.use(initReactI18next).init({
   // React draws every text as text, so escaping here would show entities.
   interpolation: { escapeValue: false },
 });
+
+export function addTexts(texts: Record<Language, typeof allTexts>): void {
+  for (const language of languages)
+    i18next.addResourceBundle(language, 'translation', texts[language]);
+}
 
 /** For stores and services. A component takes `t` from `useTranslation`, to follow a switch. */
 export const { t } = i18next;
