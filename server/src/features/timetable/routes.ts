@@ -2,7 +2,7 @@ import { limits } from '@inhopp/contract/limits';
 import type { SavedImport } from '@inhopp/contract/timetable';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Feature } from '../../platform/feature';
-import { route, writeRoute, type CallContext } from '../../platform/http/route';
+import { route, type CallContext } from '../../platform/http/route';
 import { rateLimit } from '../../platform/rateLimit';
 import { writeWorkbook } from '../../platform/spreadsheet/writeWorkbook';
 import { changeSchedule } from '../schedule/change';
@@ -34,7 +34,7 @@ async function save(
   }: Pick<CallContext<'POST /admin/timetable'>, 'db' | 'caller' | 'transact'>,
   source: Source,
 ): Promise<SavedImport> {
-  const saved = await transact((tx) => saveImport(tx, caller, source));
+  const saved = await transact((tx) => saveImport(tx, caller, source), { isLong: true });
   await analyseAfterImport(db, saved.sessions);
   return saved;
 }
@@ -87,8 +87,17 @@ export const timetable: Feature = {
       return preview;
     }),
 
-    writeRoute('DELETE /admin/timetable/batches/:id', ({ tx, caller, params, query }) =>
-      changeSchedule(tx, caller, (change) => undoBatch(change, caller, params.id, query.version)),
+    route(
+      'DELETE /admin/timetable/batches/:id',
+      ({ transact, caller, params, query }) =>
+        transact(
+          (tx) =>
+            changeSchedule(tx, caller, (change) =>
+              undoBatch(change, caller, params.id, query.version),
+            ),
+          { isLong: true },
+        ),
+      { isOneTransaction: true },
     ),
   ],
   chores: [{ name: 'drop old imports', everySeconds: 3600, run: dropOldBatches }],

@@ -4,6 +4,7 @@ import { refuseIfFull } from '../disk';
 import type { Job, JobQueue } from '../jobs/queue';
 import type { Audience, Signal } from '../socket/signals';
 import type { Bus } from './bus';
+import { LongWrite } from './embedded/longWrite';
 import { Queries, rethrowOutage } from './queries';
 
 export class Transaction extends Queries {
@@ -11,13 +12,27 @@ export class Transaction extends Queries {
   /** Work for later, which is queued as part of the transaction. */
   readonly jobs: Job[] = [];
 
+  constructor(
+    client: pg.PoolClient,
+    private readonly longWrite?: LongWrite,
+  ) {
+    super(client);
+  }
+
   /** Sends the event to those sockets, on every server, if and when the transaction commits. */
   publish(to: Audience, event: ServerEvent): void {
     this.signals.push({ kind: 'event', to, event });
   }
+
+  protected override send(query: pg.QueryArrayConfig): Promise<pg.QueryArrayResult> {
+    return this.longWrite?.inTurn(() => super.send(query)) ?? super.send(query);
+  }
 }
 
 export class Database extends Queries {
+  /** In the order in which they get the embedded database's connection. */
+  private readonly longWrites = new Set<LongWrite>();
+
   constructor(
     readonly pool: pg.Pool,
     private readonly bus: Bus,
@@ -31,20 +46,44 @@ export class Database extends Queries {
   /** Inside `work`, use only `tx`: the embedded database has no second connection to give. */
   async transaction<T>(
     work: (tx: Transaction) => Promise<T>,
-    { evenIfDiskIsFull = false } = {},
+    { evenIfDiskIsFull = false, isLong = false } = {},
   ): Promise<T> {
     if (this.folder && !evenIfDiskIsFull) refuseIfFull(this.folder);
-    const client = await this.pool.connect().catch(rethrowOutage);
+    if (!this.folder || !isLong) return this.runTransaction(work);
+    const longWrite = new LongWrite();
+    this.longWrites.add(longWrite);
+    return this.runTransaction(work, longWrite).finally(() => this.longWrites.delete(longWrite));
+  }
+
+  protected override async send(query: pg.QueryArrayConfig): Promise<pg.QueryArrayResult> {
+    for (const longWrite of this.longWrites) {
+      const result = await longWrite.read(query);
+      if (result) return result;
+    }
+    return super.send(query);
+  }
+
+  private async runTransaction<T>(
+    work: (tx: Transaction) => Promise<T>,
+    longWrite?: LongWrite,
+  ): Promise<T> {
+    const connecting = this.pool.connect().catch(rethrowOutage);
+    const beginning =
+      longWrite?.begin(connecting) ?? connecting.then((each) => each.query('begin'));
+    await Promise.allSettled([connecting, beginning]);
+    const client = await connecting;
     let broken = false;
     try {
-      await client.query('begin').catch(rethrowOutage);
-      const tx = new Transaction(client);
+      await beginning.catch(rethrowOutage);
+      const tx = new Transaction(client, longWrite);
       const result = await work(tx);
+      await longWrite?.end().catch(rethrowOutage);
       if (tx.jobs.length > 0) await this.queue.add(client, tx.jobs).catch(rethrowOutage);
       await this.bus.commit(client, tx.signals).catch(rethrowOutage);
       if (tx.jobs.length > 0) this.queue.emit('added');
       return result;
     } catch (error) {
+      await longWrite?.end().catch(() => {});
       await client.query('rollback').catch(() => (broken = true));
       throw error;
     } finally {

@@ -14,6 +14,7 @@ types.setTypeParser(builtins.INT8, Number);
 const uuidArray: number = 2951;
 types.setTypeParser(uuidArray, (text: string) => text.match(/[^{},]+/g) ?? []);
 
+const longList = 200;
 const statementName = memoize(digest);
 const camelCase = memoize((column: string) =>
   column.replace(/_(\w)/g, (_, letter: string) => letter.toUpperCase()),
@@ -70,7 +71,13 @@ export class Queries {
   private execute(statement: Sql): Promise<pg.QueryArrayResult<unknown[]>> {
     const values: unknown[] = [];
     const text = statement.compile(values);
-    const name = statement.isPrepared ? statementName(text) : undefined;
-    return this.client.query({ name, text, values, types, rowMode: 'array' }).catch(rethrowOutage);
+    // A kept plan was made for short lists, and may go through a long one for every row.
+    const isLarge = values.some((value) => Array.isArray(value) && value.length > longList);
+    const name = statement.isPrepared && !isLarge ? statementName(text) : undefined;
+    return this.send({ name, text, values, types, rowMode: 'array' }).catch(rethrowOutage);
+  }
+
+  protected send(query: pg.QueryArrayConfig): Promise<pg.QueryArrayResult> {
+    return this.client.query(query);
   }
 }

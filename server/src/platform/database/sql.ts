@@ -25,3 +25,10 @@ export const prepared = (strings: TemplateStringsArray, ...parts: unknown[]): Sq
 
 /** Rows for `jsonb_to_recordset`, so that any number of them is one statement. */
 export const jsonb = (value: unknown): Sql => sql`${JSON.stringify(value)}::jsonb`;
+
+/** Follows an `=`. PostgreSQL would plan a prepared `any` of one afresh for every call. */
+export const anyOf = (values: unknown[]): Sql =>
+  values.length === 1 ? sql`${values[0]}` : sql`any(${values})`;
+
+/** A page size as part of the text, so that a prepared statement's plan can count on it. */
+export const limit = (rows: number): Sql => new Sql([`limit ${rows.toFixed()}`], []);

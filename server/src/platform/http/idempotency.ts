@@ -1,9 +1,8 @@
 import type { AnswerOf } from '@inhopp/contract/calls';
 import type { Request } from 'express';
 import { z } from 'zod';
-import type { Transaction } from '../database/database';
-import type { Queries } from '../database/queries';
-import { sql, type Sql } from '../database/sql';
+import type { Database, Transaction } from '../database/database';
+import { prepared, sql, type Sql } from '../database/sql';
 import { parseInput, Problem } from '../problem';
 import { digest } from '../secrets';
 import { toJsonText } from './jsonText';
@@ -36,14 +35,17 @@ export async function runIdempotently<T>(
   const { userId, call, key, requestHash } = attempt;
   parseInput(headerSchema, { 'Idempotency-Key': key });
   const thisKey = sql`user_id = ${userId} and call = ${call} and key = ${key}`;
-  const isFirst = await tx.run(sql`
-    insert into idempotency_keys (user_id, call, key, request_hash)
-    select ${userId}, ${call}, ${key}, ${requestHash}
+  const isFirst = await tx.run(prepared`
+    insert into idempotency_keys (user_id, call, key, request_hash, answer)
+    select ${userId}, ${call}, ${key}, ${requestHash}, 'null'
     from pg_advisory_xact_lock_shared(${lockOf(key)})
     on conflict do nothing`);
   if (isFirst) {
     const result = await work(tx);
-    await tx.run(sql`update idempotency_keys set answer = ${toJsonText(result)} where ${thisKey}`);
+    if (result !== undefined)
+      await tx.run(
+        prepared`update idempotency_keys set answer = ${toJsonText(result)} where ${thisKey}`,
+      );
     return result;
   }
   const first = await tx.one<{ requestHash: string; answer: string | null }>(sql`
@@ -53,9 +55,13 @@ export async function runIdempotently<T>(
   return JSON.parse(first.answer) as T;
 }
 
-export async function outcomeOf(db: Queries, key: string): Promise<AnswerOf<'GET /auth/outcome'>> {
+export async function outcomeOf(db: Database, key: string): Promise<AnswerOf<'GET /auth/outcome'>> {
   // The lock is tried first: a call that commits between the two statements is then seen as saved.
-  const [idle] = await db.column<boolean>(sql`select pg_try_advisory_xact_lock(${lockOf(key)})`);
+  // It takes a transaction, since a plain read may run inside the long write that holds the lock.
+  const [idle] = await db.transaction(
+    (tx) => tx.column<boolean>(sql`select pg_try_advisory_xact_lock(${lockOf(key)})`),
+    { evenIfDiskIsFull: true },
+  );
   const receipt = sql`select from receipts r where r.key_hash = ${digest(key)}`;
   return db.one(sql`
     select case

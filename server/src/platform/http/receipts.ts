@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { SignedIn } from '@inhopp/contract/auth';
 import type { Request, Response } from 'express';
 import type { Member } from '../callers';
-import type { Queries } from '../database/queries';
+import type { Database } from '../database/database';
 import { sql } from '../database/sql';
 import { Problem } from '../problem';
 import { digest } from '../secrets';
@@ -11,7 +11,7 @@ import { rawBodies } from './body';
 import { JsonText, toJsonText } from './jsonText';
 
 export interface Call {
-  db: Queries;
+  db: Database;
   caller?: Member;
   request: Request;
   response: Response;

@@ -12,7 +12,7 @@ import { id } from '@inhopp/contract/fields';
 import type { Request, Response } from 'express';
 import { recordAppUrl } from '../appUrl';
 import { asAdmin, authenticate, explainFailure, type Caller } from '../callers';
-import type { Transaction } from '../database/database';
+import type { Database, Transaction } from '../database/database';
 import { found, parseInput, Problem } from '../problem';
 import { digest } from '../secrets';
 import type { Services } from '../services';
@@ -34,7 +34,7 @@ export interface CallContext<K extends CallKey> extends Services {
    * The call's transaction. With an Idempotency-Key, the result is stored and a
    * repeat gets it back without running `work`, so the result must hold no secret.
    */
-  transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+  transact: Database['transaction'];
 }
 
 type WriteContext<K extends CallKey> = Omit<CallContext<K>, 'db' | 'transact'> & {
@@ -101,13 +101,13 @@ export function route<K extends CallKey>(
     const body = spec.body && parseInput(spec.body, request.body ?? {});
     const file = request.file?.buffer;
 
-    function transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+    const transact: Database['transaction'] = (work, options) => {
       const idempotencyKey = request.get('Idempotency-Key');
-      if (!isWrite || !idempotencyKey || !caller) return db.transaction(work);
+      if (!isWrite || !idempotencyKey || !caller) return db.transaction(work, options);
       const requestHash = digest(JSON.stringify([params, body, file && digest(file)]));
       const attempt = { userId: caller.id, call: key, key: idempotencyKey, requestHash };
-      return db.transaction((tx) => runIdempotently(tx, attempt, work));
-    }
+      return db.transaction((tx) => runIdempotently(tx, attempt, work), options);
+    };
 
     const context = { caller, params, query, body, file, request, response, transact, ...services };
     try {
