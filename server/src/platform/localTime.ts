@@ -16,10 +16,14 @@ const zonedDay = memoize((dayInZone: string) => {
   return { startMs: start.epochMilliseconds, clocksChange };
 });
 
+function dayIn(date: string, timezone: string): ReturnType<typeof zonedDay> {
+  if (zonedDay.cache.size > maxCachedDays) zonedDay.cache.clear();
+  return zonedDay(`${date}[${timezone}]`);
+}
+
 /** A time that exists twice means the first. One that the clocks skip is refused. */
 export function toInstant({ date, time }: WallClock, timezone: string): string {
-  if (zonedDay.cache.size > maxCachedDays) zonedDay.cache.clear();
-  const { startMs, clocksChange } = zonedDay(`${date}[${timezone}]`);
+  const { startMs, clocksChange } = dayIn(date, timezone);
   if (!clocksChange) return new Date(startMs + Date.parse(`1970-01-01T${time}Z`)).toISOString();
 
   const shown = Temporal.PlainDateTime.from(`${date}T${time}`);
@@ -29,6 +33,10 @@ export function toInstant({ date, time }: WallClock, timezone: string): string {
 }
 
 export function toWallClock(instant: string, timeZone: string): WallClock {
-  const shown = Temporal.Instant.from(instant).toString({ timeZone });
+  const day = instant.slice(0, 10);
+  const { startMs, clocksChange } = dayIn(day, timeZone);
+  const guess = new Date(Date.parse(day) + Date.parse(instant) - startMs).toISOString();
+  const isRight = !clocksChange && guess.startsWith(day);
+  const shown = isRight ? guess : Temporal.Instant.from(instant).toString({ timeZone });
   return { date: shown.slice(0, 10), time: shown.slice(11, 16) };
 }

@@ -1,5 +1,5 @@
 import type { Transaction } from '../../platform/database/database';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 
 export interface LockedChannel {
   id: string;
@@ -11,7 +11,7 @@ export interface LockedChannel {
  * `which` is a condition on `channels c`. To lock more than one, hold the chain's lock.
  */
 export function lockChannels(tx: Transaction, which: Sql): Promise<LockedChannel[]> {
-  return tx.all(sql`
+  return tx.all(prepared`
     select c.id, json_build_object('chainId', c.chain_id, 'channelId', c.id) as audience
     from channels c where ${which} for no key update`);
 }

@@ -2,7 +2,7 @@ import type { Channel, ChatEvent, Message, ReadState } from '@inhopp/contract/ch
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { prepared, sql } from '../../platform/database/sql';
+import { prepared } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { channelsWithReadState } from '../directory/readState';
 import { hasMember } from './membership';
@@ -45,7 +45,7 @@ export async function markRead(
   channelId: string,
   position?: number,
 ): Promise<void> {
-  await tx.run(sql`
+  await tx.run(prepared`
     insert into channel_reads as r (user_id, channel_id, position)
     select ${userId}, c.id, least(c.last_position, ${position})
     from channels c where c.id = ${channelId} and ${hasMember(userId)}

@@ -2,21 +2,21 @@ import type { Message, MessageRange } from '@inhopp/contract/chat';
 import { limits } from '@inhopp/contract/limits';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { limit, prepared } from '../../platform/database/sql';
 import { requireMember } from './membership';
 import { asSeenBy, messageColumns } from './messageRecord';
 
 function changesAfter(db: Queries, channelId: string, seq: number): Promise<Message[]> {
-  return db.all(sql`
+  return db.all(prepared`
     select ${messageColumns} from messages m where m.channel_id = ${channelId} and m.seq > ${seq}
-    order by m.seq limit ${limits.changePage}`);
+    order by m.seq ${limit(limits.changePage)}`);
 }
 
 async function pageBefore(db: Queries, channelId: string, position: number): Promise<Message[]> {
-  const newestFirst = await db.all<Message>(sql`
+  const newestFirst = await db.all<Message>(prepared`
     select ${messageColumns} from messages m
     where m.channel_id = ${channelId} and m.position < ${position}
-    order by m.position desc limit ${limits.messagePage}`);
+    order by m.position desc ${limit(limits.messagePage)}`);
   return newestFirst.reverse();
 }
 

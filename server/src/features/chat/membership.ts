@@ -1,6 +1,6 @@
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { visiblePhone } from '../directory/phones';
 
@@ -12,13 +12,13 @@ export const hasMember = (userId: string): Sql =>
 export async function requireMember(db: Queries, userId: string, channelId: string): Promise<void> {
   found(
     await db.optional(
-      sql`select c.id from channels c where c.id = ${channelId} and ${hasMember(userId)}`,
+      prepared`select c.id from channels c where c.id = ${channelId} and ${hasMember(userId)}`,
     ),
   );
 }
 
 export function memberIdsOf(db: Queries, channelId: string): Promise<string[]> {
-  return db.column(sql`
+  return db.column(prepared`
     select u.id from channels c join users u on is_member(u, c) where c.id = ${channelId}`);
 }
 
@@ -27,7 +27,7 @@ export function memberPhonesOf(
   caller: Member,
   channelId: string,
 ): Promise<{ userId: string; phone: string }[]> {
-  return db.all(sql`
+  return db.all(prepared`
     select u.id as user_id, u.phone from channels c join users u on is_member(u, c)
     where c.id = ${channelId} and u.id <> ${caller.id} and ${visiblePhone(caller)} is not null`);
 }

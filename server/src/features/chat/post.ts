@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Message, MessageFrame } from '@inhopp/contract/chat';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { pushChatMessage } from '../notifications/chatPush';
 import { advanceCounters, lockChannels } from './channelLock';
@@ -22,7 +22,7 @@ export async function postMessage(
   const channel = found(locked);
   // Membership is read after the lock, and so after any account deletion that held it.
   const ownChannel = sql`channels c where c.id = ${channelId} and ${hasMember(senderId)}`;
-  const message = await tx.optional<Message>(sql`
+  const message = await tx.optional<Message>(prepared`
     with written as (
       insert into messages (id, channel_id, position, seq, sender_id, text, image_id)
       select ${id}, c.id, c.last_position + 1, c.last_seq + 1, ${senderId}, ${text}, ${imageId}
@@ -32,7 +32,7 @@ export async function postMessage(
     select ${messageColumns} from written m`);
 
   if (!message) {
-    const first = await tx.optional<Message>(sql`
+    const first = await tx.optional<Message>(prepared`
       select ${messageColumns} from messages m
       where m.id = ${id} and m.sender_id = ${senderId} and m.swap_id is null
         and m.channel_id = (select c.id from ${ownChannel})`);

@@ -1,7 +1,7 @@
 import type { Message } from '@inhopp/contract/chat';
 import type { SwapCard } from '@inhopp/contract/swaps';
 import type { Transaction } from '../../platform/database/database';
-import { jsonb, sql, type Sql } from '../../platform/database/sql';
+import { anyOf, jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 import { advanceCounters, lockChannels } from './channelLock';
 import { messageColumns, publishMessage } from './messageRecord';
 
@@ -15,14 +15,14 @@ const cardRows = (cards: SwapCard[]): Sql => sql`(
 )`;
 
 function updateCards(tx: Transaction, cards: SwapCard[]): Promise<Message[]> {
-  return tx.all(sql`
+  return tx.all(prepared`
     with changed as (
       select m.id, given.card,
         c.last_seq + row_number() over (partition by c.id order by m.position) as seq
       from ${cardRows(cards)} given
       join messages m on m.swap_id = given.swap_id and m.swap <> given.card
       join channels c on c.id = m.channel_id
-      where m.swap_id = any (${swapIdsOf(cards)})
+      where m.swap_id = ${anyOf(swapIdsOf(cards))}
     ), written as (
       update messages m set swap = changed.card, seq = changed.seq
       from changed where m.id = changed.id returning m.*
@@ -31,7 +31,7 @@ function updateCards(tx: Transaction, cards: SwapCard[]): Promise<Message[]> {
 }
 
 function postCards(tx: Transaction, cards: SwapCard[]): Promise<Message[]> {
-  return tx.all(sql`
+  return tx.all(prepared`
     with written as (
       insert into messages (id, channel_id, position, seq, sender_id, swap_id, swap)
       select given.message_id, c.id, c.last_position + row_number() over in_channel,
@@ -52,17 +52,22 @@ export async function showSwapCards(
   tx: Transaction,
   chainId: string,
   cards: SwapCard[],
+  /** The swaps that no message can show yet. */
+  newIds?: Set<string>,
 ): Promise<void> {
   if (cards.length === 0) return;
   const channels = await lockChannels(
     tx,
     sql`c.chain_id = ${chainId} and (
-      c.id = any (${cards.map((card) => card.session.conceptId)})
-      or c.id in (select channel_id from messages where swap_id = any (${swapIdsOf(cards)}))
+      c.id = ${anyOf(cards.map((card) => card.session.conceptId))}
+      or c.id in (select channel_id from messages where swap_id = ${anyOf(swapIdsOf(cards))})
     )`,
   );
-  const updated = await updateCards(tx, cards);
-  const posted = await postCards(tx, cards);
+  const updated = cards.every(({ id }) => newIds?.has(id)) ? [] : await updateCards(tx, cards);
+  const shown = new Set(updated.map(({ id }) => id));
+  const posted = cards.every(({ messageId }) => shown.has(messageId))
+    ? []
+    : await postCards(tx, cards);
   for (const channel of channels) {
     const isHere = (message: Message): boolean => message.channelId === channel.id;
     for (const card of updated.filter(isHere))

@@ -1,12 +1,12 @@
 import type { Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { prepared } from '../../platform/database/sql';
 
 /**
  * The first step of every write to a chain's sessions, or to who may lead them, so that such writes
  * run one at a time. Returns the database's clock, read after the wait for the lock.
  */
 export async function lockChain(tx: Transaction, chainId: string): Promise<string> {
-  const { now } = await tx.one<{ now: string }>(sql`
+  const { now } = await tx.one<{ now: string }>(prepared`
     with locked as (select from chains where id = ${chainId} for no key update)
     select clock_timestamp() as now from locked`);
   return now;

@@ -3,7 +3,7 @@ import type { Concept } from '@inhopp/contract/directory';
 import { uniq } from 'es-toolkit';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, sql } from '../../platform/database/sql';
+import { anyOf, jsonb, prepared, sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { checkQuota } from '../../platform/quota';
 import { rescopeSockets } from '../../platform/socket/scope';
@@ -14,12 +14,12 @@ export const conceptColumns = sql`id, chain_id, name, color, icon, retired, id a
 type NewConcept = Pick<Concept, 'name'> & Partial<Pick<Concept, 'color' | 'icon'>>;
 
 export function conceptsOf(db: Queries, chainId: string): Promise<Concept[]> {
-  return db.all(sql`select ${conceptColumns} from concepts where chain_id = ${chainId}`);
+  return db.all(prepared`select ${conceptColumns} from concepts where chain_id = ${chainId}`);
 }
 
 export async function requireConcepts(db: Queries, chainId: string, ids: string[]): Promise<void> {
   const known = await db.run(
-    sql`select from concepts where chain_id = ${chainId} and id = any(${ids})`,
+    prepared`select from concepts where chain_id = ${chainId} and id = ${anyOf(ids)}`,
   );
   if (known < ids.length) throw new Problem('not_found');
 }
@@ -28,7 +28,7 @@ export async function refuseRetired(db: Queries, sessions: { conceptId: string }
   if (sessions.length === 0) return;
   const ids = uniq(sessions.map(({ conceptId }) => conceptId));
   const [name] = await db.column<string>(
-    sql`select name from concepts where id = any(${ids}) and retired`,
+    prepared`select name from concepts where id = ${anyOf(ids)} and retired`,
   );
   if (name) throw new Problem('concept_retired', { name });
 }
@@ -45,7 +45,7 @@ export async function addConcepts(
     const look = suggestLook(name, existing + index);
     return { name, color: color ?? look.color, icon: icon ?? look.icon };
   });
-  const concepts = await tx.all<Concept>(sql`
+  const concepts = await tx.all<Concept>(prepared`
     with concept as (
       insert into concepts (chain_id, name, color, icon)
       select ${chainId}, name, color, icon
@@ -58,7 +58,7 @@ export async function addConcepts(
   await rescopeSockets(
     tx,
     sql`u.chain_id = ${chainId} and exists (
-      select from channels c where c.id = any(${concepts.map(({ id }) => id)}) and is_member(u, c))`,
+      select from channels c where c.id = ${anyOf(concepts.map(({ id }) => id))} and is_member(u, c))`,
   );
   for (const concept of concepts) tx.publish({ chainId }, { type: 'concept_changed', concept });
   return concepts;

@@ -1,14 +1,14 @@
 import type { Gym } from '@inhopp/contract/directory';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { checkRowQuota } from '../../platform/quota';
 
 /** A Gym, from `gyms`. */
 export const gymColumns = sql`id, chain_id, name, timezone`;
 
 export function gymsOf(db: Queries, chainId: string): Promise<Gym[]> {
-  return db.all(sql`select ${gymColumns} from gyms where chain_id = ${chainId}`);
+  return db.all(prepared`select ${gymColumns} from gyms where chain_id = ${chainId}`);
 }
 
 /** Adds the gym with its chat channel. */
@@ -16,7 +16,7 @@ export async function addGym(
   tx: Transaction,
   { chainId, name, timezone }: Omit<Gym, 'id'>,
 ): Promise<Gym> {
-  const gym = await tx.one<Gym>(sql`
+  const gym = await tx.one<Gym>(prepared`
     with gym as (
       insert into gyms (chain_id, name, timezone) values (${chainId}, ${name}, ${timezone})
       returning ${gymColumns}

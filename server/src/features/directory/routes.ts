@@ -1,5 +1,5 @@
 import type { Directory, Person } from '@inhopp/contract/directory';
-import { sql } from '../../platform/database/sql';
+import { prepared } from '../../platform/database/sql';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { conceptsOf } from './concepts';
@@ -9,10 +9,10 @@ export const directory: Feature = {
   routes: [
     route('GET /directory', async ({ db, caller: { chainId } }) => {
       const [chain, gyms, concepts, people] = await Promise.all([
-        db.one<Directory['chain']>(sql`select id, name from chains where id = ${chainId}`),
+        db.one<Directory['chain']>(prepared`select id, name from chains where id = ${chainId}`),
         gymsOf(db, chainId),
         conceptsOf(db, chainId),
-        db.all<Person>(sql`select id, name from users where chain_id = ${chainId}`),
+        db.all<Person>(prepared`select id, name from users where chain_id = ${chainId}`),
       ]);
       return { chain, gyms, concepts, people };
     }),

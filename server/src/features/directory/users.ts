@@ -1,7 +1,7 @@
 import type { User } from '@inhopp/contract/directory';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 
 /** A User, from `users u`. */
 export const userColumns = sql`
@@ -11,7 +11,7 @@ export const userColumns = sql`
   u.phone, u.shares_phone is true as shares_phone`;
 
 export function findUser(db: Queries, id: string): Promise<User | undefined> {
-  return db.optional(sql`select ${userColumns} from users u where u.id = ${id}`);
+  return db.optional(prepared`select ${userColumns} from users u where u.id = ${id}`);
 }
 
 /** Tells a user's admins that their list of coaches has changed. */

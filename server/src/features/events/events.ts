@@ -4,7 +4,7 @@ import type { EventEdit, EventInput, GymEvent } from '@inhopp/contract/events';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, sql, type Sql } from '../../platform/database/sql';
+import { jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 import { toInstant, toWallClock } from '../../platform/localTime';
 import { found, Problem } from '../../platform/problem';
 import { checkRowQuota } from '../../platform/quota';
@@ -34,7 +34,7 @@ async function periodOf(
   requireGym(caller, gymId);
   // The lock keeps the time zone from changing before the event is stored.
   const { timezone, now } = found(
-    await tx.optional<{ timezone: string; now: string }>(sql`
+    await tx.optional<{ timezone: string; now: string }>(prepared`
       select timezone, now() from gyms where id = ${gymId} for share`),
   );
   const start = toInstant({ date, time: startTime }, timezone);
@@ -51,7 +51,7 @@ export async function postEvent(
   input: EventInput,
 ): Promise<GymEvent> {
   const { start, end } = await periodOf(tx, caller, input);
-  const event = await tx.one<GymEvent>(sql`
+  const event = await tx.one<GymEvent>(prepared`
     insert into events as e (gym_id, title, starts_at, ends_at, place, description)
     values (${input.gymId}, ${input.title}, ${start}, ${end}, ${input.place}, ${input.description})
     returning ${eventColumns}`);
@@ -81,7 +81,7 @@ export async function editEvent(
   const { chainId, gymIds } = caller;
   await lockChain(tx, chainId);
   const stored = found(
-    await tx.optional<GymEvent & { timezone: string }>(sql`
+    await tx.optional<GymEvent & { timezone: string }>(prepared`
       select ${eventColumns}, g.timezone from events e join gyms g on g.id = e.gym_id
       where e.id = ${id} and e.gym_id = any(${gymIds}) for update of e`),
   );
@@ -91,7 +91,7 @@ export async function editEvent(
     const leftBehind = { chainId, gymId: stored.gymId, outsideGymId: input.gymId };
     tx.publish(leftBehind, { type: 'event_removed', id });
   }
-  const event = await tx.one<GymEvent>(sql`
+  const event = await tx.one<GymEvent>(prepared`
     update events e set
       gym_id = ${input.gymId}, title = ${input.title}, starts_at = ${start}, ends_at = ${end},
       place = ${input.place}, description = ${input.description}
@@ -100,7 +100,7 @@ export async function editEvent(
 }
 
 export async function deleteEvent(tx: Transaction, caller: Member, id: string): Promise<void> {
-  const [gymId] = await tx.column<string>(sql`
+  const [gymId] = await tx.column<string>(prepared`
     delete from events where id = ${id} and gym_id = any(${caller.gymIds}) returning gym_id`);
   tx.publish({ chainId: caller.chainId, gymId: found(gymId) }, { type: 'event_removed', id });
 }
@@ -113,9 +113,9 @@ export async function keepEventTimes(
 ): Promise<void> {
   const move = (instant: string): string =>
     toInstant(toWallClock(instant, gymBefore.timezone), timezone);
-  const events = await tx.all<GymEvent>(sql`${upcomingAt([gymBefore.id])} for update`);
+  const events = await tx.all<GymEvent>(prepared`${upcomingAt([gymBefore.id])} for update`);
   const periods = events.map(({ id, start, end }) => ({ id, start: move(start), end: move(end) }));
-  const moved = await tx.all<GymEvent>(sql`
+  const moved = await tx.all<GymEvent>(prepared`
     update events e set starts_at = p.start, ends_at = p."end"
     from jsonb_to_recordset(${jsonb(periods)}) as p (id uuid, start timestamptz, "end" timestamptz)
     where e.id = p.id returning ${eventColumns}`);

@@ -3,7 +3,7 @@ import type { InboxNotice, NoticeItem } from '@inhopp/contract/notifications';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { limit, prepared, sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import type { Services } from '../../platform/services';
 
@@ -18,10 +18,10 @@ const positionOf = (userId: string, id: string): Sql =>
   sql`select position from notifications where id = ${id} and user_id = ${userId}`;
 
 export function readInbox(db: Queries, userId: string, before?: string): Promise<InboxNotice[]> {
-  return db.column(sql`
+  return db.column(prepared`
     select ${noticeJson} from notifications n
     where n.user_id = ${userId} ${before ? sql`and n.position < (${positionOf(userId, before)})` : sql``}
-    order by n.position desc limit ${limits.inboxPage}`);
+    order by n.position desc ${limit(limits.inboxPage)}`);
 }
 
 /** A notice, and each of its sessions as it is now. */
@@ -31,7 +31,7 @@ export async function readNotice(
   id: string,
 ): Promise<{ notice: InboxNotice; items: NoticeItem[] }> {
   return found(
-    await db.optional<{ notice: InboxNotice; items: NoticeItem[] }>(sql`
+    await db.optional<{ notice: InboxNotice; items: NoticeItem[] }>(prepared`
       select ${noticeJson} as notice, (
         select coalesce(jsonb_agg(item || jsonb_build_object('session', (
           select record from sessions
@@ -45,7 +45,7 @@ export async function readNotice(
 
 export function countUnread(db: Queries, userId: string): Promise<{ unread: number }> {
   return db.one(
-    sql`select count(*) as unread from notifications where user_id = ${userId} and not read`,
+    prepared`select count(*) as unread from notifications where user_id = ${userId} and not read`,
   );
 }
 
@@ -57,7 +57,7 @@ export async function markRead(
   andOlder: boolean,
 ): Promise<void> {
   const { position } = found(await tx.optional<{ position: number }>(positionOf(userId, id)));
-  const ids = await tx.column<string>(sql`
+  const ids = await tx.column<string>(prepared`
     update notifications set read = true
     where user_id = ${userId} and not read and position between ${andOlder ? 0 : position} and ${position}
     returning id`);
@@ -65,6 +65,6 @@ export async function markRead(
 }
 
 export async function dropOldNotices({ db }: Services): Promise<void> {
-  await db.run(sql`
+  await db.run(prepared`
     delete from notifications where created_at < now() - make_interval(days => ${limits.inboxDays})`);
 }

@@ -1,12 +1,12 @@
 import type { NotificationPrefs, PrefsChange } from '@inhopp/contract/notifications';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { prepared } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { findUser, publishToAdmins } from '../directory/users';
 
 export async function readPrefs(db: Queries, userId: string): Promise<NotificationPrefs> {
-  const stored = await db.optional<NotificationPrefs>(sql`
+  const stored = await db.optional<NotificationPrefs>(prepared`
     select user_id, chat, swaps, assigned, email from notification_prefs where user_id = ${userId}`);
   return stored ?? { userId, chat: true, swaps: true, assigned: true, email: true };
 }
@@ -16,7 +16,7 @@ export async function changePrefs(
   userId: string,
   { chat, swaps, assigned, email }: PrefsChange,
 ): Promise<NotificationPrefs> {
-  const prefs = await tx.one<NotificationPrefs>(sql`
+  const prefs = await tx.one<NotificationPrefs>(prepared`
     insert into notification_prefs as p (user_id, chat, swaps, assigned, email)
     values (${userId}, ${chat ?? true}, ${swaps ?? true}, ${assigned ?? true}, ${email ?? true})
     on conflict (user_id) do update set

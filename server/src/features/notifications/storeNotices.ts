@@ -2,7 +2,7 @@ import { askKinds } from '@inhopp/contract/noticePath';
 import type { InboxNotice, NoticeItem, NoticeKind } from '@inhopp/contract/notifications';
 import { pick, uniq } from 'es-toolkit';
 import type { Transaction } from '../../platform/database/database';
-import { jsonb, sql, type Sql } from '../../platform/database/sql';
+import { jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 
 export interface NewNotice extends Pick<
   InboxNotice,
@@ -82,17 +82,14 @@ export async function replaceEarlier(tx: Transaction, notices: NewNotice[]): Pro
     }),
   );
   if (repeats.length === 0) return notices;
-  const earlier = await tx.all<{ id: string; index: number; isSame: boolean }>(sql`
+  const earlier = await tx.all<{ id: string; index: number; isSame: boolean }>(prepared`
     select n.id, given.index, not n.read and n.created_at > now() - interval '1 hour'
       and n.session = given.session and n.items = given.items
       and (n.kind not in ('tagged', 'uncovered') or n.actor_id is not distinct from given."actorId")
       as is_same
     from jsonb_to_recordset(${jsonb(repeats)}) as given (
       index integer, "userId" uuid, "actorId" uuid, session jsonb, items jsonb, kinds text[], ids uuid[]
-    ), lateral (
-      select * from notifications
-      where session_ids[1] = any(given.ids) and user_id = given."userId" offset 0
-    ) n
+    ) join notifications n on n.session_ids[1] = any(given.ids) and n.user_id = given."userId"
     where n.kind = any(given.kinds) and jsonb_array_length(n.parts) = 1
       and n.session_ids <@ given.ids and n.count = cardinality(n.session_ids)`);
   const obsolete = earlier.filter(({ isSame }) => !isSame).map(({ id }) => id);

@@ -1,7 +1,7 @@
 import { limits } from '@inhopp/contract/limits';
 import type { BankEntry, BankSearch } from '@inhopp/contract/plans';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { limit, prepared, sql, type Sql } from '../../platform/database/sql';
 
 export const searchable = (title: string): string => title.toLowerCase();
 
@@ -18,8 +18,10 @@ export function searchBank(
   chainId: string,
   { concept, q, before, beforeId }: BankSearch,
 ): Promise<BankEntry[]> {
+  // The best plan for a search depends on how rare its words are.
+  const statement = q ? sql : prepared;
   // The page is picked from the indexes alone; only its own rows are then read and joined.
-  return db.all(sql`
+  return db.all(statement`
     select p.id, p.owner_id, u.name as owner_name, p.concept_id, p.updated_at,
       c.title, c.format, c.block_minutes, c.total_minutes
     from (
@@ -29,7 +31,7 @@ export function searchBank(
         ${q ? hasEveryWord(q) : sql``}
         ${before ? sql`and (updated_at, id) < (${before}, ${beforeId ?? null})` : sql``}
       order by updated_at desc, id desc
-      limit ${limits.bankPage}
+      ${limit(limits.bankPage)}
     ) page
     join plans p using (id)
     join plan_contents c on c.id = p.content_id

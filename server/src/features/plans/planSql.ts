@@ -2,7 +2,7 @@ import type { Plan, PlanFields, SavedPlan, Substitute } from '@inhopp/contract/p
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, sql } from '../../platform/database/sql';
+import { jsonb, prepared, sql } from '../../platform/database/sql';
 import { searchable } from './bankSql';
 
 export type Owner = Pick<Member, 'id' | 'chainId'>;
@@ -22,7 +22,7 @@ const planColumns = sql`
 const withContent = sql`plans p join plan_contents c on c.id = p.content_id`;
 
 export function plansOf(db: Queries, ownerId: string): Promise<Plan[]> {
-  return db.all(sql`
+  return db.all(prepared`
     select ${planColumns} from ${withContent}
     where p.owner_id = ${ownerId} order by p.updated_at desc, p.id`);
 }
@@ -32,21 +32,21 @@ export function findReadablePlan(
   reader: Owner,
   id: string,
 ): Promise<Plan | undefined> {
-  return db.optional(sql`
+  return db.optional(prepared`
     select ${planColumns} from ${withContent}
     where p.id = ${id} and p.chain_id = ${reader.chainId} and (p.shared or p.owner_id = ${reader.id})`);
 }
 
 /** Whoever owns it. */
 export function findPlanRow(db: Queries, id: string): Promise<PlanRow | undefined> {
-  return db.optional(sql`
+  return db.optional(prepared`
     select ${planColumns}, p.content_id, p.sent_updated_at, p.sent_shared,
       coalesce(c.edited_at, p.updated_at) as edited_at
     from ${withContent} where p.id = ${id}`);
 }
 
 export function substitutesWith(db: Queries, { id, ownerId }: Plan): Promise<Substitute[]> {
-  return db.all(sql`
+  return db.all(prepared`
     select coach_id, count(*)::int as sessions from sessions
     where plan_id = ${id} and coach_id <> ${ownerId} and not cancelled and starts_at > now()
     group by coach_id order by min(starts_at)`);
@@ -60,7 +60,7 @@ export async function addContent(
 ): Promise<string> {
   const minutes = blocks.map((block) => block.minutes);
   const total = minutes.reduce((sum, length) => sum + length, 0);
-  const { id } = await tx.one<{ id: string }>(sql`
+  const { id } = await tx.one<{ id: string }>(prepared`
     insert into plan_contents
       (owner_id, title, format, blocks, block_minutes, total_minutes, edited_at)
     values (${ownerId}, ${title}, ${format}, ${jsonb(blocks)}, ${minutes}, ${total}, ${editedAt})
@@ -70,7 +70,7 @@ export async function addContent(
 
 /** For a plan's former contents. Each is kept while a plan or a past session still shows it. */
 export async function deleteUnusedContents(tx: Transaction, ids: string[]): Promise<void> {
-  await tx.run(sql`
+  await tx.run(prepared`
     delete from plan_contents c
     where id = any(${ids})
       and not exists (select from plans where content_id = c.id)
@@ -83,7 +83,7 @@ export function putPlanRow(
   owner: Owner,
   row: Omit<PlanRow, 'ownerId' | 'totalMinutes' | 'editedAt'>,
 ): Promise<Plan | undefined> {
-  return tx.optional(sql`
+  return tx.optional(prepared`
     with p as (
       insert into plans (
         id, chain_id, owner_id, concept_id, content_id, shared, copied_from_id, from_conflict,
@@ -105,13 +105,13 @@ export function putPlanRow(
 }
 
 export async function replaceWithTombstone(tx: Transaction, id: string): Promise<void> {
-  await tx.run(sql`
+  await tx.run(prepared`
     with gone as (delete from plans where id = ${id} returning id, owner_id)
     insert into deleted_plans (id, owner_id) select id, owner_id from gone`);
 }
 
 export function findTombstone(db: Queries, id: string): Promise<Pick<Plan, 'ownerId'> | undefined> {
-  return db.optional(sql`select owner_id from deleted_plans where id = ${id}`);
+  return db.optional(prepared`select owner_id from deleted_plans where id = ${id}`);
 }
 
 export function findEdit(
@@ -119,12 +119,12 @@ export function findEdit(
   planId: string,
   hash: string,
 ): Promise<Pick<SavedPlan, 'conflictCopyId'> | undefined> {
-  return db.optional(sql`
+  return db.optional(prepared`
     select conflict_copy_id from plan_edits where plan_id = ${planId} and edit_hash = ${hash}`);
 }
 
 export async function recordEdit(tx: Transaction, saved: SavedPlan, hash: string): Promise<void> {
-  await tx.run(sql`
+  await tx.run(prepared`
     insert into plan_edits (plan_id, edit_hash, conflict_copy_id)
     values (${saved.id}, ${hash}, ${saved.conflictCopyId})`);
 }

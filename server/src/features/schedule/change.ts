@@ -1,7 +1,7 @@
 import type { HistoryEntry, Session } from '@inhopp/contract/sessions';
 import { groupBy } from 'es-toolkit';
 import type { Transaction } from '../../platform/database/database';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, type Sql } from '../../platform/database/sql';
 import { showSwapCards } from '../chat/swapCards';
 import { lockChain } from '../directory/chainLock';
 import { notify } from '../notifications/notify';
@@ -26,7 +26,7 @@ const maxSessionsPerEvent = 100;
 
 /** Changes the ETag of every list of the chain's sessions. */
 const renewScheduleVersion = (tx: Transaction, chainId: string): Promise<number> =>
-  tx.run(sql`update chains set schedule_version = gen_random_uuid() where id = ${chainId}`);
+  tx.run(prepared`update chains set schedule_version = gen_random_uuid() where id = ${chainId}`);
 
 /**
  * One action on a chain's schedule. The action only saves sessions: who is told, who is asked and
@@ -36,6 +36,7 @@ export class ScheduleChange {
   readonly outbox: Outbox;
   /** The swaps whose cards must be drawn again. */
   readonly swapIds = new Set<string>();
+  readonly newSwapIds = new Set<string>();
   readonly differences: Differences = { added: [], edited: new Map(), removed: [] };
   /** Conditions on `sessions s`, for gaps that others may now be able or unable to take. */
   readonly gapsToReview: Sql[] = [];
@@ -100,7 +101,12 @@ export class ScheduleChange {
     if (this.sessions.size + differences.removed.length > 0)
       await renewScheduleVersion(tx, actor.chainId);
     if (this.swapIds.size > 0)
-      await showSwapCards(tx, actor.chainId, await swapCards(tx, [...this.swapIds]));
+      await showSwapCards(
+        tx,
+        actor.chainId,
+        await swapCards(tx, [...this.swapIds]),
+        this.newSwapIds,
+      );
     // The cards go out first, since coaches race to take them.
     this.publishDepartures();
     this.publishSessions();

@@ -4,33 +4,11 @@ import { limits } from '@inhopp/contract/limits';
 import { groupBy, sortBy, uniq, windowed } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { sql } from '../../platform/database/sql';
 import { closuresOf } from './closedDays';
-import {
-  hasConcept,
-  hasDeclined,
-  isAway,
-  isNear,
-  leadsNear,
-  usuallyBusy,
-  worksAtGym,
-} from './eligibility';
-import { draftRows, idsOf, type SessionDraft } from './storedSessions';
-
-/** How one coach fits one session. */
-export interface CoachCheck {
-  sessionId: string;
-  date: string;
-  userId: string;
-  unqualified: boolean;
-  away: boolean;
-  usuallyBusy: boolean;
-  takenOff: boolean;
-  /** Too little time to or from another gym. */
-  tight: boolean;
-  /** The first stored session that they lead at that time. */
-  clash: { start: string; conceptId: string | null } | null;
-}
+import { checkCoaches, type CoachCheck } from './coachChecks';
+import { worksAtGym } from './eligibility';
+import { hoursOf, idsOf, type SessionDraft } from './storedSessions';
 
 export interface SessionCheck {
   session: SessionDraft;
@@ -44,11 +22,13 @@ type Booking = Pick<SessionDraft, 'id' | 'gymId' | 'room' | 'start' | 'end'>;
 /** The ids of all that share a room with a stored session, or with one another. */
 async function inSharedRooms(db: Queries, drafts: SessionDraft[]): Promise<Set<string>> {
   const inRooms = drafts.filter(({ room, cancelled }) => room && !cancelled);
+  if (inRooms.length === 0) return new Set();
   const dates = uniq(inRooms.map(({ date }) => date));
   const stored = await db.all<Booking>(sql`
     select id, gym_id, room, starts_at as start, ends_at as end from sessions
     where gym_id = any(${uniq(inRooms.map(({ gymId }) => gymId))}) and not cancelled
-      and local_date = any(${dates.flatMap((date) => [-1, 0, 1].map((days) => addDays(date, days)))})`);
+      and local_date = any(${dates.flatMap((date) => [-1, 0, 1].map((days) => addDays(date, days)))})
+      and tstzrange(starts_at, ends_at) && ${hoursOf(inRooms)}::tstzmultirange`);
   const ids = new Set(idsOf(drafts));
   const bookings = [...inRooms, ...stored.filter(({ id }) => !ids.has(id))];
 
@@ -76,37 +56,6 @@ function tightAmong(drafts: SessionDraft[]): Set<string> {
     return travels && minutes >= 0 && minutes < limits.travelMinutes;
   });
   return new Set(idsOf(pairs.flat()));
-}
-
-// Leaves out the sessions being edited, so that none clashes with its own old time.
-const others = (condition: Sql): Sql =>
-  sql`sessions o where ${condition} and o.id not in (select id from draft)`;
-
-const tooClose = sql`${leadsNear(limits.travelMinutes)} and not (${isNear(0)}) and o.gym_id <> s.gym_id`;
-
-function checkCoaches(
-  db: Queries,
-  caller: Member,
-  drafts: SessionDraft[],
-  which: Sql,
-): Promise<CoachCheck[]> {
-  return db.all(sql`
-    with draft as materialized (
-      select given.*, array(
-        select u.id from sessions s, lateral (select user_id as id from gap_answers where session_id = s.id) u
-        where s.id = given.id and s.starts_at = given.starts_at and ${hasDeclined}
-      ) as declined_ids
-      from ${draftRows(drafts)} given)
-    select s.id as session_id, s.local_date as date, u.id as user_id,
-      not ${hasConcept} as unqualified, ${isAway} as away, ${usuallyBusy} as usually_busy,
-      u.id = any(s.declined_ids) as taken_off,
-      exists (select from ${others(tooClose)}) as tight,
-      (
-        select json_build_object('start', iso(o.starts_at),
-          'conceptId', case when o.gym_id = any(${caller.gymIds}) then o.concept_id end)
-        from ${others(leadsNear(0))} order by o.starts_at limit 1
-      ) as clash
-    from draft s join users u on u.chain_id = ${caller.chainId} and ${which}`);
 }
 
 /** Checks sessions as they are about to be saved, with their own coach or with all at their gym. */

@@ -1,5 +1,6 @@
+import { inBatches } from '../../platform/database/inBatches';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { prepared } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { isNear } from './eligibility';
 import { activeAmong } from './members';
@@ -12,14 +13,14 @@ import { draftRows, idsOf, type SessionDraft } from './storedSessions';
 export async function findClashes(db: Queries, sessions: SessionDraft[]): Promise<Set<string>> {
   const staffed = sessions.filter(({ coachId, cancelled }) => coachId && !cancelled);
   if (staffed.length === 0) return new Set();
-  const clashes = new Set(
-    await db.column<string>(sql`
-      select s.id from ${draftRows(staffed)} s where exists (
-        select from sessions o
-        where o.coach_id = s.coach_id and ${isNear(0)}
-          and o.id not in (select unnest(${idsOf(sessions)}::uuid[]))
-        offset 0)`),
+  const saved = new Set(idsOf(sessions));
+  const overlaps = await inBatches(staffed, (batch) =>
+    db.all<{ id: string; otherId: string }>(prepared`
+      select s.id, o.id as other_id from ${draftRows(batch)} s, lateral (
+        select id from sessions o where o.coach_id = s.coach_id and ${isNear(0)} offset 0
+      ) o`),
   );
+  const clashes = new Set(idsOf(overlaps.filter(({ otherId }) => !saved.has(otherId))));
   const busyUntil = new Map<string | null, string>();
   for (const { id, coachId, start, end } of staffed.sort(
     (a, b) => Date.parse(a.start) - Date.parse(b.start),

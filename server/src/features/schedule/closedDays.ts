@@ -1,7 +1,7 @@
 import type { ClosedDay, Closure } from '@inhopp/contract/planning';
 import { uniq } from 'es-toolkit';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { anyOf, prepared, sql } from '../../platform/database/sql';
 import { checkRowQuota } from '../../platform/quota';
 import type { Edit } from './save';
 import type { Cancellation, SessionDraft } from './storedSessions';
@@ -16,7 +16,7 @@ export const closedFor = (cancelReason: string): Cancellation => ({
 
 export function closedDaysAt(db: Queries, gymId: string): Promise<ClosedDay[]> {
   return db.all(
-    sql`select day as date, reason from closed_days where gym_id = ${gymId} order by day`,
+    prepared`select day as date, reason from closed_days where gym_id = ${gymId} order by day`,
   );
 }
 
@@ -25,7 +25,7 @@ export async function insertClosedDays(
   { gymId, from, to }: Closure,
   reason: string,
 ): Promise<void> {
-  await db.run(sql`
+  await db.run(prepared`
     insert into closed_days (gym_id, day, reason)
     select ${gymId}, ${from}::date + days, ${reason}
     from generate_series(0, ${to}::date - ${from}::date) days
@@ -35,7 +35,7 @@ export async function insertClosedDays(
 
 export function deleteClosedDays(db: Queries, { gymId, from, to }: Closure): Promise<number> {
   return db.run(
-    sql`delete from closed_days where gym_id = ${gymId} and day between ${from} and ${to}`,
+    prepared`delete from closed_days where gym_id = ${gymId} and day between ${from} and ${to}`,
   );
 }
 
@@ -47,10 +47,10 @@ export async function closuresOf(
   const days =
     sessions.length === 0
       ? []
-      : await db.all<ClosedDay & { gymId: string }>(sql`
+      : await db.all<ClosedDay & { gymId: string }>(prepared`
           select gym_id, day as date, reason from closed_days
-          where gym_id = any(${uniq(sessions.map(({ gymId }) => gymId))})
-            and day = any(${uniq(sessions.map(({ date }) => date))})`);
+          where gym_id = ${anyOf(uniq(sessions.map(({ gymId }) => gymId)))}
+            and day = ${anyOf(uniq(sessions.map(({ date }) => date)))}`);
   const byDay = new Map(days.map(({ gymId, date, reason }) => [gymId + date, closedFor(reason)]));
   return ({ gymId, date }) => byDay.get(gymId + date);
 }

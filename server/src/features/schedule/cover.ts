@@ -1,7 +1,7 @@
 import type { Answer, Candidate, Cover } from '@inhopp/contract/swaps';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { candidateList, hasDeclined, isQualified } from './eligibility';
 import { uncovered, visibleSession } from './storedSessions';
@@ -23,7 +23,7 @@ export async function coverWhere(
   { chainId }: Member,
   condition: Sql,
 ): Promise<Cover[]> {
-  const rows = await db.all<CoverRow>(sql`
+  const rows = await db.all<CoverRow>(prepared`
     select s.record as session, ${candidateList(chainId)} as candidates,
       (select json_object_agg(user_id, answer) from gap_answers
         where session_id = s.id and answer <> 'seen' and ${uncovered}) as noes,

@@ -1,7 +1,7 @@
 import type { Opening } from '@inhopp/contract/swaps';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { prepared, sql, type Sql } from '../../platform/database/sql';
+import { anyOf, prepared, sql, type Sql } from '../../platform/database/sql';
 import { idsOf, notStarted, uncovered } from './storedSessions';
 
 // In these conditions, `u` is a user, `s` a session and `o` another session.
@@ -78,13 +78,13 @@ export async function coachesToAsk(
   const rows =
     sessions.length === 0
       ? []
-      : await db.all<{ id: string; userIds: string[] }>(sql`
+      : await db.all<{ id: string; userIds: string[] }>(prepared`
           select s.id, array(
             select u.id from users u
             where u.chain_id = ${chainId} and ${isToBeAsked}
             order by u.id
           ) as user_ids
-          from sessions s where s.id = any(${idsOf(sessions)})`);
+          from sessions s where s.id = ${anyOf(idsOf(sessions))}`);
   const byId = new Map(rows.map(({ id, userIds }) => [id, userIds]));
   return ({ id }) => byId.get(id) ?? [];
 }
@@ -102,7 +102,7 @@ export async function whyUnfit(
     select s.id, case
       when not (${isQualified}) then 'not_qualified'
       when not ${isFreeBut(givenUpId)} then 'overlap' end as code
-    from sessions s, users u where s.id = any(${idsOf(sessions)}) and u.id = ${userId}`);
+    from sessions s, users u where s.id = ${anyOf(idsOf(sessions))} and u.id = ${userId}`);
   const byId = new Map(rows.map(({ id, code }) => [id, code ?? undefined]));
   // An account that was deleted while the call waited for the lock has no row.
   return ({ id }) => (byId.has(id) ? byId.get(id) : 'not_qualified');

@@ -13,6 +13,7 @@ import {
 import { coachesToAsk, isQualified } from './eligibility';
 import { openToEveryone } from './openToEveryone';
 import {
+  hoursOf,
   inChain,
   notStarted,
   sessionsWhere,
@@ -49,7 +50,7 @@ function changedHours({ added, edited, removed }: Differences): SessionDraft[] {
 function duringAny(chainId: string, sessions: SessionDraft[]): Sql {
   const instants = sessions.flatMap(({ start, end }) => [start, end]).sort();
   const coaches = Object.entries(groupBy(sessions, ({ coachId }) => String(coachId))).map(
-    ([id, own]) => ({ id, hours: `{${own.map(({ start, end }) => `[${start},${end})`).join()}}` }),
+    ([id, own]) => ({ id, hours: hoursOf(own) }),
   );
   return sql`
     ${inChain(chainId)} and s.created_at <> now()

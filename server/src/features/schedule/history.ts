@@ -1,7 +1,8 @@
 import { limits } from '@inhopp/contract/limits';
 import type { HistoryEntry } from '@inhopp/contract/sessions';
+import { inBatches } from '../../platform/database/inBatches';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, prepared, sql } from '../../platform/database/sql';
+import { anyOf, jsonb, prepared } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 
 export interface StoredEntry extends HistoryEntry {
@@ -22,28 +23,43 @@ export async function insertHistory(
   actorId: string | null,
   entries: NewHistory[],
 ): Promise<void> {
-  await db.run(sql`
-    insert into session_history (
-      session_id, action, coach_id, previous_start, plan_id, swap_id, in_return_id, actor_id)
-    select * from jsonb_to_recordset(${jsonb(entries.map((entry) => ({ actorId, ...entry })))}) as entry (
-      "sessionId" uuid, action text, "coachId" uuid, "previousStart" timestamptz, "planId" uuid,
-      "swapId" uuid, "inReturnId" uuid, "actorId" uuid)`);
+  const rows = entries.map((entry) => ({ actorId, ...entry }));
+  await inBatches(rows, (batch) =>
+    db.run(prepared`
+      insert into session_history (
+        session_id, action, coach_id, previous_start, plan_id, swap_id, in_return_id, actor_id)
+      select * from jsonb_to_recordset(${jsonb(batch)}) as entry (
+        "sessionId" uuid, action text, "coachId" uuid, "previousStart" timestamptz, "planId" uuid,
+        "swapId" uuid, "inReturnId" uuid, "actorId" uuid)`),
+  );
 }
 
-export function lastEntry(db: Queries, sessionId: string): Promise<StoredEntry | undefined> {
-  return db.optional(sql`
-    select * from session_history where session_id = ${sessionId} order by id desc limit 1`);
+/** By the id of their session. */
+export async function lastEntries(
+  db: Queries,
+  sessionIds: string[],
+): Promise<Map<string, StoredEntry>> {
+  const entries = await db.all<StoredEntry & { sessionId: string }>(prepared`
+    select distinct on (session_id) id, session_id, action, actor_id, coach_id, previous_start, at,
+      plan_id, swap_id, in_return_id
+    from session_history where session_id = ${anyOf(sessionIds)} order by session_id, id desc`);
+  return new Map(entries.map((entry) => [entry.sessionId, entry]));
 }
 
 /** A take and its undoing are one entry, so that no count of takes includes it. */
-export async function markUndone(db: Queries, sessionId: string, entryId: number): Promise<void> {
-  await db.run(sql`
-    update session_history set action = 'undid' where session_id = ${sessionId} and id = ${entryId}`);
+export async function markUndone(
+  db: Queries,
+  sessionIds: string[],
+  entryIds: number[],
+): Promise<void> {
+  await db.run(prepared`
+    update session_history set action = 'undid'
+    where session_id = ${anyOf(sessionIds)} and array[id] <@ ${entryIds}`);
 }
 
 export async function deleteEntry(db: Queries, sessionId: string, entryId: number): Promise<void> {
   await db.run(
-    sql`delete from session_history where session_id = ${sessionId} and id = ${entryId}`,
+    prepared`delete from session_history where session_id = ${sessionId} and id = ${entryId}`,
   );
 }
 
@@ -62,7 +78,7 @@ export function overRepeated(
     select session_id as id,
       ceil(extract(epoch from min(at) + interval '24 hours' - now()))::integer as seconds
     from session_history
-    where session_id = any(${sessionIds}) and action = ${takenBack} and actor_id = ${actorId}
+    where session_id = ${anyOf(sessionIds)} and action = ${takenBack} and actor_id = ${actorId}
       and at > now() - interval '24 hours'
     group by session_id having count(*) >= ${limits.withdrawalsPerDay} order by seconds desc`);
 }
@@ -74,7 +90,7 @@ export async function limitRepeats(...repeats: Repeats): Promise<void> {
 
 /** "Added" is read from the session's own row, so adding a session writes no history row. */
 export function historyOf(db: Queries, sessionId: string): Promise<HistoryEntry[]> {
-  return db.all(sql`
+  return db.all(prepared`
     select action, actor_id, coach_id, previous_start, at from (
       select id, action, actor_id, coach_id, previous_start, at
       from session_history where session_id = ${sessionId}

@@ -22,13 +22,13 @@ export async function checkListSize(db: Queries, range: DateRange, condition: Sq
   const isTooMany =
     daysBetween(range.from, range.to) > limits.rangeDays &&
     (await db.run(
-      sql`select from sessions s where ${condition} offset ${limits.sessionsPerSave} limit 1`,
+      prepared`select from sessions s where ${condition} offset ${limits.sessionsPerSave} limit 1`,
     )) > 0;
   checkRange(range, isTooMany ? limits.rangeDays : Infinity);
 }
 
 export async function sessionRecord(db: Queries, id: string): Promise<Session> {
-  return (await db.one<{ record: Session }>(sql`select record from sessions where id = ${id}`))
+  return (await db.one<{ record: Session }>(prepared`select record from sessions where id = ${id}`))
     .record;
 }
 
@@ -45,7 +45,7 @@ export const ledByOn = (coach: Pick<Member, 'id' | 'gymIds'>, { from, to }: Date
   and s.starts_at between (${from}::date - 2)::timestamptz and (${to}::date + 3)::timestamptz`;
 
 async function sessionDetails(db: Queries, condition: Sql): Promise<SessionDetail[]> {
-  const rows = await db.all<{ record: Session; plan: SessionDetail['plan'] }>(sql`
+  const rows = await db.all<{ record: Session; plan: SessionDetail['plan'] }>(prepared`
     select s.record, (
       select json_build_object('id', s.plan_id, 'ownerId', c.owner_id, 'title', c.title,
         'format', c.format, 'blocks', c.blocks, 'totalMinutes', c.total_minutes,

@@ -1,3 +1,4 @@
+import { inBatches } from '../../platform/database/inBatches';
 import { sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { eraseSwapCards } from '../chat/erase';
@@ -18,7 +19,7 @@ export async function deleteSessions(
   );
   await eraseSwapCards(tx, swapIds);
   await tx.run(sql`delete from session_history where session_id = any(${ids})`);
-  await tx.run(sql`delete from sessions where id = any(${ids})`);
+  await inBatches(ids, (batch) => tx.run(sql`delete from sessions where id = any(${batch})`));
   await tx.run(sql`
     delete from series where id = any(${sessions.map(({ seriesId }) => seriesId)})
       and first_day > all(

@@ -3,7 +3,7 @@ import type { Scope, Session } from '@inhopp/contract/sessions';
 import { partition } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { anyOf, prepared, sql } from '../../platform/database/sql';
 import type { ScheduleChange } from './change';
 import { checkSessions } from './checks';
 import { findClashes } from './clashes';
@@ -39,7 +39,7 @@ export async function withFreeCoach(
 ): Promise<Set<string>> {
   if (returning.length === 0) return new Set();
   const free = new Set(
-    await db.column<string>(sql`
+    await db.column<string>(prepared`
       select s.id from ${draftRows(returning)} s left join users u on u.id = s.coach_id
       where s.coach_id is not null
         and (not ${notStarted} or (${worksAtGym} and not ${isAway} and not ${askedToSwap}))`),
@@ -92,9 +92,9 @@ function cancelledBefore(
   session: StoredSession,
   weeks: StoredSession[],
 ): Promise<string[]> {
-  return db.column(sql`
+  return db.column(prepared`
     select session_id from session_history
-    where session_id = any(${idsOf(weeks)}) and action = 'cancelled'
+    where session_id = ${anyOf(idsOf(weeks))} and action = 'cancelled'
     group by session_id having max(id) < all(
       select id from session_history where session_id = ${session.id} and action = 'cancelled'
       order by id desc limit 1)`);

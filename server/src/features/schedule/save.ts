@@ -1,3 +1,4 @@
+import { limits } from '@inhopp/contract/limits';
 import type { Session } from '@inhopp/contract/sessions';
 import { sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
@@ -106,13 +107,21 @@ export async function saveNew(change: ScheduleChange, drafts: SessionDraft[]): P
   return followInsert(change, await insertSessions(change.tx, drafts, change.actor.id));
 }
 
+const leastRowBytes = 400;
+
 /** Makes sessions that have just been inserted part of the change. */
 export async function followInsert(
   change: ScheduleChange,
   sessions: Session[],
 ): Promise<Session[]> {
+  // Counting takes longer than adding, and is needless while the whole table is too small.
+  const mayBeFull = sql`(select pg_relation_size('sessions') > ${limits.sessions * leastRowBytes})`;
   for (const gymId of new Set(sessions.map((session) => session.gymId))) {
-    await checkRowQuota(change.tx, 'sessions', sql`from sessions where gym_id = ${gymId}`);
+    await checkRowQuota(
+      change.tx,
+      'sessions',
+      sql`from sessions where gym_id = ${gymId} and ${mayBeFull}`,
+    );
   }
   change.differences.added.push(...sessions.filter(({ status }) => status !== 'cancelled'));
   return change.announce(sessions);

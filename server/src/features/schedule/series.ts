@@ -1,7 +1,7 @@
 import type { WeekValues } from '@inhopp/contract/planning';
 import { isEqual, sortBy, uniqBy } from 'es-toolkit';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, sql } from '../../platform/database/sql';
+import { jsonb, prepared, sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { gymsOf } from '../directory/gyms';
 import { toPeriod, toSlot, type Period } from './localTime';
@@ -37,7 +37,7 @@ export async function regularValues(
   seriesId: string | null,
 ): Promise<(week: StoredSession) => WeekValues> {
   const rows = seriesId
-    ? await db.all<WeekValues>(sql`
+    ? await db.all<WeekValues>(prepared`
         select gym_id, concept_id, room, first_day as date, start_time, end_time, coach_id
         from series where id = ${seriesId} order by first_day`)
     : [];
@@ -59,7 +59,7 @@ export async function lastWeekOf(db: Queries, seriesId: string): Promise<StoredS
 }
 
 async function writeRows(db: Queries, rows: SeriesRow[]): Promise<void> {
-  await db.run(sql`
+  await db.run(prepared`
     insert into series (id, first_day, gym_id, concept_id, room, start_time, end_time, coach_id)
     select * from jsonb_to_recordset(${jsonb(rows)}) as given (
       id uuid, date date, "gymId" uuid, "conceptId" uuid, room text, "startTime" text,
@@ -77,14 +77,14 @@ export async function replaceRegularValues(
   db: Queries,
   { seriesId, from, weeks }: { seriesId: string; from: string; weeks: WeekValues[] },
 ): Promise<void> {
-  await db.run(sql`delete from series where id = ${seriesId} and first_day >= ${from}`);
+  await db.run(prepared`delete from series where id = ${seriesId} and first_day >= ${from}`);
   await writeRows(db, whereValuesChange(weeks.map((week) => ({ ...week, id: seriesId }))));
 }
 
 /** The same for whole series, each of which is given with all its weeks. */
 export async function rewriteSeries(db: Queries, weeks: SeriesRow[]): Promise<void> {
   const rows = whereValuesChange(weeks);
-  await db.run(sql`delete from series where id = any(${idsOf(rows)})`);
+  await db.run(prepared`delete from series where id = any(${idsOf(rows)})`);
   await writeRows(db, rows);
 }
 

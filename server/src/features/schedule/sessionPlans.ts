@@ -9,26 +9,13 @@ import type { PlanChange } from '../plans/rules';
 import { changeSchedule, type Actor, type ScheduleChange } from './change';
 import { changesConcept } from './differences';
 import { edited, saveEdits, type Edit } from './save';
-import { idsOf, sessionsWhere, type StoredSession } from './storedSessions';
+import { sessionsWhere, type StoredSession } from './storedSessions';
 
 type Attachment = Pick<StoredSession, 'planId' | 'planContentId'>;
 type Choice = ParsedBodyOf<'PUT /sessions/:id/plan'> & { waitedMs?: number };
 
 const attachmentColumns = sql`id as plan_id, content_id as plan_content_id`;
 const noPlan: Attachment = { planId: null, planContentId: null };
-
-/** Returns the sessions for which no later choice has been made. */
-async function recordChoice(
-  tx: Transaction,
-  sessions: StoredSession[],
-  chosenAt: string,
-): Promise<StoredSession[]> {
-  const ids = await tx.column<string>(sql`
-    update sessions set plan_chosen_at = ${chosenAt}
-    where id = any(${idsOf(sessions)}) and (plan_chosen_at is null or plan_chosen_at <= ${chosenAt})
-    returning id`);
-  return sessions.filter(({ id }) => ids.includes(id));
-}
 
 /** Returns the dates of the following weeks that keep a plan of their own. */
 export async function attachPlan(
@@ -54,10 +41,12 @@ export async function attachPlan(
     scope === 'following' ? await sessionsWhere(tx, myLaterWeeks) : [],
     (week) => [null, session.planId, planId].includes(week.planId),
   );
-  const chosen = await recordChoice(tx, [session, ...following], chosenAt);
+  const chosen = [session, ...following].filter(
+    ({ planChosenAt }) => (planChosenAt ?? '') <= chosenAt,
+  );
   await saveEdits(
     change,
-    chosen.map((each) => edited(each, attachment)),
+    chosen.map((each) => edited(each, { ...attachment, planChosenAt: chosenAt })),
   );
   return kept.map(({ date }) => date);
 }
@@ -124,8 +113,7 @@ export async function resumePlans({ tx, now }: ScheduleChange, edits: Edit[]): P
     Object.assign(after, fits ? { planContentId: plan.planContentId } : noPlan);
   }
   // A choice that still waits on a device was made for the old concept.
-  const changed = affected.filter(changesConcept).map(({ after }) => after);
-  await recordChoice(tx, changed, now);
+  for (const { after } of affected.filter(changesConcept)) after.planChosenAt = now;
 }
 
 /** A deleted account's plans go from past sessions too. */

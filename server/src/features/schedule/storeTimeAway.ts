@@ -1,6 +1,6 @@
 import type { DateRange } from '@inhopp/contract/sessions';
 import type { Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { checkRowQuota } from '../../platform/quota';
 import { checkRange } from './localTime';
 
@@ -14,7 +14,7 @@ export async function storeTimeAway(
   { from, to }: DateRange,
   byAdmin = false,
 ): Promise<DateRange & { id: string }> {
-  const merged = await tx.one<DateRange & { id: string }>(sql`
+  const merged = await tx.one<DateRange & { id: string }>(prepared`
     with overlapped as (
       delete from time_away where user_id = ${userId} and by_admin = ${byAdmin}
         and first_day <= ${to} and last_day >= ${from}

@@ -1,6 +1,6 @@
 import type { Answer } from '@inhopp/contract/swaps';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, sql } from '../../platform/database/sql';
+import { anyOf, jsonb, prepared } from '../../platform/database/sql';
 import { isGap, isMoved, type Cause, type Difference } from './differences';
 
 export async function storeAnswers(
@@ -9,10 +9,10 @@ export async function storeAnswers(
   rows: { sessionId: string; userId: string | null }[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  await db.run(sql`
+  await db.run(prepared`
     insert into gap_answers (session_id, user_id, answer)
     select given.*, ${answer} from jsonb_to_recordset(${jsonb(rows)}) as given ("sessionId" uuid, "userId" uuid)
-    where exists (select from users where id = given."userId" offset 0)
+    where exists (select from users where id = given."userId")
     on conflict (session_id, user_id) do update set answer = excluded.answer`);
 }
 
@@ -27,7 +27,7 @@ export async function resetAnswers(db: Queries, edits: Difference[], cause?: Cau
     .filter((edit) => isMoved(edit) || !isGap(edit.before))
     .map(({ after }) => after.id);
   if (newIds.length > 0)
-    await db.run(sql`delete from gap_answers where session_id = any(${newIds})`);
+    await db.run(prepared`delete from gap_answers where session_id = ${anyOf(newIds)}`);
   await storeAnswers(
     db,
     'taken_off',
@@ -42,6 +42,6 @@ export function answersOf(
   userId: string,
 ): Promise<{ sessionId: string; answer: Answer }[]> {
   return db.all(
-    sql`select session_id, answer from gap_answers where user_id = ${userId} order by 1`,
+    prepared`select session_id, answer from gap_answers where user_id = ${userId} order by 1`,
   );
 }

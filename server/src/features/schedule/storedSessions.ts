@@ -1,7 +1,9 @@
 import type { Scope, Session } from '@inhopp/contract/sessions';
+import { sortBy, uniq } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
+import { batchRows, inBatches } from '../../platform/database/inBatches';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
+import { anyOf, jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 
 export interface Cancellation {
@@ -34,6 +36,8 @@ export interface StoredSession
   inReturnId: string | null;
   planId: string | null;
   planContentId: string | null;
+  /** A choice of plan that was made before this, and arrives late, is ignored. */
+  planChosenAt: string | null;
   /** The coaches who were asked to take it, and still can. */
   askedIds: string[];
   /** Nobody is left to ask, and the admins have been told so. */
@@ -60,7 +64,7 @@ export function sessionsWhere(db: Queries, condition: Sql): Promise<StoredSessio
       s.ends_at as end, s.coach_id, s.series_id, s.regular_date,
       s.cancelled, s.cancel_reason, s.gym_closed, s.swap_id, s.plan_id,
       s.plan_content_id, s.asked_ids, s.nobody_left, s.admins_alerted, s.chosen_ids,
-      s.in_return_id, s.former_coach_ids, s.corrected_at
+      s.in_return_id, s.former_coach_ids, s.corrected_at, s.plan_chosen_at
     from sessions s where ${condition} order by s.starts_at, s.id`);
 }
 
@@ -138,39 +142,48 @@ export function insertSessions(
   drafts: SessionDraft[],
   createdBy: string | null,
 ): Promise<Session[]> {
-  return db.column(sql`
-    insert into sessions (${draftColumns}, created_by)
-    select draft.*, ${createdBy} from ${draftRows(drafts)} draft order by gym_id, starts_at
-    returning record`);
+  return inBatches(sortBy(drafts, ['gymId', 'start']), (batch) =>
+    db.column<Session>(prepared`
+      insert into sessions (${draftColumns}, created_by)
+      select draft.*, ${createdBy} from ${draftRows(batch)} draft returning record`),
+  );
 }
 
 const mostIdsListed = 200;
 
-export function updateSessions(db: Queries, sessions: StoredSession[]): Promise<Session[]> {
+export async function updateSessions(db: Queries, sessions: StoredSession[]): Promise<Session[]> {
+  // A session may move onto the time that one in a later batch leaves.
+  if (sessions.length > batchRows)
+    await db.run(sql`set constraints one_session_at_a_time deferred`);
+  return sortBy(await inBatches(sessions, (batch) => updateBatch(db, batch)), ['start', 'id']);
+}
+
+function updateBatch(db: Queries, sessions: StoredSession[]): Promise<Session[]> {
   // The list steers the planner to the index, but may be gone through again for every row.
   const isListed =
-    sessions.length > mostIdsListed ? sql`true` : sql`s.id = any(${idsOf(sessions)})`;
+    sessions.length > mostIdsListed ? sql`true` : sql`s.id = ${anyOf(idsOf(sessions))}`;
   return db.column(prepared`
-    with saved as (
-      update sessions s set gym_id = n."gymId", concept_id = n."conceptId", room = n.room,
-        local_date = n.date, starts_at = n.start, ends_at = n.end, coach_id = n."coachId",
-        series_id = n."seriesId", cancelled = n.cancelled, swap_id = n."swapId",
-        regular_date = n."regularDate", cancel_reason = n."cancelReason", gym_closed = n."gymClosed",
-        chosen_ids = n."chosenIds", in_return_id = n."inReturnId",
-        former_coach_ids = n."formerCoachIds", corrected_at = n."correctedAt",
-        plan_id = n."planId", plan_content_id = n."planContentId",
-        asked_ids = n."askedIds", nobody_left = n."nobodyLeft", admins_alerted = n."adminsAlerted"
-      from jsonb_to_recordset(${jsonb(sessions)}) as n (
-        id uuid, "gymId" uuid, "conceptId" uuid, room text, date date, start timestamptz,
-        "end" timestamptz, "coachId" uuid, "seriesId" uuid, cancelled boolean, "swapId" uuid,
-        "regularDate" date, "cancelReason" text, "gymClosed" boolean,
-        "planId" uuid, "planContentId" uuid, "askedIds" uuid[], "nobodyLeft" boolean,
-        "adminsAlerted" boolean, "chosenIds" uuid[], "inReturnId" uuid,
-        "formerCoachIds" uuid[], "correctedAt" timestamptz)
-      where s.id = n.id and ${isListed}
-      returning s.record, s.starts_at, s.id
-    )
-    select record from saved order by starts_at, id`);
+    update sessions s set gym_id = n."gymId", concept_id = n."conceptId", room = n.room,
+      local_date = n.date, starts_at = n.start, ends_at = n.end, coach_id = n."coachId",
+      series_id = n."seriesId", cancelled = n.cancelled, swap_id = n."swapId",
+      regular_date = n."regularDate", cancel_reason = n."cancelReason", gym_closed = n."gymClosed",
+      chosen_ids = n."chosenIds", in_return_id = n."inReturnId",
+      former_coach_ids = n."formerCoachIds", corrected_at = n."correctedAt",
+      plan_id = n."planId", plan_content_id = n."planContentId", plan_chosen_at = n."planChosenAt",
+      asked_ids = n."askedIds", nobody_left = n."nobodyLeft", admins_alerted = n."adminsAlerted"
+    from jsonb_to_recordset(${jsonb(sessions)}) as n (
+      id uuid, "gymId" uuid, "conceptId" uuid, room text, date date, start timestamptz,
+      "end" timestamptz, "coachId" uuid, "seriesId" uuid, cancelled boolean, "swapId" uuid,
+      "regularDate" date, "cancelReason" text, "gymClosed" boolean,
+      "planId" uuid, "planContentId" uuid, "askedIds" uuid[], "nobodyLeft" boolean,
+      "adminsAlerted" boolean, "chosenIds" uuid[], "inReturnId" uuid,
+      "formerCoachIds" uuid[], "correctedAt" timestamptz, "planChosenAt" timestamptz)
+    where s.id = n.id and ${isListed}
+    returning s.record`);
 }
 
 export const idsOf = (records: { id: string }[]): string[] => records.map(({ id }) => id);
+
+/** Their times, as the text of a `tstzmultirange`. */
+export const hoursOf = (sessions: SessionDraft[]): string =>
+  `{${uniq(sessions.map(({ start, end }) => `[${start},${end})`)).join()}}`;

@@ -22,9 +22,11 @@ export async function openSwaps(
   const { tx, actor } = change;
   const { toUserIds: chosenIds = [], inReturnId = null } = ask;
   await limitRepeats(tx, actor.id, 'withdrew', idsOf(sessions));
-  const edits = sessions.map((session) =>
-    edited(session, { swapId: randomUUID(), chosenIds, inReturnId }),
-  );
+  const edits = sessions.map((session) => {
+    const swapId = randomUUID();
+    change.newSwapIds.add(swapId);
+    return edited(session, { swapId, chosenIds, inReturnId });
+  });
   await insertSwaps(
     tx,
     edits.map(({ after }) => ({ id: after.swapId, sessionId: after.id, coachId: after.coachId })),

@@ -4,7 +4,7 @@ import type { TimeAway } from '@inhopp/contract/swaps';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { toWallClock } from '../../platform/localTime';
 import { found, Problem } from '../../platform/problem';
 import { gymsOf } from '../directory/gyms';
@@ -21,7 +21,7 @@ import { openSwaps, withdrawSwaps } from './swaps';
 export type Leave = DateRange & { id: string };
 
 export function timeAwayWhere(db: Queries, condition: Sql): Promise<TimeAway[]> {
-  return db.all(sql`
+  return db.all(prepared`
     select a.id, a.first_day as from, a.last_day as to, a.by_admin, (
       select count(*) from sessions s
       where s.coach_id = a.user_id and ${notStarted} and s.swap_id is not null

@@ -1,4 +1,4 @@
-import { sql } from '../../platform/database/sql';
+import { anyOf, sql } from '../../platform/database/sql';
 import type { Change } from './changeInProgress';
 import { changesConcept, isMoved, type Difference } from './differences';
 import {
@@ -46,7 +46,7 @@ async function outdatedOffers({ tx, differences }: Change): Promise<StoredSessio
   const offered = staffed.filter(({ inReturnId }) => inReturnId);
   const offers = await sessionsWhere(
     tx,
-    sql`s.in_return_id = any(${idsOf(staffed)}) or s.id = any(${idsOf(offered)})`,
+    sql`s.in_return_id = ${anyOf(idsOf(staffed))} or s.id = ${anyOf(idsOf(offered))}`,
   );
   // An undone trade changes hands too, but back to how it was offered.
   return offers.filter(

@@ -5,7 +5,7 @@ import { Problem } from '../../platform/problem';
 import { removeNotices } from '../notifications/storeNotices';
 import type { ScheduleChange } from './change';
 import { findClashes, withUnavailableCoach } from './clashes';
-import { deleteEntry, lastEntry, markUndone, type StoredEntry } from './history';
+import { deleteEntry, lastEntries, markUndone, type StoredEntry } from './history';
 import { sessionRecord } from './records';
 import { edited, requireUpcoming, saveEdits, type Edit } from './save';
 import { idsOf, sessionsWhere, type StoredSession } from './storedSessions';
@@ -21,8 +21,10 @@ async function reverted(
   const hadRequest = action === 'took' ? coachId : swapId;
   const request = hadRequest ? await reopenSwap(tx, session.id) : {};
   // Read afresh, as its owner may have edited or deleted it meanwhile.
-  const plan = await tx.optional<Pick<StoredSession, 'planId' | 'planContentId'>>(sql`
-    select id as plan_id, content_id as plan_content_id from plans where id = ${entry.planId}`);
+  const plan = entry.planId
+    ? await tx.optional<Pick<StoredSession, 'planId' | 'planContentId'>>(sql`
+    select id as plan_id, content_id as plan_content_id from plans where id = ${entry.planId}`)
+    : undefined;
   return edited(session, { coachId, ...request, planId: null, planContentId: null, ...plan });
 }
 
@@ -30,7 +32,7 @@ async function reverted(
 async function revertedReturn(change: ScheduleChange, trade: StoredEntry): Promise<Edit> {
   const { tx, actor } = change;
   const [session] = await sessionsWhere(tx, sql`s.id = ${trade.inReturnId}`);
-  const entry = session && (await lastEntry(tx, session.id));
+  const entry = session && (await lastEntries(tx, [session.id])).get(session.id);
   const isSameTrade =
     entry?.action === 'traded' && entry.coachId === actor.id && entry.actorId === trade.coachId;
   if (!session || !isSameTrade) throw new Problem('undo_too_late');
@@ -40,12 +42,12 @@ async function revertedReturn(change: ScheduleChange, trade: StoredEntry): Promi
 }
 
 /** Undefined for a second tap or a retry, which succeeds. */
-async function takeToUndo(
+function takeToUndo(
   change: ScheduleChange,
   session: StoredSession,
-): Promise<StoredEntry | undefined> {
-  const { tx, actor, now } = change;
-  const last = await lastEntry(tx, session.id);
+  last?: StoredEntry,
+): StoredEntry | undefined {
+  const { actor, now } = change;
   const own = last?.actorId === actor.id ? last : undefined;
   if (own?.action === 'undid') return undefined;
   if (session.coachId !== actor.id) throw new Problem('not_your_session');
@@ -96,8 +98,10 @@ export async function undoTakes(
   const edits: Edit[] = [];
   const undone: StoredSession[] = [];
   const undoneEarlier: Session[] = [];
+  const takeIds: number[] = [];
+  const last = await lastEntries(tx, idsOf(sessions));
   for (const session of sessions) {
-    const take = await takeToUndo(change, session);
+    const take = takeToUndo(change, session, last.get(session.id));
     if (!take) {
       undoneEarlier.push(await sessionRecord(tx, session.id));
       continue;
@@ -105,9 +109,10 @@ export async function undoTakes(
     undone.push(session);
     edits.push(await reverted(change, session, take));
     if (take.inReturnId) edits.push(await revertedReturn(change, take));
-    await markUndone(tx, session.id, take.id);
+    takeIds.push(take.id);
   }
   if (undone.length === 0) return undoneEarlier;
+  await markUndone(tx, idsOf(undone), takeIds);
 
   // A requester may have left, or filled the hour with another session.
   const returned = edits.map(({ after }) => after);

@@ -1,6 +1,6 @@
 import type { Coach } from '@inhopp/contract/staff';
 import type { Member } from '../../platform/callers';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import type { Services } from '../../platform/services';
 import { lockedUntil } from '../auth/lock';
 import { userColumns } from '../directory/users';
@@ -19,7 +19,7 @@ const nextAway = (today: string): Sql => sql`(
 
 export async function listCoaches(services: Services, admin: Member): Promise<Coach[]> {
   const today = await todayFor(services.db, admin);
-  return services.db.all(sql`
+  return services.db.all(prepared`
     select ${userColumns}, u.temporary_password_until as password_expires_at,
       ${lockedUntil} as locked_until, ${reachOf(services)} as reach,
       ${nextAway(today)} as away, (

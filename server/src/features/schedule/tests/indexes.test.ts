@@ -1,12 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { limits } from '@inhopp/contract/limits';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { inDays } from '../../../../test/chain';
 import { addPlan, block } from '../../../../test/plans';
 import { formOf } from '../../../../test/samples';
 import { ask, makeTeam, reread } from '../../../../test/schedule';
 import { useServer } from '../../../../test/server';
+import { batchRows } from '../../../platform/database/inBatches';
 import { sql } from '../../../platform/database/sql';
 import { openingsFor } from '../eligibility';
+import { insertSessions, sessionsWhere, updateSessions } from '../storedSessions';
 
 const server = useServer();
 
@@ -62,4 +66,29 @@ test('a session whose record is as long as can be fits in the index that holds i
   expect(await admin.post(`/sessions/${session.id}/cancel`, { reason })).toMatchObject([
     { cancelReason: reason },
   ]);
+});
+
+test('a session may move onto the time that one in a later batch leaves', async () => {
+  const { anna, addSession } = await makeTeam(server);
+  const first = await addSession({ coachId: anna.id });
+  const later = ({ start, end }, days) => ({
+    start: new Date(Date.parse(start) + days * 86_400_000).toISOString(),
+    end: new Date(Date.parse(end) + days * 86_400_000).toISOString(),
+  });
+
+  const moved = await server.db.transaction(async (tx) => {
+    const drafts = range(batchRows).map((day) => ({
+      ...first,
+      id: randomUUID(),
+      ...later(first, day + 1),
+    }));
+    await insertSessions(tx, drafts, anna.id);
+    const daily = await sessionsWhere(tx, sql`s.coach_id = ${anna.id}`);
+    return updateSessions(
+      tx,
+      daily.map((session) => ({ ...session, ...later(session, 1) })),
+    );
+  });
+
+  expect(moved).toMatchObject(range(batchRows + 1).map((day) => later(first, day + 1)));
 });

@@ -99,12 +99,11 @@ export async function replacedAmong(
   return new Set(
     await db.column<string>(sql`
       select s.id from ${draftRows(returning.map(({ session }) => session))} s
-      where exists (select from sessions o where o.import_key = s.import_key offset 0) or exists (
+      where exists (select from sessions o where o.import_key = s.import_key) or exists (
         select from sessions o
         where (o.gym_id, o.local_date, o.starts_at, o.concept_id, o.room)
             = (s.gym_id, s.local_date, s.starts_at, s.concept_id, s.room)
-          and o.created_at > (select created_at from timetable_batches where id = ${batchId})
-        offset 0)`),
+          and o.created_at > (select created_at from timetable_batches where id = ${batchId}))`),
   );
 }
 
