@@ -1,9 +1,11 @@
 import type { WeeklyClass } from '@inhopp/contract/coachPage';
+import { daysBetween } from '@inhopp/contract/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useDateWords } from '@/hooks/time/useDateWords';
+import { useToday } from '@/hooks/time/useNow';
 import { capitalised } from '@/utils/dateWords';
 import { dotted } from '@/utils/dotted';
 
@@ -23,8 +25,11 @@ export function ClassRow({
   const { t } = useTranslation();
   const { gym, concept } = useDirectory();
   const { icon, color } = concept(weekly.conceptId);
-  const day = useDateWords().dayAndMonth(weekly.lastDate);
-  const span = `${t('coachPage.sessions', { count: weekly.weeks })} ${t('coachPage.regular.until', { day })}`;
+  const { dayAndMonth, daySpan } = useDateWords();
+  const beginsLater = daysBetween(useToday(), weekly.date) > 7;
+  const days = beginsLater
+    ? daySpan({ from: weekly.date, to: weekly.lastDate })
+    : t('coachPage.regular.until', { day: dayAndMonth(weekly.lastDate) });
 
   return (
     <ListRow
@@ -32,7 +37,11 @@ export function ClassRow({
       icon={icon}
       hue={color}
       title={useClassName(weekly)}
-      detail={dotted(gym(weekly.gymId).name, span)}
+      detail={dotted(
+        gym(weekly.gymId).name,
+        t('coachPage.sessions', { count: weekly.weeks }),
+        days,
+      )}
       onPress={onPress}
     />
   );

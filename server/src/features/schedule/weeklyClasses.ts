@@ -20,7 +20,7 @@ function classesWhere(db: Queries, coachId: string, condition: Sql): Promise<Wee
     select * from (
       select distinct on (s.series_id, s.gym_id) s.series_id, s.gym_id, r.concept_id, r.room,
         ${regularDay} as date, r.start_time, r.end_time, s.id as next_session_id,
-        max(s.local_date) over class as last_date, count(*) over class as weeks,
+        max(${regularDay}) over class as last_date, count(*) over class as weeks,
         bool_or(r.coach_id = ${coachId}) over class is true
           or (count(*) over class > 1 and ${isVacant}) as regular
       from sessions s, lateral (
@@ -30,7 +30,7 @@ function classesWhere(db: Queries, coachId: string, condition: Sql): Promise<Wee
       where ${notStarted} and not s.cancelled and ${condition}
       window class as (partition by s.series_id, s.gym_id)
       order by s.series_id, s.gym_id, s.starts_at
-    ) classes order by extract(isodow from date), start_time, series_id`);
+    ) classes order by extract(isodow from date), start_time, date, series_id`);
 }
 
 /** Every series in which the coach leads a coming week. */

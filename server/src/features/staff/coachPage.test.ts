@@ -61,6 +61,14 @@ test("the list and a coach's page show only what belongs to the admin's gyms", a
   expect((await admin.get(`/admin/coaches/${bo.id}/overview`)).regularClasses).toEqual([]);
 });
 
+test('the terms of one class are listed in their order', async () => {
+  const { gustav, eva, at, addSessions } = await twoGyms();
+  for (const day of [63, 49, 35])
+    await addSessions({ coachId: eva.id, date: inDays(day), repeatUntil: inDays(day + 7) });
+  const { regularClasses } = await gustav.get(`${at}/overview`);
+  expect(regularClasses.map(({ date }) => date)).toEqual([7, 35, 49, 63].map((day) => inDays(day)));
+});
+
 describe('sick leave', () => {
   test("asks for cover at the admin's gyms, and tells the coach and the other gyms once", async () => {
     const { gustav, klara, eva, anna, bo, omar, here, there, at, now, addSession } =
