@@ -126,6 +126,10 @@ export async function emptyCast(server: TestServer): Promise<Cast> {
   };
 }
 
+/** Those whom a scene has invited would otherwise pile up in the lists of the next round. */
+export const removeNewcomers = (server: TestServer) =>
+  server.sql("delete from users where email like '%@new.%'");
+
 /** Brings names close to their limits, with words as long as Swedish makes them. */
 export function lengthenNames(server: TestServer) {
   return server.sql(`

@@ -44,8 +44,8 @@ const staffList = upload('invites.source.choose', 'team.csv', [
 const inviteTwo: Step[] = [
   (...visit) =>
     upload('invites.source.choose', 'team.csv', [
-      `Ylva Sjöberg;ylva${randomInt(1e6)}@example.com`,
-      `Örjan Öst;orjan${randomInt(1e6)}@example.invalid`,
+      `Ylva Sjöberg;ylva${randomInt(1e6)}@new.example.com`,
+      `Örjan Öst;orjan${randomInt(1e6)}@new.invalid`,
     ])(...visit),
   tap(/^(Invite|Bjud in) 2/),
   shown('invites.slips.make'),

@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import type { Language } from '@inhopp/contract/choices';
 import type { Browser } from '@playwright/test';
 import type { TestServer } from '../support/server';
-import { demoCast, emptyCast, lengthenNames } from './casts';
+import { demoCast, emptyCast, lengthenNames, removeNewcomers } from './casts';
 import { frames } from './frames';
 import { photograph } from './photograph';
 import { saveContactSheets } from './pictures';
@@ -62,6 +62,7 @@ export async function tour(browser: Browser, server: TestServer, selection: Sele
         { url: server.url, cast, state, language },
         selection,
       );
+      await removeNewcomers(server);
     }
   }
   return faults;
