@@ -2,6 +2,7 @@ import type { Concept } from '@inhopp/contract/directory';
 import type { Coach } from '@inhopp/contract/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar, Pill, Row, Text } from '@/components/common';
 import { Table, type Column } from '@/components/common/Table';
 import { useDirectory } from '@/hooks/common/useDirectory';
@@ -9,7 +10,7 @@ import { useTextWidth } from '@/hooks/layout/useWideLayout';
 import { useToday } from '@/hooks/time/useNow';
 import { canResend, statusOf } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
-import { layout } from '@/theme';
+import { layout, spacing } from '@/theme';
 import { namesOf, sortedByName } from '@/utils/lists';
 import { awaySoon, CoachMarks } from './CoachMarks';
 import { ReachCell } from './Reach';
@@ -30,7 +31,7 @@ function ConceptPills({ concepts }: { concepts: Concept[] }): ReactElement {
   const shown = concepts.length > mostConcepts ? concepts.slice(0, mostConcepts - 1) : concepts;
 
   return (
-    <Row gap="xs" wrap>
+    <Row gap="xs" wrap style={styles.pills}>
       {shown.map(({ id, name, color }) => (
         <Pill key={id} oneLine hue={color} label={name} />
       ))}
@@ -91,7 +92,7 @@ export function CoachTable({ coaches, onOpen, onResend }: Props): ReactElement {
     {
       key: 'coming',
       title: t('coachPage.columns.coming'),
-      share: 10,
+      share: roomy ? 10 : 9,
       descendingFirst: true,
       sortBy: ({ comingSessions }) => comingSessions,
       render: ({ active, comingSessions: count }) =>
@@ -101,22 +102,29 @@ export function CoachTable({ coaches, onOpen, onResend }: Props): ReactElement {
       key: 'reach',
       title: t('coachPage.columns.reach'),
       share: 11,
-      sortBy: ({ active, reach }) => (active ? worstReachFirst.indexOf(reach) : null),
-      render: (coach) => (coach.active ? <ReachCell coach={coach} /> : nothing),
+      sortBy: (coach) =>
+        statusOf(coach) === 'active' ? worstReachFirst.indexOf(coach.reach) : null,
+      render(coach) {
+        if (!canResend(me, coach)) return coach.active ? <ReachCell coach={coach} /> : nothing;
+        return (
+          <Row>
+            <ResendLink coach={coach} onPress={() => onResend(coach)} />
+          </Row>
+        );
+      },
     },
     {
       key: 'status',
       title: t('coachPage.columns.status'),
-      share: roomy ? 21 : 15,
+      share: 16,
       sortBy: (coach) => statusOrder.indexOf(awaySoon(coach, today) ? 'away' : statusOf(coach)),
       render: (coach) => (
-        <Row gap="xs" wrap>
+        <Row gap="xs" wrap style={styles.pills}>
           {coach.active ? (
             <CoachMarks coach={coach} />
           ) : (
             <Pill label={t('coaches.status.deactivated')} />
           )}
-          {canResend(me, coach) && <ResendLink coach={coach} onPress={() => onResend(coach)} />}
         </Row>
       ),
     },
@@ -134,3 +142,5 @@ export function CoachTable({ coaches, onOpen, onResend }: Props): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ pills: { paddingVertical: spacing.xs } });

@@ -41,7 +41,12 @@ export function useCoachFilters(): CoachFilters {
       (!conceptId || coach.conceptIds.includes(conceptId)) &&
       isFound(coach, sought, names),
     searchField: (
-      <SearchField label={t('coaches.search')} value={search} onChangeText={setSearch} />
+      <SearchField
+        label={t('coaches.search')}
+        placeholder={t('common.search')}
+        value={search}
+        onChangeText={setSearch}
+      />
     ),
     pills: (
       <>
