@@ -1,5 +1,5 @@
 import { addDays } from '@inhopp/contract/days';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -28,6 +28,16 @@ interface Props {
   grow?: boolean;
 }
 
+const TodayPill = memo(function TodayPill({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Tappable aria-label={t('planning.backToToday')} onPress={onPress} style={styles.target}>
+      <Pill hue="blue" label={t('common.today')} />
+    </Tappable>
+  );
+});
+
 /** The arrows go a week at a time, and the week's name opens a calendar. */
 export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement {
   const { t } = useTranslation();
@@ -51,6 +61,7 @@ export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement
     setPicking(false);
     onChange(picked === today ? undefined : picked);
   }
+  const goToToday = useStableCallback(() => goTo(today));
 
   return (
     <Row gap="none" grow={grow}>
@@ -69,15 +80,7 @@ export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement
           </Row>
           <Caption align="center">{span}</Caption>
         </Tappable>
-        {day !== today && !narrow && (
-          <Tappable
-            aria-label={t('planning.backToToday')}
-            onPress={() => goTo(today)}
-            style={styles.target}
-          >
-            <Pill hue="blue" label={t('common.today')} />
-          </Tappable>
-        )}
+        {day !== today && !narrow && <TodayPill onPress={goToToday} />}
       </Row>
       <IconButton icon="chevron-right" label={t('mySessions.week.next')} onPress={stepOn} />
       {picking && (
@@ -86,9 +89,7 @@ export function WeekStepper({ day, today, onChange, grow }: Props): ReactElement
           hue="teal"
           title={t('planning.goToDate')}
           onClose={() => setPicking(false)}
-          footer={
-            <Button variant="secondary" label={t('common.today')} onPress={() => goTo(today)} />
-          }
+          footer={<Button variant="secondary" label={t('common.today')} onPress={goToToday} />}
         >
           <MonthGrid value={day} onPick={goTo} />
         </Sheet>

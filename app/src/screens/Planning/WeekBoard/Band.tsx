@@ -31,6 +31,14 @@ const Cell = memo(function Cell({ weekday, items, ...shared }: CellFacts & Share
   );
 }, isEqual);
 
+const Hour = memo(function Hour({ hour }: { hour: string }): ReactElement {
+  return (
+    <Text aria-hidden variant="badge" tone="muted" maxFontSizeMultiplier={1} style={styles.hour}>
+      {hour}
+    </Text>
+  );
+});
+
 interface Props extends Shared {
   hour: string;
   rows: CellFacts[][];
@@ -40,9 +48,7 @@ interface Props extends Shared {
 export const Band = memo(function Band({ hour, rows, ...shared }: Props): ReactElement {
   return (
     <View style={styles.band}>
-      <Text aria-hidden variant="badge" tone="muted" maxFontSizeMultiplier={1} style={styles.hour}>
-        {hour}
-      </Text>
+      <Hour hour={hour} />
       {rows.map((cells, index) => (
         <View key={index} style={columnsFor(shared.roomy)}>
           {cells.map((cell) => (

@@ -70,6 +70,17 @@ export const BoardCard = memo(function BoardCard({
 }: CardFacts & SessionPress<string> & { roomy: boolean }): ReactElement {
   const { t } = useTranslation();
   const cancelled = status === 'cancelled';
+  const coach = (
+    <Text
+      variant="caption"
+      bold={mine}
+      tone={mine ? 'blue' : 'default'}
+      numberOfLines={maxLines}
+      style={styles.coach}
+    >
+      {mine ? t('common.you') : coachName}
+    </Text>
+  );
 
   return (
     <Tappable
@@ -83,24 +94,14 @@ export const BoardCard = memo(function BoardCard({
       ]}
     >
       <Heading hours={hours} concept={concept} room={room} cancelled={cancelled} roomy={roomy} />
-      <Row gap="none" wrap style={styles.staffing}>
-        {!!coachName && !cancelled && (
-          <Text
-            variant="caption"
-            bold={mine}
-            tone={mine ? 'blue' : 'default'}
-            numberOfLines={maxLines}
-            style={styles.coach}
-          >
-            {mine ? t('common.you') : coachName}
-          </Text>
-        )}
-        {status === 'swap_requested' ? (
+      {status === 'staffed' && coach}
+      {status === 'swap_requested' && (
+        <Row gap="none" wrap style={styles.staffing}>
+          {coach}
           <Pill hue="orange" label={t('planning.swap')} />
-        ) : (
-          status !== 'staffed' && <StatusPill status={status} />
-        )}
-      </Row>
+        </Row>
+      )}
+      {(cancelled || status === 'unstaffed') && <StatusPill status={status} />}
     </Tappable>
   );
 });

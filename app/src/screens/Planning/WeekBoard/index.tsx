@@ -69,15 +69,14 @@ export function WeekBoard({ gymId, days, today, onAdd }: Props): ReactElement {
       <View aria-hidden>
         <View style={[columns, styles.indented, styles.dayNames]}>
           {days.map(({ day }, weekday) => (
-            <View key={weekday} style={styles.column}>
-              <Text
-                variant="heading"
-                tone={day === today ? 'blue' : 'default'}
-                style={styles.inset}
-              >
-                {`${capitalised(words.weekday(day))} ${Number(day.slice(8))}`}
-              </Text>
-            </View>
+            <Text
+              key={weekday}
+              variant="heading"
+              tone={day === today ? 'blue' : 'default'}
+              style={[styles.column, styles.inset]}
+            >
+              {`${capitalised(words.weekday(day))} ${Number(day.slice(8))}`}
+            </Text>
           ))}
         </View>
       </View>

@@ -1,5 +1,5 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { centred, colors, hues, radii, shadows, sizes, spacing } from '@/theme';
+import { centred, colors, hues, radii, shadows, sizes, spacing, textStyles } from '@/theme';
 
 const hourWidth = sizes.icon.md;
 
@@ -36,8 +36,9 @@ export const styles = StyleSheet.create({
   },
   cancelled: { backgroundColor: colors.page },
   struck: { textDecorationLine: 'line-through' },
-  staffing: { alignContent: 'center', minHeight: sizes.pill, columnGap: spacing.xs },
-  coach: { maxWidth: '100%' },
+  staffing: { columnGap: spacing.xs },
+  // As high as a pill, so that cards with and without a coach are level.
+  coach: { maxWidth: '100%', marginVertical: (sizes.pill - textStyles.caption.lineHeight) / 2 },
   add: {
     ...centred,
     flex: 1,
