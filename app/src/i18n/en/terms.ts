@@ -31,7 +31,7 @@ export const terms = {
     has: 'The schedule keeps: {{values}}',
     changes_one: '{{count}} session changes',
     changes_other: '{{count, number}} sessions change',
-    lasting: 'The rest of the series changes too, so this becomes regular',
+    lasting: 'Becomes regular for the series',
     cancelled: 'Stays cancelled on {{dates}}',
     itsCoach: 'Its coach',
     kept: 'A substitute or other exception is kept on {{dates}}',

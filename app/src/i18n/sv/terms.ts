@@ -33,7 +33,7 @@ export const terms: typeof english = {
     has: 'Schemat behåller: {{values}}',
     changes_one: '{{count}} pass ändras',
     changes_other: '{{count, number}} pass ändras',
-    lasting: 'Resten av serien ändras också, så det här blir ordinarie',
+    lasting: 'Blir ordinarie för serien',
     cancelled: 'Är fortsatt inställt {{dates}}',
     itsCoach: 'Instruktören',
     kept: 'Vikarie eller annat undantag behålls {{dates}}',

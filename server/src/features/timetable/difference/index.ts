@@ -13,7 +13,7 @@ import { leftAsItIs } from './leftAsItIs';
 import { missingFrom, type Missing } from './missing';
 import type { Pair } from './pairing';
 import { pairUp } from './pairUp';
-import { changesOf, type RowChange } from './rowChanges';
+import { changesOf, isInOwnSeries, type RowChange } from './rowChanges';
 
 export interface Addition extends Pick<Occurrence, 'row' | 'values'> {
   session: SessionDraft;
@@ -90,7 +90,7 @@ export async function compareWithSchedule(
     Object.assign(row, leftAsItIs(pairs));
     changes.push(...applied.map((change) => ({ ...change, row })));
     // A longer term continues the series that the row began.
-    const begun = pairs.findLast(({ session }) => session.seriesId)?.session.seriesId;
+    const begun = pairs.findLast(isInOwnSeries)?.session.seriesId;
     const seriesId = begun ?? (lacking.length > 1 ? randomUUID() : null);
     for (const { values, identity, date, start, end } of lacking) {
       const { gymId, conceptId, room, coachId } = values;

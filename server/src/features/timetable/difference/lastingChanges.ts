@@ -67,7 +67,7 @@ export async function withLastingChanges(db: Queries, all: RowChange[]): Promise
       group by series_id having count(*) > 1))`,
   );
   const coming = sortBy(inSeries, [({ regular }) => regular.date]).filter(
-    ({ started }) => !started,
+    ({ started, own, regular }) => !started && own.gymId === regular.gymId,
   );
   const changes = new Map(all.map((change) => [change.id, change]));
   const aspects = uniq(dated.flatMap(({ was, becomes }) => differencesOf(was.own, becomes.own)));

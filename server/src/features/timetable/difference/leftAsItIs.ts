@@ -23,8 +23,10 @@ const datesOf = (pairs: Pair[]): string[] => pairs.map(({ session }) => session.
 
 /** What the row would otherwise misstate, when it says that its sessions are in the schedule. */
 export function leftAsItIs(pairs: Pair[]): Pick<TimetableRow, 'keeps' | 'cancelled'> {
-  // A weekly row speaks of the weeks to come.
-  const meant = pairs.filter(({ occurrence, session }) => occurrence.row.date ?? !session.started);
+  // Another gym's week is its own business, and a weekly row speaks of the weeks to come.
+  const meant = pairs
+    .filter(({ occurrence, session }) => session.own.gymId === occurrence.values.gymId)
+    .filter(({ occurrence, session }) => occurrence.row.date ?? !session.started);
   const cancelled = meant.filter(({ occurrence, session }) =>
     occurrence.row.date ? session.cancelled : isCalledOff(session),
   );

@@ -32,9 +32,13 @@ interface Comparison extends WeekChange {
   kept: string[];
 }
 
+/** A week that another gym's series holds here once is no series of this gym's. */
+export const isInOwnSeries = ({ occurrence, session }: Pair): boolean =>
+  !!session.seriesId && session.regular.gymId === occurrence.values.gymId;
+
 /** A weekly row speaks of its series' regular values, and any other of the session as it is. */
-export const sideOf = ({ occurrence, session }: Pair): keyof Week =>
-  !occurrence.row.date && session.seriesId ? 'regular' : 'own';
+export const sideOf = (pair: Pair): keyof Week =>
+  !pair.occurrence.row.date && isInOwnSeries(pair) ? 'regular' : 'own';
 
 /** The row's values, with the schedule's wherever the row says nothing new. */
 function wantedBy(pair: Pair, isCoachChosen: boolean): WeekValues {

@@ -456,6 +456,52 @@ test('neither an undo nor a new regular coach changes who has stepped in for who
   expect(await formerCoaches()).toEqual(before);
 });
 
+test("a week at another gym is not shown, and another gym's series is not continued", async () => {
+  const team = await makePlanner(server);
+  const { admin, gym, otherGym } = team;
+  const file = [yoga.replace('Wed', day(0, 3))];
+  await team.save(file);
+  await admin.patch(`/sessions/${(await gymSessions(team))[0].id}`, {
+    gymId: otherGym.id,
+    coachId: null,
+  });
+  const [row] = (await team.preview(file, apply)).rows;
+  expect([row.existing, row.keeps, row.change]).toEqual([1, undefined, undefined]);
+
+  const [visiting] = await team.addSeries({ gymId: otherGym.id, room: 'Sal 1' });
+  await admin.patch(`/sessions/${visiting.id}`, { gymId: gym.id });
+  await team.save([spinning], apply);
+
+  expect((await gymSessions(team)).map(({ seriesId }) => seriesId === visiting.seriesId)).toEqual([
+    true,
+    false,
+    false,
+  ]);
+  expect((await team.previewCopy({ gymId: otherGym.id })).rows).toMatchObject([
+    { coachId: null },
+    {},
+  ]);
+});
+
+test('undo keeps a series as it was split since, and two imports are undone in any order', async () => {
+  const team = await makePlanner(server);
+  const { admin } = team;
+  const first = await team.save([spinning, 'Fri;12-13;Core']);
+  const [, friday, secondMonday] = await gymSessions(team);
+  const retimed = await team.save([later], apply);
+  await admin.patch(`/sessions/${secondMonday.id}`, { startTime: '17:00', scope: 'following' });
+  await admin.delete(team.batch(retimed));
+  const regularIn = async (week: number) =>
+    (await team.previewCopy({ weekOf: day(week) })).rows[0].startTime;
+  expect([await regularIn(0), await regularIn(2)]).toEqual(['18:00', '17:00']);
+
+  await admin.patch(`/sessions/${friday.id}`, { conceptId: team.yoga.id });
+  const second = await team.save([spinning], { changed: 'skip', remove: [friday.seriesId] });
+  await admin.delete(team.batch(first));
+  await admin.delete(team.batch(second));
+  expect(await team.schedule()).toEqual([]);
+});
+
 test.each(['en', 'sv'])('an export in %s imports as unchanged', async (language) => {
   const team = await makePlanner(server);
   const { admin, anna, bo, gym, otherGym, addSession } = team;

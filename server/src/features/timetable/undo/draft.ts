@@ -101,7 +101,8 @@ export async function draftUndo(
   );
   const replaced = await replacedAmong(db, batchId, due);
   const returning = due.filter(
-    ({ session }) => !replaced.has(session.id) && conceptIds.has(session.conceptId),
+    ({ was: { id, own, regular } }) =>
+      !replaced.has(id) && conceptIds.has(own.conceptId) && conceptIds.has(regular.conceptId),
   );
 
   const restored = returning.map(({ session }) => session);
