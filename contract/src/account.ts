@@ -54,7 +54,9 @@ const ownDataSchema = z.object({
   notificationPrefs: notificationCalls['GET /me/notification-prefs'].answer,
   devices: z.array(z.object({ platform: z.string(), updatedAt: instant })),
   calendarLinks: z.array(calendarLinkSchema.omit({ url: true })),
-  timetableBatches: z.array(batchSchema).describe('The imports and copies that I have made'),
+  timetableBatches: z
+    .array(batchSchema.pick({ id: true, kind: true, gymIds: true, createdAt: true }))
+    .describe('The imports and copies that I have made'),
   gyms: z.array(gymSchema).describe('The names behind the ids above'),
   concepts: z.array(conceptSchema),
 });

@@ -17,7 +17,6 @@ import { plansOf } from '../plans/planSql';
 import { exportSchedule } from '../schedule/people';
 import { answersOf } from '../schedule/storedAnswers';
 import { usualWeekOf } from '../schedule/usualWeek';
-import { batchesMadeBy } from '../timetable/undo/batches';
 import { ownProfile } from './profile';
 
 async function ownRecords(db: Queries, caller: Caller): Promise<Omit<OwnData, 'images'>> {
@@ -43,7 +42,9 @@ async function ownRecords(db: Queries, caller: Caller): Promise<Omit<OwnData, 'i
     notificationPrefs: await readPrefs(db, id),
     devices: await exportDevices(db, id),
     calendarLinks: await exportLinks(db, id),
-    timetableBatches: await batchesMadeBy(db, caller),
+    timetableBatches: await db.all(sql`
+      select id, kind, gym_ids, created_at from timetable_batches
+      where chain_id = ${chainId} and created_by = ${id} order by created_at`),
     gyms: await gymsOf(db, chainId),
     concepts: await conceptsOf(db, chainId),
   };

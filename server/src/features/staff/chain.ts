@@ -4,7 +4,7 @@ import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
-import { isUnusedConcept } from './concepts';
+import { isUnusedConcept } from '../schedule/unusedConcepts';
 import { hasNoAdmin, isUnusedGym } from './gyms';
 import { lockAsAdmin } from './permissions';
 

@@ -5,18 +5,11 @@ import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
 import { lockChannels } from '../chat/channelLock';
-import { deleteChannel, hasMessages } from '../chat/deleteChannel';
 import { addConcepts, conceptColumns, conceptsOf } from '../directory/concepts';
 import { publishUser, userColumns } from '../directory/users';
+import { eraseConcept, isUnusedConcept } from '../schedule/unusedConcepts';
 import { lockAsAdmin } from './permissions';
 import { requireFreeName } from './names';
-
-/** A condition on `concepts c`. */
-export const isUnusedConcept = sql`not (
-  ${hasMessages(sql`c.id`)}
-  or exists (select from series r join sessions s on s.series_id = r.id where r.concept_id = c.id)
-  or exists (select from plans where concept_id = c.id)
-  or exists (select from sessions where concept_id = c.id))`;
 
 export async function createConcept(
   tx: Transaction,
@@ -60,7 +53,5 @@ export async function deleteConcept(tx: Transaction, caller: Member, id: string)
     update users u set concept_ids = array_remove(concept_ids, ${id})
     where chain_id = ${chainId} and ${id} = any(concept_ids) returning ${userColumns}`);
   for (const coach of coaches) publishUser(tx, coach);
-  await deleteChannel(tx, id);
-  await tx.run(sql`delete from concepts where id = ${id}`);
-  tx.publish({ chainId }, { type: 'concept_removed', id });
+  await eraseConcept(tx, chainId, id);
 }

@@ -49,25 +49,17 @@ export async function insertBatch(
   return id;
 }
 
-const batchColumns = sql`
-  id, kind, gym_ids, first_day as from, last_day as to, created_by, created_at,
-  cardinality(added_ids) as added, jsonb_array_length(changed) as changed,
-  jsonb_array_length(removed) as removed`;
-
 /** Its last day has passed in every time zone. */
 const isOver = sql`last_day < current_date - 1`;
 
 export function latestBatches(db: Queries, caller: Member): Promise<Batch[]> {
   return db.all(sql`
-    select ${batchColumns} from timetable_batches
-    where ${runBy(caller)} and not undone and not ${isOver}
+    select id, kind, gym_ids, first_day as from, last_day as to, created_by, created_at,
+      cardinality(added_ids) as added, jsonb_array_length(changed) as changed,
+      jsonb_array_length(removed) as removed
+    from timetable_batches where ${runBy(caller)} and not undone and not ${isOver}
     order by created_at desc limit ${limits.timetableBatches}`);
 }
-
-export const batchesMadeBy = (db: Queries, { id, chainId }: Member): Promise<Batch[]> =>
-  db.all(sql`
-    select ${batchColumns} from timetable_batches
-    where chain_id = ${chainId} and created_by = ${id} order by created_at`);
 
 /** They hold the history of deleted sessions, which is kept only while it can be put back. */
 export async function dropOldBatches({ db }: { db: Queries }): Promise<void> {
