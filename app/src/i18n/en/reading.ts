@@ -7,7 +7,7 @@ export const reading = {
     lists: 'Several lists stand side by side',
     classes: 'Each cell holds a class and its time',
     asRows: 'Each class has become a row, with the parts below.',
-    roomsHint: 'Each heading is a room, with its classes below. Turn off for an ordinary list.',
+    roomsHint: 'Each heading is a room, with its classes below',
   },
   whatIs: 'What is “{{example}}”?',
   whatIsHint: 'Its column is not used. If it should be, say below what it holds.',

@@ -9,7 +9,7 @@ export const reading: typeof english = {
     lists: 'Flera listor står bredvid varandra',
     classes: 'Varje cell har ett pass och dess tid',
     asRows: 'Varje pass har blivit en rad med delarna nedan.',
-    roomsHint: 'Varje rubrik är en sal med sina pass under. Stäng av för en vanlig lista.',
+    roomsHint: 'Varje rubrik är en sal med sina pass under',
   },
   whatIs: 'Vad är ”{{example}}”?',
   whatIsHint: 'Den kolumnen används inte. Ska den vara med anger du nedan vad den innehåller.',

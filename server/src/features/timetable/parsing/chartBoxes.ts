@@ -9,6 +9,7 @@ import {
   namedRoles,
   readSide,
   serves,
+  slotAmong,
   subdivides,
   type Sides,
 } from './chartFrame';
@@ -61,7 +62,8 @@ export function findBoxes({ lines, known, headedBy, sideWidth = Infinity }: Char
   let remarks: number[] = [];
   let side: (Part | undefined)[] = [];
 
-  const isSide = (column: number): boolean => column < width || sides.has(column);
+  const isSide = (column: number): boolean =>
+    (column < width && !remarks.includes(column)) || sides.has(column);
 
   function add(
     { line, cells, stacked, mergedUp }: Line,
@@ -73,10 +75,7 @@ export function findBoxes({ lines, known, headedBy, sideWidth = Infinity }: Char
     const text = stacked?.[source]?.join('\n').trim() ?? cells[source] ?? '';
     const paragraphs = text.split(/\n\n+/).map((paragraph) => partsOf(paragraph, known));
     const near = side.flatMap((part, at) => (part && serves(sides, width, at, column) ? part : []));
-    const slot = near
-      .filter(({ role }) => role === 'start')
-      .map(({ text }) => text)
-      .join('-');
+    const { slot, beside } = slotAmong(near);
     const above = open.get(column);
     const [[before = []], [parts = []]] = [above?.paragraphs ?? [], paragraphs];
     const follows = above?.lastLine === line - 1 && !isNewSlot && !above.isWhole && !isWhole;
@@ -88,7 +87,6 @@ export function findBoxes({ lines, known, headedBy, sideWidth = Infinity }: Char
       above.lastLine = line;
     } else {
       const over = labels.get(column) ?? labelsOver(headers, width, column, known);
-      const beside = near.filter(({ role }) => role !== 'start');
       const place = { line, lastLine: line, top: headers[0]?.line ?? 0 };
       const box = {
         ...place,
@@ -130,7 +128,7 @@ export function findBoxes({ lines, known, headedBy, sideWidth = Infinity }: Char
         idle = [...sides.keys()].filter(
           (one) => !headed.some((column) => serves(sides, width, one, column)),
         );
-        remarks = filledColumns(line, isIgnored);
+        remarks = filledColumns(line, isIgnored).filter((column) => column > 0);
       }
       headers = [...headers.slice(-2), line];
       open.clear();

@@ -2,8 +2,9 @@ import type { ColumnRole } from '@inhopp/contract/timetableReading';
 import type { Line } from '../../../platform/spreadsheet/lines';
 import { labelOf, type Part } from './chartCell';
 import type { KnownNames } from './columns';
-import { isPartOfDay, isRoom, roleByHeading } from './headers';
+import { isHeading, isPartOfDay, isRoom, roleByHeading } from './headers';
 import { hasTime, holdsTime, isMoment, isWords, readDay } from './moments';
+import { readTimes } from './times';
 
 /** The columns of a chart that say something of the classes beside them, with what each says. */
 export type Sides = Map<number, ColumnRole>;
@@ -25,7 +26,7 @@ export function findSides({ cells }: Line, headed: number[], below: Line[]): Sid
     holdsTimes(column) && (column < first || (!cells[column] && holdsTimes(first - 1)));
   return new Map(
     cells.flatMap((heading, column) => {
-      const role = roleByHeading(heading) ?? (isScale(column) && 'start');
+      const role = isHeading(heading) ? roleByHeading(heading) : isScale(column) && 'start';
       return role && !headed.includes(column) ? [[column, role]] : [];
     }),
   );
@@ -53,6 +54,17 @@ export const readSide = (cells: string[], sides: Sides, known: KnownNames): (Par
       ? { text, role }
       : labelOf(text, known);
   });
+
+/** The slot is a range, or a start and an end. Any other time at the side is left unused. */
+export function slotAmong(parts: Part[]): { slot: string; beside: Part[] } {
+  const times = parts.filter(({ role }) => role === 'start');
+  const range = times.find(({ text }) => readTimes(text)?.end);
+  const slot = range ? [range] : times.slice(0, 2);
+  const beside = parts
+    .filter((part) => !slot.includes(part))
+    .map((part): Part => (times.includes(part) ? { ...part, role: 'other' } : part));
+  return { slot: slot.map(({ text }) => text).join('-'), beside };
+}
 
 /** Days and times are there whether or not they have a class. */
 export const isFrame = (text: string): boolean =>

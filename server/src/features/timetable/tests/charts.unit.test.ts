@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { read, readBriefly } from '../../../../test/timetable';
 import { Problem } from '../../../platform/problem';
-import { isHeading, isRoom } from '../parsing/headers';
+import { isHeading, isRoom, isWeek } from '../parsing/headers';
 import { hasTime, holdsTime, isMoment, readDay } from '../parsing/moments';
 import type { ParsedTimetable } from '../parsing/timetable';
 
@@ -161,6 +161,11 @@ const sideBySide: [string, string[], string[]][] = [
     ['1 17:00-18:00 Yoga', '2 17:00-18:00 Box', '6 09:00-10:00 Rodd', '1 18:00-19:00 Dans'],
   ],
   [
+    'days, beside a number of places,',
+    ['Start,Slut,Max,Mån,Tis', '17:00,18:00,20,Yoga,'],
+    ['1 17:00-18:00 Yoga'],
+  ],
+  [
     'days of two columns,',
     ['Mån,,Tis', '17.00-18.00,17.30-18.30,09.00-10.00', 'Yoga,Box,Dans'],
     ['1 17:00-18:00 Yoga', '1 17:30-18:30 Box', '2 09:00-10:00 Dans'],
@@ -196,6 +201,10 @@ test('a second name that few classes have is asked about, and not taken for a co
     '2 17:00-18:00 Box||Bo',
     '3 17:00-18:00 Dans||Åsa Öberg',
   ]);
+});
+
+test("a slot's number is not its start", async () => {
+  expect(await readBriefly(['Slot,Time,Mon,Tue', '9,17-18,Box,'])).toEqual(['1 17:00-18:00 Box']);
 });
 
 test('the admin says whether unknown headings are rooms', async () => {
@@ -240,8 +249,9 @@ function isAccountedFor(
     if (unused.some(({ index, examples }) => (sheet.across ? examples[2] : index === column)))
       return true;
   }
-  // A chart's days, hours and rooms are there whether or not they have a class.
-  const isFrame = (text: string) => isMoment(text) || isRoom(text) || /^\d{4}$/.test(text);
+  // A chart's days, weeks, hours and rooms are there whether or not they have a class.
+  const isFrame = (text: string) =>
+    isMoment(text) || isWeek(text) || isRoom(text) || /^\d{4}$/.test(text);
   const next = grid[row][column + 1] ?? '';
   const headsLine = onLine[0] ? hasTime(cell) && (!next || holdsTime(next)) : column < 2;
   const headsColumn = grid[row].filter(isFrame).length > 1 && onLine.length === 0;
