@@ -12,6 +12,7 @@ export async function bundleServer(folder: string): Promise<void> {
       backupProcess: 'server/src/platform/database/embedded/backupProcess.ts',
       staffListProcess: 'server/src/features/staff/staffList/staffListProcess.ts',
       readerProcess: 'server/src/features/timetable/parsing/readerProcess.ts',
+      writerProcess: 'server/src/platform/spreadsheet/writerProcess.ts',
     },
     outdir: folder,
     bundle: true,

@@ -28,9 +28,11 @@ export const hours: Feature = {
     route('GET /admin/hours.xlsx', async ({ db, caller, query, response }) => {
       const scope = scopeOf(caller, query);
       await limitExports(db, caller.id);
-      const report = await readReport(db, caller, scope);
-      const name = `${wording[report.language].fileName}-${query.from}-${query.to}.xlsx`;
-      return writeWorkbook(response, name, [summarySheet(report), sessionsSheet(report)]);
+      return writeWorkbook(response, async () => {
+        const report = await readReport(db, caller, scope);
+        const fileName = `${wording[report.language].fileName}-${query.from}-${query.to}.xlsx`;
+        return { fileName, sheets: [summarySheet(report), sessionsSheet(report)] };
+      });
     }),
     route('GET /admin/hours/unsettled', ({ db, caller, query }) =>
       unsettledIn(db, scopeOf(caller, query)),

@@ -1,12 +1,12 @@
 import { dayIn, timeIn } from '@inhopp/contract/dateText';
 import type { CoachHours, LateChanges } from '@inhopp/contract/hours';
 import { keyBy, sumBy } from 'es-toolkit';
+import type { Cell } from 'write-excel-file/node';
 import { found } from '../../platform/problem';
 import { cell, type Worksheet } from '../../platform/spreadsheet/writeWorkbook';
 import type { Report } from './report';
 import { wording, type Wording } from './wording';
 
-type Cells = Worksheet['rows'][number];
 type Figure = Exclude<keyof CoachHours, 'coachId' | keyof LateChanges>;
 type Heading = Exclude<keyof Wording, 'outcomes'>;
 
@@ -16,11 +16,11 @@ const columnsOf = (
 ): Worksheet['columns'] =>
   Object.entries(widths).map(([heading, width]) => ({ title: words[heading as Heading], width }));
 
-const lateCells = ({ correctedAt, addedAt }: LateChanges, timezone: string): Cells =>
+const lateCells = ({ correctedAt, addedAt }: LateChanges, timezone: string): Cell[] =>
   [correctedAt, addedAt].map((instant) => cell.date(instant && dayIn(instant, timezone)));
 
 /** The hours are not rounded, only shown so, and therefore add up to their total. */
-const figureCells = (figure: (name: Figure) => number): Cells => [
+const figureCells = (figure: (name: Figure) => number): Cell[] => [
   cell.number(figure('sessions')),
   cell.number(figure('minutes')),
   cell.number(figure('minutes') / 60, '0.00'),
@@ -71,11 +71,33 @@ export function summarySheet({ language, scope, gyms, coaches, sessions }: Repor
   };
 }
 
-export function sessionsSheet(report: Report): Worksheet {
-  const words = wording[report.language];
+function* sessionRows(report: Report, words: Wording): Generator<Cell[]> {
   const gyms = keyBy(report.gyms, ({ id }) => id);
   const concepts = keyBy(report.concepts, ({ id }) => id);
   const coaches = keyBy(report.coaches, ({ id }) => id);
+  for (const session of report.sessions) {
+    const { name: gymName, timezone } = found(gyms[session.gymId]);
+    const coach = coaches[session.coachId ?? ''];
+    yield [
+      cell.date(session.date),
+      cell.time(timeIn(session.start, timezone)),
+      cell.time(timeIn(session.end, timezone)),
+      cell.number(session.minutes),
+      cell.text(coach?.name),
+      cell.text(coach?.email),
+      cell.text(gymName),
+      cell.text(session.room),
+      cell.text(concepts[session.conceptId]?.name),
+      cell.text(words.outcomes[session.outcome]),
+      cell.text(session.giverIds?.map((id) => coaches[id]?.name).join(', ')),
+      ...lateCells(session, timezone),
+      cell.text(session.cancelReason),
+    ];
+  }
+}
+
+export function sessionsSheet(report: Report): Worksheet {
+  const words = wording[report.language];
   return {
     name: words.sessions,
     columns: columnsOf(words, {
@@ -94,24 +116,6 @@ export function sessionsSheet(report: Report): Worksheet {
       added: 18,
       reason: 30,
     }),
-    rows: report.sessions.map((session) => {
-      const { name: gymName, timezone } = found(gyms[session.gymId]);
-      const coach = coaches[session.coachId ?? ''];
-      return [
-        cell.date(session.date),
-        cell.time(timeIn(session.start, timezone)),
-        cell.time(timeIn(session.end, timezone)),
-        cell.number(session.minutes),
-        cell.text(coach?.name),
-        cell.text(coach?.email),
-        cell.text(gymName),
-        cell.text(session.room),
-        cell.text(concepts[session.conceptId]?.name),
-        cell.text(words.outcomes[session.outcome]),
-        cell.text(session.giverIds?.map((id) => coaches[id]?.name).join(', ')),
-        ...lateCells(session, timezone),
-        cell.text(session.cancelReason),
-      ];
-    }),
+    rows: sessionRows(report, words),
   };
 }

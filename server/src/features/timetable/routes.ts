@@ -75,9 +75,11 @@ export const timetable: Feature = {
 
     route('GET /admin/timetable.xlsx', async ({ db, caller, query, response }) => {
       await limitTimetables(db, caller.id);
-      const sheet = await timetableSheet(db, caller, gymsMeant(caller, query), query);
-      const fileName = `${sheet.name.toLowerCase()}-${query.from}-${query.to}.xlsx`;
-      return writeWorkbook(response, fileName, [sheet]);
+      return writeWorkbook(response, async () => {
+        const sheet = await timetableSheet(db, caller, gymsMeant(caller, query), query);
+        const fileName = `${sheet.name.toLowerCase()}-${query.from}-${query.to}.xlsx`;
+        return { fileName, sheets: [sheet] };
+      });
     }),
 
     route('GET /admin/timetable/batches', ({ db, caller }) => latestBatches(db, caller)),

@@ -10,7 +10,13 @@ const maxInlineBytes = 32 * 1024;
 const maxMegabytes = 256;
 const maxSeconds = 30;
 
-function readInChildProcess(moduleUrl: string, script: string, request: object): Promise<unknown> {
+/** Calls the function that `script`, which lies beside the module, passes to `answerParent`. */
+export function inChildProcess(
+  moduleUrl: string,
+  script: string,
+  args: unknown[],
+  ifTooMuch: Error,
+): Promise<unknown> {
   return new Promise((resolve, reject) => {
     forkScript(moduleUrl, script, [], {
       execArgv: [`--max-old-space-size=${maxMegabytes}`],
@@ -26,19 +32,17 @@ function readInChildProcess(moduleUrl: string, script: string, request: object):
       .on('error', reject)
       // An uncaught exception exits with 1. Anything else means that it ran out of memory or time.
       .once('close', (code) =>
-        reject(
-          code === 1 ? new Error('The reader did not start') : new Problem('too_much_to_read'),
-        ),
+        reject(code === 1 ? new Error(`${script} did not start`) : ifTooMuch),
       )
-      .send(request);
+      .send(args);
   });
 }
 
-const readOneAtATime = limitAsync(readInChildProcess, 1);
+const readOneAtATime = limitAsync(inChildProcess, 1);
 
 /**
  * Reading blocks, and a small workbook can fill the memory. So all but short texts are read one at
- * a time by `script`, which lies beside the module and passes the same `read` to `answerParent`.
+ * a time by `script`, which passes the same `read` to `answerParent`.
  */
 export function boundedReader<Options, Result>(
   moduleUrl: string,
@@ -48,12 +52,19 @@ export function boundedReader<Options, Result>(
   return (file, options) =>
     file.length <= maxInlineBytes && !isWorkbook(file)
       ? read(file, options)
-      : (readOneAtATime(moduleUrl, script, { file, options }) as Promise<Result>);
+      : (readOneAtATime(
+          moduleUrl,
+          script,
+          [file, options],
+          new Problem('too_much_to_read'),
+        ) as Promise<Result>);
 }
 
-export function answerParent<Options>(read: Reader<Options, unknown>): void {
-  process.once('message', async ({ file, options }: { file: Buffer; options: Options }) => {
-    const answer: Answer = await read(file, options).then(
+export function answerParent<Args extends unknown[]>(
+  work: (...args: Args) => Promise<unknown>,
+): void {
+  process.once('message', async (args: Args) => {
+    const answer: Answer = await work(...args).then(
       (result) => ({ result }),
       (error: unknown) => (error instanceof Problem ? { refusal: error.body } : { error }),
     );
