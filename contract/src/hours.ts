@@ -11,7 +11,9 @@ const hoursQuerySchema = dateRangeSchema.extend({
 export type HoursQuery = z.infer<typeof hoursQuerySchema>;
 
 const lateChangesSchema = z.object({
-  correctedAt: instant.nullable().describe('The last change to a session that had ended'),
+  correctedAt: instant
+    .nullable()
+    .describe('The last change to a session that had ended, also one that then left these hours'),
   addedAt: instant.nullable().describe('When a session was added, if it had ended by then'),
 });
 export type LateChanges = z.infer<typeof lateChangesSchema>;
@@ -20,7 +22,11 @@ const coachHoursSchema = z.object({
   coachId: id.describe("A deleted account's too"),
   sessions: z.int().describe('How many they led'),
   minutes: z.int(),
-  steppedIn: z.int().describe('Of those, how many another coach had first'),
+  steppedIn: z
+    .int()
+    .describe(
+      'Of those, how many another coach had first. Taking over a series, or from someone who has left, is not stepping in',
+    ),
   gaveAway: z.int().describe('How many they had, and another coach stepped in for'),
   cancelled: z.int(),
   ...lateChangesSchema.shape,
@@ -28,10 +34,19 @@ const coachHoursSchema = z.object({
 export type CoachHours = z.infer<typeof coachHoursSchema>;
 
 const hoursEntrySchema = z.object({
-  session: sessionSchema,
+  session: sessionSchema.pick({
+    id: true,
+    gymId: true,
+    conceptId: true,
+    date: true,
+    start: true,
+    coachId: true,
+  }),
   part: z
-    .enum(['led', 'stepped_in', 'gave_away', 'cancelled', 'unsettled'])
-    .describe("The coach's part in it. Unsettled: they had it last, and it ended with no coach"),
+    .enum(['led', 'stepped_in', 'gave_away', 'cancelled', 'unsettled', 'moved', 'taken_off'])
+    .describe(
+      "The coach's part in it. Unsettled: they had it last, and it ended with no coach. Moved and taken off: it counted here until a correction, and is shown as it was",
+    ),
   minutes: z.int().describe('What it adds to their hours'),
   forCoachId: id.nullable().describe('Who had it first, if someone stepped in'),
   ...lateChangesSchema.shape,

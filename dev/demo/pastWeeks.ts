@@ -33,5 +33,6 @@ export async function playPastWeeks(
 
   // No call can write in the past, and all of that is meant to have happened in good time.
   await db.run(sql`update sessions set corrected_at = null where corrected_at is not null`);
+  await db.run(sql`delete from withdrawn_hours`);
   await substitute(required(corrected, 'session to correct'), 0);
 }

@@ -8,14 +8,33 @@ alter table sessions
 create index on sessions using gin (former_coach_ids) with (fastupdate = off)
   where former_coach_ids <> '{}';
 
+-- Where a session that had ended counted, until it was moved or its coach was taken off it.
+-- The session may have been deleted since, after a move to a coming day.
+create table withdrawn_hours (
+  coach_id uuid not null,
+  local_date date not null,
+  gym_id uuid not null references gyms on delete cascade,
+  session_id uuid not null,
+  concept_id uuid not null references concepts on delete cascade,
+  starts_at timestamptz not null,
+  reason text not null check (reason in ('moved', 'taken_off')),
+  corrected_at timestamptz not null,
+  primary key (coach_id, local_date, gym_id, session_id)
+);
+create index on withdrawn_hours (gym_id, local_date);
+
 with entries as (
   -- Coaches were set on many sessions in one statement only when a series was added or changed
   -- hands, or its coach left. Nobody steps in for those who had a session before that.
-  select *, action in ('assigned', 'unassigned')
-    and least(at - lag(at) over alike, lead(at) over alike - at) <= interval '2 ms' as is_fresh_start
-  from session_history
+  select h.*, action in ('assigned', 'unassigned')
+    and least(at - lag(at) over alike, lead(at) over alike - at) <= interval '100 ms' as is_fresh_start
+  from session_history h join sessions s on s.id = h.session_id
   where action in ('assigned', 'unassigned', 'took', 'traded', 'expired')
-  window alike as (partition by action, actor_id order by at)
+  -- A transaction's rows share xmin. So do all rows after a restore, and then the time decides.
+  window alike as (
+    partition by h.xmin::text, action, actor_id, h.coach_id,
+      case when action = 'assigned' then coalesce(s.series_id, s.id) end
+    order by at)
 ), holders as (
   select session_id, holder.coach_id,
     row_number() over (partition by session_id order by id, step) as place,

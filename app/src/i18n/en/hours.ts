@@ -43,6 +43,7 @@ export const hours = {
   ledIt: '{{name}} led it',
   wasCancelled: 'Cancelled',
   notSettled: 'Not settled',
+  withdrawn: { moved: 'Moved', taken_off: 'No longer counted' },
   corrected: 'Corrected {{date}}',
   added: 'Added {{date}}',
   sessionAdded: 'Session added {{date}}',

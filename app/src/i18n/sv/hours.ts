@@ -45,6 +45,7 @@ export const hours: typeof english = {
   ledIt: '{{name}} höll det',
   wasCancelled: 'Inställt',
   notSettled: 'Inte utrett',
+  withdrawn: { moved: 'Flyttat', taken_off: 'Räknas inte längre' },
   corrected: 'Rättat {{date}}',
   added: 'Tillagt {{date}}',
   sessionAdded: 'Pass tillagt {{date}}',

@@ -1,10 +1,10 @@
 import type { HoursEntry } from '@inhopp/contract/hours';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
-import { useOpenSession } from '@/hooks/navigation/useOpenSession';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { useMe } from '@/store/signIn';
 import { capitalised } from '@/utils/dateWords';
@@ -23,13 +23,15 @@ export function EntryRow({
   const { t } = useTranslation();
   const me = useMe();
   const words = useDateWords();
-  const open = useOpenSession();
+  const navigation = useNavigation();
   const narrow = useNarrowLayout();
   const directory = useDirectory();
   const { session, part, minutes, forCoachId } = entry;
   const concept = directory.concept(session.conceptId);
   const gym = directory.gym(session.gymId);
   const when = `${capitalised(words.shortDay(session.date))} ${words.time(session.start, gym.timezone)}`;
+  const withdrawn = part === 'moved' || part === 'taken_off';
+  const opens = !withdrawn && me.gymIds.includes(gym.id);
 
   function shortName(id: string | null): string {
     const name = directory.personName(id);
@@ -43,7 +45,7 @@ export function EntryRow({
       title={concept.name}
       detail={dotted(noWrap(when), showGym && gym.name)}
       amount={minutes ? t('common.minutes', { count: minutes }) : undefined}
-      onPress={me.gymIds.includes(gym.id) ? () => open(session) : undefined}
+      onPress={opens ? () => navigation.navigate('Session', { id: session.id }) : undefined}
       trailing={
         <>
           {part === 'stepped_in' && (
@@ -54,6 +56,7 @@ export function EntryRow({
           )}
           {part === 'cancelled' && <Pill label={t('hours.wasCancelled')} />}
           {part === 'unsettled' && <Pill hue="yellow" label={t('hours.notSettled')} />}
+          {withdrawn && <Pill label={t(`hours.withdrawn.${part}`)} />}
           <LateChangePill changes={entry} gymId={gym.id} />
         </>
       }

@@ -1,9 +1,11 @@
 import { limits } from '@inhopp/contract/limits';
 import { workbookType } from '@inhopp/contract/mediaTypes';
+import { countBy, sumBy } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
 import { inDays, password } from '../../../test/chain';
+import { figureNames, playAtRandom } from '../../../test/hours';
 import { ask, makeTeam, passTimeUntil, placeInTime, take } from '../../../test/schedule';
 import { useServer } from '../../../test/server';
 import { sql } from '../../platform/database/sql';
@@ -184,9 +186,11 @@ describe('stepping in and giving away', () => {
   });
 
   test('a coach who leaves keeps their hours, and gives nothing away', async () => {
-    const { admin, anna, bo, annas, otherGym, hours } = await setUp();
+    const { admin, anna, bo, cia, annas, otherGym, pass, hours } = await setUp();
     await annas({ date: inDays(-3) });
     const coming = await annas();
+    await pass(coming, anna, cia);
+    await cia.delete(`/sessions/${coming.id}/take`);
     await admin.patch(`/admin/coaches/${anna.id}`, { gymIds: [otherGym.id] });
     await take(bo, coming);
     await letEnd(coming);
@@ -246,6 +250,88 @@ test('a later correction is marked with its time for both coaches, and so is a l
     { correctedAt: null },
     { correctedAt: null, addedAt: justNow },
   ]);
+});
+
+describe('hours that a correction takes away are marked', () => {
+  const marked = { corrected: true };
+  /** As if it had been added in good time. */
+  async function ledInMarch({ annas }, date = '2025-03-03') {
+    const session = await annas({ date });
+    await server.db.run(
+      sql`update sessions set created_at = '2025-01-01Z' where id = ${session.id}`,
+    );
+    return session;
+  }
+
+  test('in the month and at the gym that the session left, as it was there', async () => {
+    const team = await setUp();
+    const { admin, anna, gym, otherGym, edit, hours } = team;
+    await admin.patch(`/admin/coaches/${anna.id}`, { gymIds: [gym.id, otherGym.id] });
+    const session = await ledInMarch(team);
+    await edit(session, { gymId: otherGym.id });
+    expect(await hours(`${march}&gymId=${gym.id}`)).toEqual({ Anna: marked });
+    expect(await anna.get(`/me/hours?${march}`)).toMatchObject([{ part: 'led' }]);
+
+    await edit(session, { date: inDays(7) });
+    await admin.delete(`/sessions/${session.id}`);
+    expect(await hours(march)).toEqual({ Anna: marked });
+    expect(
+      await admin.get(`/admin/coaches/${anna.id}/hours?${march}&gymId=${gym.id}`),
+    ).toMatchObject([
+      { part: 'moved', minutes: 0, session: { gymId: gym.id, start: session.start } },
+    ]);
+  });
+
+  test('for a coach who was taken off, whatever then becomes of the session', async () => {
+    const team = await setUp();
+    const { anna, bo, edit, settle, hours } = team;
+    const cancelled = await ledInMarch(team);
+    await edit(cancelled, { coachId: null });
+    await settle(cancelled, null);
+    expect(await hours(march)).toEqual({ Anna: marked });
+
+    const returned = await ledInMarch(team, '2025-03-04');
+    for (const { id } of [bo, anna]) await edit(returned, { coachId: id });
+    expect(await hours(march)).toEqual({ Anna: { ...anHour, ...marked }, Bo: marked });
+    expect(await bo.get(`/me/hours?${march}`)).toMatchObject([{ part: 'taken_off', minutes: 0 }]);
+  });
+});
+
+test('after random calls, every figure agrees with a count of their answers', async () => {
+  const team = await setUp();
+  const { admin, gym, otherGym } = team;
+  const { coaches, periods, count } = await playAtRandom(server, team, 1);
+
+  for (const period of periods)
+    for (const gymId of [undefined, gym.id, otherGym.id]) {
+      const query = new URLSearchParams({ ...period, ...(gymId && { gymId }) });
+      const rows: any[] = await admin.get(`/admin/hours?${query}`);
+      for (const { id } of coaches) {
+        const row = rows.find(({ coachId }) => coachId === id);
+        expect(figureNames.map((name) => row?.[name] ?? 0)).toEqual(count(id, period, gymId));
+      }
+    }
+
+  const query = new URLSearchParams(periods[0]);
+  const [summary, sessions] = await readXlsxFile(await admin.get(`/admin/hours.xlsx?${query}`));
+  for (const coach of coaches) {
+    const counted = count(coach.id, periods[0]);
+    expect(counted[0]).toBeGreaterThan(0);
+    const row = summary.data.find(([name]) => name === coach.name);
+    expect([2, 3, 6, 7, 8].map((column) => row[column])).toEqual(counted);
+    const own = sessions.data.filter((cells) => cells[4] === coach.name);
+    expect(sumBy(own, (cells) => Number(cells[3]))).toBe(counted[1]);
+
+    const entries: any[] = await coach.get(`/me/hours?${query}`);
+    const {
+      led = 0,
+      stepped_in = 0,
+      gave_away = 0,
+      cancelled = 0,
+    } = countBy(entries, ({ part }) => part);
+    const minutes = sumBy(entries, (entry) => entry.minutes);
+    expect([led + stepped_in, minutes, stepped_in, gave_away, cancelled]).toEqual(counted);
+  }
 });
 
 describe('settling', () => {

@@ -8,9 +8,11 @@ export interface HoursScope extends DateRange {
   gymIds: string[];
 }
 
-// These are about `sessions s`. A swap that is still open is about to expire, and waits for that.
-const endedOn = ({ from, to }: DateRange): Sql =>
-  sql`s.local_date between ${from} and ${to} and s.ends_at <= now() and s.swap_id is null`;
+// These are about `sessions s`.
+const begunOn = ({ from, to }: DateRange): Sql => sql`s.local_date between ${from} and ${to}`;
+/** A swap that is still open is about to expire, and waits for that. */
+const endedOn = (period: DateRange): Sql =>
+  sql`${begunOn(period)} and s.ends_at <= now() and s.swap_id is null`;
 const endedIn = (scope: HoursScope): Sql =>
   sql`s.gym_id = any(${scope.gymIds}) and ${endedOn(scope)}`;
 
@@ -39,21 +41,26 @@ const countOf = (condition: Sql): Sql => sql`coalesce(sum(count) filter (where $
  */
 export function hoursByCoach(db: Queries, scope: HoursScope): Promise<CoachHours[]> {
   return db.all(sql`
-    select share.coach_id, ${countOf(isLed)} as sessions,
+    select coach_id, ${countOf(isLed)} as sessions,
       ${inMinutes(sql`sum(length) filter (where ${isLed})`)} as minutes,
       ${countOf(sql`part = 'stepped_in'`)} as stepped_in,
       ${countOf(sql`part = 'gave_away'`)} as gave_away,
       ${countOf(sql`part = 'cancelled'`)} as cancelled,
       max(corrected_at) as corrected_at, max(added_at) as added_at
     from unnest(${scope.gymIds}::uuid[]) gym (id), lateral (
-      select s.coach_id, s.cancelled, s.former_coach_ids, count(*)::integer as count,
-        sum(${length}) as length, max(s.corrected_at) as corrected_at, max(${addedAt}) as added_at
-      from sessions s where s.gym_id = gym.id and ${endedOn(scope)} and s.coach_id is not null
-      group by 1, 2, 3
-    ) s, lateral (
-      select s.coach_id, ${coachsPart} union all select unnest(${giverIds}), 'gave_away'
-    ) share (coach_id, part)
-    group by share.coach_id order by minutes desc, share.coach_id`);
+      select share.*, count, length, corrected_at, added_at from (
+        select s.coach_id, s.cancelled, s.former_coach_ids, count(*)::integer as count,
+          sum(${length}) as length, max(s.corrected_at) as corrected_at, max(${addedAt}) as added_at
+        from sessions s where s.gym_id = gym.id and ${endedOn(scope)} and s.coach_id is not null
+        group by 1, 2, 3
+      ) s, lateral (
+        select s.coach_id, ${coachsPart} union all select unnest(${giverIds}), 'gave_away'
+      ) share (coach_id, part)
+      union all
+      select coach_id, reason, 0, null, corrected_at, null
+      from withdrawn_hours s where s.gym_id = gym.id and ${begunOn(scope)}
+    ) shares
+    group by coach_id order by minutes desc, coach_id`);
 }
 
 /** Both of the coach's indexes are used, so the gyms are tested in a way that uses none. */
@@ -62,18 +69,32 @@ export function entriesOf(
   coachId: string,
   { gymIds, ...period }: DateRange & { gymIds?: string[] },
 ): Promise<HoursEntry[]> {
+  const atTheGyms = gymIds ? sql`array[s.gym_id] <@ ${gymIds}` : sql`true`;
   return db.all(sql`
-    select s.record as session, part, ${inMinutes(sql`case when ${isLed} then ${length} end`)} as minutes,
-      ${giverIds}[1] as for_coach_id, s.corrected_at, ${addedAt} as added_at
-    from sessions s, lateral (
-      select case when s.coach_id <> ${coachId} then 'gave_away' else ${coachsPart} end
-    ) share (part)
-    where ${endedOn(period)} and ${gymIds ? sql`array[s.gym_id] <@ ${gymIds}` : sql`true`}
-      and s.starts_at
-        between (${period.from}::date - 2)::timestamptz and (${period.to}::date + 3)::timestamptz
-      and (s.coach_id = ${coachId} or (${wasHadBy(coachId)}
-        and (${steppedIn} or (s.status = 'unstaffed' and ${lastCoachId} = ${coachId}))))
-    order by s.starts_at, s.id`);
+    with standing as (
+      select s.id, s.gym_id, s.concept_id, s.local_date, s.starts_at, s.coach_id, part,
+        ${inMinutes(sql`case when ${isLed} then ${length} end`)} as minutes,
+        ${giverIds}[1] as for_coach_id, s.corrected_at, ${addedAt} as added_at
+      from sessions s, lateral (
+        select case when s.coach_id <> ${coachId} then 'gave_away' else ${coachsPart} end
+      ) share (part)
+      where ${endedOn(period)} and ${atTheGyms}
+        and s.starts_at
+          between (${period.from}::date - 2)::timestamptz and (${period.to}::date + 3)::timestamptz
+        and (s.coach_id = ${coachId} or (${wasHadBy(coachId)}
+          and (${steppedIn} or (s.status = 'unstaffed' and ${lastCoachId} = ${coachId}))))
+    ), withdrawn as (
+      select distinct on (session_id) session_id, gym_id, concept_id, local_date, starts_at,
+        coach_id, reason, 0, null::uuid, corrected_at, null::timestamptz
+      from withdrawn_hours s
+      where coach_id = ${coachId} and ${begunOn(period)} and ${atTheGyms}
+        and session_id not in (select id from standing)
+      order by session_id, corrected_at desc
+    )
+    select json_build_object('id', id, 'gymId', gym_id, 'conceptId', concept_id,
+        'date', local_date, 'start', iso(starts_at), 'coachId', coach_id) as session,
+      part, minutes, for_coach_id, corrected_at, added_at
+    from (table standing union all table withdrawn) entries order by starts_at, id`);
 }
 
 /** Whether they are on an admin's list of coaches, or have had sessions at the admin's gyms. */

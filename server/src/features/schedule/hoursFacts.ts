@@ -1,3 +1,5 @@
+import type { Queries } from '../../platform/database/queries';
+import { jsonb, sql } from '../../platform/database/sql';
 import type { Difference } from './differences';
 import type { StoredSession } from './storedSessions';
 
@@ -8,7 +10,9 @@ function formerCoaches({ before, after, cause }: Difference, handedOver?: boolea
   const { coachId, formerCoachIds } = before;
   if (coachId === after.coachId) return formerCoachIds;
   if (handedOver) return [];
-  if (!coachId || cause === 'undone' || cause === 'left') return formerCoachIds;
+  if (cause === 'left')
+    return formerCoachIds[0] === coachId ? [] : formerCoachIds.filter((id) => id !== coachId);
+  if (!coachId || cause === 'undone') return formerCoachIds;
   return [...formerCoachIds.filter((id, place) => place === 0 || id !== coachId), coachId];
 }
 
@@ -26,3 +30,31 @@ export const hoursFacts = (
   formerCoachIds: formerCoaches(edit, edit.handedOver),
   correctedAt: isCorrection(edit, now) ? now : edit.before.correctedAt,
 });
+
+const decideWhereItCounts = ['coachId', 'gymId', 'date'] as const;
+
+/** A session takes its mark along, so the coach, gym and day that lose it get one of their own. */
+export async function markWithdrawnHours(
+  db: Queries,
+  edits: Difference[],
+  now: string,
+): Promise<void> {
+  const withdrawn = edits
+    // A session whose swap is still open has not been counted.
+    .filter(({ before }) => before.end <= now && before.coachId && !before.swapId)
+    .filter(({ before, after }) => decideWhereItCounts.some((key) => before[key] !== after[key]))
+    .map(({ before, after }) => ({
+      ...before,
+      reason: before.coachId === after.coachId ? 'moved' : 'taken_off',
+    }));
+  if (withdrawn.length === 0) return;
+  await db.run(sql`
+    insert into withdrawn_hours (
+      coach_id, local_date, gym_id, session_id, concept_id, starts_at, reason, corrected_at)
+    select *, ${now}::timestamptz from jsonb_to_recordset(${jsonb(withdrawn)}) as was (
+      "coachId" uuid, date date, "gymId" uuid, id uuid, "conceptId" uuid, start timestamptz,
+      reason text)
+    on conflict (coach_id, local_date, gym_id, session_id) do update
+    set concept_id = excluded.concept_id, starts_at = excluded.starts_at, reason = excluded.reason,
+      corrected_at = excluded.corrected_at`);
+}

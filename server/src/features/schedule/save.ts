@@ -6,7 +6,7 @@ import { checkRowQuota } from '../../platform/quota';
 import { refuseRetired } from '../directory/concepts';
 import type { ScheduleChange } from './change';
 import { isGap, isNewGap, type Cause } from './differences';
-import { hoursFacts } from './hoursFacts';
+import { hoursFacts, markWithdrawnHours } from './hoursFacts';
 import { hourMs } from './localTime';
 import { resetAnswers } from './storedAnswers';
 import {
@@ -141,6 +141,7 @@ export async function saveEdits(
   if (edits.length === 0) return [];
   await endSwaps(change, edits, cause);
   await resetAnswers(change.tx, edits, cause);
+  await markWithdrawnHours(change.tx, edits, change.now);
   for (const edit of edits) {
     resetGap(edit, cause);
     Object.assign(edit.after, hoursFacts({ ...edit, cause }, change.now));

@@ -23,7 +23,7 @@ insert into session_history (session_id, action, actor_id, coach_id, at) values
   (:expired, 'assigned', :anna, :first, '2025-01-02Z'),
   (:corrected, 'assigned', :anna, :second, '2025-01-03Z'),
   (:handedOver1, 'assigned', :anna, :second, '2025-02-01 00:00:00.0001Z'),
-  (:handedOver2, 'assigned', :anna, :second, '2025-02-01 00:00:00.0002Z'),
+  (:handedOver2, 'assigned', :anna, :second, '2025-02-01 00:00:00.04Z'),
   (:passedOn, 'took', :second, :first, '2025-02-02Z'),
   (:passedOn, 'took', :third, :second, '2025-02-03Z'),
   (:expired, 'took', :second, :first, '2025-02-04Z'),
