@@ -6,8 +6,9 @@ import readXlsxFile from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
 import { inDays, password } from '../../../test/chain';
 import { figureNames, playAtRandom } from '../../../test/hours';
-import { ask, makeTeam, passTimeUntil, placeInTime, take } from '../../../test/schedule';
+import { ask, passTimeUntil, placeInTime, take } from '../../../test/schedule';
 import { useServer } from '../../../test/server';
+import { makePlanner } from '../../../test/terms';
 import { sql } from '../../platform/database/sql';
 
 const server = useServer();
@@ -15,7 +16,7 @@ const lately = `from=${inDays(-100)}&to=${inDays(100)}`;
 const march = 'from=2025-03-01&to=2025-03-31';
 
 async function setUp() {
-  const team = await makeTeam(server);
+  const team = await makePlanner(server);
   const { admin, anna, bo, cia, dina } = team;
   const nameOf = (id) => [anna, bo, cia, dina].find((each) => each.id === id)?.name.split(' ')[0];
 
@@ -215,6 +216,25 @@ describe('stepping in and giving away', () => {
     });
   });
 
+  test('an import that removed the sessions and was undone changes nothing', async () => {
+    const { admin, anna, bo, cia, addSeries, save, batch, pass, hours } = await setUp();
+    const weeks = await addSeries({ coachId: anna.id });
+    await pass(weeks[0], anna, bo);
+    await ask(anna, weeks[1]);
+    const saved = await save(['Wed;07:00-08:00;Yoga;Sal 2;'], { remove: [weeks[0].seriesId] });
+    expect(saved).toMatchObject({ removed: 3 });
+    await admin.delete(batch(saved));
+    await take(cia, weeks[1]);
+    await letEnd(...weeks);
+
+    const substitute = { ...anHour, steppedIn: 1 };
+    expect(await hours()).toEqual({
+      Anna: { ...anHour, gaveAway: 2 },
+      Bo: substitute,
+      Cia: substitute,
+    });
+  });
+
   test('a cancelled session is only that, until it is restored', async () => {
     const { admin, anna, bo, annas, pass, hours } = await setUp();
     const session = await annas();
@@ -374,8 +394,6 @@ describe('settling', () => {
 });
 
 describe('the workbook', () => {
-  const day = (date) => new Date(date);
-
   test('has real numbers and dates, sums three 20-minute classes to an hour, and keeps text as text', async () => {
     const { admin, addMember, addSession } = await setUp();
     const coach = await addMember('=1+1');
@@ -395,14 +413,14 @@ describe('the workbook', () => {
     expect(summary.data[1]).toEqual(['=1+1', coach.email, 3, 60, 1, aDate, 0, 0, 1, aDate, aDate]);
     expect(summary.data.map((row) => row.slice(0, 2))).toEqual(
       expect.arrayContaining([
-        ['From', day('2025-03-01')],
+        ['From', new Date('2025-03-01')],
         ['Sessions with no coach', 1],
       ]),
     );
     expect(sessions.data.slice(1).map((row) => [0, 3, 4, 7, 9, 13].map((at) => row[at]))).toEqual([
-      ...Array(3).fill([day('2025-03-03'), 20, '=1+1', '007', 'Led', null]),
-      [day('2025-03-04'), 0, '=1+1', 'Studio 1', 'Cancelled', '@<b>&'],
-      [day('2025-03-05'), 0, null, 'Studio 1', 'No coach', null],
+      ...Array(3).fill([new Date('2025-03-03'), 20, '=1+1', '007', 'Led', null]),
+      [new Date('2025-03-04'), 0, '=1+1', 'Studio 1', 'Cancelled', '@<b>&'],
+      [new Date('2025-03-05'), 0, null, 'Studio 1', 'No coach', null],
     ]);
     const xml = strFromU8(unzipSync(body)['xl/worksheets/sheet2.xml']);
     expect(xml).not.toContain('<f>');

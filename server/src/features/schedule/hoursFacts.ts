@@ -5,6 +5,12 @@ import type { StoredSession } from './storedSessions';
 
 const correctable = ['coachId', 'cancelled', 'start', 'end', 'gymId', 'conceptId', 'room'] as const;
 
+/** The session's former coaches, once its coach has given it up. */
+export const onceGivenUp = ({ coachId, formerCoachIds }: StoredSession): string[] =>
+  coachId
+    ? [...formerCoachIds.filter((id, place) => place === 0 || id !== coachId), coachId]
+    : formerCoachIds;
+
 /** Nobody steps in for a coach who has left, or whose series has passed to someone else. */
 function formerCoaches({ before, after, cause }: Difference, handedOver?: boolean): string[] {
   const { coachId, formerCoachIds } = before;
@@ -12,8 +18,7 @@ function formerCoaches({ before, after, cause }: Difference, handedOver?: boolea
   if (handedOver) return [];
   if (cause === 'left')
     return formerCoachIds[0] === coachId ? [] : formerCoachIds.filter((id) => id !== coachId);
-  if (!coachId || cause === 'undone') return formerCoachIds;
-  return [...formerCoachIds.filter((id, place) => place === 0 || id !== coachId), coachId];
+  return cause === 'undone' ? formerCoachIds : onceGivenUp(before);
 }
 
 /** A swap that expires late, because the server was down, is nobody's correction. */

@@ -6,6 +6,7 @@ import { found } from '../../../platform/problem';
 import type { ScheduleChange } from '../../schedule/change';
 import { closuresOf, notCancelled } from '../../schedule/closedDays';
 import type { StoredEntry } from '../../schedule/history';
+import { onceGivenUp } from '../../schedule/hoursFacts';
 import { followInsert } from '../../schedule/save';
 import type { GymClocks } from '../../schedule/series';
 import {
@@ -59,8 +60,8 @@ export async function keepForUndo(
     ...found(planned[session.id]),
     ...found(originOf[session.id]),
     cancelReason: session.cancelReason,
-    formerCoachIds: session.formerCoachIds,
     wasOffered: isOffered(session),
+    formerCoachIds: isOffered(session) ? onceGivenUp(session) : session.formerCoachIds,
     history: historyOf[session.id] ?? [],
   }));
 }
