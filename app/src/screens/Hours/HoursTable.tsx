@@ -72,6 +72,7 @@ export function HoursTable({ coaches, onOpen }: Props): ReactElement {
     figure('sessions'),
     {
       ...figure('minutes'),
+      share: 1.2,
       render: ({ minutes }) => <Text bold>{asHours(minutes)}</Text>,
       total: asHours(totals.minutes),
     },
