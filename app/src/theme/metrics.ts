@@ -51,10 +51,10 @@ export const layout = {
   sidePane: 340,
   board: {
     roomyColumnsFrom: 1360,
-    oneRowHeaderFrom: 1420,
-    fullHeaderFrom: 1520,
-    weekName: 168,
-    filters: 336,
+    oneRowHeaderFrom: 1440,
+    fullHeaderFrom: 1540,
+    weekName: 160,
+    filters: 376,
   },
 } as const;
 

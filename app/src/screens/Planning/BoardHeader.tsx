@@ -31,8 +31,8 @@ export function BoardHeader({
 
   return (
     <Stack gap="sm">
-      <Row gap="md" align="start">
-        <Row wrap grow>
+      <Row gap="sm" align="start">
+        <Row gap="sm" wrap grow>
           <Text variant="display" heading={1}>
             {t('titles.Planning')}
           </Text>

@@ -13,7 +13,6 @@ import { capitalised } from '@/utils/dateWords';
 import { hourBands } from '@/utils/hourBands';
 import { type DayItem, isSession, type PlannedDay, slotOf } from '@/utils/planningWeek';
 import { ClosedCard } from '../ClosedCard';
-import { EventRow } from '../EventRow';
 import { AddButton } from './AddButton';
 import { Band, type CellFacts } from './Band';
 import type { CardFacts } from './BoardCard';
