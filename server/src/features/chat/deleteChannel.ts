@@ -2,7 +2,8 @@ import type { Transaction } from '../../platform/database/database';
 import { sql, type Sql } from '../../platform/database/sql';
 
 export const hasMessages = (channelId: Sql): Sql =>
-  sql`exists (select from messages where channel_id = ${channelId} and not erased)`;
+  sql`(
+  select max(position) is not null from messages where channel_id = ${channelId} and not erased)`;
 
 /** For a locked channel that has no messages but erased ones. */
 export async function deleteChannel(tx: Transaction, id: string): Promise<void> {

@@ -4,7 +4,7 @@ import type { WhoWasAsked } from '@inhopp/contract/swaps';
 import { groupBy, partition } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import type { Services } from '../../platform/services';
 import { visiblePhone } from '../directory/phones';
@@ -119,7 +119,7 @@ export async function whoWasAsked(
   if (session.coachId !== caller.id && !runsGym(caller, session.gymId))
     throw new Problem('not_your_session');
   if (!isGap(session)) return { askedAt: null, coaches: [] };
-  return services.db.one(sql`
+  return services.db.one(prepared`
     select case when ${asking} then (
       select coalesce(max(at), s.created_at) from session_history
       where session_id = s.id and action in ('asked', 'opened', 'unassigned', 'restored', 'moved')

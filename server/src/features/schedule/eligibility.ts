@@ -1,5 +1,6 @@
 import type { Opening } from '@inhopp/contract/swaps';
 import type { Member } from '../../platform/callers';
+import { inBatches } from '../../platform/database/inBatches';
 import type { Queries } from '../../platform/database/queries';
 import { anyOf, prepared, sql, type Sql } from '../../platform/database/sql';
 import { idsOf, notStarted, uncovered } from './storedSessions';
@@ -66,26 +67,25 @@ export const candidateList = (chainId: string): Sql => sql`(
   ) c)`;
 
 /** Those who are chosen by name are asked even when they are away or usually busy. */
-const isToBeAsked = sql`${isEligible} and not ${hasDeclined} and (
+export const isToBeAsked = sql`${isEligible} and not ${hasDeclined} and (
   ${isChosen} or (${isForEveryone} and not ${isAway} and not ${usuallyBusy}))`;
 
-/** Looks up whom to ask about each session. */
+/** Looks up whom to ask about each session. It stops when it has found `atMost`. */
 export async function coachesToAsk(
   db: Queries,
   chainId: string,
   sessions: { id: string }[],
+  atMost?: number,
 ): Promise<(session: { id: string }) => string[]> {
-  const rows =
-    sessions.length === 0
-      ? []
-      : await db.all<{ id: string; userIds: string[] }>(prepared`
-          select s.id, array(
-            select u.id from users u
-            where u.chain_id = ${chainId} and ${isToBeAsked}
-            order by u.id
-          ) as user_ids
-          from sessions s where s.id = ${anyOf(idsOf(sessions))}`);
-  const byId = new Map(rows.map(({ id, userIds }) => [id, userIds]));
+  const rows = await inBatches(sessions, (batch) =>
+    db.all<{ id: string; userIds: string[] }>(prepared`
+      select s.id, array(
+        select u.id from users u where u.chain_id = ${chainId} and ${isToBeAsked}
+        ${atMost ? sql`limit ${atMost}` : sql``}
+      ) as user_ids
+      from sessions s where s.id = ${anyOf(idsOf(batch))}`),
+  );
+  const byId = new Map(rows.map(({ id, userIds }) => [id, userIds.sort()]));
   return ({ id }) => byId.get(id) ?? [];
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { difference, groupBy, isEqual } from 'es-toolkit';
+import { difference, groupBy, isEqual, partition } from 'es-toolkit';
 import { jsonb, sql, type Sql } from '../../platform/database/sql';
 import type { Change } from './changeInProgress';
 import {
@@ -121,11 +121,17 @@ async function whomToAsk(change: Change, gaps: StoredSession[]): ReturnType<type
 export async function reviewGaps(change: Change): Promise<StoredSession[]> {
   const { tx, outbox, differences } = change;
   const gaps = await affectedGaps(change);
-  const available = await whomToAsk(change, gaps);
   const handedOver = [...differences.edited.values()].filter(
     ({ before, after, cause }) =>
       before.coachId !== after.coachId && !before.cancelled && cause !== 'undone',
   );
+  // Where nobody is asked, all that matters is whether anyone is left besides the excused.
+  const isQuiet = (gap: StoredSession): boolean =>
+    !isAsking(gap) && !differences.edited.has(gap.id);
+  const [quiet, others] = partition(gaps, isQuiet);
+  const enough = new Set(handedOver.map(({ before }) => before.coachId)).size + 1;
+  const someAvailable = await coachesToAsk(tx, change.actor.chainId, quiet, enough);
+  const allAvailable = await whomToAsk(change, others);
   const reviewed: StoredSession[] = [];
   const tags: NewTags[] = [];
 
@@ -133,6 +139,7 @@ export async function reviewGaps(change: Change): Promise<StoredSession[]> {
     const edited = differences.edited.get(gap.id);
     const edit = edited && isNewQuestion(edited) ? edited : undefined;
     const excused = justExcused(handedOver, gap);
+    const available = isQuiet(gap) ? someAvailable : allAvailable;
     const userIds = available(gap).filter(
       (id) => gap.chosenIds.includes(id) || !excused.includes(id),
     );

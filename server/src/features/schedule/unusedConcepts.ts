@@ -7,7 +7,7 @@ export const isUnusedConcept = sql`not (
   ${hasMessages(sql`c.id`)}
   or exists (select from series r join sessions s on s.series_id = r.id where r.concept_id = c.id)
   or exists (select from plans where concept_id = c.id)
-  or exists (select from sessions where concept_id = c.id))`;
+  or c.id in (select distinct concept_id from sessions))`;
 
 /** It must be unused and no coach's, and its channel must be locked. */
 export async function eraseConcept(tx: Transaction, chainId: string, id: string): Promise<void> {

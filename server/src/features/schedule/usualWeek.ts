@@ -5,7 +5,8 @@ import type { Queries } from '../../platform/database/queries';
 import { jsonb, sql } from '../../platform/database/sql';
 import { publishToAdmins } from '../directory/users';
 import type { ScheduleChange } from './change';
-import { isQualified } from './eligibility';
+import { isQualified, isToBeAsked } from './eligibility';
+import { asking } from './gaps';
 
 export async function usualWeekOf(db: Queries, userId: string): Promise<UsualWeek> {
   return {
@@ -32,7 +33,9 @@ export async function saveUsualWeek(
     from jsonb_to_recordset(${jsonb(rows)}) as busy (weekday smallint, part text, starts time, ends time)`);
   change.gapsToReview.push(sql`
     s.gym_id = any(${caller.gymIds})
-    and exists (select from users u where u.id = ${caller.id} and ${isQualified})`);
+    and exists (
+      select from users u where u.id = ${caller.id} and ${isQualified}
+        and (not ${asking} or (u.id = any(s.asked_ids)) <> (${isToBeAsked})))`);
   publishToAdmins(tx, caller);
   return usualWeekOf(tx, caller.id);
 }

@@ -1,6 +1,6 @@
 import type { WeeklyClass } from '@inhopp/contract/coachPage';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import type { GymMember } from './members';
 import { ledBy } from './records';
 import { notStarted } from './storedSessions';
@@ -16,7 +16,7 @@ const regularDay = sql`coalesce(s.regular_date, s.local_date)`;
  * values. Whoever has taken several weeks of a vacant series counts as its regular coach.
  */
 function classesWhere(db: Queries, coachId: string, condition: Sql): Promise<WeeklyClass[]> {
-  return db.all(sql`
+  return db.all(prepared`
     select * from (
       select distinct on (s.series_id, s.gym_id) s.series_id, s.gym_id, r.concept_id, r.room,
         ${regularDay} as date, r.start_time, r.end_time, s.id as next_session_id,

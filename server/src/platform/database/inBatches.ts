@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 
 /** Few enough that one statement keeps nobody waiting for the embedded database. */
-export const batchRows = 1_000;
+export const batchRows = 500;
 
 /** Runs a statement for each batch of the items in turn, and joins the results. */
 export async function inBatches<Item, Result>(
