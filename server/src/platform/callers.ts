@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { User } from '@inhopp/contract/directory';
 import pg from 'pg';
 import type { Queries } from './database/queries';
@@ -23,6 +24,7 @@ export interface Caller extends Member {
 export const signInIdleLimit = sql`interval '90 days'`;
 
 const foreignKeyViolation = '23503';
+const longestNotingMs = 200;
 
 export const memberColumns = sql`u.id, u.chain_id, u.role, u.gym_ids, u.admin_gym_ids, u.concept_ids`;
 
@@ -37,7 +39,9 @@ export async function authenticate(db: Queries, authorization = ''): Promise<Cal
   if (!caller) throw new Problem('signed_out');
   if (!caller.active) throw new Problem('deactivated');
   if (!caller.usedToday) {
-    await db.run(sql`update sign_ins set used_at = now() where id = ${caller.signInId}`);
+    const noting = db.run(sql`update sign_ins set used_at = now() where id = ${caller.signInId}`);
+    // The day's first read must not wait with the writes for an import on the embedded database.
+    await Promise.race([noting, sleep(longestNotingMs)]);
   }
   return caller;
 }

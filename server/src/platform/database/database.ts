@@ -43,7 +43,10 @@ export class Database extends Queries {
     super(pool);
   }
 
-  /** Inside `work`, use only `tx`: the embedded database has no second connection to give. */
+  /**
+   * Inside `work`, use only `tx`: the embedded database has no second connection to give. There,
+   * `isLong` lets other calls read meanwhile.
+   */
   async transaction<T>(
     work: (tx: Transaction) => Promise<T>,
     { evenIfDiskIsFull = false, isLong = false } = {},

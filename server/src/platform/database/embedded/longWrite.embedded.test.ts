@@ -16,6 +16,7 @@ test('during a long write, calls read the data as it was, and writes wait', asyn
   const paths = [week, `/sessions/${deleted.id}`, '/me/openings', '/directory', '/channels'];
   const readAll = () => Promise.all(paths.map((path) => anna.get(path)));
   const before = await readAll();
+  await server.db.run(sql`update sign_ins set used_at = now() - interval '2 days'`);
   const text = `it's 100% $1 \\ %L "å"`;
   let writes;
 

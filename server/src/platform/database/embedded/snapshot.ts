@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { constants, cp, mkdir, readdir, rm, stat } from 'node:fs/promises';
-import { join } from 'node:path';
-import { sumBy } from 'es-toolkit';
+import { constants, copyFile, mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { partition, sumBy } from 'es-toolkit';
 import type pg from 'pg';
 import lockfile from 'proper-lockfile';
 import { DiskFullError, requireRoomForBackup } from '../../disk';
@@ -12,10 +12,36 @@ import { LOW_MEMORY_FLAGS } from './nodeFlags';
 
 export class BackupUnderWayError extends StartupError {}
 
-async function folderBytes(folder: string): Promise<number> {
-  const names = await readdir(folder, { recursive: true });
-  const files = await Promise.all(names.map((name) => stat(join(folder, name))));
-  return sumBy(files, ({ size }) => size);
+/** Gives a test for the log's files that a copy made now can do without. */
+async function checkpoint(client: pg.PoolClient): Promise<(name: string) => boolean> {
+  await client.query('checkpoint');
+  const { rows } = await client.query<{ first: string; last: string }>(`
+    select redo_wal_file as first, pg_walfile_name(pg_current_wal_insert_lsn()) as last
+    from pg_control_checkpoint()`);
+  return (name) =>
+    /^[\dA-F]{24}$/.test(name) && rows.some(({ first, last }) => name < first || name > last);
+}
+
+async function copyFiles(client: pg.PoolClient, dataDir: string, to: string): Promise<void> {
+  const from = join(dataDir, 'database');
+  const isSpare = await checkpoint(client);
+  const names = (await readdir(from, { recursive: true })).filter(
+    (name) => !isSpare(basename(name)),
+  );
+  const [folders, files] = partition(
+    await Promise.all(names.map(async (name) => ({ name, stats: await stat(join(from, name)) }))),
+    ({ stats }) => stats.isDirectory(),
+  );
+  requireRoomForBackup(
+    dataDir,
+    sumBy(files, ({ stats }) => stats.size),
+  );
+  for (const { name } of folders) await mkdir(join(to, name), { recursive: true, mode: 0o700 });
+  // All at once, since `cp` would take the thousand and more files one by one.
+  const copies = files.map(({ name }) =>
+    copyFile(join(from, name), join(to, name), constants.COPYFILE_FICLONE),
+  );
+  await Promise.all(copies).finally(() => Promise.allSettled(copies));
 }
 
 /** Copies the database's files to another data folder, holding its one connection meanwhile. */
@@ -26,12 +52,9 @@ async function copyDataFolder(pool: pg.Pool, from: string, to: string): Promise<
   // A server takes back a connection that falls silent.
   const heartbeat = setInterval(() => void client.query('select').catch(() => {}), 2_000);
   try {
-    requireRoomForBackup(from, await folderBytes(join(from, 'database')));
-    await client.query('checkpoint');
-    await cp(join(from, 'database'), join(to, 'database'), {
-      recursive: true,
-      mode: constants.COPYFILE_FICLONE,
-    });
+    // On a full disk, the checkpoint would crash the database.
+    requireRoomForBackup(from, 0);
+    await copyFiles(client, from, join(to, 'database'));
     // This fails if the connection was lost, in which case the files may have changed under us.
     await client.query('select');
   } finally {

@@ -40,6 +40,8 @@ const settings = [
   'wal_sync_method=fsync',
   // The system caches the files too, and gives that memory back when it is needed.
   'shared_buffers=32MB',
+  // Everyone waits while a table is analysed. This samples 6,000 rows instead of 30,000.
+  'default_statistics_target=20',
   // Lesser messages can quote a user's text, which must not be taken for a fatal error.
   'log_min_messages=fatal',
 ];
