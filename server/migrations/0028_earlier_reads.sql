@@ -9,3 +9,6 @@ exception when others then
   -- An error would end the calling cursor. The fetch that follows fails instead.
   null;
 end $$;
+
+-- For taking back the news of someone's time away.
+create index on notifications (user_id) where away is not null;

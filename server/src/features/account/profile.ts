@@ -3,7 +3,7 @@ import type { User } from '@inhopp/contract/directory';
 import type { Caller } from '../../platform/callers';
 import type { Database, Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { prepared } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { confirmPassword, hashNewPassword, replacePassword } from '../auth/passwords';
 import { findUser, publishPerson, publishUser } from '../directory/users';
@@ -19,7 +19,7 @@ export async function changeProfile(
   caller: Caller,
   { name, language, phone, sharesPhone }: Profile,
 ): Promise<User> {
-  await tx.run(sql`
+  await tx.run(prepared`
     update users set name = coalesce(${name}, name), language = coalesce(${language}, language),
       phone = case when ${phone === undefined} then phone else nullif(${phone}, '') end,
       shares_phone = coalesce(${sharesPhone}, shares_phone)

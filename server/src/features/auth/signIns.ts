@@ -2,7 +2,7 @@ import type { SignedIn } from '@inhopp/contract/auth';
 import type { User } from '@inhopp/contract/directory';
 import { limits } from '@inhopp/contract/limits';
 import type { Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { prepared } from '../../platform/database/sql';
 import { digest, newToken } from '../../platform/secrets';
 import { publishToAdmins, userColumns } from '../directory/users';
 import { clearFailures } from './lock';
@@ -14,7 +14,7 @@ export async function startSignIn(
   language?: User['language'],
 ): Promise<SignedIn> {
   const token = newToken();
-  const user = await tx.one<User>(sql`
+  const user = await tx.one<User>(prepared`
     with sign_in as (insert into sign_ins (token_hash, user_id) values (${digest(token)}, ${userId})),
       invite as (delete from waiting_invites where user_id = ${userId})
     update users u set
@@ -29,7 +29,7 @@ export async function startSignIn(
 
 /** Past the limit, the sign-ins that have been unused for longest end. */
 async function endSurplusSignIns(tx: Transaction, userId: string): Promise<void> {
-  const signInIds = await tx.column<string>(sql`
+  const signInIds = await tx.column<string>(prepared`
     delete from sign_ins where id in (
       select id from sign_ins where user_id = ${userId}
       order by used_at desc offset ${limits.signIns})
@@ -43,7 +43,7 @@ export async function endSignIns(
   userId: string,
   { only, except }: { only?: string; except?: string } = {},
 ): Promise<void> {
-  const signInIds = await tx.column<string>(sql`
+  const signInIds = await tx.column<string>(prepared`
     delete from sign_ins
     where user_id = ${userId} and id = coalesce(${only}, id) and id is distinct from ${except}
     returning id`);
@@ -52,7 +52,7 @@ export async function endSignIns(
 
 /** Every app then drops its copy of the server's data, and keeps only its unsynced work. */
 export async function endEverySignIn(tx: Transaction): Promise<void> {
-  const ended = await tx.all<{ userId: string; signInIds: string[] }>(sql`
+  const ended = await tx.all<{ userId: string; signInIds: string[] }>(prepared`
     with ended as (delete from sign_ins returning id, user_id)
     select user_id, json_agg(id) as sign_in_ids from ended group by user_id`);
   for (const signIns of ended) tx.signals.push({ kind: 'signedOut', ...signIns });

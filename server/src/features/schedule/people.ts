@@ -4,7 +4,7 @@ import type { Successor } from '@inhopp/contract/staff';
 import type { SwapRequest, TimeAway } from '@inhopp/contract/swaps';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, sql, type Sql } from '../../platform/database/sql';
+import { jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 import { gymsOf } from '../directory/gyms';
 import { removeNotices } from '../notifications/storeNotices';
 import { changeSchedule, type Actor, type ScheduleChange } from './change';
@@ -80,11 +80,11 @@ export function followArrivals(
   const before = coaches.map(({ id, gymIds, conceptIds }) => ({ id, gymIds, conceptIds }));
   return changeSchedule(tx, actor, async (change) => {
     change.gapsToReview.push(sql`
-      ${inChain(actor.chainId)} and ${asking} and (s.gym_id, s.concept_id) in (
-        select gym_id, concept_id
+      ${inChain(actor.chainId)} and ${asking} and (s.gym_id, s.concept_id) = any(array(
+        select distinct (gym_id, concept_id)
         from jsonb_to_recordset(${jsonb(before)}) b (id uuid, "gymIds" uuid[], "conceptIds" uuid[])
           join users u using (id), unnest(u.gym_ids) gym_id, unnest(u.concept_ids) concept_id
-        where u.active and not (gym_id = any(b."gymIds") and concept_id = any(b."conceptIds")))`);
+        where u.active and not (gym_id = any(b."gymIds") and concept_id = any(b."conceptIds"))))`);
   });
 }
 
@@ -110,7 +110,9 @@ export function countFutureSessions(
   userId: string,
   gymIds: string[],
 ): Promise<number> {
-  return db.run(sql`select from sessions s where ${comingFor(userId, gymIds)} and not s.cancelled`);
+  return db.run(
+    prepared`select from sessions s where ${comingFor(userId, gymIds)} and not s.cancelled`,
+  );
 }
 
 export async function exportSchedule(

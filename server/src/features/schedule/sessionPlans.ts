@@ -2,7 +2,7 @@ import type { ParsedBodyOf } from '@inhopp/contract/calls';
 import { partition } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
 import { timeBefore } from '../plans/conflicts';
 import type { PlanChange } from '../plans/rules';
@@ -29,7 +29,7 @@ export async function attachPlan(
   if (session.coachId !== caller.id) throw new Problem('not_your_session');
   if (session.cancelled) throw new Problem('session_cancelled');
   if (session.start <= chosenAt) throw new Problem('already_started');
-  const ownPlan = sql`
+  const ownPlan = prepared`
     select ${attachmentColumns} from plans where id = ${planId} and owner_id = ${caller.id}`;
   const attachment = planId ? found(await tx.optional<Attachment>(ownPlan)) : noPlan;
 
@@ -103,7 +103,7 @@ export async function resumePlans({ tx, now }: ScheduleChange, edits: Edit[]): P
     (edit) => edit.after.start > now && (edit.before.start <= now || changesConcept(edit)),
   );
   if (affected.length === 0) return;
-  const plans = await tx.all<Attachment & { conceptId: string }>(sql`
+  const plans = await tx.all<Attachment & { conceptId: string }>(prepared`
     select ${attachmentColumns}, concept_id from plans
     where id = any(${affected.map(({ after }) => after.planId)})`);
   for (const edit of affected) {

@@ -110,7 +110,7 @@ export async function removeTimeAway(
   withdraw: boolean,
 ): Promise<void> {
   const { byAdmin, ...range } = found(
-    await change.tx.optional<DateRange & { byAdmin: boolean }>(sql`
+    await change.tx.optional<DateRange & { byAdmin: boolean }>(prepared`
       delete from time_away where id = ${id} and user_id = ${caller.id}
       returning first_day as from, last_day as to, by_admin`),
   );

@@ -1,7 +1,7 @@
 import type { User } from '@inhopp/contract/directory';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 
 /**
@@ -10,7 +10,7 @@ import { Problem } from '../../platform/problem';
  */
 async function gymRunOnlyBy(db: Queries, user: User, which: Sql): Promise<string | undefined> {
   if (!user.active) return undefined;
-  const [gym] = await db.column<string>(sql`
+  const [gym] = await db.column<string>(prepared`
     select g.name from gyms g
     where g.id = any(${user.adminGymIds}) and ${which} and not exists (
       select from users u

@@ -3,7 +3,7 @@ import { managesAccount } from '@inhopp/contract/rights';
 import { asAdmin, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
 import { lockChain } from '../directory/chainLock';
 import { findUser, userColumns } from '../directory/users';
@@ -26,7 +26,7 @@ export const isStaffOf = ({ chainId, adminGymIds }: Member): Sql =>
 
 /** In a transaction the row stays locked, so that the coach cannot sign in before it ends. */
 export async function findCoach(db: Queries, admin: Member, id: string): Promise<User> {
-  const coach = await db.optional<User>(sql`
+  const coach = await db.optional<User>(prepared`
     select ${userColumns} from users u where u.id = ${id} and ${isStaffOf(admin)}
     for no key update`);
   return found(coach);

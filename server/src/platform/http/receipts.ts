@@ -4,7 +4,7 @@ import type { SignedIn } from '@inhopp/contract/auth';
 import type { Request, Response } from 'express';
 import type { Member } from '../callers';
 import type { Database } from '../database/database';
-import { sql } from '../database/sql';
+import { prepared, sql } from '../database/sql';
 import { Problem } from '../problem';
 import { digest } from '../secrets';
 import { rawBodies } from './body';
@@ -54,7 +54,7 @@ export async function earlierAnswer({
 }: Call): Promise<JsonText | undefined> {
   const secret = secretOf(request);
   while (!response.closed) {
-    const receipt = await db.optional<{ sealed: Buffer | null; running: boolean }>(sql`
+    const receipt = await db.optional<{ sealed: Buffer | null; running: boolean }>(prepared`
       select sealed_answer as sealed, ${isRunning} as running
       from receipts r where id = ${digest(secret)}`);
     if (receipt?.sealed?.length === 0) throw new Problem('already_done');
@@ -78,7 +78,7 @@ export async function withReceipt(call: Call, work: () => Promise<unknown>): Pro
   const secret = secretOf(request);
   const id = digest(secret);
 
-  const claim = sql`
+  const claim = prepared`
     insert into receipts as r (id, key_hash)
     values (${id}, ${digest(String(request.get('Idempotency-Key')))})
     on conflict (id) do update set created_at = now()
@@ -89,10 +89,10 @@ export async function withReceipt(call: Call, work: () => Promise<unknown>): Pro
   }
 
   const answer = await work().catch(async (error: unknown) => {
-    await db.run(sql`delete from receipts where id = ${id}`);
+    await db.run(prepared`delete from receipts where id = ${id}`);
     throw error;
   });
-  const store = sql`
+  const store = prepared`
     update receipts
     set sealed_answer = ${seal(secret, toJsonText(answer))}, chain_id = ${chainQuotedBy(answer, caller)}
     where id = ${id}`;
