@@ -24,13 +24,10 @@ export function App(): ReactElement | null {
     return watchConnectivity();
   }, [ready]);
 
-  if (!ready) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
-      <CrashGuard>
-        <Navigation />
-      </CrashGuard>
+      <CrashGuard>{ready && <Navigation />}</CrashGuard>
     </SafeAreaProvider>
   );
 }
