@@ -1,3 +1,6 @@
+// The others are run at their first use. This one must register its chunk for preloading.
+import './MonthDays';
+
 export { Announcement } from './Announcement';
 export { Avatar } from './Avatar';
 export { Blank, NoMatches } from './Blank';

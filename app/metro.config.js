@@ -1,0 +1,20 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// What these files import is run at its first use, since the start needs little of it. That is
+// safe only without side effects, which rules out our stores.
+const LAZY = /\/node_modules\/(@react-navigation|react-i18next)\/|\/components\/common\/index\.ts$/;
+const allOtherFiles = new Proxy({}, { has: (_, path) => !LAZY.test(path.replaceAll('\\', '/')) });
+
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList: allOtherFiles } },
+});
+
+// date-fns-tz imports all of date-fns for this one function.
+config.resolver.resolveRequest = (context, name, platform) => {
+  const narrowed = name === 'date-fns' && context.originModulePath.includes('date-fns-tz');
+  return context.resolveRequest(context, narrowed ? 'date-fns/getDefaultOptions' : name, platform);
+};
+
+module.exports = config;
