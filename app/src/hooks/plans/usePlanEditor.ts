@@ -103,14 +103,14 @@ export function usePlanEditor({
       ...(!asNew && baseUpdatedAt && { baseUpdatedAt, baseConceptId: saved.conceptId }),
     };
     const change = await queueEdit(targetId, edit, attachTo);
-    if (!change) return toast.error(t('plans.sync.deviceFull'));
+    if (!change) return toast.error(t('planSync.deviceFull'));
     if (gone) discardRefusedChanges(planId);
     setPlanId(targetId);
     editing.markSaved(draft, edit.updatedAt);
 
     const outcome = await syncChange(change);
     if (outcome === 'synced')
-      toast.success(t(attachTo ? 'plans.picker.attached' : 'plans.editor.saved'));
+      toast.success(t(attachTo ? 'planSync.attached' : 'plans.editor.saved'));
     if (outcome === 'waiting') toast.info(t('plans.editor.savedOnDevice'));
     if (outcome !== 'refused') leave();
   }
@@ -127,7 +127,7 @@ export function usePlanEditor({
     };
     if (!(await confirm(question))) return;
     const change = await queueDeletion(planId, plan?.updatedAt);
-    if (!change) return toast.error(t('plans.sync.deviceFull'));
+    if (!change) return toast.error(t('planSync.deviceFull'));
     dropDraft();
     leave();
     const outcome = await syncChange(change);

@@ -12,9 +12,7 @@ export const account = {
   downloadHolds: 'Profile, plans, sessions, messages and images',
   notCopied: 'Could not copy. Select the text and copy it yourself',
   password: {
-    chooseOwn: 'Choose your own password',
     chooseNew: 'Choose a new password',
-    isTemporary: 'The one from your gym is temporary',
     signsOutOthers: 'You stay signed in here, and are signed out on your other devices.',
     current: 'Current password',
     fromGym: 'The temporary one that your gym gave you',

@@ -1,19 +1,14 @@
 // What the first web bundle's code says. All other texts arrive with the later screens.
-export { account } from './account';
 export { attention } from './attention';
 export { common } from './common';
 export { dates } from './dates';
 export { fields } from './fields';
 export { frame } from './frame';
-export { inbox } from './inbox';
 export { lead } from './lead';
 export { mySessions } from './mySessions';
-export { openings } from './openings';
-export { plans } from './plans';
+export { planSync } from './planSync';
 export { refusals } from './refusals';
 export { session } from './session';
 export { setup } from './setup';
 export { signIn } from './signIn';
-export { swap } from './swap';
-export { timeAway } from './timeAway';
 export { titles } from './titles';

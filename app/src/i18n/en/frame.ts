@@ -26,4 +26,6 @@ export const frame = {
     text: 'Nothing that you have saved is lost.',
     restart: 'Start again',
   },
+  unread_one: '{{count}} unread',
+  unread_other: '{{count}} unread',
 };

@@ -1,6 +1,4 @@
 export const inbox = {
-  unread_one: '{{count}} unread',
-  unread_other: '{{count}} unread',
   new: 'New',
   markAllRead: 'Mark all as read',
   showOlder: 'Show older',

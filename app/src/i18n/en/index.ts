@@ -22,6 +22,7 @@ export { openings } from './openings';
 export { phone } from './phone';
 export { planning } from './planning';
 export { plans } from './plans';
+export { planSync } from './planSync';
 export { reach } from './reach';
 export { reading } from './reading';
 export { refusals } from './refusals';

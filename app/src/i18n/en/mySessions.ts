@@ -15,4 +15,15 @@ export const mySessions = {
   showDay: 'Show day',
   none: 'No upcoming sessions',
   noneHint: 'Sessions that you take, or that your gym gives you, appear here.',
+  swapRequested_zero: 'Swap requested · nobody free',
+  swapRequested_one: 'Swap requested · {{count}} asked',
+  swapRequested_other: 'Swap requested · {{count}} asked',
+  youAreAway: 'You are away',
+  openings: {
+    count_one: '{{shown}} session you can take',
+    count_other: '{{shown}} sessions you can take',
+    requestCount_one: '{{count}} open swap request',
+    requestCount_other: '{{count}} open swap requests',
+    next: 'Next: {{concept}}, {{when}}',
+  },
 };

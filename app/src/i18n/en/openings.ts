@@ -1,9 +1,4 @@
 export const openings = {
-  count_one: '{{shown}} session you can take',
-  count_other: '{{shown}} sessions you can take',
-  requestCount_one: '{{count}} open swap request',
-  requestCount_other: '{{count}} open swap requests',
-  next: 'Next: {{concept}}, {{when}}',
   show: 'Show',
   toTake: 'To take',
   myRequests: 'My requests',

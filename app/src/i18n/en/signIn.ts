@@ -42,4 +42,6 @@ export const signIn = {
     notFound: 'Inhopp does not answer at that address. Check it and your connection',
     change: 'Change gym address',
   },
+  chooseOwnPassword: 'Choose your own password',
+  passwordIsTemporary: 'The one from your gym is temporary',
 };

@@ -1,5 +1,4 @@
 export const timeAway = {
-  youAreAway: 'You are away',
   when: 'When are you away?',
   another: 'More time away?',
   whenHint: 'Request swaps for all your sessions at once.',

@@ -14,9 +14,7 @@ export const account: typeof english = {
   downloadHolds: 'Profil, passupplägg, pass, meddelanden och bilder',
   notCopied: 'Det gick inte att kopiera. Markera texten och kopiera den själv',
   password: {
-    chooseOwn: 'Välj ett eget lösenord',
     chooseNew: 'Välj ett nytt lösenord',
-    isTemporary: 'Lösenordet från gymmet är tillfälligt',
     signsOutOthers: 'Du förblir inloggad här men loggas ut på dina andra enheter.',
     current: 'Nuvarande lösenord',
     fromGym: 'Det tillfälliga som du fick av gymmet',

@@ -27,4 +27,6 @@ export const frame: typeof english = {
     text: 'Inget som du har sparat har försvunnit.',
     restart: 'Börja om',
   },
+  unread_one: '{{count}} oläst',
+  unread_other: '{{count}} olästa',
 };

@@ -1,8 +1,6 @@
 import type { inbox as english } from '../en/inbox';
 
 export const inbox: typeof english = {
-  unread_one: '{{count}} oläst',
-  unread_other: '{{count}} olästa',
   new: 'Ny',
   markAllRead: 'Markera alla som lästa',
   showOlder: 'Visa äldre',

@@ -17,4 +17,15 @@ export const mySessions: typeof english = {
   showDay: 'Visa dagen',
   none: 'Inga kommande pass',
   noneHint: 'Här visas pass som du tar eller får av ditt gym.',
+  swapRequested_zero: 'Vikarie söks · ingen att fråga',
+  swapRequested_one: 'Vikarie söks · {{count}} tillfrågad',
+  swapRequested_other: 'Vikarie söks · {{count}} tillfrågade',
+  youAreAway: 'Du är borta',
+  openings: {
+    count_one: '{{shown}} pass du kan ta',
+    count_other: '{{shown}} pass du kan ta',
+    requestCount_one: '{{count}} öppen vikarieförfrågan',
+    requestCount_other: '{{count}} öppna vikarieförfrågningar',
+    next: 'Närmast: {{concept}}, {{when}}',
+  },
 };

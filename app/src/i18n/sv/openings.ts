@@ -1,11 +1,6 @@
 import type { openings as english } from '../en/openings';
 
 export const openings: typeof english = {
-  count_one: '{{shown}} pass du kan ta',
-  count_other: '{{shown}} pass du kan ta',
-  requestCount_one: '{{count}} öppen vikarieförfrågan',
-  requestCount_other: '{{count}} öppna vikarieförfrågningar',
-  next: 'Närmast: {{concept}}, {{when}}',
   show: 'Visa',
   toTake: 'Lediga pass',
   myRequests: 'Mina förfrågningar',

@@ -22,15 +22,6 @@ export const plans: typeof english = {
     conflict: 'Annan version',
     draft: 'Osparat utkast',
   },
-  sync: {
-    later: 'ändringar synkas senare',
-    conflict:
-      'Passupplägget ändrades även på en annan enhet. Båda versionerna finns i Mina passupplägg.',
-    notAttached: 'Passupplägget är sparat men kunde inte läggas på passet',
-    chosenSince: 'Passet har fått ett annat passupplägg eller koncept sedan dess.',
-    staysPrivate: 'Passupplägget gjordes privat på en annan enhet och förblir det.',
-    deviceFull: 'Det finns inget utrymme kvar på enheten. Frigör plats och försök igen.',
-  },
   bank: {
     view: 'Passupplägg att visa',
     shared: 'Delade',
@@ -122,11 +113,8 @@ export const plans: typeof english = {
     longer: '{{count}} min längre',
     following: 'Använd även följande veckor',
     followingDetail: 'Veckor med eget upplägg behåller det',
-    kept_one: '1 senare vecka behåller sitt eget upplägg.',
-    kept_other: '{{count}} senare veckor behåller sina egna upplägg.',
     readable: 'Alla instruktörer på {{gym}} kan läsa passupplägget du väljer.',
     attach: 'Använd på passet',
-    attached: 'Passupplägget ligger nu på passet',
     remove: 'Ta bort från passet',
     removed: 'Passupplägget är borttaget från passet',
   },

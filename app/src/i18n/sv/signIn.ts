@@ -44,4 +44,6 @@ export const signIn: typeof english = {
     notFound: 'Inhopp svarar inte på den adressen. Kontrollera adressen och din anslutning',
     change: 'Byt gymmets adress',
   },
+  chooseOwnPassword: 'Välj ett eget lösenord',
+  passwordIsTemporary: 'Lösenordet från gymmet är tillfälligt',
 };

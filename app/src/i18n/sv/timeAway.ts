@@ -1,7 +1,6 @@
 import type { timeAway as english } from '../en/timeAway';
 
 export const timeAway: typeof english = {
-  youAreAway: 'Du är borta',
   when: 'När är du borta?',
   another: 'Borta fler dagar?',
   whenHint: 'Sök vikarie till alla dina pass på en gång.',

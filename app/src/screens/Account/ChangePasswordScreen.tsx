@@ -40,9 +40,7 @@ export function ChangePasswordScreen(): ReactElement {
         <Explainer
           icon="key"
           hue="yellow"
-          title={t(
-            passwordIsTemporary ? 'account.password.chooseOwn' : 'account.password.chooseNew',
-          )}
+          title={t(passwordIsTemporary ? 'signIn.chooseOwnPassword' : 'account.password.chooseNew')}
           text={t('account.password.signsOutOthers')}
         />
         <CurrentPasswordField

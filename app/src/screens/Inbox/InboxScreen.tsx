@@ -17,7 +17,7 @@ export function InboxScreen({ navigation }: RouteProps<'Inbox'>): ReactElement {
   return (
     <Page
       scroll={!query.data}
-      subtitle={count ? t('inbox.unread', { count }) : undefined}
+      subtitle={count ? t('frame.unread', { count }) : undefined}
       actions={
         <IconButton
           icon="settings"

@@ -19,8 +19,11 @@ export function OpeningsCard(): ReactElement | null {
   const count = openings.length;
   const title =
     count > 0
-      ? t('openings.count', { count, shown: count > maxCounted ? `${maxCounted}+` : count })
-      : t('openings.requestCount', { count: requests.length });
+      ? t('mySessions.openings.count', {
+          count,
+          shown: count > maxCounted ? `${maxCounted}+` : count,
+        })
+      : t('mySessions.openings.requestCount', { count: requests.length });
 
   return (
     <SessionsCallout

@@ -16,8 +16,8 @@ export function OwnPasswordCard(): ReactElement | null {
       <Row>
         <IconCircle icon="key" hue="yellow" ground="white" />
         <Stack gap="none" grow>
-          <Text variant="strong">{t('account.password.chooseOwn')}</Text>
-          <Caption>{t('account.password.isTemporary')}</Caption>
+          <Text variant="strong">{t('signIn.chooseOwnPassword')}</Text>
+          <Caption>{t('signIn.passwordIsTemporary')}</Caption>
         </Stack>
         <Icon name="chevron-right" tone="muted" />
       </Row>

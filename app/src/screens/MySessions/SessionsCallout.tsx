@@ -33,7 +33,7 @@ export function SessionsCallout({ icon, hue, title, first, onPress }: Props): Re
         <IconCircle icon={icon} hue={hue} ground="white" />
         <Stack gap="none" grow>
           <Text variant="strong">{title}</Text>
-          <Caption>{t('openings.next', { concept: concept.name, when })}</Caption>
+          <Caption>{t('mySessions.openings.next', { concept: concept.name, when })}</Caption>
         </Stack>
         <Icon name="chevron-right" tone="muted" />
       </Row>

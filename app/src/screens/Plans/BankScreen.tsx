@@ -21,7 +21,7 @@ export function BankScreen({ route, navigation }: RouteProps<'Bank'>): ReactElem
     <Page
       scroll={false}
       actions={<Bell />}
-      offlineDetail={mine ? t('plans.sync.later') : undefined}
+      offlineDetail={mine ? t('planSync.later') : undefined}
       fab={mine && <NewPlanButton conceptId={filter.conceptId} />}
       belowHeader={
         <>

@@ -12,7 +12,7 @@ export function OwnPlansScreen(): ReactElement {
   return (
     <Page
       scroll={false}
-      offlineDetail={t('plans.sync.later')}
+      offlineDetail={t('planSync.later')}
       fab={<NewPlanButton conceptId={filter.conceptId} />}
       belowHeader={<PlanFilters filter={filter} onFilter={setFilter} />}
     >

@@ -35,7 +35,7 @@ function PlanForm({ id, draftId, conceptId, sessionId, scope, plans }: FormProps
     <Page
       scroll={false}
       title={t(id ? 'plans.edit' : 'plans.newPlan')}
-      offlineDetail={t('plans.sync.later')}
+      offlineDetail={t('planSync.later')}
       actions={
         !!id &&
         plan &&

@@ -20,7 +20,7 @@ export async function sendAttachment(
   const count = keptDates.length;
   return {
     planId: session.planId,
-    keptText: count ? t('plans.picker.kept', { count }) : undefined,
+    keptText: count ? t('planSync.kept', { count }) : undefined,
   };
 }
 

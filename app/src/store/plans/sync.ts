@@ -60,14 +60,13 @@ async function attachSaved(
   try {
     const attached = await sendAttachment(planId, target, msSince(chosenAt));
     if (attached.planId !== planId)
-      toast.error(t('plans.sync.chosenSince'), { title: t('plans.sync.notAttached') });
-    else if (attached.keptText)
-      toast.success(attached.keptText, { title: t('plans.picker.attached') });
+      toast.error(t('planSync.chosenSince'), { title: t('planSync.notAttached') });
+    else if (attached.keptText) toast.success(attached.keptText, { title: t('planSync.attached') });
     else return 'synced';
     return 'warned';
   } catch (error) {
     if (!isFinal(asRequestError(error))) throw error;
-    toast.error(explain(error), { title: t('plans.sync.notAttached') });
+    toast.error(explain(error), { title: t('planSync.notAttached') });
     return 'warned';
   }
 }
@@ -83,8 +82,8 @@ async function sendEdit(change: QueuedChange, edit: PlanEdit): Promise<SyncOutco
     ? await attachSaved(planId, attachTo, attachTo.chosenAt ?? edit.updatedAt)
     : 'synced';
   const warnings = [
-    conflictCopyId && t('plans.sync.conflict'),
-    edit.shared && !plan.shared && t('plans.sync.staysPrivate'),
+    conflictCopyId && t('planSync.conflict'),
+    edit.shared && !plan.shared && t('planSync.staysPrivate'),
   ].filter(Boolean);
   if (warnings.length === 0) return outcome;
   if (conflictCopyId) savedPlans.invalidate();

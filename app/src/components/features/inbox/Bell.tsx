@@ -15,7 +15,7 @@ export const Bell = memo(function Bell(): ReactElement {
       icon="bell"
       hue="blue"
       count={count}
-      label={count ? `${t('titles.Inbox')}, ${t('inbox.unread', { count })}` : t('titles.Inbox')}
+      label={count ? `${t('titles.Inbox')}, ${t('frame.unread', { count })}` : t('titles.Inbox')}
       onPress={() => navigation.navigate('Inbox')}
     />
   );

@@ -4,5 +4,5 @@ import { Pill } from '@/components/common';
 
 export function AwayPill(): ReactElement {
   const { t } = useTranslation();
-  return <Pill hue="yellow" icon="sun" label={t('timeAway.youAreAway')} />;
+  return <Pill hue="yellow" icon="sun" label={t('mySessions.youAreAway')} />;
 }

@@ -54,7 +54,9 @@ export function AgendaCard({ session }: { session: Session }): ReactElement {
           ) : (
             <Caption>{t('session.noPlan')}</Caption>
           )}
-          {swap && <Pill hue="orange" label={t('swap.requested', { count: swap.asked })} />}
+          {swap && (
+            <Pill hue="orange" label={t('mySessions.swapRequested', { count: swap.asked })} />
+          )}
         </Row>
       )}
     </Card>

@@ -37,7 +37,7 @@ export function PlanPickerSheet({ session, attachedId, onClose }: Props): ReactE
   const attach = useAction(
     async (id: string | null) => {
       const { keptText } = await attachPlan(id, target);
-      const done = t(id ? 'plans.picker.attached' : 'plans.picker.removed');
+      const done = t(id ? 'planSync.attached' : 'plans.picker.removed');
       toast.success(keptText ?? done, { title: keptText && done });
       onClose();
     },
