@@ -2,54 +2,60 @@ import { limits } from '@inhopp/contract/limits';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { Card, TextField, ToggleRow } from '@/components/common';
 import { ConceptChips } from '@/components/features/directory/ConceptChips';
-import { detailErrors } from '@/store/plans/draft';
+import { detailErrors, type DraftDetails } from '@/store/plans/draft';
 import type { Editing } from '@/store/plans/editing';
 
 interface Props {
   editing: Editing;
 }
 
-/** Memoised, so that typing a title does not redraw the chips. */
-const PlanConcept = memo(function PlanConcept({
-  editing,
-  ...choice
-}: Props & { value: string | null; error?: string }): ReactElement {
+/** Each field follows its own part of the draft, so that a letter redraws only that. */
+function useDetail<Name extends keyof DraftDetails>(
+  { store }: Editing,
+  name: Name,
+): { value: DraftDetails[Name]; error?: string } {
+  const value = useStore(store, ({ draft }) => draft[name]);
+  const saveTried = useStore(store, (state) => state.saveTried);
+  return { value, error: detailErrors(store.getState().draft, saveTried)[name] };
+}
+
+const textLimits = { title: limits.planTitle, format: limits.planFormat };
+
+function PlanText({ editing, name }: Props & { name: keyof typeof textLimits }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <TextField
+      {...useDetail(editing, name)}
+      label={t(`plans.editor.${name}`)}
+      placeholder={t(`plans.editor.${name}Example`)}
+      limit={textLimits[name]}
+      autoComplete="off"
+      enterKeyHint="done"
+      onChangeText={(text) => editing.setDetails({ [name]: text })}
+    />
+  );
+}
+
+function PlanConcept({ editing }: Props): ReactElement {
+  const choice = useDetail(editing, 'conceptId');
   return <ConceptChips {...choice} onChange={(conceptId) => editing.setDetails({ conceptId })} />;
-});
+}
 
 /** The editor's fields above the blocks. */
 export const PlanDetails = memo(function PlanDetails({ editing }: Props): ReactElement {
   const { t } = useTranslation();
-  const { saveTried, ...details } = useStore(
-    editing.store,
-    useShallow(({ draft: { blocks, ...rest }, saveTried }) => ({ ...rest, saveTried })),
-  );
-  const errors = detailErrors(details, saveTried);
-
-  const textField = (name: 'title' | 'format', limit: number): ReactElement => (
-    <TextField
-      label={t(`plans.editor.${name}`)}
-      placeholder={t(`plans.editor.${name}Example`)}
-      limit={limit}
-      autoComplete="off"
-      enterKeyHint="done"
-      value={details[name]}
-      error={errors[name]}
-      onChangeText={(text) => editing.setDetails({ [name]: text })}
-    />
-  );
 
   return (
     <Card>
-      {textField('title', limits.planTitle)}
-      <PlanConcept editing={editing} value={details.conceptId} error={errors.conceptId} />
-      {textField('format', limits.planFormat)}
+      <PlanText editing={editing} name="title" />
+      <PlanConcept editing={editing} />
+      <PlanText editing={editing} name="format" />
       <ToggleRow
         title={t('plans.editor.share')}
-        value={details.shared}
+        value={useDetail(editing, 'shared').value}
         onChange={(shared) => editing.setDetails({ shared })}
       />
     </Card>

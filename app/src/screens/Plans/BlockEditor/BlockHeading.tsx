@@ -2,18 +2,36 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Icon, IconCircle, Row } from '@/components/common';
-import type { DraftBlock } from '@/store/plans/draft';
 import type { Editing } from '@/store/plans/editing';
 import { blockHue } from '@/theme';
 import { InlineNumber, InlineTitle } from './InlineFields';
 import { styles } from './styles';
+import { useBlockField } from './useBlockField';
 
-interface Props extends Omit<DraftBlock, 'notesHtml'> {
+interface Props {
   editing: Editing;
+  id: string;
   index: number;
   badTitle: boolean;
   badMinutes: boolean;
   startDrag: () => void;
+}
+
+type TitleProps = Pick<Props, 'editing' | 'id'> & { number: number; invalid: boolean };
+
+function TitleField({ editing, id, number, invalid }: TitleProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <InlineTitle
+      aria-label={t('plans.block.title', { number })}
+      placeholder={t('plans.block.titlePlaceholder')}
+      autoFocus={editing.state.addedId === id}
+      invalid={invalid}
+      value={useBlockField(editing, id, 'title')}
+      onChangeText={(title) => editing.setBlock(id, { title })}
+    />
+  );
 }
 
 // react-native-web otherwise waits before it reports a press, and misses a quick drag.
@@ -26,7 +44,7 @@ export const BlockHeading = memo(function BlockHeading({
   badTitle,
   badMinutes,
   startDrag,
-  ...block
+  id,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const number = index + 1;
@@ -45,20 +63,13 @@ export const BlockHeading = memo(function BlockHeading({
         <Icon name="drag" tone="muted" />
         <IconCircle text={number} hue={blockHue(index)} size="sm" />
       </Pressable>
-      <InlineTitle
-        aria-label={t('plans.block.title', { number })}
-        placeholder={t('plans.block.titlePlaceholder')}
-        autoFocus={editing.state.addedId === block.id}
-        invalid={badTitle}
-        value={block.title}
-        onChangeText={(title) => editing.setBlock(block.id, { title })}
-      />
+      <TitleField {...{ editing, id, number }} invalid={badTitle} />
       <InlineNumber
         aria-label={t('plans.block.minutes', { number })}
         unit={t('plans.block.unit')}
         invalid={badMinutes}
-        value={block.minutes}
-        onChangeText={(minutes) => editing.setBlock(block.id, { minutes })}
+        value={useBlockField(editing, id, 'minutes')}
+        onChangeText={(minutes) => editing.setBlock(id, { minutes })}
       />
     </Row>
   );

@@ -6,6 +6,7 @@ import { previewNotes } from '@/utils/notes';
 import { BlockActions } from './BlockActions';
 import { NotesField } from './NotesField';
 import { styles } from './styles';
+import { useBlockField } from './useBlockField';
 
 interface FoldProps {
   editing: Editing;
@@ -15,7 +16,7 @@ interface FoldProps {
   open: boolean;
 }
 
-interface Props extends FoldProps {
+interface Props extends Omit<FoldProps, 'html'> {
   invalid: boolean;
   reveal: (position: number) => void;
 }
@@ -44,7 +45,8 @@ export const BlockNotes = memo(function BlockNotes({
   reveal,
   ...fold
 }: Props): ReactElement {
-  const { editing, id, index, html, open } = fold;
+  const { editing, id, index, open } = fold;
+  const html = useBlockField(editing, id, 'notesHtml');
 
   return (
     <>
