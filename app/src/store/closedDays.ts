@@ -8,7 +8,11 @@ import { putSessions } from './sessions';
 export type { Closing };
 
 /** By gym. */
-export const closedDays = defineResource({ name: 'closedDays', load: planningApi.closedDays });
+export const closedDays = defineResource({
+  name: 'closedDays',
+  live: true,
+  load: planningApi.closedDays,
+});
 
 export const closurePreview = defineResource({
   name: 'closurePreview',

@@ -4,7 +4,7 @@ import { withItem, withoutId } from '@/utils/lists';
 import { defineResource } from './loader';
 
 /** Those of all my gyms, which are few enough to hold at once. */
-export const events = defineResource({ name: 'events', load: eventsApi.upcoming });
+export const events = defineResource({ name: 'events', live: true, load: eventsApi.upcoming });
 
 export const putEvent = (event: GymEvent): void => events.patch((held) => withItem(held, event));
 export const dropEvent = (id: string): void => events.patch((held) => withoutId(held, id));

@@ -13,6 +13,7 @@ export const inbox = definePages<InboxNotice>({
 
 export const unreadNotices = defineResource({
   name: 'unreadNotices',
+  live: true,
   load: notificationsApi.unread,
 });
 

@@ -23,6 +23,7 @@ export const openings = defineResource({
 /** My sessions with an open swap request. */
 export const myRequests = defineResource({
   name: 'myRequests',
+  live: true,
   load: () => loadRows(async () => (await swapsApi.mine()).map((session) => ({ session }))),
 });
 

@@ -6,7 +6,7 @@ import { defineResource } from './loader';
 import { invalidateOpenings } from './openings';
 
 /** My current and coming time away, soonest first. */
-export const timeAway = defineResource({ name: 'timeAway', load: timeAwayApi.list });
+export const timeAway = defineResource({ name: 'timeAway', live: true, load: timeAwayApi.list });
 
 /** My sessions on some days, each with who could take it. */
 export const awayPreview = defineResource({

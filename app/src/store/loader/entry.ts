@@ -33,6 +33,7 @@ export class CacheEntry<Data> {
 
   constructor(
     private readonly load: (previous: Data | undefined) => Promise<Data>,
+    private readonly live: boolean,
     /** Undefined for data that is not stored on the device. */
     private readonly cacheKey: string | undefined,
     private readonly storedPart = (data: Data): Data => data,
@@ -79,7 +80,8 @@ export class CacheEntry<Data> {
   }
 
   refetchOnFocus(): void {
-    if (!this.request) this.invalidate();
+    const upToDate = this.live && isSocketOpen() && !this.query.error;
+    if (!this.request && !upToDate) this.invalidate();
   }
 
   /** Keeps the failure count, so that a call which itself takes us offline cannot loop. */

@@ -13,6 +13,8 @@ interface Definition<Data, Key> {
   load: (key: Key, previous: NoInfer<Data> | undefined) => Promise<Data>;
   /** False for what is of no use offline, such as searches and previews. */
   stored?: boolean;
+  /** The server's events tell of every change, so a return to its screen fetches nothing. */
+  live?: boolean;
   /** What to store of data that can grow without bound. */
   storedPart?: (data: NoInfer<Data>) => NoInfer<Data>;
 }
@@ -48,6 +50,7 @@ export function defineResource<Data, Key = void>({
   name,
   load,
   stored = true,
+  live = false,
   storedPart,
 }: Definition<Data, Key>): Resource<Data, Key> {
   const prefix = cacheKeyOf(name);
@@ -63,6 +66,7 @@ export function defineResource<Data, Key = void>({
       idle.slice(0, -capacity.idleKeys).forEach(([oldest]) => entries.delete(oldest));
       found = new CacheEntry<Data>(
         async (previous) => load(key, previous),
+        live,
         stored ? id : undefined,
         storedPart,
       );

@@ -34,6 +34,7 @@ function withoutPlan(session: Session): Session {
 /** The sessions go to the table, so the loader holds only that there has been an answer. */
 export const selections = defineResource({
   name: 'sessions',
+  live: true,
   async load(selection: Selection): Promise<true> {
     const asked = heldSessions();
     mergeAnswer(await sessionsApi.list(selection), asked, selection);
