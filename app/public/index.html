@@ -21,6 +21,12 @@
       #root {
         display: flex;
       }
+      /* Before Safari 18, the keyboard would reach the screens behind the open one. */
+      @supports not (content-visibility: hidden) {
+        [aria-hidden='true'] :is(main, nav) {
+          visibility: hidden;
+        }
+      }
     </style>
   </head>
   <body>

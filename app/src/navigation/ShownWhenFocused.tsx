@@ -10,6 +10,6 @@ export function ShownWhenFocused({ children }: { children: ReactNode }): ReactEl
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
-  // Unlike `display: none`, this keeps the layout and the scroll position for the way back.
-  behind: { visibility: 'hidden', contentVisibility: 'hidden' } as ViewStyle,
+  // Unlike `display` and `visibility`, this keeps styles, layout and scroll position for the way back.
+  behind: { contentVisibility: 'hidden' } as ViewStyle,
 });

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { Platform } from 'react-native';
+import { usePreloaded } from '@/components/common/deferred';
 import { CrashGuard } from '@/components/features/frame/CrashGuard';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import { shownTabs } from './registry/tabs';
@@ -13,11 +14,16 @@ const { Navigator, Screen } = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
   const wide = useWideLayout();
+  // Planning is the usual next step and slow to draw, so it is drawn when nothing else is to be done.
+  const idle = useDeferredValue(usePreloaded(), false);
 
   return (
     <Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        lazy: !idle || route.name !== 'Planning',
+      })}
       screenLayout={({ children }) => (
         <ShownWhenFocused>
           <CrashGuard>{children}</CrashGuard>

@@ -51,6 +51,30 @@ test('another record gets its own screen, and the screens behind keep their orde
   expect(stack().slice(0, -1)).toEqual(behind);
 });
 
+test('Planning is ready before it is opened, and a change of tab fetches no sessions', async () => {
+  await openApp();
+  await settle(timing.beforePreload + timing.socketWait);
+  expect(screen.queryByRole('button', { name: 'Filter' })).toBeNull();
+  const fetched = server.calls('GET /sessions').length;
+
+  await tap('Planning', 'tab');
+  expect(screen.getByRole('button', { name: 'Filter' })).toBeTruthy();
+  await tap('My sessions', 'tab');
+  expect(server.calls('GET /sessions')).toHaveLength(fetched);
+});
+
+test('without a socket, a return to a tab fetches what has changed', async () => {
+  server.on('POST /auth/socket-ticket', () => refuse('too_many_requests'));
+  await server.restartApp();
+  await openApp('More');
+  await settle(timing.socketWait);
+
+  schedule.sessions = [aSession({ room: 'Terrace' })];
+  await tap('My sessions', 'tab');
+  await settle(timing.socketWait);
+  expect(screen.getByText(/Terrace/)).toBeTruthy();
+});
+
 test("the system's way back asks before it drops what was typed", async () => {
   await openApp('ChangePassword');
   fireEvent.changeText(screen.getByLabelText('New password'), 'burpees before breakfast');

@@ -6,10 +6,14 @@ import { Loading } from './Loading';
 
 const notYetLoaded: (() => Promise<void>)[] = [];
 
+/** True once `preloadDeferred` has done what it could. */
+export const usePreloaded = create<boolean>(() => false);
+
 /** Loads all deferred code, so that it opens at once and with no connection. */
 export async function preloadDeferred(): Promise<void> {
   // What is loaded may itself defer more.
   while (notYetLoaded.length) await Promise.all(notYetLoaded.splice(0).map((load) => load()));
+  usePreloaded.setState(true);
 }
 
 /**

@@ -16,6 +16,8 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xxs,
     paddingVertical: spacing.sm,
+    // A press would put the browser's caret in the tab that is left, which is then laid out again.
+    userSelect: 'none',
   },
   pill: {
     ...centred,
