@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { callerFor } from '../../dev/caller';
+import { passwordIn } from '../../dev/mailedPassword';
 import { seedDemo } from '../../dev/demo/seed';
 import { createGym, type Member } from '../support/gym';
 import type { TestServer } from '../support/server';
@@ -6,13 +8,35 @@ import { protectWithTwoStep } from '../support/signIn';
 import { demoPassword, emailOf } from '../../dev/demo/content/people';
 import type { Session } from '@inhopp/contract/sessions';
 
-/** The asker has an open swap request, `away` has time away, and `guarded` two-step verification. */
-export type Viewer = 'admin' | 'coach' | 'asker' | 'away' | 'guarded' | 'nobody';
+/**
+ * The asker has an open swap request, `away` has time away, and `guarded` two-step verification.
+ * The manager is an admin who leads no class.
+ */
+export type Viewer = 'admin' | 'manager' | 'coach' | 'asker' | 'away' | 'guarded' | 'nobody';
 
 /** Who plays the scenes at one chain, and the records that they open. */
 export interface Cast {
   viewers: Partial<Record<Viewer, Pick<Member, 'token' | 'api'>>>;
   ids: Record<string, string>;
+}
+
+async function addManager(server: TestServer, admin: Pick<Member, 'api'>, gymIds: string[]) {
+  const email = 'karin@example.com';
+  await admin.api('POST /admin/coaches', {
+    name: 'Karin Holm',
+    email,
+    role: 'admin',
+    gymIds,
+    conceptIds: [],
+  });
+  const password = passwordIn(await server.mail.waitFor(email));
+  const { token } = await callerFor(server.url)<{ token: string }>('POST /auth/login', {
+    email,
+    password,
+  });
+  const api = callerFor(server.url, token);
+  await api('POST /me/password', { currentPassword: password, newPassword: demoPassword });
+  return { token, api };
 }
 
 export async function demoCast(server: TestServer): Promise<Cast> {
@@ -81,6 +105,7 @@ export async function demoCast(server: TestServer): Promise<Cast> {
   return {
     viewers: {
       admin,
+      manager: await addManager(server, admin, admin.gyms.map(idOf)),
       coach: coach('Hugo'),
       asker: coach(swapped.coachId),
       away: coach('Elsa'),

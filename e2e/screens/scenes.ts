@@ -77,6 +77,8 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     week: ['admin', ''],
     coach: ['coach', '?date=:swapDay'],
     month: ['coach', '', tap('mySessions.month.name')],
+    coming: ['coach', '', tap('mySessions.showMore')],
+    manager: ['manager', ''],
   },
   Openings: {
     list: ['coach', 'openings'],

@@ -1,12 +1,14 @@
 import { addDays } from '@inhopp/contract/days';
 import { limits } from '@inhopp/contract/limits';
-import type { Session } from '@inhopp/contract/sessions';
+import type { DateRange, Session } from '@inhopp/contract/sessions';
 import { sessionsApi } from '@/api/services/sessions';
 import { cache } from '@/services/userStorage';
-import type { CalendarView } from '@/utils/calendarPages';
+import { type CalendarView, monthPageOf } from '@/utils/calendarPages';
+import { weekOf } from '@/utils/days';
 import { isCancelled } from '@/utils/sessionRules';
 import { createUserStore } from './lifecycle';
 import { defineResource } from './loader';
+import { selections } from './sessions/sync';
 import { heldSessions, mergeAnswer } from './sessions/table';
 import { currentUser } from './signIn';
 
@@ -21,8 +23,13 @@ export function chooseCalendarView(view: CalendarView): void {
   cache.write(viewKey, view);
 }
 
-/** For so many days ahead, My sessions fetches all that I lead. */
-export const comingDays = 35;
+const comingDays = 35;
+
+/** For these days, My sessions always fetches all that I lead. */
+export function comingWeeks(today: string): DateRange {
+  const { from, to } = weekOf(today);
+  return { from, to: addDays(to, comingDays) };
+}
 
 /** The id of my first session beyond those days. It is asked for only when they hold none. */
 export const distantSession = defineResource({
@@ -36,6 +43,11 @@ export const distantSession = defineResource({
     return first?.id ?? null;
   },
 });
+
+export async function refreshMyCalendar(day: string, today: string): Promise<void> {
+  distantSession.invalidate();
+  await Promise.all([monthPageOf(day), comingWeeks(today)].map(selections.refresh));
+}
 
 export function updateDistantSession(sessions: Session[] | undefined): void {
   const concernsMe = ({ id, coachId }: Session): boolean =>

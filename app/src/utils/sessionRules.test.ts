@@ -1,5 +1,5 @@
 import { aSession, hugo, maja } from '../../test/records';
-import { canTake, isMineToChange, nextToLead, workloadOf } from './sessionRules';
+import { canTake, comingAfter, isMineToChange, workloadOf } from './sessionRules';
 
 const start = Date.parse(aSession().start);
 const before = start - 60_000;
@@ -31,7 +31,7 @@ test('a workload counts 23:30–00:30 as an hour, and nothing that is cancelled'
   expect(workloadOf(sessions)).toEqual({ count: 2, minutes: 105 });
 });
 
-test('the next session lies after the chosen day if one does, and is neither over nor cancelled', () => {
+test('coming sessions lie after the chosen day if any do, and are neither over nor cancelled', () => {
   const [over, cancelled, soon, later] = ['11', '13', '14', '20'].map((day) =>
     aSession({
       date: `2027-01-${day}`,
@@ -40,8 +40,9 @@ test('the next session lies after the chosen day if one does, and is neither ove
     }),
   );
   const sessions = [over, cancelled, soon, later];
-  expect(nextToLead(sessions, '2027-01-01', start)).toBe(soon);
-  expect(nextToLead(sessions, '2027-01-15', start)).toBe(later);
-  expect(nextToLead(sessions, '2027-01-25', start)).toBe(soon);
-  expect(nextToLead([over, cancelled], '2027-01-12', start)).toBeUndefined();
+  expect(comingAfter(sessions, '2027-01-01', start)).toEqual([soon, later]);
+  expect(comingAfter(sessions, '2027-01-14', start)).toEqual([later]);
+  expect(comingAfter(sessions, '2027-01-20', start)).toEqual([]);
+  expect(comingAfter(sessions, '2027-01-25', start)).toEqual([soon, later]);
+  expect(comingAfter([over, cancelled], '2027-01-12', start)).toEqual([]);
 });

@@ -66,10 +66,10 @@ export function workloadOf(sessions: Session[]): { count: number; minutes: numbe
   };
 }
 
-/** Of sessions in order of start: the first still to lead after the day, or else the first at all. */
-export function nextToLead(sessions: Session[], day: string, now: number): Session | undefined {
+/** Those still to lead after the day. From a day beyond the last of them, all are. */
+export function comingAfter(sessions: Session[], day: string, now: number): Session[] {
   const ahead = sessions.filter((session) => isStillToLead(session, now));
-  return ahead.find(({ date }) => date > day) ?? ahead[0];
+  return ahead.some(({ date }) => date >= day) ? ahead.filter(({ date }) => date > day) : ahead;
 }
 
 /** Instants are in UTC, so they sort as text. */

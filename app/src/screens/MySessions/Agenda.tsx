@@ -1,54 +1,63 @@
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { Activity, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, SectionTitle, Text, TextLink } from '@/components/common';
-import type { DayAgenda } from '@/hooks/schedule/useMyCalendar';
-import { useDateWords } from '@/hooks/time/useDateWords';
+import { Blank, Text } from '@/components/common';
+import { Loaded } from '@/components/features/frame';
+import { useDirectory } from '@/hooks/common/useDirectory';
+import { type DayAgenda, useAgenda } from '@/hooks/schedule/useAgenda';
 import { useNow } from '@/hooks/time/useNow';
 import { isStillToLead } from '@/utils/sessionRules';
 import { AgendaCard } from './AgendaCard';
+import { ComingSessions } from './ComingSessions';
+import { DayAtMyGyms } from './DayAtMyGyms';
+import type { PageProps } from './MonthPages';
 
 interface Props extends DayAgenda {
   day: string;
   today: string;
-  onPickDay: (day: string) => void;
 }
 
-function WhatIsNext({ next, today, onPickDay }: Omit<Props, 'sessions' | 'day'>): ReactNode {
+function NothingAhead({ day }: { day: string }): ReactElement {
   const { t } = useTranslation();
-  const words = useDateWords();
+  const { adminGyms } = useDirectory();
 
-  if (next === undefined) return null;
-  if (next === null)
-    return (
-      <Blank icon="sessions-fill" title={t('mySessions.none')} text={t('mySessions.noneHint')} />
-    );
+  if (adminGyms.length > 0) return <DayAtMyGyms gyms={adminGyms} day={day} />;
   return (
-    <>
-      <SectionTitle
-        title={t('mySessions.next')}
-        detail={words.day(next.date, today)}
-        action={<TextLink label={t('mySessions.showDay')} onPress={() => onPickDay(next.date)} />}
-      />
-      <AgendaCard key={next.id} session={next} />
-    </>
+    <Blank icon="sessions-fill" title={t('mySessions.none')} text={t('mySessions.noneHint')} />
   );
 }
 
-/** The cards of one day. An empty day, or a today that is done, also shows what comes next. */
-export function Agenda({ sessions, day, ...ahead }: Props): ReactNode {
+const Cards = memo(function Cards({
+  sessions,
+  coming,
+  nothingAhead,
+  day,
+  today,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const empty = sessions.length === 0;
-  const doneForToday =
-    day === ahead.today && !sessions.some((session) => isStillToLead(session, now));
+  const doneForToday = day === today && !sessions.some((session) => isStillToLead(session, now));
 
   return (
     <>
       {sessions.map((session) => (
         <AgendaCard key={session.id} session={session} />
       ))}
-      {empty && ahead.next !== null && <Text tone="muted">{t('mySessions.freeDay')}</Text>}
-      {(empty || doneForToday) && <WhatIsNext {...ahead} />}
+      {empty && !nothingAhead && <Text tone="muted">{t('mySessions.freeDay')}</Text>}
+      {(empty || doneForToday) && nothingAhead && <NothingAhead day={day} />}
+      {coming.length > 0 && <ComingSessions sessions={coming} day={day} today={today} />}
     </>
   );
-}
+}, isEqual);
+
+/** The cards of one day, and what comes after it. */
+export const Agenda = memo(function Agenda({ day, today, mode }: PageProps): ReactElement {
+  const agenda = useAgenda(day, today);
+
+  return (
+    <Activity mode={mode}>
+      <Loaded query={agenda}>{(shown) => <Cards {...shown} day={day} today={today} />}</Loaded>
+    </Activity>
+  );
+});

@@ -1,16 +1,22 @@
-import type { Session } from '@inhopp/contract/sessions';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Stack, Text } from '@/components/common';
 import { useDateWords } from '@/hooks/time/useDateWords';
+import { comingWeeks } from '@/store/myCalendar';
+import { useMySessions } from '@/store/sessions';
 import { useMe } from '@/store/signIn';
+import { isWithin, weekOf } from '@/utils/days';
 import { firstName } from '@/utils/firstName';
 import { workloadOf } from '@/utils/sessionRules';
 
-export function Greeting({ thisWeek }: { thisWeek: Session[] | undefined }): ReactElement {
+export const Greeting = memo(function Greeting({ today }: { today: string }): ReactElement {
   const { t } = useTranslation();
   const words = useDateWords();
   const { name } = useMe();
+  const week = weekOf(today);
+  const thisWeek = useMySessions(comingWeeks(today)).data?.filter(({ date }) =>
+    isWithin(date, week),
+  );
   const { count, minutes } = workloadOf(thisWeek ?? []);
 
   return (
@@ -25,4 +31,4 @@ export function Greeting({ thisWeek }: { thisWeek: Session[] | undefined }): Rea
       </Caption>
     </Stack>
   );
-}
+});

@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, TextLink } from '@/components/common';
-import { Loaded, Page } from '@/components/features/frame';
+import { Page } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
 import { AwayPill } from '@/components/features/schedule/AwayPill';
 import { DayTitle } from '@/components/features/schedule/DayTitle';
-import { useMyCalendar } from '@/hooks/schedule/useMyCalendar';
+import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useToday } from '@/hooks/time/useNow';
 import type { RouteProps } from '@/navigation/types';
 import { useResource } from '@/store/loader';
+import { refreshMyCalendar } from '@/store/myCalendar';
 import { invalidateOpenings } from '@/store/openings';
 import { timeAway } from '@/store/timeAway';
 import { isWithin } from '@/utils/days';
@@ -16,24 +17,36 @@ import { Agenda } from './Agenda';
 import { AttentionCard } from './AttentionCard';
 import { GettingStartedCard } from './GettingStartedCard';
 import { Greeting } from './Greeting';
+import { MonthPages } from './MonthPages';
 import { MyCalendar } from './MyCalendar';
 import { OpeningsCard } from './OpeningsCard';
 import { OwnPasswordCard } from './OwnPasswordCard';
+
+const Callouts = memo(function Callouts(): ReactElement {
+  return (
+    <>
+      <OwnPasswordCard />
+      <GettingStartedCard />
+      <AttentionCard />
+      <OpeningsCard />
+    </>
+  );
+});
 
 export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const day = route.params?.date ?? today;
-  const { onPage, thisWeek, agenda } = useMyCalendar(day, today);
   const away = useResource(timeAway).data?.some((period) => isWithin(day, period));
 
   // Today is no fixed date, so that the calendar moves on at midnight.
-  const pick = (date: string): void =>
-    navigation.setParams({ date: date === today ? undefined : date });
+  const pick = useStableCallback((date: string) =>
+    navigation.setParams({ date: date === today ? undefined : date }),
+  );
 
   function refresh(): Promise<void> {
     invalidateOpenings();
-    return agenda.refresh();
+    return refreshMyCalendar(day, today);
   }
 
   return (
@@ -41,16 +54,13 @@ export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>
       onRefresh={refresh}
       header={
         <Row>
-          <Greeting thisWeek={thisWeek} />
+          <Greeting today={today} />
           <Bell />
         </Row>
       }
     >
-      <OwnPasswordCard />
-      <GettingStartedCard />
-      <AttentionCard />
-      <OpeningsCard />
-      <MyCalendar day={day} today={today} sessions={onPage} onPick={pick} />
+      <Callouts />
+      <MyCalendar day={day} today={today} onPick={pick} />
       <DayTitle
         day={day}
         today={today}
@@ -66,9 +76,9 @@ export function MySessionsScreen({ route, navigation }: RouteProps<'MySessions'>
           )
         }
       />
-      <Loaded query={agenda}>
-        {(shown) => <Agenda {...shown} day={day} today={today} onPickDay={pick} />}
-      </Loaded>
+      <MonthPages day={day} today={today}>
+        {(page) => <Agenda {...page} />}
+      </MonthPages>
     </Page>
   );
 }

@@ -17,8 +17,8 @@ function useSelection(selection: Selection | null): QueryResult<Session[]> {
 }
 
 /** By start, cancelled ones too. */
-export const useMySessions = ({ from, to }: DateRange): QueryResult<Session[]> =>
-  useSelection({ from, to });
+export const useMySessions = (days: DateRange | null): QueryResult<Session[]> =>
+  useSelection(days && { from: days.from, to: days.to });
 
 /** By start, cancelled ones too. */
 export const useGymSessions = (

@@ -8,6 +8,7 @@ import { styles } from './styles';
 
 interface Props extends RowContentProps {
   onPress?: () => void;
+  onPressIn?: () => void;
   /** Turn off for a row that acts at once and opens nothing. */
   chevron?: boolean;
   busy?: boolean;
@@ -16,6 +17,7 @@ interface Props extends RowContentProps {
 
 export function ListRow({
   onPress,
+  onPressIn,
   chevron = true,
   busy,
   disabled,
@@ -25,7 +27,13 @@ export function ListRow({
   if (!onPress) return <View style={styles.row}>{row}</View>;
 
   return (
-    <Tappable aria-busy={busy} disabled={disabled || busy} onPress={onPress} style={styles.row}>
+    <Tappable
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPressIn={onPressIn}
+      onPress={onPress}
+      style={styles.row}
+    >
       {row}
       {busy ? (
         <ActivityIndicator aria-hidden color={colors.muted} />

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactElement, type ReactNode } from 'react';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { colors, spacing } from '@/theme';
 
@@ -11,6 +11,7 @@ function Day({ date }: { date?: DateData }): ReactNode {
   return date && use(DayDrawer)(date.dateString);
 }
 
+const Weeks = memo(Calendar);
 const NoHeader = (): null => null;
 const theme = { calendarBackground: colors.surface, weekVerticalMargin: spacing.none };
 const unpadded = { paddingLeft: spacing.none, paddingRight: spacing.none };
@@ -18,7 +19,7 @@ const unpadded = { paddingLeft: spacing.none, paddingRight: spacing.none };
 export function Grid({ month, drawDay }: { month: string; drawDay: DrawDay }): ReactElement {
   return (
     <DayDrawer value={drawDay}>
-      <Calendar
+      <Weeks
         // Turning the same calendar would announce the month in English.
         key={month}
         current={month}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { daysOf, weekOf } from '@/utils/days';
 import { Caption } from '../Caption';
@@ -9,7 +9,7 @@ export const MonthDays = deferred(async () => (await import('./Grid')).Grid);
 
 const anyWeek = daysOf(weekOf('2024-01-01'));
 
-export function WeekdayNames(): ReactElement {
+export const WeekdayNames = memo(function WeekdayNames(): ReactElement {
   const words = useDateWords();
 
   return (
@@ -21,4 +21,4 @@ export function WeekdayNames(): ReactElement {
       ))}
     </Row>
   );
-}
+});

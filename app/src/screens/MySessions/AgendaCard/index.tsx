@@ -1,5 +1,5 @@
 import type { Session } from '@inhopp/contract/sessions';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlockBar, Caption, Card, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
 import { LeadButton } from '@/components/features/schedule/LeadButton';
@@ -7,19 +7,25 @@ import { StatusPill } from '@/components/features/schedule/StatusPill';
 import { useTimeToLead } from '@/hooks/lead/useTimeToLead';
 import { useOpenSession } from '@/hooks/navigation/useOpenSession';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
+import { useNow } from '@/hooks/time/useNow';
 import { usePlanSummary } from '@/store/plans';
 import { dotted } from '@/utils/dotted';
-import { isCancelled } from '@/utils/sessionRules';
+import { hasEnded, isCancelled } from '@/utils/sessionRules';
 import { Countdown } from './Countdown';
 
 /** One of my own sessions, with its plan. */
-export function AgendaCard({ session }: { session: Session }): ReactElement {
+export const AgendaCard = memo(function AgendaCard({
+  session,
+}: {
+  session: Session;
+}): ReactElement {
   const { t } = useTranslation();
   const open = useOpenSession();
   const { concept, hours, place } = useSessionWords()(session);
   const plan = usePlanSummary(session);
   const { swap } = session;
   const cancelled = isCancelled(session);
+  const ended = hasEnded(session, useNow());
   const leadable = useTimeToLead(session);
 
   return (
@@ -42,7 +48,7 @@ export function AgendaCard({ session }: { session: Session }): ReactElement {
         </Stack>
       </Row>
       {!cancelled && plan && <BlockBar minutes={plan.blockMinutes} />}
-      {!cancelled && (
+      {!cancelled && (plan || !ended) && (
         <Row gap="sm" justify="between" wrap>
           {plan ? (
             <Caption numberOfLines={3}>
@@ -61,4 +67,4 @@ export function AgendaCard({ session }: { session: Session }): ReactElement {
       )}
     </Card>
   );
-}
+});

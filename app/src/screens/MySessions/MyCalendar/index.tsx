@@ -1,55 +1,57 @@
-import type { Session } from '@inhopp/contract/sessions';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Caption,
   Card,
   IconButton,
-  MonthDays,
   Row,
   Segments,
   Stack,
   Text,
   WeekdayNames,
 } from '@/components/common';
+import { useStableCallback } from '@/hooks/common/useStableCallback';
 import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { chooseCalendarView, useCalendarView } from '@/store/myCalendar';
-import { turnPage } from '@/utils/calendarPages';
-import { daysOf, firstOfMonth, weekOf } from '@/utils/days';
-import { RoundDay } from './RoundDay';
+import { type CalendarView, turnPage } from '@/utils/calendarPages';
+import { MonthPages } from '../MonthPages';
+import { MonthPage } from './MonthPage';
 import { styles } from './styles';
+import type { CalendarProps } from './useDrawDay';
 import { useSideSwipe } from './useSideSwipe';
+import { WeekPage } from './WeekPage';
 
 const views = ['week', 'month'] as const;
 
-interface Props {
-  day: string;
-  today: string;
-  /** Each gets a dot in its concept's colour. */
-  sessions: Session[];
-  onPick: (day: string) => void;
-}
+const ViewChoice = memo(function ViewChoice({ view }: { view: CalendarView }): ReactElement {
+  const { t } = useTranslation();
 
-export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElement {
+  return (
+    <Segments
+      label={t('mySessions.view')}
+      options={views.map((value) => ({ value, label: t(`mySessions.${value}.name`) }))}
+      value={view}
+      onChange={chooseCalendarView}
+      style={styles.views}
+    />
+  );
+});
+
+export const MyCalendar = memo(function MyCalendar({
+  day,
+  today,
+  onPick,
+}: CalendarProps): ReactElement {
   const { t } = useTranslation();
   const words = useDateWords();
   const { view } = useCalendarView();
   const narrow = useNarrowLayout();
-  const week = weekOf(day);
   const turn = (step: 1 | -1): void => onPick(turnPage(day, view, step, today));
+  const turnBack = useStableCallback(() => turn(-1));
+  const turnForward = useStableCallback(() => turn(1));
   const swipe = useSideSwipe(turn);
-
-  const drawDay = (date: string): ReactElement => (
-    <RoundDay
-      day={date}
-      selected={date === day}
-      isToday={date === today}
-      sessions={sessions.filter((session) => session.date === date)}
-      onPress={() => onPick(date)}
-    />
-  );
 
   return (
     <Card padding={narrow ? 'xs' : 'sm'} gap="none">
@@ -60,7 +62,7 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
             hue="grey"
             icon="chevron-left"
             label={t(`mySessions.${view}.previous`)}
-            onPress={() => turn(-1)}
+            onPress={turnBack}
           />
           <Stack gap="none" align="center" style={styles.pageName}>
             <Text variant="heading" heading={2} aria-live="polite">
@@ -73,31 +75,21 @@ export function MyCalendar({ day, today, sessions, onPick }: Props): ReactElemen
             hue="grey"
             icon="chevron-right"
             label={t(`mySessions.${view}.next`)}
-            onPress={() => turn(1)}
+            onPress={turnForward}
           />
         </Row>
-        <Segments
-          label={t('mySessions.view')}
-          options={views.map((value) => ({ value, label: t(`mySessions.${value}.name`) }))}
-          value={view}
-          onChange={chooseCalendarView}
-          style={styles.views}
-        />
+        <ViewChoice view={view} />
       </Row>
       <WeekdayNames />
       <View role="radiogroup" aria-label={t('common.pickDay')} {...swipe}>
         {view === 'week' ? (
-          <Row gap="none">
-            {daysOf(week).map((date) => (
-              <View key={date} style={styles.column}>
-                {drawDay(date)}
-              </View>
-            ))}
-          </Row>
+          <WeekPage day={day} today={today} onPick={onPick} />
         ) : (
-          <MonthDays month={firstOfMonth(day)} drawDay={drawDay} />
+          <MonthPages day={day} today={today}>
+            {(page) => <MonthPage {...page} onPick={onPick} />}
+          </MonthPages>
         )}
       </View>
     </Card>
   );
-}
+});

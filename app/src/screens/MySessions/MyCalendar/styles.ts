@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { centred, colors, hues, radii, sizes, spacing } from '@/theme';
+import { centred, colors, hues, radii, sizes, spacing, stylesFor } from '@/theme';
 
 export const styles = StyleSheet.create({
   header: { rowGap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
@@ -31,4 +31,7 @@ export const styles = StyleSheet.create({
   selected: { backgroundColor: hues.blue.fill },
   dots: { position: 'absolute', bottom: spacing.xs },
   dot: { width: sizes.dot, height: sizes.dot, borderRadius: radii.round },
+  whiteDot: { backgroundColor: colors.inverse },
 });
+
+export const dotColors = stylesFor(hues, ({ bright }) => ({ backgroundColor: bright }));
