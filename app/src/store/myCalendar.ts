@@ -46,6 +46,8 @@ export const distantSession = defineResource({
 
 export async function refreshMyCalendar(day: string, today: string): Promise<void> {
   distantSession.invalidate();
+  // An admin may be looking at the gyms' day.
+  selections.invalidate(({ gymId }) => !!gymId);
   await Promise.all([monthPageOf(day), comingWeeks(today)].map(selections.refresh));
 }
 

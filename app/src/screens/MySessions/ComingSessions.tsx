@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, SectionTitle, TextLink } from '@/components/common';
 import { useSessionWords } from '@/hooks/schedule/useSessionWords';
 import { useDateWords } from '@/hooks/time/useDateWords';
+import { usePlanSummary } from '@/store/plans';
 import { dotted } from '@/utils/dotted';
 import { BriefRow } from './BriefRow';
 
@@ -16,10 +17,23 @@ interface Props {
 
 const shownAtFirst = 5;
 
+function ComingRow({ session, today }: { session: Session; today: string }): ReactElement {
+  const words = useDateWords();
+  const { concept, hours, place } = useSessionWords()(session);
+  const plan = usePlanSummary(session);
+
+  return (
+    <BriefRow
+      session={session}
+      concept={concept}
+      title={dotted(words.day(session.date, today), hours)}
+      detail={dotted(concept.name, place) + (plan ? `\n${plan.title}` : '')}
+    />
+  );
+}
+
 export function ComingSessions({ sessions, day, today }: Props): ReactElement {
   const { t } = useTranslation();
-  const words = useDateWords();
-  const describe = useSessionWords();
   const [unfoldedOn, setUnfoldedOn] = useState<string>();
   const shown = unfoldedOn === day ? sessions : sessions.slice(0, shownAtFirst);
 
@@ -27,19 +41,10 @@ export function ComingSessions({ sessions, day, today }: Props): ReactElement {
     <>
       <SectionTitle title={t('mySessions.coming')} />
       <ListCard animated>
-        {shown.map((session, index) => {
-          const { concept, hours, place } = describe(session);
-          return (
-            <BriefRow
-              // By place, so that another day reuses the rows.
-              key={index}
-              session={session}
-              concept={concept}
-              title={dotted(words.day(session.date, today), hours)}
-              detail={dotted(concept.name, place)}
-            />
-          );
-        })}
+        {shown.map((session, index) => (
+          // By place, so that another day reuses the rows.
+          <ComingRow key={index} session={session} today={today} />
+        ))}
       </ListCard>
       {shown.length < sessions.length && (
         <TextLink
