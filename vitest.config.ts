@@ -1,5 +1,18 @@
-import { availableParallelism } from 'node:os';
+import { sortBy } from 'es-toolkit';
 import { defaultExclude, defineConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
+
+const SLOW = /faults\/kill|junk|everyRoute|backup|cli\.test|embedded\.test/;
+
+/** Starts the slowest files first, so that no core waits for one of them at the end. */
+class SlowestFirst extends BaseSequencer {
+  override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
+    return sortBy(await super.sort(files), [
+      ({ project }) => project.name,
+      ({ moduleId }) => !SLOW.test(moduleId),
+    ]);
+  }
+}
 
 const named = (suffix: string): string => `{server,contract}/**/*.${suffix}.ts`;
 
@@ -8,8 +21,7 @@ export default defineConfig({
     globalSetup: ['dev/vitestCertificate.ts', 'dev/vitestScratch.ts'],
     // A worker loads the server's modules once, and not for each file.
     isolate: false,
-    // Many tests wait for a timer or another process.
-    maxWorkers: availableParallelism() + 1,
+    sequence: { sequencer: SlowestFirst },
     restoreMocks: true,
     testTimeout: 120_000,
     hookTimeout: 180_000,

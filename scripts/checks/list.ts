@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 export interface Tally {
   passed: number;
   failed: number;
@@ -39,7 +41,14 @@ export const CHECKS: Check[] = [
 function serverSuite(name: string, project: string, quick: boolean): Suite {
   const report = `${project}.json`;
   const reporters = `--reporter=default --reporter=json --outputFile=${REPORTS}/${report}`;
-  return { name, command: `vitest run --project ${project} ${reporters}`, report, quick };
+  // Many tests wait for a timer or another process.
+  const workers = `--maxWorkers ${availableParallelism() + 1}`;
+  return {
+    name,
+    command: `vitest run --project ${project} ${workers} ${reporters}`,
+    report,
+    quick,
+  };
 }
 
 /** Each uses every core, so they take turns. */

@@ -221,7 +221,9 @@ describe('stepping in and giving away', () => {
     const weeks = await addSeries({ coachId: anna.id });
     await pass(weeks[0], anna, bo);
     await ask(anna, weeks[1]);
-    const saved = await save(['Wed;07:00-08:00;Yoga;Sal 2;'], { remove: [weeks[0].seriesId] });
+    const yoga = ['Wed;07:00-08:00;Yoga;Sal 2;'];
+    await save(yoga);
+    const saved = await save(yoga, { remove: [weeks[0].seriesId] });
     expect(saved).toMatchObject({ removed: 3 });
     await admin.delete(batch(saved));
     await take(cia, weeks[1]);
@@ -334,9 +336,10 @@ test('after random calls, every figure agrees with a count of their answers', as
 
   const query = new URLSearchParams(periods[0]);
   const [summary, sessions] = await readXlsxFile(await admin.get(`/admin/hours.xlsx?${query}`));
+  for (const figure of figureNames.keys())
+    expect(sumBy(coaches, ({ id }) => count(id, periods[0])[figure])).toBeGreaterThan(0);
   for (const coach of coaches) {
     const counted = count(coach.id, periods[0]);
-    expect(counted[0]).toBeGreaterThan(0);
     const row = summary.data.find(([name]) => name === coach.name);
     expect([2, 3, 6, 7, 8].map((column) => row[column])).toEqual(counted);
     const own = sessions.data.filter((cells) => cells[4] === coach.name);

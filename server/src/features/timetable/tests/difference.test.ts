@@ -447,6 +447,8 @@ test('neither an undo nor a new regular coach changes who has stepped in for who
     );
   const before = await formerCoaches();
   expect(before).toContainEqual([team.anna.id]);
+  // A week with an open request would come back without its coach.
+  await team.anna.delete(`/sessions/${mondays[2].id}/swap`);
   await admin.delete(team.batch(await team.save([yoga], { remove: [mondays[0].seriesId] })));
   await admin.delete(
     team.batch(await team.save([`${day(0)};18-19;Spinning;Sal 1;Cia Cederberg`], apply)),
