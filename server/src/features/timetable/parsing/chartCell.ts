@@ -26,7 +26,10 @@ export const chartRoles = [
 ] as const;
 
 const divider =
-  /[()[\]|•·;]|,(?!\d)| [-–—/@] | (?=(?:with|med|w\/) \p{Lu})|(?<=\p{L}{4}) (?=\d+ ?min)|(?<=\d ?min)\b/u;
+  /[()[\]|•·;]| [-–—/@] | (?=(?:with|med|w\/) \p{Lu})|(?<=\p{L}{4}) (?=\d+ ?min)|(?<=\d ?min)\b/u;
+const comma = /,(?!\d)/;
+const conjunction = / (&|och|and) /;
+const mostPartsOfName = 4;
 const bareRange =
   /((?:^|\bkl\.? ?|\b(?=\d\d[0-5][05] ?[-–] ?\d\d[0-5][05]))\d{1,4} ?[-–] ?\d{1,4})(?!\d| ?(?:år|y(?:ea)?rs))/i;
 const withCoach = /^(with|med|w\/) (?=\p{Lu})/u;
@@ -60,13 +63,31 @@ function apartFromCoach(text: string, known: KnownNames): string[] {
   return rest && name && isCoach(name) && !isCoach(text) ? [rest, name] : [text];
 }
 
+/** Commas divide, but not in a known concept or in a name that is a list: "Legs, bums & tums". */
+function splitAtCommas(text: string, known: KnownNames): string[] {
+  const pieces = text.split(comma).flatMap((piece) => piece.trim() || []);
+  const isList = ([first = '', ...rest]: string[]): boolean =>
+    (conjunction.test(rest.at(-1) ?? '') ||
+      (rest.length > 1 && rest.every((piece) => /^\p{Ll}/u.test(piece)))) &&
+    [first, ...rest].every((piece) => !roleOf(piece, known));
+
+  for (let count = Math.min(pieces.length, mostPartsOfName); count > 1; count--) {
+    const parts = pieces.slice(0, count);
+    const name = parts.join(', ');
+    if (known.concept.has(nameKey(name)) || isList(parts)) return [name, ...pieces.slice(count)];
+  }
+  return pieces;
+}
+
 /** "18:00-19:00 Yoga (Anna)" has three parts, on one line or several. A tick has none. */
 export const partsOf = (cell: string, known: KnownNames): Part[] =>
   cell
     .split('\n')
     .flatMap((line) => line.split(timeInText.test(line) ? timeInText : bareRange))
     .flatMap((piece) =>
-      readTimes(piece) || known.concept.has(nameKey(piece)) ? piece : piece.split(divider),
+      readTimes(piece) || known.concept.has(nameKey(piece))
+        ? piece
+        : piece.split(divider).flatMap((text) => splitAtCommas(text, known)),
     )
     .map((piece) => piece.replace(/^[\s,:/–—-]+|^\*+(?=[^ *])|[\s,:*/–—-]+$/g, ''))
     .filter((text) => text && !tick.test(text))

@@ -203,6 +203,16 @@ test('a second name that few classes have is asked about, and not taken for a co
   ]);
 });
 
+test('a class whose name is a list keeps all of it', async () => {
+  const cells = 'Rygg, mage och rumpa, Alva;Mage, rumpa, lår (Bo);Legs, Bums & Tums;Box, Cia';
+  expect(await readBriefly(['Tid;Mån;Tis;Ons;Tors', `18-19;${cells}`])).toEqual([
+    '1 18:00-19:00 Rygg, mage och rumpa||Alva',
+    '2 18:00-19:00 Mage, rumpa, lår||Bo',
+    '3 18:00-19:00 Legs, Bums & Tums',
+    '4 18:00-19:00 Box||Cia',
+  ]);
+});
+
 test("a slot's number is not its start", async () => {
   expect(await readBriefly(['Slot,Time,Mon,Tue', '9,17-18,Box,'])).toEqual(['1 17:00-18:00 Box']);
 });
