@@ -45,7 +45,7 @@ export type SwapCard = z.infer<typeof swapCardSchema>;
 const candidateSchema = z
   .object({
     userId: id,
-    away: z.boolean(),
+    away: z.boolean().describe('A colleague who gave away another session at that time is too'),
     usuallyBusy: z.boolean().describe('It overlaps a busy part of their usual week'),
     atGymUntil: instant.nullable().describe('They lead a session at that gym just before'),
     atGymFrom: instant.nullable().describe('They lead a session at that gym just after'),

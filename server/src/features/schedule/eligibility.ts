@@ -32,6 +32,11 @@ export const isAway = sql`exists (
   select from time_away a
   where a.user_id = u.id and s.local_date between a.first_day and a.last_day)`;
 
+/** Away, or out of another session at that time: free, but hardly available. */
+const isExcused = sql`(${isAway} or exists (
+  select from sessions o
+  where o.former_coach_ids <> '{}' and o.former_coach_ids @> array[u.id] and ${isNear(0)}))`;
+
 /** `s` overlaps a busy part of the user's usual week, on its own day or past midnight. */
 export const usuallyBusy = sql`exists (
   select from busy_parts busy, gyms here, lateral (
@@ -52,7 +57,7 @@ const adjacentMinutes = 45;
 const adjacentSessions = sql`sessions o where ${leadsNear(adjacentMinutes)} and o.gym_id = s.gym_id`;
 
 const candidateColumns = sql`
-  ${isAway} as away, ${usuallyBusy} as "usuallyBusy",
+  ${usuallyBusy} as "usuallyBusy",
   (select iso(o.ends_at) from ${adjacentSessions} and o.starts_at < s.starts_at
     order by o.starts_at desc limit 1) as "atGymUntil",
   (select iso(o.starts_at) from ${adjacentSessions} and o.starts_at > s.starts_at
@@ -62,13 +67,13 @@ const candidateColumns = sql`
 export const candidateList = (chainId: string): Sql => sql`(
   select coalesce(json_agg(c order by away, "usuallyBusy", coalesce("atGymUntil", "atGymFrom"), "userId"), '[]')
   from (
-    select u.id as "userId", ${candidateColumns}
+    select u.id as "userId", ${isExcused} as away, ${candidateColumns}
     from users u where u.chain_id = ${chainId} and ${isEligible}
   ) c)`;
 
 /** Those who are chosen by name are asked even when they are away or usually busy. */
 export const isToBeAsked = sql`${isEligible} and not ${hasDeclined} and (
-  ${isChosen} or (${isForEveryone} and not ${isAway} and not ${usuallyBusy}))`;
+  ${isChosen} or (${isForEveryone} and not ${isExcused} and not ${usuallyBusy}))`;
 
 /** Looks up whom to ask about each session. It stops when it has found `atMost`. */
 export async function coachesToAsk(
@@ -110,7 +115,7 @@ export async function whyUnfit(
 
 export function openingsFor(db: Queries, caller: Member, withDeclined = false): Promise<Opening[]> {
   return db.all(prepared`
-    select s.record as session, ${hasDeclined} as declined, ${candidateColumns}
+    select s.record as session, ${hasDeclined} as declined, ${isAway} as away, ${candidateColumns}
     from sessions s join users u on u.id = ${caller.id} and ${isQualified}
     where s.gym_id = any(${caller.gymIds}) and ${uncovered} and ${notStarted}
       and (${isForEveryone} or ${isChosen})

@@ -132,6 +132,10 @@ test('a coach who has got out of a session is not asked about another at that ti
 
   expect(await inbox(anna)).toEqual(['assigned', 'swap_taken']);
   expect(await cia.get(`/sessions/${cias.id}/swap`)).toMatchObject({ taggedUserIds: [eva.id] });
+
+  await take(eva, cias);
+  expect(await ask(eva, cias)).toMatchObject({ taggedUserIds: [cia.id] });
+  expect(await anna.get('/me/openings')).toMatchObject([{ session: { id: cias.id }, away: false }]);
 });
 
 describe('a repeated ask', () => {
