@@ -57,6 +57,18 @@ test('Acceptance 6: of two who take a card at once, one wins and the other is to
   }
 });
 
+test('the thanks for a take leave Undo in view', async ({ gym, openAs }) => {
+  const { maja, omar, session, channel } = await staffedSession(gym);
+  await maja.api(`POST /sessions/${session.id}/swap`, {});
+  const page = await openAs(omar, channel);
+
+  await page.getByRole('button', { name: 'Take it' }).click();
+
+  const toast = await page.getByRole('status').filter({ hasText: 'is yours' }).boundingBox();
+  const undo = await page.getByRole('button', { name: 'Undo' }).boundingBox();
+  expect(toast!.y + toast!.height).toBeLessThanOrEqual(undo!.y);
+});
+
 test('a card follows its session, in the gym’s time, and opens it', async ({ gym, openAs }) => {
   const { maja, omar, session, channel } = await staffedSession(gym);
   const page = await openAs(omar, channel, { timezone: 'America/New_York' });

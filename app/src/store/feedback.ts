@@ -10,6 +10,8 @@ interface ShownToast extends ToastExtras {
   id: number;
   kind: 'success' | 'error' | 'info';
   text: string;
+  /** The top of the button that it answers, from the top of the window. */
+  above?: number;
 }
 
 interface Question {
@@ -32,6 +34,7 @@ export const useFeedback = create<Feedback>(() => ({}));
 
 let toastsShown = 0;
 let toastTimer: ReturnType<typeof setTimeout> | undefined;
+let pressedTop: number | undefined;
 let showHeldToast: (() => void) | undefined;
 let settleQuestion: ((confirmed: boolean) => void) | undefined;
 
@@ -53,7 +56,10 @@ const toastOf =
       dismissToast,
       kind === 'error' || extras.action ? timing.longToast : timing.toast,
     );
-    useFeedback.setState({ toast: { id: ++toastsShown, kind, text, ...extras } });
+    useFeedback.setState({
+      toast: { id: ++toastsShown, kind, text, above: pressedTop, ...extras },
+    });
+    pressedTop = undefined;
   };
 
 /** One is shown at a time, and a new one replaces it. */
@@ -62,6 +68,11 @@ export const toast = {
   error: toastOf('error'),
   info: toastOf('info'),
 };
+
+/** Keeps the next toast off a button that was just pressed, since Undo takes its place. */
+export function keepToastAbove(top: number | undefined): void {
+  pressedTop = top;
+}
 
 /** Holds toasts back until the returned function is called, which shows the last of them. */
 export function enterFullScreen(): () => void {

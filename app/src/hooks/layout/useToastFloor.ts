@@ -3,6 +3,9 @@ import { create } from 'zustand';
 
 type Surface = 'page' | 'sheet';
 
+/** A toast of three lines, with its margins. */
+export const roomForToast = 112;
+
 interface Floor {
   id: string;
   surface: Surface;

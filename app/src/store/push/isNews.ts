@@ -1,3 +1,4 @@
+import { askKinds } from '@inhopp/contract/noticePath';
 import type { PushSubject } from '@inhopp/contract/notifications';
 import { useFeedback } from '../feedback';
 import { currentUser } from '../signIn';
@@ -14,5 +15,6 @@ export function isNews(
   const { kind, actorId, session } = subject.notice;
   // A swap's card stands in its concept's channel, which has the concept's id.
   if (kind === 'tagged' && session?.conceptId === openChannel) return false;
+  if (askKinds.includes(kind) && screen?.name === 'Openings') return false;
   return actorId !== currentUser()?.id && screen?.name !== 'Inbox';
 }

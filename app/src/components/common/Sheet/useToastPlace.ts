@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { useSetToastFloor } from '@/hooks/layout/useToastFloor';
+import { roomForToast, useSetToastFloor } from '@/hooks/layout/useToastFloor';
 
 type Part = 'stage' | 'panel' | 'footer';
 
@@ -9,9 +9,6 @@ interface Position {
   bottom: number;
   centred: boolean;
 }
-
-// A toast of three lines, with its margins.
-const roomForToast = 112;
 
 /**
  * Puts toasts above a sheet or, where it leaves no room, over the end of its content. Returns the

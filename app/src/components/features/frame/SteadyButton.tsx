@@ -1,6 +1,7 @@
 import { type ComponentProps, type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStillness } from '@/hooks/layout/useStillness';
+import { keepToastAbove } from '@/store/feedback';
 import { sizes } from '@/theme';
 import { OnlineButton } from './OnlineButton';
 
@@ -16,9 +17,15 @@ export function SteadyButton({ subject, wide, onPress, style, ...button }: Props
   const view = useRef<View>(null);
   const { still, isStillNow } = useStillness(view, subject);
 
+  function press(): void {
+    if (!isStillNow()) return;
+    keepToastAbove(view.current?.getBoundingClientRect().top);
+    onPress();
+  }
+
   return (
     <View ref={view} style={[button.compact && !wide && styles.inRow, style]}>
-      <OnlineButton {...button} paused={!still} onPress={() => isStillNow() && onPress()} />
+      <OnlineButton {...button} paused={!still} onPress={press} />
     </View>
   );
 }

@@ -4,22 +4,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast } from '@/components/common';
 import { AboveSheets } from '@/components/common/Sheet/AboveSheets';
 import { useKeyboardTop } from '@/hooks/layout/useKeyboardTop';
-import { useToastFloor } from '@/hooks/layout/useToastFloor';
+import { roomForToast, useToastFloor } from '@/hooks/layout/useToastFloor';
 import { dismissToast, useFeedback } from '@/store/feedback';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 // react-native-web puts modals at 9999.
 const aboveModals = 10_000;
 
-/** Toasts stand low, clear of titles, the Offline bar, the keyboard and the main action. */
+/** Toasts stand low, clear of titles, the Offline bar, the keyboard, the main action and Undo. */
 export function ToastHost(): ReactElement | null {
   const shown = useFeedback((state) => state.toast);
   const floor = useToastFloor();
   const keyboardTop = useKeyboardTop();
   const { bottom } = useSafeAreaInsets();
   if (!shown) return null;
-  const height = floor ?? keyboardTop;
-  const { id, action, ...toast } = shown;
+  const { id, action, above, ...toast } = shown;
+  const wouldCover = floor && above && floor - above < sizes.button + roomForToast;
+  const height = wouldCover ? Math.min(floor, above) : (floor ?? keyboardTop);
 
   function act(): void {
     dismissToast();

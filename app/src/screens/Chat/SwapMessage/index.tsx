@@ -3,7 +3,7 @@ import type { SwapCard } from '@inhopp/contract/swaps';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Caption, Card, IconButton, IconCircle, Pill, Row, Stack, Text } from '@/components/common';
 import { AnswerButtons } from '@/components/features/schedule/AnswerButtons';
 import { InReturn } from '@/components/features/schedule/InReturn';
@@ -17,6 +17,7 @@ import { asksMe, mayDelete } from '@/store/chat/rules';
 import { useCanUndoTake } from '@/store/recentTakes';
 import { reportSeen } from '@/store/seenRequests';
 import { useMe } from '@/store/signIn';
+import { spacing } from '@/theme';
 import { dayIn } from '@/utils/days';
 import { dotted } from '@/utils/dotted';
 import { isPutTo } from '@/utils/sessionRules';
@@ -97,7 +98,11 @@ export function SwapMessage({ message, swap, onOptions }: Props): ReactElement {
         </Card>
       ) : (
         <SwapLine swap={swap} outcome={outcome} onPress={openSession}>
-          {undoable && <UndoButton compact sessionId={sessionId} onSettled={refresh} />}
+          {undoable && (
+            <View style={styles.undo}>
+              <UndoButton compact sessionId={sessionId} onSettled={refresh} />
+            </View>
+          )}
           {mayDelete(me, message) && (
             <IconButton
               plain
@@ -112,3 +117,5 @@ export function SwapMessage({ message, swap, onOptions }: Props): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ undo: { padding: spacing.sm, paddingLeft: 0 } });

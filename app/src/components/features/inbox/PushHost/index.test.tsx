@@ -155,7 +155,7 @@ describe('the banner', () => {
     expect(banner()).toBeNull();
   });
 
-  test('is left out for the open channel and for my own take', async () => {
+  test('is left out for the open channel, my own take and a request that is listed', async () => {
     const gateway = new LocalPush();
     const navigation = await openWithPush('Tabs', gateway);
     await act(async () => navigation.navigate('Channel', { id: spinning.id }));
@@ -168,6 +168,10 @@ describe('the banner', () => {
     await gateway.raise(aPush({ channelId: gym.id }));
     await press(/Something happened/);
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Channel', params: { id: gym.id } });
+    expect(banner()).toBeNull();
+
+    await act(async () => navigation.navigate('Openings'));
+    await gateway.raise(aPush({ notice: aNotice({ kind: 'tagged' }) }));
     expect(banner()).toBeNull();
   });
 });
