@@ -2,7 +2,9 @@ import type { Session } from '@inhopp/contract/sessions';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpeningCards } from '@/hooks/schedule/useOpeningCards';
 import { useMyRequests, useOpenings } from '@/hooks/schedule/useOpenings';
+import { byStart } from '@/utils/sessionRules';
 import { SessionsCallout } from './SessionsCallout';
 
 const maxCounted = 99;
@@ -11,9 +13,10 @@ const maxCounted = 99;
 export function OpeningsCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openings = useOpenings().data?.filter(({ declined }) => !declined) ?? [];
+  const { main } = useOpeningCards(useOpenings().data);
+  const openings = main.map(([{ session }]) => session).sort(byStart);
   const requests = useMyRequests().data ?? [];
-  const first: Session | undefined = openings[0]?.session ?? requests[0];
+  const first: Session | undefined = openings[0] ?? requests[0];
   if (!first) return null;
 
   const count = openings.length;

@@ -1,18 +1,16 @@
 import type { Opening } from '@inhopp/contract/swaps';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ViewToken } from 'react-native';
 import { listContent, Notice } from '@/components/common';
 import { Loaded } from '@/components/features/frame';
 import { Fold } from '@/components/features/schedule/Fold';
-import { useDirectory } from '@/hooks/common/useDirectory';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useOpeningCards } from '@/hooks/schedule/useOpeningCards';
 import { type ListedOpening, useSteadyOpenings } from '@/hooks/schedule/useSteadyOpenings';
-import { useDateWords } from '@/hooks/time/useDateWords';
 import type { QueryResult } from '@/store/loader';
 import { reportSeen } from '@/store/seenRequests';
-import { useMe } from '@/store/signIn';
-import { cardsBySection, type OpeningCard } from '@/utils/openingCards';
+import type { OpeningCard } from '@/utils/openingCards';
 import { SeriesCard } from './SeriesCard';
 import { SingleCard } from './SingleCard';
 
@@ -31,22 +29,14 @@ function reportViewable({ viewableItems }: { viewableItems: ViewToken<Item>[] })
 /** What is put to me comes first. What I am usually busy for or have declined is folded away. */
 export function OpeningList({ query }: { query: QueryResult<Opening[]> }): ReactElement {
   const { t } = useTranslation();
-  const me = useMe();
-  const { gym } = useDirectory();
-  const { timeSpan } = useDateWords();
   const pull = usePullToRefresh(query.refresh);
   const rows = useSteadyOpenings(query.data);
   const [unfolded, setUnfolded] = useState<Partial<Record<FoldName, boolean>>>({});
-  const sections = useMemo(
-    () =>
-      cardsBySection(rows ?? [], me, (session) => timeSpan(session, gym(session.gymId).timezone)),
-    [rows, me, gym, timeSpan],
-  );
+  const { main, ...sections } = useOpeningCards(rows);
 
-  const main = [...(sections.putToMe ?? []), ...(sections.usual ?? [])];
   const folded = folds.flatMap((name): Item[] => {
     const cards = sections[name];
-    return cards ? [name, ...(unfolded[name] ? cards : [])] : [];
+    return cards.length > 0 ? [name, ...(unfolded[name] ? cards : [])] : [];
   });
 
   function renderItem({ item }: { item: Item }): ReactElement {
@@ -54,7 +44,7 @@ export function OpeningList({ query }: { query: QueryResult<Opening[]> }): React
       return item.length > 1 ? <SeriesCard weeks={item} /> : <SingleCard opening={item[0]} />;
     return (
       <Fold
-        label={t(`openings.folded.${item}`, { count: sections[item]?.flat().length ?? 0 })}
+        label={t(`openings.folded.${item}`, { count: sections[item].length })}
         open={!!unfolded[item]}
         onChange={(open) => setUnfolded({ ...unfolded, [item]: open })}
       />

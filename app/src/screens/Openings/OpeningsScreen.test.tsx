@@ -42,6 +42,15 @@ test('of 1,500 openings, only the first are drawn', async () => {
   expect(takeButtons().length).toBeLessThan(50);
 });
 
+test('a series counts as one', async () => {
+  schedule.sessions = ['15', '22'].map((day) =>
+    unstaffed({ ...on(`2027-01-${day}`), seriesId: 'fridays' }),
+  );
+  await openApp();
+
+  expect(screen.getByText('1 session you can take')).toBeTruthy();
+});
+
 test('with nothing to take, the card leads to my own requests', async () => {
   schedule.sessions = [upForSwap()];
   await openApp();
@@ -64,7 +73,7 @@ test('what is put to me comes first, and what is outside my week or declined is 
   server.on('GET /me/openings', () => list);
   const rooms = () => screen.getAllByText(/Room/).map(({ props }) => props.children.at(-1));
   await openApp();
-  await tap(/3 sessions you can take/);
+  await tap(/2 sessions you can take/);
 
   expect(rooms()).toEqual(['C', 'B']);
   expect(screen.getByText('Spinning · Thu 21 Jan 18:00 · Södermalm')).toBeTruthy();

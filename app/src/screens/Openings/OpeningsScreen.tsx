@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Segments } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { DayList } from '@/components/features/schedule/DayList';
+import { useOpeningCards } from '@/hooks/schedule/useOpeningCards';
 import { useMyRequests, useOpenings } from '@/hooks/schedule/useOpenings';
 import type { RouteProps } from '@/navigation/types';
 import { OpeningList } from './OpeningList';
@@ -11,7 +12,7 @@ import { RequestRow } from './RequestRow';
 export function OpeningsScreen({ navigation }: RouteProps<'Openings'>): ReactElement {
   const { t } = useTranslation();
   const openings = useOpenings();
-  const count = openings.data?.filter(({ declined }) => !declined).length;
+  const count = useOpeningCards(openings.data).main.length;
   const requests = useMyRequests();
   const [list, setList] = useState<'toTake' | 'myRequests'>(
     requests.data?.length && !count ? 'myRequests' : 'toTake',

@@ -29,7 +29,7 @@ export function SeriesCard({ weeks }: { weeks: OpeningCard<ListedOpening> }): Re
   const { take, undo, mineCount, undoableIds, refusals } = useTakeWeeks(all, () =>
     setChoosing(false),
   );
-  const day = capitalised(t('openings.weekly', { weekday: words.longWeekday(first.date) }));
+  const day = t('openings.weekly', { weekday: words.longWeekday(first.date) });
   const subject = `${concept.name}, ${day} ${hours}`;
   const openIds = open.map(({ id }) => id);
   const count = open.length;
@@ -103,7 +103,7 @@ export function SeriesCard({ weeks }: { weeks: OpeningCard<ListedOpening> }): Re
     <>
       <OpeningFrame
         session={first}
-        day={day}
+        day={capitalised(day)}
         period={words.daySpan({ from: first.date, to: last.date })}
         open={count > 0}
         mine={count === 0 && mineCount > 0}
