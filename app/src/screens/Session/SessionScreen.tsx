@@ -52,7 +52,6 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
             <SessionFacts session={session} />
             <SessionNotice session={session} />
             <AdminActions session={session} />
-            <ConceptNotice session={session} />
             {session.swap && !hasStarted(session, now) && (
               <OpenRequest session={session} swap={session.swap} />
             )}
@@ -63,6 +62,7 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
                   <WhoWasAsked session={session} />
                 </Card>
               )}
+            <ConceptNotice session={session} />
             <SessionPlan session={session} plan={query.plan} />
             {showsHistory && (
               <HistorySheet session={session} onClose={() => setShowsHistory(false)} />

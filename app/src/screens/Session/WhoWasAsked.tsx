@@ -110,8 +110,12 @@ function Answers({ session, askedAt, coaches }: Asked & { session: Session }): R
 
 /** For a gap's requester and admins: who was asked, what came of it, and how to reach them. */
 export function WhoWasAsked({ session }: { session: Session }): ReactElement {
+  const query = useResource(whoWasAsked, session.id);
+  // What is cached may be from before the request.
+  const data = session.swap && !query.data?.askedAt ? undefined : query.data;
+
   return (
-    <Loaded query={useResource(whoWasAsked, session.id)} cards={1}>
+    <Loaded query={{ ...query, data }} cards={1}>
       {(asked) => <Answers session={session} {...asked} />}
     </Loaded>
   );
