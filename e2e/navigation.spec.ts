@@ -49,6 +49,13 @@ test("the browser's back and forward follow the screens, beside the rail", async
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page).toHaveURL(/\/app\/hours$/);
   await expectAccessible(page);
+
+  await page.getByRole('tab', { name: 'Planning' }).click();
+  await page.getByRole('button', { name: 'Next week' }).click();
+  await page.getByRole('link', { name: 'Needs attention' }).click();
+  await expect(page).toHaveURL(/\/app\/attention$/);
+  await page.getByRole('tab', { name: 'Planning' }).click();
+  await expect(page).toHaveURL(/\/app\/planning\?date=[\d-]+$/);
 });
 
 test("an unknown address, or an admin's, gives a coach the first screen", async ({

@@ -10,12 +10,12 @@ type Destination = {
     : [name: Name, params: ScreenParams[Name]];
 }[ScreenName];
 
-/** Opens any screen or tab from anywhere, such as from a push. A tab closes the screens above it. */
+/** Opens any screen or tab. A tab closes the screens above it, and is by default as it was left. */
 export function openScreen(...[name, params]: Destination): void {
   if (!navigationRef.isReady()) return;
   navigationRef.dispatch(
     isTab(name)
-      ? CommonActions.navigate('Tabs', { screen: name, params }, { pop: true })
+      ? CommonActions.navigate('Tabs', { screen: name, params, merge: !params }, { pop: true })
       : CommonActions.navigate(name, params),
   );
 }

@@ -6,6 +6,7 @@ import { Button, Caption } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { useJustShown } from '@/hooks/forms/useJustShown';
 import { useOpenPlanning } from '@/hooks/navigation/useOpenPlanning';
+import { useToday } from '@/hooks/time/useNow';
 import { ImportSummary } from './ImportSummary';
 import { Introduction } from './Introduction';
 
@@ -19,6 +20,8 @@ export function SavedPage({
   const openPlanning = useOpenPlanning();
   const justShown = useJustShown();
   const { span, batchId } = result;
+  const today = useToday(span?.gymId);
+  const isUnderWay = span && span.from < today && today <= span.to;
 
   return (
     <Page
@@ -26,7 +29,9 @@ export function SavedPage({
         <Button
           label={t('timetable.done.open')}
           paused={justShown}
-          onPress={() => openPlanning({ gymId: span?.gymId, date: span?.from })}
+          onPress={() =>
+            openPlanning({ gymId: span?.gymId, date: isUnderWay ? today : span?.from })
+          }
         />
       }
     >
