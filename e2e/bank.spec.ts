@@ -31,7 +31,7 @@ test("Acceptance 7: a copy from the bank is private, and the original's edits le
   await expect(field(page, 'Title')).toHaveValue('Evening flow');
   await expect(page.getByRole('switch', { name: 'Share in the session bank' })).not.toBeChecked();
 
-  await renamePlan(await openAs(hugo, 'plans'), 'Evening flow', 'Morning flow');
+  await renamePlan(await openAs(hugo, 'bank?view=mine'), 'Evening flow', 'Morning flow');
   await button(page, 'Back').click();
   await expect(cards).toHaveText([/Morning flow/]);
   await page.getByRole('radio', { name: 'My plans' }).click();

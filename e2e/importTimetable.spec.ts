@@ -33,8 +33,12 @@ test('a 90-row weekday file becomes a 20-week term of 1,800 sessions', async ({ 
   const lines = ['Vårterminen', '', 'Dag;Tid;Pass;Sal;Instruktör', ...rows];
   const file = iconv.encode(lines.join('\r\n'), 'windows-1252');
 
-  const page = await openAs(gym.admin, 'more');
-  await press(page, 'Import timetable');
+  const page = await openAs(gym.admin, 'planning');
+  await press(page, 'Planning tools');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Import timetable/ })
+    .click();
   await expectStep(page, 'A whole term from one file');
   await upload(page, 'Choose file', 'schema.csv', file);
   await expectStep(page, 'Are the columns right?');

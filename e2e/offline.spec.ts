@@ -82,7 +82,7 @@ test("after sign-out, the next user on the device sees nothing of the last one's
   const [anna, hugo] = [await gym.addCoach(), await gym.addCoach({ name: 'Hugo Ek' })];
   await gym.addSession({ coach: anna, room: 'Secret room' });
   await addPlan(anna, { title: 'Secret plan' });
-  const page = await openAs(anna, 'plans', installed);
+  const page = await openAs(anna, 'bank?view=mine', installed);
   page.on('dialog', (dialog) => dialog.accept());
   await expect.poll(() => storedText(page)).toMatch(/^(?=.*Secret room)(?=.*Secret plan)/);
 
@@ -103,8 +103,8 @@ test("after sign-out, the next user on the device sees nothing of the last one's
   await field(page, 'Password').fill(hugo.password);
   await button(page, 'Sign in').click();
   await expect(page.getByText('No upcoming sessions')).toBeVisible();
-  await openTab(page, 'More');
-  await button(page, 'My plans').click();
+  await openTab(page, 'Session bank');
+  await page.getByRole('radio', { name: 'My plans' }).click();
   await expect(page.getByText('No plans yet')).toBeVisible();
   await button(page, 'New plan').click();
   await expect(field(page, 'Title')).toBeEmpty();

@@ -64,8 +64,8 @@ test('Acceptance 2: a plan of 10, 20 and 15 minutes is listed as 45 min', async 
   openAs,
 }) => {
   const coach = await gym.addCoach({ concepts: ['Spinning', 'Yoga'] });
-  const page = await openAs(coach, 'more');
-  await button(page, 'My plans').click();
+  const page = await openAs(coach, 'bank');
+  await page.getByRole('radio', { name: 'My plans' }).click();
   await expect(page.getByText('No plans yet')).toBeVisible();
 
   await button(page, 'New plan').click();
@@ -310,7 +310,7 @@ test("a new plan's draft outlives a reload, and leaves the next new plan blank",
 
   await page.reload();
   await expect(field(page, 'Minutes of block 1')).toHaveValue('2.5');
-  await page.goto('plans');
+  await page.goto('bank?view=mine');
   await button(page, 'New plan').click();
   await expect(field(page, 'Title')).toHaveValue('');
   await button(page, 'Back').click();
@@ -326,7 +326,7 @@ test('a draft survives the app being closed, until it is discarded', async ({ gy
   await openBlock(page, 2);
   await field(page, 'Notes').fill('Half a thought');
 
-  await page.goto('plans');
+  await page.goto('bank?view=mine');
   await expect(planCard(page, plan.title)).toContainText('Unsaved draft');
   await planCard(page, plan.title).click();
   await expect(page.getByText('Half a thought')).toBeVisible();

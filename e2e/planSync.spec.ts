@@ -20,7 +20,7 @@ test('plans are created, edited and deleted offline, and sync after a restart', 
 }) => {
   const coach = await gym.addCoach();
   for (const title of ['Old ride', 'Worn out']) await addPlan(coach, { title });
-  const page = await openAs(coach, 'plans', installed);
+  const page = await openAs(coach, 'bank?view=mine', installed);
   await expect(planCard(page, 'Old ride')).toBeVisible();
 
   await inAirplaneMode(page, async () => {
@@ -52,7 +52,10 @@ for (const [clock, hours, loser] of [
   }) => {
     const coach = await gym.addCoach();
     const { title } = await addPlan(coach);
-    const [phone, tablet] = [await openAs(coach, 'plans', installed), await openAs(coach, 'plans')];
+    const [phone, tablet] = [
+      await openAs(coach, 'bank?view=mine', installed),
+      await openAs(coach, 'bank?view=mine'),
+    ];
     await expect(planCard(phone, title)).toBeVisible();
     await phone.clock.setSystemTime(hoursFromNow(hours));
 
@@ -76,7 +79,7 @@ test('an edit of a plan deleted elsewhere blocks no other, and can be saved as n
   const coach = await gym.addCoach();
   const doomed = await addPlan(coach, { title: 'Doomed' });
   await addPlan(coach, { title: 'Other' });
-  const page = await openAs(coach, 'plans', installed);
+  const page = await openAs(coach, 'bank?view=mine', installed);
   await expect(planCard(page, 'Doomed')).toBeVisible();
 
   await inAirplaneMode(page, async () => {
@@ -101,7 +104,10 @@ test('a deletion made offline spares what another device has written since', asy
 }) => {
   const coach = await gym.addCoach();
   const { title } = await addPlan(coach);
-  const [phone, tablet] = [await openAs(coach, 'plans', installed), await openAs(coach, 'plans')];
+  const [phone, tablet] = [
+    await openAs(coach, 'bank?view=mine', installed),
+    await openAs(coach, 'bank?view=mine'),
+  ];
   await expect(planCard(phone, title)).toBeVisible();
 
   await inAirplaneMode(phone, async () => {

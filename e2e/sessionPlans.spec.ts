@@ -87,7 +87,7 @@ test('a past session keeps its plan as it was, while a future one follows', asyn
     [sessions[0]!.id],
   );
   const future = await openAs(coach, `sessions/${sessions[1]!.id}`);
-  const plans = await openAs(coach, 'plans');
+  const plans = await openAs(coach, 'bank?view=mine');
 
   await renamePlan(plans, 'Hill intervals', 'Flat out');
   await expect(future.getByRole('heading', { name: 'Flat out' })).toBeVisible();

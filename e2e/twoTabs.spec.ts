@@ -9,7 +9,7 @@ test('an edit made offline in a tab that is then closed is synced by another', a
 }) => {
   const coach = await gym.addCoach();
   const { title } = await addPlan(coach);
-  const staying = await openAs(coach, 'plans', installed);
+  const staying = await openAs(coach, 'bank?view=mine', installed);
   const closing = await staying.context().newPage();
   await closing.goto(staying.url());
   await planCard(closing, title).click();
@@ -28,7 +28,7 @@ test('an edit made offline in a tab that is then closed is synced by another', a
 test("closing an unchanged plan leaves another tab's draft of it", async ({ gym, openAs }) => {
   const coach = await gym.addCoach();
   const { title } = await addPlan(coach);
-  const reading = await openAs(coach, 'plans');
+  const reading = await openAs(coach, 'bank?view=mine');
   const typing = await reading.context().newPage();
   await typing.goto(reading.url());
   for (const tab of [reading, typing]) await planCard(tab, title).click();
@@ -48,7 +48,7 @@ test('every tab follows a sign-out that the server never hears of, and the next 
 }) => {
   const [maja, hugo] = [await gym.addCoach(), await gym.addCoach({ name: 'Hugo Ek' })];
   const { title } = await addPlan(maja);
-  const forgotten = await openAs(maja, 'plans');
+  const forgotten = await openAs(maja, 'bank?view=mine');
   await expect(planCard(forgotten, title)).toBeVisible();
   const inUse = await forgotten.context().newPage();
   await inUse.route('**/auth/logout', (route) => route.fulfill({ status: 204 }));

@@ -57,7 +57,7 @@ test('in WebKit a coach signs in, asks, takes, chats and edits notes', async ({ 
   });
 
   await test.step('edit notes', async () => {
-    for (const name of ['More', 'My plans', 'Hill intervals', 'Notes and options'])
+    for (const name of ['Session bank', 'My plans', 'Hill intervals', 'Notes and options'])
       await press(name);
     await press('Bold');
     await type('Notes', ' 3 * 10');

@@ -164,7 +164,7 @@ const sv: Phrases = {
     },
     away_ended: {
       title: 'Du står inte längre som borta {days}',
-      body: 'En admin avslutade frånvaron. Pass som kollegor redan har tagit förblir deras.',
+      body: 'En admin avslutade frånvaron. Kollegorna behåller de pass de redan har tagit.',
     },
     coach_away: {
       title: '{coach} är borta {days}',

@@ -182,7 +182,6 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
   },
   Rehearse: { ready: ['coach', 'rehearse/:plan'] },
   BankPlan: { plan: ['coach', 'bank/:plan'] },
-  MyPlans: { list: ['admin', 'plans'] },
   PlanEditor: {
     edit: ['admin', 'plan/:plan'],
     errors: ['coach', 'plan', tap('plans.editor.save')],

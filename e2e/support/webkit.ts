@@ -9,7 +9,7 @@ const timeout = 30_000;
 /** Runs in the page: the last visible control whose label or text has these words. */
 function controlNamed(name: string) {
   const controls = document.querySelectorAll(
-    'input, textarea, [role=textbox], [role=button], [role=checkbox], [role=tab]',
+    'input, textarea, [role=textbox], [role=button], [role=checkbox], [role=radio], [role=tab]',
   );
   return [...controls].findLast(
     (control) =>

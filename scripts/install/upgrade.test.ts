@@ -100,7 +100,7 @@ it.each(['the embedded database', 'PostgreSQL'])(
     await submitSignIn(page, maja);
     await messageField(page).fill('Half a message');
     await waitForInstall(page);
-    await page.goto('plans');
+    await page.goto('bank?view=mine');
     await see(planCard(page, 'First ride')).toBeVisible();
     const before = await readEverything(api);
     expect(await runInhopp(['backup', backup], settings, lastRelease)).toMatchObject({ ok: true });
@@ -108,7 +108,7 @@ it.each(['the embedded database', 'PostgreSQL'])(
     await renamePlan(page, 'First ride', 'Edited offline');
     await planCard(page, 'Upper body basics').click();
     await field(page, 'Title of block 1').fill('Half a thought');
-    await page.goto('plans');
+    await page.goto('bank?view=mine');
     await see(planCard(page, 'Edited offline')).toContainText('Waiting to sync');
     await see(planCard(page, 'Upper body basics')).toContainText('Unsaved draft');
     await page.context().close();
@@ -127,7 +127,7 @@ it.each(['the embedded database', 'PostgreSQL'])(
     }).toPass({ timeout: 90_000 });
     expect(await api('GET /plans')).toMatchObject(before['/plans']);
     await page.context().unrouteAll();
-    await page.goto('plans');
+    await page.goto('bank?view=mine');
     await see.poll(async () => JSON.stringify(await api('GET /plans'))).toContain('Edited offline');
     await planCard(page, 'Upper body basics').click();
     await see(field(page, 'Title of block 1')).toHaveValue('Half a thought');

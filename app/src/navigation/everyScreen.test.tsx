@@ -163,7 +163,6 @@ const visits = {
   MyHours: { shows: 'For Hugo' },
   Lead: { params: { id: mine.id }, shows: 'Easy spin' },
   Rehearse: { params: { id: plan.id }, shows: 'Easy spin' },
-  MyPlans: { shows: 'Hill intervals' },
   PlanEditor: { params: { id: plan.id }, shows: 'Easy spin' },
   BankPlan: { params: { id: plan.id }, shows: 'Easy spin' },
   Channel: { params: { id: channelId }, shows: 'Take it', sheets: [/^2 /] },

@@ -27,7 +27,6 @@ export const stackRoutes: Record<keyof StackParams, [path: string, audience: Aud
     MyHours: ['my-hours', 'member'],
     Lead: ['sessions/:id/lead', 'member'],
     Rehearse: ['rehearse/:id', 'member'],
-    MyPlans: ['plans', 'member'],
     PlanEditor: ['plan/:id?', 'member'],
     BankPlan: ['bank/:id', 'member'],
     Channel: ['chat/:id', 'member'],

@@ -31,7 +31,6 @@ export type StackParams = {
   UndoTimetable: { batchId?: string } | undefined;
   Lead: { id: string };
   Rehearse: { id: string };
-  MyPlans: undefined;
   PlanEditor:
     | { id?: string; draftId?: string; conceptId?: string; sessionId?: string; scope?: Scope }
     | undefined;

@@ -1,7 +1,7 @@
 export const coachFit = {
   search: 'Search by name',
   showMore: 'Show more coaches',
-  nobodyElse: 'The gym has no other coach yet. Invite one under More, Coaches.',
+  nobodyElse: 'The gym has no other coach yet. Invite one under Coaches.',
   free_one: 'Free',
   free_other: 'Free all {{count}}',
   onAll: {

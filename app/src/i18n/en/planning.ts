@@ -29,7 +29,6 @@ export const planning = {
   noGymHint: 'Ask an admin to add you to one.',
   tools: {
     title: 'Planning tools',
-    Attention: 'Upcoming gaps, and who is free',
     CopyWeek: 'The next term from a week of this one',
     ExportTimetable: 'Any period, to edit and import again',
     UndoTimetable: 'See first what has happened since',

@@ -15,7 +15,6 @@ export const titles = {
   ExportTimetable: 'Export to Excel',
   UndoTimetable: 'Undo an import or copy',
   ImportTimetable: 'Import timetable',
-  MyPlans: 'My plans',
   PlanEditor: 'Edit plan',
   BankPlan: 'Shared plan',
   Lead: 'Lead',

@@ -15,7 +15,7 @@ export const account: typeof english = {
   notCopied: 'Det gick inte att kopiera. Markera texten och kopiera den själv',
   password: {
     chooseNew: 'Välj ett nytt lösenord',
-    signsOutOthers: 'Du förblir inloggad här men loggas ut på dina andra enheter.',
+    signsOutOthers: 'Du loggas ut på dina andra enheter, men inte här.',
     current: 'Nuvarande lösenord',
     fromGym: 'Det tillfälliga som du fick av gymmet',
     new: 'Nytt lösenord',

@@ -27,8 +27,8 @@ export const chat: typeof english = {
   sending: 'Skickar',
   notSent: 'Inte skickat',
   draft: 'Utkast',
-  discard: 'Släng',
-  discardTitle: 'Slänga det oskickade meddelandet?',
+  discard: 'Ta bort',
+  discardTitle: 'Ta bort det oskickade meddelandet?',
   options: 'Alternativ: {{name}}, {{time}}',
   copy: 'Kopiera texten',
   erased: 'Meddelandet är raderat',
@@ -71,6 +71,6 @@ export const chat: typeof english = {
     moreTagged: '+{{count}} till',
     ownRequest: 'Din förfrågan. Öppna passet för att dra tillbaka den.',
     otherGym: 'För instruktörer på {{gym}}.',
-    otherConcept: 'För instruktörer som leder {{concept}}.',
+    otherConcept: 'Kräver behörighet i {{concept}}.',
   },
 };

@@ -3,7 +3,7 @@ import type { coachFit as english } from '../en/coachFit';
 export const coachFit: typeof english = {
   search: 'Sök på namn',
   showMore: 'Visa fler instruktörer',
-  nobodyElse: 'Gymmet har ingen annan instruktör än. Bjud in en under Mer, Instruktörer.',
+  nobodyElse: 'Gymmet har ingen annan instruktör än. Bjud in en under Instruktörer.',
   free_one: 'Tillgänglig',
   free_other: 'Kan alla {{count}}',
   onAll: {

@@ -60,7 +60,7 @@ export const coachPage: typeof english = {
     ended: 'Frånvaron är avslutad',
     endQuestion: 'Är {{name}} tillbaka?',
     endEffect:
-      '{{name}} står inte längre som borta {{days}} och får besked. Frånvarons öppna förfrågningar på dina gym dras tillbaka. Pass som kollegor redan har tagit förblir deras.',
+      '{{name}} står inte längre som borta {{days}} och får besked. Frånvarons öppna förfrågningar på dina gym dras tillbaka. Kollegorna behåller de pass de redan har tagit.',
   },
   leaving: {
     choose: 'Vem tar över?',

@@ -28,11 +28,11 @@ export const gyms: typeof english = {
     done: '{{name}} har raderats',
     gym: {
       action: 'Radera gymmet',
-      text: 'Det har inga pass, evenemang, meddelanden eller andra medlemmar.',
+      text: 'Det har inga pass, evenemang eller meddelanden, och ingen annan personal.',
     },
     concept: {
       action: 'Radera konceptet',
-      text: 'Inga pass, passupplägg eller meddelanden använder det. Det försvinner från alla gym i kedjan och från instruktörerna som har det.',
+      text: 'Inga pass, passupplägg eller meddelanden använder det. Det försvinner från alla gym i kedjan och från instruktörernas behörigheter.',
     },
   },
   retired: 'Arkiverade koncept',

@@ -17,7 +17,7 @@ export const manage: typeof english = {
 
   takeOff: 'Ta bort instruktör',
   takeOffQuestion: 'Har {{name}} fått förhinder?',
-  takeOffNamed: 'Ta bort {{name}}',
+  takeOffNamed: 'Ta bort {{name}} från passet',
   takeOffEffect: {
     one: 'Passet ligger kvar, märkt ”Instruktör saknas”.',
     following:
@@ -74,7 +74,7 @@ export const manage: typeof english = {
   backUnstaffed_one: '{{count}} pass märks ”Instruktör saknas”.',
   backUnstaffed_other: '{{count}} pass märks ”Instruktör saknas”.',
   restoreOnClosedDay: 'Gymmet är stängt den dagen. Det här passet blir ändå av.',
-  staysCancelled: 'Pass på stängda dagar, och pass som ställts in tidigare, förblir inställda.',
+  staysCancelled: 'Pass på stängda dagar, och pass som ställts in tidigare, återställs inte.',
   restoreCounted_one: 'Återställ {{count}} pass',
   restoreCounted_other: 'Återställ {{count}} pass',
   restored_one: 'Passet är återställt',

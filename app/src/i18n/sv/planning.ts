@@ -31,11 +31,10 @@ export const planning: typeof english = {
   noGymHint: 'Be en admin att lägga till dig.',
   tools: {
     title: 'Planeringsverktyg',
-    Attention: 'Kommande luckor och vem som kan hoppa in',
     CopyWeek: 'Nästa termin från en vecka i den här',
     ExportTimetable: 'Valfri period, att ändra och importera igen',
     UndoTimetable: 'Se först vad som har hänt sedan dess',
     ImportTimetable: 'En hel termin från ett kalkylark',
-    CloseDays: 'Håll stängt över en helg, eller öppna igen',
+    CloseDays: 'Stäng över en storhelg, eller öppna igen',
   },
 };

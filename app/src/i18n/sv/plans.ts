@@ -56,7 +56,7 @@ export const plans: typeof english = {
       '{{name}} leder {{count}} kommande pass med det här upplägget och får besked om att det är borta.',
     deleted: 'Passupplägget är raderat',
     deletedOnDevice: 'Raderat på enheten. Det synkas så snart det går.',
-    discard: 'Släng ändringarna',
+    discard: 'Ångra ändringarna',
     notice: {
       draft: 'Du är tillbaka där du slutade.',
       conflict:

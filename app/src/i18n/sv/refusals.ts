@@ -50,7 +50,7 @@ export const refusals: typeof english = {
   email_taken: 'Den e-postadressen hör till ett annat konto',
   invite_used: 'Inbjudan är redan använd: personen har loggat in. Inget har ändrats',
   no_staff_list: 'Ingen person hittades. Ge var och en sin egen rad, med namn och e-postadress',
-  gym_in_use: 'Bara ett gym utan pass, evenemang, meddelanden och andra medlemmar kan raderas',
+  gym_in_use: 'Bara ett gym utan pass, evenemang, meddelanden och annan personal kan raderas',
   only_gym:
     'Det här är det enda gym du sköter. Byt namn på det, eller lägg till ett annat innan du raderar det',
   concept_in_use:
@@ -68,7 +68,7 @@ export const refusals: typeof english = {
   range_in_past: 'Perioden har redan passerat',
   too_many_sessions: 'Högst {{limit}} pass kan sparas åt gången',
   not_your_session: 'Bara passets instruktör kan göra det här',
-  not_qualified: 'Du har inte passets koncept',
+  not_qualified: 'Du saknar behörighet för passet',
   own_swap: 'Du kan inte ta ditt eget pass. Dra tillbaka förfrågan i stället',
   already_taken: 'Redan taget av {{name}}',
   already_started: 'Passet har redan börjat',
@@ -85,7 +85,7 @@ export const refusals: typeof english = {
   undo_too_late: 'Det är för sent att ångra. Sök vikarie i stället',
   undo_blocked: 'Din kollega kan inte längre leda passet. Sök vikarie i stället',
   too_many_withdrawals:
-    'Du har ändrat dig om det här passet för många gånger i dag. Be gymmets admin om hjälp',
+    'Du har ändrat dig om det här passet för många gånger idag. Be gymmets admin om hjälp',
   swap_ended: 'Vikarieförfrågan är inte längre öppen',
   overlap: 'Du leder redan ett pass vid den tiden',
   coach_unavailable: 'Instruktören är inte aktiv på gymmet',

@@ -34,7 +34,7 @@ export const timeAway: typeof english = {
   endNamed: 'Avsluta frånvaro, {{days}}',
   endQuestion: 'Avsluta frånvaron?',
   endEffect:
-    'Du står inte längre som borta {{days}}. Pass som kollegor redan har tagit förblir deras.',
+    'Du står inte längre som borta {{days}}. Kollegorna behåller de pass de redan har tagit.',
   withdrawOpen_one: 'Dra tillbaka {{count}} öppen förfrågan',
   withdrawOpen_other: 'Dra tillbaka {{count}} öppna förfrågningar',
   endConfirm: 'Avsluta frånvaro',

@@ -25,7 +25,6 @@ export { PlanningScreen as Planning } from '@/screens/Planning/PlanningScreen';
 export { SessionFormScreen as SessionForm } from '@/screens/Planning/SessionFormScreen';
 export { BankPlanScreen as BankPlan } from '@/screens/Plans/BankPlanScreen';
 export { BankScreen as Bank } from '@/screens/Plans/BankScreen';
-export { OwnPlansScreen as MyPlans } from '@/screens/Plans/OwnPlansScreen';
 export { PlanEditorScreen as PlanEditor } from '@/screens/Plans/PlanEditorScreen';
 export { ServerStatusScreen as ServerStatus } from '@/screens/ServerStatus/ServerStatusScreen';
 export { SessionScreen as Session } from '@/screens/Session/SessionScreen';

@@ -16,6 +16,8 @@ import {
 } from '@/components/common';
 import { Page } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
+import { useWideLayout } from '@/hooks/layout/useWideLayout';
+import { isAdminPlace } from '@/navigation/places';
 import type { RouteProps } from '@/navigation/types';
 import { useMe } from '@/store/signIn';
 import { adminRows, memberRows, type MoreRow } from './rows';
@@ -24,6 +26,7 @@ export function MoreScreen({ navigation }: RouteProps<'More'>): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
   const isAdmin = me.role === 'admin';
+  const hasRail = useWideLayout();
 
   const listOf = (rows: MoreRow[]): ReactNode => (
     <ListCard>
@@ -61,7 +64,7 @@ export function MoreScreen({ navigation }: RouteProps<'More'>): ReactElement {
       </Card>
       {listOf(memberRows)}
       {isAdmin && <SectionTitle title={t('frame.admin')} />}
-      {isAdmin && listOf(adminRows)}
+      {isAdmin && listOf(adminRows.filter(({ screen }) => !(hasRail && isAdminPlace(screen))))}
     </Page>
   );
 }

@@ -18,7 +18,6 @@ export interface MoreRow {
 }
 
 export const memberRows: MoreRow[] = [
-  { screen: 'MyPlans', icon: 'plan', hue: 'orange' },
   { screen: 'Events', icon: 'event', hue: 'pink', Badge: UpcomingEventsPill },
   { screen: 'TimeAway', icon: 'sun', hue: 'yellow' },
   { screen: 'MyHours', icon: 'clock', hue: 'green' },
@@ -31,7 +30,6 @@ export const adminRows: MoreRow[] = [
   { screen: 'Coaches', icon: 'team', hue: 'green' },
   { screen: 'Hours', icon: 'clock', hue: 'orange' },
   { screen: 'Gyms', icon: 'gym', hue: 'teal' },
-  { screen: 'ImportTimetable', icon: 'upload', hue: 'purple' },
   { screen: 'UndoTimetable', icon: 'undo', hue: 'yellow' },
   { screen: 'ServerStatus', icon: 'server', hue: 'blue' },
 ];

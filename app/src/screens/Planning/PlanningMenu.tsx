@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, Sheet, Stack } from '@/components/common';
 
 const tools = [
-  { screen: 'Attention', icon: 'alarm', hue: 'red' },
   { screen: 'CopyWeek', icon: 'copy', hue: 'purple' },
   { screen: 'ImportTimetable', icon: 'spreadsheet', hue: 'green' },
   { screen: 'UndoTimetable', icon: 'undo', hue: 'yellow' },
@@ -26,7 +25,7 @@ export const PlanningMenu = memo(function PlanningMenu({ gymId, onPrint }: Props
 
   function go(screen: (typeof tools)[number]['screen']): void {
     setOpen(false);
-    if (screen === 'Attention' || screen === 'UndoTimetable') navigation.navigate(screen);
+    if (screen === 'UndoTimetable') navigation.navigate(screen);
     else navigation.navigate(screen, { gymId });
   }
 

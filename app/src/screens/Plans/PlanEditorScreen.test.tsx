@@ -15,7 +15,7 @@ import { renderOnPhone } from '../../../test/phone';
 import { aPlan, servePlans } from '../../../test/plans';
 import { hugo } from '../../../test/records';
 import { pasteScript, withoutRules } from './BlockEditor/NotesField/NotesInput/asTyped';
-import { OwnPlansScreen } from './OwnPlansScreen';
+import { BankScreen } from './BankScreen';
 import { PlanEditorScreen } from './PlanEditorScreen';
 
 const mockToPage = jest.fn();
@@ -67,7 +67,7 @@ async function openEditor(card: string | RegExp = /Hill intervals/) {
   await renderOnPhone(
     <NavigationContainer>
       <Navigator screenOptions={{ headerShown: false }}>
-        <Screen name="MyPlans" component={OwnPlansScreen} />
+        <Screen name="Bank" component={BankScreen} initialParams={{ view: 'mine' }} />
         <Screen name="PlanEditor" component={PlanEditorScreen} />
       </Navigator>
       <ConfirmHost />

@@ -39,7 +39,7 @@ export function PlanChoices({ session, plans, value, onChange }: Props): ReactEl
       <FlatList
         ref={list}
         role="radiogroup"
-        aria-label={t('titles.MyPlans')}
+        aria-label={t('plans.bank.mine')}
         data={[...fitting, ...others]}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.choices}
