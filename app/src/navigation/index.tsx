@@ -1,3 +1,5 @@
+// The barrel runs a component only at its first use, too late to have its chunk preloaded.
+import '@/components/common/MonthDays';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useState } from 'react';

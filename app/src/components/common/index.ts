@@ -1,6 +1,3 @@
-// The others are run at their first use. This one must register its chunk for preloading.
-import './MonthDays';
-
 export { Announcement } from './Announcement';
 export { Avatar } from './Avatar';
 export { Blank, NoMatches } from './Blank';
