@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, nextWeek, test } from './support';
 import { cardAt, mainOf, press } from './support/schedule';
 
 test('Acceptance 4: a taken session is staffed, notified and in My sessions', async ({
@@ -78,7 +78,8 @@ test('a take whose answer is lost times out after 15 seconds, and its retry succ
   openAs,
 }) => {
   const anna = await gym.addCoach();
-  const session = await gym.addSession();
+  // Beyond the weeks that Planning fetches ahead.
+  const session = await gym.addSession({ date: nextWeek(16) });
   const page = await openAs(anna, `sessions/${session.id}`);
   // Without a socket, only the answer can tell the app that the take went through.
   await page.routeWebSocket(/\/ws\?/, () => {});
