@@ -4,6 +4,7 @@ import { sql } from '../../server/src/platform/database/sql';
 import type { DemoChain, DemoServer } from './chain';
 import { post, uploadImage } from './chat';
 import type { ConceptName, FirstName, GymName } from './content/people';
+import { addVacantSeries, askByName } from './requests';
 import { fillStaffPages } from './staff';
 import { weeksBack, type FindSession } from './timetable';
 
@@ -90,6 +91,7 @@ export async function playLastDays(
     to: day(31),
     reason: 'New floors',
   });
+  await addVacantSeries(chain);
   await askForSwap(session('Södermalm', 'Yoga', 2), 'I have a dentist appointment.');
   await minutesPass(70);
   await say(
@@ -101,9 +103,14 @@ export async function playLastDays(
   await minutesPass(6);
   await say('Maja', 'Spinning', 'Thanks, I’ll tell reception!');
   await askForSwap(session('Södermalm', 'Strength', 4), 'I am on a course that day. Thank you!');
+  await askByName(chain);
   await minutesPass(95);
-  await unstaff(session('Södermalm', 'Spinning', 1));
+  const gap = session('Södermalm', 'Spinning', 1);
+  await unstaff(gap);
+  // Being taken off counts as a no, and this one should be Sara's alone.
+  await coach(gap.coachId).api(`DELETE /sessions/${gap.id}/decline`);
   await minutesPass(40);
+  await coach('Sara').api(`POST /sessions/${gap.id}/decline`);
   await askForSwap(
     session('Södermalm', 'Spinning', 3),
     'I have lost my voice. Can anyone step in?',

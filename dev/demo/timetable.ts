@@ -25,7 +25,7 @@ const rotations: Record<GymName, ConceptName[]> = {
 };
 const classesADay: Record<GymName, number> = { Södermalm: 6, Vasastan: 5, Östermalm: 5 };
 const weekdayTimes = '06:30-07:15 12:00-12:30 16:00-16:45 17:00-17:55 18:00-18:45 19:15-20:15';
-const weekendTimes = '09:00-09:45 10:00-10:30 12:00-12:45 16:00-16:55 17:15-18:00 18:15-19:15';
+const weekendTimes = '09:00-09:45 12:00-12:30 16:00-16:45 17:00-17:55 18:00-18:45 19:00-20:00';
 
 const rooms: Record<ConceptName, string> = {
   Spinning: 'Studio 1',

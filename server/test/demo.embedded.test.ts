@@ -7,6 +7,7 @@ import {
 } from '../../dev/demo/content/people';
 import { seedDemo } from '../../dev/demo/seed';
 import { startMailSink } from '../../dev/mailSink';
+import { sql } from '../src/platform/database/sql';
 import { useServer } from './server';
 
 const mail = await startMailSink();
@@ -53,6 +54,18 @@ test('every gym has a full week with a gap, and the first has sessions in every 
   ]);
   expect(new Set(weeks[0].map(({ status }) => status)).size).toBe(4);
   expect(weeks[0].some(({ planSummary }) => planSummary)).toBe(true);
+});
+
+test('the suggested logins have been asked by name, and one is offered a trade', async () => {
+  const asked = await server.db.all(sql`
+    select u.name, w.in_return_id is not null as is_trade
+    from swaps w join users u on u.id = any(w.to_user_ids) where w.status = 'open' order by u.name`);
+
+  expect(asked).toEqual([
+    { name: 'Hugo Ek', isTrade: true },
+    { name: 'Maja Lind', isTrade: false },
+    { name: 'Sara Nouri', isTrade: false },
+  ]);
 });
 
 test('the spinning channel has an image, a taken swap and an open one', async () => {

@@ -55,7 +55,7 @@ export type FirstName = keyof typeof profiles;
 export const emailOf = (name: FirstName): string => `${name.toLowerCase()}@example.com`;
 
 export const suggestedLogins: [FirstName, who: string][] = [
-  ['Maja', 'a coach, and admin of all three gyms'],
-  ['Hugo', 'a coach at Södermalm'],
-  ['Sara', 'a coach at Södermalm, in Swedish'],
+  ['Maja', 'a coach and admin of three gyms: see Needs attention, Coaches and Hours'],
+  ['Hugo', 'a coach, with a trade to answer and a whole series to take'],
+  ['Sara', 'a coach, in Swedish, whom Hugo has asked to step in'],
 ];
