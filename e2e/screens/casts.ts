@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { callerFor } from '../../dev/caller';
 import { passwordIn } from '../../dev/mailedPassword';
+import type { DemoChain } from '../../dev/demo/chain';
 import { seedDemo } from '../../dev/demo/seed';
 import { createGym, type Member } from '../support/gym';
 import type { TestServer } from '../support/server';
 import { protectWithTwoStep } from '../support/signIn';
-import { demoPassword, emailOf } from '../../dev/demo/content/people';
+import { demoPassword, emailOf, timezone } from '../../dev/demo/content/people';
 import type { Session } from '@inhopp/contract/sessions';
 
 /**
@@ -39,8 +40,18 @@ async function addManager(server: TestServer, admin: Pick<Member, 'api'>, gymIds
   return { token, api };
 }
 
+/** A gym that has lost its admin, and requests that have outlived a sick leave. */
+async function leaveLooseEnds(server: TestServer, { coach, day }: DemoChain) {
+  const [klara, anton] = [coach('Klara'), coach('Anton')];
+  const gym = await klara.api<{ id: string }>('POST /admin/gyms', { name: 'Solna', timezone });
+  await server.sql('update users set admin_gym_ids = array_remove(admin_gym_ids, $1)', [gym.id]);
+  await klara.api(`POST /admin/coaches/${anton.id}/time-away`, { from: day(40), to: day(46) });
+  await server.sql('delete from time_away where user_id = $1', [anton.id]);
+}
+
 export async function demoCast(server: TestServer): Promise<Cast> {
-  const { admin, coach, idOf, day } = await seedDemo(server);
+  const chain = await seedDemo(server);
+  const { admin, coach, idOf, day } = chain;
   await protectWithTwoStep({ ...coach('Omar'), password: demoPassword });
   const sessions = await admin.api<Session[]>(
     `GET /sessions?gymId=${idOf('Södermalm')}&from=${day(1)}&to=${day(5)}`,
@@ -54,7 +65,6 @@ export async function demoCast(server: TestServer): Promise<Cast> {
   const { id: exceptionId } = thirdWeek.find(({ seriesId }) => seriesId === mine.seriesId)!;
   await admin.api(`PATCH /sessions/${exceptionId}`, { room: 'Terrace' });
   await coach('Hugo').api('POST /me/calendar-link', {});
-  await coach('Elsa').api('PATCH /me/notification-prefs', { email: false });
   const [event] = await admin.api<{ id: string }[]>('GET /events');
   const [invited] = await server.sql('select id from users where email = $1', [emailOf('Wilma')]);
 
@@ -83,24 +93,16 @@ export async function demoCast(server: TestServer): Promise<Cast> {
   });
   const [notice] = await coach('Hugo').api<{ id: string }[]>('GET /notifications');
 
-  // Later still, a term is vacant, and the admin offers Hugo a trade.
-  const addLater = (fields: object) =>
-    admin.api<Session[]>('POST /sessions', {
-      ...hugos,
-      startTime: '17:00',
-      endTime: '17:45',
-      ...fields,
-    });
-  await addLater({ coachId: null, date: day(130), repeatUntil: day(200) });
-  const [offered, tradable] = await addLater({
+  const [tradable] = await admin.api<Session[]>('POST /sessions', {
+    ...hugos,
+    ...earlier,
     coachId: admin.id,
     date: day(99),
-    repeatUntil: day(106),
   });
-  await admin.api(`POST /sessions/${offered.id}/swap`, {
-    toUserIds: [hugos.coachId],
-    inReturnId: first.id,
-  });
+  const [trade] = await server.sql(
+    'select session_id as id from swaps where in_return_id is not null',
+  );
+  await leaveLooseEnds(server, chain);
 
   return {
     viewers: {
@@ -116,7 +118,7 @@ export async function demoCast(server: TestServer): Promise<Cast> {
       gym: mine.gymId,
       plan: mine.planId!,
       swapped: swapped.id,
-      offered: offered.id,
+      offered: trade.id,
       tradable: tradable.id,
       swapDay: swapped.date,
       unstaffed: spinning.find(({ status }) => status === 'unstaffed')!.id,
@@ -126,6 +128,7 @@ export async function demoCast(server: TestServer): Promise<Cast> {
       notice: notice.id,
       coach: coach('Hugo').id,
       sick: coach('Tove').id,
+      recovered: coach('Anton').id,
       invited: invited.id,
       setupCode: await server.setupCode(),
     },

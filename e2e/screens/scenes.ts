@@ -161,7 +161,6 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     gym: ['admin', 'calendar', tap('calendar.which'), tap('calendar.gym.option')],
     link: ['coach', 'calendar'],
     google: ['coach', 'calendar', tap('calendar.google.name')],
-    end: ['coach', 'calendar', tap('calendar.end.action')],
   },
   Chat: { list: ['admin', 'chat'] },
   Channel: {
@@ -193,7 +192,6 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
       select('plans.notes.label'),
       tap('plans.notes.link'),
     ],
-    delete: ['admin', 'plan/:plan', tap('plans.editor.delete')],
   },
   More: { admin: ['admin', 'more'] },
   Inbox: { list: ['admin', 'inbox'] },
@@ -208,7 +206,6 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
   EventForm: {
     edit: ['admin', 'event/:event'],
     errors: ['admin', 'event', tap('events.post')],
-    delete: ['admin', 'event/:event', tap('events.delete')],
   },
   Account: {
     profile: ['coach', 'account'],
@@ -243,7 +240,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     page: ['admin', 'coach/:coach'],
     away: ['admin', 'coach/:sick'],
     leave: ['admin', 'coach/:coach', tap('coachPage.leave.enter'), tap(/^2 (weeks|veckor)$/)],
-    endLeave: ['admin', 'coach/:sick', tap('timeAway.endNamed')],
+    leftover: ['admin', 'coach/:recovered'],
     edit: ['admin', 'coach/:coach?view=settings'],
     invite: ['admin', 'coach'],
     deactivate: ['admin', 'coach/:coach?view=settings', tap('coaches.deactivate.action')],
@@ -253,8 +250,6 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
       tap('coaches.deactivate.action'),
       tap(/^(Successor|Efterträdare),/),
     ],
-    rename: ['admin', 'coach/:coach?view=settings', tap('coaches.rename')],
-    removeInvite: ['admin', 'coach/:invited?view=settings', tap('coaches.removeInvite.action')],
     resend: ['admin', 'coach/:invited?view=settings', tap('coaches.resend.action')],
     handover: [
       'admin',
@@ -287,6 +282,7 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     gym: ['admin', 'gyms', tap(/^Vasastan/)],
     zones: ['admin', 'gyms', tap('gyms.addGym'), tap('gyms.timezone')],
     concept: ['admin', 'gyms', tap(/^Yoga/)],
+    takeOver: ['admin', 'gyms', tap(/^Solna/)],
   },
   ServerStatus: { report: ['admin', 'server-status'] },
   ImportTimetable: {
