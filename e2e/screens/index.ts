@@ -21,6 +21,7 @@ program
   .addOption(someOf('--languages', languages))
   .addOption(someOf('--frames', Object.keys(frames)))
   .option('--workers <count>', 'pages that work at once', Number, 2)
+  .option('--no-axe', 'skip the accessibility checks, for a quick look')
   .option('--readme', 'make only docs/screens.png and docs/board.png')
   .parse();
 

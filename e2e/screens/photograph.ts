@@ -4,8 +4,14 @@ import { findBrokenWords, findOverflow } from './overflow';
 import type { Scene } from './scenes';
 import type { Stage } from './stage';
 
+interface Wanted {
+  frameNames: string[];
+  folder: string;
+  axe: boolean;
+}
+
 /** Plays the scene once, and then resizes the page from frame to frame. */
-export async function photograph(stage: Stage, scene: Scene, frameNames: string[], folder: string) {
+export async function photograph(stage: Stage, scene: Scene, { frameNames, folder, axe }: Wanted) {
   const { page } = stage;
   const pictures: Record<string, Buffer> = {};
   const faults: string[] = [];
@@ -24,7 +30,7 @@ export async function photograph(stage: Stage, scene: Scene, frameNames: string[
       const found = [
         ...(await findOverflow(page)),
         ...(stage.state.chain === 'long' ? [] : await findBrokenWords(page)),
-        ...(frames[name].audited ? await findViolations(page) : []),
+        ...(axe && frames[name].audited ? await findViolations(page) : []),
       ];
       faults.push(...[...new Set(found)].map((fault) => `${name}: ${fault}`));
     }

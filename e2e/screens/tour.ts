@@ -18,6 +18,7 @@ export interface Selection {
   languages: Language[];
   frames: string[];
   workers: number;
+  axe: boolean;
 }
 
 /** One state in one language. Returns how many faults it printed. */
@@ -25,11 +26,17 @@ async function shoot(browser: Browser, name: string, production: Production, sel
   const scenes = selection.scenes.filter(production.state.shows);
   const results: Awaited<ReturnType<typeof photograph>>[] = [];
   const queue = scenes.entries();
+  const wanted = {
+    frameNames: selection.frames,
+    folder: `${FOLDER}/${name}`,
+    // Axe is slow, and finds the same in every language.
+    axe: selection.axe && production.language === selection.languages.at(-1),
+  };
 
   async function work() {
     const stage = await openStage(browser, production);
     for (const [index, scene] of queue) {
-      results[index] = await photograph(stage, scene, selection.frames, `${FOLDER}/${name}`);
+      results[index] = await photograph(stage, scene, wanted);
       for (const fault of results[index].faults) console.error(`✗ ${name} ${scene.name} ${fault}`);
     }
     await stage.close();
