@@ -42,6 +42,7 @@ export const textStyles = {
   display: { fontFamily: fonts.heading, fontSize: 27, lineHeight: 33 },
   title: { fontFamily: fonts.heading, fontSize: 22, lineHeight: 27 },
   heading: { fontFamily: fonts.heading, fontSize: 18, lineHeight: 22 },
+  huge: { fontFamily: fonts.regular, fontSize: 48, lineHeight: 60 },
   large: { fontFamily: fonts.regular, fontSize: 28, lineHeight: 36 },
   subtitle: { fontFamily: fonts.regular, fontSize: 22, lineHeight: 28 },
   initials: { fontFamily: fonts.heading, fontSize: 14, lineHeight: 18 },

@@ -6,6 +6,7 @@ import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, Stack, Text } from '@/components/common';
 import { Notes } from '@/components/features/plans/Notes';
+import { useWideLayout } from '@/hooks/layout/useWideLayout';
 import { useBlockSignals } from '@/hooks/lead/useBlockSignals';
 import { useFullScreen } from '@/hooks/lead/useFullScreen';
 import { usePlanClock } from '@/hooks/lead/usePlanClock';
@@ -40,6 +41,7 @@ export function LeadView({ id, blocks, zone, scheduledStart }: Props): ReactElem
   const goBack = useGoBack();
   const focused = useScreenFocused();
   const { width, height } = useWindowDimensions();
+  const wide = useWideLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { mayGoDark } = useFullScreen();
   const minutes = minutesOf(blocks);
@@ -67,9 +69,9 @@ export function LeadView({ id, blocks, zone, scheduledStart }: Props): ReactElem
       tabIndex={0}
       role="region"
       aria-label={t('lead.notes')}
-      style={styles.notes}
+      style={[styles.notes, wide && styles.wideNotes]}
     >
-      {block && <Notes large html={block.notesHtml} />}
+      {block && <Notes size={wide ? 'huge' : 'large'} html={block.notesHtml} />}
     </ScrollView>
   );
   const paused = clock.state === 'paused' && <Paused onStartOver={clock.reset} />;
@@ -148,4 +150,5 @@ const styles = StyleSheet.create({
   flash: { ...StyleSheet.absoluteFill, borderWidth: spacing.sm, pointerEvents: 'none' },
   content: { paddingHorizontal: gutter, paddingVertical: spacing.list },
   notes: { flex: 1 },
+  wideNotes: { marginTop: spacing.xl },
 });

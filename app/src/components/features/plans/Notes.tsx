@@ -39,17 +39,15 @@ interface Props {
   /** The time at which the block begins. */
   lead?: string;
   /** White, and to be read at a distance. A link is then plain text, which no stray touch opens. */
-  large?: boolean;
+  size?: 'large' | 'huge';
 }
 
 /** A block's notes, to read. */
-export const Notes = memo(function Notes({ html, lead, large }: Props): ReactElement | null {
+export const Notes = memo(function Notes({ html, lead, size }: Props): ReactElement | null {
   const [italicsLoaded] = useFonts(italicFontFiles);
   const paragraphs = lead ? ledBy(lead, readNotes(html)) : readNotes(html);
   if (!paragraphs.length) return null;
-  const look = large
-    ? ({ variant: 'large', tone: 'inverse' } as const)
-    : ({ tone: 'muted' } as const);
+  const look = size ? ({ variant: size, tone: 'inverse' } as const) : ({ tone: 'muted' } as const);
 
   // A phone keeps the font that text was first drawn in.
   return (
@@ -62,12 +60,12 @@ export const Notes = memo(function Notes({ html, lead, large }: Props): ReactEle
           style={[indentedBy(depth), afterBlankLine && styles.apart]}
         >
           {depth > 0 && (
-            <Text {...look} style={[styles.marker, large && styles.largeMarker]}>
+            <Text {...look} style={[styles.marker, size && styles.largeMarker]}>
               {marker}
             </Text>
           )}
           <Text {...look} grow>
-            {runs.map((run, at) => drawRun(large ? { ...run, link: undefined } : run, at))}
+            {runs.map((run, at) => drawRun(size ? { ...run, link: undefined } : run, at))}
           </Text>
         </Row>
       ))}
