@@ -42,7 +42,7 @@ export function Members({ channelId }: { channelId: string }): ReactElement | nu
                   <ListRow title={item.name} leading={<Avatar {...item} />} />
                 </Stack>
                 <CallAndText
-                  name={item.name}
+                  {...item}
                   phone={phones?.find(({ userId }) => userId === item.id)?.phone}
                 />
               </Row>

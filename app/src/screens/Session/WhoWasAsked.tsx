@@ -53,7 +53,7 @@ function AskedRow({ coach }: { coach: Coach }): ReactElement {
           <Caption tone="red">{!reachable && t('swap.answer.unreachable')}</Caption>
         </Stack>
       )}
-      <CallAndText name={name} phone={phone} />
+      <CallAndText id={userId} name={name} phone={phone} />
     </Row>
   );
 }

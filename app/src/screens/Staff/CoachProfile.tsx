@@ -15,6 +15,7 @@ import {
 } from '@/components/common';
 import { CallAndText } from '@/components/features/directory/CallAndText';
 import { useDirectory } from '@/hooks/common/useDirectory';
+import { useNarrowLayout } from '@/hooks/layout/useWideLayout';
 import { statusOf } from '@/store/coaches';
 import { useMe } from '@/store/signIn';
 import { namesOf } from '@/utils/lists';
@@ -33,7 +34,7 @@ const statusHues = { invited: 'yellow', active: 'green', deactivated: 'grey' } a
 
 function Contact({ coach }: Props): ReactElement {
   const { t } = useTranslation();
-  const { name, phone } = coach;
+  const { id, name, phone } = coach;
 
   return (
     <>
@@ -49,7 +50,7 @@ function Contact({ coach }: Props): ReactElement {
           )}
           <ReachLine coach={coach} />
         </Stack>
-        <CallAndText name={name} phone={phone} />
+        <CallAndText id={id} name={name} phone={phone} />
       </Row>
       <ReachNotice coach={coach} />
     </>
@@ -60,6 +61,7 @@ export function CoachProfile({ coach, ofAccount }: Props): ReactElement {
   const { t } = useTranslation();
   const { id, name, email, conceptIds } = coach;
   const isMe = useMe().id === id;
+  const narrow = useNarrowLayout();
   const trouble = useSignInTrouble(coach);
   const status = statusOf(coach);
   const gyms = namesOf(useOtherGyms(coach.gymIds));
@@ -68,7 +70,7 @@ export function CoachProfile({ coach, ofAccount }: Props): ReactElement {
   return (
     <Card>
       <Row>
-        <Avatar id={id} name={name} size="lg" />
+        {!narrow && <Avatar id={id} name={name} size="lg" />}
         <Stack gap="xxs" grow>
           <Title>{name}</Title>
           <Caption selectable>{email}</Caption>
