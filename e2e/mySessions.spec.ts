@@ -48,7 +48,7 @@ for (const timezone of ['America/New_York', 'Pacific/Auckland']) {
     }
 
     await cardAt(page, '23:30–00:30').click();
-    await expect(mainOf(page)).toContainText(/Tuesday .* · 23:30–00:30 · ends next day/);
+    await expect(mainOf(page)).toContainText(/Tuesday .*\s· 23:30–00:30 · ends next day/);
   });
 }
 

@@ -74,7 +74,7 @@ test.each([
   ],
   [(words) => words.duration(255), '4 h 15 min', '4 tim 15 min'],
   [(words) => words.relative('2027-01-12T17:00:00Z', now), 'In 2 h', 'Om 2 tim'],
-  [(words) => words.relative('2027-01-11T15:00:00Z', now), '1 day ago', '1 dag sedan'],
+  [(words) => words.relative('2027-01-11T15:00:00Z', now), '1 day ago', 'För 1 dag sedan'],
 ])('wording %#', (write, english, swedish) => {
   expect([write(en), write(sv)]).toEqual([english, swedish]);
 });

@@ -15,7 +15,7 @@ export function Fact({ text, more, ...circle }: Props): ReactElement {
     <Row>
       <IconCircle {...circle} />
       <Row gap="none" wrap grow>
-        <Text variant="medium">{more ? `${text} · ` : text}</Text>
+        <Text variant="medium">{more ? `${text}\u00a0· ` : text}</Text>
         {!!more && <Text variant="medium">{more}</Text>}
       </Row>
     </Row>

@@ -9,5 +9,5 @@ export const dates: typeof english = {
   days_other: '{{count}} dagar',
   now: 'Nu',
   ahead: 'Om {{span}}',
-  ago: '{{span}} sedan',
+  ago: 'För {{span}} sedan',
 };

@@ -11,6 +11,7 @@ import type { ListedOpening } from '@/hooks/schedule/useSteadyOpenings';
 import { useDateWords } from '@/hooks/time/useDateWords';
 import { spacing } from '@/theme';
 import { capitalised } from '@/utils/dateWords';
+import { dotted } from '@/utils/dotted';
 import type { OpeningCard } from '@/utils/openingCards';
 import { OpeningFrame } from './OpeningFrame';
 import { useTakeWeeks } from './useTakeWeeks';
@@ -110,7 +111,12 @@ export function SeriesCard({ weeks }: { weeks: OpeningCard<ListedOpening> }): Re
         footer={footer}
       />
       {choosing && (
-        <WeeksSheet title={subject} weeks={open} take={take} onClose={() => setChoosing(false)} />
+        <WeeksSheet
+          title={dotted(concept.name, `${day} ${hours}`)}
+          weeks={open}
+          take={take}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </>
   );

@@ -18,7 +18,7 @@ export function NeedlessSwaps({ coach, count }: { coach: Coach; count: number })
   });
 
   return (
-    <Card compact outline="orange">
+    <Card tint="orange">
       <Text>{t('coachPage.leave.needless', { name, count })}</Text>
       <OnlineButton
         compact
