@@ -17,21 +17,20 @@ export async function addVacantSeries({ admin, idOf, day }: DemoChain): Promise<
 /** Between the suggested logins: Hugo asks two chosen colleagues, and Sara offers him a trade. */
 export async function askByName({ admin, coach, idOf, day }: DemoChain): Promise<void> {
   const [hugo, sara] = [coach('Hugo'), coach('Sara')];
-  const sharedConcepts = sara.concepts.map(idOf);
 
-  async function sessionOf({ api, firstName }: Coach, from: number): Promise<string> {
+  async function strengthOf({ api, firstName }: Coach, from: number): Promise<string> {
     const week = await api<Session[]>(`GET /sessions?from=${day(from)}&to=${day(from + 6)}`);
-    const shared = week.find(({ conceptId }) => sharedConcepts.includes(conceptId));
-    return required(shared, `session that ${firstName} can hand over`).id;
+    const strength = week.find(({ conceptId }) => conceptId === idOf('Strength'));
+    return required(strength, `Strength led by ${firstName}`).id;
   }
 
-  await hugo.api(`POST /sessions/${await sessionOf(hugo, 8)}/swap`, {
+  await hugo.api(`POST /sessions/${await strengthOf(hugo, 8)}/swap`, {
     toUserIds: [admin.id, sara.id],
     note: 'You two know this group best.',
   });
-  await sara.api(`POST /sessions/${await sessionOf(sara, 8)}/swap`, {
+  await sara.api(`POST /sessions/${await strengthOf(sara, 8)}/swap`, {
     toUserIds: [hugo.id],
-    inReturnId: await sessionOf(hugo, 15),
+    inReturnId: await strengthOf(hugo, 15),
     note: 'As we said at the gym!',
   });
 }

@@ -117,6 +117,9 @@ export async function playLastDays(
   );
   await minutesPass(8);
 
+  // The unused invites went out before all this.
+  await db.run(sql`
+    update users set temporary_password_until = temporary_password_until - interval '2 days'`);
   // A session's history starts from when it was added, so that moves back too.
   await db.run(sql`update sessions set created_at = (select min(at) from session_history)`);
 }

@@ -42,11 +42,11 @@ async function addManager(server: TestServer, admin: Pick<Member, 'api'>, gymIds
 
 /** A gym that has lost its admin, and requests that have outlived a sick leave. */
 async function leaveLooseEnds(server: TestServer, { coach, day }: DemoChain) {
-  const [klara, anton] = [coach('Klara'), coach('Anton')];
+  const [klara, yasmin] = [coach('Klara'), coach('Yasmin')];
   const gym = await klara.api<{ id: string }>('POST /admin/gyms', { name: 'Solna', timezone });
   await server.sql('update users set admin_gym_ids = array_remove(admin_gym_ids, $1)', [gym.id]);
-  await klara.api(`POST /admin/coaches/${anton.id}/time-away`, { from: day(40), to: day(46) });
-  await server.sql('delete from time_away where user_id = $1', [anton.id]);
+  await klara.api(`POST /admin/coaches/${yasmin.id}/time-away`, { from: day(40), to: day(46) });
+  await server.sql('delete from time_away where user_id = $1', [yasmin.id]);
 }
 
 export async function demoCast(server: TestServer): Promise<Cast> {
@@ -107,7 +107,7 @@ export async function demoCast(server: TestServer): Promise<Cast> {
   return {
     viewers: {
       admin,
-      manager: await addManager(server, admin, admin.gyms.map(idOf)),
+      manager: await addManager(server, admin, [idOf('Vasastan'), idOf('Östermalm')]),
       coach: coach('Hugo'),
       asker: coach(swapped.coachId),
       away: coach('Elsa'),
@@ -128,7 +128,7 @@ export async function demoCast(server: TestServer): Promise<Cast> {
       notice: notice.id,
       coach: coach('Hugo').id,
       sick: coach('Tove').id,
-      recovered: coach('Anton').id,
+      recovered: coach('Yasmin').id,
       invited: invited.id,
       setupCode: await server.setupCode(),
     },
