@@ -71,7 +71,9 @@ export function fakeSchedule(server: ReturnType<typeof fakeServer>) {
   beforeEach(() => {
     schedule.sessions = [];
     server.on('GET /sessions', ({ query }) =>
-      mine().filter(({ date }) => date >= query.from && date <= query.to),
+      schedule.sessions
+        .filter(({ gymId, coachId }) => (query.gymId ? gymId === query.gymId : coachId === maja.id))
+        .filter(({ date }) => date >= query.from && date <= query.to),
     );
     server.on('GET /sessions/:id', ({ params }) => {
       const session = schedule.sessions.find(({ id }) => id === params.id);
@@ -97,6 +99,8 @@ export async function openApp(...destination: Parameters<typeof openScreen> | []
   await renderOnPhone(<Navigation />);
   await settle();
   if (destination.length) await act(async () => openScreen(...destination));
+  // Its code may have to load before its data.
+  await settle();
   await settle();
 }
 

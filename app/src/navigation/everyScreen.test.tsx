@@ -98,7 +98,11 @@ const answers = {
       createdAt: '2027-01-04T09:00:00.000Z',
     },
   ],
-  'GET /admin/timetable/batches/:id': { deletes: 3, touched: [{ session: swap, how: 'asked' }] },
+  'GET /admin/timetable/batches/:id': {
+    deletes: 3,
+    conceptIds: [],
+    touched: [{ session: swap, how: 'asked', lost: true }],
+  },
   'GET /admin/timetable/weeks': [{ monday: '2027-01-18', sessions: 3 }],
   'GET /bank': [{ ...plan, ...planSummary, ownerName: maja.name }],
   'GET /gyms/:id/closed-days': [{ date: '2027-01-16', reason: '' }],

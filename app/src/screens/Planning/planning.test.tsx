@@ -32,14 +32,6 @@ const bodiesOf = (call) => server.calls(call).map(({ body }) => body);
 beforeEach(async () => {
   server.on('GET /me', () => admin);
   server.on('GET /directory', () => ({ ...chainDirectory, gyms: [gym, solna] }));
-  server.on('GET /sessions', ({ query }) =>
-    schedule.sessions.filter(
-      ({ gymId, coachId, date }) =>
-        (query.gymId ? gymId === query.gymId : coachId === maja.id) &&
-        date >= query.from &&
-        date <= query.to,
-    ),
-  );
   server.on('POST /admin/availability', () => anAvailability(aFit(maja), aFit(hugo)));
   server.on('POST /sessions/:id/availability', () => anAvailability(aFit(maja), aFit(hugo)));
   await act(async () => putMe(admin));

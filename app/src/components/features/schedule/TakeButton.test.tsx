@@ -81,12 +81,6 @@ test.each([
     make({ ...on(`2027-01-${day}`), room: `Room ${day}` }),
   );
   schedule.sessions = [first, second, third];
-  server.on('GET /sessions', ({ query }) =>
-    schedule.sessions.filter(
-      ({ date, coachId }) =>
-        (query.gymId || coachId === maja.id) && date >= query.from && date <= query.to,
-    ),
-  );
   await openApp('Planning');
   await tap(filter, 'radio');
 
