@@ -1,7 +1,4 @@
-import { mkdir } from 'node:fs/promises';
-import { dirname } from 'node:path';
 import type { Browser } from '@playwright/test';
-import sharp from 'sharp';
 import type { Frame } from './frames';
 
 export interface Picture {
@@ -35,10 +32,8 @@ export async function mount(
       img { display: block; width: 100%; border-radius: 16px; }
     </style>
     <main>${figures.join('')}</main>`);
-  const mounted = await page.locator('main').screenshot();
+  await page.locator('main').screenshot({ path: file });
   await page.close();
-  await mkdir(dirname(file), { recursive: true });
-  await sharp(mounted).png({ palette: true, dither: 0, effort: 4 }).toFile(file);
 }
 
 /** Ten phones or four wide screens to a sheet. */

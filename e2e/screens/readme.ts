@@ -1,4 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import type { Browser } from '@playwright/test';
+import sharp from 'sharp';
 import { Temporal } from 'temporal-polyfill';
 import { timezone } from '../../dev/demo/content/people';
 import type { Cast } from './casts';
@@ -43,6 +45,9 @@ export async function saveReadmePictures(browser: Browser, url: string, cast: Ca
       width: frame.width,
       deviceScaleFactor,
     });
+    await sharp(await readFile(file))
+      .png({ palette: true, dither: 0, effort: 4 })
+      .toFile(file);
     console.log(`Saved ${file}`);
   }
   await stage.close();
