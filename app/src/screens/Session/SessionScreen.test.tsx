@@ -137,7 +137,10 @@ describe('asking for a swap', () => {
     server.on('GET /sessions/:id/trades', () => [hugos]);
     server.on('GET /sessions/:id/asked', () => ({
       askedAt: '2027-01-12T09:00:00.000Z',
-      coaches: [{ userId: hugo.id, answer: null, reachable: false, phone: '070-111 11 11' }],
+      coaches: [
+        { userId: hugo.id, answer: null, reachable: false, phone: '070-111 11 11' },
+        { userId: session.coachId!, answer: 'seen', reachable: true, phone: '070-222 22 22' },
+      ],
     }));
     server.on('POST /sessions/:id/swap', () => {
       const offered = upForSwap({ ...session, revision: 2 });
@@ -152,7 +155,7 @@ describe('asking for a swap', () => {
 
     expect(server.calls('POST /sessions/:id/swap')).toMatchObject([{ body: choice }]);
     expect(screen.getByText('Gets no notifications')).toBeTruthy();
-    expect(screen.getByRole('button', { name: 'Call Hugo Ek' })).toBeTruthy();
+    expect(screen.getByRole('button', { name: /^Call / })).toHaveAccessibleName('Call Hugo Ek');
     expect(nativeFaults()).toEqual([]);
   });
 
