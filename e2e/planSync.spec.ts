@@ -65,7 +65,7 @@ for (const [clock, hours, loser] of [
     });
 
     for (const device of [phone, tablet]) {
-      await expect(planCard(device, loser)).toContainText('Other version');
+      await expect(planCard(device, loser)).toHaveText([/Other version/]);
       await expect(planCard(device, 'On the')).toHaveCount(2);
     }
     expect(await titlesOf(coach)).toEqual(['On the phone', 'On the tablet']);
