@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast } from '@/components/common';
 import { AboveSheets } from '@/components/common/Sheet/AboveSheets';
@@ -27,10 +27,19 @@ export function ToastHost(): ReactElement | null {
     action?.onPress();
   }
 
+  const card = <Toast {...toast} action={action && { ...action, onPress: act }} />;
+
   return (
     <AboveSheets>
       <View key={id} style={[styles.place, height ? { height } : { bottom }]}>
-        <Toast {...toast} action={action && { ...action, onPress: act }} />
+        {above ? (
+          // A press that went through it could take the class that lies under it.
+          <Pressable accessible={false} tabIndex={-1} onPress={dismissToast}>
+            {card}
+          </Pressable>
+        ) : (
+          card
+        )}
       </View>
     </AboveSheets>
   );
