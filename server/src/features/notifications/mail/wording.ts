@@ -14,7 +14,7 @@ const en = {
 };
 
 const sv: typeof en = {
-  subjectOfMany: (first) => `${first} (och fler nyheter)`,
+  subjectOfMany: (first) => `${first} (med mera)`,
   headingOfMany: 'Nytt från ditt gym',
   intro: 'Det här väntar på dig i Inhopp.',
   more: (count) => `Och ${count} till`,
