@@ -36,8 +36,10 @@ const Heading = memo(function Heading({
 
   return (
     <>
-      <Caption numberOfLines={maxLines}>{roomy ? dotted(hours, room) : hours}</Caption>
-      <Row gap="xs">
+      <Caption numberOfLines={maxLines} style={styles.flat}>
+        {roomy ? dotted(hours, room) : hours}
+      </Caption>
+      <Row gap="xs" style={styles.flat}>
         {/* A narrow card needs its whole width for the name, which takes the icon's colour. */}
         {roomy && <Icon name={concept.icon} size="sm" tone={tone} />}
         <Text
@@ -46,15 +48,24 @@ const Heading = memo(function Heading({
           numberOfLines={maxLines}
           variant={roomy ? 'strong' : 'caption'}
           tone={roomy && !cancelled ? 'default' : tone}
-          style={cancelled && styles.struck}
+          style={[styles.flat, cancelled && styles.struck]}
         >
           {concept.name}
         </Text>
       </Row>
-      {!roomy && <Caption numberOfLines={maxLines}>{room}</Caption>}
+      {!roomy && (
+        <Caption numberOfLines={maxLines} style={styles.flat}>
+          {room}
+        </Caption>
+      )}
     </>
   );
 });
+
+function SwapPill(): ReactElement {
+  const { t } = useTranslation();
+  return <Pill hue="orange" label={t('planning.swap')} />;
+}
 
 export const BoardCard = memo(function BoardCard({
   slot,
@@ -68,7 +79,6 @@ export const BoardCard = memo(function BoardCard({
   onPressIn,
   onPress,
 }: CardFacts & SessionPress<string> & { roomy: boolean }): ReactElement {
-  const { t } = useTranslation();
   const cancelled = status === 'cancelled';
   const coach = (
     <Text
@@ -78,7 +88,7 @@ export const BoardCard = memo(function BoardCard({
       numberOfLines={maxLines}
       style={styles.coach}
     >
-      {mine ? t('common.you') : coachName}
+      {coachName}
     </Text>
   );
 
@@ -98,7 +108,7 @@ export const BoardCard = memo(function BoardCard({
       {status === 'swap_requested' && (
         <Row gap="none" wrap style={styles.staffing}>
           {coach}
-          <Pill hue="orange" label={t('planning.swap')} />
+          <SwapPill />
         </Row>
       )}
       {(cancelled || status === 'unstaffed') && <StatusPill status={status} />}

@@ -1,5 +1,6 @@
 import type { Session } from '@inhopp/contract/sessions';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Text } from '@/components/common';
 import { useDirectory } from '@/hooks/common/useDirectory';
@@ -31,6 +32,7 @@ interface Props {
  * Weeks are much alike, so the next reuses its cards.
  */
 export function WeekBoard({ gymId, days, today, onAdd }: Props): ReactElement {
+  const { t } = useTranslation();
   const words = useDateWords();
   const me = useMe();
   const { gym, concept, personName } = useDirectory();
@@ -48,13 +50,14 @@ export function WeekBoard({ gymId, days, today, onAdd }: Props): ReactElement {
   const press = useSessionPress((slot: string) => [...slots].find(([, its]) => its === slot)?.[0]);
   const addIn = useStableCallback((column: number) => onAdd?.(days[column]?.day));
 
+  const you = t('common.you');
   const factsOf = (session: Session): CardFacts => ({
     slot: slots.get(session) ?? session.id,
     hours: words.timeSpan(session, timezone),
     concept: concept(session.conceptId),
     room: session.room,
     status: session.status,
-    coachName: session.coachId && personName(session.coachId),
+    coachName: session.coachId === me.id ? you : session.coachId && personName(session.coachId),
     mine: session.coachId === me.id,
   });
   const cellsOf = (row: DayItem[][]): CellFacts[] =>

@@ -1,13 +1,17 @@
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { centred, colors, hues, radii, shadows, sizes, spacing, textStyles } from '@/theme';
 
 const hourWidth = sizes.icon.md;
 
+// In a browser every view and text is a layer to paint, and the board has hundreds that never overlap.
+const flat = Platform.select<object>({ web: { position: 'static', zIndex: 'auto' }, default: {} });
+
 export const styles = StyleSheet.create({
+  flat,
   board: { paddingLeft: spacing.sm, paddingRight: spacing.md, paddingBottom: spacing.xl },
   columns: { flexDirection: 'row', gap: spacing.xs + spacing.xxs },
   narrowColumns: { flexDirection: 'row', gap: spacing.xs },
-  column: { flex: 1, minWidth: 0, gap: spacing.xs },
+  column: { ...flat, flex: 1, minWidth: 0, gap: spacing.xs },
   indented: { paddingLeft: hourWidth },
   band: {
     gap: spacing.xs,
@@ -38,7 +42,11 @@ export const styles = StyleSheet.create({
   struck: { textDecorationLine: 'line-through' },
   staffing: { columnGap: spacing.xs },
   // As high as a pill, so that cards with and without a coach are level.
-  coach: { maxWidth: '100%', marginVertical: (sizes.pill - textStyles.caption.lineHeight) / 2 },
+  coach: {
+    ...flat,
+    maxWidth: '100%',
+    marginVertical: (sizes.pill - textStyles.caption.lineHeight) / 2,
+  },
   add: {
     ...centred,
     flex: 1,
