@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Fab, IconButton, NoMatches, Row, type ScreenProps } from '@/components/common';
 import { GymPicker } from '@/components/features/directory/GymPicker';
@@ -40,7 +40,12 @@ interface Props {
 const noCriteria: Criteria = {};
 
 /** The same week and controls as a list on a phone, and as a board on a wide screen. */
-export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): ReactElement {
+export const GymWeek = memo(function GymWeek({
+  gymId,
+  date,
+  onGymChange,
+  onDateChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const wide = useWideLayout();
@@ -173,4 +178,4 @@ export function GymWeek({ gymId, date, onGymChange, onDateChange }: Props): Reac
       {days.data && <NeighbourWeeks gymId={gymId} day={day} />}
     </Page>
   );
-}
+});

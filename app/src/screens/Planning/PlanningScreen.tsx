@@ -7,10 +7,12 @@ import { usePlanningGym } from '@/hooks/planning/usePlanningGym';
 import type { RouteProps } from '@/navigation/types';
 import { setPlanningDefaults } from '@/store/planning';
 import { GymWeek } from './GymWeek';
+import { useShownDate } from './useShownDate';
 
 export function PlanningScreen({ route, navigation }: RouteProps<'Planning'>): ReactElement {
   const { t } = useTranslation();
   const gymId = usePlanningGym(route.params?.gymId);
+  const [date, setDate] = useShownDate({ route, navigation });
 
   const chooseGym = useStableCallback((id: string) => {
     setPlanningDefaults({ gymId: id });
@@ -24,12 +26,5 @@ export function PlanningScreen({ route, navigation }: RouteProps<'Planning'>): R
       </Page>
     );
   }
-  return (
-    <GymWeek
-      gymId={gymId}
-      date={route.params?.date}
-      onGymChange={chooseGym}
-      onDateChange={(date) => navigation.setParams({ date })}
-    />
-  );
+  return <GymWeek gymId={gymId} date={date} onGymChange={chooseGym} onDateChange={setDate} />;
 }
