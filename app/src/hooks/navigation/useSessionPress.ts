@@ -16,17 +16,19 @@ export function useSessionPress<Card = void>(
   sessionOn: (card: Card) => Session | undefined,
 ): SessionPress<Card> {
   const open = useOpenSession();
-  const pressedId = useRef<string>(undefined);
+  const begun = useRef<{ card: Card; id: string | undefined }>(undefined);
 
   return {
     onPressIn: useStableCallback((card: Card) => {
-      pressedId.current = sessionOn(card)?.id;
+      begun.current = { card, id: sessionOn(card)?.id };
     }),
     onPress: useStableCallback((card: Card) => {
       const session = sessionOn(card);
-      // A screen reader's press has no beginning.
-      if (session && (pressedId.current ?? session.id) === session.id) open(session);
-      pressedId.current = undefined;
+      const start = begun.current;
+      begun.current = undefined;
+      // A screen reader's press has no beginning, and one that became a scroll has no end.
+      const replaced = start && start.card === card && start.id !== session?.id;
+      if (session && !replaced) open(session);
     }),
   };
 }

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { Dimensions } from 'react-native';
 import { timing } from '@/config/timing';
+import { navigationRef, openScreen } from '@/navigation/ref';
 import { reportServer } from '@/services/connectivity';
 import { putMe } from '@/store/signIn';
 import { fakeServer, refuse, settle } from '../../../test/fakeServer';
@@ -61,6 +63,17 @@ describe('the week', () => {
 
     await tap(/Back to today/);
     expect(screen.getByText('Nothing planned this week')).toBeTruthy();
+  });
+
+  test('the route follows the arrows, and a link still leads to its own week', async () => {
+    await openApp('Planning');
+
+    await tap('Next week');
+    expect(navigationRef.getCurrentRoute().params).toMatchObject({ date: '2027-01-18' });
+
+    await act(async () => openScreen('Planning', { date: '2027-02-01' }));
+    await settle();
+    expect(screen.getByText('Week 5')).toBeTruthy();
   });
 
   test('a filter narrows it and its counts, follows to the next week, and ends with its pills', async () => {
@@ -130,6 +143,22 @@ describe('the week', () => {
 
       expect(screen.getByText('Hugo Ek · Studio 1')).toBeTruthy();
       expect(screen.queryByText('Taken')).toBeNull();
+    });
+  });
+
+  describe('on the board', () => {
+    const window = Dimensions.get('window');
+    beforeEach(() => act(() => Dimensions.set({ window: { ...window, width: 1180 } })));
+    afterEach(() => act(() => Dimensions.set({ window })));
+
+    test('a screen reader opens a card after a scroll that began on another', async () => {
+      schedule.sessions = [aSession({ room: 'Loft' }), aSession({ room: 'Attic' })];
+      await openApp('Planning');
+
+      fireEvent(screen.getByRole('button', { name: /Loft/ }), 'pressIn');
+      await tap(/Attic/);
+
+      expect(navigationRef.getCurrentRoute().params).toEqual({ id: schedule.sessions[1].id });
     });
   });
 
