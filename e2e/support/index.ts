@@ -1,4 +1,10 @@
-import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import { createGym, type Member, type TestGym } from './gym';
 import { collectErrors } from './pageChecks';
 import { startTestServer, type TestServer } from './server';
@@ -18,6 +24,16 @@ interface Fixtures {
   openAs(member: Member, path?: string, device?: Device): Promise<Page>;
   /** Console errors and uncaught errors. Any left here at the end fail the test. */
   pageErrors: string[];
+}
+
+/** Covered screens and those drawn ahead stay in the page. A search by role skips them by itself. */
+function skipHiddenScreens(context: BrowserContext) {
+  context.on('page', (page) => {
+    for (const search of ['getByText', 'getByLabel'] as const) {
+      const anywhere = page[search].bind(page);
+      page[search] = (text, options) => anywhere(text, options).filter({ visible: true });
+    }
+  });
 }
 
 export const test = base.extend<Fixtures, { server: TestServer }>({
@@ -45,6 +61,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
   context: async ({ context, pageErrors }, use) => {
     collectErrors(context, pageErrors);
+    skipHiddenScreens(context);
     await use(context);
   },
 
@@ -59,6 +76,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
         ...device,
       });
       collectErrors(context, pageErrors);
+      skipHiddenScreens(context);
       const page = await context.newPage();
       pages.push(page);
       await page.goto(`/app/${path.replace(/^\/(app\/)?/, '')}`);
