@@ -7,6 +7,9 @@ const megabyte = 1024 * 1024;
 /** With less than this free, the embedded database takes no changes, so that it can still be read. */
 export const reserveBytes = 32 * megabyte;
 
+/** The largest import takes about 100 MB with its log, and must leave the reserve. */
+export const longWriteBytes = 128 * megabyte;
+
 export class DiskFullError extends StartupError {}
 
 export function diskOf(folder: string): { freeBytes: number; totalBytes: number } {
@@ -24,8 +27,8 @@ export function lackOfRoom(folder: string, bytes = reserveBytes): DiskFullError 
   );
 }
 
-export function refuseIfFull(folder: string): void {
-  const cause = lackOfRoom(folder);
+export function refuseIfFull(folder: string, bytesToWrite = 0): void {
+  const cause = lackOfRoom(folder, reserveBytes + bytesToWrite);
   if (cause) throw new Problem('unavailable', {}, { cause });
 }
 

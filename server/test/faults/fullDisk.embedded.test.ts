@@ -7,7 +7,9 @@ import { expect, onTestFinished, test } from 'vitest';
 import { setupCodeIn } from '../../../dev/caller';
 import { createSinglePool } from '../../src/platform/database/embedded/singlePool';
 import { diskOf } from '../../src/platform/disk';
+import { inDays } from '../chain';
 import { Client } from '../client';
+import { formOf } from '../samples';
 import { setupForm } from '../setupForm';
 import { useProcesses } from './processes';
 
@@ -41,6 +43,12 @@ test.runIf(canMount)(
     const admin = new Client(server, token);
     const health = async () => (await admin.send('GET', '/health')).status;
     const rename = async (name: string) => (await admin.send('PATCH', '/me', { name })).status;
+
+    // There is room for a small change, but an import could use up the reserve too.
+    const [gymId] = (await admin.get('/me')).gymIds;
+    const timetable = formOf(`Date;Time;Class\n${inDays(7)};18-19;Yoga`, { gymId });
+    await expect(admin.post('/admin/timetable', timetable)).rejects.toThrow(/unavailable/);
+    await expect.poll(server.output).toContain('160 MB is needed');
 
     leaveFree(15 * megabyte);
     expect([await rename('Lost'), await health()]).toEqual([503, 503]);

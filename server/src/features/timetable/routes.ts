@@ -1,8 +1,10 @@
 import { limits } from '@inhopp/contract/limits';
 import type { SavedImport } from '@inhopp/contract/timetable';
 import { requireGym, type Member } from '../../platform/callers';
+import { analyseGrownTables } from '../../platform/database/statistics';
 import type { Feature } from '../../platform/feature';
 import { route, type CallContext } from '../../platform/http/route';
+import { reportProblem } from '../../platform/log';
 import { rateLimit } from '../../platform/rateLimit';
 import { writeWorkbook } from '../../platform/spreadsheet/writeWorkbook';
 import { changeSchedule } from '../schedule/change';
@@ -11,7 +13,7 @@ import { previewImport, type Source } from './draft';
 import { timetableSheet } from './export';
 import { sampleFile } from './sample';
 import { saveImport } from './save';
-import { analyseAfterImport, plannedWeeks } from './timetableSql';
+import { plannedWeeks } from './timetableSql';
 import { undoBatch } from './undo';
 import { dropOldBatches, latestBatches } from './undo/batches';
 import { draftUndo } from './undo/draft';
@@ -29,13 +31,15 @@ function gymsMeant(caller: Member, { gymId }: { gymId?: string }): string[] {
 async function save(
   {
     db,
+    log,
     caller,
     transact,
-  }: Pick<CallContext<'POST /admin/timetable'>, 'db' | 'caller' | 'transact'>,
+  }: Pick<CallContext<'POST /admin/timetable'>, 'db' | 'log' | 'caller' | 'transact'>,
   source: Source,
 ): Promise<SavedImport> {
   const saved = await transact((tx) => saveImport(tx, caller, source), { isLong: true });
-  await analyseAfterImport(db, saved.sessions);
+  // The import is saved, so its caller gets the answer even if this fails.
+  await analyseGrownTables(db.pool).catch((error: unknown) => reportProblem(log, error, 'analyse'));
   return saved;
 }
 

@@ -20,13 +20,3 @@ export function plannedWeeks(db: Queries, gymIds: string[]): Promise<PlannedWeek
       and local_date >= date_trunc('week', localtimestamp - interval '1 year')::date
     group by monday order by monday`);
 }
-
-/**
- * Autovacuum updates the statistics only after a while, and until then a prepared statement keeps
- * the plan that suited a much smaller table.
- */
-export async function analyseAfterImport(db: Queries, added: number): Promise<void> {
-  const { known } = await db.one<{ known: number }>(sql`
-    select reltuples as known from pg_class where oid = 'sessions'::regclass`);
-  if (added > known / 2) await db.run(sql`analyze sessions, session_history`);
-}

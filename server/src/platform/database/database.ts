@@ -1,6 +1,6 @@
 import type { ServerEvent } from '@inhopp/contract/socket';
 import type pg from 'pg';
-import { refuseIfFull } from '../disk';
+import { longWriteBytes, refuseIfFull } from '../disk';
 import type { Job, JobQueue } from '../jobs/queue';
 import type { Audience, Signal } from '../socket/signals';
 import type { Bus } from './bus';
@@ -51,7 +51,7 @@ export class Database extends Queries {
     work: (tx: Transaction) => Promise<T>,
     { evenIfDiskIsFull = false, isLong = false } = {},
   ): Promise<T> {
-    if (this.folder && !evenIfDiskIsFull) refuseIfFull(this.folder);
+    if (this.folder && !evenIfDiskIsFull) refuseIfFull(this.folder, isLong ? longWriteBytes : 0);
     if (!this.folder || !isLong) return this.runTransaction(work);
     const longWrite = new LongWrite();
     this.longWrites.add(longWrite);

@@ -65,3 +65,31 @@ test('nobody sees the rows of a long write that fails, also while another is in 
   ]);
   expect(await names()).toEqual(['Long B']);
 });
+
+test('reads that fail or lock leave a long write whole', async () => {
+  const names = sql`select name from chains where name like 'Whole %' order by name`;
+  const reads = [
+    sql`select no_such_column from chains`,
+    sql`select 1 / (n - 2) from generate_series(1, 3) n`,
+    sql`select ${'no id'}::uuid`,
+    sql`${names} for update`,
+  ];
+  let outcomes;
+
+  await server.db.transaction(
+    async (tx) => {
+      await tx.run(sql`insert into chains (name) values ('Whole 1')`);
+      outcomes = Promise.allSettled(reads.map((read) => server.db.column(read)));
+      expect(await server.db.column(names)).toEqual([]);
+      await tx.run(sql`insert into chains (name) values ('Whole 2')`);
+    },
+    { isLong },
+  );
+
+  expect(await outcomes).toMatchObject([
+    { reason: { code: '42703' } },
+    { reason: { code: '22012' } },
+    { reason: { code: '22P02' } },
+    { value: ['Whole 1', 'Whole 2'] },
+  ]);
+});

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { analyseGrownTables } from '../statistics';
 
 const MINUTE_MS = 60_000;
 
@@ -16,6 +17,7 @@ export const checkpoint = (pool: pg.Pool): Promise<unknown> => pool.query('check
 
 const TASKS = [
   { task: checkpoint, everyMs: MINUTE_MS },
+  { task: analyseGrownTables, everyMs: MINUTE_MS },
   { task: vacuum, everyMs: 15 * MINUTE_MS },
 ];
 
