@@ -26,9 +26,11 @@ async function ownRecords(db: Queries, caller: Caller): Promise<Omit<OwnData, 'i
     profile: await ownProfile(db, caller),
     plans: await plansOf(db, id),
     sessionPlans: await db.all(sql`
-      select c.title, c.format, c.blocks, json_agg(s.id order by s.starts_at) as session_ids
-      from plan_contents c join sessions s on s.plan_content_id = c.id
-      where c.owner_id = ${id} group by c.id order by min(s.starts_at)`),
+      select c.title, c.format, c.blocks, used.session_ids from plan_contents c, lateral (
+        select json_agg(id order by starts_at) as session_ids, min(starts_at) as first
+        from sessions where plan_content_id = c.id
+      ) used
+      where c.owner_id = ${id} and used.first is not null order by used.first`),
     ...(await exportSchedule(db, id)),
     usualWeek: await usualWeekOf(db, id),
     answers: await answersOf(db, id),

@@ -75,10 +75,10 @@ export const removeAsksAbout = (tx: Transaction, sessionIds: string[]): Promise<
  * One that only repeats an unread notice of the last hour is left out, so that it alerts only once.
  */
 export async function replaceEarlier(tx: Transaction, notices: NewNotice[]): Promise<NewNotice[]> {
-  const repeats = notices.map(toRow).flatMap((row, index) =>
+  const repeats = notices.map(toRow).flatMap(({ userId, actorId, session, items }, index) =>
     replaceable.flatMap((kinds) => {
-      const ids = row.items.filter(({ kind }) => kinds.includes(kind)).map(({ id }) => id);
-      return ids.length > 0 ? { ...row, index, kinds, ids } : [];
+      const ids = items.filter(({ kind }) => kinds.includes(kind)).map(({ id }) => id);
+      return ids.length > 0 ? { index, userId, actorId, session, items, kinds, ids } : [];
     }),
   );
   if (repeats.length === 0) return notices;

@@ -1,7 +1,7 @@
 import type { HistoryEntry, Session } from '@inhopp/contract/sessions';
 import { groupBy } from 'es-toolkit';
 import type { Transaction } from '../../platform/database/database';
-import { prepared, type Sql } from '../../platform/database/sql';
+import { sql, type Sql } from '../../platform/database/sql';
 import { showSwapCards } from '../chat/swapCards';
 import { lockChain } from '../directory/chainLock';
 import { notify } from '../notifications/notify';
@@ -25,8 +25,8 @@ export interface Actor {
 const maxSessionsPerEvent = 100;
 
 /** Changes the ETag of every list of the chain's sessions. */
-const renewScheduleVersion = (tx: Transaction, chainId: string): Promise<number> =>
-  tx.run(prepared`update chains set schedule_version = gen_random_uuid() where id = ${chainId}`);
+const renewScheduleVersion = (tx: Transaction, chainId: string): void =>
+  tx.defer(sql`update chains set schedule_version = gen_random_uuid() where id = ${chainId}`);
 
 /**
  * One action on a chain's schedule. The action only saves sessions: who is told, who is asked and
@@ -97,9 +97,6 @@ export class ScheduleChange {
     tellCoaches(this.outbox, differences);
     const gaps = await reviewGaps(this);
     if (gaps.length > 0) this.announce(await updateSessions(tx, gaps));
-    if (this.history.length > 0) await insertHistory(tx, actor.id, this.history);
-    if (this.sessions.size + differences.removed.length > 0)
-      await renewScheduleVersion(tx, actor.chainId);
     if (this.swapIds.size > 0)
       await showSwapCards(
         tx,
@@ -112,6 +109,9 @@ export class ScheduleChange {
     this.publishSessions();
     if (differences.removed.length > 0) await removeAsksAbout(tx, idsOf(differences.removed));
     await notify(tx, this.outbox.notices(), actor.id);
+    await insertHistory(tx, actor.id, this.history);
+    if (this.sessions.size + differences.removed.length > 0)
+      renewScheduleVersion(tx, actor.chainId);
   }
 
   /** Tells a gym's members of the sessions that are deleted, or moved to a gym that is not theirs. */

@@ -1,8 +1,10 @@
 import { limits } from '@inhopp/contract/limits';
 import type { HistoryEntry } from '@inhopp/contract/sessions';
-import { inBatches } from '../../platform/database/inBatches';
+import { chunk } from 'es-toolkit';
+import type { Transaction } from '../../platform/database/database';
+import { batchRows } from '../../platform/database/inBatches';
 import type { Queries } from '../../platform/database/queries';
-import { anyOf, jsonb, prepared } from '../../platform/database/sql';
+import { anyOf, jsonb, prepared, sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 
 export interface StoredEntry extends HistoryEntry {
@@ -19,19 +21,20 @@ export type HistoryDetails = Partial<Omit<StoredEntry, 'id' | 'action' | 'at'>>;
 export type NewHistory = HistoryDetails & { sessionId: string; action: HistoryEntry['action'] };
 
 export async function insertHistory(
-  db: Queries,
+  tx: Transaction,
   actorId: string | null,
   entries: NewHistory[],
 ): Promise<void> {
   const rows = entries.map((entry) => ({ actorId, ...entry }));
-  await inBatches(rows, (batch) =>
-    db.run(prepared`
+  for (const batch of chunk(rows, batchRows)) {
+    await tx.flush();
+    tx.defer(sql`
       insert into session_history (
         session_id, action, coach_id, previous_start, plan_id, swap_id, in_return_id, actor_id)
       select * from jsonb_to_recordset(${jsonb(batch)}) as entry (
         "sessionId" uuid, action text, "coachId" uuid, "previousStart" timestamptz, "planId" uuid,
-        "swapId" uuid, "inReturnId" uuid, "actorId" uuid)`),
-  );
+        "swapId" uuid, "inReturnId" uuid, "actorId" uuid)`);
+  }
 }
 
 /** By the id of their session. */

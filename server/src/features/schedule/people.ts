@@ -2,6 +2,7 @@ import type { User } from '@inhopp/contract/directory';
 import type { Session } from '@inhopp/contract/sessions';
 import type { Successor } from '@inhopp/contract/staff';
 import type { SwapRequest, TimeAway } from '@inhopp/contract/swaps';
+import { union, xor } from 'es-toolkit';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
@@ -13,7 +14,7 @@ import { asking } from './gaps';
 import { ledBy } from './records';
 import { edited, saveEdits } from './save';
 import { detachPlansOf } from './sessionPlans';
-import { idsOf, inChain, notStarted, sessionsWhere } from './storedSessions';
+import { idsOf, notStarted, sessionsWhere } from './storedSessions';
 import { eraseNotes, swapsWhere } from './storedSwaps';
 import { handOver } from './succession';
 import { timeAwayWhere } from './timeAway';
@@ -45,8 +46,12 @@ const qualifies = (coach: User | null): Sql =>
 
 /** The gaps that the coach is no longer qualified for, and those that should now ask them. */
 function reviewGapsOf(change: ScheduleChange, before: User, after: User | null): void {
+  const onlyGymsDiffer =
+    before.active === after?.active && xor(before.conceptIds, after.conceptIds).length === 0;
+  const gymIds = (onlyGymsDiffer ? xor : union)(before.gymIds, after?.gymIds ?? []);
+  if (gymIds.length === 0) return;
   change.gapsToReview.push(sql`
-    ${inChain(change.actor.chainId)} and ${qualifies(before)} <> ${qualifies(after)}
+    s.gym_id = any(${gymIds}) and ${qualifies(before)} <> ${qualifies(after)}
     and (${qualifies(before)} or ${asking})`);
 }
 
@@ -78,13 +83,14 @@ export function followArrivals(
   coaches: Pick<User, 'id' | 'gymIds' | 'conceptIds'>[],
 ): Promise<void> {
   const before = coaches.map(({ id, gymIds, conceptIds }) => ({ id, gymIds, conceptIds }));
+  const gained = sql`
+    from jsonb_to_recordset(${jsonb(before)}) b (id uuid, "gymIds" uuid[], "conceptIds" uuid[])
+      join users u using (id), unnest(u.gym_ids) gym_id, unnest(u.concept_ids) concept_id
+    where u.active and not (gym_id = any(b."gymIds") and concept_id = any(b."conceptIds"))`;
   return changeSchedule(tx, actor, async (change) => {
     change.gapsToReview.push(sql`
-      ${inChain(actor.chainId)} and ${asking} and (s.gym_id, s.concept_id) = any(array(
-        select distinct (gym_id, concept_id)
-        from jsonb_to_recordset(${jsonb(before)}) b (id uuid, "gymIds" uuid[], "conceptIds" uuid[])
-          join users u using (id), unnest(u.gym_ids) gym_id, unnest(u.concept_ids) concept_id
-        where u.active and not (gym_id = any(b."gymIds") and concept_id = any(b."conceptIds"))))`);
+      s.gym_id = any(array(select distinct gym_id ${gained})) and ${asking}
+      and (s.gym_id, s.concept_id) = any(array(select distinct (gym_id, concept_id) ${gained}))`);
   });
 }
 

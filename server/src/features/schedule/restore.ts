@@ -111,7 +111,7 @@ export async function restorableInScope(
   scope: Scope,
 ): Promise<{ restorable: StoredSession[]; waiting: Edit[] }> {
   const inScope = await sessionsInScope(db, caller, session, scope);
-  const earlier = await cancelledBefore(db, session, inScope);
+  const earlier = scope === 'one' ? [] : await cancelledBefore(db, session, inScope);
   const cancelled = inScope.filter((each) => each.cancelled && !earlier.includes(each.id));
   const closureOf = await closuresOf(
     db,

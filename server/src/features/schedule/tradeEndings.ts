@@ -44,9 +44,10 @@ async function outdatedOffers({ tx, differences }: Change): Promise<StoredSessio
   const staffed = [...altered, ...differences.removed].filter(({ coachId }) => coachId);
   if (staffed.length === 0) return [];
   const offered = staffed.filter(({ inReturnId }) => inReturnId);
+  const isOffered = offered.length > 0 ? sql`s.id = ${anyOf(idsOf(offered))}` : sql`false`;
   const offers = await sessionsWhere(
     tx,
-    sql`s.in_return_id = ${anyOf(idsOf(staffed))} or s.id = ${anyOf(idsOf(offered))}`,
+    sql`s.in_return_id = ${anyOf(idsOf(staffed))} or ${isOffered}`,
   );
   // An undone trade changes hands too, but back to how it was offered.
   return offers.filter(

@@ -6,11 +6,13 @@ import type { Audience, Signal } from '../socket/signals';
 import type { Bus } from './bus';
 import { LongWrite } from './embedded/longWrite';
 import { Queries, rethrowOutage } from './queries';
+import { together, type Sql } from './sql';
 
 export class Transaction extends Queries {
   readonly signals: Signal[] = [];
   /** Work for later, which is queued as part of the transaction. */
   readonly jobs: Job[] = [];
+  private readonly deferred: Sql[] = [];
 
   constructor(
     client: pg.PoolClient,
@@ -24,7 +26,20 @@ export class Transaction extends Queries {
     this.signals.push({ kind: 'event', to, event });
   }
 
-  protected override send(query: pg.QueryArrayConfig): Promise<pg.QueryArrayResult> {
+  /**
+   * Holds a write until the next statement or the commit. Writes that are held in a row share one
+   * round trip, so they must not depend on each other.
+   */
+  defer(write: Sql): void {
+    this.deferred.push(write);
+  }
+
+  async flush(): Promise<void> {
+    if (this.deferred.length > 0) await this.run(together(this.deferred.splice(0)));
+  }
+
+  protected override async send(query: pg.QueryArrayConfig): Promise<pg.QueryArrayResult> {
+    await this.flush();
     return this.longWrite?.inTurn(() => super.send(query)) ?? super.send(query);
   }
 }
@@ -80,6 +95,7 @@ export class Database extends Queries {
       await beginning.catch(rethrowOutage);
       const tx = new Transaction(client, longWrite);
       const result = await work(tx);
+      await tx.flush();
       await longWrite?.end().catch(rethrowOutage);
       if (tx.jobs.length > 0) await this.queue.add(client, tx.jobs).catch(rethrowOutage);
       await this.bus.commit(client, tx.signals).catch(rethrowOutage);

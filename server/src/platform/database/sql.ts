@@ -32,3 +32,9 @@ export const anyOf = (values: unknown[]): Sql =>
 
 /** A page size as part of the text, so that a prepared statement's plan can count on it. */
 export const limit = (rows: number): Sql => new Sql([`limit ${rows.toFixed()}`], []);
+
+/** Several writes as one statement. None of them sees what the others do. */
+export function together(writes: Sql[]): Sql {
+  const openings = writes.map((_, index) => `${index === 0 ? 'with' : '),'} write_${index} as (`);
+  return new Sql([...openings, ') select'], writes, true);
+}

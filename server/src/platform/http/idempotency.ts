@@ -43,9 +43,7 @@ export async function runIdempotently<T>(
   if (isFirst) {
     const result = await work(tx);
     if (result !== undefined)
-      await tx.run(
-        prepared`update idempotency_keys set answer = ${toJsonText(result)} where ${thisKey}`,
-      );
+      tx.defer(sql`update idempotency_keys set answer = ${toJsonText(result)} where ${thisKey}`);
     return result;
   }
   const first = await tx.one<{ requestHash: string; answer: string | null }>(sql`
