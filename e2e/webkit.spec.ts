@@ -59,6 +59,7 @@ test('in WebKit a coach signs in, asks, takes, chats and edits notes', async ({ 
   await test.step('edit notes', async () => {
     for (const name of ['Session bank', 'My plans', 'Hill intervals', 'Notes and options'])
       await press(name);
+    await type('Notes', Key.END);
     await press('Bold');
     await type('Notes', ' 3 * 10');
     await press('Save plan');
