@@ -20,6 +20,7 @@ import {
 import { Fold } from '@/components/features/schedule/Fold';
 import { useDirectory } from '@/hooks/common/useDirectory';
 import { sizes } from '@/theme';
+import { sortedByName } from '@/utils/lists';
 import { wouldBeAsked } from '@/utils/sessionRules';
 import { Circumstance } from '../CandidateList';
 import type { Choice } from '../usePromise';
@@ -47,7 +48,9 @@ export function WhoCanTake({
   const { personName } = useDirectory();
   const [showsAll, setShowsAll] = useState(false);
   const [showsOthers, setShowsOthers] = useState(false);
-  const [asked, unasked] = partition(candidates, wouldBeAsked);
+  const byName = sortedByName(candidates.map((one) => ({ ...one, name: personName(one.userId) })));
+  const atGymFirst = partition(byName, (one) => !!(one.atGymUntil ?? one.atGymFrom)).flat();
+  const [asked, unasked] = partition(atGymFirst, wouldBeAsked);
 
   const choose = (ids: string[], inReturnId?: string): void =>
     onChange({ toUserIds: ids.length > 0 ? ids : undefined, inReturnId });
