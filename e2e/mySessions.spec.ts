@@ -79,7 +79,7 @@ test('2027-01-03 is in week 53, and 2027-01-04 stands under "mån" in week 1', a
   await expectUnder('sön', 'söndag 3 januari');
   await expectAccessible(page);
   // The neighbouring months are drawn already, where no keyboard or screen reader reaches.
-  await expect(page.getByLabel('måndag 1 februari')).toBeAttached();
+  await expect(page.getByRole('main').getByLabel('måndag 1 februari')).toBeAttached();
   await expect(page.getByRole('radio', { name: /februari|december/ })).toHaveCount(0);
 
   await press(page, 'Tillbaka till idag');

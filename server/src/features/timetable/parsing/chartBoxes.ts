@@ -5,8 +5,8 @@ import { labelOf, partsOf, type Part } from './chartCell';
 import {
   findSides,
   isFrame,
+  isFrameAtSide,
   labelsOver,
-  namedRoles,
   readSide,
   serves,
   slotAmong,
@@ -158,7 +158,7 @@ export function findBoxes({ lines, known, headedBy, sideWidth = Infinity }: Char
     const named = beside.filter((cell, column) =>
       idle.includes(column)
         ? line.cells.indexOf(cell) === column
-        : !isFrame(cell) || namedRoles.includes(sides.get(column) ?? ''),
+        : !isFrameAtSide(cell, sides.get(column)),
     );
     if (isInChart) margins.push(...noteOf(line.line, named));
     else notes.push(...noteOf(line.line, beside));

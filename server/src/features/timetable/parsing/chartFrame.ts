@@ -9,7 +9,7 @@ import { readTimes } from './times';
 /** The columns of a chart that say something of the classes beside them, with what each says. */
 export type Sides = Map<number, ColumnRole>;
 
-export const namedRoles = ['week', 'concept', 'room', 'coach', 'gym'];
+const namedRoles = ['week', 'concept', 'room', 'coach', 'gym'];
 
 /** They are known by a heading such as "Coach", or as times just before a column of classes. */
 export function findSides({ cells }: Line, headed: number[], below: Line[]): Sides {
@@ -69,6 +69,14 @@ export function slotAmong(parts: Part[]): { slot: string; beside: Part[] } {
 /** Days and times are there whether or not they have a class. */
 export const isFrame = (text: string): boolean =>
   isMoment(text) || isPartOfDay(text) || /^\d+$/.test(text);
+
+/** A day among the times, or any value among the names, is out of place and must be accounted for. */
+export function isFrameAtSide(text: string, role: ColumnRole | undefined): boolean {
+  if (namedRoles.includes(role ?? '')) return false;
+  return (
+    isFrame(text) && !((role === 'start' || role === 'end') && !hasTime(text) && readDay(text))
+  );
+}
 
 /** A heading holds for the columns up to the next, as when it is merged over them. */
 export const labelsOver = (

@@ -213,6 +213,13 @@ test('a class whose name is a list keeps all of it', async () => {
   ]);
 });
 
+test('a day among the times is listed as not used', async () => {
+  const { notes } = await read(['Tid,Mån,Tis', '17-18,Box,Dans', 'Fredag,Yoga,', '19-20,Core,']);
+  expect(notes).toContainEqual(
+    expect.objectContaining({ line: 3, text: expect.stringContaining('Fredag') }),
+  );
+});
+
 test("a slot's number is not its start", async () => {
   expect(await readBriefly(['Slot,Time,Mon,Tue', '9,17-18,Box,'])).toEqual(['1 17:00-18:00 Box']);
 });
