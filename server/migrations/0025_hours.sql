@@ -7,6 +7,8 @@ alter table sessions
   add column corrected_at timestamptz;
 create index on sessions using gin (former_coach_ids) with (fastupdate = off)
   where former_coach_ids <> '{}';
+-- For who got out of a session at a given time, without reading all that they ever gave up.
+create index on sessions (starts_at, ends_at) where former_coach_ids <> '{}';
 
 -- Where a session that had ended counted, until it was moved or its coach was taken off it.
 -- The session may have been deleted since, after a move to a coming day.

@@ -35,7 +35,7 @@ export const isAway = sql`exists (
 /** Away, or out of another session at that time: free, but hardly available. */
 const isExcused = sql`(${isAway} or exists (
   select from sessions o
-  where o.former_coach_ids <> '{}' and o.former_coach_ids @> array[u.id] and ${isNear(0)}))`;
+  where o.former_coach_ids <> '{}' and ${isNear(0)} and u.id = any(o.former_coach_ids)))`;
 
 /** `s` overlaps a busy part of the user's usual week, on its own day or past midnight. */
 export const usuallyBusy = sql`exists (
@@ -69,6 +69,7 @@ export const candidateList = (chainId: string): Sql => sql`(
   from (
     select u.id as "userId", ${isExcused} as away, ${candidateColumns}
     from users u where u.chain_id = ${chainId} and ${isEligible}
+    offset 0 -- Otherwise each column is worked out again for the sorting.
   ) c)`;
 
 /** Those who are chosen by name are asked even when they are away or usually busy. */
