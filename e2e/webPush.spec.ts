@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { findChromium } from '../dev/chromium';
-import { expect, expectAccessible, nextWeek, test } from './support';
+import { expect, expectAccessible, nextWeek, skipHiddenScreens, test } from './support';
 import { write } from './support/chat';
 import { waitForInstall } from './support/offline';
 import { collectErrors } from './support/pageChecks';
@@ -26,6 +26,7 @@ test('a request reaches a closed app, and is taken in two presses', async ({
     permissions: ['notifications'],
   });
   collectErrors(context, pageErrors);
+  skipHiddenScreens(context);
   await context.addInitScript(subscribeAtStandIn, subscription.device);
 
   let page = await context.newPage();

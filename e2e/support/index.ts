@@ -27,7 +27,7 @@ interface Fixtures {
 }
 
 /** Covered screens and those drawn ahead stay in the page. A search by role skips them by itself. */
-function skipHiddenScreens(context: BrowserContext) {
+export function skipHiddenScreens(context: BrowserContext) {
   context.on('page', (page) => {
     for (const search of ['getByText', 'getByLabel'] as const) {
       const anywhere = page[search].bind(page);

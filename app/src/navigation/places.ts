@@ -13,7 +13,14 @@ export const isAdminPlace = (name: string): name is AdminPlace =>
 /** A screen that is not named here, such as a session, belongs to where it was opened from. */
 const screensAt: Record<Place, (keyof StackParams)[]> = {
   MySessions: ['Openings'],
-  Planning: ['SessionForm', 'CloseDays', 'ImportTimetable', 'CopyWeek', 'ExportTimetable'],
+  Planning: [
+    'SessionForm',
+    'CloseDays',
+    'ImportTimetable',
+    'CopyWeek',
+    'ExportTimetable',
+    'UndoTimetable',
+  ],
   Bank: ['BankPlan', 'PlanEditor', 'Rehearse'],
   Chat: ['Channel'],
   More: [

@@ -20,7 +20,7 @@ export interface HoursParams {
 export type StackParams = {
   Session: { id: string };
   SessionForm: { id?: string; gymId?: string; date?: string } | undefined;
-  Openings: undefined;
+  Openings: { show?: 'myRequests' } | undefined;
   Calendar: undefined;
   TimeAway: undefined;
   Attention: { show?: 'soon' | 'later' } | undefined;

@@ -34,7 +34,7 @@ export function OpeningsCard(): ReactElement | null {
       hue={count > 0 ? 'green' : 'orange'}
       title={title}
       first={first}
-      onPress={() => navigation.navigate('Openings')}
+      onPress={() => navigation.navigate('Openings', count ? undefined : { show: 'myRequests' })}
     />
   );
 }

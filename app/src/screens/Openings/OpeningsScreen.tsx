@@ -9,13 +9,13 @@ import type { RouteProps } from '@/navigation/types';
 import { OpeningList } from './OpeningList';
 import { RequestRow } from './RequestRow';
 
-export function OpeningsScreen({ navigation }: RouteProps<'Openings'>): ReactElement {
+export function OpeningsScreen({ navigation, route }: RouteProps<'Openings'>): ReactElement {
   const { t } = useTranslation();
   const openings = useOpenings();
   const count = useOpeningCards(openings.data).main.length;
   const requests = useMyRequests();
   const [list, setList] = useState<'toTake' | 'myRequests'>(
-    requests.data?.length && !count ? 'myRequests' : 'toTake',
+    route.params?.show === 'myRequests' ? 'myRequests' : 'toTake',
   );
 
   return (
