@@ -17,14 +17,21 @@ const offsetAt = (time: number, zone: string): number =>
 
 const midnightOffsets = memoize((zone: string) => memoize((time: number) => offsetAt(time, zone)));
 
+/** Looking up an offset is slow, so one serves a week, or else a day, in which it stays the same. */
+function sharedOffsetAt(time: number, zone: string): number {
+  const atMidnight = midnightOffsets(zone);
+  for (const span of [7 * dayMs, dayMs]) {
+    const start = Math.floor(time / span) * span;
+    const offset = atMidnight(start);
+    if (offset === atMidnight(start + span)) return offset;
+  }
+  return offsetAt(time, zone);
+}
+
 // Formatting the time itself is an hour off when the device's own zone skips that hour.
 function wallClock(instant: Instant, zone: string): string {
   const time = new Date(instant).getTime();
-  const midnight = Math.floor(time / dayMs) * dayMs;
-  // Looking up an offset is slow, so one serves a whole day unless the clocks change in it.
-  const offset = midnightOffsets(zone)(midnight);
-  const clocksChange = offset !== midnightOffsets(zone)(midnight + dayMs);
-  return new Date(time + (clocksChange ? offsetAt(time, zone) : offset)).toISOString();
+  return new Date(time + sharedOffsetAt(time, zone)).toISOString();
 }
 
 export const dayIn = (instant: Instant, zone: string): string =>

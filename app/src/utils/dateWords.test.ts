@@ -90,3 +90,9 @@ test('a day in full has its year unless that is this one', () => {
   expect(sv.fullDay('2021-01-12', '2027-01-12')).toBe('Tisdag 12 januari 2021');
   expect(sv.fullDay('2027-01-12', '2027-12-31')).toBe('Tisdag 12 januari');
 });
+
+test.each(['2027-03-20', '2027-10-23'])('every hour is right in the 16 days from %s', (from) => {
+  const clock = new Intl.DateTimeFormat('sv', { timeZone: stockholm, timeStyle: 'short' });
+  const hours = Array.from({ length: 16 * 24 }, (_, hour) => Date.parse(from) + hour * 3_600_000);
+  expect(hours.map((at) => en.time(at, stockholm))).toEqual(hours.map((at) => clock.format(at)));
+});
