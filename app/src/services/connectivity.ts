@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import axios from 'axios';
+import isEqual from 'fast-deep-equal';
 import { Platform } from 'react-native';
 import { timing } from '@/config/timing';
 import { createSignal, stopAll } from '@/utils/signal';
@@ -54,7 +55,13 @@ export function checkServer(): void {
 function onNetworkChange(listener: () => void): () => void {
   // Left to itself, NetInfo polls a third party's address.
   NetInfo.configure({ reachabilityUrl: healthUrl(), reachabilityShouldRun: () => false });
-  const stop = NetInfo.addEventListener(listener);
+  let known: unknown;
+  // As it starts, NetInfo reports the same network several times.
+  const stop = NetInfo.addEventListener(({ type, isConnected, details }) => {
+    const network = { type, isConnected, details };
+    if (!isEqual(network, known)) listener();
+    known = network;
+  });
   // In Chromium, NetInfo listens to the kind of connection and can miss these two.
   const events = Platform.OS === 'web' ? ['online', 'offline'] : [];
   events.forEach((event) => window.addEventListener(event, listener));
