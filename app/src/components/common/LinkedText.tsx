@@ -10,10 +10,7 @@ interface Props extends Pick<ComponentProps<typeof Text>, 'tone' | 'selectable'>
   text: string;
 }
 
-/**
- * A user's text, in which web and email addresses can be opened. It is left out of this folder's
- * index, which keeps linkifyjs out of the first web bundle.
- */
+/** A user's text, in which web and email addresses can be opened. */
 export const LinkedText = memo(function LinkedText({ text, ...props }: Props): ReactElement | null {
   if (!text) return null;
   const linkTone = props.tone === 'inverse' ? 'inverse' : 'blue';
