@@ -4,7 +4,8 @@ const config = getDefaultConfig(__dirname);
 
 // What these files import is run at its first use, since the start needs little of it. That is
 // safe only without side effects, which rules out our stores.
-const LAZY = /\/node_modules\/(@react-navigation|react-i18next)\/|\/components\/common\/index\.ts$/;
+const LAZY =
+  /\/node_modules\/(@react-navigation|react-i18next)\/|\/components\/common\/(index\.ts|deferred\.tsx)$/;
 // Metro takes only the files to leave out, as the keys of an object.
 const allOtherFiles = new Proxy({}, { has: (_, path) => !LAZY.test(path.replaceAll('\\', '/')) });
 
