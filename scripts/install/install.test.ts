@@ -68,8 +68,8 @@ it.each(Object.keys(sources))('installs from %s and does the core job', async (s
   expect(await readdir(join(installed, 'server'))).toEqual(['migrations']);
   const built = join(installed, 'dist/server');
   const chunks = (await readdir(built)).filter((name) => name.endsWith('.js'));
-  const sources = await Promise.all(chunks.map((name) => readFile(join(built, name), 'utf8')));
-  const bundle = sources.join('\n');
+  const texts = await Promise.all(chunks.map((name) => readFile(join(built, name), 'utf8')));
+  const bundle = texts.join('\n');
   expect(bundle).toMatch(/^\/\/ server\/src\//m);
   expect(bundle).not.toMatch(/^\/\/ (dev|e2e|server\/test)\//m);
 
