@@ -304,8 +304,7 @@ test("a new plan's draft outlives a reload, and leaves the next new plan blank",
   const page = await openAs(await gym.addCoach(), 'plan');
   page.on('dialog', (dialog) => dialog.accept());
   await field(page, 'Title').pressSequentially('Half a plan');
-  await field(page, 'Minutes of block 1').clear();
-  await page.keyboard.type('2.5');
+  await field(page, 'Minutes of block 1').fill('2.5');
   await expect(page.getByRole('alert')).toHaveText('Minutes: Use whole minutes, such as 3');
 
   await page.reload();

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/common';
-import { adminRows } from '@/screens/More/rows';
+import { dailyAdminRows } from '@/screens/More/rows';
 import { spacing } from '@/theme';
-import { isAdminPlace } from './places';
 import { RailItem } from './RailItem';
 import { navigationRef } from './ref';
 
@@ -28,22 +27,20 @@ export function AdminRail({ place }: { place: string }): ReactElement {
       <Text variant="label" tone="muted" style={styles.heading}>
         {t('frame.admin')}
       </Text>
-      {adminRows
-        .filter(({ screen }) => isAdminPlace(screen))
-        .map(({ screen, icon, Badge }) => (
-          <RailItem
-            key={screen}
-            role="link"
-            aria-current={screen === place ? 'page' : undefined}
-            title={t(`titles.${screen}`)}
-            icon={icon}
-            hue="purple"
-            active={screen === place}
-            onPress={() => openOverTabs(screen)}
-          >
-            {Badge && <Badge />}
-          </RailItem>
-        ))}
+      {dailyAdminRows.map(({ screen, icon, Badge }) => (
+        <RailItem
+          key={screen}
+          role="link"
+          aria-current={screen === place ? 'page' : undefined}
+          title={t(`titles.${screen}`)}
+          icon={icon}
+          hue="purple"
+          active={screen === place}
+          onPress={() => openOverTabs(screen)}
+        >
+          {Badge && <Badge />}
+        </RailItem>
+      ))}
     </>
   );
 }

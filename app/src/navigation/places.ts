@@ -4,10 +4,10 @@ import type { StackParams, TabName } from './types';
 /** The screens that have their own entry in an admin's rail. On a phone they lie under More. */
 const adminPlaces = ['Attention', 'Coaches', 'Hours'] as const;
 
-export type AdminPlace = (typeof adminPlaces)[number];
-export type Place = TabName | AdminPlace;
+type AdminPlace = (typeof adminPlaces)[number];
+type Place = TabName | AdminPlace;
 
-export const isAdminPlace = (name: string): name is AdminPlace =>
+const isAdminPlace = (name: string): name is AdminPlace =>
   adminPlaces.some((place) => place === name);
 
 /** A screen that is not named here, such as a session, belongs to where it was opened from. */

@@ -17,10 +17,9 @@ import {
 import { Page } from '@/components/features/frame';
 import { Bell } from '@/components/features/inbox/Bell';
 import { useWideLayout } from '@/hooks/layout/useWideLayout';
-import { isAdminPlace } from '@/navigation/places';
 import type { RouteProps } from '@/navigation/types';
 import { useMe } from '@/store/signIn';
-import { adminRows, memberRows, type MoreRow } from './rows';
+import { dailyAdminRows, memberRows, type MoreRow, otherAdminRows } from './rows';
 
 export function MoreScreen({ navigation }: RouteProps<'More'>): ReactElement {
   const { t } = useTranslation();
@@ -64,7 +63,7 @@ export function MoreScreen({ navigation }: RouteProps<'More'>): ReactElement {
       </Card>
       {listOf(memberRows)}
       {isAdmin && <SectionTitle title={t('frame.admin')} />}
-      {isAdmin && listOf(adminRows.filter(({ screen }) => !(hasRail && isAdminPlace(screen))))}
+      {isAdmin && listOf([...(hasRail ? [] : dailyAdminRows), ...otherAdminRows])}
     </Page>
   );
 }

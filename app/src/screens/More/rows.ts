@@ -25,10 +25,14 @@ export const memberRows: MoreRow[] = [
   { screen: 'NotificationSettings', icon: 'bell', hue: 'blue' },
 ];
 
-export const adminRows: MoreRow[] = [
+/** On a wide screen these stand in the rail instead. */
+export const dailyAdminRows: MoreRow[] = [
   { screen: 'Attention', icon: 'alarm', hue: 'red', Badge: AttentionBadge },
   { screen: 'Coaches', icon: 'team', hue: 'green' },
   { screen: 'Hours', icon: 'clock', hue: 'orange' },
+];
+
+export const otherAdminRows: MoreRow[] = [
   { screen: 'Gyms', icon: 'gym', hue: 'teal' },
   { screen: 'UndoTimetable', icon: 'undo', hue: 'yellow' },
   { screen: 'ServerStatus', icon: 'server', hue: 'blue' },
