@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { defaultExclude, defineConfig } from 'vitest/config';
 import { BaseSequencer, type TestSpecification } from 'vitest/node';
 
-const SLOW = /faults\/kill|junk|everyRoute|backup|cli\.test|embedded\.test/;
+const SLOW = /faults\/kill|junk|everyRoute|backup|embedded\.test/;
 
 /** Starts the slowest files first, so that no core waits for one of them at the end. */
 class SlowestFirst extends BaseSequencer {

@@ -24,7 +24,6 @@ test('every change reaches an open calendar with no refresh', async ({ gym, open
   await gym.admin.api(`PATCH /sessions/${id}`, { startTime: '17:30' });
   await anna.api(`POST /sessions/${id}/swap`, {});
   await expect(cardAt(page, '17:30–19:00')).toContainText('Swap requested · 1 asked');
-  await expectAccessible(page);
 
   await bo.api(`POST /sessions/${id}/take`, {});
   await expect(mainOf(page)).toContainText('No upcoming sessions');

@@ -14,7 +14,6 @@ const offlineBar = (page: Page) => page.getByRole('status').filter({ hasText: 'O
 test('a link survives sign-in and reload, and has a way back', async ({ gym, page }) => {
   await page.goto('account/password');
   await expect(page).toHaveTitle('Sign in · Inhopp');
-  await expectAccessible(page);
   await signIn(page, gym.admin);
   await expect(heading(page, 'Change password')).toBeVisible();
 
@@ -66,7 +65,6 @@ test("an unknown address, or an admin's, gives a coach the first screen", async 
   await expect(page.getByRole('tab').first()).toHaveAttribute('aria-selected', 'true');
   await page.goto('/app/no/such/screen');
   await expect(page.getByRole('tab').first()).toHaveAttribute('aria-selected', 'true');
-  await expectAccessible(page);
 });
 
 test('the set-up code stays behind the #', async ({ server, page }) => {

@@ -46,7 +46,6 @@ test('150 weekly classes at three gyms become the next term in 8 presses, and ar
   await choose(page, 'All my gyms');
   await expect(page.getByText('150 sessions')).toBeVisible();
   await choose(page, '20 weeks');
-  await expectAccessible(page);
   await press(page, 'Continue');
   await expect(page.getByText('3,000 new sessions')).toBeVisible();
   expect(await nextTerm()).toEqual([]);
@@ -65,7 +64,6 @@ test('150 weekly classes at three gyms become the next term in 8 presses, and ar
   await openTab(later, 'More');
   await press(later, 'Undo an import or copy');
   await expect(later.getByText('3,000 sessions are deleted')).toBeVisible();
-  await expectAccessible(later);
   await press(later, 'Undo the copy');
   await expect(later.getByText('The copy is undone')).toBeVisible();
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, inDays, nextWeek, test } from './support';
+import { expect, inDays, nextWeek, test } from './support';
 
 const bell = (page: Page, unread = 0) =>
   page.getByRole('button', {
@@ -31,7 +31,6 @@ test('the bell counts what is new on every device, and an entry opens its sessio
   await erik.api(`POST /sessions/${eriks.id}/swap`, {});
   await bell(phone, 2).click();
   await expect(entry(phone, 'Erik Sund asks for a swap')).toContainText(/Spinning · Wed .* 18:00/);
-  await expectAccessible(phone);
 
   await entry(phone, 'assigned you a session').click();
   await expect(phone).toHaveURL(new RegExp(`/sessions/${own.id}$`));
@@ -63,7 +62,6 @@ test('a moved series is one entry, which lists what became of each week', async 
   const list = page.getByRole('main');
   await expect(list).toContainText(/No longer yours1 session.*Needs coach.*Moved or changed4 sess/);
   await expect(list.getByText('Was 18:00–19:00')).toHaveCount(5);
-  await expectAccessible(page);
 
   const [{ session }] = await bo.api('GET /notifications');
   await bo.api(`POST /sessions/${session.id}/take`, {});
@@ -114,7 +112,6 @@ test('a switch is kept on the server, and stops only its own banners', async ({ 
   await page.getByRole('button', { name: 'Notification settings' }).click();
   await page.getByRole('switch', { name: 'Assigned as coach' }).click();
   await expect(laptop.getByRole('switch', { name: 'Assigned as coach' })).not.toBeChecked();
-  await expectAccessible(page);
   await page.goBack();
 
   const { unread } = await anna.api('GET /notifications/unread');

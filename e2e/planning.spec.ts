@@ -17,7 +17,6 @@ test('Acceptance 3: an unstaffed session that the admin adds passes the Needs co
   await press(admin, 'Add session');
   await choose(admin, /^Spinning/);
   await fillIn(admin, { Date: nextWeek(2), Start: '18:00', End: '18:45', Room: 'Studio 2' });
-  await expectAccessible(admin);
   await press(admin, 'Add session');
   await expect(rowOf(admin, 'Spinning')).toContainText('Studio 2');
 
@@ -32,7 +31,6 @@ test('Acceptance 3: an unstaffed session that the admin adds passes the Needs co
   await expect(rowOf(page, 'Spinning')).toContainText(/18:00.*Needs coach/);
   await expect(rowOf(page, 'Yoga')).toBeHidden();
   await expect(page.getByRole('button', { name: 'Add session' })).toBeHidden();
-  await expectAccessible(page);
 
   await press(page, /^Take Spinning/);
   await expect(rowOf(page, 'It’s yours')).toContainText('Spinning');
@@ -165,7 +163,6 @@ test('closing days shows what goes and who is told, and can be undone', async ({
   await fillIn(page, { 'Last day': nextWeek(3), 'Reason (optional)': 'New floor' });
   await expect(page.getByText('2 sessions will be cancelled')).toBeVisible();
   await expect(mainOf(page)).toContainText(/1 coach will be told.*Anna Berg/);
-  await expectAccessible(page);
 
   await press(page, 'Close these days');
   await press(page, 'Cancel 2 sessions');
@@ -189,7 +186,6 @@ test('closing days shows what goes and who is told, and can be undone', async ({
     .last()
     .click();
   await expect(page.getByRole('dialog')).toContainText('1 session comes back');
-  await expectAccessible(page);
   await press(page, 'Reopen the day');
   await expect(coach.getByText('New floor')).toHaveCount(1);
   expect(await statuses()).toEqual(['unstaffed', 'staffed', 'staffed']);

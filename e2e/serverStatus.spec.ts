@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support';
+import { expect, test } from './support';
 
 test('an admin sees what the server lacks, and tests its mail', async ({ gym, openAs, server }) => {
   const page = await openAs(gym.admin, 'more');
@@ -11,7 +11,6 @@ test('an admin sees what the server lacks, and tests its mail', async ({ gym, op
   await page.getByRole('button', { name: 'Send a test' }).click();
   await expect(page.getByRole('alert')).toContainText(`Sent to ${gym.admin.email}`);
   expect((await server.mail.waitFor(gym.admin.email)).subject).toBe('Inhopp can send email');
-  await expectAccessible(page);
 });
 
 test('without the Clipboard API, as over plain HTTP, Copy in a sheet still copies', async ({

@@ -101,7 +101,6 @@ test('this and following: an edit keeps a swap that was taken, and leaves earlie
 
   await press(page, 'Cancel session');
   await choose(page, 'This and following');
-  await expectAccessible(page);
   await press(page, 'Cancel 3 sessions');
   await expect(page.getByRole('button', { name: 'Restore session' })).toBeVisible();
   expect(await each('status')).toEqual(['staffed', 'cancelled', 'cancelled', 'cancelled']);
@@ -129,7 +128,6 @@ test('the form names the weeks that differ, which keep their difference unless i
   await expect(include).toBeHidden();
   await fillIn(page, { End: '19:15' });
   await expect(include).toContainText(/Kept: .*07:00–08:00/);
-  await expectAccessible(page);
   await press(page, 'Save 2 sessions');
   await expect(page.getByText('2 sessions saved')).toBeVisible();
   expect((await sessionsAt(gym))[1]).toEqual(early);

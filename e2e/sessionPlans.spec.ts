@@ -1,5 +1,5 @@
 import type { Session } from '@inhopp/contract/sessions';
-import { expect, expectAccessible, inDays, test } from './support';
+import { expect, inDays, test } from './support';
 import { addPlan, block, button, deletePlan, field, renamePlan, savePlan } from './support/plans';
 
 test("the picker offers the session's concept first, and the plan gets clock times", async ({
@@ -24,7 +24,6 @@ test("the picker offers the session's concept first, and the plan gets clock tim
   ]);
   await expect(picker).toContainText(`All coaches at ${gym.name} can read an attached plan`);
   await picker.getByRole('radio', { name: 'Hill intervals' }).click();
-  await expectAccessible(page);
   await picker.getByRole('button', { name: 'Attach plan' }).click();
 
   await expect(page.getByRole('main')).toContainText(

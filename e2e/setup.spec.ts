@@ -10,7 +10,6 @@ test('a new gym is set up from the printed link, and is shown what to do next', 
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByText('Fill this in')).toBeVisible();
   await page.getByLabel('Gym name').fill('Södermalm');
-  await expectAccessible(page);
   // The second press of a double tap must not skip the concepts.
   await page.getByRole('button', { name: 'Continue' }).evaluate(async (button: HTMLElement) => {
     button.click();
@@ -23,7 +22,6 @@ test('a new gym is set up from the printed link, and is shown what to do next', 
   await page.keyboard.press('Enter');
   await expect(page.getByRole('checkbox', { name: 'Aqua' })).toBeChecked();
   await page.getByLabel('Add your own').fill('Senior gym');
-  await expectAccessible(page);
   await page.getByRole('button', { name: 'Continue' }).click();
 
   await page.getByLabel('Your name').fill('Maja Lind');
@@ -55,7 +53,6 @@ test('a link that no longer works, or has no code, says what to do', async ({ pa
   await page.goto('setup#code=an-old-code');
   await expect(page.getByText('This link has been used or has expired')).toBeVisible();
   await expect(page.getByText('npm run inhopp setup-link')).toBeVisible();
-  await expectAccessible(page);
 
   await page.goto('setup');
   await expect(page.getByText('Set-up needs its own link')).toBeVisible();

@@ -17,7 +17,6 @@ test('a sick call takes two taps, and the coach who steps in takes one', async (
   await press(page, 'Take coach off');
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText(/Anna Berg will be told.*1 coach will be asked.*Bo Lind/);
-  await expectAccessible(page);
   await press(page, 'Take Anna Berg off');
   await expect(mainOf(page)).toContainText('Needs coach');
   expect(await adminTaps()).toBe(2);

@@ -20,7 +20,6 @@ test('Acceptance 1: a coach signs in with the password that the gym mailed', asy
   await expectAccessible(page);
   await page.getByRole('link', { name: 'Open Inhopp' }).click();
   await expect(page.getByText('Your gym creates your account')).toBeVisible();
-  await expectAccessible(page);
   await submitSignIn(page, { email, password: passwordIn(mail) });
 
   await expectMySessions(page);

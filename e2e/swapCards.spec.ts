@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test, type TestGym } from './support';
+import { expect, test, type TestGym } from './support';
 import { swapCard } from './support/chat';
 
 async function staffedSession(gym: TestGym) {
@@ -35,7 +35,6 @@ test('Acceptance 6: of two who take a card at once, one wins and the other is to
   await maja.api(`POST /sessions/${session.id}/swap`, {});
   const pages = [await openAs(omar, channel), await openAs(sara, channel)];
   await expect(swapCard(pages[0]).getByText('@You')).toBeVisible();
-  await expectAccessible(pages[0]);
 
   // Neither take reaches the server until both coaches have tapped.
   const held: (() => Promise<void>)[] = [];

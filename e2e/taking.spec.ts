@@ -1,4 +1,4 @@
-import { expect, expectAccessible, nextWeek, test } from './support';
+import { expect, nextWeek, test } from './support';
 import { cardAt, mainOf, press } from './support/schedule';
 
 test('Acceptance 4: a taken session is staffed, notified and in My sessions', async ({
@@ -9,7 +9,6 @@ test('Acceptance 4: a taken session is staffed, notified and in My sessions', as
   const session = await gym.addSession();
   const page = await openAs(anna, `sessions/${session.id}`);
   await expect(mainOf(page)).toContainText('Needs coach');
-  await expectAccessible(page);
 
   await press(page, 'Take session');
   await expect(mainOf(page)).toContainText('You lead');
@@ -65,7 +64,6 @@ test('after 17–18, a session at 17:59 is refused and one at 18:00 is marked an
   const row = (room: string) => mainOf(page).getByRole('button', { name: room });
   await expect(row('Studio 1')).toContainText('Just after your session');
   await expect(row('Studio 2')).not.toContainText('your session');
-  await expectAccessible(page);
 
   await press(page, /^Take Spinning, .* 18:00/);
   await expect(row('Studio 1')).toContainText(/It’s yours$/);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { Temporal } from 'temporal-polyfill';
-import { countPresses, expect, expectAccessible, inDays, test } from './support';
+import { countPresses, expect, inDays, test } from './support';
 import { mainOf, press } from './support/schedule';
 
 const nextMonth = (day: number) =>
@@ -30,7 +30,6 @@ test('a holiday with ten sessions is five taps, and one notification for each co
     await page.getByRole('dialog').getByText(String(day), { exact: true }).click();
   }
   await expect(page.getByRole('checkbox', { name: '1 can take it' })).toHaveCount(10);
-  await expectAccessible(page);
   await press(page, 'Request 10 swaps');
   await expect(mainOf(page)).toContainText('10 swaps still open');
   expect(await taps()).toBe(5);

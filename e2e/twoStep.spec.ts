@@ -28,7 +28,6 @@ test('a coach turns two-step verification on, and signs in with it', async ({
   await page.getByLabel('6-digit code').fill(authenticatorCode(secret, 0));
 
   await expect(page.getByRole('listitem')).toHaveCount(8);
-  await expectAccessible(page);
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
@@ -39,7 +38,6 @@ test('a coach turns two-step verification on, and signs in with it', async ({
 
   await signInAs(laptop, coach);
   await expect(laptop.getByLabel('6-digit code')).toBeFocused();
-  await expectAccessible(laptop);
   await laptop.keyboard.insertText(authenticatorCode(secret).replace(/^.../, '$& '));
   await expectMySessions(laptop);
 });

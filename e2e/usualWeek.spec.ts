@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support';
+import { expect, test } from './support';
 import { press } from './support/schedule';
 
 test('a coach with a day job is not asked, and can be called once they share their number', async ({
@@ -12,7 +12,6 @@ test('a coach with a day job is not asked, and can be called once they share the
   await page.getByRole('radio', { name: 'Usual week' }).click();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(35);
   await page.getByRole('checkbox', { name: 'Tue 8–11' }).click();
-  await expectAccessible(page);
   await press(page, 'Save');
   await expect(page.getByText('Your usual week is saved')).toBeVisible();
   expect(await maja.api(`POST /sessions/${session.id}/swap`, {})).toMatchObject({

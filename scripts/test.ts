@@ -5,7 +5,7 @@ import { findPostgres } from '../dev/postgres';
 import { installWebKit } from '../dev/webkit';
 import { packageRoot } from '../server/src/platform/paths';
 import { CHECKS, REPORTS, SUITES, type Check, type Tally } from './checks/list';
-import { runSideBySide, runSuite } from './checks/runChecks';
+import { runCheck, runSideBySide } from './checks/runChecks';
 
 const quick = process.argv.includes('--quick');
 const isWanted = (check: Check): boolean => check.quick || !quick;
@@ -25,7 +25,7 @@ await mkdir(join(packageRoot, REPORTS), { recursive: true });
 const checks = CHECKS.filter(isWanted);
 console.log(`── ${checks.map(({ name }) => name).join(', ')}`);
 const outcomes = await runSideBySide(checks);
-for (const suite of SUITES.filter(isWanted)) outcomes.push(await runSuite(suite));
+for (const suite of SUITES.filter(isWanted)) outcomes.push(await runCheck(suite, { live: true }));
 
 console.log('\n── Summary');
 for (const { name, passed, failed, seconds } of outcomes) {

@@ -11,11 +11,8 @@ export interface Check {
   cwd?: string;
   /** Whether `npm run test:quick` runs it too. */
   quick: boolean;
-}
-
-export interface Suite extends Check {
-  /** The JSON report that the command writes in REPORTS. */
-  report: string;
+  /** The JSON report that it writes in REPORTS. Without one, it passes or fails as a whole. */
+  report?: string;
 }
 
 export const REPORTS = '.cache/reports';
@@ -23,22 +20,33 @@ export const REPORTS = '.cache/reports';
 // Compiling finds the syntax that Hermes lacks, but it has no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
 
-/** Each passes or fails as a whole and mostly keeps to one core, so they run side by side. */
+const platforms = ['ios', 'android'];
+
+/** Each mostly keeps to one core, so they run side by side, the longest first. */
 export const CHECKS: Check[] = [
+  // Each further Jest worker would compile React Native once more.
+  ...platforms.map((platform) => ({
+    name: `App on the ${platform} preset`,
+    command: `jest --runInBand --json --outputFile=../${REPORTS}/${platform}.json --selectProjects ${platform}`,
+    cwd: 'app',
+    report: `${platform}.json`,
+    quick: false,
+  })),
   { name: 'Lint', command: 'npm run -s lint', quick: true },
   { name: 'Types', command: 'npm run -s types', quick: true },
-  { name: 'Build', command: 'tsx scripts/build.ts --quick', quick: false },
-  { name: 'Import rules', command: 'npm run -s imports', quick: true },
-  { name: 'Unused code', command: 'npm run -s unused', quick: true },
-  ...['ios', 'android'].map((platform) => ({
+  ...platforms.map((platform) => ({
     name: `Bundle for ${platform}`,
     command: `expo export --platform ${platform} ${bytecode} --output-dir ../.cache/${platform}`,
     cwd: 'app',
     quick: false,
   })),
+  { name: 'Build', command: 'tsx scripts/build.ts --quick', quick: false },
+  serverSuite('Unit tests', 'unit', true),
+  { name: 'Import rules', command: 'npm run -s imports', quick: true },
+  { name: 'Unused code', command: 'npm run -s unused', quick: true },
 ];
 
-function serverSuite(name: string, project: string, quick: boolean): Suite {
+function serverSuite(name: string, project: string, quick: boolean): Check {
   const report = `${project}.json`;
   const reporters = `--reporter=default --reporter=json --outputFile=${REPORTS}/${report}`;
   // Many tests wait for a timer or another process.
@@ -52,16 +60,8 @@ function serverSuite(name: string, project: string, quick: boolean): Suite {
 }
 
 /** Each uses every core, so they take turns. */
-export const SUITES: Suite[] = [
-  serverSuite('Unit tests', 'unit', true),
+export const SUITES: Check[] = [
   serverSuite('Server on PostgreSQL', 'postgres', true),
   serverSuite('Server on the embedded database', 'embedded', false),
-  {
-    name: 'App on the iOS and Android presets',
-    command: `jest --maxWorkers=100% --json --outputFile=../${REPORTS}/app.json`,
-    cwd: 'app',
-    report: 'app.json',
-    quick: false,
-  },
   { name: 'Browser tests', command: 'playwright test', report: 'browser.json', quick: false },
 ];
