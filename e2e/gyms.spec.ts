@@ -74,7 +74,6 @@ test('an admin renames the chain, deletes what is unused and retires what is use
   expect([chain.name, gyms.length]).toEqual(['Puls Nord', 1]);
   await page.goto('/app/planning');
   await press('Add session');
-  await expect(page.getByRole('radio', { name: /Spinning|Yoga|Strength/ })).toHaveText([
-    /Strength/,
-  ]);
+  const concepts = page.getByRole('radiogroup', { name: 'Concept' }).getByRole('radio');
+  await expect(concepts).toHaveText(['Strength']);
 });
