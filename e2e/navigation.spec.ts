@@ -1,5 +1,9 @@
+import { createRequire } from 'node:module';
 import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, type Member, test } from './support';
+
+// The app's package is CommonJS.
+const { timing } = createRequire(import.meta.url)('../app/src/config/timing');
 
 async function signIn(page: Page, { email, password }: Member) {
   await page.getByLabel('Email').fill(email);
@@ -127,12 +131,12 @@ test('a toast covers no title, tab or main action, of a page or a sheet', async 
     const gap = async () => (await edges(lower)).top - (await edges(upper)).bottom;
     await expect.poll(gap).toBeGreaterThan(0);
   }
-  // Long timers never fire, so the toast stays for as long as the test needs it.
+  // The toast's timer never fires, so it stays for as long as the test needs it.
   await page.getByRole('textbox', { name: 'Name' }).waitFor();
-  await page.evaluate(() => {
+  await page.evaluate((toastMs) => {
     const later = setTimeout;
-    window.setTimeout = (work, ms, ...rest) => (ms > 2_000 ? 0 : later(work, ms, ...rest));
-  });
+    window.setTimeout = (work, ms, ...rest) => (ms === toastMs ? 0 : later(work, ms, ...rest));
+  }, timing.toast);
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Maja Berg');
   await page.getByRole('textbox', { name: 'Name' }).press('Enter');
