@@ -24,8 +24,10 @@ export const isSocketOpen = (): boolean => live !== undefined;
 
 /** False if there is no connection. Nothing is queued: send it again at the next `ready`. */
 export function sendFrame(frame: ClientFrame): boolean {
-  live?.send(JSON.stringify(frame));
-  return isSocketOpen();
+  // A socket is closing for a moment before it says that it has closed.
+  if (!live || live.readyState >= WebSocket.CLOSING) return false;
+  live.send(JSON.stringify(frame));
+  return true;
 }
 
 /** Connects, and reconnects until the returned function is called. */
