@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { DestinationStream } from 'pino';
 import { features } from './features';
@@ -9,6 +9,7 @@ import type { Database } from './platform/database/database';
 import type { startEmbeddedDatabase } from './platform/database/embedded';
 import { openDatabase } from './platform/database/open';
 import { createApp } from './platform/http/createApp';
+import { createHttpServer } from './platform/http/createHttpServer';
 import { startWorker } from './platform/jobs/worker';
 import { createLog } from './platform/log';
 import { createMailer } from './platform/mail';
@@ -29,8 +30,6 @@ export interface RunningServer {
 }
 
 const drainMs = 10_000;
-// Longer than a proxy keeps an idle connection, so that it never reuses one as we close it.
-const keepAliveTimeout = 125_000;
 
 async function listen(http: Server, { HOST, PORT }: Settings): Promise<string> {
   await once(http.listen(PORT, HOST), 'listening').catch(({ code }: NodeJS.ErrnoException) => {
@@ -63,7 +62,7 @@ export async function startServer(
   const phoneSenders = createPhoneSenders(settings);
   const { db, bus, stop: closeDatabase } = await openDatabase(settings, log, openEmbedded);
   const pushSenders = { ...phoneSenders, web: await createWebPushSender(db, settings) };
-  const http = createServer({ keepAliveTimeout });
+  const { http, serve } = createHttpServer();
   const url = await listen(http, settings).catch(async (error: unknown) => {
     await closeDatabase();
     throw error;
@@ -83,7 +82,7 @@ export async function startServer(
   const frames: FrameHandlers = Object.assign({}, ...features.map((feature) => feature.frames));
   const chores = features.flatMap((feature) => feature.chores ?? []);
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
-  http.on('request', createApp(routes, services));
+  serve(createApp(routes, services));
   const closeSockets = serveSockets(http, bus, frames, services);
   const stopChores = startChores(chores, services);
   const stopWorker = startWorker(jobs, services);
