@@ -78,6 +78,13 @@ function eventOf(entry: FeedSession, { gymId, language }: Link, origin: string):
   };
 }
 
+/** The library measures each character by itself, which is needed only past ASCII. */
+function fold(line: string): string {
+  const bytes = Buffer.byteLength(line);
+  if (bytes <= 74) return line;
+  return bytes > line.length ? foldLines(line) : line.replace(/.{74}(?=.)/g, '$&\r\n ');
+}
+
 export async function calendarFeed(services: Services, token: string): Promise<Buffer> {
   const { db } = services;
   const link = await findLink(db, token);
@@ -94,7 +101,8 @@ export async function calendarFeed(services: Services, token: string): Promise<B
   const lastLine = 'END:VCALENDAR';
   let text = calendar.toString().slice(0, -lastLine.length);
   await forEachYielding(await entriesOf(db, link), (entry) => {
-    text += foldLines(calendar.createEvent(eventOf(entry, link, origin)).toString());
+    const event = calendar.createEvent(eventOf(entry, link, origin));
+    text += event.toString().replace(/[^\r\n]+/g, fold);
   });
   return Buffer.from(`${text}${lastLine}\r\n`);
 }
