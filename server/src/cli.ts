@@ -2,8 +2,6 @@
 import { Command } from 'commander';
 import { description, version } from '../../package.json';
 import { backUp, moveToPostgres, restore } from './commands/backup';
-import { makeAdmin } from './commands/makeAdmin';
-import { printTemporaryPassword } from './commands/resetPassword';
 import { printSetupLink } from './commands/setupLink';
 import { signOutAll } from './commands/signOutAll';
 import { stopSignal } from './commands/stopSignal';
@@ -12,6 +10,7 @@ import { readSettings, type Settings } from './settings';
 
 const settings = (): Settings => readSettings(process.env);
 
+// A backup runs beside a server, so the commands with large libraries are loaded only when called.
 const program = new Command('inhopp')
   .description(description)
   .version(version)
@@ -21,7 +20,6 @@ const program = new Command('inhopp')
 program
   .command('serve', { isDefault: true })
   .description('serve the API and the web app (the default)')
-  // The other commands run beside a server, so they save the memory that its libraries take.
   .action(async () => (await import('./commands/serve')).serve(settings()));
 
 program
@@ -33,14 +31,16 @@ program
   .command('reset-password <email>')
   .description('print a temporary password for someone whom no admin can help')
   .option('--two-step-off', 'also turn off two-step verification', false)
-  .action((email: string, options: { twoStepOff: boolean }) =>
-    printTemporaryPassword(settings(), email, options),
+  .action(async (email: string, options: { twoStepOff: boolean }) =>
+    (await import('./commands/resetPassword')).printTemporaryPassword(settings(), email, options),
   );
 
 program
   .command('make-admin <email>')
   .description("make someone the admin of their chain's gyms that have none")
-  .action((email: string) => makeAdmin(settings(), email));
+  .action(async (email: string) =>
+    (await import('./commands/makeAdmin')).makeAdmin(settings(), email),
+  );
 
 program
   .command('sign-out-all')

@@ -1,10 +1,10 @@
 import { limitAsync } from 'es-toolkit';
 import { forkScript } from '../forkScript';
 import { Problem } from '../problem';
+import type { Answer } from './answerParent';
 import { isWorkbook } from './workbook';
 
 type Reader<Options, Result> = (file: Buffer, options: Options) => Promise<Result>;
-type Answer = { result: unknown } | { refusal: Problem['body'] } | { error: unknown };
 
 const maxInlineBytes = 32 * 1024;
 const maxMegabytes = 256;
@@ -58,16 +58,4 @@ export function boundedReader<Options, Result>(
           [file, options],
           new Problem('too_much_to_read'),
         ) as Promise<Result>);
-}
-
-export function answerParent<Args extends unknown[]>(
-  work: (...args: Args) => Promise<unknown>,
-): void {
-  process.once('message', async (args: Args) => {
-    const answer: Answer = await work(...args).then(
-      (result) => ({ result }),
-      (error: unknown) => (error instanceof Problem ? { refusal: error.body } : { error }),
-    );
-    process.send?.(answer, () => process.disconnect());
-  });
 }

@@ -1,6 +1,6 @@
 import { deserialize } from 'node:v8';
 import writeXlsxFile, { type Cell } from 'write-excel-file/node';
-import { answerParent } from './bounded';
+import { answerParent } from './answerParent';
 import type { PackedSheet } from './writeWorkbook';
 
 /** The Text format keeps `=1+1` and `007` as they are, also after an edit in Excel. */

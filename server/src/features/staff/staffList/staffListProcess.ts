@@ -1,4 +1,4 @@
-import { answerParent } from '../../../platform/spreadsheet/bounded';
+import { answerParent } from '../../../platform/spreadsheet/answerParent';
 import { readStaffList } from './read';
 
 answerParent(readStaffList);

@@ -7,6 +7,9 @@ import { dumpDatabase } from '../transfer/dump';
 import type { BackupFailure } from './messages';
 import { openStore } from './store';
 
+// A backup reads each page once.
+const cacheMegabytes = 2;
+
 function fail(reason: string, diskFull = false): never {
   process.send?.({ reason, diskFull } satisfies BackupFailure, () => {});
   process.exit(1);
@@ -17,7 +20,7 @@ const stopping = new AbortController();
 for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, () => stopping.abort());
 
 try {
-  const pool = new pg.Pool(createPgConfig(await openStore(folder, fail)));
+  const pool = new pg.Pool(createPgConfig(await openStore(folder, fail, cacheMegabytes)));
   await writeBackup(file, dumpDatabase(pool), stopping.signal);
 } catch (error) {
   fail((error as Error).message, error instanceof DiskFullError);
