@@ -12,7 +12,7 @@ export const noticeFor = (
   user: { id: string },
   fields: object = {},
 ): NewNotice => ({
-  userId: user.id,
+  userIds: [user.id],
   kind: 'assigned',
   actorId: chain.admin.id,
   session: {

@@ -1,6 +1,6 @@
 import { limits } from '@inhopp/contract/limits';
 import { signInIdleLimit } from './callers';
-import { sql } from './database/sql';
+import { prepared, sql } from './database/sql';
 import { refuseIfFull } from './disk';
 import type { Feature } from './feature';
 import { outcomeOf, randomKeyOf } from './http/idempotency';
@@ -24,7 +24,7 @@ export const platformFeature: Feature = {
   routes: [
     route('GET /health', async ({ db }) => {
       if (db.folder) refuseIfFull(db.folder);
-      await db.run(sql`select 1`);
+      await db.run(prepared`select 1`);
     }),
     route('GET /auth/outcome', ({ db, request }) => {
       const key = randomKeyOf(request);

@@ -1,9 +1,12 @@
 import { pipeline } from 'node:stream/promises';
 import type { OwnData } from '@inhopp/contract/account';
+import type { InboxNotice } from '@inhopp/contract/notifications';
 import type { Response } from 'express';
 import type { Caller } from '../../platform/callers';
+import { allNamed } from '../../platform/database/atOnce';
+import type { Database } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { prepared } from '../../platform/database/sql';
 import { JsonText } from '../../platform/http/jsonText';
 import { exportLinks } from '../calendar/links';
 import { exportMessages } from '../chat/erase';
@@ -21,46 +24,47 @@ import { ownProfile } from './profile';
 
 async function ownRecords(db: Queries, caller: Caller): Promise<Omit<OwnData, 'images'>> {
   const { id, chainId } = caller;
-  return {
+  const { schedule, ...records } = await allNamed({
     exportedAt: new Date().toISOString(),
-    profile: await ownProfile(db, caller),
-    plans: await plansOf(db, id),
-    sessionPlans: await db.all(sql`
+    profile: ownProfile(db, caller),
+    plans: plansOf(db, id),
+    sessionPlans: db.all<OwnData['sessionPlans'][number]>(prepared`
       select c.title, c.format, c.blocks, used.session_ids from plan_contents c, lateral (
         select json_agg(id order by starts_at) as session_ids, min(starts_at) as first
         from sessions where plan_content_id = c.id
       ) used
       where c.owner_id = ${id} and used.first is not null order by used.first`),
-    ...(await exportSchedule(db, id)),
-    usualWeek: await usualWeekOf(db, id),
-    answers: await answersOf(db, id),
-    messages: await exportMessages(db, id),
-    readPositions: await db.all(
-      sql`select channel_id, position from channel_reads where user_id = ${id}`,
+    schedule: exportSchedule(db, id),
+    usualWeek: usualWeekOf(db, id),
+    answers: answersOf(db, id),
+    messages: exportMessages(db, id),
+    readPositions: db.all<OwnData['readPositions'][number]>(
+      prepared`select channel_id, position from channel_reads where user_id = ${id}`,
     ),
-    notifications: await db.column(
-      sql`select ${noticeJson} from notifications n where n.user_id = ${id} order by n.position`,
+    notifications: db.column<InboxNotice>(
+      prepared`select ${noticeJson} from notifications n where n.user_id = ${id} order by n.position`,
     ),
-    notificationPrefs: await readPrefs(db, id),
-    devices: await exportDevices(db, id),
-    calendarLinks: await exportLinks(db, id),
-    timetableBatches: await db.all(sql`
+    notificationPrefs: readPrefs(db, id),
+    devices: exportDevices(db, id),
+    calendarLinks: exportLinks(db, id),
+    timetableBatches: db.all<OwnData['timetableBatches'][number]>(prepared`
       select id, kind, gym_ids, created_at from timetable_batches
       where chain_id = ${chainId} and created_by = ${id} order by created_at`),
-    gyms: await gymsOf(db, chainId),
-    concepts: await conceptsOf(db, chainId),
-  };
+    gyms: gymsOf(db, chainId),
+    concepts: conceptsOf(db, chainId),
+  });
+  return { ...records, ...schedule };
 }
 
 /** Sends all that deleting the account would erase. Images are streamed, as there may be many. */
 export async function exportOwnData(
-  db: Queries,
+  db: Database,
   caller: Caller,
   response: Response,
 ): Promise<JsonText> {
-  const records = JSON.stringify(await ownRecords(db, caller), null, 2);
+  const records = await db.transaction((tx) => ownRecords(tx, caller), { evenIfDiskIsFull: true });
   await pipeline(async function* () {
-    yield records.replace(/\n}$/, ',\n  "images": [');
+    yield `${JSON.stringify(records, null, 2).slice(0, -'\n}'.length)},\n  "images": [`;
     let separator = '';
     for await (const image of exportImages(db, caller.id)) {
       yield `${separator}\n    ${JSON.stringify(image)}`;

@@ -19,7 +19,7 @@ export async function changeProfile(
   caller: Caller,
   { name, language, phone, sharesPhone }: Profile,
 ): Promise<User> {
-  await tx.run(prepared`
+  tx.defer(prepared`
     update users set name = coalesce(${name}, name), language = coalesce(${language}, language),
       phone = case when ${phone === undefined} then phone else nullif(${phone}, '') end,
       shares_phone = coalesce(${sharesPhone}, shares_phone)

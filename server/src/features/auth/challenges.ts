@@ -51,7 +51,7 @@ export async function answerChallenge(
       const isRight =
         mailedCodeHash === codeHash(challenge, code) || (await consumeTwoStepCode(tx, id, code));
       if (!isRight) return null;
-      await tx.run(sql`delete from sign_in_challenges where token_hash = ${digest(challenge)}`);
+      tx.defer(sql`delete from sign_in_challenges where token_hash = ${digest(challenge)}`);
       return startSignIn(tx, id);
     }),
   );

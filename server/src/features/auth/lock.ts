@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { ProblemCode } from '@inhopp/contract/problems';
 import type { Database } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { digest } from '../../platform/secrets';
 import { publishToAdmins } from '../directory/users';
@@ -43,7 +43,7 @@ async function refuseIfLocked(db: Queries, emailHash: string): Promise<void> {
 /** Waits while the attempts in progress would lock the account if they all failed. */
 async function beginAttempt(db: Queries, emailHash: string): Promise<void> {
   for (let waitMs = firstWaitMs; ; waitMs = Math.min(waitMs * 2, longestWaitMs)) {
-    const taken = await db.run(sql`
+    const taken = await db.run(prepared`
       insert into sign_in_tries as t (email_hash) values (${emailHash})
       on conflict (email_hash) do update
       set failures = ${recentFailures}, checking = ${inProgress} + 1, tried_at = now()
@@ -58,7 +58,7 @@ async function beginAttempt(db: Queries, emailHash: string): Promise<void> {
 /** The fifth failure locks the account and resets the count. */
 async function finishAttempt(db: Queries, emailHash: string, failed: boolean): Promise<void> {
   const failures = sql`(failures + ${Number(failed)})`;
-  await db.run(sql`
+  await db.run(prepared`
     update sign_in_tries set
       checking = greatest(checking - 1, 0),
       failures = ${failures} % ${maxFailures},
@@ -90,7 +90,7 @@ export async function withAttemptLimit<T>(
 }
 
 export async function clearFailures(db: Queries, ...emails: string[]): Promise<void> {
-  await db.run(sql`
+  await db.run(prepared`
     update sign_in_tries set failures = 0, locked_until = null
     where email_hash = any(${emails.map((email) => digest(email))})`);
 }

@@ -2,7 +2,7 @@ import type { Credentials } from '@inhopp/contract/auth';
 import type { AnswerOf } from '@inhopp/contract/calls';
 import type { User } from '@inhopp/contract/directory';
 import type { Database, Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { prepared } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { openChallenge } from './challenges';
 import { withAttemptLimit } from './lock';
@@ -34,7 +34,7 @@ export function logIn(
   { email, password, language }: Credentials,
 ): Promise<LoginResult> {
   return withAttemptLimit(db, email, 'wrong_credentials', async () => {
-    const stored = await db.optional<StoredPassword & { expired: boolean }>(sql`
+    const stored = await db.optional<StoredPassword & { expired: boolean }>(prepared`
       select ${passwordColumns}, (temporary_password_until < now()) is true as expired
       from users where email = ${email}`);
     const isRight = await isRightPassword(password, stored);

@@ -3,7 +3,7 @@ import { limits } from '@inhopp/contract/limits';
 import { hash, verify } from '@node-rs/argon2';
 import type { Caller } from '../../platform/callers';
 import type { Database, Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { rateLimit } from '../../platform/rateLimit';
 import { publishUser, userColumns } from '../directory/users';
@@ -49,7 +49,7 @@ export function lockIfUnchanged(
   tx: Transaction,
   { userId, passwordHash }: StoredPassword,
 ): Promise<User | undefined> {
-  return tx.optional(sql`
+  return tx.optional(prepared`
     select ${userColumns} from users u
     where u.id = ${userId} and u.password_hash = ${passwordHash} for no key update`);
 }
@@ -64,7 +64,7 @@ export async function confirmPassword(
   password: string,
 ): Promise<(tx: Transaction) => Promise<User>> {
   await limitPasswordChecks(db, caller.signInId);
-  const stored = await db.optional<StoredPassword>(sql`
+  const stored = await db.optional<StoredPassword>(prepared`
     select ${passwordColumns} from users where id = ${caller.id}`);
   if (!stored) throw new Problem('signed_out');
   if (!(await isRightPassword(password, stored))) throw new Problem('wrong_password');
@@ -81,12 +81,12 @@ export async function replacePassword(
   { userId, passwordHash }: StoredPassword,
   { temporary = false, keepSignIn }: { temporary?: boolean; keepSignIn?: string } = {},
 ): Promise<User> {
-  const user = await tx.one<User>(sql`
+  const user = await tx.one<User>(prepared`
     update users u set
       password_hash = ${passwordHash},
       temporary_password_until = case when ${temporary} then ${temporaryPasswordUntil} end
     where u.id = ${userId} returning ${userColumns}`);
-  await tx.run(sql`
+  tx.defer(prepared`
     with reset as (delete from password_resets where user_id = ${userId}),
       invite as (delete from waiting_invites where user_id = ${userId})
     delete from sign_in_challenges where user_id = ${userId}`);

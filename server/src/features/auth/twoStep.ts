@@ -29,8 +29,8 @@ export async function startTwoStep(
 export async function replaceRecoveryCodes(tx: Transaction, user: User): Promise<string[]> {
   if (!user.twoStep) throw new Problem('two_step_not_on');
   const codes = Array.from({ length: recoveryCodeCount }, () => readableCode(2, 5));
-  await tx.run(sql`delete from recovery_codes where user_id = ${user.id}`);
-  await tx.run(sql`
+  tx.defer(sql`delete from recovery_codes where user_id = ${user.id}`);
+  tx.defer(sql`
     insert into recovery_codes (user_id, code_hash)
     select ${user.id}, unnest(${codes.map((code) => codeHash(user.id, code))}::text[])`);
   return codes;

@@ -2,7 +2,7 @@ import type { CalendarLink } from '@inhopp/contract/calendar';
 import { appUrl } from '../../platform/appUrl';
 import type { Caller } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { newToken } from '../../platform/secrets';
 import type { Services } from '../../platform/services';
@@ -36,6 +36,6 @@ export async function endLink(db: Queries, userId: string, gymId: string | null)
 
 /** For the user's data export, which holds no secret. */
 export function exportLinks(db: Queries, userId: string): Promise<Omit<CalendarLink, 'url'>[]> {
-  return db.all(sql`
+  return db.all(prepared`
     select gym_id, created_at from calendar_links where user_id = ${userId} order by created_at`);
 }

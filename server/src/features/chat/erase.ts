@@ -3,7 +3,7 @@ import { moderatesChannel } from '@inhopp/contract/rights';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
 import { advanceCounters, lockChannels, type LockedChannel } from './channelLock';
 import { hasMember } from './membership';
@@ -35,7 +35,7 @@ export async function eraseMessage(tx: Transaction, caller: Member, id: string):
   );
   const channel = found(locked);
   const message = await tx.one<Message>(
-    sql`select ${messageColumns} from messages m where m.id = ${id}`,
+    prepared`select ${messageColumns} from messages m where m.id = ${id}`,
   );
   if (message.senderId !== caller.id && !moderatesChannel(caller, channel.id)) {
     throw new Problem('not_your_message');
@@ -44,7 +44,7 @@ export async function eraseMessage(tx: Transaction, caller: Member, id: string):
   if (message.erased) return message;
 
   const erased = await tx.one<Message>(
-    sql`with ${erasing(sql`m.id = ${id}`)} select ${messageColumns} from written m`,
+    prepared`with ${erasing(sql`m.id = ${id}`)} select ${messageColumns} from written m`,
   );
   publishMessage(tx, channel, 'message', erased);
   if (message.swap) askToRecount(tx, channel);
@@ -81,8 +81,8 @@ export async function eraseMessagesOf(
   const changedIds = await tx.column<string>(sql`
     with ${erasing(sql`m.sender_id = ${userId} and m.swap_id is null`)}
     select distinct channel_id from written`);
-  await tx.run(sql`delete from images where owner_id = ${userId}`);
-  await tx.run(sql`delete from channel_reads where user_id = ${userId}`);
+  tx.defer(prepared`delete from images where owner_id = ${userId}`);
+  tx.defer(prepared`delete from channel_reads where user_id = ${userId}`);
   for (const { id, audience } of channels) {
     if (changedIds.includes(id)) tx.publish(audience, { type: 'channel_stale', channelId: id });
   }
@@ -90,7 +90,7 @@ export async function eraseMessagesOf(
 
 /** What a user has written, oldest first. */
 export function exportMessages(db: Queries, userId: string): Promise<Message[]> {
-  return db.all(sql`
+  return db.all(prepared`
     select ${messageColumns} from messages m
     where m.sender_id = ${userId} and not m.erased and m.swap_id is null order by m.created_at`);
 }

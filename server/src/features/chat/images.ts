@@ -3,7 +3,7 @@ import type { AnswerOf } from '@inhopp/contract/calls';
 import type { ImageVariant } from '@inhopp/contract/chat';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
 import type { Services } from '../../platform/services';
 import type { EncodedImage } from './encodeImage';
@@ -53,7 +53,7 @@ export async function* exportImages(
   ownerId: string,
 ): AsyncGenerator<OwnData['images'][number]> {
   const ids = await db.column<string>(
-    sql`select id from images where owner_id = ${ownerId} order by created_at`,
+    prepared`select id from images where owner_id = ${ownerId} order by created_at`,
   );
   for (const id of ids) {
     const [picture] = await db.column<Buffer>(sql`select picture from images where id = ${id}`);

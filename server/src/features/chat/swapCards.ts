@@ -1,5 +1,6 @@
 import type { Message } from '@inhopp/contract/chat';
 import type { SwapCard } from '@inhopp/contract/swaps';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
 import { anyOf, jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 import { advanceCounters, lockChannels } from './channelLock';
@@ -44,6 +45,17 @@ function postCards(tx: Transaction, cards: SwapCard[]): Promise<Message[]> {
     select ${messageColumns} from written m order by m.seq`);
 }
 
+async function writeCards(
+  tx: Transaction,
+  cards: SwapCard[],
+  newIds?: Set<string>,
+): Promise<Record<'updated' | 'posted', Message[]>> {
+  const updated = cards.every(({ id }) => newIds?.has(id)) ? [] : await updateCards(tx, cards);
+  const shown = new Set(updated.map(({ id }) => id));
+  const areShown = cards.every(({ messageId }) => shown.has(messageId));
+  return { updated, posted: areShown ? [] : await postCards(tx, cards) };
+}
+
 /**
  * Brings every message that shows one of these swaps up to date, and posts each card whose
  * `messageId` is new in its concept's channel. The caller holds the chain's lock.
@@ -56,18 +68,13 @@ export async function showSwapCards(
   newIds?: Set<string>,
 ): Promise<void> {
   if (cards.length === 0) return;
-  const channels = await lockChannels(
-    tx,
-    sql`c.chain_id = ${chainId} and (
-      c.id = ${anyOf(cards.map((card) => card.session.conceptId))}
-      or c.id in (select channel_id from messages where swap_id = ${anyOf(swapIdsOf(cards))})
-    )`,
+  const theirChannels = sql`c.chain_id = ${chainId} and (
+    c.id = ${anyOf(cards.map((card) => card.session.conceptId))}
+    or c.id in (select channel_id from messages where swap_id = ${anyOf(swapIdsOf(cards))}))`;
+  const [channels, { updated, posted }] = await atOnce(
+    lockChannels(tx, theirChannels),
+    writeCards(tx, cards, newIds),
   );
-  const updated = cards.every(({ id }) => newIds?.has(id)) ? [] : await updateCards(tx, cards);
-  const shown = new Set(updated.map(({ id }) => id));
-  const posted = cards.every(({ messageId }) => shown.has(messageId))
-    ? []
-    : await postCards(tx, cards);
   for (const channel of channels) {
     const isHere = (message: Message): boolean => message.channelId === channel.id;
     for (const card of updated.filter(isHere))

@@ -1,3 +1,4 @@
+import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
 import { prepared } from '../../platform/database/sql';
 
@@ -15,4 +16,14 @@ export async function lockChain(tx: Transaction, chainId: string): Promise<strin
     select clock_timestamp() as now from locked`);
   held.set(tx, { chainId, now });
   return now;
+}
+
+/** Takes the lock, and sends what is read under it in the same round trip. */
+export async function afterLock<T>(
+  tx: Transaction,
+  chainId: string,
+  read: () => Promise<T>,
+): Promise<T> {
+  const [, result] = await atOnce(lockChain(tx, chainId), read());
+  return result;
 }

@@ -1,4 +1,5 @@
 import type { Gym } from '@inhopp/contract/directory';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { prepared, sql } from '../../platform/database/sql';
@@ -16,15 +17,18 @@ export async function addGym(
   tx: Transaction,
   { chainId, name, timezone }: Omit<Gym, 'id'>,
 ): Promise<Gym> {
-  const gym = await tx.one<Gym>(prepared`
+  const insert = prepared`
     with gym as (
       insert into gyms (chain_id, name, timezone) values (${chainId}, ${name}, ${timezone})
       returning ${gymColumns}
     ), channel as (
       insert into channels (id, chain_id, gym_id) select id, chain_id, id from gym
     )
-    select * from gym`);
-  await checkRowQuota(tx, 'gyms', sql`from gyms where chain_id = ${chainId}`);
+    select * from gym`;
+  const [gym] = await atOnce(
+    tx.one<Gym>(insert),
+    checkRowQuota(tx, 'gyms', sql`from gyms where chain_id = ${chainId}`),
+  );
   tx.publish({ chainId }, { type: 'gym_changed', gym });
   return gym;
 }

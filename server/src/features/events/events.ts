@@ -4,19 +4,19 @@ import type { EventEdit, EventInput, GymEvent } from '@inhopp/contract/events';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
+import { anyOf, jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 import { toInstant, toWallClock } from '../../platform/localTime';
 import { found, Problem } from '../../platform/problem';
 import { checkRowQuota } from '../../platform/quota';
-import { lockChain } from '../directory/chainLock';
+import { afterLock } from '../directory/chainLock';
 
 /** A GymEvent, from `events e`. */
 const eventColumns = sql`
   e.id, e.gym_id, e.title, e.starts_at as start, e.ends_at as "end", e.place, e.description`;
 
-const upcomingAt = (gymIds: string[]): Sql => sql`
+const upcomingAt = (gymIds: string[]): Sql => prepared`
   select ${eventColumns} from events e
-  where e.gym_id = any(${gymIds}) and e.ends_at > now() order by e.starts_at, e.id`;
+  where e.gym_id = ${anyOf(gymIds)} and e.ends_at > now() order by e.starts_at, e.id`;
 
 export const upcomingEvents = (db: Queries, gymIds: string[]): Promise<GymEvent[]> =>
   db.all(upcomingAt(gymIds));
@@ -79,11 +79,12 @@ export async function editEvent(
   edit: EventEdit,
 ): Promise<GymEvent> {
   const { chainId, gymIds } = caller;
-  await lockChain(tx, chainId);
   const stored = found(
-    await tx.optional<GymEvent & { timezone: string }>(prepared`
+    await afterLock(tx, chainId, () =>
+      tx.optional<GymEvent & { timezone: string }>(prepared`
       select ${eventColumns}, g.timezone from events e join gyms g on g.id = e.gym_id
       where e.id = ${id} and e.gym_id = any(${gymIds}) for update of e`),
+    ),
   );
   const input = withEdit(stored, stored.timezone, edit);
   const { start, end } = await periodOf(tx, caller, input);

@@ -1,9 +1,10 @@
 import type { Device } from '@inhopp/contract/notifications';
 import { appUrl } from '../../platform/appUrl';
 import type { Caller } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { isLoopback } from '../../platform/loopback';
 import { Problem } from '../../platform/problem';
 import type { PushTarget } from '../../platform/push/sender';
@@ -48,13 +49,17 @@ export async function registerDevice(context: Context, device: Device): Promise<
   const { tx, caller } = context;
   const { signInId } = caller;
   const { token, platform, keys, contact } = await targetOf(context, device);
-  const signedIn = await tx.run(sql`select from sign_ins where id = ${signInId} for no key update`);
+  const [signedIn, hadDevice] = await atOnce(
+    tx.run(prepared`select from sign_ins where id = ${signInId} for no key update`),
+    tx.run(prepared`select from device_tokens where sign_in_id = ${signInId}`),
+  );
   if (!signedIn) throw new Problem('signed_out');
-  const hadDevice = await tx.run(sql`select from device_tokens where sign_in_id = ${signInId}`);
   if (!hadDevice) publishToAdmins(tx, caller);
-  await tx.run(sql`delete from device_tokens where sign_in_id = ${signInId} and token <> ${token}`);
+  tx.defer(
+    prepared`delete from device_tokens where sign_in_id = ${signInId} and token <> ${token}`,
+  );
   // Apps register at every opening, which proves nothing, so `failing` stays as it is.
-  await tx.run(sql`
+  tx.defer(prepared`
     insert into device_tokens (token, sign_in_id, platform, keys, contact)
     values (${token}, ${signInId}, ${platform}, ${keys}, ${contact})
     on conflict (token) do update
@@ -64,7 +69,7 @@ export async function registerDevice(context: Context, device: Device): Promise<
 
 export async function unregisterDevice(tx: Transaction, caller: Caller): Promise<void> {
   const removed = await tx.run(
-    sql`delete from device_tokens where sign_in_id = ${caller.signInId}`,
+    prepared`delete from device_tokens where sign_in_id = ${caller.signInId}`,
   );
   if (removed) publishToAdmins(tx, caller);
 }
@@ -97,7 +102,7 @@ export function exportDevices(
   db: Queries,
   userId: string,
 ): Promise<{ platform: Device['platform']; updatedAt: string }[]> {
-  return db.all(sql`
+  return db.all(prepared`
     select d.platform, d.updated_at from device_tokens d join sign_ins s on s.id = d.sign_in_id
     where s.user_id = ${userId} order by d.updated_at`);
 }

@@ -4,24 +4,28 @@ import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { limit, prepared, sql, type Sql } from '../../platform/database/sql';
+import { jsonList, type JsonText } from '../../platform/http/jsonText';
 import { found } from '../../platform/problem';
 import type { Services } from '../../platform/services';
 
 /** An InboxNotice, from `notifications n`. */
-export const noticeJson = sql`json_build_object(
-  'id', n.id, 'kind', n.kind, 'actorId', n.actor_id, 'session', n.session, 'count', n.count,
-  'sessionIds', n.session_ids, 'parts', n.parts, 'previousStart',
-  case n.count when 1 then nullif(n.items #>> '{0,was,start}', n.session ->> 'start') end,
-  'removal', n.removal, 'away', n.away, 'read', n.read, 'createdAt', iso(n.created_at))`;
+export const noticeJson = sql`(
+  select row_to_json(notice) from (
+    select n.id, n.kind, n.actor_id as "actorId", n.session, n.count, n.session_ids as "sessionIds",
+      n.parts, n.removal, n.away, n.read, iso(n.created_at) as "createdAt",
+      case n.count when 1 then nullif(n.items #>> '{0,was,start}', n.session ->> 'start') end
+        as "previousStart"
+  ) notice)`;
 
 const positionOf = (userId: string, id: string): Sql =>
-  sql`select position from notifications where id = ${id} and user_id = ${userId}`;
+  prepared`select position from notifications where id = ${id} and user_id = ${userId}`;
 
-export function readInbox(db: Queries, userId: string, before?: string): Promise<InboxNotice[]> {
-  return db.column(prepared`
-    select ${noticeJson} from notifications n
+export async function readInbox(db: Queries, userId: string, before?: string): Promise<JsonText> {
+  const notices = await db.column<string>(prepared`
+    select ${noticeJson}::text from notifications n
     where n.user_id = ${userId} ${before ? sql`and n.position < (${positionOf(userId, before)})` : sql``}
     order by n.position desc ${limit(limits.inboxPage)}`);
+  return jsonList(notices);
 }
 
 /** A notice, and each of its sessions as it is now. */

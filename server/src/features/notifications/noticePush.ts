@@ -8,26 +8,36 @@ import type { UsersPush } from './devicePush';
 import { deviceSignIns } from './devices';
 import { noticeJson } from './inbox';
 
-/** A notice with all that it takes to push it. */
-export interface NoticeDetails extends NoticeNames {
-  notice: InboxNotice;
+export interface Recipient {
   userId: string;
   language: Language;
   switches: PushSwitches | null;
   signInIds: string[];
 }
 
+/** A notice with all that it takes to push it. */
+export interface NoticeDetails extends NoticeNames, Recipient {
+  notice: InboxNotice;
+}
+
+/** A Recipient, from `users u`. */
+export const recipientColumns = sql`
+  u.id as "userId", u.language, array(${deviceSignIns}) as "signInIds",
+  (select to_json(p) from notification_prefs p where p.user_id = u.id) as switches`;
+
+/** The `notice` and its NoticeNames, from `notifications n`. */
+export const noticeWithNames = sql`
+  ${noticeJson} as notice, (select name from users where id = n.actor_id) as actor,
+  (select name from users where id = (coalesce(n.removal, n.away) ->> 'coachId')::uuid) as coach,
+  coalesce(
+    (select name from concepts where id = (n.session ->> 'conceptId')::uuid),
+    (select string_agg(name, ', ' order by name) from concepts
+     where id in (select jsonb_array_elements_text(n.removal -> 'conceptIds')::uuid))) as concept,
+  (select to_json(g) from gyms g where id = (n.session ->> 'gymId')::uuid) as gym`;
+
 /** Selects the NoticeDetails for each of those rows of `notifications`. */
 export const noticeDetails = (notifications: Sql): Sql => sql`
-  select ${noticeJson} as notice, n.user_id, u.language, array(${deviceSignIns}) as sign_in_ids,
-    (select to_json(p) from notification_prefs p where p.user_id = u.id) as switches,
-    (select name from users where id = n.actor_id) as actor,
-    (select name from users where id = (coalesce(n.removal, n.away) ->> 'coachId')::uuid) as coach,
-    coalesce(
-      (select name from concepts where id = (n.session ->> 'conceptId')::uuid),
-      (select string_agg(name, ', ' order by name) from concepts
-       where chain_id = u.chain_id and n.removal -> 'conceptIds' ? id::text)) as concept,
-    (select to_json(g) from gyms g where id = (n.session ->> 'gymId')::uuid) as gym
+  select ${noticeWithNames}, ${recipientColumns}
   from ${notifications} n join users u on u.id = n.user_id and u.active`;
 
 /** Undefined where the recipient has switched that kind off. */

@@ -1,9 +1,9 @@
 import type { NotificationPrefs, PrefsChange } from '@inhopp/contract/notifications';
+import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { prepared } from '../../platform/database/sql';
-import { found } from '../../platform/problem';
-import { findUser, publishToAdmins } from '../directory/users';
+import { publishToAdmins } from '../directory/users';
 
 export async function readPrefs(db: Queries, userId: string): Promise<NotificationPrefs> {
   const stored = await db.optional<NotificationPrefs>(prepared`
@@ -13,9 +13,10 @@ export async function readPrefs(db: Queries, userId: string): Promise<Notificati
 
 export async function changePrefs(
   tx: Transaction,
-  userId: string,
+  user: Member,
   { chat, swaps, assigned, email }: PrefsChange,
 ): Promise<NotificationPrefs> {
+  const userId = user.id;
   const prefs = await tx.one<NotificationPrefs>(prepared`
     insert into notification_prefs as p (user_id, chat, swaps, assigned, email)
     values (${userId}, ${chat ?? true}, ${swaps ?? true}, ${assigned ?? true}, ${email ?? true})
@@ -26,6 +27,6 @@ export async function changePrefs(
       email = coalesce(${email}, p.email)
     returning user_id, chat, swaps, assigned, email`);
   tx.publish({ userIds: [userId] }, { type: 'notification_prefs_changed', prefs });
-  publishToAdmins(tx, found(await findUser(tx, userId)));
+  publishToAdmins(tx, user);
   return prefs;
 }

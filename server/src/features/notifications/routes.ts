@@ -21,7 +21,7 @@ export const notifications: Feature = {
     ),
     route('GET /me/notification-prefs', ({ db, caller }) => readPrefs(db, caller.id)),
     writeRoute('PATCH /me/notification-prefs', ({ tx, caller, body }) =>
-      changePrefs(tx, caller.id, body),
+      changePrefs(tx, caller, body),
     ),
     route('GET /me/reach', (context) => ownReach(context, context.caller)),
     route('POST /me/reach/test', async (context) => ({

@@ -1,14 +1,16 @@
 import { askKinds } from '@inhopp/contract/noticePath';
 import type { InboxNotice, NoticeItem, NoticeKind } from '@inhopp/contract/notifications';
-import { pick, uniq } from 'es-toolkit';
+import { difference, groupBy, pick, uniq } from 'es-toolkit';
 import type { Transaction } from '../../platform/database/database';
 import { jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
+import { recipientColumns, type Recipient } from './noticePush';
 
 export interface NewNotice extends Pick<
   InboxNotice,
   'kind' | 'actorId' | 'session' | 'count' | 'removal' | 'away'
 > {
-  userId: string;
+  /** Each gets a copy. */
+  userIds: string[];
   /** Soonest first. By default `session` alone. */
   items?: Omit<NoticeItem, 'session'>[];
   parts?: InboxNotice['parts'];
@@ -29,16 +31,32 @@ function toRow({ session, ...notice }: NewNotice): Required<NewNotice> & { sessi
   };
 }
 
-/** A `with` query that stores the notices of active users, and leaves their rows in `added`. */
+/** One user's copy of a notice. */
+export type Copy = Recipient & { id: string };
+
+/**
+ * `with` queries that store a copy for each active user, and leave those rows in `added`. `given`
+ * has each notice once, with the columns of `notifications` and its `copies`.
+ */
 export const insertNotices = (notices: NewNotice[]): Sql => sql`
-  added as (
+  given as (
+    select *, "actorId" as actor_id, "sessionIds" as session_ids, null as id, false as read,
+      now() as created_at
+    from jsonb_to_recordset(${jsonb(notices.map(toRow))}) as notice (
+      "userIds" uuid[], kind text, "actorId" uuid, session jsonb, count integer, "sessionIds" uuid[],
+      items jsonb, parts jsonb, removal jsonb, away jsonb
+    ), lateral (
+      select json_agg(copy) as copies, array_agg(id) as ids, array_agg("userId") as user_ids from (
+        select gen_random_uuid() as id, ${recipientColumns}
+        from users u where u.id = any("userIds") and u.active
+      ) copy having count(*) > 0
+    ) copies
+  ), added as (
     insert into notifications (
-      user_id, kind, actor_id, session, count, session_ids, items, parts, removal, away)
-    select * from jsonb_to_recordset(${jsonb(notices.map(toRow))}) as given (
-      "userId" uuid, kind text, "actorId" uuid, session jsonb, count integer, "sessionIds" uuid[],
-      items jsonb, parts jsonb, removal jsonb, away jsonb)
-    where (select active from users where id = given."userId")
-    returning *
+      id, user_id, kind, actor_id, session, count, session_ids, items, parts, removal, away)
+    select unnest(ids), unnest(user_ids), kind, actor_id, session, count, session_ids, items, parts,
+      removal, away
+    from given returning id, user_id, kind, actor_id
   )`;
 
 function publishStale(tx: Transaction, userIds: string[]): void {
@@ -47,7 +65,7 @@ function publishStale(tx: Transaction, userIds: string[]): void {
 
 /** Takes back the rows of `notifications n` that meet the condition, with their unsent pushes. */
 export async function removeNotices(tx: Transaction, condition: Sql): Promise<void> {
-  const removed = await tx.all<{ userId: string; ids: string[] }>(sql`
+  const removed = await tx.all<{ userId: string; ids: string[] }>(prepared`
     with removed as (delete from notifications n where ${condition} returning id, user_id)
     select user_id, array_agg(id) as ids from removed group by user_id`);
   for (const { userId, ids } of removed)
@@ -62,40 +80,61 @@ const replaceable: NoticeKind[][] = [
   ['take_undone'],
 ];
 
+export const mayReplaceEarlier = (notice: NewNotice): boolean =>
+  (notice.parts ?? [notice]).some(({ kind }) => replaceable.some((kinds) => kinds.includes(kind)));
+
 /** Takes back the requests and alerts that concern only these deleted sessions. */
 export const removeAsksAbout = (tx: Transaction, sessionIds: string[]): Promise<void> =>
   removeNotices(
     tx,
-    sql`n.session_ids[1] = any(${sessionIds}) and n.session_ids <@ ${sessionIds}
+    sql`n.id = any(array(select id from notifications where session_ids[1] = any(${sessionIds})))
+      and n.session_ids <@ ${sessionIds}
       and n.kind = any(${[...askKinds, 'request_moved', 'uncovered', 'all_declined', 'swap_opened']})`,
   );
+
+interface Earlier {
+  id: string;
+  userId: string;
+  /** Of the new notice that replaces it. */
+  index: number;
+  isSame: boolean;
+}
 
 /**
  * Removes the earlier notices that these make obsolete, and returns those that should be added.
  * One that only repeats an unread notice of the last hour is left out, so that it alerts only once.
  */
 export async function replaceEarlier(tx: Transaction, notices: NewNotice[]): Promise<NewNotice[]> {
-  const repeats = notices.map(toRow).flatMap(({ userId, actorId, session, items }, index) =>
+  const repeats = notices.map(toRow).flatMap(({ userIds, actorId, session, items }, index) =>
     replaceable.flatMap((kinds) => {
       const ids = items.filter(({ kind }) => kinds.includes(kind)).map(({ id }) => id);
-      return ids.length > 0 ? { index, userId, actorId, session, items, kinds, ids } : [];
+      return ids.length > 0 ? { index, userIds, actorId, session, items, kinds, ids } : [];
     }),
   );
-  if (repeats.length === 0) return notices;
-  const earlier = await tx.all<{ id: string; index: number; isSame: boolean }>(prepared`
-    select n.id, given.index, not n.read and n.created_at > now() - interval '1 hour'
+  const earlier = await tx.all<Earlier>(prepared`
+    select n.id, n.user_id, given.index, not n.read and n.created_at > now() - interval '1 hour'
       and n.session = given.session and n.items = given.items
       and (n.kind not in ('tagged', 'uncovered') or n.actor_id is not distinct from given."actorId")
       as is_same
     from jsonb_to_recordset(${jsonb(repeats)}) as given (
-      index integer, "userId" uuid, "actorId" uuid, session jsonb, items jsonb, kinds text[], ids uuid[]
-    ) join notifications n on n.session_ids[1] = any(given.ids) and n.user_id = given."userId"
-    where n.kind = any(given.kinds) and jsonb_array_length(n.parts) = 1
+      index integer, "userIds" uuid[], "actorId" uuid, session jsonb, items jsonb, kinds text[],
+      ids uuid[]
+    ), unnest(given.ids) session_id, lateral (
+      select * from notifications where session_ids[1] = session_id offset 0
+    ) n
+    where array[n.user_id] <@ given."userIds"
+      and n.kind = any(given.kinds) and jsonb_array_length(n.parts) = 1
       and n.session_ids <@ given.ids and n.count = cardinality(n.session_ids)`);
   const obsolete = earlier.filter(({ isSame }) => !isSame).map(({ id }) => id);
   if (obsolete.length > 0) await removeNotices(tx, sql`n.id = any(${obsolete})`);
-  const repeated = new Set(earlier.filter(({ isSame }) => isSame).map(({ index }) => index));
-  return notices.filter((_, index) => !repeated.has(index));
+  const repeated = groupBy(
+    earlier.filter(({ isSame }) => isSame),
+    ({ index }) => index,
+  );
+  return notices.map((notice, index) => ({
+    ...notice,
+    userIds: difference(notice.userIds, repeated[index]?.map(({ userId }) => userId) ?? []),
+  }));
 }
 
 /** Notices hold instants. Those of a gym's coming sessions must show the same hour in a new zone. */

@@ -1,8 +1,9 @@
 import type { Plan, PlanFields, SavedPlan, Substitute } from '@inhopp/contract/plans';
+import { uniq } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, prepared, sql } from '../../platform/database/sql';
+import { anyOf, jsonb, prepared, sql } from '../../platform/database/sql';
 import { searchable } from './bankSql';
 
 export type Owner = Pick<Member, 'id' | 'chainId'>;
@@ -69,10 +70,10 @@ export async function addContent(
 }
 
 /** For a plan's former contents. Each is kept while a plan or a past session still shows it. */
-export async function deleteUnusedContents(tx: Transaction, ids: string[]): Promise<void> {
-  await tx.run(prepared`
+export function deleteUnusedContents(tx: Transaction, ids: string[]): void {
+  tx.defer(prepared`
     delete from plan_contents c
-    where id = any(${ids})
+    where id = ${anyOf(uniq(ids))}
       and not exists (select from plans where content_id = c.id)
       and not exists (select from sessions where plan_content_id = c.id)`);
 }
@@ -104,8 +105,8 @@ export function putPlanRow(
     select ${planColumns} from p join plan_contents c on c.id = p.content_id`);
 }
 
-export async function replaceWithTombstone(tx: Transaction, id: string): Promise<void> {
-  await tx.run(prepared`
+export function replaceWithTombstone(tx: Transaction, id: string): void {
+  tx.defer(prepared`
     with gone as (delete from plans where id = ${id} returning id, owner_id)
     insert into deleted_plans (id, owner_id) select id, owner_id from gone`);
 }
@@ -123,8 +124,8 @@ export function findEdit(
     select conflict_copy_id from plan_edits where plan_id = ${planId} and edit_hash = ${hash}`);
 }
 
-export async function recordEdit(tx: Transaction, saved: SavedPlan, hash: string): Promise<void> {
-  await tx.run(prepared`
+export function recordEdit(tx: Transaction, saved: SavedPlan, hash: string): void {
+  tx.defer(prepared`
     insert into plan_edits (plan_id, edit_hash, conflict_copy_id)
     values (${saved.id}, ${hash}, ${saved.conflictCopyId})`);
 }

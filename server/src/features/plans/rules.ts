@@ -6,6 +6,7 @@ import {
   type PlanFields,
   type SavedPlan,
 } from '@inhopp/contract/plans';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
 import { found, parseInput, Problem } from '../../platform/problem';
 import { digest } from '../../platform/secrets';
@@ -84,8 +85,8 @@ async function store(
   }: StoreOptions = {},
 ): Promise<Plan> {
   const row = { ...version, sentUpdatedAt, sentShared, fromConflict };
-  await checkPlanQuota(tx, caller.id, row);
-  const plan = found(await putPlanRow(tx, caller, row));
+  const [, saved] = await atOnce(checkPlanQuota(tx, caller.id, row), putPlanRow(tx, caller, row));
+  const plan = found(saved);
   tx.publish({ userIds: [caller.id] }, { type: 'plan_changed', plan });
   return plan;
 }
@@ -163,7 +164,7 @@ async function reconcile(
     madeAt,
     superseded: !editWins,
   });
-  await deleteUnusedContents(tx, [stored.contentId, ...left]);
+  deleteUnusedContents(tx, [stored.contentId, ...left]);
   return { ...plan, conflictCopyId: conflict ? copy.id : null };
 }
 
@@ -184,8 +185,7 @@ export async function savePlan(
   waitedMs?: number,
 ): Promise<SavedPlan> {
   const { tx, caller } = write;
-  const now = await lockChain(tx, caller.chainId);
-  const stored = await ownPlan(write, id);
+  const [now, stored] = await atOnce(lockChain(tx, caller.chainId), ownPlan(write, id));
   if (stored === 'deleted') throw new Problem('plan_deleted');
 
   const hash = digest(JSON.stringify(edit));
@@ -199,7 +199,7 @@ export async function savePlan(
   const madeAt = stored ? believableTime(claimed, now, stored, edit.baseUpdatedAt) : claimed;
   const timed = { ...edit, conceptId, orderedAt, madeAt };
   const saved = stored ? await reconcile(write, stored, timed) : await create(write, id, timed);
-  await recordEdit(tx, saved, hash);
+  recordEdit(tx, saved, hash);
   return saved;
 }
 
@@ -209,25 +209,27 @@ export async function deletePlan(
   { baseUpdatedAt, waitedMs }: { baseUpdatedAt?: string; waitedMs?: number },
 ): Promise<void> {
   const { tx, caller, followPlanChange } = write;
-  const now = await lockChain(tx, caller.chainId);
-  const stored = found(await ownPlan(write, id));
+  const [now, stored] = await atOnce(lockChain(tx, caller.chainId), ownPlan(write, id).then(found));
   if (stored === 'deleted') return;
   if (baseUpdatedAt && !isCurrentVersion(stored, baseUpdatedAt)) throw new Problem('plan_edited');
   const madeAt = believableTime(timeBefore(now, waitedMs), now, stored, now);
   const left = await followPlanChange(tx, caller, { planId: id, contentId: null, madeAt });
-  await replaceWithTombstone(tx, id);
-  await deleteUnusedContents(tx, [stored.contentId, ...left]);
+  replaceWithTombstone(tx, id);
+  deleteUnusedContents(tx, [stored.contentId, ...left]);
   tx.publish({ userIds: [caller.id] }, { type: 'plan_deleted', id });
 }
 
 export async function copyPlan(write: Write, id: string): Promise<Plan> {
-  const updatedAt = await lockChain(write.tx, write.caller.chainId);
-  const original = await findReadablePlan(write.tx, write.caller, id);
+  const { tx, caller } = write;
+  const [updatedAt, original] = await atOnce(
+    lockChain(tx, caller.chainId),
+    findReadablePlan(tx, caller, id),
+  );
   if (!original?.shared) throw new Problem('not_found');
   return store(write, {
     ...original,
     id: randomUUID(),
-    contentId: await addContent(write.tx, write.caller.id, original, updatedAt),
+    contentId: await addContent(tx, caller.id, original, updatedAt),
     copiedFromId: id,
     shared: false,
     updatedAt,

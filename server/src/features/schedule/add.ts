@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { NewSession } from '@inhopp/contract/planning';
 import type { Session } from '@inhopp/contract/sessions';
 import type { Member } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Queries } from '../../platform/database/queries';
 import { requireConcepts } from '../directory/concepts';
 import type { ScheduleChange } from './change';
-import { requireActiveCoaches, resolveClashes } from './clashes';
+import { findClashes, refuseOrUnstaff, requireActiveCoaches } from './clashes';
 import { cancelOnClosedDays } from './closedDays';
 import { toPeriod, weeklyDates } from './localTime';
 import { timezoneOf } from './members';
@@ -20,8 +21,10 @@ export async function draftSessions(
   input: NewSession,
 ): Promise<SessionDraft[]> {
   const { gymId, conceptId, room = '', coachId = null, repeatUntil } = input;
-  const timezone = await timezoneOf(db, caller, gymId);
-  await requireConcepts(db, caller.chainId, [conceptId]);
+  const [timezone] = await atOnce(
+    timezoneOf(db, caller, gymId),
+    requireConcepts(db, caller.chainId, [conceptId]),
+  );
   const dates = weeklyDates(input.date, repeatUntil ?? input.date);
   const seriesId = dates.length > 1 ? randomUUID() : null;
   const drafts = dates.map((date) => ({
@@ -53,8 +56,12 @@ export async function addSessions(
   leaveClashesUnstaffed?: boolean,
 ): Promise<Session[]> {
   if (drafts.length === 0) return [];
-  await requireActiveCoaches(change.tx, drafts);
-  await addRegularValues(change.tx, change.actor.chainId, drafts);
-  await resolveClashes(change.tx, drafts, leaveClashesUnstaffed);
+  const { tx, actor } = change;
+  const [clashes] = await atOnce(
+    findClashes(tx, drafts),
+    requireActiveCoaches(tx, drafts),
+    addRegularValues(tx, actor.chainId, drafts),
+  );
+  refuseOrUnstaff(drafts, clashes, leaveClashesUnstaffed);
   return saveAssigned(change, drafts);
 }

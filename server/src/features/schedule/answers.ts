@@ -4,7 +4,7 @@ import type { WhoWasAsked } from '@inhopp/contract/swaps';
 import { groupBy, partition } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
-import { prepared, sql } from '../../platform/database/sql';
+import { anyOf, prepared, sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import type { Services } from '../../platform/services';
 import { visiblePhone } from '../directory/phones';
@@ -37,7 +37,7 @@ function publishAnswers(tx: Transaction, chainId: string, gaps: Gap[]): void {
 function followAnswers(change: ScheduleChange, caller: Member, gaps: Gap[]): void {
   if (gaps.length === 0) return;
   for (const { id } of gaps) change.answeredIds.add(id);
-  change.gapsToReview.push(sql`s.id = any(${idsOf(gaps)})`);
+  change.gapsToReview.push(sql`s.id = ${anyOf(idsOf(gaps))}`);
   publishAnswers(change.tx, caller.chainId, gaps);
   change.tx.publish({ userIds: [caller.id] }, { type: 'declines_changed' });
 }
@@ -54,7 +54,7 @@ export async function declineSeveral(
   );
   const [offers, gaps] = partition(open, ({ inReturnId }) => !!inReturnId);
   await endOffers(change, offers, 'trade_declined');
-  await storeAnswers(
+  storeAnswers(
     change.tx,
     'declined',
     gaps.map(({ id }) => ({ sessionId: id, userId: caller.id })),
@@ -105,10 +105,10 @@ export async function markSeen(tx: Transaction, caller: Member, ids: string[]): 
   publishAnswers(tx, caller.chainId, gaps);
 }
 
+/** Sorted first, so that the search stops at the latest. */
 const hasReadRequest = sql`(
-  select n.read from notifications n
-  where n.user_id = u.id and n.session_ids @> array[s.id] and n.kind = any(${askKinds})
-  order by n.position desc limit 1)`;
+  select n.read from (select * from notifications where user_id = u.id order by position desc offset 0) n
+  where n.session_ids @> array[s.id] and n.kind = any(${askKinds}) limit 1)`;
 
 export async function whoWasAsked(
   services: Services,

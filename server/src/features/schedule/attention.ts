@@ -2,13 +2,13 @@ import { limits } from '@inhopp/contract/limits';
 import type { Cover, LaterGaps, LaterGapsPage } from '@inhopp/contract/swaps';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { anyOf, sql, type Sql } from '../../platform/database/sql';
 import { coverWhere } from './cover';
 import { notStarted, uncovered } from './storedSessions';
 
 /** A session that is offered in a trade has a coach either way. */
 const isGapFor = ({ gymIds }: Member): Sql =>
-  sql`s.gym_id = any(${gymIds}) and ${uncovered} and s.in_return_id is null`;
+  sql`s.gym_id = ${anyOf(gymIds)} and ${uncovered} and s.in_return_id is null`;
 
 const endOfUpcoming = sql`now() + make_interval(days => ${limits.upcomingDays})`;
 

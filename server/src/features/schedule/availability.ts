@@ -2,7 +2,7 @@ import type { Availability, SessionEdit } from '@inhopp/contract/planning';
 import { groupBy, uniq } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { prepared } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { findUser } from '../directory/users';
 import { checkSessions, type SessionCheck } from './checks';
@@ -31,11 +31,13 @@ const datesOf = (checks: SessionCheck[]): string[] =>
 
 function summarise(checks: SessionCheck[]): Availability {
   const held = checks.filter(({ session }) => !session.cancelled);
-  const heldIds = new Set(held.map(({ session }) => session.id));
-  const byCoach = groupBy(
-    checks.flatMap(({ coaches }) => coaches),
-    ({ userId }) => userId,
-  );
+  const byCoach = (some: SessionCheck[]): Record<string, CoachCheck[]> =>
+    groupBy(
+      some.flatMap(({ coaches }) => coaches),
+      ({ userId }) => userId,
+    );
+  const inAll = byCoach(checks);
+  const inHeld = held.length < checks.length ? byCoach(held) : inAll;
   return {
     count: held.length,
     roomInUseDates: datesOf(held.filter(({ roomInUse }) => roomInUse)),
@@ -44,15 +46,10 @@ function summarise(checks: SessionCheck[]): Availability {
     restoredDates: [],
     exceptions: [],
     regular: null,
-    coaches: Object.entries(byCoach)
+    coaches: Object.entries(inAll)
       // Only those who work at the gym of every session.
       .filter(([, fits]) => fits.length === checks.length)
-      .map(([userId, fits]) =>
-        fitOf(
-          userId,
-          fits.filter(({ sessionId }) => heldIds.has(sessionId)),
-        ),
-      ),
+      .map(([userId]) => fitOf(userId, inHeld[userId] ?? [])),
   };
 }
 
@@ -95,7 +92,7 @@ export async function availabilityAfter(
 }
 
 export function roomsAt(db: Queries, gymId: string): Promise<string[]> {
-  return db.column(sql`
+  return db.column(prepared`
     select room from (
       select room from sessions
       where gym_id = ${gymId} and room <> '' and not cancelled order by local_date desc limit 1000

@@ -1,20 +1,22 @@
 import type { HistoryEntry, Session } from '@inhopp/contract/sessions';
 import { groupBy } from 'es-toolkit';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, type Sql } from '../../platform/database/sql';
 import { showSwapCards } from '../chat/swapCards';
 import { lockChain } from '../directory/chainLock';
 import { notify } from '../notifications/notify';
 import { removeAsksAbout } from '../notifications/storeNotices';
 import type { Difference, Differences } from './differences';
-import { reviewGaps } from './gaps';
+import { affectedGaps, reviewGaps } from './gaps';
 import { insertHistory, type HistoryDetails, type NewHistory } from './history';
 import { activeAdmins, type GymMember } from './members';
 import { tellCoaches } from './news';
 import { Outbox } from './outbox';
-import { idsOf, updateSessions, type StoredSession } from './storedSessions';
+import { idsOf, type StoredSession } from './storedSessions';
 import { swapCards } from './storedSwaps';
 import { reviewOffers } from './tradeEndings';
+import { updateAsked } from './updateSessions';
 
 /** Who changes the schedule. The id is null when a timer does. */
 export interface Actor {
@@ -26,7 +28,7 @@ const maxSessionsPerEvent = 100;
 
 /** Changes the ETag of every list of the chain's sessions. */
 const renewScheduleVersion = (tx: Transaction, chainId: string): void =>
-  tx.defer(sql`update chains set schedule_version = gen_random_uuid() where id = ${chainId}`);
+  tx.defer(prepared`update chains set schedule_version = gen_random_uuid() where id = ${chainId}`);
 
 /**
  * One action on a chain's schedule. The action only saves sessions: who is told, who is asked and
@@ -93,25 +95,22 @@ export class ScheduleChange {
 
   async finish(): Promise<void> {
     const { tx, actor, differences } = this;
-    await reviewOffers(this);
+    const [, affected] = await atOnce(reviewOffers(this), affectedGaps(this));
     tellCoaches(this.outbox, differences);
-    const gaps = await reviewGaps(this);
-    if (gaps.length > 0) this.announce(await updateSessions(tx, gaps));
-    if (this.swapIds.size > 0)
-      await showSwapCards(
-        tx,
-        actor.chainId,
-        await swapCards(tx, [...this.swapIds]),
-        this.newSwapIds,
-      );
+    const gaps = await reviewGaps(this, affected);
+    const [reviewed, cards] = await atOnce(updateAsked(tx, gaps), swapCards(tx, [...this.swapIds]));
+    this.announce(reviewed);
+    await showSwapCards(tx, actor.chainId, cards, this.newSwapIds);
     // The cards go out first, since coaches race to take them.
     this.publishDepartures();
     this.publishSessions();
     if (differences.removed.length > 0) await removeAsksAbout(tx, idsOf(differences.removed));
-    await notify(tx, this.outbox.notices(), actor.id);
-    await insertHistory(tx, actor.id, this.history);
     if (this.sessions.size + differences.removed.length > 0)
       renewScheduleVersion(tx, actor.chainId);
+    await atOnce(
+      notify(tx, this.outbox.notices(), actor.id),
+      insertHistory(tx, actor.id, this.history),
+    );
   }
 
   /** Tells a gym's members of the sessions that are deleted, or moved to a gym that is not theirs. */

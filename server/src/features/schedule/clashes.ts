@@ -4,7 +4,8 @@ import { prepared } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { isNear } from './eligibility';
 import { activeAmong } from './members';
-import { draftRows, idsOf, type SessionDraft } from './storedSessions';
+import { slotRows } from './slotRows';
+import { byStart, idsOf, type SessionDraft } from './storedSessions';
 
 /**
  * The ids of those sessions, as they are about to be saved, whose coach would lead two at once.
@@ -16,15 +17,13 @@ export async function findClashes(db: Queries, sessions: SessionDraft[]): Promis
   const saved = new Set(idsOf(sessions));
   const overlaps = await inBatches(staffed, (batch) =>
     db.all<{ id: string; otherId: string }>(prepared`
-      select s.id, o.id as other_id from ${draftRows(batch)} s, lateral (
+      select s.id, o.id as other_id from ${slotRows(batch)} s, lateral (
         select id from sessions o where o.coach_id = s.coach_id and ${isNear(0)} offset 0
       ) o`),
   );
   const clashes = new Set(idsOf(overlaps.filter(({ otherId }) => !saved.has(otherId))));
   const busyUntil = new Map<string | null, string>();
-  for (const { id, coachId, start, end } of staffed.sort(
-    (a, b) => Date.parse(a.start) - Date.parse(b.start),
-  )) {
+  for (const { id, coachId, start, end } of staffed.sort(byStart)) {
     if (start < (busyUntil.get(coachId) ?? '')) clashes.add(id);
     if (!clashes.has(id)) busyUntil.set(coachId, end);
   }
@@ -32,17 +31,24 @@ export async function findClashes(db: Queries, sessions: SessionDraft[]): Promis
 }
 
 /** Refuses the save and names the dates, or takes the coach off the sessions that clash. */
-export async function resolveClashes(
-  db: Queries,
+export function refuseOrUnstaff(
   sessions: SessionDraft[],
+  ids: Set<string>,
   leaveUnstaffed = false,
-): Promise<void> {
-  const ids = await findClashes(db, sessions);
+): void {
   const clashing = sessions.filter(({ id }) => ids.has(id));
   if (clashing.length > 0 && !leaveUnstaffed) {
     throw new Problem('overlap', { dates: [...new Set(clashing.map(({ date }) => date))].sort() });
   }
   for (const session of clashing) session.coachId = null;
+}
+
+export async function resolveClashes(
+  db: Queries,
+  sessions: SessionDraft[],
+  leaveUnstaffed?: boolean,
+): Promise<void> {
+  refuseOrUnstaff(sessions, await findClashes(db, sessions), leaveUnstaffed);
 }
 
 type Staffing = Pick<SessionDraft, 'coachId' | 'gymId'>;

@@ -1,5 +1,6 @@
 import type { ClosedDay, Closure } from '@inhopp/contract/planning';
 import { uniq } from 'es-toolkit';
+import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { anyOf, prepared, sql } from '../../platform/database/sql';
 import { checkRowQuota } from '../../platform/quota';
@@ -21,16 +22,16 @@ export function closedDaysAt(db: Queries, gymId: string): Promise<ClosedDay[]> {
 }
 
 export async function insertClosedDays(
-  db: Queries,
+  tx: Transaction,
   { gymId, from, to }: Closure,
   reason: string,
 ): Promise<void> {
-  await db.run(prepared`
+  tx.defer(prepared`
     insert into closed_days (gym_id, day, reason)
     select ${gymId}, ${from}::date + days, ${reason}
     from generate_series(0, ${to}::date - ${from}::date) days
     on conflict (gym_id, day) do update set reason = excluded.reason`);
-  await checkRowQuota(db, 'closedDays', sql`from closed_days where gym_id = ${gymId}`);
+  await checkRowQuota(tx, 'closedDays', sql`from closed_days where gym_id = ${gymId}`);
 }
 
 export function deleteClosedDays(db: Queries, { gymId, from, to }: Closure): Promise<number> {
@@ -44,13 +45,14 @@ export async function closuresOf(
   db: Queries,
   sessions: SessionDraft[],
 ): Promise<(session: SessionDraft) => Cancellation | undefined> {
+  const dates = uniq(sessions.map(({ date }) => date)).sort();
   const days =
     sessions.length === 0
       ? []
       : await db.all<ClosedDay & { gymId: string }>(prepared`
           select gym_id, day as date, reason from closed_days
           where gym_id = ${anyOf(uniq(sessions.map(({ gymId }) => gymId)))}
-            and day = ${anyOf(uniq(sessions.map(({ date }) => date)))}`);
+            and day between ${dates[0]} and ${dates.at(-1)}`);
   const byDay = new Map(days.map(({ gymId, date, reason }) => [gymId + date, closedFor(reason)]));
   return ({ gymId, date }) => byDay.get(gymId + date);
 }

@@ -1,6 +1,7 @@
 import type { Closure } from '@inhopp/contract/planning';
 import type { Session } from '@inhopp/contract/sessions';
 import { requireGym, type Member } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import { sql, type Sql } from '../../platform/database/sql';
 import { cancelSessions } from './cancel';
 import type { ScheduleChange } from './change';
@@ -34,9 +35,12 @@ export async function closeDays(
   { reason, ...closure }: Closure & { reason: string },
 ): Promise<Session[]> {
   const affected = sql`${comingOn(caller, closure)} and (s.gym_closed or not s.cancelled)`;
-  await insertClosedDays(change.tx, closure, reason);
+  const [sessions] = await atOnce(
+    sessionsWhere(change.tx, affected),
+    insertClosedDays(change.tx, closure, reason),
+  );
   announce(change, closure);
-  return cancelSessions(change, await sessionsWhere(change.tx, affected), closedFor(reason));
+  return cancelSessions(change, sessions, closedFor(reason));
 }
 
 export async function reopenDays(

@@ -4,12 +4,15 @@ import type { Member } from '../../platform/callers';
 import { inBatches } from '../../platform/database/inBatches';
 import type { Queries } from '../../platform/database/queries';
 import { prepared, sql, type Sql } from '../../platform/database/sql';
-import { hasConcept, hasDeclined, isAway, isNear, usuallyBusy } from './eligibility';
-import { draftRows, idsOf, type SessionDraft } from './storedSessions';
+import { decliners, hasConcept, isAway, isNear, usuallyBusy, worksAtGym } from './eligibility';
+import { slotRows } from './slotRows';
+import { idsOf, type SessionDraft } from './storedSessions';
+
+/** A session's own coach, or all at its gym. */
+export type Whom = 'own' | 'all';
 
 /** How one coach fits one session. */
 export interface CoachCheck {
-  sessionId: string;
   date: string;
   userId: string;
   unqualified: boolean;
@@ -38,55 +41,60 @@ interface Row extends Record<
 const idsWhere = (condition: Sql): Sql => sql`array_agg(u.id) filter (where ${condition})`;
 
 /** One search for all of a session's coaches costs far less than one for each. */
-function lookUp(db: Queries, caller: Member, drafts: SessionDraft[], which: Sql): Promise<Row[]> {
+function lookUp(db: Queries, caller: Member, drafts: SessionDraft[], whom: Whom): Promise<Row[]> {
+  const [isChecked, isTheirs] =
+    whom === 'own'
+      ? [sql`u.id = s.coach_id`, sql`o.coach_id = s.coach_id`]
+      : [worksAtGym, sql`o.coach_id = any(coaches.user_ids)`];
   return db.all(prepared`
     select s.id as session_id, s.local_date as date, coaches.*, (
-        select array_agg(u.id)
-        from sessions s, lateral (select user_id as id from gap_answers where session_id = s.id) u
-        where s.id = draft.id and s.starts_at = draft.starts_at and ${hasDeclined}
+        select ${decliners} from sessions s where s.id = draft.id and s.starts_at = draft.starts_at
       ) as taken_off, (
         select json_agg(json_build_object(
             'id', o.id, 'coachId', o.coach_id, 'overlaps', ${isNear(0)}, 'start', iso(o.starts_at),
             'conceptId', case when o.gym_id = any(${caller.gymIds}) then o.concept_id end
           ) order by o.starts_at)
         from sessions o
-        where o.coach_id = any(coaches.user_ids) and ${isNear(limits.travelMinutes)}
+        where ${isTheirs} and ${isNear(limits.travelMinutes)}
           and (o.gym_id <> s.gym_id or (${isNear(0)}))
       ) as nearby
-    from ${draftRows(drafts)} draft, lateral (select draft.*) s, lateral (
+    from ${slotRows(drafts)} draft, lateral (select draft.*) s, lateral (
       select array_agg(u.id) as user_ids, ${idsWhere(sql`not ${hasConcept}`)} as unqualified,
         ${idsWhere(isAway)} as away, ${idsWhere(usuallyBusy)} as usually_busy
-      from users u where u.chain_id = ${caller.chainId} and ${which}
+      from users u where u.chain_id = ${caller.chainId} and ${isChecked}
     ) coaches`);
 }
 
-/** Checks each draft `s` with each user `u` that `which` lets through. */
+function checksOf(row: Row, draftIds: Set<string>): CoachCheck[] {
+  // No session clashes with its own old time, or with that of one that is saved with it.
+  const others = row.nearby?.filter(({ id }) => !draftIds.has(id));
+  const byCoach = others && groupBy(others, ({ coachId }) => coachId);
+  const unqualified = row.unqualified && new Set(row.unqualified);
+  return (row.userIds ?? []).map((userId) => {
+    const nearby = byCoach?.[userId];
+    const clash = nearby?.find(({ overlaps }) => overlaps);
+    return {
+      date: row.date,
+      userId,
+      unqualified: !!unqualified?.has(userId),
+      away: !!row.away?.includes(userId),
+      usuallyBusy: !!row.usuallyBusy?.includes(userId),
+      takenOff: !!row.takenOff?.includes(userId),
+      tight: !!nearby?.some(({ overlaps }) => !overlaps),
+      clash: clash ? { start: clash.start, conceptId: clash.conceptId } : null,
+    };
+  });
+}
+
+/** Gives the checks by the id of their draft. */
 export async function checkCoaches(
   db: Queries,
   caller: Member,
   drafts: SessionDraft[],
-  which: Sql,
-): Promise<CoachCheck[]> {
+  whom: Whom,
+): Promise<Map<string, CoachCheck[]>> {
   const draftIds = new Set(idsOf(drafts));
-  const rows = await inBatches(drafts, (batch) => lookUp(db, caller, batch, which));
-  return rows.flatMap(({ sessionId, date, userIds, nearby, ...warned }) => {
-    // No session clashes with its own old time, or with that of one that is saved with it.
-    const others = (nearby ?? []).filter(({ id }) => !draftIds.has(id));
-    const byCoach = groupBy(others, ({ coachId }) => coachId);
-    const unqualified = new Set(warned.unqualified);
-    return (userIds ?? []).map((userId) => {
-      const clash = byCoach[userId]?.find(({ overlaps }) => overlaps);
-      return {
-        sessionId,
-        date,
-        userId,
-        unqualified: unqualified.has(userId),
-        away: !!warned.away?.includes(userId),
-        usuallyBusy: !!warned.usuallyBusy?.includes(userId),
-        takenOff: !!warned.takenOff?.includes(userId),
-        tight: !!byCoach[userId]?.some(({ overlaps }) => !overlaps),
-        clash: clash ? { start: clash.start, conceptId: clash.conceptId } : null,
-      };
-    });
-  });
+  const checked = whom === 'own' ? drafts.filter(({ coachId }) => coachId) : drafts;
+  const rows = await inBatches(checked, (batch) => lookUp(db, caller, batch, whom));
+  return new Map(rows.map((row) => [row.sessionId, checksOf(row, draftIds)]));
 }

@@ -1,12 +1,16 @@
-import type { SessionEdit } from '@inhopp/contract/planning';
 import type { Session } from '@inhopp/contract/sessions';
 import { isEqual } from 'es-toolkit';
-import type { Member } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import { addSessions } from './add';
 import type { ScheduleChange } from './change';
-import { dropUnavailableCoaches, requireActiveCoaches, resolveClashes } from './clashes';
+import {
+  dropUnavailableCoaches,
+  findClashes,
+  refuseOrUnstaff,
+  requireActiveCoaches,
+} from './clashes';
 import { isMoved } from './differences';
-import { draftEdit } from './editDraft';
+import type { EditDraft } from './editDraft';
 import { withFreeCoach } from './restore';
 import { saveEdits, standingAfter, type Edit } from './save';
 import { replaceRegularValues } from './series';
@@ -48,12 +52,15 @@ async function settleCoaches(
   const checked = edits.filter(
     ({ before, after }) => after.coachId !== before.coachId || after.start > now,
   );
-  await requireActiveCoaches(tx, standingAfter(checked));
-  await dropUnavailableCoaches(
-    tx,
-    checked.map(({ after }) => after).filter(({ cancelled }) => cancelled),
+  const [clashes] = await atOnce(
+    findClashes(tx, sessions),
+    requireActiveCoaches(tx, standingAfter(checked)),
+    dropUnavailableCoaches(
+      tx,
+      checked.map(({ after }) => after).filter(({ cancelled }) => cancelled),
+    ),
   );
-  await resolveClashes(tx, sessions, leaveClashesUnstaffed);
+  refuseOrUnstaff(sessions, clashes, leaveClashesUnstaffed);
 }
 
 /** Saves an admin's edits with their history. Returns the sessions that look different. */
@@ -73,13 +80,11 @@ export async function applyEdits(
 
 export async function editSessions(
   change: ScheduleChange,
-  caller: Member,
-  id: string,
-  input: SessionEdit,
+  draft: EditDraft,
+  leaveClashesUnstaffed?: boolean,
 ): Promise<Session[]> {
-  const draft = await draftEdit(change.tx, caller, id, input);
-  const saved = await applyEdits(change, draft.edits, input.leaveClashesUnstaffed);
-  if (draft.series) await replaceRegularValues(change.tx, draft.series);
-  const added = await addSessions(change, draft.additions, input.leaveClashesUnstaffed);
+  const saved = await applyEdits(change, draft.edits, leaveClashesUnstaffed);
+  if (draft.series) replaceRegularValues(change.tx, draft.series);
+  const added = await addSessions(change, draft.additions, leaveClashesUnstaffed);
   return [...saved, ...added];
 }

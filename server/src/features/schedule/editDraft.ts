@@ -3,6 +3,7 @@ import { addDays, daysBetween } from '@inhopp/contract/days';
 import { limits } from '@inhopp/contract/limits';
 import type { SeriesException, SessionEdit, WeekValues } from '@inhopp/contract/planning';
 import { requireGym, type Member } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Queries } from '../../platform/database/queries';
 import { Problem } from '../../platform/problem';
 import { requireConcepts } from '../directory/concepts';
@@ -94,13 +95,18 @@ export async function draftEdit(
   id: string,
   input: SessionEdit,
 ): Promise<EditDraft> {
-  const anchor = await requireSession(db, caller, id);
+  const [anchor, clocks] = await atOnce(
+    requireSession(db, caller, id),
+    gymClocks(db, caller.chainId),
+  );
   if (anchor.cancelled && !anchor.gymClosed) throw new Problem('session_cancelled');
   if (input.gymId) requireGym(caller, input.gymId);
   if (input.conceptId) await requireConcepts(db, caller.chainId, [input.conceptId]);
 
-  const clocks = await gymClocks(db, caller.chainId);
-  const regularOf = await regularValues(db, clocks, anchor.seriesId);
+  const [regularOf, inScope] = await atOnce(
+    regularValues(db, clocks, anchor.seriesId),
+    sessionsInScope(db, caller, anchor, input.scope),
+  );
   const weekOf = (session: StoredSession): Week => ({
     own: clocks.valuesOf(session),
     regular: regularOf(session),
@@ -111,7 +117,7 @@ export async function draftEdit(
   // Refuses an end before the start, unless the session is meant to end on the next day.
   clocks.periodOf(wanted, input.endsNextDay ?? [anchorWeek.own, wanted].every(isOvernight));
 
-  const weeks = (await sessionsInScope(db, caller, anchor, input.scope)).map((session) => {
+  const weeks = inScope.map((session) => {
     const was = weekOf(session);
     return { session, was, becomes: edit.applyTo(was, session.id === id) };
   });

@@ -5,7 +5,8 @@ import type { Queries } from '../../platform/database/queries';
 import { anyOf, prepared, sql, type Sql } from '../../platform/database/sql';
 import { idsOf, notStarted, uncovered } from './storedSessions';
 
-// In these conditions, `u` is a user, `s` a session and `o` another session.
+// In these conditions, `u` is a user, `s` a session and `o` another session. A subquery that does
+// not mention `u` is run once for each session, and not for each coach.
 
 /** `o` comes within so many minutes of `s`. No session outlasts a day, which bounds the search. */
 export const isNear = (minutes: number): Sql => sql`
@@ -33,9 +34,9 @@ export const isAway = sql`exists (
   where a.user_id = u.id and s.local_date between a.first_day and a.last_day)`;
 
 /** Away, or out of another session at that time: free, but hardly available. */
-const isExcused = sql`(${isAway} or exists (
-  select from sessions o
-  where o.former_coach_ids <> '{}' and ${isNear(0)} and u.id = any(o.former_coach_ids)))`;
+const isExcused = sql`(${isAway} or u.id = any(array(
+  select unnest(o.former_coach_ids) from sessions o
+  where o.former_coach_ids <> '{}' and ${isNear(0)})))`;
 
 /** `s` overlaps a busy part of the user's usual week, on its own day or past midnight. */
 export const usuallyBusy = sql`exists (
@@ -46,9 +47,10 @@ export const usuallyBusy = sql`exists (
     and next_such.day + busy.starts < s.ends_at at time zone here.timezone
     and next_such.day + busy.ends > s.starts_at at time zone here.timezone)`;
 
-/** They have said that they can't make it, or were taken off it. */
-export const hasDeclined = sql`(${uncovered} and exists (
-  select from gap_answers a where a.session_id = s.id and a.user_id = u.id and a.answer <> 'seen'))`;
+/** Those who have said that they can't make it, or were taken off it. */
+export const decliners = sql`array(
+  select a.user_id from gap_answers a where a.session_id = s.id and a.answer <> 'seen' and ${uncovered})`;
+export const hasDeclined = sql`(u.id = any(${decliners}))`;
 
 const isForEveryone = sql`s.chosen_ids = '{}'`;
 const isChosen = sql`u.id = any(s.chosen_ids)`;
@@ -118,7 +120,7 @@ export function openingsFor(db: Queries, caller: Member, withDeclined = false): 
   return db.all(prepared`
     select s.record as session, ${hasDeclined} as declined, ${isAway} as away, ${candidateColumns}
     from sessions s join users u on u.id = ${caller.id} and ${isQualified}
-    where s.gym_id = any(${caller.gymIds}) and ${uncovered} and ${notStarted}
+    where s.gym_id = ${anyOf(caller.gymIds)} and ${uncovered} and ${notStarted}
       and (${isForEveryone} or ${isChosen})
       and case when ${hasDeclined} then ${withDeclined} else ${isFree} end
     order by s.starts_at, s.id`);

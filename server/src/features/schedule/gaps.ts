@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { difference, groupBy, isEqual, partition } from 'es-toolkit';
-import { jsonb, sql, type Sql } from '../../platform/database/sql';
+import { difference, groupBy, partition } from 'es-toolkit';
+import { atOnce } from '../../platform/database/atOnce';
+import { anyOf, jsonb, sql, type Sql } from '../../platform/database/sql';
 import type { Change } from './changeInProgress';
 import {
   changesConcept,
@@ -14,7 +15,7 @@ import { coachesToAsk, isQualified } from './eligibility';
 import { openToEveryone } from './openToEveryone';
 import {
   hoursOf,
-  inChain,
+  idsOf,
   notStarted,
   sessionsWhere,
   uncovered,
@@ -47,13 +48,15 @@ function changedHours({ added, edited, removed }: Differences): SessionDraft[] {
 }
 
 /** `s` overlaps one of the sessions, whose coach is qualified for it, and was not just added. */
-function duringAny(chainId: string, sessions: SessionDraft[]): Sql {
+function duringAny(sessions: SessionDraft[]): Sql {
   const instants = sessions.flatMap(({ start, end }) => [start, end]).sort();
   const coaches = Object.entries(groupBy(sessions, ({ coachId }) => String(coachId))).map(
     ([id, own]) => ({ id, hours: hoursOf(own) }),
   );
   return sql`
-    ${inChain(chainId)} and s.created_at <> now()
+    s.gym_id = any(array(
+      select unnest(gym_ids) from users where id = ${anyOf(idsOf(coaches))} and active))
+    and s.created_at <> now()
     and s.starts_at between ${instants[0]}::timestamptz - interval '24 hours' and ${instants.at(-1)}
     and exists (
       select from jsonb_to_recordset(${jsonb(coaches)}) as coach (id uuid, hours tstzmultirange)
@@ -61,18 +64,27 @@ function duringAny(chainId: string, sessions: SessionDraft[]): Sql {
       where coach.hours && tstzrange(s.starts_at, s.ends_at) and ${isQualified} offset 0)`;
 }
 
-async function affectedGaps(change: Change): Promise<StoredSession[]> {
-  const { tx, actor, now, differences } = change;
-  const gaps = new Map<string, StoredSession>();
-  for (const [id, edit] of differences.edited)
-    if (isNewQuestion(edit) && edit.after.start > now) gaps.set(id, edit.after);
-
+/** The stored gaps that others may now be able or unable to take. */
+export async function affectedGaps({
+  tx,
+  differences,
+  gapsToReview,
+}: Change): Promise<StoredSession[]> {
   const hours = changedHours(differences);
-  const conditions = [...change.gapsToReview];
-  if (hours.length > 0) conditions.push(duringAny(actor.chainId, hours));
-  for (const condition of conditions) {
-    for (const gap of await sessionsWhere(tx, sql`${uncovered} and ${notStarted} and ${condition}`))
-      gaps.set(gap.id, gap);
+  const conditions = hours.length > 0 ? [...gapsToReview, duringAny(hours)] : gapsToReview;
+  const reads = conditions.map((each) =>
+    sessionsWhere(tx, sql`${uncovered} and ${notStarted} and ${each}`),
+  );
+  return (await atOnce(...reads)).flat();
+}
+
+/** Adds the gaps that the action made, and leaves out the trade offers that have just lapsed. */
+function withOwnGaps({ now, differences }: Change, affected: StoredSession[]): StoredSession[] {
+  const gaps = new Map(affected.map((gap) => [gap.id, gap]));
+  for (const [id, edit] of differences.edited) {
+    if (!isGap(edit.after)) gaps.delete(id);
+    else if (!gaps.has(id) && isNewQuestion(edit) && edit.after.start > now)
+      gaps.set(id, edit.after);
   }
   return [...gaps.values()];
 }
@@ -118,9 +130,12 @@ async function whomToAsk(change: Change, gaps: StoredSession[]): ReturnType<type
  * Goes over each gap that the action made or affected. It asks those who can take it, and alerts
  * the admins when the last of them is gone. Returns the gaps that must be saved again.
  */
-export async function reviewGaps(change: Change): Promise<StoredSession[]> {
+export async function reviewGaps(
+  change: Change,
+  affected: StoredSession[],
+): Promise<StoredSession[]> {
   const { tx, outbox, differences } = change;
-  const gaps = await affectedGaps(change);
+  const gaps = withOwnGaps(change, affected);
   const handedOver = [...differences.edited.values()].filter(
     ({ before, after, cause }) =>
       before.coachId !== after.coachId && !before.cancelled && cause !== 'undone',
@@ -130,8 +145,10 @@ export async function reviewGaps(change: Change): Promise<StoredSession[]> {
     !isAsking(gap) && !differences.edited.has(gap.id);
   const [quiet, others] = partition(gaps, isQuiet);
   const enough = new Set(handedOver.map(({ before }) => before.coachId)).size + 1;
-  const someAvailable = await coachesToAsk(tx, change.actor.chainId, quiet, enough);
-  const allAvailable = await whomToAsk(change, others);
+  const [someAvailable, allAvailable] = await atOnce(
+    coachesToAsk(tx, change.actor.chainId, quiet, enough),
+    whomToAsk(change, others),
+  );
   const reviewed: StoredSession[] = [];
   const tags: NewTags[] = [];
 
@@ -153,9 +170,8 @@ export async function reviewGaps(change: Change): Promise<StoredSession[]> {
       if (change.answeredIds.has(gap.id)) outbox.tell([gap.coachId], 'all_declined', gap);
     }
 
-    const after = { ...gap, askedIds, nobodyLeft };
-    const differs = !isEqual(after, gap);
-    if (differs) reviewed.push(after);
+    const differs = nobodyLeft !== gap.nobodyLeft || askedIds.join() !== gap.askedIds.join();
+    if (differs) reviewed.push({ ...gap, askedIds, nobodyLeft });
     if (!gap.swapId || !(differs || edit)) continue;
     change.swapIds.add(gap.swapId);
     tags.push({
@@ -166,6 +182,6 @@ export async function reviewGaps(change: Change): Promise<StoredSession[]> {
       messageId: edit && changesConcept(edit) ? randomUUID() : undefined,
     });
   }
-  if (tags.length > 0) await updateTags(tx, tags);
+  if (tags.length > 0) updateTags(tx, tags);
   return reviewed;
 }

@@ -4,7 +4,7 @@ import { chunk } from 'es-toolkit';
 import type { Transaction } from '../../platform/database/database';
 import { batchRows } from '../../platform/database/inBatches';
 import type { Queries } from '../../platform/database/queries';
-import { anyOf, jsonb, prepared, sql } from '../../platform/database/sql';
+import { anyOf, jsonb, prepared } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 
 export interface StoredEntry extends HistoryEntry {
@@ -26,9 +26,10 @@ export async function insertHistory(
   entries: NewHistory[],
 ): Promise<void> {
   const rows = entries.map((entry) => ({ actorId, ...entry }));
-  for (const batch of chunk(rows, batchRows)) {
-    await tx.flush();
-    tx.defer(sql`
+  for (const [index, batch] of chunk(rows, batchRows).entries()) {
+    // Others get to read the embedded database between the batches.
+    if (index > 0) await tx.flush();
+    tx.defer(prepared`
       insert into session_history (
         session_id, action, coach_id, previous_start, plan_id, swap_id, in_return_id, actor_id)
       select * from jsonb_to_recordset(${jsonb(batch)}) as entry (

@@ -2,14 +2,15 @@
 import type { DateRange } from '@inhopp/contract/sessions';
 import { partition, without } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
-import { sql, type Sql } from '../../platform/database/sql';
+import { anyOf, sql, type Sql } from '../../platform/database/sql';
 import type { ScheduleChange } from './change';
 import { openToEveryone } from './openToEveryone';
 import { ledBy } from './records';
-import { idsOf, notStarted, sessionsWhere, updateSessions } from './storedSessions';
+import { idsOf, notStarted, sessionsWhere } from './storedSessions';
 import { openSwaps, withdrawSwaps } from './swaps';
 import { coachIsAway, couldTake, ledDuring } from './timeAway';
 import { endOffers } from './tradeEndings';
+import { updateSessions } from './updateSessions';
 
 /** Puts each of their sessions to everyone who can take it. Returns how many got a new request. */
 export async function askForCover(
@@ -26,7 +27,7 @@ export async function askForCover(
       where o.id in (s.id, s.in_return_id) and o.local_date between ${days.from} and ${days.to})`,
   );
   await withdrawSwaps(change, offers);
-  change.gapsToReview.push(sql`s.id = any(${idsOf(offers)})`);
+  change.gapsToReview.push(sql`s.id = ${anyOf(idsOf(offers))}`);
 
   const missed = await sessionsWhere(tx, ledDuring(coach, days));
   const unasked = missed.filter(({ swapId }) => !swapId);

@@ -1,6 +1,7 @@
-import { sql } from '../../platform/database/sql';
+import { anyOf, sql } from '../../platform/database/sql';
 import type { Change } from './changeInProgress';
-import { idsOf, updateSessions, type StoredSession } from './storedSessions';
+import { idsOf, type StoredSession } from './storedSessions';
+import { updateSessions } from './updateSessions';
 
 /** Lets everyone take requests that were put to chosen colleagues. The review then asks them. */
 export async function openToEveryone(change: Change, sessions: StoredSession[]): Promise<void> {
@@ -15,5 +16,5 @@ export async function openToEveryone(change: Change, sessions: StoredSession[]):
   for (const id of swapIds) change.swapIds.add(id);
   await tx.run(sql`update swaps set to_user_ids = '{}' where id = any(${swapIds})`);
   change.announce(await updateSessions(tx, sessions));
-  change.gapsToReview.push(sql`s.id = any(${idsOf(sessions)})`);
+  change.gapsToReview.push(sql`s.id = ${anyOf(idsOf(sessions))}`);
 }

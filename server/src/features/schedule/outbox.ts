@@ -5,8 +5,9 @@ import {
   type NoticeItem,
   type NoticeKind,
 } from '@inhopp/contract/notifications';
-import { countBy, pick, uniq, uniqBy } from 'es-toolkit';
+import { countBy, pick, union, uniq, uniqBy } from 'es-toolkit';
 import type { NewNotice } from '../notifications/storeNotices';
+import { byStart } from './storedSessions';
 
 type Subject = NonNullable<InboxNotice['session']>;
 
@@ -18,6 +19,8 @@ interface Details extends Pick<NoticeItem, 'was'> {
 }
 
 interface News extends Details {
+  /** The same for all who are told it. */
+  number: number;
   kind: NoticeKind;
   session: Subject;
 }
@@ -27,20 +30,19 @@ type AwayNews = Pick<NewNotice, 'kind' | 'away'>;
 // Other news would only tell the actor what they just did.
 const toldToActor: NoticeKind[] = ['assigned', 'coach_left', 'uncovered'];
 
-const byStart = (a: News, b: News): number =>
-  Date.parse(a.session.start) - Date.parse(b.session.start);
+const bySessionStart = (a: News, b: News): number => byStart(a.session, b.session);
 
 const byUrgency = (a: News, b: News): number =>
-  noticeKinds.indexOf(a.kind) - noticeKinds.indexOf(b.kind) || byStart(a, b);
+  noticeKinds.indexOf(a.kind) - noticeKinds.indexOf(b.kind) || bySessionStart(a, b);
 
-function toNotice(userId: string, all: [News, ...News[]], also?: AwayNews): NewNotice {
+function toNotice(userIds: string[], all: [News, ...News[]], also?: AwayNews): NewNotice {
   const [mostUrgent] = all.sort(byUrgency);
   const news = uniqBy(all, ({ session }) => session.id);
   const counts = countBy(news, ({ kind }) => kind);
   const parts = uniq(news.map(({ kind }) => kind)).map((kind) => ({ kind, count: counts[kind] }));
-  news.sort(byStart);
+  news.sort(bySessionStart);
   return {
-    userId,
+    userIds,
     kind: mostUrgent.kind,
     actorId: mostUrgent.actorId ?? null,
     session: (news.find(({ kind }) => calendarKinds.includes(kind)) ?? mostUrgent).session,
@@ -59,11 +61,12 @@ function toNotice(userId: string, all: [News, ...News[]], also?: AwayNews): NewN
 export class Outbox {
   private readonly newsByUser = new Map<string, [News, ...News[]]>();
   private readonly awayByUser = new Map<string, AwayNews>();
+  private count = 0;
 
   constructor(private readonly actorId: string | null) {}
 
   tell(userIds: (string | null)[], kind: NoticeKind, session: Subject, details?: Details): void {
-    const news = { kind, session, actorId: this.actorId, ...details };
+    const news = { number: this.count++, kind, session, actorId: this.actorId, ...details };
     const { alsoToActor = toldToActor.includes(kind) } = news;
     for (const userId of userIds) {
       if (!userId || (userId === this.actorId && !alsoToActor)) continue;
@@ -77,14 +80,19 @@ export class Outbox {
     for (const userId of userIds) if (userId !== this.actorId) this.awayByUser.set(userId, news);
   }
 
+  /** Those who have the same news share a notice. */
   notices(): NewNotice[] {
     const { newsByUser, awayByUser, actorId } = this;
-    const ofSessions = [...newsByUser].map(([userId, news]) =>
-      toNotice(userId, news, awayByUser.get(userId)),
-    );
-    const others = [...awayByUser]
-      .filter(([userId]) => !newsByUser.has(userId))
-      .map(([userId, news]) => ({ ...news, userId, actorId, session: null, count: 1 }));
-    return [...ofSessions, ...others];
+    const notices = new Map<string, NewNotice>();
+    for (const userId of union([...newsByUser.keys()], [...awayByUser.keys()])) {
+      const [news, away] = [newsByUser.get(userId), awayByUser.get(userId)];
+      const key = JSON.stringify([news?.map(({ number }) => number), away]);
+      const shared = notices.get(key);
+      const userIds = [userId];
+      if (shared) shared.userIds.push(userId);
+      else if (news) notices.set(key, toNotice(userIds, news, away));
+      else if (away) notices.set(key, { ...away, userIds, actorId, session: null, count: 1 });
+    }
+    return [...notices.values()];
   }
 }

@@ -2,10 +2,11 @@ import type { User } from '@inhopp/contract/directory';
 import type { Session } from '@inhopp/contract/sessions';
 import type { Successor } from '@inhopp/contract/staff';
 import type { SwapRequest, TimeAway } from '@inhopp/contract/swaps';
-import { union, xor } from 'es-toolkit';
+import { isSubset, union, xor } from 'es-toolkit';
+import { allNamed } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
+import { anyOf, jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 import { gymsOf } from '../directory/gyms';
 import { removeNotices } from '../notifications/storeNotices';
 import { changeSchedule, type Actor, type ScheduleChange } from './change';
@@ -50,9 +51,13 @@ function reviewGapsOf(change: ScheduleChange, before: User, after: User | null):
     before.active === after?.active && xor(before.conceptIds, after.conceptIds).length === 0;
   const gymIds = (onlyGymsDiffer ? xor : union)(before.gymIds, after?.gymIds ?? []);
   if (gymIds.length === 0) return;
+  const hasOnlyGained =
+    after?.active &&
+    isSubset(after.gymIds, before.gymIds) &&
+    isSubset(after.conceptIds, before.conceptIds);
   change.gapsToReview.push(sql`
-    s.gym_id = any(${gymIds}) and ${qualifies(before)} <> ${qualifies(after)}
-    and (${qualifies(before)} or ${asking})`);
+    s.gym_id = ${anyOf(gymIds)} and ${qualifies(before)} <> ${qualifies(after)}
+    and ${hasOnlyGained ? asking : sql`(${qualifies(before)} or ${asking})`}`);
 }
 
 /**
@@ -98,7 +103,7 @@ export function followArrivals(
 export function forgetCoach(tx: Transaction, user: User): Promise<void> {
   return changeSchedule(tx, user, async (change) => {
     // Their row is deleted only later, and they must not be asked to fill their own gaps.
-    await tx.run(sql`update users set active = false where id = ${user.id}`);
+    tx.defer(prepared`update users set active = false where id = ${user.id}`);
     reviewGapsOf(change, user, null);
     await release(change, user.id, idsOf(await gymsOf(tx, user.chainId)));
     await detachPlansOf(change, user.id);
@@ -121,15 +126,15 @@ export function countFutureSessions(
   );
 }
 
-export async function exportSchedule(
+export function exportSchedule(
   db: Queries,
   userId: string,
 ): Promise<{ sessions: Session[]; swapRequests: SwapRequest[]; timeAway: TimeAway[] }> {
-  return {
-    sessions: await db.column(
-      sql`select record from sessions where coach_id = ${userId} order by starts_at`,
+  return allNamed({
+    sessions: db.column<Session>(
+      prepared`select record from sessions where coach_id = ${userId} order by starts_at`,
     ),
-    swapRequests: await swapsWhere(db, sql`w.requester_id = ${userId}`),
-    timeAway: await timeAwayWhere(db, sql`a.user_id = ${userId}`),
-  };
+    swapRequests: swapsWhere(db, sql`w.requester_id = ${userId}`),
+    timeAway: timeAwayWhere(db, sql`a.user_id = ${userId}`),
+  });
 }

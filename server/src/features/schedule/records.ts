@@ -4,17 +4,17 @@ import type { DateRange, Session, SessionDetail } from '@inhopp/contract/session
 import type { Member } from '../../platform/callers';
 import type { Queries } from '../../platform/database/queries';
 import { prepared, sql, type Sql } from '../../platform/database/sql';
-import { JsonText } from '../../platform/http/jsonText';
+import { jsonList, type JsonText } from '../../platform/http/jsonText';
 import { found } from '../../platform/problem';
 import { checkRange } from './localTime';
 import { visibleSession } from './storedSessions';
 
 /** A list of Sessions by start, which passes from the database to the client unparsed. */
 export async function sessionList(db: Queries, condition: Sql): Promise<JsonText> {
-  const { records } = await db.one<{ records: string | null }>(prepared`
+  const records = await db.column<string | null>(prepared`
     select string_agg(s.record::text, ',' order by s.starts_at, s.id) as records
     from sessions s where ${condition}`);
-  return new JsonText(`[${records ?? ''}]`);
+  return jsonList(records);
 }
 
 /** A long period is refused only if it holds more sessions than one answer should. */

@@ -11,13 +11,8 @@ import { closuresOf, notCancelled } from './closedDays';
 import { isAway, worksAtGym } from './eligibility';
 import { sessionRecord } from './records';
 import { edited, saveEdits, type Edit } from './save';
-import {
-  draftRows,
-  idsOf,
-  notStarted,
-  sessionsInScope,
-  type StoredSession,
-} from './storedSessions';
+import { slotRows } from './slotRows';
+import { idsOf, notStarted, sessionsInScope, type StoredSession } from './storedSessions';
 
 /** Its coach's request for a swap was open when `s` was cancelled. */
 const askedToSwap = sql`exists (
@@ -40,7 +35,7 @@ export async function withFreeCoach(
   if (returning.length === 0) return new Set();
   const free = new Set(
     await db.column<string>(prepared`
-      select s.id from ${draftRows(returning)} s left join users u on u.id = s.coach_id
+      select s.id from ${slotRows(returning)} s left join users u on u.id = s.coach_id
       where s.coach_id is not null
         and (not ${notStarted} or (${worksAtGym} and not ${isAway} and not ${askedToSwap}))`),
   );

@@ -1,5 +1,6 @@
 import { limits } from '@inhopp/contract/limits';
 import type { Session } from '@inhopp/contract/sessions';
+import { atOnce } from '../../platform/database/atOnce';
 import { sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { checkRowQuota } from '../../platform/quota';
@@ -11,12 +12,12 @@ import { hourMs } from './localTime';
 import { resetAnswers } from './storedAnswers';
 import {
   insertSessions,
-  updateSessions,
   withoutRequest,
   type SessionDraft,
   type StoredSession,
 } from './storedSessions';
 import { closeSwaps, type SwapEnding } from './storedSwaps';
+import { updateSessions } from './updateSessions';
 
 export interface Edit {
   before: StoredSession;
@@ -103,8 +104,12 @@ function needsAlert(change: ScheduleChange, session: StoredSession): boolean {
 }
 
 export async function saveNew(change: ScheduleChange, drafts: SessionDraft[]): Promise<Session[]> {
-  await refuseRetired(change.tx, drafts);
-  return followInsert(change, await insertSessions(change.tx, drafts, change.actor.id));
+  const { tx, actor } = change;
+  const [, sessions] = await atOnce(
+    refuseRetired(tx, drafts),
+    insertSessions(tx, drafts, actor.id),
+  );
+  return followInsert(change, sessions);
 }
 
 const leastRowBytes = 400;
@@ -116,11 +121,13 @@ export async function followInsert(
 ): Promise<Session[]> {
   // Counting takes longer than adding, and is needless while the whole table is too small.
   const mayBeFull = sql`(select pg_relation_size('sessions') > ${limits.sessions * leastRowBytes})`;
+  // Naming every concept lets the count use the smallest index.
+  const concepts = sql`array(select id from concepts where chain_id = ${change.actor.chainId})`;
   for (const gymId of new Set(sessions.map((session) => session.gymId))) {
     await checkRowQuota(
       change.tx,
       'sessions',
-      sql`from sessions where gym_id = ${gymId} and ${mayBeFull}`,
+      sql`from sessions where concept_id = any(${concepts}) and gym_id = ${gymId} and ${mayBeFull}`,
     );
   }
   change.differences.added.push(...sessions.filter(({ status }) => status !== 'cancelled'));
@@ -140,7 +147,7 @@ export async function saveEdits(
   );
   if (edits.length === 0) return [];
   await endSwaps(change, edits, cause);
-  await resetAnswers(change.tx, edits, cause);
+  resetAnswers(change.tx, edits, cause);
   await markWithdrawnHours(change.tx, edits, change.now);
   for (const edit of edits) {
     resetGap(edit, cause);

@@ -1,5 +1,6 @@
 import type { WeekValues } from '@inhopp/contract/planning';
 import { isEqual, sortBy, uniqBy } from 'es-toolkit';
+import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { jsonb, prepared, sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
@@ -58,8 +59,8 @@ export async function lastWeekOf(db: Queries, seriesId: string): Promise<StoredS
   return found(last);
 }
 
-async function writeRows(db: Queries, rows: SeriesRow[]): Promise<void> {
-  await db.run(prepared`
+function writeRows(tx: Transaction, rows: SeriesRow[]): void {
+  tx.defer(prepared`
     insert into series (id, first_day, gym_id, concept_id, room, start_time, end_time, coach_id)
     select * from jsonb_to_recordset(${jsonb(rows)}) as given (
       id uuid, date date, "gymId" uuid, "conceptId" uuid, room text, "startTime" text,
@@ -73,24 +74,24 @@ const whereValuesChange = (weeks: SeriesRow[]): SeriesRow[] =>
   );
 
 /** Makes these weeks' values the series' regular ones, in place of what it had from `from` on. */
-export async function replaceRegularValues(
-  db: Queries,
+export function replaceRegularValues(
+  tx: Transaction,
   { seriesId, from, weeks }: { seriesId: string; from: string; weeks: WeekValues[] },
-): Promise<void> {
-  await db.run(prepared`delete from series where id = ${seriesId} and first_day >= ${from}`);
-  await writeRows(db, whereValuesChange(weeks.map((week) => ({ ...week, id: seriesId }))));
+): void {
+  tx.defer(prepared`delete from series where id = ${seriesId} and first_day >= ${from}`);
+  writeRows(tx, whereValuesChange(weeks.map((week) => ({ ...week, id: seriesId }))));
 }
 
 /** The same for whole series, each of which is given with all its weeks. */
-export async function rewriteSeries(db: Queries, weeks: SeriesRow[]): Promise<void> {
+export function rewriteSeries(tx: Transaction, weeks: SeriesRow[]): void {
   const rows = whereValuesChange(weeks);
-  await db.run(prepared`delete from series where id = any(${idsOf(rows)})`);
-  await writeRows(db, rows);
+  tx.defer(prepared`delete from series where id = any(${idsOf(rows)})`);
+  writeRows(tx, rows);
 }
 
 /** New weeks are regular, so the first of each series says what that means from there on. */
 export async function addRegularValues(
-  db: Queries,
+  tx: Transaction,
   chainId: string,
   drafts: SessionDraft[],
 ): Promise<void> {
@@ -98,9 +99,9 @@ export async function addRegularValues(
     draft.seriesId ? { id: draft.seriesId, draft } : [],
   );
   if (firsts.length === 0) return;
-  const clocks = await gymClocks(db, chainId);
-  await writeRows(
-    db,
+  const clocks = await gymClocks(tx, chainId);
+  writeRows(
+    tx,
     firsts.map(({ id, draft }) => ({ ...clocks.valuesOf(draft), id })),
   );
 }

@@ -1,6 +1,7 @@
 import type { ParsedBodyOf } from '@inhopp/contract/calls';
 import { partition } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
 import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
@@ -31,15 +32,17 @@ export async function attachPlan(
   if (session.start <= chosenAt) throw new Problem('already_started');
   const ownPlan = prepared`
     select ${attachmentColumns} from plans where id = ${planId} and owner_id = ${caller.id}`;
-  const attachment = planId ? found(await tx.optional<Attachment>(ownPlan)) : noPlan;
-
   const myLaterWeeks = sql`
     s.series_id = ${session.seriesId} and s.starts_at > ${session.start}
     and s.coach_id = ${caller.id} and not s.cancelled`;
+  const [plan, laterWeeks] = await atOnce(
+    planId ? tx.optional<Attachment>(ownPlan) : noPlan,
+    scope === 'following' ? sessionsWhere(tx, myLaterWeeks) : [],
+  );
+  const attachment = found(plan);
   // A week with the plan that is being replaced has none of its own.
-  const [following, kept] = partition(
-    scope === 'following' ? await sessionsWhere(tx, myLaterWeeks) : [],
-    (week) => [null, session.planId, planId].includes(week.planId),
+  const [following, kept] = partition(laterWeeks, (week) =>
+    [null, session.planId, planId].includes(week.planId),
   );
   const chosen = [session, ...following].filter(
     ({ planChosenAt }) => (planChosenAt ?? '') <= chosenAt,

@@ -1,15 +1,16 @@
 import type { Answer } from '@inhopp/contract/swaps';
+import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { anyOf, jsonb, prepared } from '../../platform/database/sql';
 import { isGap, isMoved, type Cause, type Difference } from './differences';
 
-export async function storeAnswers(
-  db: Queries,
+export function storeAnswers(
+  tx: Transaction,
   answer: Answer,
   rows: { sessionId: string; userId: string | null }[],
-): Promise<void> {
+): void {
   if (rows.length === 0) return;
-  await db.run(prepared`
+  tx.defer(prepared`
     insert into gap_answers (session_id, user_id, answer)
     select given.*, ${answer} from jsonb_to_recordset(${jsonb(rows)}) as given ("sessionId" uuid, "userId" uuid)
     where exists (select from users where id = given."userId")
@@ -20,16 +21,16 @@ export async function storeAnswers(
  * An answer holds for one gap at one time, and outlasts a take that is undone. A coach who is taken
  * off a session counts as having said no to it.
  */
-export async function resetAnswers(db: Queries, edits: Difference[], cause?: Cause): Promise<void> {
+export function resetAnswers(tx: Transaction, edits: Difference[], cause?: Cause): void {
   if (cause === 'undone' || cause === 'expired') return;
   const gaps = edits.filter(({ after }) => isGap(after));
   const newIds = gaps
     .filter((edit) => isMoved(edit) || !isGap(edit.before))
     .map(({ after }) => after.id);
   if (newIds.length > 0)
-    await db.run(prepared`delete from gap_answers where session_id = ${anyOf(newIds)}`);
-  await storeAnswers(
-    db,
+    tx.defer(prepared`delete from gap_answers where session_id = ${anyOf(newIds)}`);
+  storeAnswers(
+    tx,
     'taken_off',
     gaps
       .filter(({ before, after }) => before.coachId && !before.cancelled && !after.coachId)

@@ -1,7 +1,7 @@
 import type { Scope, Session } from '@inhopp/contract/sessions';
 import { sortBy, uniq } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
-import { batchRows, inBatches } from '../../platform/database/inBatches';
+import { inBatches } from '../../platform/database/inBatches';
 import type { Queries } from '../../platform/database/queries';
 import { anyOf, jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
@@ -77,7 +77,7 @@ export const findSessions = (
   caller: Member,
   ids: string[],
 ): Promise<StoredSession[]> =>
-  sessionsWhere(db, sql`s.id = any(${ids}) and array[s.gym_id] <@ ${caller.gymIds}`);
+  sessionsWhere(db, sql`s.id = ${anyOf(ids)} and array[s.gym_id] <@ ${caller.gymIds}`);
 
 /** As `findSessions`, but refuses if there is none. */
 export async function requireSome(
@@ -118,10 +118,7 @@ export async function sessionsInScope(
   );
 }
 
-/**
- * Drafts as a table with the columns of `sessions`. It has no statistics, so the planner would join
- * it to every session. `offset 0` in a subquery keeps that to one index lookup for each draft.
- */
+/** Drafts as a table with the `draftColumns`. */
 export const draftRows = (drafts: SessionDraft[]): Sql => sql`(
   select id, "gymId" as gym_id, "conceptId" as concept_id, room, date as local_date,
     start as starts_at, "end" as ends_at, "coachId" as coach_id, "seriesId" as series_id,
@@ -149,38 +146,9 @@ export function insertSessions(
   );
 }
 
-const mostIdsListed = 200;
-
-export async function updateSessions(db: Queries, sessions: StoredSession[]): Promise<Session[]> {
-  // A session may move onto the time that one in a later batch leaves.
-  if (sessions.length > batchRows)
-    await db.run(sql`set constraints one_session_at_a_time deferred`);
-  return sortBy(await inBatches(sessions, (batch) => updateBatch(db, batch)), ['start', 'id']);
-}
-
-function updateBatch(db: Queries, sessions: StoredSession[]): Promise<Session[]> {
-  // The list steers the planner to the index, but may be gone through again for every row.
-  const isListed =
-    sessions.length > mostIdsListed ? sql`true` : sql`s.id = ${anyOf(idsOf(sessions))}`;
-  return db.column(prepared`
-    update sessions s set gym_id = n."gymId", concept_id = n."conceptId", room = n.room,
-      local_date = n.date, starts_at = n.start, ends_at = n.end, coach_id = n."coachId",
-      series_id = n."seriesId", cancelled = n.cancelled, swap_id = n."swapId",
-      regular_date = n."regularDate", cancel_reason = n."cancelReason", gym_closed = n."gymClosed",
-      chosen_ids = n."chosenIds", in_return_id = n."inReturnId",
-      former_coach_ids = n."formerCoachIds", corrected_at = n."correctedAt",
-      plan_id = n."planId", plan_content_id = n."planContentId", plan_chosen_at = n."planChosenAt",
-      asked_ids = n."askedIds", nobody_left = n."nobodyLeft", admins_alerted = n."adminsAlerted"
-    from jsonb_to_recordset(${jsonb(sessions)}) as n (
-      id uuid, "gymId" uuid, "conceptId" uuid, room text, date date, start timestamptz,
-      "end" timestamptz, "coachId" uuid, "seriesId" uuid, cancelled boolean, "swapId" uuid,
-      "regularDate" date, "cancelReason" text, "gymClosed" boolean,
-      "planId" uuid, "planContentId" uuid, "askedIds" uuid[], "nobodyLeft" boolean,
-      "adminsAlerted" boolean, "chosenIds" uuid[], "inReturnId" uuid,
-      "formerCoachIds" uuid[], "correctedAt" timestamptz, "planChosenAt" timestamptz)
-    where s.id = n.id and ${isListed}
-    returning s.record`);
-}
+/** Instants are all spelled alike, so they compare as text. */
+export const byStart = (a: { start: string }, b: { start: string }): number =>
+  Number(a.start > b.start) - Number(a.start < b.start);
 
 export const idsOf = (records: { id: string }[]): string[] => records.map(({ id }) => id);
 

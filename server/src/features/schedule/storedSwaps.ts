@@ -1,4 +1,5 @@
 import type { SwapAsk, SwapCard, SwapRequest } from '@inhopp/contract/swaps';
+import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { anyOf, jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 import { idsOf, type StoredSession } from './storedSessions';
@@ -28,12 +29,12 @@ export async function findSwap(db: Queries, id: string | null): Promise<SwapRequ
   return swap ?? null;
 }
 
-export async function insertSwaps(
-  db: Queries,
+export function insertSwaps(
+  tx: Transaction,
   swaps: { id: string | null; sessionId: string; coachId: string | null }[],
   ask: SwapAsk,
-): Promise<void> {
-  await db.run(prepared`
+): void {
+  tx.defer(prepared`
     insert into swaps (id, session_id, requester_id, message_id, tagged_user_ids, note, include_plan,
       to_user_ids, in_return_id)
     select n.*, gen_random_uuid(), '{}', ${ask.note}, ${ask.includePlan},
@@ -41,8 +42,8 @@ export async function insertSwaps(
     from jsonb_to_recordset(${jsonb(swaps)}) as n (id uuid, "sessionId" uuid, "coachId" uuid)`);
 }
 
-export async function updateTags(db: Queries, swaps: NewTags[]): Promise<void> {
-  await db.run(prepared`
+export function updateTags(tx: Transaction, swaps: NewTags[]): void {
+  tx.defer(prepared`
     update swaps w set tagged_user_ids = n."taggedUserIds",
       message_id = coalesce(n."messageId", w.message_id),
       told_at = case when n."allTold" then now() else w.told_at end
@@ -80,7 +81,8 @@ export function eraseNotes(db: Queries, requesterId: string): Promise<string[]> 
     update swaps set note = '' where requester_id = ${requesterId} and note <> '' returning id`);
 }
 
-export function swapCards(db: Queries, ids: string[]): Promise<SwapCard[]> {
+export async function swapCards(db: Queries, ids: string[]): Promise<SwapCard[]> {
+  if (ids.length === 0) return [];
   return db.all(prepared`
     select ${swapColumns},
       json_build_object('gymId', s.gym_id, 'conceptId', s.concept_id, 'room', s.room,

@@ -9,7 +9,8 @@ import { requireActiveCoaches, findClashes } from './clashes';
 import type { GymMember } from './members';
 import { ledBy } from './records';
 import { edited, saveEdits, standingAfter } from './save';
-import { draftRows, notStarted, requireSession, sessionsWhere } from './storedSessions';
+import { slotRows } from './slotRows';
+import { notStarted, requireSession, sessionsWhere } from './storedSessions';
 import { coachIsAway } from './timeAway';
 import { isVacant, seriesLedBy } from './weeklyClasses';
 
@@ -73,7 +74,7 @@ export async function handOver(
   const standing = standingAfter(offered);
   const busy = await findClashes(tx, standing);
   const away = await tx.column<string>(
-    sql`select s.id from ${draftRows(standing)} s where ${coachIsAway}`,
+    sql`select s.id from ${slotRows(standing)} s where ${coachIsAway}`,
   );
   const edits = offered.filter(({ after: { id } }) => !busy.has(id) && !away.includes(id));
 

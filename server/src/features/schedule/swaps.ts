@@ -27,7 +27,7 @@ export async function openSwaps(
     change.newSwapIds.add(swapId);
     return edited(session, { swapId, chosenIds, inReturnId });
   });
-  await insertSwaps(
+  insertSwaps(
     tx,
     edits.map(({ after }) => ({ id: after.swapId, sessionId: after.id, coachId: after.coachId })),
     ask,
@@ -73,8 +73,9 @@ export async function withdrawSwaps(
 /** A request is managed by its requester and the gym's admins. Returns its id. */
 async function requireOwnRequest(change: ScheduleChange, session: StoredSession): Promise<string> {
   if (!session.swapId) throw new Problem('swap_ended');
-  const allowed = [session.coachId, ...(await change.adminsOf(session.gymId))];
-  if (!allowed.includes(change.actor.id)) throw new Problem('not_your_session');
+  const isActor = (id: string | null): boolean => id === change.actor.id;
+  if (!isActor(session.coachId) && !(await change.adminsOf(session.gymId)).some(isActor))
+    throw new Problem('not_your_session');
   requireUpcoming(change, session);
   return session.swapId;
 }

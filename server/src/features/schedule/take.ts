@@ -3,6 +3,7 @@ import type { Session } from '@inhopp/contract/sessions';
 import type { TakenSeveral } from '@inhopp/contract/swaps';
 import { difference, sortBy, uniq } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Queries } from '../../platform/database/queries';
 import { found, Problem } from '../../platform/problem';
 import { findUser } from '../directory/users';
@@ -43,6 +44,11 @@ export function whyClosed(
     : undefined;
 }
 
+async function requireFit(db: Queries, caller: Member, session: StoredSession): Promise<void> {
+  const code = (await whyUnfit(db, caller.id, [session], session.inReturnId))(session);
+  if (code) throw new Problem(code, code === 'overlap' ? { dates: [session.date] } : {});
+}
+
 function saveTakes(change: ScheduleChange, sessions: StoredSession[]): Promise<Session[]> {
   for (const { id, coachId, planId } of sessions)
     change.record({ id }, 'took', { coachId, planId });
@@ -71,11 +77,9 @@ export async function takeSession(
     throw new Problem(swapId ? 'swap_ended' : 'already_started');
   }
 
-  const code =
-    whyClosed(change, session) ??
-    (await whyUnfit(tx, caller.id, [session], session.inReturnId))(session);
-  if (code) throw new Problem(code, code === 'overlap' ? { dates: [session.date] } : {});
-  await limitRepeats(tx, caller.id, 'undid', [session.id]);
+  const code = whyClosed(change, session);
+  if (code) throw new Problem(code);
+  await atOnce(requireFit(tx, caller, session), limitRepeats(tx, caller.id, 'undid', [session.id]));
 
   if (session.inReturnId) return acceptTrade(change, session);
   return found((await saveTakes(change, [session]))[0]);

@@ -2,12 +2,11 @@ import type { ParsedBodyOf } from '@inhopp/contract/calls';
 import type { DateRange } from '@inhopp/contract/sessions';
 import type { TimeAway } from '@inhopp/contract/swaps';
 import type { Member } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { prepared, sql, type Sql } from '../../platform/database/sql';
-import { toWallClock } from '../../platform/localTime';
+import { anyOf, prepared, sql, type Sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
-import { gymsOf } from '../directory/gyms';
 import { publishToAdmins } from '../directory/users';
 import { removeNotices } from '../notifications/storeNotices';
 import type { ScheduleChange } from './change';
@@ -31,19 +30,16 @@ export function timeAwayWhere(db: Queries, condition: Sql): Promise<TimeAway[]> 
 }
 
 /** The date at whichever of the caller's gyms is furthest behind. */
+export const todayOf = ({ gymIds }: Member): Sql => sql`(
+  select coalesce(min(now() at time zone timezone), now() at time zone 'UTC')::date
+  from gyms where id = ${anyOf(gymIds)})`;
+
 export async function todayFor(db: Queries, caller: Member): Promise<string> {
-  const now = new Date().toISOString();
-  const gyms = (await gymsOf(db, caller.chainId)).filter(({ id }) => caller.gymIds.includes(id));
-  const [earliest] = gyms.map(({ timezone }) => toWallClock(now, timezone).date).sort();
-  return earliest ?? toWallClock(now, 'UTC').date;
+  return (await db.one<{ today: string }>(prepared`select ${todayOf(caller)} as today`)).today;
 }
 
-export async function comingTimeAway(db: Queries, caller: Member): Promise<TimeAway[]> {
-  return timeAwayWhere(
-    db,
-    sql`a.user_id = ${caller.id} and a.last_day >= ${await todayFor(db, caller)}`,
-  );
-}
+export const comingTimeAway = (db: Queries, caller: Member): Promise<TimeAway[]> =>
+  timeAwayWhere(db, sql`a.user_id = ${caller.id} and a.last_day >= ${todayOf(caller)}`);
 
 /** The coach's sessions that being away on those days affects. */
 export function ledDuring(coach: Member, range: DateRange): Sql {
@@ -53,7 +49,7 @@ export function ledDuring(coach: Member, range: DateRange): Sql {
 
 /** The sessions on those days that the coach is qualified for. */
 export const couldTake = (coach: Member, { from, to }: DateRange): Sql => sql`
-  s.gym_id = any(${coach.gymIds}) and s.local_date between ${from} and ${to}
+  s.gym_id = ${anyOf(coach.gymIds)} and s.local_date between ${from} and ${to}
   and exists (select from users u where u.id = ${coach.id} and ${isQualified})`;
 
 export const coachIsAway = sql`(select ${isAway} from users u where u.id = s.coach_id)`;
@@ -90,8 +86,11 @@ export async function addTimeAway(
   input: ParsedBodyOf<'POST /me/time-away'>,
 ): Promise<TimeAway> {
   const { tx } = change;
-  const missed = await sessionsWhere(tx, ledDuring(caller, input));
-  if (input.to < (await todayFor(tx, caller))) throw new Problem('range_in_past');
+  const [missed, today] = await atOnce(
+    sessionsWhere(tx, ledDuring(caller, input)),
+    todayFor(tx, caller),
+  );
+  if (input.to < today) throw new Problem('range_in_past');
   change.gapsToReview.push(couldTake(caller, input));
   const kept = new Set(input.keepSessionIds);
   const toSwap = missed.filter(({ id, swapId }) => !swapId && !kept.has(id));

@@ -1,14 +1,9 @@
 import { anyOf, sql } from '../../platform/database/sql';
 import type { Change } from './changeInProgress';
 import { changesConcept, isMoved, type Difference } from './differences';
-import {
-  idsOf,
-  sessionsWhere,
-  updateSessions,
-  withoutRequest,
-  type StoredSession,
-} from './storedSessions';
+import { idsOf, sessionsWhere, withoutRequest, type StoredSession } from './storedSessions';
 import { closeSwaps } from './storedSwaps';
+import { updateSessions } from './updateSessions';
 
 /** Ends the sessions' trade offers. Both coaches keep what they had. */
 export async function endOffers(

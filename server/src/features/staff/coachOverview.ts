@@ -6,7 +6,7 @@ import { isNeedless } from '../schedule/leaveRequests';
 import { ledBy } from '../schedule/records';
 import { atAdminsGyms, timeAwaySeenBy, type Parties } from '../schedule/sickLeave';
 import { notStarted } from '../schedule/storedSessions';
-import { todayFor } from '../schedule/timeAway';
+import { todayOf } from '../schedule/timeAway';
 import { usualWeekOf } from '../schedule/usualWeek';
 import { regularClassesOf } from '../schedule/weeklyClasses';
 
@@ -21,7 +21,7 @@ export async function overviewOf(db: Queries, parties: Parties): Promise<CoachOv
     sessions: await db.column(
       sql`select record from sessions s where ${ledBy(coach)} and ${inOutlook} order by s.starts_at`,
     ),
-    timeAway: await timeAwaySeenBy(db, parties, sql`a.last_day >= ${await todayFor(db, coach)}`),
+    timeAway: await timeAwaySeenBy(db, parties, sql`a.last_day >= ${todayOf(coach)}`),
     needlessSwaps: await db.run(sql`select from sessions s where ${isNeedless(coach)}`),
     usualWeek: await usualWeekOf(db, coach.id),
   };

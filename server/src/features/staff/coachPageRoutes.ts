@@ -1,4 +1,5 @@
 import { requireGym, type Member } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { route, writeRoute, type Route } from '../../platform/http/route';
@@ -58,12 +59,14 @@ export const coachPageRoutes: Route[] = [
   }),
 
   route('POST /admin/coaches/:id/workload', async ({ db, caller, params, body: { gymIds } }) => {
-    const { id } = await findCoach(db, caller, params.id);
+    const { id } = params;
     for (const gymId of gymIds) requireGym(caller, gymId);
-    return {
-      futureSessions: await countFutureSessions(db, id, gymIds),
-      series: await seriesLedBy(db, { id, gymIds }),
-    };
+    const [series, futureSessions] = await atOnce(
+      seriesLedBy(db, { id, gymIds }),
+      countFutureSessions(db, id, gymIds),
+      findCoach(db, caller, id),
+    );
+    return { futureSessions, series };
   }),
 
   route('GET /sessions/:id/successors', ({ db, caller, params }) =>

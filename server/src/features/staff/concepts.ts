@@ -1,8 +1,9 @@
 import type { Concept, User } from '@inhopp/contract/directory';
 import type { ConceptEdit, ConceptInput } from '@inhopp/contract/staff';
 import type { Member } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
 import { lockChannels } from '../chat/channelLock';
 import { addConcepts, conceptColumns, conceptsOf } from '../directory/concepts';
@@ -16,8 +17,11 @@ export async function createConcept(
   caller: Member,
   input: ConceptInput,
 ): Promise<Concept> {
-  const { chainId } = await lockAsAdmin(tx, caller);
-  requireFreeName(await conceptsOf(tx, chainId), input.name);
+  const [{ chainId }, concepts] = await atOnce(
+    lockAsAdmin(tx, caller),
+    conceptsOf(tx, caller.chainId),
+  );
+  requireFreeName(concepts, input.name);
   const [concept] = await addConcepts(tx, chainId, [input]);
   return found(concept);
 }
@@ -28,12 +32,14 @@ export async function editConcept(
   conceptId: string,
   edit: ConceptEdit,
 ): Promise<Concept> {
-  const { chainId } = await lockAsAdmin(tx, caller);
-  const concepts = await conceptsOf(tx, chainId);
+  const [{ chainId }, concepts] = await atOnce(
+    lockAsAdmin(tx, caller),
+    conceptsOf(tx, caller.chainId),
+  );
   const before = found(concepts.find(({ id }) => id === conceptId));
   const { name, color, icon, retired } = { ...before, ...edit };
   requireFreeName(concepts, name, conceptId);
-  const concept = await tx.one<Concept>(sql`
+  const concept = await tx.one<Concept>(prepared`
     update concepts set name = ${name}, color = ${color}, icon = ${icon}, retired = ${retired}
     where id = ${conceptId} returning ${conceptColumns}`);
   tx.publish({ chainId }, { type: 'concept_changed', concept });

@@ -53,7 +53,7 @@ async function tellOfLostConcepts(
   await notify(
     tx,
     told.map((userId) => ({
-      userId,
+      userIds: [userId],
       kind: userId === coach.id ? 'concepts_lost' : 'coach_lost_concepts',
       actorId: admin.id,
       removal: { coachId: coach.id, conceptIds },

@@ -3,8 +3,9 @@ import { runsGym } from '@inhopp/contract/rights';
 import type { GymInput } from '@inhopp/contract/staff';
 import { without } from 'es-toolkit';
 import { requireGym, type Member } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
 import { lockChannels } from '../chat/channelLock';
 import { deleteChannel, hasMessages } from '../chat/deleteChannel';
@@ -12,6 +13,7 @@ import { addGym, gymColumns, gymsOf } from '../directory/gyms';
 import { keepEventTimes } from '../events/events';
 import { followArrivals } from '../schedule/people';
 import { keepLocalTimes } from '../schedule/timezone';
+import { isScheduled } from '../schedule/unusedConcepts';
 import { findCoach, lockAsAdmin } from './permissions';
 import { extendMemberships, saveMembership } from './members';
 import { requireFreeName } from './names';
@@ -24,24 +26,22 @@ export const hasNoAdmin = sql`not exists (
 /** A condition on `gyms g`. */
 export const isUnusedGym = (admin: Member): Sql => sql`not (
   exists (select from users where gym_ids @> array[g.id] and id <> ${admin.id})
-  or exists (select from sessions where gym_id = g.id)
-  or exists (select from series r join sessions s on s.series_id = r.id where r.gym_id = g.id)
+  or ${isScheduled(sql`gym_id`, sql`g.id`)}
   or exists (select from events where gym_id = g.id)
   or ${hasMessages(sql`g.id`)})`;
 
-async function becomeAdminOf(tx: Transaction, admin: Member, gymId: string): Promise<User> {
+async function becomeAdminOf(tx: Transaction, before: User, gymId: string): Promise<User> {
   const added = { gymIds: [gymId], adminGymIds: [gymId], conceptIds: [] };
-  const before = await findCoach(tx, admin, admin.id);
   const [user] = await extendMemberships(tx, [{ before, added }]);
-  await followArrivals(tx, admin, [before]);
   return found(user);
 }
 
 export async function createGym(tx: Transaction, caller: Member, input: GymInput): Promise<Gym> {
   const admin = await lockAsAdmin(tx, caller);
-  requireFreeName(await gymsOf(tx, admin.chainId), input.name);
+  const [user, gyms] = await atOnce(findCoach(tx, admin, admin.id), gymsOf(tx, admin.chainId));
+  requireFreeName(gyms, input.name);
   const gym = await addGym(tx, { chainId: admin.chainId, ...input });
-  await becomeAdminOf(tx, admin, gym.id);
+  await becomeAdminOf(tx, user, gym.id);
   return gym;
 }
 
@@ -51,15 +51,14 @@ export async function editGym(
   gymId: string,
   edit: Partial<GymInput>,
 ): Promise<Gym> {
-  const admin = await lockAsAdmin(tx, caller);
+  const [admin, gyms] = await atOnce(lockAsAdmin(tx, caller), gymsOf(tx, caller.chainId));
   requireGym(admin, gymId);
-  const gyms = await gymsOf(tx, admin.chainId);
   const before = found(gyms.find(({ id }) => id === gymId));
   const gym = { ...before, ...edit };
   requireFreeName(gyms, gym.name, gymId);
 
-  await tx.run(
-    sql`update gyms set name = ${gym.name}, timezone = ${gym.timezone} where id = ${gymId}`,
+  tx.defer(
+    prepared`update gyms set name = ${gym.name}, timezone = ${gym.timezone} where id = ${gymId}`,
   );
   tx.publish({ chainId: gym.chainId }, { type: 'gym_changed', gym });
   if (gym.timezone !== before.timezone) {
@@ -77,7 +76,10 @@ export async function takeOverGym(tx: Transaction, caller: Member, gymId: string
   if (!gym && !runsGym(admin, gymId)) throw new Problem('not_found');
   // Other admins' open screens still offer to take it over.
   if (gym) tx.publish({ chainId: gym.chainId }, { type: 'gym_changed', gym });
-  return becomeAdminOf(tx, admin, gymId);
+  const before = await findCoach(tx, admin, admin.id);
+  const user = await becomeAdminOf(tx, before, gymId);
+  await followArrivals(tx, admin, [before]);
+  return user;
 }
 
 export async function deleteGym(tx: Transaction, caller: Member, id: string): Promise<void> {

@@ -3,7 +3,7 @@ import type { Invite, Membership, PasswordDelivery, Successor } from '@inhopp/co
 import { intersection, uniq } from 'es-toolkit';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { eraseStoredAnswers } from '../../platform/http/idempotency';
 import { found, Problem } from '../../platform/problem';
 import type { Services } from '../../platform/services';
@@ -44,7 +44,7 @@ export async function inviteCoaches(
   );
   await requireConcepts(tx, chainId, uniq(invites.flatMap(({ conceptIds }) => conceptIds)));
 
-  const colleagues = await tx.all<User>(sql`
+  const colleagues = await tx.all<User>(prepared`
     select ${userColumns} from users u
     where u.email = any(${[...wanted.keys()]}) and u.chain_id = ${chainId}`);
   const joined = await extendMemberships(

@@ -9,7 +9,7 @@ import { Problem } from '../../platform/problem';
  * An admin who has never signed in does not count, as their invite may have gone astray.
  */
 async function gymRunOnlyBy(db: Queries, user: User, which: Sql): Promise<string | undefined> {
-  if (!user.active) return undefined;
+  if (!user.active || user.role !== 'admin') return undefined;
   const [gym] = await db.column<string>(prepared`
     select g.name from gyms g
     where g.id = any(${user.adminGymIds}) and ${which} and not exists (

@@ -2,8 +2,9 @@ import type { User } from '@inhopp/contract/directory';
 import type { Membership, Successor } from '@inhopp/contract/staff';
 import { intersection, isEqual, union, uniq } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
-import { jsonb, sql, type Sql } from '../../platform/database/sql';
+import { anyOf, jsonb, prepared, sql, type Sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { checkRowQuota } from '../../platform/quota';
 import { rescopeSockets } from '../../platform/socket/scope';
@@ -36,7 +37,7 @@ export async function addMembers(
   members: NewMember[],
 ): Promise<User[]> {
   if (members.length === 0) return [];
-  const users = await tx.all<User>(sql`
+  const users = await tx.all<User>(prepared`
     insert into users as u (
       chain_id, password_hash, temporary_password_until,
       email, name, phone, language, gym_ids, admin_gym_ids, concept_ids
@@ -63,11 +64,11 @@ export async function saveMembership(
   successors?: Successor[],
 ): Promise<User> {
   const { id, active, gymIds, adminGymIds, conceptIds } = { ...before, ...changes };
-  const user = await tx.one<User>(sql`
+  const update = prepared`
     update users u set active = ${active}, gym_ids = ${gymIds}, concept_ids = ${conceptIds},
       admin_gym_ids = ${intersection(adminGymIds, gymIds)}
-    where u.id = ${id} returning ${userColumns}`);
-  await rescopeSockets(tx, sql`u.id = ${id}`);
+    where u.id = ${id} returning ${userColumns}`;
+  const [user] = await atOnce(tx.one<User>(update), rescopeSockets(tx, sql`u.id = ${id}`));
   publishUser(tx, user);
   if (!isEqual(before.gymIds, gymIds)) publishToAdmins(tx, before);
   await followCoachChange(tx, admin, before, user, successors);
@@ -86,12 +87,13 @@ export async function extendMemberships(
     adminGymIds: union(before.adminGymIds, added.adminGymIds),
     conceptIds: union(before.conceptIds, added.conceptIds),
   }));
-  const users = await tx.all<User>(sql`
+  const isListed = sql`u.id = ${anyOf(memberships.map(({ id }) => id))}`;
+  const update = prepared`
     update users u
     set gym_ids = m."gymIds", admin_gym_ids = m."adminGymIds", concept_ids = m."conceptIds"
     from jsonb_to_recordset(${jsonb(memberships)}) m (id uuid, ${membershipFields})
-    where u.id = m.id returning ${userColumns}`);
-  await rescopeSockets(tx, sql`u.id = any(${users.map(({ id }) => id)})`);
+    where u.id = m.id and ${isListed} returning ${userColumns}`;
+  const [users] = await atOnce(tx.all<User>(update), rescopeSockets(tx, isListed));
   for (const user of users) tx.publish({ userIds: [user.id] }, { type: 'me_changed', user });
   publishToTheirAdmins(tx, [...extensions.map(({ before }) => before), ...users]);
   return users;

@@ -1,17 +1,16 @@
 import type { User } from '@inhopp/contract/directory';
 import { managesAccount } from '@inhopp/contract/rights';
 import { asAdmin, type Member } from '../../platform/callers';
-import type { Transaction } from '../../platform/database/database';
+import { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { found, Problem } from '../../platform/problem';
-import { lockChain } from '../directory/chainLock';
+import { afterLock } from '../directory/chainLock';
 import { findUser, userColumns } from '../directory/users';
 
 /** Locks the chain and reads the caller again, as they may have lost their rights while waiting. */
 export async function lockAsAdmin(tx: Transaction, caller: Member): Promise<User> {
-  await lockChain(tx, caller.chainId);
-  const user = await findUser(tx, caller.id);
+  const user = await afterLock(tx, caller.chainId, () => findUser(tx, caller.id));
   if (!user) throw new Problem('signed_out');
   if (!user.active) throw new Problem('deactivated');
   return asAdmin(user);
@@ -28,7 +27,7 @@ export const isStaffOf = ({ chainId, adminGymIds }: Member): Sql =>
 export async function findCoach(db: Queries, admin: Member, id: string): Promise<User> {
   const coach = await db.optional<User>(prepared`
     select ${userColumns} from users u where u.id = ${id} and ${isStaffOf(admin)}
-    for no key update`);
+    ${db instanceof Transaction ? sql`for no key update` : sql``}`);
   return found(coach);
 }
 

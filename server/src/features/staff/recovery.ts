@@ -55,7 +55,7 @@ export async function removeTwoStep(
     if (coach.twoStep) {
       await turnOffTwoStep(tx, coachId);
       await notify(tx, [
-        { userId: coachId, kind: 'two_step_off', actorId: caller.id, session: null, count: 1 },
+        { userIds: [coachId], kind: 'two_step_off', actorId: caller.id, session: null, count: 1 },
       ]);
     }
     return coach;

@@ -2,7 +2,7 @@ import type { SignedIn } from '@inhopp/contract/auth';
 import type { AnswerOf, ParsedBodyOf } from '@inhopp/contract/calls';
 import type { Member } from '../../platform/callers';
 import type { Database } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { found } from '../../platform/problem';
 import { hashNewPassword } from '../auth/passwords';
 import { checkSetupCode, redeemSetupCode } from '../auth/setupCodes';
@@ -44,7 +44,7 @@ export function firstSteps(
   db: Database,
   { id, chainId, gymIds }: Member,
 ): Promise<AnswerOf<'GET /admin/first-steps'>> {
-  return db.one(sql`
+  return db.one(prepared`
     select
       exists (
         select from users where chain_id = ${chainId} and gym_ids && ${gymIds} and id <> ${id}

@@ -21,11 +21,7 @@ async function tellAdminsOnceADay(tx: Transaction): Promise<void> {
       select id from users u where role = 'admin' and not exists (
         select from notifications
         where user_id = u.id and kind = 'backup_failed' and created_at > now() - interval '1 day')`);
-  const notice = { kind: 'backup_failed', actorId: null, session: null, count: 1 } as const;
-  await notify(
-    tx,
-    userIds.map((userId) => ({ ...notice, userId })),
-  );
+  await notify(tx, [{ userIds, kind: 'backup_failed', actorId: null, session: null, count: 1 }]);
 }
 
 /** A server that was off at night makes up for it when it starts. A failure is retried hourly. */

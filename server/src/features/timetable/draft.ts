@@ -2,8 +2,9 @@ import { rowWarnings, type ImportChoices, type TimetablePreview } from '@inhopp/
 import type { Batch } from '@inhopp/contract/timetableBatches';
 import { omit } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
+import { atOnce } from '../../platform/database/atOnce';
 import type { Queries } from '../../platform/database/queries';
-import { checkSessions } from '../schedule/checks';
+import { checkSessions, type SessionCheck } from '../schedule/checks';
 import { findClashes } from '../schedule/clashes';
 import { cancelOnClosedDays } from '../schedule/closedDays';
 import { findSessions, idsOf, type SessionDraft } from '../schedule/storedSessions';
@@ -29,14 +30,36 @@ export interface Source {
 
 interface Draft extends Effects {
   preview: TimetablePreview;
-  /** Each added or changed session as it will be, with its row. */
-  rowOf: Map<SessionDraft, ReadRow>;
-  vacated: SessionDraft[];
   clashing: SessionDraft[];
 }
 
+function addWarnings(
+  { session, closed, roomInUse, coaches: [fit] }: SessionCheck,
+  row?: ReadRow,
+): void {
+  if (!row) return;
+  function applies(code: (typeof rowWarnings)[number]): boolean | undefined {
+    if (closed || code === 'closed') return closed && code === 'closed';
+    if (code === 'roomInUse') return roomInUse;
+    // Nobody has a concept that is yet to be created, and the admin has been told so.
+    return fit?.[code] && (code !== 'unqualified' || !!row?.conceptId);
+  }
+  for (const code of rowWarnings.filter(applies)) {
+    const isOwn = code === 'closed' || code === 'roomInUse' || session.coachId === row.coachId;
+    const coachId = isOwn ? undefined : session.coachId;
+    const warning = row.warnings.find((each) => each.code === code && each.coachId === coachId);
+    if (warning) warning.dates.push(session.date);
+    else row.warnings.push({ code, coachId, dates: [session.date] });
+  }
+}
+
 /** What an import or a copy would do. The preview and the save both go by this. */
-export async function draftImport(db: Queries, caller: Member, source: Source): Promise<Draft> {
+export async function draftImport(
+  db: Queries,
+  caller: Member,
+  source: Source,
+  { withWarnings = false } = {},
+): Promise<Draft> {
   const { kind, choices } = source;
   const directory = await directoryOf(db, caller);
   const { rows, ...reading } = await source.read(db, directory);
@@ -69,7 +92,12 @@ export async function draftImport(db: Queries, caller: Member, source: Source): 
     ...additions.map(({ session, row }) => [session, row] as const),
   ]);
   const vacated = removals.map(asVacated);
-  const clashes = await findClashes(db, [...rowOf.keys(), ...vacated]);
+  const checked = [...rowOf.keys(), ...vacated];
+  const [checks, clashes] = await atOnce(
+    withWarnings ? checkSessions(db, caller, checked, 'own') : [],
+    findClashes(db, checked),
+  );
+  for (const check of checks) addWarnings(check, rowOf.get(check.session));
   const clashing = [...rowOf.keys()].filter(({ id }) => clashes.has(id));
   for (const session of clashing) rowOf.get(session)?.clashes.push(session.date);
 
@@ -82,7 +110,7 @@ export async function draftImport(db: Queries, caller: Member, source: Source): 
     totals: totalsOf(rows, effects, clashes.size),
     version: versionOf(effects, clashes),
   };
-  return { ...effects, preview, rowOf, vacated, clashing };
+  return { ...effects, preview, clashing };
 }
 
 /** The draft, with the warnings that the form would give for each row. */
@@ -91,24 +119,5 @@ export async function previewImport(
   caller: Member,
   source: Source,
 ): Promise<TimetablePreview> {
-  const { preview, rowOf, vacated } = await draftImport(db, caller, source);
-  const checks = await checkSessions(db, caller, [...rowOf.keys(), ...vacated], 'own');
-  for (const { session, coaches, ...place } of checks) {
-    const row = rowOf.get(session);
-    if (!row) continue;
-    // The preview's copy of the row shares this list.
-    const { conceptId, warnings } = row;
-    // Nobody has a concept that is yet to be created, and the admin has been told so.
-    const flags = { ...place, ...coaches[0], ...(!conceptId && { unqualified: false }) };
-    for (const code of flags.closed
-      ? (['closed'] as const)
-      : rowWarnings.filter((each) => flags[each])) {
-      const isOwn = code in place || session.coachId === row.coachId;
-      const coachId = isOwn ? undefined : session.coachId;
-      const warning = warnings.find((each) => each.code === code && each.coachId === coachId);
-      if (warning) warning.dates.push(session.date);
-      else warnings.push({ code, coachId, dates: [session.date] });
-    }
-  }
-  return preview;
+  return (await draftImport(db, caller, source, { withWarnings: true })).preview;
 }

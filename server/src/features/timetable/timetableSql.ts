@@ -14,9 +14,11 @@ export function activeCoaches(db: Queries, { chainId, gymIds }: Member): Promise
 
 export function plannedWeeks(db: Queries, gymIds: string[]): Promise<PlannedWeek[]> {
   return db.all(sql`
-    select date_trunc('week', local_date::timestamp)::date as monday, count(*) as sessions
-    from sessions
-    where gym_id = any(${gymIds}) and not cancelled
-      and local_date >= date_trunc('week', localtimestamp - interval '1 year')::date
-    group by monday order by monday`);
+    select date_trunc('week', local_date::timestamp)::date as monday, sum(count)::int as sessions
+    from (
+      select local_date, count(*) from sessions
+      where gym_id = any(${gymIds}) and not cancelled
+        and local_date >= (select date_trunc('week', localtimestamp - interval '1 year')::date)
+      group by local_date
+    ) days group by monday order by monday`);
 }

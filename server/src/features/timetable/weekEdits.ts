@@ -1,6 +1,7 @@
 import type { WeekValues } from '@inhopp/contract/planning';
 import { partition, uniq } from 'es-toolkit';
 import type { Member } from '../../platform/callers';
+import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
 import { sql } from '../../platform/database/sql';
 import { followClosedDays } from '../schedule/closedDays';
@@ -43,13 +44,13 @@ export async function withEdits<Change extends WeekChange>(
  * Gives these weeks new regular values, and leaves the other weeks of their series with theirs.
  * Call it before the sessions are written.
  */
-export async function setRegularValues(db: Queries, weeks: RegularWeek[]): Promise<void> {
+export async function setRegularValues(tx: Transaction, weeks: RegularWeek[]): Promise<void> {
   const seriesIds = uniq(weeks.flatMap(({ seriesId }) => seriesId ?? []));
   if (seriesIds.length === 0) return;
-  const stored = await plannedSessions(db, sql`s.series_id = any(${seriesIds})`);
+  const stored = await plannedSessions(tx, sql`s.series_id = any(${seriesIds})`);
   const all = new Map([...stored, ...weeks].map((week) => [week.id, week]));
-  await rewriteSeries(
-    db,
+  rewriteSeries(
+    tx,
     [...all.values()].flatMap(({ seriesId, regular }) =>
       seriesId ? { ...regular, id: seriesId } : [],
     ),

@@ -13,7 +13,8 @@ export class Bus extends EventEmitter<BusEvents> {
   listening = true;
 
   async commit(client: pg.PoolClient, signals: Signal[]): Promise<void> {
-    await client.query('commit');
-    if (signals.length > 0) this.emit('signals', signals);
+    // The commit of a transaction whose deferred write has failed is a rollback.
+    const { command } = await client.query('commit');
+    if (command === 'COMMIT' && signals.length > 0) this.emit('signals', signals);
   }
 }

@@ -3,19 +3,21 @@ import type pg from 'pg';
 import { longWriteBytes, refuseIfFull } from '../disk';
 import type { Job, JobQueue } from '../jobs/queue';
 import type { Audience, Signal } from '../socket/signals';
+import { atOnce } from './atOnce';
 import type { Bus } from './bus';
 import { LongWrite } from './embedded/longWrite';
 import { Queries, rethrowOutage } from './queries';
-import { together, type Sql } from './sql';
+import { sql, type Sql } from './sql';
 
 export class Transaction extends Queries {
   readonly signals: Signal[] = [];
   /** Work for later, which is queued as part of the transaction. */
   readonly jobs: Job[] = [];
-  private readonly deferred: Sql[] = [];
+  private lastDeferred?: Promise<unknown>;
+  private firstFailure?: unknown;
 
   constructor(
-    client: pg.PoolClient,
+    override readonly client: pg.PoolClient,
     private readonly longWrite?: LongWrite,
   ) {
     super(client);
@@ -27,21 +29,34 @@ export class Transaction extends Queries {
   }
 
   /**
-   * Holds a write until the next statement or the commit. Writes that are held in a row share one
-   * round trip, so they must not depend on each other.
+   * Sends a write without waiting for its answer, so it costs no round trip. Later statements see
+   * what it did. If it fails, they and the transaction fail with its error.
    */
   defer(write: Sql): void {
-    this.deferred.push(write);
+    this.lastDeferred = this.run(write);
+    this.lastDeferred.catch(() => {});
   }
 
+  /** Waits for the deferred writes. */
   async flush(): Promise<void> {
-    if (this.deferred.length > 0) await this.run(together(this.deferred.splice(0)));
+    await this.lastDeferred;
   }
 
-  protected override async send(query: pg.QueryArrayConfig): Promise<pg.QueryArrayResult> {
-    await this.flush();
-    return this.longWrite?.inTurn(() => super.send(query)) ?? super.send(query);
+  protected override send(query: pg.QueryArrayConfig): Promise<pg.QueryArrayResult> {
+    // The statements of one tick leave in one packet.
+    const { stream } = this.client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    const sending = this.longWrite?.inTurn(() => super.send(query)) ?? super.send(query);
+    // After a failure, PostgreSQL says only that the transaction is aborted.
+    return sending.catch((error: unknown) => Promise.reject((this.firstFailure ??= error)));
   }
+}
+
+export interface TransactionOptions {
+  evenIfDiskIsFull?: boolean;
+  /** Lets other calls read the embedded database meanwhile. */
+  isLong?: boolean;
 }
 
 export class Database extends Queries {
@@ -58,13 +73,10 @@ export class Database extends Queries {
     super(pool);
   }
 
-  /**
-   * Inside `work`, use only `tx`: the embedded database has no second connection to give. There,
-   * `isLong` lets other calls read meanwhile.
-   */
+  /** Inside `work`, use only `tx`: the embedded database has no second connection to give. */
   async transaction<T>(
     work: (tx: Transaction) => Promise<T>,
-    { evenIfDiskIsFull = false, isLong = false } = {},
+    { evenIfDiskIsFull = false, isLong = false }: TransactionOptions = {},
   ): Promise<T> {
     if (this.folder && !evenIfDiskIsFull) refuseIfFull(this.folder, isLong ? longWriteBytes : 0);
     if (!this.folder || !isLong) return this.runTransaction(work);
@@ -86,24 +98,25 @@ export class Database extends Queries {
     longWrite?: LongWrite,
   ): Promise<T> {
     const connecting = this.pool.connect().catch(rethrowOutage);
-    const beginning =
-      longWrite?.begin(connecting) ?? connecting.then((each) => each.query('begin'));
+    const beginning = longWrite?.begin(connecting);
     await Promise.allSettled([connecting, beginning]);
     const client = await connecting;
+    const tx = new Transaction(client, longWrite);
     let broken = false;
     try {
-      await beginning.catch(rethrowOutage);
-      const tx = new Transaction(client, longWrite);
+      if (beginning) await beginning.catch(rethrowOutage);
+      else tx.defer(sql`begin`);
       const result = await work(tx);
-      await tx.flush();
       await longWrite?.end().catch(rethrowOutage);
       if (tx.jobs.length > 0) await this.queue.add(client, tx.jobs).catch(rethrowOutage);
-      await this.bus.commit(client, tx.signals).catch(rethrowOutage);
+      await atOnce(tx.flush(), this.bus.commit(client, tx.signals).catch(rethrowOutage));
       if (tx.jobs.length > 0) this.queue.emit('added');
       return result;
     } catch (error) {
       await longWrite?.end().catch(() => {});
       await client.query('rollback').catch(() => (broken = true));
+      // A deferred write that failed did so first.
+      await tx.flush();
       throw error;
     } finally {
       client.release(broken);

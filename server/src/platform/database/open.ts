@@ -34,6 +34,7 @@ async function connectToPostgres(connectionString: string, log: Logger): Promise
   const pool = new pg.Pool({
     ...config,
     max: 10,
+    pipeline: true,
     idleTimeoutMillis: 300_000,
     onConnect: (client) => client.query(connectionSettings),
   });

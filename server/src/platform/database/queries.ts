@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 import pg from 'pg';
 import { Problem } from '../problem';
 import { digest } from '../secrets';
-import type { Sql } from './sql';
+import { isLongList, type Sql } from './sql';
 
 const { builtins } = pg.types;
 const parseMoment: (text: string) => Date = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
@@ -14,7 +14,6 @@ types.setTypeParser(builtins.INT8, Number);
 const uuidArray: number = 2951;
 types.setTypeParser(uuidArray, (text: string) => text.match(/[^{},]+/g) ?? []);
 
-const longList = 200;
 const statementName = memoize(digest);
 const camelCase = memoize((column: string) =>
   column.replace(/_(\w)/g, (_, letter: string) => letter.toUpperCase()),
@@ -38,9 +37,12 @@ export class Queries {
 
   async all<Row>(statement: Sql): Promise<Row[]> {
     const { rows, fields } = await this.execute(statement);
+    if (rows.length === 0) return [];
     const keys = fields.map((field) => camelCase(field.name));
+    // An object that gains its many keys one by one becomes slow to read and to copy.
+    const blank = Object.fromEntries(keys.map((key) => [key, null]));
     return rows.map((cells) => {
-      const row: Record<string, unknown> = {};
+      const row: Record<string, unknown> = { ...blank };
       keys.forEach((key, index) => (row[key] = cells[index]));
       return row as Row;
     });
@@ -71,9 +73,7 @@ export class Queries {
   private execute(statement: Sql): Promise<pg.QueryArrayResult<unknown[]>> {
     const values: unknown[] = [];
     const text = statement.compile(values);
-    // A kept plan was made for short lists, and may go through a long one for every row.
-    const isLarge = values.some((value) => Array.isArray(value) && value.length > longList);
-    const name = statement.isPrepared && !isLarge ? statementName(text) : undefined;
+    const name = statement.isPrepared && !values.some(isLongList) ? statementName(text) : undefined;
     return this.send({ name, text, values, types, rowMode: 'array' }).catch(rethrowOutage);
   }
 

@@ -1,12 +1,23 @@
+import { chunk, range } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Signal } from '../socket/signals';
 import { Bus } from './bus';
 
 // NOTIFY takes under 8,000 bytes.
-const pieces = /.{1,7900}/g;
+const pieceLength = 7900;
+const signalsPerPayload = 100;
 const retryMs = 500;
 const checkMs = 10_000;
+
+/** Base64 needs no quoting, so the notifications and the commit can be one text. */
+function toNotifications(signals: Signal[]): string[] {
+  const payload = Buffer.from(JSON.stringify(signals)).toString('base64');
+  return range(0, payload.length, pieceLength).map(
+    (start, index, all) =>
+      `notify inhopp, '${all.length - index - 1}:${payload.slice(start, start + pieceLength)}';`,
+  );
+}
 
 /**
  * Carries signals between servers by LISTEN/NOTIFY. PostgreSQL delivers a transaction's
@@ -25,12 +36,8 @@ export class SharedBus extends Bus {
   }
 
   override async commit(client: pg.PoolClient, signals: Signal[]): Promise<void> {
-    // Base64 needs no quoting, so the notifications and the commit share one round trip.
-    const payload =
-      signals.length > 0 ? Buffer.from(JSON.stringify(signals)).toString('base64') : '';
-    const notifications = (payload.match(pieces) ?? []).map(
-      (piece, index, all) => `notify inhopp, '${all.length - index - 1}:${piece}';`,
-    );
+    // The first signals reach the sockets without waiting for thousands more to be read.
+    const notifications = chunk(signals, signalsPerPayload).flatMap(toNotifications);
     await client.query(`${notifications.join('')}commit`);
   }
 

@@ -26,15 +26,18 @@ export const prepared = (strings: TemplateStringsArray, ...parts: unknown[]): Sq
 /** Rows for `jsonb_to_recordset`, so that any number of them is one statement. */
 export const jsonb = (value: unknown): Sql => sql`${JSON.stringify(value)}::jsonb`;
 
-/** Follows an `=`. PostgreSQL would plan a prepared `any` of one afresh for every call. */
-export const anyOf = (values: unknown[]): Sql =>
-  values.length === 1 ? sql`${values[0]}` : sql`any(${values})`;
+/** A kept plan was made for short lists, and may go through a long one for every row. */
+export const isLongList = (value: unknown): boolean => Array.isArray(value) && value.length > 200;
+
+/** An array whose length the planner cannot see. For a short one, it would never keep a plan. */
+export const unsized = (array: unknown, type: Sql): Sql =>
+  sql`(select ${array}::${type}[])::${type}[]`;
+
+/** Follows an `=`. */
+export function anyOf(ids: string[]): Sql {
+  if (ids.length === 1) return sql`${ids[0]}`;
+  return isLongList(ids) ? sql`any(${ids})` : sql`any(${unsized(ids, sql`uuid`)})`;
+}
 
 /** A page size as part of the text, so that a prepared statement's plan can count on it. */
 export const limit = (rows: number): Sql => new Sql([`limit ${rows.toFixed()}`], []);
-
-/** Several writes as one statement. None of them sees what the others do. */
-export function together(writes: Sql[]): Sql {
-  const openings = writes.map((_, index) => `${index === 0 ? 'with' : '),'} write_${index} as (`);
-  return new Sql([...openings, ') select'], writes, true);
-}

@@ -1,7 +1,8 @@
 import type { AnswerOf } from '@inhopp/contract/calls';
 import type { Request } from 'express';
+import pg from 'pg';
 import { z } from 'zod';
-import type { Database, Transaction } from '../database/database';
+import type { Database, Transaction, TransactionOptions } from '../database/database';
 import { prepared, sql, type Sql } from '../database/sql';
 import { parseInput, Problem } from '../problem';
 import { digest } from '../secrets';
@@ -26,27 +27,37 @@ export const randomKeyOf = (request: Request): string | undefined =>
 /** An advisory lock, which shows that a call is running before its transaction commits. */
 const lockOf = (key: string): Sql => sql`hashtextextended(${key}, 0)`;
 
-/** Does the work once. A repeat, even one that arrives meanwhile, gets the first result. */
+const isRepeat = (error: unknown): boolean =>
+  error instanceof pg.DatabaseError && error.constraint === 'idempotency_keys_pkey';
+
+/** Runs the transaction once. A repeat, even one that arrives meanwhile, gets the first result. */
 export async function runIdempotently<T>(
-  tx: Transaction,
+  db: Database,
   attempt: IdempotentRequest,
   work: (tx: Transaction) => Promise<T>,
+  options?: TransactionOptions,
 ): Promise<T> {
   const { userId, call, key, requestHash } = attempt;
   parseInput(headerSchema, { 'Idempotency-Key': key });
   const thisKey = sql`user_id = ${userId} and call = ${call} and key = ${key}`;
-  const isFirst = await tx.run(prepared`
-    insert into idempotency_keys (user_id, call, key, request_hash, answer)
-    select ${userId}, ${call}, ${key}, ${requestHash}, 'null'
-    from pg_advisory_xact_lock_shared(${lockOf(key)})
-    on conflict do nothing`);
-  if (isFirst) {
-    const result = await work(tx);
-    if (result !== undefined)
-      tx.defer(sql`update idempotency_keys set answer = ${toJsonText(result)} where ${thisKey}`);
-    return result;
+  try {
+    return await db.transaction(async (tx) => {
+      // For a repeat this fails, and with it the work's first statement.
+      tx.defer(prepared`
+        insert into idempotency_keys (user_id, call, key, request_hash, answer)
+        select ${userId}, ${call}, ${key}, ${requestHash}, 'null'
+        from pg_advisory_xact_lock_shared(${lockOf(key)})`);
+      const result = await work(tx);
+      if (result !== undefined)
+        tx.defer(
+          prepared`update idempotency_keys set answer = ${toJsonText(result)} where ${thisKey}`,
+        );
+      return result;
+    }, options);
+  } catch (error) {
+    if (!isRepeat(error)) throw error;
   }
-  const first = await tx.one<{ requestHash: string; answer: string | null }>(sql`
+  const first = await db.one<{ requestHash: string; answer: string | null }>(sql`
     select request_hash, answer from idempotency_keys where ${thisKey}`);
   if (first.requestHash !== requestHash) throw new Problem('key_reused');
   if (first.answer === null) throw new Problem('already_done');

@@ -5,3 +5,6 @@ export class JsonText {
 
 export const toJsonText = (answer: unknown): string =>
   answer instanceof JsonText ? answer.text : JSON.stringify(answer ?? null);
+
+/** Takes the items as JSON. */
+export const jsonList = (items: (string | null)[]): JsonText => new JsonText(`[${items.join()}]`);

@@ -18,7 +18,7 @@ import { digest } from '../secrets';
 import type { Services } from '../services';
 import { bodyReader } from './body';
 import { outcomeOf, randomKeyOf, runIdempotently } from './idempotency';
-import { toJsonText, type JsonText } from './jsonText';
+import { JsonText, toJsonText } from './jsonText';
 import { type Call, earlierAnswer, withReceipt } from './receipts';
 import { withinUserLimits } from './userLimits';
 
@@ -106,7 +106,7 @@ export function route<K extends CallKey>(
       if (!isWrite || !idempotencyKey || !caller) return db.transaction(work, options);
       const requestHash = digest(JSON.stringify([params, body, file && digest(file)]));
       const attempt = { userId: caller.id, call: key, key: idempotencyKey, requestHash };
-      return db.transaction((tx) => runIdempotently(tx, attempt, work), options);
+      return runIdempotently(db, attempt, work, options);
     };
 
     const context = { caller, params, query, body, file, request, response, transact, ...services };
@@ -151,7 +151,11 @@ export function writeRoute<K extends CallKey>(
   key: K,
   handler: (context: WriteContext<K>) => Promise<Answer<K>>,
 ): Route {
-  return route(key, (context) => context.transact((tx) => handler({ tx, ...context })), {
-    isOneTransaction: true,
-  });
+  const write = (context: CallContext<K>): Promise<Answer<K>> =>
+    context.transact(async (tx) => {
+      const answer = await handler({ tx, ...context });
+      // It is stored, counted and sent, but written as JSON only once.
+      return (answer && new JsonText(toJsonText(answer))) as Answer<K>;
+    });
+  return route(key, write, { isOneTransaction: true });
 }

@@ -46,7 +46,7 @@ export const limitWrites = ({ id, role }: User, bytes = 0): Promise<unknown> =>
 async function countStoredAnswer({ id, role }: User, answer: unknown): Promise<void> {
   const count = Math.floor(toJsonText(answer).length / limits.writeBytes);
   // This call's work is done, so it is the next that is refused.
-  await writes[role](id, count).catch(() => {});
+  if (count > 0) await writes[role](id, count).catch(() => {});
 }
 
 /** Keeps one user from filling the memory or the disk, or taking every place in line. */

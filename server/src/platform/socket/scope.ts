@@ -1,12 +1,12 @@
 import { memberColumns } from '../callers';
 import type { Transaction } from '../database/database';
 import type { Queries } from '../database/queries';
-import { sql, type Sql } from '../database/sql';
+import { prepared, type Sql } from '../database/sql';
 import type { Scope } from './signals';
 
 /** `which` is a condition on `users u`. */
 export const scopesWhere = (db: Queries, which: Sql): Promise<Scope[]> =>
-  db.all(sql`
+  db.all(prepared`
     select ${memberColumns}, u.active,
       array(select c.id from channels c where is_member(u, c)) as channel_ids
     from users u where ${which}`);

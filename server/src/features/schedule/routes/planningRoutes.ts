@@ -1,5 +1,6 @@
 import { requireGym } from '../../../platform/callers';
 import { route, writeRoute, type Route } from '../../../platform/http/route';
+import { afterLock } from '../../directory/chainLock';
 import { addSessions, draftSessions } from '../add';
 import { availabilityAfter, availabilityFor, roomsAt } from '../availability';
 import { cancelSessions } from '../cancel';
@@ -7,6 +8,7 @@ import { changeSchedule } from '../change';
 import { closedDaysAt } from '../closedDays';
 import { closeDays, closedBy, reopenDays, reopenedBy } from '../closures';
 import { editSessions } from '../edit';
+import { draftEdit } from '../editDraft';
 import { sessionList } from '../records';
 import { deleteSessions } from '../remove';
 import { previewRestoring, restorableInScope, restoreInScope } from '../restore';
@@ -14,14 +16,18 @@ import { idsOf, requireSession, sessionsInScope, sessionsWhere } from '../stored
 import { onSession } from './onSession';
 
 export const planningRoutes: Route[] = [
-  writeRoute('POST /sessions', ({ tx, caller, body }) =>
-    changeSchedule(tx, caller, async (change) =>
-      addSessions(change, await draftSessions(tx, caller, body), body.leaveClashesUnstaffed),
-    ),
-  ),
-  writeRoute('PATCH /sessions/:id', ({ tx, caller, params, body }) =>
-    changeSchedule(tx, caller, (change) => editSessions(change, caller, params.id, body)),
-  ),
+  writeRoute('POST /sessions', async ({ tx, caller, body }) => {
+    const drafts = await afterLock(tx, caller.chainId, () => draftSessions(tx, caller, body));
+    return changeSchedule(tx, caller, (change) =>
+      addSessions(change, drafts, body.leaveClashesUnstaffed),
+    );
+  }),
+  writeRoute('PATCH /sessions/:id', async ({ tx, caller, params, body }) => {
+    const draft = await afterLock(tx, caller.chainId, () => draftEdit(tx, caller, params.id, body));
+    return changeSchedule(tx, caller, (change) =>
+      editSessions(change, draft, body.leaveClashesUnstaffed),
+    );
+  }),
   writeRoute('POST /sessions/:id/cancel', (call) =>
     onSession(call, async (change, session) =>
       cancelSessions(

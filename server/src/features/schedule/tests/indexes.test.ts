@@ -10,7 +10,8 @@ import { useServer } from '../../../../test/server';
 import { batchRows } from '../../../platform/database/inBatches';
 import { sql } from '../../../platform/database/sql';
 import { openingsFor } from '../eligibility';
-import { insertSessions, sessionsWhere, updateSessions } from '../storedSessions';
+import { insertSessions, sessionsWhere } from '../storedSessions';
+import { updateSessions } from '../updateSessions';
 
 const server = useServer();
 

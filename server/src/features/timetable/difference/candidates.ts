@@ -1,6 +1,7 @@
 import { addDays } from '@inhopp/contract/days';
 import type { DateRange } from '@inhopp/contract/sessions';
 import { groupBy, uniq } from 'es-toolkit';
+import { atOnce } from '../../../platform/database/atOnce';
 import type { Queries } from '../../../platform/database/queries';
 import { sql } from '../../../platform/database/sql';
 import { forEachYielding } from '../../../platform/forEachYielding';
@@ -37,9 +38,11 @@ export async function candidatesFor(db: Queries, occurrences: Occurrence[]): Pro
   const gymIds = uniq(occurrences.map(({ values }) => values.gymId));
   // A class may have moved within its week.
   const around = { from: addDays(from, -6), to: addDays(to, 6) };
-  const near = await plannedSessions(db, inPeriod(gymIds, around));
+  const [near, identities] = await atOnce(
+    plannedSessions(db, inPeriod(gymIds, around)),
+    identitiesByKey(occurrences),
+  );
 
-  const identities = await identitiesByKey(occurrences);
   const free = new Set(identities.keys());
   for (const { importKey } of near) free.delete(importKey ?? '');
   const far = await plannedSessions(

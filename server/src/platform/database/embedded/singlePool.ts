@@ -20,6 +20,7 @@ export function createSinglePool(address: string): pg.Pool {
     database: 'postgres',
     ssl: false,
     max: 1,
+    pipeline: true,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 30_000,
     onConnect: async (client) => {
