@@ -2,13 +2,24 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '@/hooks/layout/useReducedMotion';
+import { useScreenFocused } from '@/hooks/navigation/useScreenFocused';
 import { colors, hues, motion, radii, sizes, spacing } from '@/theme';
 import { Card } from './Card';
 import { IconCircle } from './IconCircle';
 import { Row, Stack } from './Stack';
 
+/** One at the end of a list can stay for good, so it rests while its screen is covered. */
+function Spinner(): ReactElement {
+  const seen = useScreenFocused();
+  // A browser does not restyle a covered screen, so only a new element would stop.
+  return (
+    <ActivityIndicator key={String(seen)} aria-hidden animating={seen} color={hues.blue.fill} />
+  );
+}
+
 function Skeleton({ cards }: { cards: number }): ReactElement {
-  const still = useReducedMotion();
+  const seen = useScreenFocused();
+  const still = useReducedMotion() || !seen;
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
@@ -53,11 +64,7 @@ export function Loading({
       aria-label={t('common.loading')}
       style={spinner && styles.spinner}
     >
-      {spinner ? (
-        <ActivityIndicator aria-hidden color={hues.blue.fill} />
-      ) : (
-        <Skeleton cards={cards} />
-      )}
+      {spinner ? <Spinner /> : <Skeleton cards={cards} />}
     </View>
   );
 }
