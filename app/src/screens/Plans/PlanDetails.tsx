@@ -3,7 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Card, TextField, ToggleRow } from '@/components/common';
+import { counterOf } from '@/components/common/Field';
 import { ConceptChips } from '@/components/features/directory/ConceptChips';
+import { useQuickText } from '@/hooks/forms/useQuickText';
 import { detailErrors, type DraftDetails } from '@/store/plans/draft';
 import type { Editing } from '@/store/plans/editing';
 
@@ -25,16 +27,18 @@ const textLimits = { title: limits.planTitle, format: limits.planFormat };
 
 function PlanText({ editing, name }: Props & { name: keyof typeof textLimits }): ReactElement {
   const { t } = useTranslation();
+  const { value, error } = useDetail(editing, name);
+  const text = useQuickText(value, (typed) => editing.setDetails({ [name]: typed }));
 
   return (
     <TextField
-      {...useDetail(editing, name)}
+      {...text}
+      error={error}
       label={t(`plans.editor.${name}`)}
       placeholder={t(`plans.editor.${name}Example`)}
-      limit={textLimits[name]}
+      counter={counterOf(value, textLimits[name])}
       autoComplete="off"
       enterKeyHint="done"
-      onChangeText={(text) => editing.setDetails({ [name]: text })}
     />
   );
 }

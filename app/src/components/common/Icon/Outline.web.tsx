@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { OutlineProps } from './types';
 
-const style = { flexShrink: 0, pointerEvents: 'none' } as const;
+const style = { flexShrink: 0, pointerEvents: 'none', overflow: 'visible' } as const;
 
 /** The browser's own elements cost a fraction of react-native-svg's, and a screen has dozens. */
 export const Outline = ({ path, side, color }: OutlineProps): ReactElement => (

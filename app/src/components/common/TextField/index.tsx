@@ -23,6 +23,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   password?: boolean;
   /** Shows a counter as the text nears this length. Unlike `maxLength`, it cuts nothing off. */
   limit?: number;
+  /** In place of `limit`, for a field that is given no `value`. */
+  counter?: string;
   /** An icon button at the end of the box. */
   trailing?: ReactNode;
   /** The field that Return moves on to. */
@@ -39,6 +41,7 @@ export function TextField({
   hue = 'grey',
   password,
   limit,
+  counter,
   trailing,
   next,
   style,
@@ -50,7 +53,6 @@ export function TextField({
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  const counter = counterOf(input.value, limit);
   const button = password ? (
     <IconButton
       plain
@@ -64,7 +66,10 @@ export function TextField({
   );
 
   return (
-    <Field {...{ label, hideLabel, hint, error, grow, counter, noteId }}>
+    <Field
+      {...{ label, hideLabel, hint, error, grow, noteId }}
+      counter={counter ?? counterOf(input.value, limit)}
+    >
       <View style={fieldBox({ focused, invalid: !!error, disabled: input.editable === false })}>
         {icon && <Icon name={icon} tone={hue} />}
         <TextInput

@@ -2,28 +2,36 @@ import { type ReactElement, useState } from 'react';
 import { TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/common';
 import { styles as field } from '@/components/common/Field';
+import { useQuickText } from '@/hooks/forms/useQuickText';
 import { colors } from '@/theme';
 import { roomForUnit, styles } from './styles';
 
 interface Props extends TextInputProps {
+  value: string;
+  onChangeText: (text: string) => void;
   invalid: boolean;
 }
 
-function InlineInput({ invalid, style, ...input }: Props): ReactElement {
+function InlineInput({ value, onChangeText, invalid, style, ...input }: Props): ReactElement {
   const [focused, setFocused] = useState(false);
+  const text = useQuickText(value, onChangeText);
 
   return (
     <TextInput
       {...input}
+      {...text}
       aria-invalid={invalid}
       autoComplete="off"
       enterKeyHint="done"
       placeholderTextColor={colors.muted}
       onFocus={() => setFocused(true)}
-      onBlur={() => setFocused(false)}
+      onBlur={() => {
+        setFocused(false);
+        text.onBlur?.();
+      }}
       style={[
         styles.input,
-        !input.value && styles.empty,
+        !value && styles.empty,
         style,
         focused && field.focused,
         invalid && field.invalid,

@@ -8,6 +8,7 @@ import {
   useState,
 } from 'react';
 import { type LayoutChangeEvent, Platform, View } from 'react-native';
+import { FieldGroup } from './FieldGroup';
 import { styles } from './styles';
 
 const HeightChanged = createContext<(() => void) | undefined>(undefined);
@@ -45,7 +46,7 @@ export function ListPart({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <View style={styles.part} onLayout={onLayout}>
-      {children}
+      <FieldGroup>{children}</FieldGroup>
     </View>
   );
 }

@@ -10,7 +10,8 @@ export const styles = StyleSheet.create({
     web: { position: 'static', transform: 'none' },
     default: {},
   }),
-  content: { padding: spacing.md },
+  // As a flex box, a browser would go through every row at each letter.
+  content: { padding: spacing.md, ...Platform.select<object>({ web: { display: 'block' } }) },
   // Padding and not a gap, so that a dragged row moves its neighbours by its whole height.
   part: { paddingBottom: spacing.list },
   narrowed: { paddingRight: sliver },

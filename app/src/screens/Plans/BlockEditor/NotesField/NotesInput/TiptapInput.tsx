@@ -1,5 +1,6 @@
 import { flattenTables } from '@inhopp/contract/flattenTables';
 import { Placeholder } from '@tiptap/extensions';
+import type { EditorProps } from '@tiptap/pm/view';
 import {
   type ChainedCommands,
   type Editor,
@@ -8,7 +9,8 @@ import {
   useEditorState,
 } from '@tiptap/react';
 import { StarterKit } from '@tiptap/starter-kit';
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useLateReport } from '@/hooks/forms/useLateReport';
 import { fonts } from '@/theme';
 import { keepEmptyLines, linkOptions } from './asTyped';
 import { notesCss, notesHeight } from './setup';
@@ -53,6 +55,18 @@ function commandsOf(editor: Editor): Pick<NotesControls, 'toggle' | 'setLink'> {
   };
 }
 
+/** The browser has already scrolled to a typed letter, and ProseMirror would measure every ancestor. */
+function scrollOnlyUntyped(): EditorProps {
+  let typed = false;
+  return {
+    handleTextInput() {
+      typed = true;
+      queueMicrotask(() => (typed = false));
+    },
+    handleScrollToSelection: () => typed,
+  };
+}
+
 /** The browser's editor. */
 export function TiptapInput({
   initialHtml,
@@ -68,33 +82,20 @@ export function TiptapInput({
     enablePasteRules: false,
     parseOptions: { preserveWhitespace: true },
     editorProps: {
+      ...scrollOnlyUntyped(),
       attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': label },
       transformPastedText: keepEmptyLines,
       transformPastedHTML: flattenTables,
     },
   }));
-  const unreported = useRef(false);
-
-  function report(written: Editor): void {
-    if (unreported.current && !written.isDestroyed) onChange(written.getHTML());
-    unreported.current = false;
-  }
-
+  const report = useLateReport((written: Editor) => {
+    if (!written.isDestroyed) onChange(written.getHTML());
+  });
   const editor = useEditor({
     ...setup,
-    // Long notes take a while to turn into HTML, and the typed letter need not wait for that.
-    onUpdate(update) {
-      unreported.current = true;
-      setTimeout(() => report(update.editor));
-    },
-    onBlur: (blur) => report(blur.editor),
+    onUpdate: (update) => report.soon(update.editor),
+    onBlur: report.now,
   });
-  const reportNow = useEffectEvent(() => report(editor));
-  useEffect(() => {
-    // Captured, to come before the draft is stored for a page that is closing.
-    window.addEventListener('visibilitychange', reportNow, true);
-    return () => window.removeEventListener('visibilitychange', reportNow, true);
-  }, []);
 
   const state = useEditorState({
     editor,
