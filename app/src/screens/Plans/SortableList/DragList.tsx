@@ -2,7 +2,7 @@ import { type ReactElement, type Ref, useCallback, useImperativeHandle, useRef }
 import { Platform } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { type FlatList, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ListPart, Remeasured } from './Remeasured';
+import { ListPart, ListParts } from './ListParts';
 import { styles } from './styles';
 import { useDragOnly } from './useDragOnly';
 
@@ -64,7 +64,7 @@ export function DragList({ ref, ids, drawRow, onMove, header, footer }: Props): 
       style={styles.fill}
       onStartShouldSetResponderCapture={dragOnly.onTouchCapture}
     >
-      <Remeasured>
+      <ListParts>
         <DraggableFlatList
           ref={list}
           data={ids}
@@ -84,7 +84,7 @@ export function DragList({ ref, ids, drawRow, onMove, header, footer }: Props): 
           style={styles.scroller}
           contentContainerStyle={styles.content}
         />
-      </Remeasured>
+      </ListParts>
     </GestureHandlerRootView>
   );
 }
