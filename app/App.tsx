@@ -1,5 +1,4 @@
 import '@/i18n';
-import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -7,15 +6,15 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashGuard } from '@/components/features/frame/CrashGuard';
 import { Navigation } from '@/navigation';
 import { watchConnectivity } from '@/services/connectivity';
+import { fontsLoaded } from '@/services/fonts';
 import { restoreSignIn } from '@/store/signIn';
-import { fontFiles } from '@/theme';
 
 export function App(): ReactElement | null {
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    // Without its fonts, or with unreadable storage, the app still starts.
-    void Promise.allSettled([restoreSignIn(), loadFonts(fontFiles)]).then(() => setReady(true));
+    // With unreadable storage, the app still starts.
+    void Promise.allSettled([restoreSignIn(), fontsLoaded]).then(() => setReady(true));
   }, []);
 
   useEffect(() => {

@@ -1,3 +1,5 @@
+// First, so that the fonts load while the rest starts.
+import '@/services/fonts';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { subscribeStores } from '@/store/subscriptions';

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { Activity, memo, type ReactElement } from 'react';
+import { Activity, memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank, Text } from '@/components/common';
 import { Loaded } from '@/components/features/frame';
@@ -37,6 +37,8 @@ const Cards = memo(function Cards({
   const { t } = useTranslation();
   const now = useNow();
   const empty = sessions.length === 0;
+  // The day's own cards are painted first.
+  const withComing = useDeferredValue(true, empty);
   const doneForToday = day === today && !sessions.some((session) => isStillToLead(session, now));
 
   return (
@@ -46,7 +48,9 @@ const Cards = memo(function Cards({
       ))}
       {empty && !nothingAhead && <Text tone="muted">{t('mySessions.freeDay')}</Text>}
       {(empty || doneForToday) && nothingAhead && <NothingAhead day={day} />}
-      {coming.length > 0 && <ComingSessions sessions={coming} day={day} today={today} />}
+      {withComing && coming.length > 0 && (
+        <ComingSessions sessions={coming} day={day} today={today} />
+      )}
     </>
   );
 }, isEqual);
