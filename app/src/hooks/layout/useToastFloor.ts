@@ -1,5 +1,8 @@
 import { useCallback, useEffect, useId, useRef } from 'react';
 import { create } from 'zustand';
+import { useScreenFocus } from '@/hooks/navigation/useScreenFocused';
+import { withoutId } from '@/utils/lists';
+import { stopAll } from '@/utils/signal';
 
 type Surface = 'page' | 'sheet';
 
@@ -25,15 +28,19 @@ export const useToastFloor = (): number | undefined =>
   );
 
 /** Returns what a page or sheet calls with the line where a toast hides none of its frame. */
-export function useSetToastFloor(surface: Surface, inFront: boolean = true): (y: number) => void {
+export function useSetToastFloor(surface: Surface): (y: number) => void {
   const id = useId();
   const latest = useRef<number>(undefined);
+  const { isFocused, onChange } = useScreenFocus();
 
   useEffect(() => {
-    if (!inFront) return undefined;
-    changeFloors((floors) => [...floors, { id, surface, y: latest.current }]);
-    return () => changeFloors((floors) => floors.filter((floor) => floor.id !== id));
-  }, [id, surface, inFront]);
+    const remove = (): void => changeFloors((floors) => withoutId(floors, id));
+    const add = (): void =>
+      changeFloors((floors) => [...withoutId(floors, id), { id, surface, y: latest.current }]);
+    const follow = (): void => (isFocused() ? add() : remove());
+    follow();
+    return stopAll(onChange(follow), remove);
+  }, [id, surface, isFocused, onChange]);
 
   return useCallback(
     (y) => {

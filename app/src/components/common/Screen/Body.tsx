@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSetToastFloor } from '@/hooks/layout/useToastFloor';
-import { useScreenFocused } from '@/hooks/navigation/useScreenFocused';
 import { styles } from './styles';
 
 interface Props {
@@ -12,7 +11,7 @@ interface Props {
 
 /** What lies between a screen's header and its main action. Toasts stand at its foot. */
 export function Body({ bottomInset, children }: Props): ReactElement {
-  const setToastFloor = useSetToastFloor('page', useScreenFocused());
+  const setToastFloor = useSetToastFloor('page');
 
   return (
     <View

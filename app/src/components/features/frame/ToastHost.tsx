@@ -12,7 +12,7 @@ import { sizes, spacing } from '@/theme';
 const aboveModals = 10_000;
 
 /** Toasts stand low, clear of titles, the Offline bar, the keyboard, the main action and Undo. */
-export function ToastHost(): ReactElement | null {
+function LowToast(): ReactElement | null {
   const shown = useFeedback((state) => state.toast);
   const floor = useToastFloor();
   const keyboardTop = useKeyboardTop();
@@ -44,6 +44,9 @@ export function ToastHost(): ReactElement | null {
     </AboveSheets>
   );
 }
+
+export const ToastHost = (): ReactElement | false =>
+  useFeedback(({ toast }) => !!toast) && <LowToast />;
 
 const styles = StyleSheet.create({
   place: {
