@@ -1,5 +1,8 @@
 import { jest } from '@jest/globals';
 
+// React records a stack for each element, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

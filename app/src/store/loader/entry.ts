@@ -81,7 +81,8 @@ export class CacheEntry<Data> {
 
   refetchOnFocus(): void {
     const upToDate = this.live && isSocketOpen() && !this.query.error;
-    if (!this.request && !upToDate) this.invalidate();
+    // The timer lets the screen be painted first.
+    if (!this.request && !upToDate) setTimeout(() => this.request ?? this.invalidate());
   }
 
   /** Keeps the failure count, so that a call which itself takes us offline cannot loop. */

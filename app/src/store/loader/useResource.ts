@@ -24,11 +24,7 @@ const useQueryResult = <Data>(entry: CacheEntry<Data> | undefined): QueryResult<
 function useWatched<Data>(entry: CacheEntry<Data> | undefined): void {
   const screen = useContext(NavigationContext);
   useEffect(() => entry?.watch(), [entry]);
-  // The timer lets the screen be painted first.
-  useEffect(
-    () => screen?.addListener('focus', () => setTimeout(() => entry?.refetchOnFocus())),
-    [screen, entry],
-  );
+  useEffect(() => screen?.addListener('focus', () => entry?.refetchOnFocus()), [screen, entry]);
 }
 
 /** Gives what is cached at once, and keeps it fresh for as long as the component is mounted. */
