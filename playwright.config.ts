@@ -4,6 +4,12 @@ import { findHeadlessShell } from './dev/chromium';
 import { REPORTS } from './scripts/checks/list';
 
 const allScenes = 'screens.spec.ts';
+// A test's page is gone before optimised code pays, and an emulated GPU costs more than none.
+const lessWork = [
+  '--js-flags=--no-maglev --no-turbofan',
+  '--disable-gpu',
+  '--disable-software-rasterizer',
+];
 
 export default defineConfig({
   testDir: 'e2e',
@@ -18,7 +24,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: [['list'], ['json', { outputFile: `${REPORTS}/browser.json` }]],
   use: {
-    launchOptions: { executablePath: findHeadlessShell() },
+    launchOptions: { executablePath: findHeadlessShell(), args: lessWork },
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

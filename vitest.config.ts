@@ -35,6 +35,7 @@ export default defineConfig({
           name: 'embedded',
           include: [named('test')],
           exclude: [...defaultExclude, named('{unit,postgres}.test')],
+          globalSetup: ['dev/vitestServer.ts'],
         },
       },
       {
@@ -43,7 +44,7 @@ export default defineConfig({
           name: 'postgres',
           include: [named('test')],
           exclude: [...defaultExclude, named('{unit,embedded}.test')],
-          globalSetup: ['dev/vitestPostgres.ts'],
+          globalSetup: ['dev/vitestPostgres.ts', 'dev/vitestServer.ts'],
         },
       },
     ],

@@ -4,8 +4,8 @@ import { findChromium, findHeadlessShell } from '../dev/chromium';
 import { findPostgres } from '../dev/postgres';
 import { installWebKit } from '../dev/webkit';
 import { packageRoot } from '../server/src/platform/paths';
-import { CHECKS, REPORTS, SUITES, type Check, type Tally } from './checks/list';
-import { runCheck, runSideBySide } from './checks/runChecks';
+import { REPORTS, STAGES, type Check, type Tally } from './checks/list';
+import { runSideBySide, type Outcome } from './checks/runChecks';
 
 const quick = process.argv.includes('--quick');
 const isWanted = (check: Check): boolean => check.quick || !quick;
@@ -22,10 +22,9 @@ try {
 const lacksWebKit = !quick && !installWebKit();
 
 await mkdir(join(packageRoot, REPORTS), { recursive: true });
-const checks = CHECKS.filter(isWanted);
-console.log(`── ${checks.map(({ name }) => name).join(', ')}`);
-const outcomes = await runSideBySide(checks);
-for (const suite of SUITES.filter(isWanted)) outcomes.push(await runCheck(suite, { live: true }));
+const outcomes: Outcome[] = [];
+for (const checks of STAGES.map((stage) => stage.filter(isWanted)))
+  if (checks.length > 0) outcomes.push(...(await runSideBySide(checks)));
 
 console.log('\n── Summary');
 for (const { name, passed, failed, seconds } of outcomes) {

@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 export interface Tally {
   passed: number;
   failed: number;
@@ -9,6 +7,7 @@ export interface Check {
   name: string;
   command: string;
   cwd?: string;
+  env?: NodeJS.ProcessEnv;
   /** Whether `npm run test:quick` runs it too. */
   quick: boolean;
   /** The JSON report that it writes in REPORTS. Without one, it passes or fails as a whole. */
@@ -22,8 +21,11 @@ const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-
 
 const platforms = ['ios', 'android'];
 
-/** Each mostly keeps to one core, so they run side by side, the longest first. */
-export const CHECKS: Check[] = [
+// With Node's 16 MB, these tools spend much of their time collecting garbage.
+const roomForGarbage = { NODE_OPTIONS: '--max-semi-space-size=64' };
+
+/** The longest first. */
+const singleCoreChecks: Check[] = [
   // Each further Jest worker would compile React Native once more.
   ...platforms.map((platform) => ({
     name: `App on the ${platform} preset`,
@@ -49,8 +51,8 @@ export const CHECKS: Check[] = [
 function serverSuite(name: string, project: string, quick: boolean): Check {
   const report = `${project}.json`;
   const reporters = `--reporter=default --reporter=json --outputFile=${REPORTS}/${report}`;
-  // Many tests wait for a timer or another process.
-  const workers = `--maxWorkers ${availableParallelism() + 1}`;
+  // Two suites share the cores, but many tests wait for a timer or another process.
+  const workers = '--maxWorkers 75%';
   return {
     name,
     command: `vitest run --project ${project} ${workers} ${reporters}`,
@@ -59,9 +61,12 @@ function serverSuite(name: string, project: string, quick: boolean): Check {
   };
 }
 
-/** Each uses every core, so they take turns. */
-export const SUITES: Check[] = [
-  serverSuite('Server on PostgreSQL', 'postgres', true),
-  serverSuite('Server on the embedded database', 'embedded', false),
-  { name: 'Browser tests', command: 'playwright test', report: 'browser.json', quick: false },
+/** The stages take turns, and the checks of each run side by side. */
+export const STAGES: Check[][] = [
+  singleCoreChecks.map((check) => ({ ...check, env: roomForGarbage })),
+  [
+    serverSuite('Server on the embedded database', 'embedded', false),
+    serverSuite('Server on PostgreSQL', 'postgres', true),
+  ],
+  [{ name: 'Browser tests', command: 'playwright test', report: 'browser.json', quick: false }],
 ];

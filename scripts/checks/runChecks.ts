@@ -18,8 +18,6 @@ interface Report {
   stats?: { expected: number; unexpected: number };
 }
 
-const env = cleanEnvironment(expoEnvironment);
-
 async function tally(ok: boolean, reportPath?: string): Promise<Tally> {
   if (!reportPath) return { passed: Number(ok), failed: Number(!ok) };
   const counts = JSON.parse(await readFile(reportPath, 'utf8').catch(() => '{}')) as Report;
@@ -32,25 +30,30 @@ async function tally(ok: boolean, reportPath?: string): Promise<Tally> {
 }
 
 /** Unless it is `live`, its output is shown only if it fails. */
-export async function runCheck(
-  { name, command, cwd, report }: Check,
+async function runCheck(
+  { name, command, cwd, env, report }: Check,
   { live }: { live: boolean },
 ): Promise<Outcome> {
   const start = performance.now();
   const reportPath = report && join(packageRoot, REPORTS, report);
   if (reportPath) await rm(reportPath, { force: true });
-  if (live) console.log(`\n── ${name}`);
-  const { ok, output } = await run(command, { cwd, env, live });
+  const { ok, output } = await run(command, {
+    cwd,
+    env: cleanEnvironment({ ...expoEnvironment, ...env }),
+    live,
+  });
   if (!live) console.log(ok ? `✓ ${name}` : `✗ ${name}\n${output}`);
   const seconds = Math.round((performance.now() - start) / 1000);
   return { name, ...(await tally(ok, reportPath)), seconds };
 }
 
 export async function runSideBySide(checks: Check[]): Promise<Outcome[]> {
+  console.log(`\n── ${checks.map(({ name }) => name).join(', ')}`);
   const outcomes: Outcome[] = [];
   const queue = checks.entries();
   const lanes = Array.from({ length: availableParallelism() }, async () => {
-    for (const [index, check] of queue) outcomes[index] = await runCheck(check, { live: false });
+    for (const [index, check] of queue)
+      outcomes[index] = await runCheck(check, { live: checks.length === 1 });
   });
   await Promise.all(lanes);
   return outcomes;

@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { request } from 'node:http';
 import { createServer } from 'node:net';
-import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, expect, inject, it, onTestFinished } from 'vitest';
 import { callerFor, setupCodeIn } from '../../dev/caller';
-import { INHOPP, runInhopp, startServerProcess } from '../../dev/serverProcess';
+import { runInhopp, startServerProcess } from '../../dev/serverProcess';
 import { freshDatabase } from '../test/server';
 import { setupForm } from '../test/setupForm';
 
@@ -13,10 +13,10 @@ beforeAll(async () => void (database = await freshDatabase()));
 afterAll(() => rm(database.DATA_DIR, { recursive: true, force: true }));
 
 const inhopp = (args, settings = {}) =>
-  runInhopp(args, { ...database, ...settings }, INHOPP.source);
+  runInhopp(args, { ...database, ...settings }, inject('inhopp'));
 
 async function serve() {
-  const server = await startServerProcess(database, INHOPP.source);
+  const server = await startServerProcess(database, inject('inhopp'));
   onTestFinished(async () => void (await server.stop()));
   return server;
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, inject, onTestFinished } from 'vitest';
@@ -12,14 +12,17 @@ import { keepForNextFile, takeSpareEngine, type Engine } from './spareEngines';
 type Env = Record<string, string>;
 
 /** Settings for an empty database of the kind that this test project runs on. */
-export async function freshDatabase(): Promise<Env> {
+export async function freshDatabase({ migrated = false } = {}): Promise<Env> {
   const DATA_DIR = await mkdtemp(join(inject('scratchFolder'), 'data-'));
   const postgresUrl = inject('postgresUrl');
-  if (!postgresUrl) return { DATA_DIR };
+  if (!postgresUrl) {
+    if (migrated) await cp(inject('migratedFolder'), DATA_DIR, { recursive: true });
+    return { DATA_DIR };
+  }
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const client = new pg.Client(postgresUrl);
   await client.connect();
-  await client.query(`create database ${name}`);
+  await client.query(`create database ${name} template ${migrated ? 'template1' : 'template0'}`);
   await client.end();
   return { DATA_DIR, DATABASE_URL: Object.assign(new URL(postgresUrl), { pathname: name }).href };
 }
@@ -87,7 +90,7 @@ export function useServer(extraEnv: () => Env | Promise<Env> = () => ({})) {
     secretsSeen.clear();
     const spare = takeSpareEngine();
     server.engine = spare?.engine;
-    const database = spare ? { DATA_DIR: spare.folder } : await freshDatabase();
+    const database = spare ? { DATA_DIR: spare.folder } : await freshDatabase({ migrated: true });
     await server.start({ ...database, ...(await extraEnv()) });
   });
   afterAll(async () => {

@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
-import { INHOPP, runInhopp } from '../../../dev/serverProcess';
+import { expect, inject, test } from 'vitest';
+import { runInhopp } from '../../../dev/serverProcess';
 import { publicCalls } from '../../test/auth';
 import { makeChain } from '../../test/chain';
 import { useServer } from '../../test/server';
@@ -9,7 +9,7 @@ const server = useServer();
 
 test('gives a chain that has lost its last admin one again, and no other chain', async () => {
   const { admin } = await makeChain(server);
-  const makeAdmin = () => runInhopp(['make-admin', admin.email], server.env, INHOPP.source);
+  const makeAdmin = () => runInhopp(['make-admin', admin.email], server.env, inject('inhopp'));
   await server.db.run(
     sql`update users set admin_gym_ids = '{}', active = false where id = ${admin.id}`,
   );

@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
-import { INHOPP, runInhopp } from '../../../dev/serverProcess';
+import { expect, inject, test } from 'vitest';
+import { runInhopp } from '../../../dev/serverProcess';
 import { inTurn, publicCalls, turnOnTwoStep } from '../../test/auth';
 import { makeChain } from '../../test/chain';
 import { useServer } from '../../test/server';
@@ -8,7 +8,7 @@ const server = useServer();
 const { logIn } = publicCalls(server);
 
 async function resetPassword(...args: string[]) {
-  const run = await runInhopp(['reset-password', ...args], server.env, INHOPP.source);
+  const run = await runInhopp(['reset-password', ...args], server.env, inject('inhopp'));
   return { ...run, password: /: (\S+)$/m.exec(run.stdout)?.[1] };
 }
 

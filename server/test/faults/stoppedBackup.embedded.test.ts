@@ -2,9 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { expect, test, vi } from 'vitest';
+import { expect, inject, test, vi } from 'vitest';
 import { cleanEnvironment } from '../../../dev/environment';
-import { INHOPP } from '../../../dev/serverProcess';
 import { sql } from '../../src/platform/database/sql';
 import { makeChain } from '../chain';
 import { useServer } from '../server';
@@ -19,7 +18,7 @@ const backupBegun = () =>
 
 test('SIGTERM during `inhopp backup` leaves no copy behind, and the server goes on', async () => {
   const { admin } = await makeChain(server);
-  const args = [...INHOPP.source, 'backup', join(server.env.DATA_DIR, 'gym.backup')];
+  const args = [...inject('inhopp'), 'backup', join(server.env.DATA_DIR, 'gym.backup')];
   const command = spawn(process.execPath, args, {
     env: cleanEnvironment(server.env),
     stdio: 'ignore',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { INHOPP, runInhopp, type ServerProcess } from '../../../dev/serverProcess';
+import { afterAll, beforeAll, expect, inject, test } from 'vitest';
+import { runInhopp, type ServerProcess } from '../../../dev/serverProcess';
 import { openDatabase, type OpenDatabase } from '../../src/platform/database/open';
 import { sql } from '../../src/platform/database/sql';
 import { createLog } from '../../src/platform/log';
@@ -196,7 +196,7 @@ test('sign-out-all reaches the sockets of both', async () => {
   const { anna, bo } = await splitTeam();
   const sockets = [await anna.socket(), await bo.socket()];
 
-  expect(await runInhopp(['sign-out-all'], settings, INHOPP.source)).toMatchObject({ ok: true });
+  expect(await runInhopp(['sign-out-all'], settings, inject('inhopp'))).toMatchObject({ ok: true });
 
   expect(await Promise.all(sockets.map(({ closed }) => closed))).toEqual([4401, 4401]);
   expect(await bo.refusal('GET', '/me')).toMatchObject({ code: 'signed_out' });
