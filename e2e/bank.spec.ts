@@ -54,6 +54,14 @@ test('the bank is searched as you type, and scrolls on past its first page', asy
   const search = page.getByRole('searchbox');
   const cards = page.getByRole('button', { name: /\d min/ });
 
+  // The spinner below the first page must not keep the browser busy from behind another tab.
+  const animations = () => page.evaluate(() => document.getAnimations().length);
+  await expect(planCard(page, 'Ride 39')).toBeVisible();
+  await expect.poll(animations).toBe(1);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await expect.poll(animations).toBe(0);
+  await page.getByRole('tab', { name: 'Session bank' }).click();
+
   await search.pressSequentially('över');
   await expect(cards).toHaveText([/Överkropp/]);
   await search.fill('%');

@@ -75,6 +75,7 @@ test('Acceptance 2: a plan of 10, 20 and 15 minutes is listed as 45 min', async 
     if (index > 0) await button(page, 'Add block').click();
     await field(page, `Title of block ${index + 1}`).fill(`Part ${index + 1}`);
     await field(page, `Minutes of block ${index + 1}`).fill(minutes);
+    await page.keyboard.press('Enter');
   }
   await expect(page.getByRole('status', { name: 'Total: 45 min' })).toBeVisible();
   await savePlan(page);
