@@ -6,7 +6,7 @@ import type { Queries } from '../../platform/database/queries';
 import { prepared } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { confirmPassword, hashNewPassword, replacePassword } from '../auth/passwords';
-import { findUser, publishPerson, publishUser } from '../directory/users';
+import { findUser, publishPerson, publishUser, userColumns } from '../directory/users';
 
 export async function ownProfile(db: Queries, caller: Caller): Promise<User> {
   const user = await findUser(db, caller.id);
@@ -19,12 +19,12 @@ export async function changeProfile(
   caller: Caller,
   { name, language, phone, sharesPhone }: Profile,
 ): Promise<User> {
-  tx.defer(prepared`
-    update users set name = coalesce(${name}, name), language = coalesce(${language}, language),
+  const user = await tx.optional<User>(prepared`
+    update users u set name = coalesce(${name}, name), language = coalesce(${language}, language),
       phone = case when ${phone === undefined} then phone else nullif(${phone}, '') end,
       shares_phone = coalesce(${sharesPhone}, shares_phone)
-    where id = ${caller.id}`);
-  const user = await ownProfile(tx, caller);
+    where id = ${caller.id} returning ${userColumns}`);
+  if (!user) throw new Problem('signed_out');
   publishUser(tx, user);
   if (name) publishPerson(tx, user);
   return user;

@@ -2,7 +2,7 @@ import type { SignedIn } from '@inhopp/contract/auth';
 import type { User } from '@inhopp/contract/directory';
 import type { Database, Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { rateLimit } from '../../platform/rateLimit';
 import { digest, newToken } from '../../platform/secrets';
@@ -21,14 +21,14 @@ const limitMailedCodes = rateLimit('sign-in-code', 5, 60 * 60);
 
 export async function openChallenge(tx: Transaction, userId: string): Promise<string> {
   const challenge = newToken();
-  await tx.run(sql`
+  await tx.run(prepared`
     insert into sign_in_challenges (token_hash, user_id, expires_at)
     values (${digest(challenge)}, ${userId}, ${codeExpiry})`);
   return challenge;
 }
 
 async function challengedUser(db: Queries, challenge: string): Promise<ChallengedUser> {
-  const user = await db.optional<ChallengedUser>(sql`
+  const user = await db.optional<ChallengedUser>(prepared`
     select ${userColumns}, c.mailed_code_hash
     from sign_in_challenges c join users u on u.id = c.user_id
     where c.token_hash = ${digest(challenge)} and c.expires_at > now()`);
@@ -46,12 +46,12 @@ export async function answerChallenge(
   return withAttemptLimit(db, email, 'wrong_code', () =>
     db.transaction(async (tx) => {
       // Read again under the lock: another answer or a new password may have ended the challenge.
-      await tx.run(sql`select from users where id = ${id} for no key update`);
+      await tx.run(prepared`select from users where id = ${id} for no key update`);
       const { mailedCodeHash } = await challengedUser(tx, challenge);
       const isRight =
         mailedCodeHash === codeHash(challenge, code) || (await consumeTwoStepCode(tx, id, code));
       if (!isRight) return null;
-      tx.defer(sql`delete from sign_in_challenges where token_hash = ${digest(challenge)}`);
+      tx.defer(prepared`delete from sign_in_challenges where token_hash = ${digest(challenge)}`);
       return startSignIn(tx, id);
     }),
   );

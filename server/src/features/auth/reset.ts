@@ -3,7 +3,7 @@ import type { AnswerOf } from '@inhopp/contract/calls';
 import type { User } from '@inhopp/contract/directory';
 import type { ProblemCode } from '@inhopp/contract/problems';
 import type { Database, Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { rateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
@@ -26,7 +26,7 @@ export async function mailResetCode(services: Services, email: string): Promise<
   requireMail(services);
   await limitResetCodes(services.db, email);
   const code = readableCode(1, 10).toUpperCase();
-  const user = await services.db.optional<User>(sql`
+  const user = await services.db.optional<User>(prepared`
     with owner as (
       select ${userColumns} from users u where u.email = ${email} and u.active for key share
     ), reset as (

@@ -1,6 +1,6 @@
 import type { Transaction } from '../../platform/database/database';
 import type { Queries } from '../../platform/database/queries';
-import { sql, type Sql } from '../../platform/database/sql';
+import { prepared, sql, type Sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { digest, newToken } from '../../platform/secrets';
 
@@ -22,7 +22,7 @@ const stillWorks = (code: string): Sql => sql`
   and not (first_chain_only and exists (select from chains))`;
 
 export async function checkSetupCode(db: Queries, code: string): Promise<void> {
-  const works = await db.run(sql`select from setup_codes where ${stillWorks(code)}`);
+  const works = await db.run(prepared`select from setup_codes where ${stillWorks(code)}`);
   if (!works) throw new Problem('setup_code_invalid');
 }
 

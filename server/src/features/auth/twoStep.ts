@@ -2,7 +2,7 @@ import type { TwoStepSetup } from '@inhopp/contract/account';
 import type { User } from '@inhopp/contract/directory';
 import type { Caller } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
-import { sql } from '../../platform/database/sql';
+import { prepared, sql } from '../../platform/database/sql';
 import { Problem } from '../../platform/problem';
 import { publishUser, userColumns } from '../directory/users';
 import { newAuthenticator, stepOfCode } from './authenticator';
@@ -29,8 +29,8 @@ export async function startTwoStep(
 export async function replaceRecoveryCodes(tx: Transaction, user: User): Promise<string[]> {
   if (!user.twoStep) throw new Problem('two_step_not_on');
   const codes = Array.from({ length: recoveryCodeCount }, () => readableCode(2, 5));
-  tx.defer(sql`delete from recovery_codes where user_id = ${user.id}`);
-  tx.defer(sql`
+  tx.defer(prepared`delete from recovery_codes where user_id = ${user.id}`);
+  tx.defer(prepared`
     insert into recovery_codes (user_id, code_hash)
     select ${user.id}, unnest(${codes.map((code) => codeHash(user.id, code))}::text[])`);
   return codes;
@@ -42,16 +42,16 @@ export async function confirmTwoStep(
   caller: Caller,
   code: string,
 ): Promise<string[]> {
-  const [isOn] = await tx.column<boolean>(sql`
+  const [isOn] = await tx.column<boolean>(prepared`
     select totp_secret is not null from users where id = ${caller.id} for no key update`);
   if (isOn) throw new Problem('two_step_already_on');
-  const [secret] = await tx.column<string>(sql`
+  const [secret] = await tx.column<string>(prepared`
     delete from two_step_setups where sign_in_id = ${caller.signInId} and expires_at > now()
     returning secret`);
   if (!secret) throw new Problem('two_step_setup_expired');
   const step = stepOfCode(secret, code);
   if (step === null) throw new Problem('wrong_confirming_code');
-  const user = await tx.one<User>(sql`
+  const user = await tx.one<User>(prepared`
     update users u set totp_secret = ${secret}, totp_step = ${step}
     where u.id = ${caller.id} returning ${userColumns}`);
   publishUser(tx, user);
@@ -59,7 +59,7 @@ export async function confirmTwoStep(
 }
 
 export async function turnOffTwoStep(tx: Transaction, userId: string): Promise<User> {
-  const user = await tx.one<User>(sql`
+  const user = await tx.one<User>(prepared`
     update users u set totp_secret = null, totp_step = null
     where u.id = ${userId} returning ${userColumns}`);
   await tx.run(sql`
@@ -75,11 +75,11 @@ async function consumeAuthenticatorCode(
   code: string,
 ): Promise<boolean> {
   const [secret] = await tx.column<string | null>(
-    sql`select totp_secret from users where id = ${userId}`,
+    prepared`select totp_secret from users where id = ${userId}`,
   );
   const step = secret ? stepOfCode(secret, code) : null;
   if (step === null) return false;
-  const spent = await tx.run(sql`
+  const spent = await tx.run(prepared`
     update users set totp_step = ${step} where id = ${userId} and totp_step < ${step}`);
   return spent > 0;
 }
@@ -90,7 +90,7 @@ export async function consumeTwoStepCode(
   userId: string,
   code: string,
 ): Promise<boolean> {
-  const spent = await tx.run(sql`
+  const spent = await tx.run(prepared`
     delete from recovery_codes where user_id = ${userId} and code_hash = ${codeHash(userId, code)}`);
   return spent > 0 || consumeAuthenticatorCode(tx, userId, code);
 }

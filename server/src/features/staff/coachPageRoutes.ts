@@ -1,5 +1,4 @@
 import { requireGym, type Member } from '../../platform/callers';
-import { atOnce } from '../../platform/database/atOnce';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
 import { route, writeRoute, type Route } from '../../platform/http/route';
@@ -59,14 +58,12 @@ export const coachPageRoutes: Route[] = [
   }),
 
   route('POST /admin/coaches/:id/workload', async ({ db, caller, params, body: { gymIds } }) => {
-    const { id } = params;
+    const { id } = await findCoach(db, caller, params.id);
     for (const gymId of gymIds) requireGym(caller, gymId);
-    const [series, futureSessions] = await atOnce(
-      seriesLedBy(db, { id, gymIds }),
-      countFutureSessions(db, id, gymIds),
-      findCoach(db, caller, id),
-    );
-    return { futureSessions, series };
+    return {
+      futureSessions: await countFutureSessions(db, id, gymIds),
+      series: await seriesLedBy(db, { id, gymIds }),
+    };
   }),
 
   route('GET /sessions/:id/successors', ({ db, caller, params }) =>
