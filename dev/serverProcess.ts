@@ -14,10 +14,7 @@ export interface ServerProcess {
 }
 
 /** Node's arguments for the `inhopp` command. */
-export const INHOPP = {
-  built: [join(packageRoot, 'dist/server/cli.js')],
-  source: ['--import', 'tsx', join(packageRoot, 'server/src/cli.ts')],
-};
+export const INHOPP = [join(packageRoot, 'dist/server/cli.js')];
 
 /** Settings for a server that only this machine reaches, on a free port. */
 function localEnvironment(settings: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
@@ -28,7 +25,7 @@ function localEnvironment(settings: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
 /** Runs the server as an operator would, and resolves once it says where it listens. */
 export async function startServerProcess(
   settings: NodeJS.ProcessEnv,
-  inhopp = INHOPP.built,
+  inhopp = INHOPP,
   /** A command that sets something up and then becomes the server. */
   wrapper: string[] = [],
 ): Promise<ServerProcess> {
@@ -68,7 +65,7 @@ export async function startServerProcess(
 export function runInhopp(
   args: string[],
   settings: NodeJS.ProcessEnv,
-  inhopp = INHOPP.built,
+  inhopp = INHOPP,
 ): Promise<{ ok: boolean; stdout: string; stderr: string }> {
   const env = localEnvironment(settings);
   return new Promise((resolve) => {

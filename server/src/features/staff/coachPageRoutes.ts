@@ -1,3 +1,4 @@
+import { allNamed } from '../../platform/database/atOnce';
 import { requireGym, type Member } from '../../platform/callers';
 import type { Transaction } from '../../platform/database/database';
 import { sql } from '../../platform/database/sql';
@@ -60,10 +61,10 @@ export const coachPageRoutes: Route[] = [
   route('POST /admin/coaches/:id/workload', async ({ db, caller, params, body: { gymIds } }) => {
     const { id } = await findCoach(db, caller, params.id);
     for (const gymId of gymIds) requireGym(caller, gymId);
-    return {
-      futureSessions: await countFutureSessions(db, id, gymIds),
-      series: await seriesLedBy(db, { id, gymIds }),
-    };
+    return allNamed({
+      futureSessions: countFutureSessions(db, id, gymIds),
+      series: seriesLedBy(db, { id, gymIds }),
+    });
   }),
 
   route('GET /sessions/:id/successors', ({ db, caller, params }) =>
