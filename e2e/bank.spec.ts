@@ -55,10 +55,7 @@ test('the bank is searched as you type, and scrolls on past its first page', asy
   const cards = page.getByRole('button', { name: /\d min/ });
 
   // The spinner below the first page must not keep the browser busy from behind another tab.
-  const animations = () =>
-    page.evaluate(
-      () => document.getAnimations().filter(({ playState }) => playState === 'running').length,
-    );
+  const animations = () => page.evaluate(() => document.getAnimations().length);
   await expect(planCard(page, 'Ride 39')).toBeVisible();
   await expect.poll(animations).toBe(1);
   await page.getByRole('tab', { name: 'More' }).click();

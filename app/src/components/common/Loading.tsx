@@ -8,13 +8,9 @@ import { Card } from './Card';
 import { IconCircle } from './IconCircle';
 import { Row, Stack } from './Stack';
 
-/** One at the end of a list can stay for good, so it rests while its screen is covered. */
-function Spinner(): ReactElement {
-  const seen = useScreenFocused();
-  // A browser does not restyle a covered screen, so only a new element would stop.
-  return (
-    <ActivityIndicator key={String(seen)} aria-hidden animating={seen} color={hues.blue.fill} />
-  );
+/** One at the end of a list can stay for good, and would keep a browser busy even while covered. */
+function Spinner(): ReactElement | false {
+  return useScreenFocused() && <ActivityIndicator aria-hidden color={hues.blue.fill} />;
 }
 
 function Skeleton({ cards }: { cards: number }): ReactElement {
