@@ -340,4 +340,18 @@ test('a draft survives the app being closed, until it is discarded', async ({ gy
   expect(await plansOf(coach), 'unchanged, so not saved again').toMatchObject([
     { updatedAt: plan.updatedAt },
   ]);
+
+  // A busy browser runs its Back before the timer that tells the form of new text.
+  await planCard(page, plan.title).click();
+  await field(page, 'Title').selectText();
+  await page.evaluate(`{
+    const timer = setTimeout;
+    window.setTimeout = () => {};
+    document.execCommand('insertText', false, 'Last words');
+    window.setTimeout = timer;
+    history.back();
+  }`);
+  await expect(page.getByText('Unsaved draft')).toBeVisible();
+  await page.getByText('Unsaved draft').click();
+  await expect(field(page, 'Title')).toHaveValue('Last words');
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { useStableCallback } from '@/hooks/common/useStableCallback';
 
 interface LateReport<Typed> {
@@ -21,10 +21,14 @@ export function useLateReport<Typed>(report: (typed: Typed) => void): LateReport
     setTimeout(now);
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     // Captured, to come before the draft is stored for a page that is closing.
     window.addEventListener('visibilitychange', now, true);
-    return () => window.removeEventListener('visibilitychange', now, true);
+    return () => {
+      window.removeEventListener('visibilitychange', now, true);
+      // The browser's Back can overtake the timer, and takes the field away without a blur.
+      now();
+    };
   }, [now]);
 
   return { soon, now };
