@@ -50,6 +50,9 @@ test('wrong passwords are refused, and the fifth locks the account', async ({ gy
   const coach = await gym.addCoach();
   await signInAs(page, { email: 'anna', password: '' });
   await expect(page.getByRole('alert')).toHaveText([/email address/, 'Fill this in']);
+  // What is scrolled into view must not push the backdrop aside.
+  await page.getByRole('main').evaluate((backdrop) => backdrop.scrollTo(50, 50));
+  await expect(page.getByRole('heading', { name: 'Inhopp' })).toBeInViewport({ ratio: 1 });
 
   for (let failure = 1; failure <= 5; failure++) {
     await submitSignIn(page, { ...coach, password: 'not the password' });

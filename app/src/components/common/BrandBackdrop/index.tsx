@@ -35,8 +35,10 @@ export function BrandBackdrop({ title, corner, children }: Props): ReactElement 
   return (
     <LinearGradient {...gradients.brand} role="main" style={styles.page}>
       <StatusBar style="light" />
-      <View style={[styles.bubble, styles.upper]} />
-      <View style={[styles.bubble, styles.lower]} />
+      <View style={styles.bubbles}>
+        <View style={[styles.bubble, styles.upper]} />
+        <View style={[styles.bubble, styles.lower]} />
+      </View>
       <KeyboardSafe>
         <FormScroll contentContainerStyle={[insets, wide && styles.centred]}>
           <Stack gap="md" style={styles.column}>

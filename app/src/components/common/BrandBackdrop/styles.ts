@@ -2,7 +2,9 @@ import { StyleSheet } from 'react-native';
 import { colors, layout, radii, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
-  page: { flex: 1, overflow: 'hidden' },
+  page: { flex: 1 },
+  // If the page itself clipped them, a browser could scroll it aside, with no way back.
+  bubbles: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' },
   bubble: {
     position: 'absolute',
     height: '32%',
