@@ -6,13 +6,17 @@ import { t } from '@/i18n';
 import { confirm } from '@/store/feedback';
 
 /** The same question for a sheet that is closed with unsaved changes. */
-export const confirmDiscard = (): Promise<boolean> =>
+export const confirmDiscard = (wording?: {
+  title: string;
+  confirmLabel: string;
+}): Promise<boolean> =>
   confirm({
     title: t('frame.leave.title'),
     text: t('frame.leave.text'),
     confirmLabel: t('frame.leave.discard'),
     cancelLabel: t('frame.leave.stay'),
     danger: true,
+    ...wording,
   });
 
 /**

@@ -143,7 +143,10 @@ export function usePlanEditor({
     save: useAction(savePlan, { worksOffline: true }),
     remove: useAction(removePlan, { worksOffline: true }),
     async discard() {
-      if (!(await askToDropDraft())) return;
+      const title = t('plans.editor.discardQuestion');
+      if (!(await confirmDiscard({ title, confirmLabel: t('plans.editor.discardConfirm') })))
+        return;
+      dropDraft();
       discardRefusedChanges(planId);
       if (gone) leave();
     },

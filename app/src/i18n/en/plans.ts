@@ -55,6 +55,8 @@ export const plans = {
     deleted: 'Plan deleted',
     deletedOnDevice: 'Deleted on this device. It syncs as soon as it can.',
     discard: 'Discard changes',
+    discardQuestion: 'Discard changes?',
+    discardConfirm: 'Discard',
     notice: {
       draft: 'You are back where you left off.',
       conflict:

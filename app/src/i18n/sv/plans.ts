@@ -57,6 +57,8 @@ export const plans: typeof english = {
     deleted: 'Passupplägget är raderat',
     deletedOnDevice: 'Raderat på enheten. Det synkas så snart det går.',
     discard: 'Ångra ändringarna',
+    discardQuestion: 'Ångra ändringarna?',
+    discardConfirm: 'Ta bort ändringarna',
     notice: {
       draft: 'Du är tillbaka där du slutade.',
       conflict:
