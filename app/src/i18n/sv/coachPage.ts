@@ -42,7 +42,7 @@ export const coachPage: typeof english = {
     weeks_other: '{{count}} veckor',
     noSessions: '{{name}} har inga pass på dina gym de här dagarna.',
     effect: '{{name}} får besked och tillfrågas inte om att hoppa in. Ingen orsak sparas.',
-    otherGyms: 'Har hen fler gym får de besked och ordnar egna vikarier.',
+    otherGyms: 'Jobbar hen på fler gym får de också besked och ordnar egna vikarier.',
     save_zero: 'Spara frånvaro',
     save_one: 'Sök vikarie till {{count}} pass',
     save_other: 'Sök vikarie till {{count}} pass',
@@ -69,6 +69,6 @@ export const coachPage: typeof english = {
     some: '{{name}} får {{number}} av {{total}}. Resten erbjuds kollegorna.',
     handedOver_one: '{{count}} pass går till en efterträdare.',
     handedOver_other: '{{count}} pass går till efterträdare.',
-    offered: 'De kollegor som kan får en förfrågan.',
+    offered: 'Tillgängliga kollegor får en förfrågan.',
   },
 };

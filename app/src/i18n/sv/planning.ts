@@ -31,7 +31,7 @@ export const planning: typeof english = {
   noGymHint: 'Be en admin att lägga till dig.',
   tools: {
     title: 'Planeringsverktyg',
-    CopyWeek: 'Nästa termin från en vecka i den här',
+    CopyWeek: 'Använd den som mall för nästa termin',
     ExportTimetable: 'Valfri period, att ändra och importera igen',
     UndoTimetable: 'Se först vad som har hänt sedan dess',
     ImportTimetable: 'En hel termin från ett kalkylark',

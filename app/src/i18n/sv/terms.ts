@@ -77,7 +77,7 @@ export const terms: typeof english = {
       done: 'Kopieringen är ångrad',
     },
     none: 'Inget att ångra',
-    noneHint: 'En import eller kopierad vecka visas här tills dess sista dag har passerat.',
+    noneHint: 'En import eller kopierad vecka visas här tills perioden är slut.',
     what: 'Om du ångrar',
     told: 'Varje berörd instruktör får ett besked.',
     deletes_one: '{{count}} pass raderas',
