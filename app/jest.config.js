@@ -1,16 +1,15 @@
 // Far from the gyms, so that any use of the device's own zone shows.
 process.env.TZ = 'America/New_York';
 
-const untranspiled = [
-  'react-native',
-  '@react-native',
-  'expo',
-  '@expo',
+/** These need none of Babel's plugins, and esbuild is many times as fast. */
+const plainModules = [
   '@react-navigation',
   'standard-navigation',
   '@10play',
+  'react-native-(calendars|reanimated|svg|worklets)',
   'htmlparser2|dom(elementtype|handler|utils|-serializer)|entities',
 ];
+const untranspiled = ['react-native', '@react-native', 'expo', '@expo', ...plainModules];
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
@@ -21,6 +20,10 @@ const project = (platform) => ({
     '^@/(.*)$': '<rootDir>/src/$1',
     // The entry that Metro takes for a phone. In the package's CommonJS build, Babel finds no worklets.
     '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+  },
+  transform: {
+    [`/node_modules/(${plainModules.join('|')})/.+\\.[jt]sx?$`]:
+      '<rootDir>/test/esbuildTransform.js',
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${untranspiled.join('|')}))`,

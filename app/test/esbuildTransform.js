@@ -1,0 +1,8 @@
+const { transformSync } = require('esbuild');
+
+exports.process = (source, path) =>
+  transformSync(source, {
+    loader: /\.(tsx?)$/.exec(path)?.[1] ?? 'jsx',
+    format: 'cjs',
+    jsx: 'automatic',
+  });
