@@ -4,6 +4,7 @@ import { routesWithoutScene, scenes } from './screens/scenes';
 import { openStage } from './screens/stage';
 import { states } from './screens/states';
 import { expect, expectAccessible, test } from './support';
+import { findViolations } from './support/pageChecks';
 
 test('every route has a scene', () => {
   expect(routesWithoutScene).toEqual([]);
@@ -17,6 +18,19 @@ test('what sticks out or breaks is found, and what scrolls is not', async ({ pag
 
   expect(await findOverflow(page)).toEqual(['"Wide" overflows by 30 px']);
   expect(await findBrokenWords(page)).toEqual(['"planering" is broken in two']);
+});
+
+test('axe finds a fault in what is shown, and a covered screen that the keyboard reaches', async ({
+  page,
+}) => {
+  await page.setContent(`<html lang="en"><title>Faults</title>
+    <main><p style="color: #eee">Too faint</p></main>
+    <div aria-hidden="true"><main><button>Take</button></main></div>`);
+
+  expect(await findViolations(page)).toEqual([
+    expect.stringMatching(/^aria-hidden-focus/),
+    expect.stringMatching(/^color-contrast/),
+  ]);
 });
 
 test('every scene passes axe, fits a phone and logs no error', async ({ browser, server }) => {

@@ -91,7 +91,8 @@ export async function openStage(
     settle,
 
     async play({ screen, viewer, path, steps }: Scene) {
-      await page.goto('about:blank');
+      // A page of the same origin, so that the browser keeps its process and compiled code.
+      await page.goto(`${url}/about`);
       calls.clear();
       await context.setOffline(false);
       await context.addCookies([{ url, name: 'token', value: cast.viewers[viewer]?.token ?? '' }]);

@@ -1,5 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import { expect, type BrowserContext, type ConsoleMessage, type Page } from '@playwright/test';
+import type Axe from 'axe-core';
+
+declare const axe: typeof Axe;
+const axeSource = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 
 /** Chromium itself logs each refused or unanswered call, which tests cause on purpose. */
 function isNetworkNotice(message: ConsoleMessage) {
@@ -20,11 +24,18 @@ export function collectErrors(context: BrowserContext, errors: string[]) {
 
 /** Checks what the page shows against WCAG 2.2 AA. */
 export async function findViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axeSource);
+  const violations = await page.evaluate(async () => {
+    // A covered screen is checked where it is shown.
+    const results = await axe.run(
+      { exclude: '[aria-hidden=true] main' },
+      {
+        resultTypes: ['violations'],
+        runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+      },
+    );
+    return results.violations;
+  });
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 300)}\n${failureSummary}`),
   );
