@@ -20,7 +20,8 @@ export async function bundleServer(folder: string): Promise<void> {
     platform: 'node',
     target: 'node20',
     format: 'esm',
-    external: Object.keys(manifest.dependencies),
+    // Every process would otherwise load es-toolkit's hundreds of files.
+    external: Object.keys(manifest.dependencies).filter((name) => name !== 'es-toolkit'),
     logLevel: 'silent',
   });
 }

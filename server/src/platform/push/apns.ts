@@ -1,9 +1,10 @@
 import assert from 'node:assert';
 import { createPrivateKey } from 'node:crypto';
+import { createRequire } from 'node:module';
 import net from 'node:net';
 import tls from 'node:tls';
 import type { Device, DevicePush } from '@inhopp/contract/notifications';
-import { Notification, Provider } from '@parse/node-apn';
+import type * as Apn from '@parse/node-apn';
 import { readKeyFile, refuseOrRetry, ttlSeconds, type Outcome, type PushSender } from './sender';
 
 export const apnsSettings = [
@@ -30,6 +31,10 @@ export function createApnsSender(
   const { APNS_URL, APNS_KEY_FILE, APNS_KEY_ID, APNS_TEAM_ID, APNS_TOPIC } = settings;
   const key = readKeyFile('APNS_KEY_FILE', APNS_KEY_FILE, checkKey, 'a .p8 key from Apple');
   const url = new URL(APNS_URL);
+  // It is slow to load, and most servers have no key.
+  const { Notification, Provider } = createRequire(import.meta.url)(
+    '@parse/node-apn',
+  ) as typeof Apn;
   // The library cannot cancel a request, and keeps a connection that has gone silent.
   let socket: net.Socket | undefined;
   const disconnect = (): void => void socket?.destroy();
