@@ -18,7 +18,8 @@ const named = (suffix: string): string => `{server,contract}/**/*.${suffix}.ts`;
 
 export default defineConfig({
   test: {
-    globalSetup: ['dev/vitestCertificate.ts', 'dev/vitestScratch.ts'],
+    globalSetup: ['dev/vitestCertificate.ts', 'dev/vitestScratch.ts', 'dev/vitestBundle.ts'],
+    setupFiles: ['server/test/bundledScripts.ts'],
     // A worker loads the server's modules once, and not for each file.
     isolate: false,
     sequence: { sequencer: SlowestFirst },
@@ -35,7 +36,7 @@ export default defineConfig({
           name: 'embedded',
           include: [named('test')],
           exclude: [...defaultExclude, named('{unit,postgres}.test')],
-          globalSetup: ['dev/vitestServer.ts'],
+          globalSetup: ['dev/vitestMigrated.ts'],
         },
       },
       {
@@ -44,7 +45,7 @@ export default defineConfig({
           name: 'postgres',
           include: [named('test')],
           exclude: [...defaultExclude, named('{unit,embedded}.test')],
-          globalSetup: ['dev/vitestPostgres.ts', 'dev/vitestServer.ts'],
+          globalSetup: ['dev/vitestPostgres.ts', 'dev/vitestMigrated.ts'],
         },
       },
     ],

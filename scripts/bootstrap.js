@@ -28,7 +28,7 @@ if (!agreesWithLockfile()) {
   console.log('Installing packages, which takes a few minutes…');
   // A global install from git passes its own --global and --prefix down to this one.
   const { status } = spawnSync(
-    'npm ci --global=false --prefix=. --include=dev --ignore-scripts --no-audit --no-fund --loglevel=error',
+    'npm ci --global=false --prefix=. --include=dev --ignore-scripts --prefer-offline --no-audit --no-fund --loglevel=error',
     { cwd: root, shell: true, stdio: 'inherit' },
   );
   if (status !== 0) process.exit(1);

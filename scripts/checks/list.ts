@@ -52,7 +52,7 @@ function serverSuite(name: string, project: string, quick: boolean): Check {
   const report = `${project}.json`;
   const reporters = `--reporter=default --reporter=json --outputFile=${REPORTS}/${report}`;
   // Two suites share the cores, but many tests wait for a timer or another process.
-  const workers = '--maxWorkers 75%';
+  const workers = `--maxWorkers ${project === 'embedded' ? 100 : 75}%`;
   return {
     name,
     command: `vitest run --project ${project} ${workers} ${reporters}`,

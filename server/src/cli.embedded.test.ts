@@ -9,7 +9,7 @@ import { freshDatabase } from '../test/server';
 import { setupForm } from '../test/setupForm';
 
 let database;
-beforeAll(async () => void (database = await freshDatabase()));
+beforeAll(async () => void (database = await freshDatabase({ migrated: true })));
 afterAll(() => rm(database.DATA_DIR, { recursive: true, force: true }));
 
 const inhopp = (args, settings = {}) =>

@@ -9,7 +9,7 @@ import { dumpDatabase } from './dump';
 import { loadDatabase } from './load';
 
 it('keeps a table that no migration has yet, whatever its columns', async () => {
-  const env = await freshDatabase();
+  const env = await freshDatabase({ migrated: true });
   onTestFinished(() => rm(env.DATA_DIR, { recursive: true }));
   const file = join(env.DATA_DIR, 'odd.backup');
 
