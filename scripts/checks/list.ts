@@ -26,7 +26,7 @@ const roomForGarbage = { NODE_OPTIONS: '--max-semi-space-size=64' };
 
 /** The longest first. */
 const singleCoreChecks: Check[] = [
-  // Each further Jest worker would compile React Native once more.
+  // Each further worker, of Jest or of Metro, would load and warm up Babel once more.
   ...platforms.map((platform) => ({
     name: `App on the ${platform} preset`,
     command: `jest --runInBand --json --outputFile=../${REPORTS}/${platform}.json --selectProjects ${platform}`,
@@ -34,14 +34,14 @@ const singleCoreChecks: Check[] = [
     report: `${platform}.json`,
     quick: false,
   })),
-  { name: 'Lint', command: 'npm run -s lint', quick: true },
-  { name: 'Types', command: 'npm run -s types', quick: true },
-  ...platforms.map((platform) => ({
-    name: `Bundle for ${platform}`,
-    command: `expo export --platform ${platform} ${bytecode} --output-dir ../.cache/${platform}`,
+  {
+    name: 'Bundles for iOS and Android',
+    command: `expo export --platform ios --platform android --max-workers 1 ${bytecode} --output-dir ../.cache/phones`,
     cwd: 'app',
     quick: false,
-  })),
+  },
+  { name: 'Lint', command: 'npm run -s lint', quick: true },
+  { name: 'Types', command: 'npm run -s types', quick: true },
   { name: 'Build', command: 'tsx scripts/build.ts --quick', quick: false },
   serverSuite('Unit tests', 'unit', true),
   { name: 'Import rules', command: 'npm run -s imports', quick: true },

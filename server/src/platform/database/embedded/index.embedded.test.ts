@@ -19,7 +19,7 @@ afterAll(() => fs.rmSync(root, { recursive: true, force: true }));
 function enginesOf(parent?: number) {
   return execFileSync('ps', ['-A', '-ww', '-o', 'pid=,ppid=,args='], { encoding: 'utf8' })
     .split('\n')
-    .filter((line) => line.includes('engine.ts') && line.includes(root))
+    .filter((line) => /engine\.[jt]s/.test(line) && line.includes(root))
     .map((line) => line.trim().split(/\s+/, 2).map(Number))
     .filter(([, ppid]) => parent === undefined || ppid === parent)
     .map(([pid]) => pid);
