@@ -13,10 +13,15 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: { blockList: allOtherFiles } },
 });
 
-// date-fns-tz imports all of date-fns for this one function.
-config.resolver.resolveRequest = (context, name, platform) => {
-  const narrowed = name === 'date-fns' && context.originModulePath.includes('date-fns-tz');
-  return context.resolveRequest(context, narrowed ? 'date-fns/getDefaultOptions' : name, platform);
-};
+function moduleFor(name, importer, platform) {
+  // date-fns-tz imports all of date-fns for this one function.
+  if (name === 'date-fns' && importer.includes('date-fns-tz')) return 'date-fns/getDefaultOptions';
+  if (name === 'react-native-screens' && importer.includes('bottom-tabs') && platform === 'web')
+    return require.resolve('./src/navigation/tabFrames.web.tsx');
+  return name;
+}
+
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, moduleFor(name, context.originModulePath, platform), platform);
 
 module.exports = config;
