@@ -1,6 +1,6 @@
 import type { Plan } from '@inhopp/contract/plans';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -30,6 +30,8 @@ function SharedPlan({ plan }: { plan: Plan }): ReactElement {
   const updatedText = useUpdatedText();
   const concept = names.concept(plan.conceptId);
   const creator = names.personName(plan.ownerId);
+  // They can be many, so the screen opens without waiting for them.
+  const withBlocks = useDeferredValue(true, false);
 
   return (
     <>
@@ -58,7 +60,7 @@ function SharedPlan({ plan }: { plan: Plan }): ReactElement {
           />
         }
       />
-      <PlanBlocks blocks={plan.blocks} />
+      {withBlocks && <PlanBlocks blocks={plan.blocks} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { runsGym } from '@inhopp/contract/rights';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconButton } from '@/components/common';
 import { Loaded, Page } from '@/components/features/frame';
@@ -25,6 +25,8 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
   const query = useSession(route.params.id);
   const actions = useMainActions(query.data);
   const [showsHistory, setShowsHistory] = useState(false);
+  // A plan can be long, so the screen opens without waiting for it.
+  const withPlan = useDeferredValue(true, false);
   const me = useMe();
   const openToMe = query.data && canTake(query.data, me, now) && query.data;
 
@@ -63,7 +65,7 @@ export function SessionScreen({ route }: RouteProps<'Session'>): ReactElement {
                 </Card>
               )}
             <ConceptNotice session={session} />
-            <SessionPlan session={session} plan={query.plan} />
+            {withPlan && <SessionPlan session={session} plan={query.plan} />}
             {showsHistory && (
               <HistorySheet session={session} onClose={() => setShowsHistory(false)} />
             )}
