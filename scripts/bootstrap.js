@@ -27,8 +27,9 @@ if (major < 20 || (major === 20 && minor < 19)) {
 if (!agreesWithLockfile()) {
   console.log('Installing packages, which takes a few minutes…');
   // A global install from git passes its own --global and --prefix down to this one.
+  // With --prefer-offline, a cached list of versions would hide those that an upgrade needs.
   const { status } = spawnSync(
-    'npm ci --global=false --prefix=. --include=dev --ignore-scripts --prefer-offline --no-audit --no-fund --loglevel=error',
+    'npm ci --global=false --prefix=. --include=dev --ignore-scripts --no-audit --no-fund --loglevel=error',
     { cwd: root, shell: true, stdio: 'inherit' },
   );
   if (status !== 0) process.exit(1);
