@@ -42,6 +42,8 @@ test('every scene passes axe, fits a phone and logs no error', async ({ browser,
     state: states.full,
     language: 'sv',
   });
+  // As a scene in the offline states leaves it for the next.
+  await stage.page.context().setOffline(true);
 
   for (const scene of scenes) {
     await test.step(scene.name, async () => {

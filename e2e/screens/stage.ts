@@ -91,10 +91,10 @@ export async function openStage(
     settle,
 
     async play({ screen, viewer, path, steps }: Scene) {
+      await context.setOffline(false);
       // A page of the same origin, so that the browser keeps its process and compiled code.
       await page.goto(`${url}/about`);
       calls.clear();
-      await context.setOffline(false);
       await context.addCookies([{ url, name: 'token', value: cast.viewers[viewer]?.token ?? '' }]);
       await page.goto(`${url}/app/${path.replace(/:(\w+)/, (_, name) => cast.ids[name])}`);
       await page.getByRole('heading').first().waitFor();

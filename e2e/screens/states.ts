@@ -41,7 +41,12 @@ export const states: Record<string, State> = {
   full: { chain: 'demo', shows: everything },
   empty: { chain: 'empty', shows: eachScreenOnce },
   failed,
-  offline: { chain: 'demo', shows: eachScreenOnce, interrupt: goOffline },
+  offline: {
+    chain: 'demo',
+    // A class is led undisturbed, with no Offline bar.
+    shows: (scene) => eachScreenOnce(scene) && !['Lead', 'Rehearse'].includes(scene.screen),
+    interrupt: goOffline,
+  },
   uncached: { ...failed, interrupt: goOffline },
   // Last, since the demo's names stay long.
   long: { chain: 'long', shows: ({ viewer }) => viewer !== 'nobody' },
