@@ -10,7 +10,7 @@ import { useOpenPlanning } from '@/hooks/navigation/useOpenPlanning';
 import { toast } from '@/store/feedback';
 import { addSessions, editSessions, type Proposal } from '@/store/planning';
 import { changedFields } from '@/utils/changedFields';
-import type { SessionDraft } from '@/utils/sessionDraft';
+import { type SessionDraft, weeklyCount } from '@/utils/sessionDraft';
 import { isCancelled } from '@/utils/sessionRules';
 import { type AvailabilityQuery, useAvailability } from './useAvailability';
 
@@ -25,6 +25,8 @@ export interface SessionForm extends Form<SessionDraft> {
   scope: Scope;
   setScope: (scope: Scope) => void;
   availability: AvailabilityQuery;
+  /** The weeks from the date to the last day, without those on which the gym is closed. */
+  weeksHeld: number;
   /** Saves after a clash, with no coach on the dates that clash. */
   saveAroundClashes: Action<SessionDraft>;
 }
@@ -91,6 +93,7 @@ export function useSessionForm(initial: SessionDraft, id?: string): SessionForm 
   }
   const availability = useAvailability(proposal());
   const regular = extending && !coachChosen && availability.data?.regular;
+  const skipped = availability.current?.skippedDates.length ?? 0;
 
   const errors = { ...form.errors };
   for (const name of ['date', 'startTime', 'endTime', 'repeatUntil'] as const) {
@@ -116,6 +119,7 @@ export function useSessionForm(initial: SessionDraft, id?: string): SessionForm 
       form.set({});
     },
     availability,
+    weeksHeld: Math.max(1, weeklyCount(form.values) - skipped),
     saveAroundClashes,
   };
 }

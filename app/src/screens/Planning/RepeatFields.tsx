@@ -20,10 +20,9 @@ export function RepeatFields({ form, extending }: Props): ReactElement {
   const words = useDateWords();
   const termEnd = usePlanningDefaults((defaults) => defaults.termEnd);
   const { date, repeatUntil } = values;
-  const count = weeklyCount(values);
   const summary =
-    repeatUntil && count > 1
-      ? t('sessionForm.repeats', { day: words.dayAndMonth(repeatUntil), count })
+    repeatUntil && weeklyCount(values) > 1
+      ? t('sessionForm.repeats', { day: words.dayAndMonth(repeatUntil), count: form.weeksHeld })
       : undefined;
 
   return (

@@ -12,7 +12,7 @@ import { ScopeChoice } from '@/components/features/planning/ScopeChoice';
 import { useNarrowLayout, useWideLayout } from '@/hooks/layout/useWideLayout';
 import { useSessionForm } from '@/hooks/planning/useSessionForm';
 import { isRefusal } from '@/store/failures';
-import { type SessionDraft, weeklyCount } from '@/utils/sessionDraft';
+import type { SessionDraft } from '@/utils/sessionDraft';
 import { RegularNotice } from './RegularNotice';
 import { RepeatFields } from './RepeatFields';
 import { SlotFields } from './SlotFields';
@@ -29,7 +29,6 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
   const narrow = useNarrowLayout();
   const form = useSessionForm(initial, session?.id);
   const { values, coachId, scope, availability, saveAroundClashes } = form;
-  const skipped = availability.current?.skippedDates.length ?? 0;
 
   const footer = (
     <>
@@ -54,7 +53,7 @@ export function SessionEditor({ initial, session }: Props): ReactElement {
         label={
           session
             ? t('sessionForm.save', { count: availability.current?.count ?? 1 })
-            : t('sessionForm.add', { count: Math.max(1, weeklyCount(values) - skipped) })
+            : t('sessionForm.add', { count: form.weeksHeld })
         }
       />
     </>

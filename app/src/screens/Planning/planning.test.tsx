@@ -210,6 +210,17 @@ describe('the form', () => {
     expect(screen.getByText('Hugo Ek · Studio 1')).toBeTruthy();
   });
 
+  test('the repeat switch and the button both leave out a closed day', async () => {
+    const checks = { ...anAvailability(), count: 19, skippedDates: ['2027-01-19'] };
+    server.on('POST /admin/availability', () => checks);
+    await openApp('SessionForm');
+
+    await tap(/Repeat weekly/, 'switch');
+
+    expect(screen.getByText(/^Until .* 19 sessions$/)).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Add 19 sessions' })).toBeTruthy();
+  });
+
   test('a save that may have reached the server is repeated under the same key', async () => {
     server.on('POST /sessions', () => refuse('server_error'));
     await openApp('SessionForm');
