@@ -215,6 +215,28 @@ test("an untouched editor takes in another device's edit, and builds on it", asy
   });
 });
 
+test("open notes stay open through another device's edits, and show its text", async () => {
+  const [warmUp, climbs] = plan.blocks;
+  const openBlocks = () =>
+    screen
+      .queryAllByRole('button', { expanded: true })
+      .map(({ props }) => props.accessibilityLabel);
+  const notes = () => screen.getByLabelText('Notes').props.injectedJavaScriptBeforeContentLoaded;
+  await openEditor();
+  await press('Notes and options for block 1');
+
+  await editElsewhere({ blocks: [climbs, warmUp] });
+  expect(openBlocks()).toEqual(['Notes and options for block 2']);
+
+  const rewritten = { ...warmUp, title: 'Roll out', notesHtml: '<p>No hands</p>' };
+  await editElsewhere({ blocks: [climbs, rewritten], updatedAt: '2027-01-11T09:00:00.000Z' });
+  expect(notes()).toContain('<p>No hands</p>');
+
+  const blocks = [{ ...climbs, title: 'Sprints' }, climbs];
+  await editElsewhere({ blocks, updatedAt: '2027-01-11T10:00:00.000Z' });
+  expect(openBlocks()).toEqual([]);
+});
+
 test('typed text stays, and keeps its base, so that the server sees the conflict', async () => {
   await openEditor();
   type('Format', 'Seated');

@@ -49,6 +49,14 @@ export const draftOf = ({ title, conceptId, format, shared, blocks }: PlanFields
   blocks: blocks.map((block) => ({ ...block, id: newId(), minutes: String(block.minutes) })),
 });
 
+/** A block in another version of its plan: the one with its title, or else a new one in its place. */
+export function counterpartOf(block: DraftBlock, own: Draft, other: Draft): DraftBlock | undefined {
+  const inPlace = other.blocks[own.blocks.indexOf(block)];
+  const namesake = [inPlace, ...other.blocks].find((each) => each?.title === block.title);
+  if (namesake) return namesake;
+  return own.blocks.some(({ title }) => title === inPlace?.title) ? undefined : inPlace;
+}
+
 const isWhole = (typed: string): boolean => /^\d*$/.test(typed.trim());
 
 const blockOf = ({ title, minutes, notesHtml }: DraftBlock): Block => ({

@@ -7,7 +7,14 @@ import { newId } from '@/services/ids';
 import { withoutId } from '@/utils/lists';
 import { stopAll } from '@/utils/signal';
 import { currentUser } from '../signIn';
-import { blankBlock, type Draft, type DraftBlock, type DraftDetails, sameDraft } from './draft';
+import {
+  blankBlock,
+  counterpartOf,
+  type Draft,
+  type DraftBlock,
+  type DraftDetails,
+  sameDraft,
+} from './draft';
 import { dropDraft, findDraft, keepDraft } from './keptDrafts';
 
 interface EditingState {
@@ -32,6 +39,15 @@ const withConceptOf = (newer: Draft, draft: Draft, baseConceptId?: string | null
   draft.conceptId === baseConceptId && newer.conceptId && newer.conceptId !== baseConceptId
     ? { ...draft, conceptId: newer.conceptId }
     : draft;
+
+/** Keeps the open block open. A notes editor reads its text once, so new notes need a new id. */
+function replacedBy(newer: Draft, { draft, openId }: EditingState): Partial<EditingState> {
+  const open = draft.blocks.find(({ id }) => id === openId);
+  const next = open && counterpartOf(open, draft, newer);
+  if (!next || next.notesHtml !== open.notesHtml) return { draft: newer, openId: next?.id };
+  const blocks = newer.blocks.map((block) => (block === next ? { ...next, id: open.id } : block));
+  return { draft: { ...newer, blocks } };
+}
 
 /** One visit to the plan editor. Each field follows its own part, so typing redraws only that. */
 export class Editing {
@@ -107,7 +123,7 @@ export class Editing {
     const draft = withConceptOf(saved, this.state.draft, this.state.saved.conceptId);
     if (sameDraft(saved, draft)) this.store.setState({ saved, draft, baseUpdatedAt: updatedAt });
     else if (hasUnsaved(this.state)) this.store.setState({ saved, draft });
-    else this.store.setState({ saved, draft: saved, baseUpdatedAt: updatedAt });
+    else this.store.setState({ saved, ...replacedBy(saved, this.state), baseUpdatedAt: updatedAt });
   }
 
   markSaveTried(): void {
