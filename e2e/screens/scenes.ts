@@ -6,7 +6,7 @@ import { inDays } from '../support/days';
 import { android, iPhone, offerInstall } from '../support/webPush';
 import type { Viewer } from './casts';
 import { reopenOn, select, shown, tap, type, upload, type Step } from './steps';
-import { texts } from './wording';
+import { texts, wording } from './wording';
 
 /** A `:name` in the path is an id from casts.ts. */
 type Row = [viewer: Viewer, path: string, ...steps: Step[]];
@@ -59,6 +59,10 @@ const wallChart = upload('timetable.file.choose', 'wall.csv', [
   'Pilates moves to 6:30pm in June',
 ]);
 const answers = [wallChart, next, tap('reading.option.inOrder'), tap(/^45 min/)];
+// The file's concepts are new only to the chain with long names.
+const pastNames: Step = async (page, language) =>
+  (await page.getByText(wording('timetable.names.title', language)).count()) > 0 &&
+  next(page, language);
 const term = [
   timetable,
   next,
@@ -292,8 +296,8 @@ const table: Partial<Record<ScreenName, Record<string, Row>>> = {
     difference: ['admin', 'import?gymId=:gym', editedDay, next],
     chart: ['admin', 'import', wallChart],
     questions: ['admin', 'import', ...answers],
-    reading: ['admin', 'import', ...answers, next],
-    unused: ['admin', 'import', ...answers, next, tap('reading.skipDoubtful')],
+    reading: ['admin', 'import', ...answers, next, pastNames],
+    unused: ['admin', 'import', ...answers, next, pastNames, tap('reading.skipDoubtful')],
   },
   CopyWeek: {
     fields: ['admin', 'copy-week'],
