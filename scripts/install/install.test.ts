@@ -59,7 +59,7 @@ async function swapASession(server) {
 it.each(Object.keys(sources))('installs from %s and does the core job', async (source) => {
   const folder = await mkdtemp(join(tmpdir(), 'inhopp-install-'));
   onTestFinished(() => rm(folder, { recursive: true, force: true }));
-  const flags = ['--global', '--install-links', '--prefer-offline', '--prefix', folder];
+  const flags = ['--global', '--install-links', '--prefix', folder];
   await npm(folder, 'install', ...flags, await sources[source](folder));
 
   const installed = join(folder, 'lib/node_modules/inhopp');
