@@ -40,14 +40,18 @@ async function serve(settings, release?) {
   return server;
 }
 
-// A migration that rewrites a session raises its revision, so that devices take the new record.
-const withoutRevisions = (answer) =>
-  JSON.parse(JSON.stringify(answer, (key, value) => (key === 'revision' ? undefined : value)));
+// A migration or a timer may save a session or a card again, which raises its version. The demo
+// backdates its requests, and their cards show that only then.
+function lasting(key, value) {
+  if (key === 'revision' || key === 'seq') return undefined;
+  return key === 'swap' && value ? { ...value, createdAt: undefined } : value;
+}
 
-/** What an admin of every gym can read, by call. */
-async function readEverything(api) {
+/** What an admin of every gym can read, by call. Timers may send more notifications after `until`. */
+async function readEverything(api, until) {
   const answers = {};
-  const read = async (path) => (answers[path] = withoutRevisions(await api(`GET ${path}`)));
+  const read = async (path) =>
+    (answers[path] = JSON.parse(JSON.stringify(await api(`GET ${path}`), lasting)));
   for (const path of [
     '/me',
     '/me/time-away',
@@ -58,6 +62,9 @@ async function readEverything(api) {
     '/notifications',
   ])
     await read(path);
+  answers['/notifications'] = answers['/notifications'].filter(
+    ({ createdAt }) => createdAt < until,
+  );
   for (const { id } of await api('GET /channels')) await read(`/channels/${id}/messages`);
   for (const gym of (await read('/directory')).gyms) {
     await read(`/events?gymId=${gym.id}`);
@@ -102,7 +109,8 @@ it.each(['the embedded database', 'PostgreSQL'])(
     await waitForInstall(page);
     await page.goto('bank?view=mine');
     await see(planCard(page, 'First ride')).toBeVisible();
-    const before = await readEverything(api);
+    const until = new Date().toISOString();
+    const before = await readEverything(api, until);
     expect(await runInhopp(['backup', backup], settings, lastRelease)).toMatchObject({ ok: true });
     await old.stop();
     await renamePlan(page, 'First ride', 'Edited offline');
@@ -114,7 +122,7 @@ it.each(['the embedded database', 'PostgreSQL'])(
     await page.context().close();
 
     await serve(settings);
-    expect(await readEverything(api)).toMatchObject(before);
+    expect(await readEverything(api, until)).toMatchObject(before);
     for (const [name, token] of Object.entries(tokens))
       expect((await callerFor(old.url, token)('GET /me')).name).toContain(name);
 
@@ -138,6 +146,6 @@ it.each(['the embedded database', 'PostgreSQL'])(
     expect(await runInhopp(['restore', backup], elsewhere)).toMatchObject({ ok: true });
     const { url } = await serve(elsewhere);
     const { token } = await callerFor(url)('POST /auth/login', maja);
-    expect(await readEverything(callerFor(url, token))).toMatchObject(before);
+    expect(await readEverything(callerFor(url, token), until)).toMatchObject(before);
   },
 );
