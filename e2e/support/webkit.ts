@@ -19,6 +19,15 @@ function controlNamed(name: string) {
   );
 }
 
+/** Runs in the page. WebDriver presses where a control was, also while its sheet is rising. */
+function isAtRest(control: Element, answer: (atRest: boolean) => void) {
+  const place = () => JSON.stringify(control.getBoundingClientRect());
+  const before = place();
+  requestAnimationFrame(() =>
+    setTimeout(() => requestAnimationFrame(() => answer(place() === before)), 50),
+  );
+}
+
 /** WebKit's own small browser on a virtual screen. Playwright drives only its own build of WebKit. */
 export async function openWebKit() {
   const port = await findFreePort();
@@ -41,6 +50,7 @@ export async function openWebKit() {
     expect(async () => {
       const control = await driver.executeScript<WebElement>(controlNamed, name);
       expect(control, name).toBeTruthy();
+      expect(await driver.executeAsyncScript(isAtRest, control), `${name} is at rest`).toBe(true);
       await act(control);
     }).toPass({ timeout });
 
