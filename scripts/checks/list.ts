@@ -63,8 +63,9 @@ function serverSuite(name: string, project: string, quick: boolean): Check {
 
 /** The stages take turns, and the checks of each run side by side. */
 export const STAGES: Check[][] = [
-  singleCoreChecks.map((check) => ({ ...check, env: roomForGarbage })),
   [
+    ...singleCoreChecks.map((check) => ({ ...check, env: roomForGarbage })),
+    // These fill the cores that fall idle while the bundles are finished.
     serverSuite('Server on the embedded database', 'embedded', false),
     serverSuite('Server on PostgreSQL', 'postgres', true),
   ],
