@@ -57,6 +57,9 @@ test('2027-01-03 is in week 53, and 2027-01-04 stands under "mån" in week 1', a
 }) => {
   const page = await openAs(await gym.addCoach({ language: 'sv' }));
   await page.clock.setFixedTime('2026-12-01T12:00:00Z');
+  let sendGrid;
+  const gridWanted = new Promise((resolve) => (sendGrid = resolve));
+  await page.route('**/Grid-*.js', (call) => gridWanted.then(() => call.continue()));
   await page.goto('/app/?date=2027-01-03');
   const day = (name: string) => page.getByRole('radio', { name, exact: true });
 
@@ -72,7 +75,11 @@ test('2027-01-03 is in week 53, and 2027-01-04 stands under "mån" in week 1', a
   await expect(page.getByRole('heading', { name: 'Vecka 1' })).toBeVisible();
   await expectUnder('mån', 'måndag 4 januari');
 
+  // As on a slow line, the month's code arrives after the press.
   await day('Månad').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expectAccessible(page);
+  sendGrid();
   await expect(day('söndag 31 januari')).toBeVisible();
   await expectUnder('mån', 'måndag 4 januari');
   await expectUnder('sön', 'söndag 3 januari');

@@ -1,4 +1,5 @@
 import { type ActivityProps, Fragment, type ReactElement, useDeferredValue } from 'react';
+import { usePreloaded } from '@/components/common/deferred';
 import { useCalendarView } from '@/store/myCalendar';
 import { turnPage } from '@/utils/calendarPages';
 import { firstOfMonth } from '@/utils/days';
@@ -19,7 +20,9 @@ const steps = [-1, 1] as const;
 
 /** The day's page. In the month view, its neighbours are drawn when nothing else is to be done. */
 export function MonthPages({ day, today, children }: Props): ReactElement[] {
-  const settled = useDeferredValue(useCalendarView().view === 'month' && day, false);
+  // A hidden page would not notice that its code has arrived.
+  const preloaded = usePreloaded();
+  const settled = useDeferredValue(useCalendarView().view === 'month' && preloaded && day, false);
   const ready = settled
     ? [settled, ...steps.map((step) => turnPage(settled, 'month', step, today))].sort()
     : [];
